@@ -1,0 +1,5 @@
+export type { ColorName, Colors } from './colors';
+export { SIZES } from './sizes';
+export type { Accent } from './subjectColors';
+export { createTheme, type Theme } from './theme';
+export { FONT_FAMILIES, type TextVariant } from './typography';
