@@ -1,0 +1,4 @@
+export const rewards = {
+  starCount_one: '{{count}} Stern',
+  starCount_other: '{{count}} Sterne',
+};

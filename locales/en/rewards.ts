@@ -1,0 +1,4 @@
+export const rewards = {
+  starCount_one: '{{count}} star',
+  starCount_other: '{{count}} stars',
+};
