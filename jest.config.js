@@ -9,6 +9,10 @@ const TRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'nanoid',
   'n2words',
+  'path-data-parser',
+  'points-on-',
+  'polylabel',
+  'tinyqueue',
 ];
 
 const sharedConfig = {

@@ -21,7 +21,9 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
 };
 
 function findPairsBelow(minimumRatio, pairs) {
-  return pairs.filter(([foreground, background]) => colord(foreground).contrast(background) < minimumRatio);
+  return pairs.filter(
+    ([foreground, background]) => colord(foreground).contrast(background) < minimumRatio,
+  );
 }
 
 describe.each(Object.entries(PALETTES))('%s palette', (paletteName, colors) => {

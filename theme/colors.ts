@@ -25,6 +25,7 @@ export interface Colors {
   nightSky: string;
   nightHorizon: string;
   onNightSky: string;
+  switchThumb: string;
   scrim: string;
   shadow: string;
 }
@@ -56,6 +57,7 @@ export const PALETTES: Record<PaletteName, Colors> = {
     nightSky: '#173A5E',
     nightHorizon: '#2C6485',
     onNightSky: '#FFFFFF',
+    switchThumb: '#FFFFFF',
     scrim: 'rgba(15, 31, 48, 0.55)',
     shadow: 'rgba(84, 64, 24, 0.08)',
   },
@@ -81,6 +83,7 @@ export const PALETTES: Record<PaletteName, Colors> = {
     nightSky: '#173A5E',
     nightHorizon: '#245474',
     onNightSky: '#FFFFFF',
+    switchThumb: '#FFFFFF',
     scrim: 'rgba(3, 9, 17, 0.72)',
     shadow: 'rgba(0, 0, 0, 0.24)',
   },
@@ -106,6 +109,7 @@ export const PALETTES: Record<PaletteName, Colors> = {
     nightSky: '#36454F',
     nightHorizon: '#52646E',
     onNightSky: '#FBFAF7',
+    switchThumb: '#FBFAF7',
     scrim: 'rgba(36, 42, 45, 0.55)',
     shadow: 'rgba(46, 52, 54, 0.05)',
   },
@@ -131,6 +135,7 @@ export const PALETTES: Record<PaletteName, Colors> = {
     nightSky: '#26343F',
     nightHorizon: '#3A4B57',
     onNightSky: '#E2E6E8',
+    switchThumb: '#E2E6E8',
     scrim: 'rgba(8, 11, 15, 0.72)',
     shadow: 'rgba(0, 0, 0, 0.16)',
   },

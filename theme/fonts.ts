@@ -1,5 +1,5 @@
-import { Andika_400Regular } from '@expo-google-fonts/andika/400Regular';
-import { Andika_700Bold } from '@expo-google-fonts/andika/700Bold';
+import Andika_400Regular from '@expo-google-fonts/andika/Andika_400Regular.ttf';
+import Andika_700Bold from '@expo-google-fonts/andika/Andika_700Bold.ttf';
 import { AtkinsonHyperlegible_400Regular } from '@expo-google-fonts/atkinson-hyperlegible/400Regular';
 import { AtkinsonHyperlegible_700Bold } from '@expo-google-fonts/atkinson-hyperlegible/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';

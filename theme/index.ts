@@ -1,5 +1,6 @@
+export { getAccent, type Tone } from './accents';
 export type { ColorName, Colors } from './colors';
 export { SIZES } from './sizes';
 export type { Accent } from './subjectColors';
 export { createTheme, type Theme } from './theme';
-export { FONT_FAMILIES, type TextVariant } from './typography';
+export { FONT_FAMILIES, getMaxFontScale, type TextVariant } from './typography';

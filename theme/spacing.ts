@@ -1,4 +1,9 @@
-export type Spacing = Record<'xs' | 'sm' | 'md' | 'lg' | 'xl' | 'xxl', number>;
+export interface Spacing extends Record<'xs' | 'sm' | 'md' | 'lg' | 'xl' | 'xxl', number> {
+  /** Between the cards of a list and the parts of a row. */
+  gap: number;
+  /** Between a screen's content and its side edges. */
+  gutter: number;
+}
 
 export const CALM_SPACING_SCALE = 1.25;
 
@@ -10,5 +15,7 @@ export function createSpacing(scale: number): Spacing {
     lg: 24 * scale,
     xl: 32 * scale,
     xxl: 48 * scale,
+    gap: 12 * scale,
+    gutter: 20 * scale,
   };
 }

@@ -37,3 +37,10 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export type Typography = Record<TextVariant, TextToken>;
+
+const LARGE_FONT_SIZE = 22;
+
+/** Limits the system's text scaling. Large text scales less, so long German words fit a line. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE ? 1.5 : 2;
+}

@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from '@/hooks/useStyles';
+import { SIZES, type Theme } from '@/theme';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Replaces the standard header. */
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when the content is a list that scrolls itself. */
+  isScrollable?: boolean;
+  /** The system bars to stay clear of. Omit "bottom" above a tab bar, "top" under a banner. */
+  edges?: readonly ('top' | 'bottom')[];
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({
+  children,
+  title,
+  onBack,
+  headerRight,
+  header,
+  footer,
+  isScrollable = true,
+  edges = ['top', 'bottom'],
+  contentStyle,
+  scrollRef,
+}: ScreenProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: edges.includes('top') ? insets.top : 0,
+    paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const hasHeader = [header, title, onBack, headerRight].some(Boolean);
+
+  return (
+    // The keyboard covers the bottom inset, so the offset removes that padding while it is open.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeAreaPadding.paddingBottom}
+      style={styles.screen}
+    >
+      <View style={[styles.fill, safeAreaPadding]}>
+        {hasHeader && (
+          <View style={[styles.column, styles.header]}>
+            {header ?? <ScreenHeader title={title} onBack={onBack} headerRight={headerRight} />}
+          </View>
+        )}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={styles.scrollContent}
+          >
+            <View style={[styles.column, styles.content, contentStyle]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fixedContent, contentStyle]}>{children}</View>
+        )}
+        {Boolean(footer) && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors, spacing }: Theme) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    fill: { flex: 1 },
+    column: {
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: SIZES.contentMaxWidth,
+      paddingHorizontal: spacing.gutter,
+      paddingTop: spacing.sm,
+      gap: spacing.gap,
+    },
+    header: { paddingTop: spacing.gap, paddingBottom: spacing.xs },
+    scrollContent: { flexGrow: 1 },
+    content: { flexGrow: 1, paddingBottom: spacing.md },
+    fixedContent: { flex: 1 },
+    footer: { gap: spacing.sm, paddingBottom: spacing.md },
+  });

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, Switch } from 'react-native';
+
+import { useStyles } from '@/hooks/useStyles';
+import { useTapHaptic } from '@/hooks/useTapHaptic';
+import { useTheme } from '@/hooks/useTheme';
+import type { Theme } from '@/theme';
+
+import { Card } from './Card';
+import { RowContent, type RowContentProps } from './RowContent';
+
+interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled = false,
+  ...content
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const playTapHaptic = useTapHaptic();
+
+  function toggleValue(): void {
+    playTapHaptic();
+    onChange(!value);
+  }
+
+  return (
+    <Card style={styles.card}>
+      {/* The text widens the touch target. Screen readers get the switch alone. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={toggleValue}
+        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+      >
+        <RowContent {...content} />
+      </Pressable>
+      <Switch
+        accessibilityLabel={content.title}
+        accessibilityHint={content.description}
+        disabled={isDisabled}
+        value={value}
+        onValueChange={toggleValue}
+        trackColor={{ false: colors.borderStrong, true: colors.primary }}
+        ios_backgroundColor={colors.borderStrong}
+        thumbColor={colors.switchThumb}
+      />
+    </Card>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    content: { flex: 1 },
+    pressed: { opacity: 0.75 },
+  });
