@@ -14,12 +14,14 @@ export interface IllustrationTone {
 }
 
 const CALM_GREY_RATIO = 0.55;
-const SILHOUETTE_WHITE_RATIO = 0.5;
+const SILHOUETTE_WHITE_RATIO = 0.55;
+/** Restores the saturation that mixing with the night colour removes. */
+const DUSK_SATURATION_GAIN = 0.12;
 
 /** Share of the night colour in dark mode. The sky is darkest because light text is drawn on it. */
 const DUSK_RATIOS: Record<IllustrationLayer, number> = {
-  sky: 0.88,
-  scenery: 0.5,
+  sky: 0.92,
+  scenery: 0.4,
   figure: 0,
   silhouette: 0.65,
 };
@@ -35,7 +37,9 @@ export function adjustIllustrationColor(color: string, tone: IllustrationTone): 
     adjusted = convertToGrey(adjusted).mix(illustrationColors.white, SILHOUETTE_WHITE_RATIO);
   }
   if (tone.isDark && DUSK_RATIOS[tone.layer] > 0) {
-    adjusted = adjusted.mix(illustrationColors.navy800, DUSK_RATIOS[tone.layer]);
+    adjusted = adjusted
+      .mix(illustrationColors.navy800, DUSK_RATIOS[tone.layer])
+      .saturate(DUSK_SATURATION_GAIN);
   }
   if (tone.isCalm) {
     adjusted = adjusted.mix(convertToGrey(adjusted), CALM_GREY_RATIO);

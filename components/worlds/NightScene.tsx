@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { StarShape, type Placement } from '@/components/pictures/shapes';
+import { useIllustrationPalette } from '@/hooks/useIllustrationPalette';
+import { useTheme } from '@/hooks/useTheme';
+
+import { CurvedEdge } from './CurvedEdge';
+import { SceneBackground } from './SceneBackground';
+import { FirTree } from './scenery/plants';
+import { WaveBand } from './scenery/terrain';
+
+interface NightSceneProps {
+  /** An `Owl`, which is placed on the branch at the right edge. */
+  owl?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const SKY_STARS: Placement[] = [
+  { x: 60, y: 30, scale: 0.22 },
+  { x: 150, y: 44, scale: 0.3 },
+  { x: 214, y: 72, scale: 0.4 },
+  { x: 300, y: 52, scale: 0.3 },
+  { x: 360, y: 80, scale: 0.55 },
+  { x: 374, y: 180, scale: 0.3 },
+  { x: 34, y: 196, scale: 0.4 },
+  { x: 100, y: 218, scale: 0.25 },
+  { x: 152, y: 200, scale: 0.5 },
+];
+const TILE_OFFSETS = [-390, 0, 390];
+const BRANCH_WIDTH = 280;
+const BRANCH_HEIGHT = 70;
+
+function NightLandscape(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      {TILE_OFFSETS.map((offset) => (
+        <G key={offset} transform={`translate(${offset} 0)`} opacity={0.85}>
+          {SKY_STARS.map((star) => (
+            <StarShape key={star.x} {...star} color={colors.star} />
+          ))}
+        </G>
+      ))}
+      <G transform="translate(0 120)" opacity={0.45}>
+        {[-300, -130, 28, 560].map((x) => (
+          <G key={x}>
+            <FirTree x={x} y={184} color={colors.nightSky} />
+            <FirTree x={x + 36} y={180} scale={0.7} color={colors.nightSky} />
+          </G>
+        ))}
+        <WaveBand color={colors.nightSky} y={170} amplitude={-10} halfWavelength={160} />
+      </G>
+    </>
+  );
+}
+
+function Branch(): ReactElement {
+  const palette = useIllustrationPalette('figure');
+  return (
+    <Svg width={BRANCH_WIDTH} height={BRANCH_HEIGHT} style={styles.branch}>
+      <Path d="M280 20C200 12 120 18 40 28q-7 5 1 9c80-5 160-4 239 5z" fill={palette.brown700} />
+      <Path
+        d="M214 27q20 0 40 3M92 28l26-2"
+        fill="none"
+        stroke={palette.brown600}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+      />
+      <Path d="M46 31Q32 6 4 16q14 24 42 15z" fill={palette.green400} />
+      <Path d="M68 33Q46 32 42 52q22 1 26-19z" fill={palette.green500} />
+    </Svg>
+  );
+}
+
+/** The header background of the Stars screen. Text on it uses `colors.onNightSky`. */
+export function NightScene({ owl, style, children }: NightSceneProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.scene, style]}>
+      <SceneBackground colors={[colors.nightSky, colors.nightHorizon]}>
+        <Svg width="100%" height="100%" viewBox="0 0 390 320" preserveAspectRatio="xMidYMax meet">
+          <NightLandscape />
+        </Svg>
+        <Branch />
+      </SceneBackground>
+      <CurvedEdge />
+      <View style={styles.owl}>{owl}</View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { minHeight: 260 },
+  branch: { position: 'absolute', right: 0, bottom: 0 },
+  owl: { position: 'absolute', right: 16, bottom: 42, pointerEvents: 'none' },
+});
