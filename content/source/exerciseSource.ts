@@ -11,8 +11,28 @@ export const slugSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
 const scalarSchema = z.union([z.string().min(1), z.number()]);
 
 export const instrumentSchema = z.enum([
-  'piano', 'glockenspiel', 'xylophone', 'flute', 'clarinet', 'trumpet', 'tuba', 'violin', 'cello', 'guitar', 'harp', 'organ',
-  'drum', 'triangle', 'claves', 'shaker', 'tambourine', 'cymbals', 'clap', 'stomp', 'snap', 'pat',
+  'piano',
+  'glockenspiel',
+  'xylophone',
+  'flute',
+  'clarinet',
+  'trumpet',
+  'tuba',
+  'violin',
+  'cello',
+  'guitar',
+  'harp',
+  'organ',
+  'drum',
+  'triangle',
+  'claves',
+  'shaker',
+  'tambourine',
+  'cymbals',
+  'clap',
+  'stomp',
+  'snap',
+  'pat',
 ]);
 
 const phraseSchema = z.strictObject({
@@ -29,7 +49,9 @@ const listenSchema = z.union([z.string().min(1), phraseSchema, z.array(phraseSch
 const figureSourceSchema = z.union([
   z.string().min(1),
   z.discriminatedUnion('type', [
-    sceneSchema.extend({ rows: z.array(z.array(scalarSchema.nullable()).min(1).max(8)).min(1).max(4) }),
+    sceneSchema.extend({
+      rows: z.array(z.array(scalarSchema.nullable()).min(1).max(8)).min(1).max(4),
+    }),
     diagramSchema
       .pick({ type: true, picture: true, markedRegions: true, captionedRegions: true })
       .extend({ regions: z.array(labelSchema).min(2).optional() }),
@@ -59,7 +81,9 @@ const baseSchema = z.strictObject({
   /** Options, cards and cloze text are not read aloud, because reading them is the task. */
   isReadingTask: z.boolean().optional(),
   help: z
-    .array(z.union([labelSchema, z.strictObject({ text: labelSchema, figure: figureSourceSchema })]))
+    .array(
+      z.union([labelSchema, z.strictObject({ text: labelSchema, figure: figureSourceSchema })]),
+    )
     .min(1)
     .max(3),
   solution: z.array(labelSchema).min(1).max(7),
@@ -69,8 +93,16 @@ const baseSchema = z.strictObject({
 /** One task as authors write it, without its id, difficulty and alternative route. */
 export const taskSourceSchema = z.discriminatedUnion('format', [
   baseSchema.extend({ format: z.literal('singleChoice'), ...choiceFields }),
-  baseSchema.extend({ format: z.literal('listenAndChoose'), listen: listenSchema, ...choiceFields }),
-  baseSchema.extend({ format: z.literal('multipleChoice'), correct: itemsSchema.max(4), wrong: itemsSchema.max(4) }),
+  baseSchema.extend({
+    format: z.literal('listenAndChoose'),
+    listen: listenSchema,
+    ...choiceFields,
+  }),
+  baseSchema.extend({
+    format: z.literal('multipleChoice'),
+    correct: itemsSchema.max(4),
+    wrong: itemsSchema.max(4),
+  }),
   baseSchema.extend({ format: z.literal('trueFalse'), answer: z.boolean() }),
   baseSchema.extend({
     format: z.literal('numberInput'),
@@ -87,11 +119,17 @@ export const taskSourceSchema = z.discriminatedUnion('format', [
   baseSchema.extend({ format: z.literal('dragOrder'), order: itemsSchema.min(3).max(7) }),
   baseSchema.extend({
     format: z.literal('matchPairs'),
-    pairs: z.array(z.tuple([itemSourceSchema, itemSourceSchema])).min(2).max(4),
+    pairs: z
+      .array(z.tuple([itemSourceSchema, itemSourceSchema]))
+      .min(2)
+      .max(4),
   }),
   baseSchema.extend({
     format: z.literal('sorting'),
-    groups: z.array(z.strictObject({ category: itemSourceSchema, items: itemsSchema.max(4) })).min(2).max(3),
+    groups: z
+      .array(z.strictObject({ category: itemSourceSchema, items: itemsSchema.max(4) }))
+      .min(2)
+      .max(3),
   }),
   baseSchema.extend({
     format: z.literal('tapImage'),

@@ -1,0 +1,60 @@
+import type { Exercise } from '@/domain/content/exercise';
+import type { Grade, Subject, Tier } from '@/domain/subjects';
+
+import type { CompiledTask, CompiledTopic } from '../build/compileTopic';
+import { extendLocation, type Finding, type YamlPath } from '../source/problem';
+import type { SpellChecker } from './spellChecker';
+
+export interface LintedPack {
+  directory: string;
+  subject: Subject;
+  grade: Grade;
+  tier: Tier;
+  topics: CompiledTopic[];
+}
+
+export interface LintContext {
+  topicsDirectory: string;
+  topics: CompiledTopic[];
+  /** The packs whose whole directory is being linted. */
+  packs: LintedPack[];
+  isSpelledCorrectly: SpellChecker;
+}
+
+export interface LintRule {
+  name: string;
+  check(context: LintContext): Finding[];
+}
+
+/** A message about the whole task, or about the field at `path`. */
+export type TaskFinding = string | { path: YamlPath; message: string };
+
+export function defineTopicRule(name: string, check: (topic: CompiledTopic, context: LintContext) => Finding[]): LintRule {
+  return { name, check: (context) => context.topics.flatMap((topic) => check(topic, context)) };
+}
+
+/** Defines a rule that checks each exercise and each alternative route. */
+export function defineTaskRule(name: string, check: (task: CompiledTask, topic: CompiledTopic) => TaskFinding[]): LintRule {
+  return defineTopicRule(name, (topic) =>
+    topic.tasks.flatMap((task) =>
+      check(task, topic).map((finding) =>
+        typeof finding === 'string'
+          ? { ...task.location, message: finding }
+          : { ...extendLocation(task.location, finding.path), message: finding.message },
+      ),
+    ),
+  );
+}
+
+export function definePackRule(name: string, check: (pack: LintedPack) => string[]): LintRule {
+  return {
+    name,
+    check: ({ packs }) =>
+      packs.flatMap((pack) => check(pack).map((message) => ({ file: pack.directory, message: `${pack.tier} pack: ${message}` }))),
+  };
+}
+
+/** Lists the exercises of `topics` without the alternative routes. */
+export function listMainExercises(topics: CompiledTopic[]): Exercise[] {
+  return topics.flatMap(({ tasks }) => tasks.map(({ exercise }) => exercise)).filter(({ isAltRoute }) => !isAltRoute);
+}
