@@ -1,0 +1,23 @@
+from typing import Annotated
+
+from pydantic import Field, PostgresDsn, SecretStr
+from pydantic_settings import NoDecode
+
+from eulenpfad.config import Settings
+
+
+class DevSettings(Settings):
+    """Defaults for development. The keys are public, so they protect nothing."""
+
+    host: str = "127.0.0.1"
+    port: int = 5050
+    database_url: PostgresDsn = PostgresDsn("postgresql://127.0.0.1:5432/eulenpfad_dev")
+    cors_origins: Annotated[list[str], NoDecode] = Field(
+        default=["http://localhost:8081", "http://127.0.0.1:8081"]
+    )
+    token_key: SecretStr = SecretStr("public-token-key-for-development-only")
+    email_hash_key: SecretStr = SecretStr("public-email-hash-key-for-development-only")
+    mail_sender: str = "Eulenpfad <eulenpfad@example.org>"
+    bcrypt_rounds: int = 4
+    # Browser tests register many accounts from one address.
+    ip_rate_limit: str = "100000 per 15 minutes"

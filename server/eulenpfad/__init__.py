@@ -1,0 +1,1 @@
+"""The Eulenpfad server. `eulenpfad.factory.create_app` builds the application."""

@@ -1,0 +1,9 @@
+"""Operator commands of the `flask` command line."""
+
+from flask import Flask
+
+from eulenpfad.commands.entitlements import entitlement_group
+
+
+def register_commands(app: Flask) -> None:
+    app.cli.add_command(entitlement_group)

@@ -1,0 +1,23 @@
+"""HTTP routes, one blueprint per resource."""
+
+from eulenpfad.routes import (
+    account,
+    assignments,
+    attempts,
+    auth,
+    classes,
+    families,
+    health,
+    memberships,
+)
+
+BLUEPRINTS = (
+    health.blueprint,
+    auth.blueprint,
+    account.blueprint,
+    families.blueprint,
+    attempts.blueprint,
+    classes.blueprint,
+    memberships.blueprint,
+    assignments.blueprint,
+)

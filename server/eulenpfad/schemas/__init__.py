@@ -1,0 +1,1 @@
+"""Request and response bodies. OpenAPI component names omit the `Schema` suffix."""

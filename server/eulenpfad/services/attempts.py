@@ -1,0 +1,84 @@
+from collections.abc import Sequence
+
+from pydantic import TypeAdapter
+from sqlalchemy import bindparam, column, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from eulenpfad.database import db
+from eulenpfad.models import Attempt, Family
+from eulenpfad.schemas.attempts import (
+    AttemptBatchResult,
+    AttemptPage,
+    AttemptSchema,
+    InvalidAttempt,
+    RejectedAttempt,
+    RejectionCode,
+)
+from eulenpfad.services import families, results
+
+ATTEMPT_LIST = TypeAdapter(list[AttemptSchema])
+ATTEMPT_COLUMNS = [Attempt.__table__.columns[name] for name in AttemptSchema.model_fields]
+
+# The batch is bound as one JSON parameter, so one cached statement serves every batch size.
+UPLOADED_ROWS = (
+    func.json_to_recordset(bindparam("attempts_json"))
+    .table_valued(*(column(source.name, source.type) for source in ATTEMPT_COLUMNS))
+    .render_derived(with_types=True)
+)
+INSERT_ATTEMPTS = (
+    insert(Attempt).from_select(ATTEMPT_COLUMNS, select(UPLOADED_ROWS)).on_conflict_do_nothing()
+)
+
+
+def store_attempts(
+    family: Family, items: Sequence[AttemptSchema | InvalidAttempt]
+) -> AttemptBatchResult:
+    """Store the valid items of a batch. `family` must come from `families.lock_family`."""
+    profile_ids = {profile.id for profile in families.list_profiles(family)}
+    accepted: list[AttemptSchema] = []
+    rejected: dict[int, AttemptSchema | InvalidAttempt] = {}
+    for index, item in enumerate(items):
+        if isinstance(item, AttemptSchema) and item.profile_id in profile_ids:
+            accepted.append(item)
+        else:
+            rejected[index] = item
+
+    attempts_json = ATTEMPT_LIST.dump_json(accepted).decode()
+    db.session.connection().execute(INSERT_ATTEMPTS, {"attempts_json": attempts_json})
+    results.record_results(accepted)
+
+    deleted_profile_ids = families.list_deleted_profile_ids(family) if rejected else []
+    return AttemptBatchResult(
+        accepted_ids=[attempt.id for attempt in accepted],
+        rejected=[
+            describe_rejection(index, item, deleted_profile_ids) for index, item in rejected.items()
+        ],
+    )
+
+
+def describe_rejection(
+    index: int, item: AttemptSchema | InvalidAttempt, deleted_profile_ids: list[str]
+) -> RejectedAttempt:
+    if isinstance(item, InvalidAttempt):
+        return RejectedAttempt(
+            index=index, id=item.id, code=RejectionCode.VALIDATION_FAILED, fields=item.fields
+        )
+    is_deleted = item.profile_id in deleted_profile_ids
+    code = RejectionCode.PROFILE_DELETED if is_deleted else RejectionCode.PROFILE_NOT_FOUND
+    return RejectedAttempt(index=index, id=item.id, code=code, fields={})
+
+
+def get_attempt_page(profile_id: str, cursor: int, limit: int) -> AttemptPage:
+    """Return up to `limit` attempts that were stored after `cursor`, in upload order."""
+    rows = db.session.execute(
+        select(Attempt.sequence_number, *ATTEMPT_COLUMNS)
+        .where(Attempt.profile_id == profile_id, Attempt.sequence_number > cursor)
+        .order_by(Attempt.sequence_number)
+        .limit(limit + 1)
+    ).all()
+    page_rows = rows[:limit]
+    return AttemptPage(
+        attempts=ATTEMPT_LIST.validate_python(page_rows, by_alias=False),
+        next_cursor=page_rows[-1].sequence_number if page_rows else cursor,
+        has_more=len(rows) > limit,
+    )

@@ -1,0 +1,89 @@
+"""What a teacher sees of a class: completion per pseudonym, never scores or times."""
+
+from collections import defaultdict
+
+from sqlalchemy import func, select
+
+from eulenpfad.database import db
+from eulenpfad.enums import MembershipState
+from eulenpfad.models import Assignment, AssignmentResult, Membership
+from eulenpfad.schemas.assignments import AssignmentSchema
+from eulenpfad.schemas.progress import (
+    AssignmentProgress,
+    ClassMember,
+    ClassProgress,
+    ClassTopicProgress,
+)
+
+
+def compute_percent(count: int, total: int) -> int | None:
+    """Return `count` of `total` in whole percent, rounded half up, or None when `total` is 0."""
+    return int(100 * count / total + 0.5) if total else None
+
+
+def list_active_members(class_id: str) -> list[Membership]:
+    members = db.session.scalars(
+        select(Membership).where(
+            Membership.class_id == class_id, Membership.state == MembershipState.ACTIVE
+        )
+    )
+    return sorted(members, key=lambda member: (member.pseudonym, member.pseudonym_number))
+
+
+def summarize_assignment(
+    assignment: Assignment, completed_profile_ids: set[str], members: list[Membership]
+) -> AssignmentProgress:
+    membership_ids = [member.id for member in members if member.profile_id in completed_profile_ids]
+    return AssignmentProgress(
+        **dict(AssignmentSchema.model_validate(assignment)),
+        completed_count=len(membership_ids),
+        completion_percent=compute_percent(len(membership_ids), len(members)),
+        completed_membership_ids=membership_ids,
+    )
+
+
+def summarize_topics(
+    assignments: list[AssignmentProgress], member_count: int
+) -> list[ClassTopicProgress]:
+    completed_counts: dict[str, list[int]] = defaultdict(list)
+    for assignment in assignments:
+        completed_counts[assignment.topic_id].append(assignment.completed_count)
+    return [
+        ClassTopicProgress(
+            topic_id=topic_id,
+            assignment_count=len(counts),
+            completed_count=sum(counts),
+            completion_percent=compute_percent(sum(counts), len(counts) * member_count),
+        )
+        for topic_id, counts in completed_counts.items()
+    ]
+
+
+def get_class_progress(class_id: str) -> ClassProgress:
+    members = list_active_members(class_id)
+    completed_profile_ids = select(func.array_agg(AssignmentResult.profile_id)).where(
+        AssignmentResult.assignment_id == Assignment.id
+    )
+    rows = db.session.execute(
+        select(Assignment, completed_profile_ids.scalar_subquery())
+        .where(Assignment.class_id == class_id)
+        .order_by(Assignment.created_at.desc(), Assignment.id)
+    )
+    assignments = [
+        summarize_assignment(assignment, set(profile_ids or []), members)
+        for assignment, profile_ids in rows
+    ]
+    return ClassProgress(
+        class_id=class_id,
+        member_count=len(members),
+        members=[
+            ClassMember(
+                membership_id=member.id,
+                pseudonym=member.pseudonym,
+                pseudonym_number=member.pseudonym_number,
+            )
+            for member in members
+        ],
+        assignments=assignments,
+        topics=summarize_topics(assignments, len(members)),
+    )

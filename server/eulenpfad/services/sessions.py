@@ -1,0 +1,70 @@
+"""Bearer tokens. A token is a signed reference to a session row, which holds its expiry."""
+
+from datetime import timedelta
+
+import jwt
+from sqlalchemy import delete, select, update
+
+from eulenpfad.clock import get_now
+from eulenpfad.config import get_settings
+from eulenpfad.database import db
+from eulenpfad.errors import ApiError, ErrorCode
+from eulenpfad.models import Account, AuthSession
+
+SESSION_LIFETIME = timedelta(days=90)
+RENEWAL_INTERVAL = timedelta(days=1)
+TOKEN_ALGORITHM = "HS256"
+
+
+def issue_token(account: Account) -> str:
+    auth_session = AuthSession(account_id=account.id, expires_at=get_now() + SESSION_LIFETIME)
+    db.session.add(auth_session)
+    claims = {"sub": account.id, "sid": auth_session.id}
+    return jwt.encode(claims, get_settings().token_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def authenticate_token(token: str) -> AuthSession:
+    key = get_settings().token_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sub", "sid"]})
+    except jwt.InvalidTokenError:
+        raise ApiError(ErrorCode.UNAUTHORIZED) from None
+
+    auth_session = db.session.get(AuthSession, claims["sid"])
+    if auth_session is not None and auth_session.expires_at > get_now():
+        return auth_session
+    # The signature proves that the account existed, so its deletion needs no tombstone.
+    if db.session.get(Account, claims["sub"]) is None:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED)
+    raise ApiError(ErrorCode.UNAUTHORIZED)
+
+
+def lock_account(account: Account) -> None:
+    """Lock an authenticated account, or raise if it was deleted since the authentication."""
+    query = select(Account.id).where(Account.id == account.id).with_for_update()
+    if db.session.scalar(query) is None:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED)
+
+
+def is_renewal_due(auth_session: AuthSession) -> bool:
+    return auth_session.expires_at - get_now() < SESSION_LIFETIME - RENEWAL_INTERVAL
+
+
+def renew_session(auth_session: AuthSession) -> None:
+    db.session.execute(
+        update(AuthSession)
+        .where(AuthSession.id == auth_session.id)
+        .values(expires_at=get_now() + SESSION_LIFETIME)
+    )
+
+
+def revoke_session(auth_session: AuthSession) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.id == auth_session.id))
+
+
+def revoke_all_sessions(account: Account) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.account_id == account.id))
+
+
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.expires_at <= get_now()))

@@ -1,0 +1,1 @@
+"""Live updates. Each socket joins the room named after its session id."""

@@ -1,0 +1,32 @@
+from flask import Flask
+from flask_socketio import SocketIO, join_room
+from socketio import exceptions
+
+from eulenpfad.errors import ApiError
+from eulenpfad.services import sessions
+
+
+def authenticate_socket(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        auth_session = sessions.authenticate_token(token if isinstance(token, str) else "")
+    except ApiError as error:
+        raise exceptions.ConnectionRefusedError(error.code.value) from None
+    join_room(auth_session.id)
+
+
+def init_sockets(app: Flask, cors_origins: list[str], queue_url: str | None) -> None:
+    def is_origin_allowed(origin: str | None, environ: dict[str, str]) -> bool:
+        # React Native's WebSocket sends the server's own address as its Origin header.
+        host = environ.get("HTTP_HOST")
+        return origin in (*cors_origins, f"http://{host}", f"https://{host}")
+
+    socketio = SocketIO(
+        app,
+        async_mode="threading",
+        transports=["websocket"],
+        message_queue=queue_url,
+        cors_allowed_origins=is_origin_allowed,
+        max_http_buffer_size=4096,
+    )
+    socketio.on_event("connect", authenticate_socket)
