@@ -1,0 +1,90 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFigureOptions } from '../FigureContext';
+import { PackPicture } from '../PackPicture';
+import { RegionLayer } from '../regions/RegionLayer';
+import type { RegionShape } from '../regions/regionGeometry';
+import { createBoxStyle } from './boxStyle';
+import type { Box, Size } from './geometry';
+import { SvgLayer } from './SvgLayer';
+
+const SIZE_LIMITS = {
+  compact: { scale: 0.8, height: 116 },
+  regular: { scale: 1.25, height: 240 },
+  tall: { scale: 1.25, height: 440 },
+};
+
+export interface PlacedPicture {
+  id: string;
+  /** A square. */
+  box: Box;
+}
+
+interface FigureCanvasProps extends Size {
+  /** Describes the figure in German without giving the answer away. */
+  label: string;
+  /** In the order of `listFigureRegions`. */
+  regions?: readonly RegionShape[];
+  pictures?: readonly PlacedPicture[];
+  /** Raises the height limit, for figures whose details would become too small. */
+  isTall?: boolean;
+  /** A view below the SVG content. */
+  background?: ReactNode;
+  /** SVG content below the pictures. */
+  children?: ReactNode;
+  /** SVG content above the pictures. */
+  overlay?: ReactNode;
+}
+
+/** Scales a drawing of `width` by `height` units, with its pictures and regions, to its parent. */
+export function FigureCanvas({
+  width,
+  height,
+  label,
+  regions = [],
+  pictures = [],
+  isTall = false,
+  background,
+  children,
+  overlay,
+}: FigureCanvasProps): ReactElement {
+  const { isCompact, selection } = useFigureOptions();
+  const [measuredWidth, setMeasuredWidth] = useState<number>();
+  const canvasSize = { width, height };
+  const fullSizeLimits = isTall || selection ? SIZE_LIMITS.tall : SIZE_LIMITS.regular;
+  const limits = isCompact ? SIZE_LIMITS.compact : fullSizeLimits;
+  const maxWidth = width * Math.min(limits.scale, limits.height / height);
+  const scale = (measuredWidth ?? maxWidth) / width;
+
+  return (
+    <View
+      style={[styles.container, { maxWidth }]}
+      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+    >
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        accessibilityLanguage="de"
+        style={[styles.drawing, { aspectRatio: width / height }]}
+      >
+        {background && <View style={StyleSheet.absoluteFill}>{background}</View>}
+        <SvgLayer {...canvasSize}>{children}</SvgLayer>
+        {pictures.map(({ id, box }, index) => (
+          <View key={index} style={[styles.picture, createBoxStyle(box, canvasSize)]}>
+            <PackPicture id={id} size={Math.round(box.width * scale)} />
+          </View>
+        ))}
+        {overlay && <SvgLayer {...canvasSize}>{overlay}</SvgLayer>}
+      </View>
+      {selection && <RegionLayer regions={regions} canvasSize={canvasSize} selection={selection} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: '100%', alignSelf: 'center' },
+  drawing: { width: '100%', pointerEvents: 'box-only' },
+  picture: { alignItems: 'center', justifyContent: 'center' },
+});

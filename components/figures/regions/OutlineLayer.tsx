@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { G, Path } from 'react-native-svg';
+
+import { useTapHaptic } from '@/hooks/useTapHaptic';
+import { FIGURE_COLORS } from '@/theme/figureColors';
+
+import type { Size } from '../canvas/geometry';
+import { SvgLayer } from '../canvas/SvgLayer';
+import type { RegionSelection } from '../FigureContext';
+import { findRegionIndexAt, type RegionShape } from './regionGeometry';
+
+export interface RegionLayerProps {
+  regions: readonly RegionShape[];
+  canvasSize: Size;
+  selection: RegionSelection;
+}
+
+/** Highlights selected outlines and handles presses that hit an outline beside its checkbox. */
+export function OutlineLayer({ regions, canvasSize, selection }: RegionLayerProps): ReactElement {
+  const playTapHaptic = useTapHaptic();
+
+  function handlePress({ currentTarget, nativeEvent }: GestureResponderEvent): void {
+    currentTarget.measure((_x, _y, width, _height, pageX, pageY) => {
+      const scale = width / canvasSize.width;
+      const point = {
+        x: (nativeEvent.pageX - pageX) / scale,
+        y: (nativeEvent.pageY - pageY) / scale,
+      };
+      const regionIndex = findRegionIndexAt(point, regions);
+      if (regionIndex === undefined) return;
+      playTapHaptic();
+      selection.toggleRegion(regionIndex);
+    });
+  }
+
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      testID="outline-layer"
+      disabled={selection.isDisabled}
+      onPress={handlePress}
+      style={StyleSheet.absoluteFill}
+    >
+      <SvgLayer {...canvasSize}>
+        {regions.map(
+          ({ outline }, index) =>
+            outline !== undefined &&
+            selection.isRegionSelected(index) && (
+              <G key={index} fill="none" strokeLinejoin="round">
+                <Path d={outline} stroke={FIGURE_COLORS.white} strokeWidth={7} />
+                <Path d={outline} stroke={FIGURE_COLORS.accent} strokeWidth={3.5} />
+              </G>
+            ),
+        )}
+      </SvgLayer>
+    </Pressable>
+  );
+}

@@ -1,0 +1,7 @@
+import type { FigureOf, FigureType } from '@/domain/figures/figure';
+
+export type FigureSize = 'regular' | 'compact';
+
+export interface FigureProps<Type extends FigureType> {
+  figure: FigureOf<Type>;
+}
