@@ -92,5 +92,6 @@ export function compileTopics(files: string[], contentDirectory = CONTENT_DIRECT
 export function compileTopicsOrThrow(fileOrDirectory: string): CompiledTopic[] {
   const { topics, problems } = compileTopics(listTopicFiles([fileOrDirectory]));
   if (problems.length > 0) throw new ContentError(problems);
+  if (topics.length === 0) throw new ContentError([{ rule: 'file-name', file: fileOrDirectory, message: 'The directory holds no topic file.' }]);
   return topics;
 }

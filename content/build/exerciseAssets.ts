@@ -1,6 +1,7 @@
 import { type Exercise, listItems, listRequiredAudioFiles } from '@/domain/content/exercise';
 import type { Figure } from '@/domain/figures/figure';
 import { SET_SIZE } from '@/domain/progress/attempt';
+import { listPlayableExercises } from '@/domain/sets/selectExercises';
 import { DIFFICULTIES } from '@/domain/subjects';
 
 import type { CompiledTopic } from './compileTopic';
@@ -57,11 +58,10 @@ export function listTopicPictureUses({ topic, tasks }: CompiledTopic): PictureUs
   return [...createUses(topic.picture, topic.title), ...tasks.flatMap(({ exercise }) => listPictureUses(exercise))];
 }
 
-/** True when each difficulty fills a set with exercises that need no speech, nor do their alternative routes. */
+/** True when each difficulty fills a set with the bundled tones alone. */
 export function isPlayableWithoutSpeech({ tasks, clips }: CompiledTopic): boolean {
-  const playableTasks = tasks.filter(({ exercise }) => listRequiredAudioFiles(exercise).every((file) => clips.tones.has(file)));
-  const playableIds = new Set<string | null>(playableTasks.map(({ id }) => id));
+  const exercises = tasks.map(({ exercise }) => exercise);
   return DIFFICULTIES.every(
-    (difficulty) => playableTasks.filter((task) => task.difficulty === difficulty && playableIds.has(task.altRouteId)).length >= SET_SIZE,
+    (difficulty) => listPlayableExercises(exercises, difficulty, (audioFile) => clips.tones.has(audioFile)).length >= SET_SIZE,
   );
 }

@@ -5,7 +5,7 @@ import { GRADES, SUBJECTS, TIERS } from '@/domain/subjects';
 import { selectPackTopics } from '../build/selectPackTopics';
 import { type Compilation, compileTopics } from '../build/compileTopic';
 import { listTopicFiles } from '../source/topicFiles';
-import type { LintedPack } from './rule';
+import { type LintedPack, runRules } from './rule';
 import { LINT_RULES } from './rules';
 import type { SpellChecker } from './spellChecker';
 
@@ -30,6 +30,5 @@ export function lintContent(paths: string[], topicsDirectory: string, isSpelledC
   const compilation = compileTopics(listTopicFiles(paths));
   const { topics } = compilation;
   const context = { topicsDirectory, topics, packs: listPacks(paths, topicsDirectory, compilation), isSpelledCorrectly };
-  const ruleProblems = LINT_RULES.flatMap((rule) => rule.check(context).map((finding) => ({ ...finding, rule: rule.name })));
-  return { topics, problems: [...compilation.problems, ...ruleProblems] };
+  return { topics, problems: [...compilation.problems, ...runRules(LINT_RULES, context)] };
 }

@@ -3,16 +3,17 @@ import path from 'node:path';
 
 import { hashText } from './hash';
 import { CONTENT_DIRECTORY } from './topicFiles';
+import { writeFileAtomically } from './writeFileAtomically';
+
+export const CACHE_DIRECTORY = path.join(CONTENT_DIRECTORY, '.cache');
 
 /** `key` must hold everything that the cached value depends on. */
 export function getCacheFile(namespace: string, key: string): string {
-  return path.join(CONTENT_DIRECTORY, '.cache', namespace, hashText(key));
+  return path.join(CACHE_DIRECTORY, namespace, hashText(key));
 }
 
-/** Renames a finished file into place, so that a concurrent reader never sees a partial one. */
-export function writeCacheFile(file: string, data: string | Uint8Array): void {
-  const temporaryFile = `${file}.${process.pid}`;
-  fs.mkdirSync(path.dirname(file), { recursive: true });
-  fs.writeFileSync(temporaryFile, data);
-  fs.renameSync(temporaryFile, file);
+export function readCachedText(namespace: string, key: string, createText: () => string): string {
+  const file = getCacheFile(namespace, key);
+  if (!fs.existsSync(file)) writeFileAtomically(file, createText());
+  return fs.readFileSync(file, 'utf8');
 }

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { memoize } from 'es-toolkit';
 import { type Document, isNode, parseDocument, visit } from 'yaml';
 
-import { getCacheFile, writeCacheFile } from './cache';
+import { readCachedText } from './cache';
 import { ContentError, type YamlPath } from './problem';
 
 const PARSER_SOURCE = fs.readFileSync(__filename, 'utf8');
@@ -57,9 +57,7 @@ function parseYaml(file: string, text: string): unknown {
 /** Parsing dominates the time of a build, so its result is cached by file content. */
 export function readYamlFile(file: string): unknown {
   const text = readTextFile(file);
-  const cacheFile = getCacheFile('yaml', PARSER_SOURCE + text);
-  if (!fs.existsSync(cacheFile)) writeCacheFile(cacheFile, JSON.stringify(parseYaml(file, text)));
-  return JSON.parse(fs.readFileSync(cacheFile, 'utf8'));
+  return JSON.parse(readCachedText('yaml', PARSER_SOURCE + text, () => JSON.stringify(parseYaml(file, text))));
 }
 
 /** Returns the line of the node at `path`, or of its nearest existing ancestor. */

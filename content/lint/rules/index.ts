@@ -1,5 +1,6 @@
 import type { LintRule } from '../rule';
-import { altRoute } from './altRoute';
+import { altRouteExists } from './altRouteExists';
+import { altRouteUse } from './altRouteUse';
 import { answerKey } from './answerKey';
 import { balancedMarkup } from './balancedMarkup';
 import { bothTerms } from './bothTerms';
@@ -37,4 +38,4 @@ import { trueFalseBalance } from './trueFalseBalance';
 import { uniqueId } from './uniqueId';
 import { validSvg } from './validSvg';
 
-export const LINT_RULES: LintRule[] = [altRoute, answerKey, balancedMarkup, bothTerms, competenceArea, competenceCoverage, distinctOptions, duplicateExercise, earlyEnglish, formatShare, freePackFormats, gapCount, genericHelp, germanNotation, helpRevealsAnswer, itemCount, nonReaderAnswers, pictureExists, pictureShare, playableWithoutSpeech, prerequisites, promptLength, regionalDistractor, repeatedHelp, similarOptions, spelling, splitSentence, stepCount, tapRegions, tapTargetSize, topicFormats, topicOrder, topicSize, trueEquations, trueFalseBalance, uniqueId, validSvg];
+export const LINT_RULES: LintRule[] = [altRouteExists, altRouteUse, answerKey, balancedMarkup, bothTerms, competenceArea, competenceCoverage, distinctOptions, duplicateExercise, earlyEnglish, formatShare, freePackFormats, gapCount, genericHelp, germanNotation, helpRevealsAnswer, itemCount, nonReaderAnswers, pictureExists, pictureShare, playableWithoutSpeech, prerequisites, promptLength, regionalDistractor, repeatedHelp, similarOptions, spelling, splitSentence, stepCount, tapRegions, tapTargetSize, topicFormats, topicOrder, topicSize, trueEquations, trueFalseBalance, uniqueId, validSvg];

@@ -5,7 +5,7 @@ import { attempt } from 'es-toolkit';
 import { getTopicFile, identifyTopic } from '../../source/topicFiles';
 import { topicSourceSchema } from '../../source/topicSource';
 import { readYamlFile } from '../../source/yamlFile';
-import { defineTopicRule } from '../rule';
+import { defineTopicRule, type LintContext } from '../rule';
 
 /** Lists `topicId` and its direct and indirect prerequisites. */
 function listReachableIds(topicId: string, topicsDirectory: string): Set<string> {
@@ -18,7 +18,7 @@ function listReachableIds(topicId: string, topicsDirectory: string): Set<string>
   return reachableIds;
 }
 
-export const prerequisites = defineTopicRule('prerequisites', ({ file, topic }, { topicsDirectory }) => {
+export const prerequisites = defineTopicRule('prerequisites', ({ file, topic }, { topicsDirectory }: LintContext) => {
   function describeProblem(id: string): string | undefined {
     const prerequisiteFile = getTopicFile(topicsDirectory, id);
     if (!fs.existsSync(prerequisiteFile)) return `There is no topic "${id}". Use an existing <subject>-<grade>-<slug>.`;

@@ -8,7 +8,7 @@ import type { CompiledTask } from '../../build/compileTopic';
 import { extendLocation, type YamlPath } from '../../source/problem';
 import { readTextFile } from '../../source/yamlFile';
 import { listChoices } from '../choices';
-import { defineTopicRule } from '../rule';
+import { defineTopicRule, type LintContext } from '../rule';
 import type { SpellChecker } from '../spellChecker';
 import { getTextInLanguage, listTaskTexts, type TaskText } from '../taskTexts';
 
@@ -73,7 +73,7 @@ function listUnknownWords(task: CompiledTask, isSpelledCorrectly: SpellChecker):
   return unknownWords.filter((word) => !isSyllableOrStem(word) && !computedTexts.includes(word.text));
 }
 
-export const spelling = defineTopicRule('spelling', ({ source, tasks }, context) => {
+export const spelling = defineTopicRule('spelling', ({ source, tasks }, context: LintContext) => {
   const acceptedWords = new Set(splitWords([COMMON_ACCEPTED_WORDS, ...source.acceptedWords].join(' ').toLowerCase()));
   const isSpelledCorrectly: SpellChecker = (word, language) =>
     [word, word.replace(/s$/, '')].some((form) => acceptedWords.has(form.toLowerCase())) ||
