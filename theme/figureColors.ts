@@ -13,10 +13,12 @@ export const FIGURE_COLORS = {
   header: '#DCEBFC',
   blue: '#3776CC',
   blueDark: '#24569B',
+  blueMedium: '#74A9EC',
   blueLight: '#A9CBF5',
   orange: '#F5A02E',
   orangeDark: '#A94E12',
   green: '#3F9E63',
+  violet: '#6247B5',
   highlight: '#FFE08A',
   brick: '#FFEBD6',
   brickOutline: '#C98F55',
@@ -72,4 +74,11 @@ export const BANKNOTE_COLORS = {
   5000: { face: '#FBD09E', print: '#E08A35' },
   10000: { face: '#BCE0B4', print: '#4F9E5C' },
   20000: { face: '#F3E3A1', print: '#BF9F38' },
+} as const;
+
+export const CUBE_COLORS = {
+  top: '#FDEBC4',
+  front: '#F2C57C',
+  right: '#D69A4E',
+  edge: '#7A4E1E',
 } as const;

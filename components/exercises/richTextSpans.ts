@@ -37,6 +37,13 @@ export function createRichTextSpans(markup: string, fontScale: number): TextSpan
   });
 }
 
+/** Returns the characters that `RichText` displays for `markup`. */
+export function getDisplayedText(markup: string, fontScale: number): string {
+  return createRichTextSpans(markup, fontScale)
+    .map((span) => span.shownText)
+    .join('');
+}
+
 /** Returns the text of `markup` for screen readers, which skip or spell out underscores. */
 export function describeMarkup(markup: string): string {
   return stripMarkup(markup).replaceAll(GAP_MARKER, ' Lücke ').replace(/ +/g, ' ').trim();

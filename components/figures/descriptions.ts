@@ -36,7 +36,7 @@ function repeatPhrase(phrase: string, count: number): string[] {
 }
 
 export function describeQuantity(count: number, singular: string, plural: string): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatCell(Number(count.toFixed(2)))} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns one sentence per row, for example "Zeile 1: 3, leer". */

@@ -10,9 +10,9 @@ import type { Box, Size } from './geometry';
 import { SvgLayer } from './SvgLayer';
 
 const SIZE_LIMITS = {
-  compact: { scale: 0.8, height: 116 },
-  regular: { scale: 1.25, height: 240 },
-  tall: { scale: 1.25, height: 440 },
+  compact: { scale: 0.8, height: 116, tallHeight: 180 },
+  regular: { scale: 1.25, height: 240, tallHeight: 330 },
+  tappable: { scale: 1.25, height: 400, tallHeight: 460 },
 };
 
 export interface PlacedPicture {
@@ -29,6 +29,8 @@ interface FigureCanvasProps extends Size {
   pictures?: readonly PlacedPicture[];
   /** Raises the height limit, for figures whose details would become too small. */
   isTall?: boolean;
+  /** Multiplies the largest scale, for figures that are drawn in small units. */
+  magnification?: number;
   /** A view below the SVG content. */
   background?: ReactNode;
   /** SVG content below the pictures. */
@@ -45,6 +47,7 @@ export function FigureCanvas({
   regions = [],
   pictures = [],
   isTall = false,
+  magnification = 1,
   background,
   children,
   overlay,
@@ -52,9 +55,10 @@ export function FigureCanvas({
   const { isCompact, selection } = useFigureOptions();
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const canvasSize = { width, height };
-  const fullSizeLimits = isTall || selection ? SIZE_LIMITS.tall : SIZE_LIMITS.regular;
+  const fullSizeLimits = selection ? SIZE_LIMITS.tappable : SIZE_LIMITS.regular;
   const limits = isCompact ? SIZE_LIMITS.compact : fullSizeLimits;
-  const maxWidth = width * Math.min(limits.scale, limits.height / height);
+  const maxHeight = isTall ? limits.tallHeight : limits.height;
+  const maxWidth = width * Math.min(limits.scale * magnification, maxHeight / height);
   const scale = (measuredWidth ?? maxWidth) / width;
 
   return (

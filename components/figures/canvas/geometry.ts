@@ -26,14 +26,22 @@ export function insetBox({ x, y, width, height }: Box, inset: number): Box {
   return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
 }
 
+export function areBoxesOverlapping(a: Box, b: Box): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
 /** `degrees` runs clockwise from the top. */
 export function getPolarPoint(center: Point, radius: number, degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
   return { x: center.x + radius * Math.sin(radians), y: center.y - radius * Math.cos(radians) };
 }
 
+function formatPoint({ x, y }: Point): string {
+  return `${x.toFixed(2)} ${y.toFixed(2)}`;
+}
+
 export function createLinePath(...points: Point[]): string {
-  return `M${points.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}`;
+  return `M${points.map(formatPoint).join('L')}`;
 }
 
 export function createPolygonPath(...points: Point[]): string {
@@ -47,9 +55,23 @@ export function createSectorPath(
   startDegrees: number,
   endDegrees: number,
 ): string {
-  const arcs = [(startDegrees + endDegrees) / 2, endDegrees].map((degrees) => {
-    const { x, y } = getPolarPoint(center, radius, degrees);
-    return `A${radius} ${radius} 0 0 1 ${x.toFixed(2)} ${y.toFixed(2)}`;
-  });
+  const arcs = [(startDegrees + endDegrees) / 2, endDegrees].map(
+    (degrees) =>
+      `A${radius} ${radius} 0 0 1 ${formatPoint(getPolarPoint(center, radius, degrees))}`,
+  );
   return `${createLinePath(center, getPolarPoint(center, radius, startDegrees))}${arcs.join('')}Z`;
+}
+
+/** The segment spans at most 180 degrees. */
+export function createRingSegmentPath(
+  center: Point,
+  { inner, outer }: { inner: number; outer: number },
+  startDegrees: number,
+  endDegrees: number,
+): string {
+  const formatCorner = (radius: number, degrees: number): string =>
+    formatPoint(getPolarPoint(center, radius, degrees));
+  const outerArc = `M${formatCorner(outer, startDegrees)}A${outer} ${outer} 0 0 1 ${formatCorner(outer, endDegrees)}`;
+  const innerArc = `L${formatCorner(inner, endDegrees)}A${inner} ${inner} 0 0 0 ${formatCorner(inner, startDegrees)}`;
+  return `${outerArc}${innerArc}Z`;
 }

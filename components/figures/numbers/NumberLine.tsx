@@ -10,7 +10,7 @@ import { FigureCell } from '../canvas/FigureCell';
 import { FigureText } from '../canvas/FigureText';
 import { createLinePath, getCenter } from '../canvas/geometry';
 import { STANDARD_WIDTH } from '../canvas/layout';
-import { describeCell, joinSentences } from '../descriptions';
+import { describeCell, describeQuantity, joinSentences } from '../descriptions';
 import { useFigureOptions } from '../FigureContext';
 import type { FigureProps } from '../types';
 import {
@@ -34,8 +34,7 @@ function describePosition(
   if (distance === 0) return `bei ${reference}`;
   const direction = `${distance > 0 ? 'rechts' : 'links'} von ${reference}`;
   if (tickStep === undefined) return direction;
-  const tickCount = Number((Math.abs(distance) / tickStep).toFixed(1));
-  return `${describeCell(tickCount)} ${tickCount === 1 ? 'Strich' : 'Striche'} ${direction}`;
+  return `${describeQuantity(Math.abs(distance) / tickStep, 'Strich', 'Striche')} ${direction}`;
 }
 
 function describeNumberLine(figure: FigureOf<'numberLine'>): string {

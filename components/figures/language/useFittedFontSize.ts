@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+
+import { STANDARD_WIDTH } from '../canvas/layout';
+import { fitFontSize } from '../canvas/textMetrics';
+
+interface FittedFont {
+  textStyle: { fontSize: number; lineHeight: number };
+  /** For the view whose width limits the text. */
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+const MIN_FONT_SIZE = 15;
+
+/** Reduces `maxFontSize` until each of `words` fits one line at the system's font scale. */
+export function useFittedFontSize(words: readonly string[], maxFontSize: number): FittedFont {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(STANDARD_WIDTH);
+  const fontSize = Math.max(
+    MIN_FONT_SIZE,
+    Math.floor(fitFontSize(words, width / fontScale, maxFontSize)),
+  );
+  return {
+    textStyle: { fontSize, lineHeight: fontSize + 10 },
+    onLayout: (event) => setWidth(event.nativeEvent.layout.width),
+  };
+}
