@@ -38,9 +38,11 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export type Typography = Record<TextVariant, TextToken>;
 
-const LARGE_FONT_SIZE = 22;
-
-/** Limits the system's text scaling. Large text scales less, so long German words fit a line. */
+/** Limits the system's text scaling. Larger text scales less, so long German words fit a line. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE ? 1.5 : 2;
+  const { fontSize } = TYPOGRAPHY[variant];
+  if (fontSize >= TYPOGRAPHY.title.fontSize) {
+    return 1.5;
+  }
+  return fontSize > TYPOGRAPHY.body.fontSize ? 1.8 : 2;
 }

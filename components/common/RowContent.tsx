@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme, type Tone } from '@/theme';
 
@@ -28,21 +29,31 @@ export function RowContent({
   trailing,
 }: RowContentProps): ReactElement {
   const styles = useStyles(createStyles);
-  return (
-    <View style={styles.row}>
-      {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
-      <View style={styles.texts}>
-        <AppText variant="subtitle" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
+  const isTextLarge = useIsTextLarge();
+  const picture = icon ? <IconCircle icon={icon} tone={tone} /> : leading;
+  const isStacked = isTextLarge && Boolean(picture);
+  const texts = (
+    <View>
+      <AppText variant="subtitle" color={tone === 'danger' ? 'danger' : 'text'}>
+        {title}
+      </AppText>
+      {description !== undefined && (
+        <AppText variant="detail" color="textSecondary">
+          {description}
         </AppText>
-        {description !== undefined && (
-          <AppText variant="detail" color="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
-      {trailing}
+      )}
     </View>
+  );
+
+  return (
+    <>
+      <View style={styles.row}>
+        {picture}
+        <View style={styles.texts}>{!isStacked && texts}</View>
+        {Boolean(trailing) && <View>{trailing}</View>}
+      </View>
+      {isStacked && texts}
+    </>
   );
 }
 

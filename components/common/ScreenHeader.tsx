@@ -8,6 +8,9 @@ import { SIZES, type Theme } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** The header does not scroll, so its title scales less than the content. */
+const MAX_TITLE_FONT_SCALE = 1.25;
+
 export interface ScreenHeaderProps {
   title?: string;
   /** Shows the back button. Without it the title is larger. */
@@ -23,7 +26,11 @@ export function ScreenHeader({ title, onBack, headerRight }: ScreenHeaderProps):
       {onBack && <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />}
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant={onBack ? 'title' : 'heading'}>
+          <AppText
+            role="heading"
+            variant={onBack ? 'title' : 'heading'}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
 import { useTapHaptic } from '@/hooks/useTapHaptic';
 import { useTheme } from '@/hooks/useTheme';
@@ -23,6 +24,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   const playTapHaptic = useTapHaptic();
 
   function toggleValue(): void {
@@ -31,18 +33,22 @@ export function SwitchRow({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={isTextLarge ? styles.stack : styles.row}>
       {/* The text widens the touch target. Screen readers get the switch alone. */}
       <Pressable
         aria-hidden
         tabIndex={-1}
         disabled={isDisabled}
         onPress={toggleValue}
-        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          isTextLarge ? styles.stackContent : styles.rowContent,
+          pressed && styles.pressed,
+        ]}
       >
         <RowContent {...content} />
       </Pressable>
       <Switch
+        accessible
         accessibilityLabel={content.title}
         accessibilityHint={content.description}
         disabled={isDisabled}
@@ -58,7 +64,9 @@ export function SwitchRow({
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    content: { flex: 1 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    rowContent: { flex: 1 },
+    stack: { alignItems: 'flex-start', gap: spacing.sm },
+    stackContent: { alignSelf: 'stretch' },
     pressed: { opacity: 0.75 },
   });

@@ -33,7 +33,7 @@ export const common = {
     religionEthics: 'Miteinander-Dorf',
   },
   difficulty: 'Schwierigkeit',
-  difficulties: { 1: 'Leicht', 2: 'Mittel', 3: 'Knifflig' },
+  difficulties: { '1': 'Leicht', '2': 'Mittel', '3': 'Knifflig' },
   actions: {
     add: 'Hinzufügen',
     back: 'Zurück',
@@ -55,7 +55,13 @@ export const common = {
     error: 'Das hat nicht geklappt',
     loading: 'Wird geladen',
     noConnection: 'Keine Verbindung',
+    saveFailed: 'Das Speichern hat nicht geklappt. Vielleicht ist der Speicher voll.',
     saved: 'Gespeichert',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben sind noch nicht gespeichert.',
+    keepEditing: 'Weiter bearbeiten',
   },
   keypad: { backspace: 'Letzte Ziffer löschen', comma: 'Komma' },
   password: { hide: 'Passwort verbergen', show: 'Passwort anzeigen' },

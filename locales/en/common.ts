@@ -35,7 +35,7 @@ export const common: typeof german = {
     religionEthics: 'Together Village',
   },
   difficulty: 'Difficulty',
-  difficulties: { 1: 'Easy', 2: 'Medium', 3: 'Tricky' },
+  difficulties: { '1': 'Easy', '2': 'Medium', '3': 'Tricky' },
   actions: {
     add: 'Add',
     back: 'Back',
@@ -57,7 +57,13 @@ export const common: typeof german = {
     error: 'That did not work',
     loading: 'Loading',
     noConnection: 'No connection',
+    saveFailed: 'That could not be saved. The storage may be full.',
     saved: 'Saved',
+  },
+  discard: {
+    title: 'Discard changes?',
+    message: 'Your entries have not been saved.',
+    keepEditing: 'Keep editing',
   },
   keypad: { backspace: 'Delete last digit', comma: 'Comma' },
   password: { hide: 'Hide password', show: 'Show password' },
