@@ -1,10 +1,38 @@
 import { z } from 'zod';
 
 const adjectiveIdSchema = z.enum([
-  'swift', 'brave', 'clever', 'merry', 'kind', 'curious', 'calm', 'bright', 'gentle', 'lively', 'funny', 'strong', 'alert', 'sunny',
+  'swift',
+  'brave',
+  'clever',
+  'merry',
+  'kind',
+  'curious',
+  'calm',
+  'bright',
+  'gentle',
+  'lively',
+  'funny',
+  'strong',
+  'alert',
+  'sunny',
 ]);
 export const avatarIdSchema = z.enum([
-  'fox', 'panda', 'hedgehog', 'whale', 'rabbit', 'cat', 'dog', 'lion', 'frog', 'penguin', 'turtle', 'koala', 'otter', 'bear', 'tiger', 'dolphin',
+  'fox',
+  'panda',
+  'hedgehog',
+  'whale',
+  'rabbit',
+  'cat',
+  'dog',
+  'lion',
+  'frog',
+  'penguin',
+  'turtle',
+  'koala',
+  'otter',
+  'bear',
+  'tiger',
+  'dolphin',
 ]);
 export const pseudonymSchema = z.templateLiteral([adjectiveIdSchema, '-', avatarIdSchema]);
 

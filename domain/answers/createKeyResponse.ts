@@ -9,7 +9,9 @@ function findIndex(items: Item[], value: string | undefined): number {
 function findDistinctIndexes(items: Item[], values: string[]): number[] {
   const indexes: number[] = [];
   for (const value of values) {
-    indexes.push(items.findIndex((item, index) => item.value === value && !indexes.includes(index)));
+    indexes.push(
+      items.findIndex((item, index) => item.value === value && !indexes.includes(index)),
+    );
   }
   return indexes;
 }
@@ -32,17 +34,28 @@ export function createKeyResponse(exercise: Exercise): ExerciseResponse {
     case 'numberInput':
       return String(exercise.answer).replace('.', ',');
     case 'clozeSelect':
-      return exercise.gapOptions.map((options, index) => findIndex(options, exercise.answer[index]));
+      return exercise.gapOptions.map((options, index) =>
+        findIndex(options, exercise.answer[index]),
+      );
     case 'dragOrder':
       return findDistinctIndexes(exercise.items, exercise.answer);
     case 'matchPairs':
       return zipIndexes(
-        findDistinctIndexes(exercise.leftItems, exercise.answer.map(([left]) => left)),
-        findDistinctIndexes(exercise.rightItems, exercise.answer.map(([, right]) => right)),
+        findDistinctIndexes(
+          exercise.leftItems,
+          exercise.answer.map(([left]) => left),
+        ),
+        findDistinctIndexes(
+          exercise.rightItems,
+          exercise.answer.map(([, right]) => right),
+        ),
       );
     case 'sorting':
       return zipIndexes(
-        findDistinctIndexes(exercise.items, exercise.answer.map(([item]) => item)),
+        findDistinctIndexes(
+          exercise.items,
+          exercise.answer.map(([item]) => item),
+        ),
         exercise.answer.map(([, category]) => findIndex(exercise.categories, category)),
       );
     case 'sequenceRhythm':

@@ -37,7 +37,10 @@ function evaluatePairs(
   answer: [string, string][],
 ): Evaluation {
   if (pairs.length < sources.length) return 'incomplete';
-  const valuePairs = pairs.map(([source, target]) => [sources[source]?.value, targets[target]?.value]);
+  const valuePairs = pairs.map(([source, target]) => [
+    sources[source]?.value,
+    targets[target]?.value,
+  ]);
   return compareMultisets(valuePairs, answer);
 }
 
@@ -77,7 +80,10 @@ const EVALUATORS: Evaluators = {
     if (regionIds.length === 0) return 'incomplete';
     // Any choice of coins and notes with the expected total is correct.
     if (figure.type === 'money') {
-      return compareSequences([sumCents(figure.cents, regionIds)], [sumCents(figure.cents, answer)]);
+      return compareSequences(
+        [sumCents(figure.cents, regionIds)],
+        [sumCents(figure.cents, answer)],
+      );
     }
     return compareMultisets(regionIds, answer);
   },

@@ -50,6 +50,9 @@ export function createInitialResponse(exercise: Exercise): ExerciseResponse {
 const ARRANGEMENT_FORMATS: ExerciseFormat[] = ['dragOrder', 'matchPairs', 'sorting'];
 
 /** After a wrong answer an arrangement stays, while a selection or typed number clears. */
-export function createRetryResponse(exercise: Exercise, response: ExerciseResponse): ExerciseResponse {
+export function createRetryResponse(
+  exercise: Exercise,
+  response: ExerciseResponse,
+): ExerciseResponse {
   return ARRANGEMENT_FORMATS.includes(exercise.format) ? response : createInitialResponse(exercise);
 }

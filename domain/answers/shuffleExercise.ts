@@ -13,7 +13,10 @@ function shuffleItemLists(exercise: Exercise, random: Random): Exercise {
     case 'listenAndChoose':
       return { ...exercise, options: random.shuffleItems(exercise.options) };
     case 'clozeSelect':
-      return { ...exercise, gapOptions: exercise.gapOptions.map((options) => random.shuffleItems(options)) };
+      return {
+        ...exercise,
+        gapOptions: exercise.gapOptions.map((options) => random.shuffleItems(options)),
+      };
     case 'dragOrder':
     case 'sorting':
       return { ...exercise, items: random.shuffleItems(exercise.items) };
@@ -21,7 +24,9 @@ function shuffleItemLists(exercise: Exercise, random: Random): Exercise {
       return { ...exercise, rightItems: random.shuffleItems(exercise.rightItems) };
     case 'sequenceRhythm':
       // Pads keep their order, like the bars of an instrument, unless it spells the answer.
-      return startsSolved(exercise) ? { ...exercise, pads: random.shuffleItems(exercise.pads) } : exercise;
+      return startsSolved(exercise)
+        ? { ...exercise, pads: random.shuffleItems(exercise.pads) }
+        : exercise;
     case 'trueFalse':
     case 'numberInput':
     case 'tapImage':
@@ -33,7 +38,12 @@ function startsSolved(exercise: Exercise): boolean {
   switch (exercise.format) {
     case 'dragOrder':
     case 'sequenceRhythm':
-      return evaluateResponse(exercise, exercise.answer.map((_, index) => index)) === 'correct';
+      return (
+        evaluateResponse(
+          exercise,
+          exercise.answer.map((_, index) => index),
+        ) === 'correct'
+      );
     case 'matchPairs': {
       const adjacentPairs = exercise.leftItems.map((_, index): IndexPair => [index, index]);
       return evaluateResponse(exercise, adjacentPairs) === 'correct';

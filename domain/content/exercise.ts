@@ -49,8 +49,16 @@ const baseSchema = z.object({
 });
 
 export const exerciseSchema = z.discriminatedUnion('format', [
-  baseSchema.extend({ format: z.literal('singleChoice'), options: itemsSchema, answer: z.string() }),
-  baseSchema.extend({ format: z.literal('multipleChoice'), options: itemsSchema, answer: valuesSchema }),
+  baseSchema.extend({
+    format: z.literal('singleChoice'),
+    options: itemsSchema,
+    answer: z.string(),
+  }),
+  baseSchema.extend({
+    format: z.literal('multipleChoice'),
+    options: itemsSchema,
+    answer: valuesSchema,
+  }),
   baseSchema.extend({
     format: z.literal('listenAndChoose'),
     listenAudioFile: audioFileSchema,
@@ -93,7 +101,11 @@ export const exerciseSchema = z.discriminatedUnion('format', [
     /** Ids of all regions to tap. */
     answer: valuesSchema,
   }),
-  baseSchema.extend({ format: z.literal('sequenceRhythm'), pads: itemsSchema, answer: valuesSchema }),
+  baseSchema.extend({
+    format: z.literal('sequenceRhythm'),
+    pads: itemsSchema,
+    answer: valuesSchema,
+  }),
 ]);
 
 export type Item = z.infer<typeof itemSchema>;

@@ -23,7 +23,8 @@ function splitTokens(notation: string): string[] {
 export const notationSchema = z
   .string()
   .refine(
-    (notation) => splitTokens(notation).every((token) => token === BAR_LINE || NOTE_PATTERN.test(token)),
+    (notation) =>
+      splitTokens(notation).every((token) => token === BAR_LINE || NOTE_PATTERN.test(token)),
     'Expected notes such as "C4 F#4/8 r/8 x/2.!f |", separated by spaces',
   );
 

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
 import { pictureIdSchema } from '../figures/fields';
-import { type Grade, gradeSchema, type Subject, subjectSchema, type Tier, tierSchema } from '../subjects';
+import {
+  type Grade,
+  gradeSchema,
+  type Subject,
+  subjectSchema,
+  type Tier,
+  tierSchema,
+} from '../subjects';
 import { exerciseSchema } from './exercise';
 
 export const PACK_FORMAT_VERSION = 1;

@@ -27,7 +27,18 @@ export const toneShapesSchema = z.strictObject({
 
 /** Clockwise from the top. The six-part wheel has every second entry. */
 export const COLOR_WHEEL_NAMES = [
-  'Gelb', 'Gelborange', 'Orange', 'Rotorange', 'Rot', 'Rotviolett', 'Violett', 'Blauviolett', 'Blau', 'Blaugrün', 'Grün', 'Gelbgrün',
+  'Gelb',
+  'Gelborange',
+  'Orange',
+  'Rotorange',
+  'Rot',
+  'Rotviolett',
+  'Violett',
+  'Blauviolett',
+  'Blau',
+  'Blaugrün',
+  'Grün',
+  'Gelbgrün',
 ] as const;
 
 /** Segments are tap regions, by name. */
@@ -43,7 +54,10 @@ export const colorWheelSchema = z.strictObject({
 export const swatchesSchema = z.strictObject({
   type: z.literal('swatches'),
   /** A swatch without `hex` is a "?". */
-  swatches: z.array(z.strictObject({ label: labelSchema, hex: hexColorSchema.optional() })).min(1).max(8),
+  swatches: z
+    .array(z.strictObject({ label: labelSchema, hex: hexColorSchema.optional() }))
+    .min(1)
+    .max(8),
   /** Draws "a + b = c". */
   isMixture: z.boolean().optional(),
   /** Without it all swatches stand in one row. Tapping needs at most 4 columns. */

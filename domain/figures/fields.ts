@@ -9,6 +9,16 @@ export const hexColorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
 export const cellSchema = z.union([z.string(), z.number()]);
 
 export const colorNameSchema = z.enum([
-  'red', 'blue', 'yellow', 'green', 'orange', 'violet', 'pink', 'brown', 'black', 'white', 'gray',
+  'red',
+  'blue',
+  'yellow',
+  'green',
+  'orange',
+  'violet',
+  'pink',
+  'brown',
+  'black',
+  'white',
+  'gray',
 ]);
 export type ColorName = z.infer<typeof colorNameSchema>;

@@ -3,8 +3,26 @@ import { z } from 'zod';
 import { colorNameSchema, countSchema, labelSchema } from './fields';
 
 export const shapeNameSchema = z.enum([
-  'circle', 'oval', 'triangle', 'rightTriangle', 'square', 'rectangle', 'rhombus', 'trapezoid', 'parallelogram', 'pentagon', 'hexagon', 'star', 'heart',
-  'cube', 'cuboid', 'sphere', 'cylinder', 'cone', 'pyramid', 'placeholder',
+  'circle',
+  'oval',
+  'triangle',
+  'rightTriangle',
+  'square',
+  'rectangle',
+  'rhombus',
+  'trapezoid',
+  'parallelogram',
+  'pentagon',
+  'hexagon',
+  'star',
+  'heart',
+  'cube',
+  'cuboid',
+  'sphere',
+  'cylinder',
+  'cone',
+  'pyramid',
+  'placeholder',
 ]);
 export type ShapeName = z.infer<typeof shapeNameSchema>;
 
@@ -36,7 +54,10 @@ export const gridSchema = z.strictObject({
    * g green, o orange, v violet, k black. A capital letter or digit is printed on a tinted square.
    * Squares are tap regions, named "A1" (column, row); that needs at most 5 columns.
    */
-  rows: z.array(z.string().regex(/^[.?rbygovkA-Z0-9]{1,12}$/)).min(1).max(12),
+  rows: z
+    .array(z.string().regex(/^[.?rbygovkA-Z0-9]{1,12}$/))
+    .min(1)
+    .max(12),
   /** A mirror line through the centre. */
   axis: z.enum(['vertical', 'horizontal', 'diagonal']).optional(),
   hasCoordinates: z.boolean().optional(),
@@ -45,7 +66,10 @@ export const gridSchema = z.strictObject({
 export const cubeBuildingSchema = z.strictObject({
   type: z.literal('cubeBuilding'),
   /** The building plan: cubes per square, back row first. */
-  heights: z.array(z.array(countSchema.max(4)).min(1).max(4)).min(1).max(4),
+  heights: z
+    .array(z.array(countSchema.max(4)).min(1).max(4))
+    .min(1)
+    .max(4),
 });
 
 export const COMPASS_POINTS = ['N', 'O', 'S', 'W'] as const;

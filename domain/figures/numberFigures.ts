@@ -38,8 +38,13 @@ export const numberLineSchema = z.strictObject({
   tickStep: z.number().positive().optional(),
   labeledValues: z.array(z.number()),
   /** Pins above the line. Tap regions, by `label`. */
-  markers: z.array(z.strictObject({ value: z.number(), label: labelSchema })).max(4).optional(),
-  jumps: z.array(z.strictObject({ from: z.number(), to: z.number(), label: z.string() })).optional(),
+  markers: z
+    .array(z.strictObject({ value: z.number(), label: labelSchema }))
+    .max(4)
+    .optional(),
+  jumps: z
+    .array(z.strictObject({ from: z.number(), to: z.number(), label: z.string() }))
+    .optional(),
 });
 
 /** The whole chart, or the excerpt whose top left field is `firstNumber`. */
@@ -78,7 +83,10 @@ export const numberWallSchema = z.strictObject({
 export const numberHouseSchema = z.strictObject({
   type: z.literal('numberHouse'),
   roof: cellSchema,
-  rows: z.array(z.tuple([cellSchema, cellSchema])).min(1).max(5),
+  rows: z
+    .array(z.tuple([cellSchema, cellSchema]))
+    .min(1)
+    .max(5),
 });
 
 export const dotArraySchema = z.strictObject({

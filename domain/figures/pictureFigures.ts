@@ -20,7 +20,19 @@ export const sceneCellSchema = z.strictObject({
  */
 export const sceneSchema = z.strictObject({
   type: z.literal('scene'),
-  backdrop: z.enum(['plain', 'meadow', 'forest', 'water', 'snow', 'night', 'street', 'room', 'shelf', 'gym', 'stage']),
+  backdrop: z.enum([
+    'plain',
+    'meadow',
+    'forest',
+    'water',
+    'snow',
+    'night',
+    'street',
+    'room',
+    'shelf',
+    'gym',
+    'stage',
+  ]),
   rows: z.array(z.array(sceneCellSchema.nullable()).min(1).max(8)).min(1).max(4),
 });
 

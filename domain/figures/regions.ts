@@ -20,7 +20,9 @@ function identifyByPosition(values: readonly string[]): FigureRegion[] {
 
 function listChartNumbers(chart: FigureOf<'hundredChart'>): string[] {
   return Array.from({ length: chart.rowCount * chart.columnCount }, (_, index) =>
-    String(chart.firstNumber + 10 * Math.floor(index / chart.columnCount) + (index % chart.columnCount)),
+    String(
+      chart.firstNumber + 10 * Math.floor(index / chart.columnCount) + (index % chart.columnCount),
+    ),
   );
 }
 
