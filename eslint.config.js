@@ -23,6 +23,7 @@ module.exports = defineConfig([
   globalIgnores([
     '**/.expo',
     '**/dist',
+    '**/*.generated.ts',
     'android',
     'assets',
     'coverage',

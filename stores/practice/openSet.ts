@@ -1,0 +1,66 @@
+import { formatLocalDate } from '@/domain/dates';
+import { getTopicProgress } from '@/domain/progress/progress';
+import { isReviewDue } from '@/domain/progress/review';
+import { createRandom } from '@/domain/random';
+import {
+  createSet,
+  type ExerciseSet,
+  isSetFinished,
+  isSetStarted,
+} from '@/domain/sets/exerciseSet';
+import { listPlayableExercises, selectExercises } from '@/domain/sets/selectExercises';
+import type { Services } from '@/services/services';
+
+import type { TopicContent } from '../contentStore';
+import type { PracticeState } from './practiceStore';
+
+export type SetRequest = Pick<ExerciseSet, 'profileId' | 'topicId' | 'difficulty' | 'assignmentId'>;
+
+/** Lists the started, unfinished sets of a topic or assignment, most recent first. */
+export function listResumableSets(
+  sets: ExerciseSet[],
+  topicId: string,
+  assignmentId: string | null,
+): ExerciseSet[] {
+  return sets.filter(
+    (set) =>
+      set.topicId === topicId &&
+      set.assignmentId === assignmentId &&
+      isSetStarted(set) &&
+      !isSetFinished(set),
+  );
+}
+
+/** Returns the set to resume for `request`, or a new one. */
+export function openSet(
+  request: SetRequest,
+  content: TopicContent,
+  { sets, progress }: Pick<PracticeState, 'sets' | 'progress'>,
+  { createId, getCurrentTime }: Pick<Services, 'createId' | 'getCurrentTime'>,
+): ExerciseSet {
+  const candidates = listPlayableExercises(
+    content.exercises,
+    request.difficulty,
+    (audioFile) => content.getAudioSource(audioFile) !== null,
+  );
+  const candidateIds = candidates.map(({ id }) => id);
+  // Removing or updating a pack can take away exercises that a stored set still needs.
+  const resumableSet = listResumableSets(sets, request.topicId, request.assignmentId).find(
+    (set) =>
+      set.difficulty === request.difficulty &&
+      set.exerciseIds.slice(set.exerciseIndex).every((id) => candidateIds.includes(id)),
+  );
+  if (resumableSet) return resumableSet;
+
+  const id = createId();
+  const topicProgress = getTopicProgress(progress, request.topicId);
+  return createSet({
+    ...request,
+    id,
+    attemptId: createId(),
+    isReview: isReviewDue(topicProgress, formatLocalDate(getCurrentTime())),
+    exerciseIds: selectExercises(candidates, topicProgress, createRandom(id)).map(
+      (exercise) => exercise.id,
+    ),
+  });
+}

@@ -1,0 +1,59 @@
+import type { Services } from '@/services/services';
+
+import { createSessionStore, type SessionStore } from './account/sessionStore';
+import { type ActivePacksStore, createActivePacksStore } from './activePacksStore';
+import { type AdultGateStore, createAdultGateStore } from './adultGateStore';
+import { type ClassLinksStore, createClassLinksStore } from './classLinksStore';
+import { type ContentStore, createContentStore } from './contentStore';
+import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { createProfilesStore, type ProfilesStore } from './profilesStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createSyncStore, type SyncStore } from './sync/syncStore';
+
+/** All state that one device owns. */
+export interface Stores {
+  activePacks: ActivePacksStore;
+  adultGate: AdultGateStore;
+  classLinks: ClassLinksStore;
+  content: ContentStore;
+  entitlement: EntitlementStore;
+  familySession: SessionStore;
+  profiles: ProfilesStore;
+  settings: SettingsStore;
+  sync: SyncStore;
+  teacherSession: SessionStore;
+}
+
+export function createStores(services: Services): Stores {
+  const classLinks = createClassLinksStore(services);
+  const familySession = createSessionStore(services, 'parent');
+  const profiles = createProfilesStore(services, () => sync.requestSync());
+  const sync = createSyncStore(services, { classLinks, familySession, profiles });
+  return {
+    activePacks: createActivePacksStore(services),
+    adultGate: createAdultGateStore(services),
+    classLinks,
+    content: createContentStore(services),
+    entitlement: createEntitlementStore(services),
+    familySession,
+    profiles,
+    settings: createSettingsStore(services),
+    sync,
+    teacherSession: createSessionStore(services, 'teacher'),
+  };
+}
+
+/** Reads every stored value from the device. After a failure it can be called again. */
+export async function loadStores(stores: Stores): Promise<void> {
+  await Promise.all([
+    stores.activePacks.load(),
+    stores.adultGate.load(),
+    stores.classLinks.load(),
+    stores.content.load(),
+    stores.entitlement.load(),
+    stores.familySession.load(),
+    stores.profiles.load(),
+    stores.settings.load(),
+    stores.teacherSession.load(),
+  ]);
+}
