@@ -1,18 +1,47 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useStore } from 'zustand';
 
-import { EmptyState } from '@/components/common/EmptyState';
-import { Screen } from '@/components/common/Screen';
+import { ServicesContext, StoresContext } from '@/context/AppContext';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { getDeviceLanguage } from '@/locales/deviceLanguage';
+import { setLanguage } from '@/locales/i18n';
+import type { Services } from '@/services/services';
+import { createStores, loadStores } from '@/stores/stores';
 
 import { AppProviders } from './AppProviders';
+import { BackgroundTasks } from './BackgroundTasks';
+import { RootNavigator } from './navigation/RootNavigator';
+import { QueryProvider } from './QueryProvider';
+import { RecoveryScreen } from './screens/RecoveryScreen';
 
-export function App(): ReactElement {
-  const { t } = useTranslation();
+export function App({ services }: { services: Services }): ReactElement {
+  const [stores] = useState(() => createStores(services));
+  const { status, retry } = useAsyncValue(() => loadStores(stores));
+  const language = useStore(stores.settings, (settings) => settings.language);
+
+  useLayoutEffect(() => setLanguage(language ?? getDeviceLanguage()), [language]);
+
   return (
-    <AppProviders>
-      <Screen>
-        <EmptyState title={t('appName')} />
-      </Screen>
-    </AppProviders>
+    <ServicesContext value={services}>
+      <StoresContext value={stores}>
+        <AppProviders isLoading={status === 'loading'}>
+          {status === 'failed' ? (
+            <RecoveryScreen cause="storage" onRetry={retry} />
+          ) : (
+            <ErrorBoundary
+              fallbackRender={({ resetErrorBoundary }) => (
+                <RecoveryScreen cause="render" onRetry={resetErrorBoundary} />
+              )}
+            >
+              <QueryProvider>
+                <RootNavigator />
+                <BackgroundTasks />
+              </QueryProvider>
+            </ErrorBoundary>
+          )}
+        </AppProviders>
+      </StoresContext>
+    </ServicesContext>
   );
 }

@@ -16,14 +16,19 @@ void SplashScreen.preventAutoHideAsync();
 setLanguage(getDeviceLanguage());
 
 interface AppProvidersProps {
+  /** Keeps the splash screen while data loads. */
+  isLoading?: boolean;
   children: ReactNode;
 }
 
 /** Keeps the splash screen until the fonts are ready, then provides gestures, insets and theme. */
-export function AppProviders({ children }: AppProvidersProps): ReactElement | null {
+export function AppProviders({
+  isLoading = false,
+  children,
+}: AppProvidersProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   // After a font error the app starts with the system font.
-  const isReady = areFontsLoaded || fontError !== null;
+  const isReady = !isLoading && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) {

@@ -1,0 +1,54 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Difficulty, Subject } from '@/domain/subjects';
+
+export type RootRoutes = {
+  RoleChoice: undefined;
+  ProfilePicker: undefined;
+  Child: { profileId: string };
+  Parent: NavigatorScreenParams<ParentRoutes> | undefined;
+  Teacher: undefined;
+};
+
+export type ChildRoutes = {
+  Tabs: NavigatorScreenParams<ChildTabRoutes> | undefined;
+  World: { subject: Subject };
+  /** Without `difficulty`, an unfinished set resumes or the profile's default applies. */
+  Player: { topicId: string; difficulty?: Difficulty; assignmentId?: string };
+};
+
+export type ChildTabRoutes = {
+  Today: undefined;
+  Subjects: undefined;
+  Stars: undefined;
+};
+
+export type ParentRoutes = {
+  ParentHome: undefined;
+  Profiles: undefined;
+  ProfileEditor: { profileId: string } | undefined;
+  Downloads: undefined;
+  Subscription: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;
+
+export type ChildScreenProps<Name extends keyof ChildRoutes> = CompositeScreenProps<
+  NativeStackScreenProps<ChildRoutes, Name>,
+  RootScreenProps<'Child'>
+>;
+
+export type ChildTabScreenProps<Name extends keyof ChildTabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<ChildTabRoutes, Name>,
+  ChildScreenProps<'Tabs'>
+>;
+
+export type ParentScreenProps<Name extends keyof ParentRoutes> = CompositeScreenProps<
+  NativeStackScreenProps<ParentRoutes, Name>,
+  RootScreenProps<'Parent'>
+>;

@@ -1,0 +1,103 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OutfitTile } from '@/components/child/OutfitTile';
+import { SceneScreen } from '@/components/child/SceneScreen';
+import { WideColumn } from '@/components/child/WideColumn';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Grid } from '@/components/common/Grid';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { showSaveError } from '@/components/common/showSaveError';
+import { Owl } from '@/components/owl/Owl';
+import { StarIcon } from '@/components/rewards/StarIcon';
+import { NightScene } from '@/components/worlds/NightScene';
+import { findNextOutfit, isOutfitUnlocked, OUTFIT_IDS, OUTFIT_THRESHOLDS } from '@/domain/outfits';
+import { getTotalStars } from '@/domain/progress/progress';
+import { useChildProfile } from '@/hooks/useChildProfile';
+import { useColumnCount } from '@/hooks/useColumnCount';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useOwlSpeech } from '@/hooks/useOwlSpeech';
+import { useProgress } from '@/hooks/useProgress';
+import { useStores } from '@/hooks/useStores';
+import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
+import type { Theme } from '@/theme';
+
+export function StarsScreen(): ReactElement {
+  const { t } = useTranslation(['child', 'rewards']);
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isNarrow = useIsNarrow();
+  const columnCount = useColumnCount(105, [2, 3, 5, 7]);
+  const { profiles } = useStores();
+  const profile = useChildProfile();
+  const stars = getTotalStars(useProgress(profile.id));
+  const nextOutfitId = findNextOutfit(stars);
+  const goal = nextOutfitId
+    ? t('stars.next', { name: t(`outfits.${nextOutfitId}`) })
+    : t('stars.complete');
+  useOwlSpeech(t('stars.spoken', { count: stars }));
+
+  const scene = (
+    <NightScene owl={<Owl pose="idle" size={isNarrow ? 130 : 176} />} style={{ paddingTop: top }}>
+      <WideColumn style={styles.summary}>
+        <AppText role="heading" variant="title" color="onNightSky">
+          {t('stars.title')}
+        </AppText>
+        <View
+          accessible
+          role="img"
+          aria-label={t('rewards:starCount', { count: stars })}
+          style={styles.total}
+        >
+          <StarIcon size={40} />
+          <AppText variant="numeralLarge" color="onNightSky">
+            {stars}
+          </AppText>
+        </View>
+      </WideColumn>
+    </NightScene>
+  );
+
+  return (
+    <SceneScreen scene={scene}>
+      {isFocused && <StatusBar style="light" />}
+      <AppText role="heading" variant="title">
+        {t('stars.wardrobe')}
+      </AppText>
+      <Card style={styles.goal}>
+        <AppText variant="bodyBold">{goal}</AppText>
+        <ProgressBar
+          label={goal}
+          color={colors.star}
+          progress={nextOutfitId ? stars / OUTFIT_THRESHOLDS[nextOutfitId] : 1}
+        />
+      </Card>
+      <Grid role="radiogroup" aria-label={t('stars.wardrobe')} columnCount={columnCount}>
+        {OUTFIT_IDS.map((outfitId) => (
+          <OutfitTile
+            key={outfitId}
+            outfitId={outfitId}
+            isUnlocked={isOutfitUnlocked(outfitId, stars)}
+            isSelected={outfitId === profile.outfitId}
+            onPress={() => profiles.updateProfile(profile.id, { outfitId }).catch(showSaveError)}
+          />
+        ))}
+      </Grid>
+    </SceneScreen>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    summary: { paddingTop: spacing.lg, paddingBottom: 140 },
+    total: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    goal: { gap: spacing.sm },
+  });

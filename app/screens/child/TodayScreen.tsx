@@ -1,0 +1,132 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type PlanCardStatus, PlanCardView } from '@/components/child/PlanCardView';
+import { TodayHeader } from '@/components/child/TodayHeader';
+import { WideColumn } from '@/components/child/WideColumn';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { getCardKey } from '@/domain/plan/planCard';
+import { getTopicProgress } from '@/domain/progress/progress';
+import { useChildProfile } from '@/hooks/useChildProfile';
+import { useColumnCount } from '@/hooks/useColumnCount';
+import { type PlanEntry, useDailyPlan } from '@/hooks/useDailyPlan';
+import { useProgress } from '@/hooks/useProgress';
+import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
+import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
+import { useWideGutter } from '@/hooks/useWideGutter';
+import type { Theme } from '@/theme';
+
+import type { ChildTabScreenProps } from '../../navigation/routes';
+
+function getDayStatus(entries: PlanEntry[]): 'fresh' | 'started' | 'finished' | 'empty' {
+  if (entries.length === 0) return 'empty';
+  if (entries.every(({ isFinished }) => isFinished)) return 'finished';
+  return entries.some(({ isFinished }) => isFinished) ? 'started' : 'fresh';
+}
+
+export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): ReactElement {
+  const { t } = useTranslation('child');
+  const styles = useStyles(createStyles);
+  const formatPseudonym = usePseudonymFormatter();
+  const columnCount = useColumnCount(370, [1, 2]);
+  const listPadding = useWideGutter() - useTheme().spacing.gap / 2;
+  const profile = useChildProfile();
+  const progress = useProgress(profile.id);
+  const { entries, suggestedTopic } = useDailyPlan(profile);
+  const nextEntry = entries.find(({ isFinished }) => !isFinished);
+  const dayStatus = getDayStatus(entries);
+
+  function openEntry({ card, isFinished }: PlanEntry): void {
+    const { topicId } = card;
+    if (card.source === 'assignment' && !isFinished) {
+      navigation.navigate('Player', {
+        topicId,
+        difficulty: card.difficulty,
+        assignmentId: card.assignmentId,
+      });
+    } else {
+      navigation.navigate('Player', { topicId });
+    }
+  }
+
+  function getCardStatus(entry: PlanEntry): PlanCardStatus {
+    if (entry.isFinished) return 'finished';
+    return entry === nextEntry ? 'next' : 'open';
+  }
+
+  const header = (
+    <View style={{ marginHorizontal: -listPadding }}>
+      <TodayHeader
+        pose={dayStatus === 'finished' ? 'happy' : 'waving'}
+        title={t(`today.${dayStatus}.title`, { name: formatPseudonym(profile.pseudonym) })}
+        message={t(
+          nextEntry || suggestedTopic ? `today.${dayStatus}.message` : 'today.chooseFreely',
+        )}
+        onSwitchProfile={() => navigation.popTo('ProfilePicker')}
+      />
+      <WideColumn style={styles.sections}>
+        {!nextEntry && suggestedTopic && (
+          <>
+            <AppText role="heading" variant="title">
+              {t('today.suggestion')}
+            </AppText>
+            <PlanCardView
+              topic={suggestedTopic}
+              source="new"
+              stars={getTopicProgress(progress, suggestedTopic.id).stars}
+              status="next"
+              onPress={() => navigation.navigate('Player', { topicId: suggestedTopic.id })}
+            />
+          </>
+        )}
+        {!nextEntry && !suggestedTopic && (
+          <Button
+            icon="map"
+            label={t('today.openWorlds')}
+            onPress={() => navigation.navigate('Subjects')}
+          />
+        )}
+        {entries.length > 0 && (
+          <AppText role="heading" variant="title">
+            {t('today.plan')}
+          </AppText>
+        )}
+      </WideColumn>
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={entries}
+      numColumns={columnCount}
+      bounces={false}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={({ card }) => getCardKey(card)}
+      contentContainerStyle={{ ...styles.list, paddingHorizontal: listPadding }}
+      ListHeaderComponent={header}
+      renderItem={({ item: entry }) => (
+        <View style={styles.cell}>
+          <PlanCardView
+            topic={entry.topic}
+            source={entry.card.source}
+            stars={entry.stars}
+            status={getCardStatus(entry)}
+            isDisabled={!entry.isPlayable}
+            onPress={() => openEntry(entry)}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    list: { paddingBottom: spacing.md },
+    sections: { gap: spacing.gap, paddingVertical: spacing.gap / 2 },
+    cell: { flexGrow: 1, padding: spacing.gap / 2 },
+  });

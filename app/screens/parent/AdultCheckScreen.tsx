@@ -1,0 +1,98 @@
+import { toCardinal as toGermanWords } from 'n2words/de-DE';
+import { toCardinal as toEnglishWords } from 'n2words/en-GB';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Keypad } from '@/components/common/Keypad';
+import { Message } from '@/components/common/Message';
+import { NumberDisplay } from '@/components/common/NumberDisplay';
+import { Screen } from '@/components/common/Screen';
+import { showSaveError } from '@/components/common/showSaveError';
+import { createAdultQuestion, getRemainingLockSeconds } from '@/domain/adultCheck';
+import { createRandom } from '@/domain/random';
+import { useClockValue } from '@/hooks/useClockValue';
+import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/theme';
+
+/** Below this window height the introduction moves into the header, so the keypad stays visible. */
+const MIN_INTRODUCTION_HEIGHT = 780;
+
+export function AdultCheckScreen({ onBack }: { onBack: () => void }): ReactElement {
+  const { t, i18n } = useTranslation('adultCheck');
+  const styles = useStyles(createStyles);
+  const isCompact = useWindowDimensions().height < MIN_INTRODUCTION_HEIGHT;
+  const { createId } = useServices();
+  const { adultGate } = useStores();
+  const gate = useStore(adultGate);
+  const lockSeconds = useClockValue((now) => getRemainingLockSeconds(gate, now));
+  const [question, setQuestion] = useState(() => createAdultQuestion(createRandom(createId())));
+  const [answer, setAnswer] = useState('');
+  const toWords = i18n.language === 'de' ? toGermanWords : toEnglishWords;
+  const isLocked = lockSeconds > 0;
+
+  function submitAnswer(): void {
+    adultGate.submitAnswer(Number(answer) === question.result).catch(showSaveError);
+    setQuestion(createAdultQuestion(createRandom(createId())));
+    setAnswer('');
+  }
+
+  return (
+    <Screen
+      title={isCompact ? t('title') : undefined}
+      onBack={onBack}
+      footer={
+        <Button label={t('submit')} isDisabled={isLocked || answer === ''} onPress={submitAnswer} />
+      }
+    >
+      <View style={styles.task}>
+        {!isCompact && <Message icon="lock-closed" title={t('title')} message={t('instruction')} />}
+        {isLocked ? (
+          <Card style={styles.question}>
+            <AppText role="alert" variant="title" align="center">
+              {t('locked')}
+            </AppText>
+            <AppText color="textSecondary" align="center">
+              {t('lockCountdown', { count: lockSeconds })}
+            </AppText>
+          </Card>
+        ) : (
+          <Card style={styles.question}>
+            {gate.failCount > 0 && (
+              <AppText role="alert" variant="detail" color="danger" align="center">
+                {t('wrongAnswer')}
+              </AppText>
+            )}
+            <AppText
+              variant={isCompact ? 'subtitle' : 'title'}
+              align="center"
+              testID="adult-question"
+            >
+              {`${toWords(question.left)} ${question.operator} ${toWords(question.right)}`}
+            </AppText>
+            <NumberDisplay value={answer} label={t('result')} />
+          </Card>
+        )}
+      </View>
+      <Keypad
+        value={answer}
+        onChange={setAnswer}
+        maxLength={3}
+        columnCount={isCompact ? 4 : 3}
+        isDisabled={isLocked}
+      />
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    task: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+    question: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, minHeight: 150 },
+  });

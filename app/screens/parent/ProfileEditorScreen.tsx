@@ -1,0 +1,108 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Dialog } from '@/components/common/Dialog';
+import { DiscardChangesDialog } from '@/components/common/DiscardChangesDialog';
+import { Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { showToast } from '@/components/common/Toast';
+import { ProfileForm } from '@/components/profiles/ProfileForm';
+import { createDefaultSettings, type ProfileSettings } from '@/domain/profile';
+import { useProfiles } from '@/hooks/useProfiles';
+import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
+import { useStores } from '@/hooks/useStores';
+
+import type { ParentScreenProps } from '../../navigation/routes';
+
+export function ProfileEditorScreen({
+  navigation,
+  route,
+}: ParentScreenProps<'ProfileEditor'>): ReactElement {
+  const { t } = useTranslation(['profiles', 'common']);
+  const formatPseudonym = usePseudonymFormatter();
+  const stores = useStores();
+  const profiles = useProfiles();
+  const profileId = route.params?.profileId;
+  const [initialSettings] = useState<ProfileSettings>(
+    () => profiles.find(({ id }) => id === profileId) ?? createDefaultSettings(profiles),
+  );
+  const [changes, setChanges] = useState<Partial<ProfileSettings>>({});
+  const [status, setStatus] = useState<'editing' | 'writing' | 'failed' | 'written'>('editing');
+  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+  const settings = { ...initialSettings, ...changes };
+  const isEditable = status === 'editing' || status === 'failed';
+  const isPseudonymTaken = profiles.some(
+    ({ id, pseudonym }) => id !== profileId && pseudonym === changes.pseudonym,
+  );
+
+  // Leaving waits for the render in which DiscardChangesDialog no longer blocks it.
+  useEffect(() => {
+    if (status === 'written') navigation.goBack();
+  }, [navigation, status]);
+
+  async function closeAfterWrite(write: Promise<unknown>, confirmation: string): Promise<void> {
+    setIsDeleteDialogVisible(false);
+    setStatus('writing');
+    try {
+      await write;
+      showToast(confirmation);
+      setStatus('written');
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  function saveProfile(): void {
+    const write = profileId
+      ? stores.profiles.updateProfile(profileId, changes)
+      : stores.profiles.addProfile(settings);
+    void closeAfterWrite(write, t('saved'));
+  }
+
+  const footer = (
+    <>
+      {status === 'failed' && <Notice variant="error" message={t('common:states.saveFailed')} />}
+      {isEditable && isPseudonymTaken && <Notice variant="error" message={t('pseudonym.taken')} />}
+      <Button
+        label={t('common:actions.save')}
+        isDisabled={isEditable && isPseudonymTaken}
+        isLoading={!isEditable}
+        onPress={saveProfile}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t(profileId ? 'edit' : 'new')} onBack={navigation.goBack} footer={footer}>
+      <ProfileForm
+        settings={settings}
+        onChange={(change) => setChanges({ ...changes, ...change })}
+      />
+      {profileId && (
+        <>
+          <Button
+            variant="destructiveGhost"
+            icon="trash-outline"
+            label={t('delete.action')}
+            onPress={() => setIsDeleteDialogVisible(true)}
+          />
+          <Dialog
+            isVisible={isDeleteDialogVisible}
+            icon="trash-outline"
+            title={t('delete.title', { name: formatPseudonym(initialSettings.pseudonym) })}
+            message={t('delete.message')}
+            onClose={() => setIsDeleteDialogVisible(false)}
+            action={{
+              variant: 'destructive',
+              label: t('common:actions.delete'),
+              onPress: () =>
+                void closeAfterWrite(stores.profiles.deleteProfile(profileId), t('delete.done')),
+            }}
+          />
+        </>
+      )}
+      <DiscardChangesDialog hasChanges={isEditable && Object.keys(changes).length > 0} />
+    </Screen>
+  );
+}

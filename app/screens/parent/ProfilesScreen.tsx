@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { ListRow } from '@/components/common/ListRow';
+import { Screen } from '@/components/common/Screen';
+import { OwlMessage } from '@/components/owl/OwlMessage';
+import { Avatar } from '@/components/pictures/Avatar';
+import { type ChildProfile, MAX_PROFILE_COUNT } from '@/domain/profile';
+import { useProfiles } from '@/hooks/useProfiles';
+import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
+
+import type { ParentScreenProps } from '../../navigation/routes';
+
+export function ProfilesScreen({ navigation }: ParentScreenProps<'Profiles'>): ReactElement {
+  const { t } = useTranslation(['profiles', 'common']);
+  const formatPseudonym = usePseudonymFormatter();
+  const profiles = useProfiles();
+  const isLimitReached = profiles.length >= MAX_PROFILE_COUNT;
+
+  function describeProfile({
+    grade,
+    defaultDifficulty,
+    calmMode,
+    readAloud,
+  }: ChildProfile): string {
+    const details = [
+      t('common:grade', { grade }),
+      t(`common:difficulties.${defaultDifficulty}`),
+      readAloud && t('readAloud.title'),
+      calmMode && t('calmMode.title'),
+    ];
+    return details.filter(Boolean).join(' · ');
+  }
+
+  const footer = (
+    <>
+      {isLimitReached && (
+        <AppText color="textSecondary" align="center">
+          {t('limit', { max: MAX_PROFILE_COUNT })}
+        </AppText>
+      )}
+      <Button
+        icon="add"
+        label={t('add')}
+        isDisabled={isLimitReached}
+        onPress={() => navigation.navigate('ProfileEditor')}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('title')} onBack={navigation.goBack} footer={footer}>
+      {profiles.length === 0 && (
+        <OwlMessage pose="waving" title={t('empty.title')} description={t('empty.description')} />
+      )}
+      {profiles.map((profile) => (
+        <ListRow
+          key={profile.id}
+          leading={<Avatar avatarId={profile.avatarId} size={56} />}
+          title={formatPseudonym(profile.pseudonym)}
+          description={describeProfile(profile)}
+          onPress={() => navigation.navigate('ProfileEditor', { profileId: profile.id })}
+        />
+      ))}
+    </Screen>
+  );
+}

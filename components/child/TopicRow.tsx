@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { SvgPicture } from '@/components/pictures/SvgPicture';
+import type { Topic } from '@/domain/content/pack';
+import type { TopicAccess } from '@/domain/content/topicAccess';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
+import type { Theme } from '@/theme';
+
+import { InlineStars } from './InlineStars';
+import { TrailMarker, type TrailStatus } from './TrailMarker';
+import { WideColumn } from './WideColumn';
+
+export interface TopicRowData {
+  topic: Topic;
+  access: TopicAccess;
+  status: TrailStatus;
+  stars: number;
+  isLast: boolean;
+}
+
+const ACCESS_ICONS: Record<TopicAccess, IconName> = {
+  playable: 'chevron-forward',
+  locked: 'lock-closed',
+  downloadNeeded: 'cloud-download-outline',
+};
+
+export function TopicRow({
+  topic,
+  access,
+  status,
+  stars,
+  isLast,
+  onPress,
+}: TopicRowData & { onPress: () => void }): ReactElement {
+  const { t } = useTranslation(['child', 'rewards']);
+  const { colors, subjectColors } = useTheme();
+  const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrow();
+  const picture = useCatalog().pictures[topic.picture];
+  const { color } = subjectColors[topic.subject];
+  const detail =
+    access === 'playable' ? t('rewards:starCount', { count: stars }) : t(`world.${access}`);
+
+  return (
+    <WideColumn style={styles.row}>
+      <TrailMarker number={topic.order} status={status} color={color} isLast={isLast} />
+      <Card
+        aria-label={[topic.title, detail]
+          .concat(status === 'finished' ? t('finished') : [])
+          .join(', ')}
+        onPress={onPress}
+        style={[
+          styles.card,
+          status === 'next' && { borderColor: color, boxShadow: `0 0 0 1px ${color}` },
+        ]}
+      >
+        {picture && <SvgPicture xml={picture} size={isNarrow ? 28 : 42} isDecorative />}
+        <View style={styles.text}>
+          <AppText variant="exerciseBold">{topic.title}</AppText>
+          {access === 'playable' ? (
+            <InlineStars count={stars} />
+          ) : (
+            <AppText variant="childDetail" color="textSecondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        <Icon name={ACCESS_ICONS[access]} size={20} color={colors.textSecondary} />
+      </Card>
+    </WideColumn>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', gap: 10 },
+    card: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      marginVertical: spacing.gap / 2,
+      paddingHorizontal: 12,
+      paddingVertical: spacing.gap,
+    },
+    text: { flex: 1 },
+  });

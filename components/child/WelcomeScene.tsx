@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/common/AppText';
+import { Owl } from '@/components/owl/Owl';
+import { MeadowScene } from '@/components/worlds/MeadowScene';
+import { useStyles } from '@/hooks/useStyles';
+import { SIZES, type Theme } from '@/theme';
+
+import { WideColumn } from './WideColumn';
+
+const OWL_HEIGHT_RATIO = 0.27;
+
+/** The app's name above the waving owl. It takes the height that the content below leaves. */
+export function WelcomeScene({ action }: { action?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <MeadowScene style={[styles.scene, { paddingTop: top }]}>
+      <WideColumn style={styles.header}>
+        <AppText role="heading" variant="display" color="primaryDark" maxFontSizeMultiplier={1.2}>
+          {t('appName')}
+        </AppText>
+        {action}
+      </WideColumn>
+      <View style={styles.owl}>
+        <Owl pose="waving" size={Math.round(height * OWL_HEIGHT_RATIO)} />
+      </View>
+    </MeadowScene>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    scene: { flexGrow: 1, justifyContent: 'space-between' },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      minHeight: SIZES.control,
+      marginTop: spacing.gap,
+    },
+    owl: { alignItems: 'center', marginBottom: 22 },
+  });

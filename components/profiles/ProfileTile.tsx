@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Avatar } from '@/components/pictures/Avatar';
+import type { ChildProfile } from '@/domain/profile';
+import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/theme';
+
+interface ProfileTileProps {
+  profile: ChildProfile;
+  onPress: () => void;
+}
+
+export function ProfileTile({ profile, onPress }: ProfileTileProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const formatPseudonym = usePseudonymFormatter();
+  const name = formatPseudonym(profile.pseudonym);
+  const grade = t('grade', { grade: profile.grade });
+  return (
+    <Card aria-label={`${name}, ${grade}`} onPress={onPress} style={styles.tile}>
+      <Avatar avatarId={profile.avatarId} size={84} />
+      <AppText variant="subtitle" align="center" style={styles.name}>
+        {name}
+      </AppText>
+      <AppText variant="childDetail" color="textSecondary">
+        {grade}
+      </AppText>
+    </Card>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
+    name: { marginTop: spacing.sm },
+  });

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { Touchable } from '@/components/common/Touchable';
+import { Avatar } from '@/components/pictures/Avatar';
+import { ADJECTIVE_IDS, AVATAR_IDS, type Pseudonym, splitPseudonym } from '@/domain/pseudonyms';
+import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/theme';
+
+interface PseudonymPickerProps {
+  value: Pseudonym;
+  onChange: (pseudonym: Pseudonym) => void;
+}
+
+const OPTION_SIZE = 60;
+
+export function PseudonymPicker({ value, onChange }: PseudonymPickerProps): ReactElement {
+  const { t } = useTranslation('profiles');
+  const styles = useStyles(createStyles);
+  const formatPseudonym = usePseudonymFormatter();
+  const { adjectiveId, animalId } = splitPseudonym(value);
+  const nextAdjectiveId = ADJECTIVE_IDS[ADJECTIVE_IDS.indexOf(adjectiveId) + 1] ?? 'swift';
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.preview}>
+        <Avatar avatarId={animalId} size={72} />
+        <View style={styles.name}>
+          <AppText variant="title" aria-live="polite">
+            {formatPseudonym(value)}
+          </AppText>
+          <AppText variant="detail" color="textSecondary">
+            {t('pseudonym.hint')}
+          </AppText>
+        </View>
+        <IconButton
+          icon="shuffle"
+          label={t('pseudonym.next')}
+          onPress={() => onChange(`${nextAdjectiveId}-${animalId}`)}
+        />
+      </View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="radiogroup" aria-label={t('pseudonym.animal')} style={styles.options}>
+          {AVATAR_IDS.map((avatarId) => (
+            <Touchable
+              key={avatarId}
+              role="radio"
+              aria-label={formatPseudonym(`${adjectiveId}-${avatarId}`)}
+              aria-checked={avatarId === animalId}
+              onPress={() => onChange(`${adjectiveId}-${avatarId}`)}
+              style={[styles.option, avatarId === animalId && styles.selectedOption]}
+            >
+              <Avatar avatarId={avatarId} size={OPTION_SIZE - 10} />
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, spacing }: Theme) =>
+  StyleSheet.create({
+    card: { gap: spacing.gap, paddingHorizontal: 0 },
+    preview: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.gap,
+      paddingHorizontal: spacing.md,
+    },
+    name: { flex: 1 },
+    options: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      width: (OPTION_SIZE * AVATAR_IDS.length) / 2 + 1,
+      marginHorizontal: spacing.gap,
+    },
+    option: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      width: OPTION_SIZE,
+      height: OPTION_SIZE,
+      borderRadius: OPTION_SIZE / 2,
+      borderWidth: 3,
+      borderColor: colors.card,
+    },
+    selectedOption: { borderColor: colors.primary },
+  });

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useIsForeground } from './useIsForeground';
+import { useIsOnline } from './useIsOnline';
+import { useLiveUpdates } from './useLiveUpdates';
+import { useStores } from './useStores';
+
+const FIRST_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 300_000;
+
+/** Syncs on start, reconnect, foreground and server events, and retries with backoff. */
+export function useBackgroundSync(): void {
+  const { familySession, sync } = useStores();
+  const failureCount = useStore(sync, (state) => state.failureCount);
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const canSync = isOnline && isForeground;
+  useLiveUpdates(familySession, sync.requestSync);
+
+  useEffect(() => {
+    if (canSync) sync.requestSync();
+  }, [canSync, sync]);
+
+  useEffect(() => {
+    if (!canSync || failureCount === 0) return undefined;
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+    const timeout = setTimeout(sync.requestSync, delayMs);
+    return () => clearTimeout(timeout);
+  }, [canSync, failureCount, sync]);
+}

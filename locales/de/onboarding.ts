@@ -1,0 +1,19 @@
+export const onboarding = {
+  welcome: { title: 'Willkommen!', description: 'In Ruhe üben mit Eule Ulla, von Klasse 1 bis 4.' },
+  roles: {
+    family: { title: 'Familie', description: 'Zu Hause üben, ohne Konto und auch offline' },
+    teacher: { title: 'Lehrkraft', description: 'Klassen anlegen und Aufgaben stellen' },
+  },
+  picker: { title: 'Wer übt heute?', setUp: 'Im Elternbereich einrichten' },
+  recovery: {
+    storage: {
+      title: 'Ulla kommt gerade nicht an ihre Notizen',
+      description:
+        'Der Speicher des Geräts ließ sich nicht lesen. Es wurde nichts gelöscht. Oft hilft ein Neustart des Geräts.',
+    },
+    render: {
+      title: 'Hoppla, Ulla hat sich verflogen',
+      description: 'Alle Sterne sind gespeichert. Es geht gleich weiter.',
+    },
+  },
+};

@@ -1,0 +1,38 @@
+import type { pseudonyms as german } from '../de/pseudonyms';
+
+export const pseudonyms: typeof german = {
+  adjectives: {
+    swift: 'Swift',
+    brave: 'Brave',
+    clever: 'Clever',
+    merry: 'Merry',
+    kind: 'Kind',
+    curious: 'Curious',
+    calm: 'Calm',
+    bright: 'Bright',
+    gentle: 'Gentle',
+    lively: 'Lively',
+    funny: 'Funny',
+    strong: 'Strong',
+    alert: 'Alert',
+    sunny: 'Sunny',
+  },
+  animals: {
+    fox: '{{adjective}} Fox',
+    panda: '{{adjective}} Panda',
+    hedgehog: '{{adjective}} Hedgehog',
+    whale: '{{adjective}} Whale',
+    rabbit: '{{adjective}} Rabbit',
+    cat: '{{adjective}} Cat',
+    dog: '{{adjective}} Dog',
+    lion: '{{adjective}} Lion',
+    frog: '{{adjective}} Frog',
+    penguin: '{{adjective}} Penguin',
+    turtle: '{{adjective}} Turtle',
+    koala: '{{adjective}} Koala',
+    otter: '{{adjective}} Otter',
+    bear: '{{adjective}} Bear',
+    tiger: '{{adjective}} Tiger',
+    dolphin: '{{adjective}} Dolphin',
+  },
+};
