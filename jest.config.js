@@ -7,6 +7,7 @@ const TRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+  '@svg-maps',
   'nanoid',
   'n2words',
   'path-data-parser',

@@ -1,18 +1,16 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { icons } from '@iconify-json/fluent-emoji-flat';
-import { getIconData, iconToHTML, iconToSVG } from '@iconify/utils';
-
 import { INTERFACE_PICTURE_ICONS } from '@/constants/interfacePictures';
 
+import { findPicture } from '../source/pictures';
+
 function renderIcon(iconName: string): string {
-  const iconData = getIconData(icons, iconName);
-  if (!iconData) {
+  const svg = findPicture(iconName);
+  if (svg === undefined) {
     throw new Error(`Fluent Emoji Flat has no icon named "${iconName}"`);
   }
-  const { body, attributes } = iconToSVG(iconData, { height: 'unset' });
-  return iconToHTML(body, attributes);
+  return svg;
 }
 
 /** Writes `interfacePictures.json`, which maps each interface picture name to its SVG. */

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { labelSchema } from '@/domain/figures/fields';
 import { diagramRegionSchema } from '@/domain/figures/pictureFigures';
 
+import { GERMANY_MAP_ID, getGermanyMap } from './germanyMap';
 import { parseWithSchema } from './parseWithSchema';
 import { getViewBoxSize } from './pictures';
 import { readTextFile, readYamlFile } from './yamlFile';
@@ -18,6 +19,7 @@ const diagramFileSchema = z.strictObject({
 type Diagram = z.infer<typeof diagramFileSchema> & { width: number; height: number };
 
 export function loadDiagram(contentDirectory: string, diagramId: string): Diagram {
+  if (diagramId === GERMANY_MAP_ID) return getGermanyMap().diagram;
   const basePath = path.join(contentDirectory, 'diagrams', diagramId);
   const [svgFile, yamlFile] = [`${basePath}.svg`, `${basePath}.yaml`];
   if (!fs.existsSync(svgFile) || !fs.existsSync(yamlFile)) {

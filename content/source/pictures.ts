@@ -4,6 +4,7 @@ import path from 'node:path';
 import { icons } from '@iconify-json/fluent-emoji-flat';
 import { getIconData, iconToHTML, iconToSVG } from '@iconify/utils';
 
+import { GERMANY_MAP_ID, getGermanyMap } from './germanyMap';
 import { CONTENT_DIRECTORY } from './topicFiles';
 import { readTextFile } from './yamlFile';
 
@@ -16,6 +17,7 @@ export function findPictureFile(pictureId: string): string | undefined {
 
 /** Returns the SVG document of `pictureId`, or undefined when there is no such picture. */
 export function findPicture(pictureId: string): string | undefined {
+  if (pictureId === GERMANY_MAP_ID) return getGermanyMap().svg;
   const file = findPictureFile(pictureId);
   if (file) return readTextFile(file);
   const icon = getIconData(icons, pictureId);
