@@ -1,5 +1,4 @@
-import { capitalize, memoize, range } from 'es-toolkit';
-import { type Hunspell, loadModule } from 'hunspell-asm';
+import { capitalize, lowerFirst, memoize, range } from 'es-toolkit';
 
 import type { TextSpan } from '@/domain/content/markup';
 
@@ -8,33 +7,29 @@ type Language = TextSpan['language'];
 export type SpellChecker = (word: string, language: Language) => boolean;
 
 export interface Dictionary {
-  aff: Uint8Array;
-  dic: Uint8Array;
+  /** Case-sensitive. */
+  has(word: string): boolean;
 }
 
 const MIN_COMPOUND_PART_LENGTH = 3;
+const VERB_PARTICLE_PATTERN = /^((da|dar|her|hin)(auf|aus|ein|über|um|unter|zu)|hoch|los|mit|nach|weg|weiter|zurück|zusammen)(?=.{4})/;
 
-/** The dictionary composes only stems that are marked for it, which misses "Zehnerfeld" or "Reimwort". */
-function isGermanCompound(word: string, german: Hunspell): boolean {
+/** The dictionary lists common compounds only, which misses "Zehnerfeld" or "Reimwort". */
+function isGermanCompound(word: string, german: Dictionary): boolean {
+  if (word === lowerFirst(word)) return german.has(word.replace(VERB_PARTICLE_PATTERN, ''));
   return range(MIN_COMPOUND_PART_LENGTH, word.length - MIN_COMPOUND_PART_LENGTH + 1).some((index) => {
     const modifier = capitalize(word.slice(0, index));
     const modifierForms = [modifier, modifier.replace(/s$/, ''), `${modifier}en`, `${modifier}n`];
     const head = word.slice(index);
     // A short lower-case head would accept endings such as "-ten" on any word.
-    const isHeadKnown = german.spell(capitalize(head)) && (head.length > MIN_COMPOUND_PART_LENGTH || !german.spell(head));
-    return isHeadKnown && modifierForms.some((form) => german.spell(form));
+    const isHeadKnown = german.has(capitalize(head)) && (head.length > MIN_COMPOUND_PART_LENGTH || !german.has(head));
+    return isHeadKnown && modifierForms.some((form) => german.has(form) || german.has(form.toLowerCase()));
   });
 }
 
-export async function createSpellChecker(dictionaries: Record<Language, Dictionary>): Promise<SpellChecker> {
-  const factory = await loadModule();
-  const loadDictionary = (language: Language): Hunspell =>
-    factory.create(
-      factory.mountBuffer(dictionaries[language].aff, `${language}.aff`),
-      factory.mountBuffer(dictionaries[language].dic, `${language}.dic`),
-    );
-  const german = loadDictionary('de');
-  const english = loadDictionary('en');
-  const isGermanWord = memoize((word: string) => german.spell(word) || isGermanCompound(word, german));
-  return (word, language) => (language === 'de' ? isGermanWord(word) : english.spell(word));
+/** Also accepts a word in capitals or at the start of a sentence, but no noun in lower case. */
+export function createSpellChecker(dictionaries: Record<Language, Dictionary>): SpellChecker {
+  const listForms = (word: string): string[] => (word === word.toUpperCase() ? [word, capitalize(word), word.toLowerCase()] : [word, lowerFirst(word)]);
+  const isGermanWord = memoize((word: string) => listForms(word).some((form) => dictionaries.de.has(form)) || isGermanCompound(word, dictionaries.de));
+  return (word, language) => (language === 'de' ? isGermanWord(word) : listForms(word).some((form) => dictionaries.en.has(form)));
 }

@@ -6,7 +6,7 @@ import type { Problem } from './problem';
 import { findYamlLine } from './yamlFile';
 
 /** A faulty generator repeats its problem in every exercise. */
-const MAX_PROBLEMS_PER_LINE_AND_RULE = 3;
+const MAX_PROBLEMS_PER_LINE_AND_RULE = 5;
 
 function formatProblem({ file, line, rule, exerciseId, message }: Problem): string {
   const position = [path.relative(process.cwd(), file), line].filter(Boolean).join(':');
@@ -21,7 +21,7 @@ export function formatProblems(problems: Problem[]): string {
   }));
   const groups = groupBy(
     sortBy(uniqBy(locatedProblems, formatProblem), ['file', 'line']),
-    ({ file, line, rule }) => `${file}:${line}:${rule}`,
+    ({ file, line, rule, exerciseId, message }) => [file, line, exerciseId ? rule : message].join(),
   );
   return Object.values(groups)
     .flatMap((group) => {

@@ -39,7 +39,7 @@ function createEntries(id: string, generated: GeneratedExercise, call: Generator
   const createEntry = (entryId: string, altRouteId: string | null, fields: unknown): TaskEntry => {
     const location = { ...callLocation, exerciseId: entryId };
     const parsedTask = parseWithSchema(taskSourceSchema, fields, location);
-    return { id: entryId, difficulty: call.difficulty, altRouteId, isGenerated: true, location, task: parsedTask };
+    return { id: entryId, difficulty: call.difficulty, altRouteId, generatorName: call.name, location, task: parsedTask };
   };
   return [createEntry(id, `${id}-alt`, task), createEntry(`${id}-alt`, null, altRoute)];
 }

@@ -40,7 +40,8 @@ export interface TaskEntry {
   difficulty: Difficulty;
   /** Null when the task is itself an alternative route. */
   altRouteId: string | null;
-  isGenerated: boolean;
+  /** Undefined for a written task. */
+  generatorName?: string;
   location: SourceLocation;
   task: TaskSource;
 }

@@ -21,7 +21,7 @@ function createEntry(
   entryLocation: SourceLocation,
 ): TaskEntry {
   const location = { ...entryLocation, exerciseId: header.id };
-  return { ...header, isGenerated: false, location, task: parseWithSchema(taskSourceSchema, fields, location) };
+  return { ...header, location, task: parseWithSchema(taskSourceSchema, fields, location) };
 }
 
 /** Reads one entry of `exercises`, followed by its alternative route when that is written in place. */

@@ -9,7 +9,7 @@ const MIN_SENTENCE_WORD_COUNT = 6;
 export const repeatedHelp = defineTopicRule('repeated-help', ({ tasks }) => {
   const firstUserIds = new Map<string, string>();
   const findings: Finding[] = [];
-  for (const { id, exercise, location } of tasks.filter(({ isGenerated }) => !isGenerated)) {
+  for (const { id, exercise, location } of tasks.filter(({ generatorName }) => !generatorName)) {
     exercise.helpSteps.forEach((step, index) => {
       const longSentences = splitSentences(step).filter((sentence) => countWords(sentence) >= MIN_SENTENCE_WORD_COUNT);
       const texts = [getPlainText(step), ...longSentences];

@@ -67,7 +67,7 @@ function listUnknownWords(task: CompiledTask, isSpelledCorrectly: SpellChecker):
   const isSyllableOrStem = ({ text }: Word): boolean =>
     knownTexts.some((knownText) => knownText.length > text.length && knownText.includes(text.toLowerCase()));
   // A generator computes its misspelled distractors, so no topic file could list them.
-  const computedTexts = task.isGenerated
+  const computedTexts = task.generatorName
     ? listChoices(task.exercise).flatMap(({ distractors }) => distractors.flatMap(({ value }) => splitWords(value)))
     : [];
   return unknownWords.filter((word) => !isSyllableOrStem(word) && !computedTexts.includes(word.text));
