@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { defineGenerator } from '@/content/source/generator';
+
+import { createTensTask } from './shared/explanation';
+import { splitTensAndOnes, swapTensAndOnes } from './shared/numbers';
+import { drawBoolean, drawNumber, drawUntil, rangeSchema } from './shared/ranges';
+import { formatTensAndOnes } from './shared/wording';
+
+/** A false claim has its tens and ones swapped. */
+export default defineGenerator({
+  parameters: z.strictObject({ numbers: rangeSchema }),
+  generateExercise({ numbers }, random) {
+    const number = drawUntil(
+      () => drawNumber(numbers, random),
+      (value) => value % 10 > 0 && swapTensAndOnes(value) !== value,
+    );
+    const isTrue = drawBoolean(random);
+    const claim = isTrue ? number : swapTensAndOnes(number);
+    return {
+      id: String(number),
+      format: 'trueFalse',
+      prompt: `Das Bild zeigt die Zahl ${claim}.`,
+      figure: { type: 'baseTenBlocks', ...splitTensAndOnes(number) },
+      answer: isTrue,
+      help: [
+        'Zähle erst die Zehnerstangen und dann die kleinen Würfel.',
+        `Für die ${claim} brauchst du ${formatTensAndOnes(claim)}.`,
+      ],
+      solution: [
+        `Im Bild liegen ${formatTensAndOnes(number)}.`,
+        `Das ist die **${number}**. Der Satz ${isTrue ? 'stimmt' : 'stimmt nicht'}.`,
+      ],
+      altRoute: createTensTask(number, 'Wie viele Zehnerstangen siehst du?'),
+    };
+  },
+});

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { defineGenerator } from '@/content/source/generator';
+
+import { calculationRangesSchema, drawCalculation } from './shared/calculationRanges';
+import { formatCalculationId, formatTerm, listIncorrectResults } from './shared/calculations';
+import { createCalculationFigure } from './shared/figures';
+import { drawBoolean } from './shared/ranges';
+import { explainCalculation } from './shared/strategies';
+
+export default defineGenerator({
+  parameters: z.strictObject({ ranges: calculationRangesSchema }),
+  generateExercise({ ranges }, random) {
+    const calculation = drawCalculation(ranges, random);
+    const isTrue = drawBoolean(random);
+    const claim = isTrue ? calculation.result : random.pickItem(listIncorrectResults(calculation));
+    const explanation = explainCalculation(calculation);
+    return {
+      ...explanation,
+      id: formatCalculationId(calculation),
+      format: 'trueFalse',
+      prompt: `${formatTerm(calculation)} = ${claim}`,
+      figure: createCalculationFigure(calculation),
+      answer: isTrue,
+      solution: [
+        ...explanation.solution,
+        `Das Ergebnis ${claim} ${isTrue ? 'stimmt' : 'stimmt nicht'}.`,
+      ],
+    };
+  },
+});

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { defineGenerator } from '@/content/source/generator';
+
+import { createStep } from './shared/calculations';
+import { createNeighborTask, createResultTask } from './shared/explanation';
+import { createJumpFigure } from './shared/figures';
+import { listSequence } from './shared/numbers';
+import { drawNumber, rangeSchema } from './shared/ranges';
+import { describeStep, formatList } from './shared/wording';
+
+/** Shows three numbers of a sequence and has the child tap the next three. */
+export default defineGenerator({
+  parameters: z.strictObject({ starts: rangeSchema, step: z.int() }),
+  generateExercise({ starts, step }, random) {
+    const start = drawNumber(starts, random);
+    const given = listSequence(start, step, 3);
+    const lastGiven = start + 2 * step;
+    const answer = listSequence(lastGiven + step, step, 3);
+    const isUnitStep = Math.abs(step) === 1;
+    const distractors = isUnitStep
+      ? [lastGiven - step]
+      : [lastGiven + Math.sign(step), lastGiven + 2 * step + Math.sign(step)];
+    return {
+      id: given.join('-'),
+      format: 'sequenceRhythm',
+      prompt: 'Wie geht es weiter? Tippe die nächsten drei Zahlen.',
+      figure: { type: 'scene', backdrop: 'plain', rows: [[...given, '?', '?', '?']] },
+      pads: random.shuffleItems([...answer, ...distractors]),
+      answer,
+      help: [
+        `Wie kommst du von ${start} zu ${start + step}?`,
+        `Die Zahl ${describeStep(step)}. Mache bei ${lastGiven} weiter.`,
+      ],
+      solution: [
+        `Die Zahl ${describeStep(step)}.`,
+        `Nach ${lastGiven} kommen hier **${formatList(answer)}**.`,
+      ],
+      solutionFigure: createJumpFigure(answer.map((value) => createStep(value - step, value))),
+      altRoute: isUnitStep
+        ? createNeighborTask(lastGiven, step > 0)
+        : createResultTask(
+            createStep(lastGiven, lastGiven + step),
+            'Gehe zuerst nur einen Schritt weiter.',
+          ),
+    };
+  },
+});

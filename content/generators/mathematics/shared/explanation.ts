@@ -1,0 +1,100 @@
+import type { TaskSource } from '@/content/source/exerciseSource';
+
+import { type Calculation, createStep, formatSolvedEquation, formatTerm } from './calculations';
+import { createCalculationFigure, createJumpFigure } from './figures';
+import { roundDown, sortAscending, splitTensAndOnes } from './numbers';
+
+/** The parts of an exercise that teach how to reach its answer. */
+export interface Explanation extends Pick<TaskSource, 'help' | 'solution' | 'solutionFigure'> {
+  altRoute: TaskSource;
+}
+
+function describeOperation({ left, operator, right }: Calculation): string {
+  switch (operator) {
+    case '+':
+      return `Zu ${left} ${right === 1 ? 'kommt' : 'kommen'} ${right} dazu.`;
+    case '−':
+      return `Von ${left} nimmst du ${right} weg.`;
+    case '·':
+      return `Es sind ${left} Reihen mit je ${right} Punkten.`;
+    case ':':
+      return `Von den ${left} Punkten liegen immer ${right} in einer Reihe.`;
+  }
+}
+
+function describeFigureUse({ left, operator, right, result }: Calculation): string {
+  if (operator === '·') return `Rechne für jede Reihe ${right} dazu.`;
+  if (operator === ':') return `Jede Reihe hat ${right} Punkte. Zähle die Reihen.`;
+  if (Math.max(left, result) > 20)
+    return `Starte am Rechenstrich bei ${left}. Springe ${operator === '+' ? 'vorwärts' : 'zurück'}.`;
+  if (operator === '+') return 'Wie viele Plättchen haben beide Farben zusammen?';
+  return 'Wie viele Plättchen sind nicht durchgestrichen?';
+}
+
+/** Creates an alternative route that asks for the result of one illustrated `calculation`. */
+export function createResultTask(
+  calculation: Calculation,
+  prompt = 'Rechne zuerst diese Aufgabe.',
+): TaskSource {
+  return {
+    format: 'numberInput',
+    prompt,
+    equation: `${formatTerm(calculation)} = _`,
+    figure: createCalculationFigure(calculation),
+    answer: calculation.result,
+    help: [describeFigureUse(calculation)],
+    solution: [describeOperation(calculation), formatSolvedEquation(calculation)],
+  };
+}
+
+/** Creates an alternative route that asks for the few unit steps from `start` to `end`. */
+export function createDistanceTask(start: number, end: number): TaskSource {
+  const { operator, right } = createStep(start, end);
+  const min = roundDown(Math.min(start, end), 5);
+  const max = Math.max(min + 10, start, end);
+  return {
+    format: 'numberInput',
+    prompt: `Wie weit ist es von ${start} bis ${end}?`,
+    equation: `${start} ${operator} _ = ${end}`,
+    figure: {
+      type: 'numberLine',
+      min,
+      max,
+      tickStep: 1,
+      labeledValues: sortAscending([start, end]),
+    },
+    answer: right,
+    help: ['Gehe von einer Zahl zur anderen. Zähle die Schritte.'],
+    solution: [`${start} ${operator} **${right}** = ${end}`],
+  };
+}
+
+/** Creates an alternative route that asks for the successor or predecessor of `number`. */
+export function createNeighborTask(number: number, isSuccessor: boolean): TaskSource {
+  const answer = isSuccessor ? number + 1 : number - 1;
+  const preposition = isSuccessor ? 'nach' : 'vor';
+  return {
+    format: 'numberInput',
+    prompt: `Welche Zahl kommt direkt ${preposition} der ${number}?`,
+    figure: createJumpFigure([createStep(number, answer)], [number]),
+    answer,
+    help: [`Zähle von ${number} aus ${isSuccessor ? 'vorwärts' : 'rückwärts'}.`],
+    solution: [`Direkt ${preposition} der ${number} kommt die **${answer}**.`],
+  };
+}
+
+/** Creates an alternative route that asks for the tens of `number`. */
+export function createTensTask(
+  number: number,
+  prompt = `Wie viele Zehner hat die ${number}?`,
+): TaskSource {
+  const { tens, ones } = splitTensAndOnes(number);
+  return {
+    format: 'numberInput',
+    prompt,
+    figure: { type: 'baseTenBlocks', tens, ones },
+    answer: tens,
+    help: ['Jede Stange ist ein Zehner. Zähle nur die Stangen.'],
+    solution: [`Du siehst **${tens}** ${tens === 1 ? 'Zehnerstange' : 'Zehnerstangen'}.`],
+  };
+}

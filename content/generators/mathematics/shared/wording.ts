@@ -1,0 +1,25 @@
+import { splitTensAndOnes } from './numbers';
+
+const LIST_FORMAT = new Intl.ListFormat('de');
+
+/** `[1, 2, 3]` gives "1, 2 und 3". */
+export function formatList(values: (string | number)[]): string {
+  return LIST_FORMAT.format(values.map(String));
+}
+
+/** -3 gives "− 3". */
+export function formatChange(change: number): string {
+  return change < 0 ? `− ${-change}` : `+ ${change}`;
+}
+
+/** -3 gives "wird immer um 3 kleiner". */
+export function describeStep(step: number): string {
+  if (step === 0) return 'bleibt gleich';
+  return `wird immer um ${Math.abs(step)} ${step > 0 ? 'größer' : 'kleiner'}`;
+}
+
+/** 47 gives "4 Zehner und 7 Einer". */
+export function formatTensAndOnes(number: number): string {
+  const { tens, ones } = splitTensAndOnes(number);
+  return `${tens} Zehner und ${ones} Einer`;
+}
