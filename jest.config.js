@@ -10,6 +10,8 @@ const TRANSPILED_PACKAGES = [
   '@svg-maps',
   'nanoid',
   'n2words',
+  'spessasynth_core',
+  'stb-vorbis',
   'path-data-parser',
   'points-on-',
   'polylabel',
