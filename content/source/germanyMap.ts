@@ -22,7 +22,7 @@ const MARGIN = 4;
 const SOURCE_WIDTH = 586;
 const SCALE = (WIDTH - 2 * MARGIN) / SOURCE_WIDTH;
 /** In source units. Outlines are simplified because each exercise embeds a copy of them. */
-const SIMPLIFICATION_DISTANCE = 1.5;
+const SIMPLIFICATION_DISTANCE = 2.2;
 const MIN_BOX_SIZE = 48;
 
 const FILLS = {

@@ -14,7 +14,16 @@ export function House({ color, ...placement }: ColoredPlacement): ReactElement {
   return (
     <PlacedGroup {...placement}>
       <Rect x={11} y={-62} width={8} height={18} rx={1.5} fill={palette.brown400} />
-      <Rect x={-24} y={-38} width={48} height={40} rx={3} fill={palette.white} />
+      <Rect
+        x={-24}
+        y={-38}
+        width={48}
+        height={40}
+        rx={3}
+        fill={palette.white}
+        stroke={palette.sand300}
+        strokeWidth={1.2}
+      />
       <Path
         d="M-28-38L0-62l28 24z"
         fill={color}
