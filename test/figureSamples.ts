@@ -40,7 +40,7 @@ export const SAMPLE_FIGURES: { [Type in FigureType]: FigureOf<Type> } = {
     label: 'Äpfel',
     groups: [{ picture: 'red-apple', count: 7, crossedOutCount: 2 }],
   },
-  tenFrame: { type: 'tenFrame', size: 10, counts: [5, 3], crossedOutCount: 1 },
+  tenFrame: { type: 'tenFrame', size: 10, counts: [5, 3], isStacked: true, crossedOutCount: 1 },
   numberLine: {
     type: 'numberLine',
     min: 0,

@@ -48,7 +48,7 @@ export function ToneShapes({ figure }: FigureProps<'toneShapes'>): ReactElement 
       label={joinSentences('Klangbild', ...regions.map(({ label }) => label))}
       regions={regions}
     >
-      <Panel {...size} />
+      {!selection && <Panel {...size} />}
       {tones.map(
         ({ note, shapeBox }, index) =>
           note.kind !== 'rest' && (

@@ -7,11 +7,12 @@ import { RegionLayer } from '../regions/RegionLayer';
 import type { RegionShape } from '../regions/regionGeometry';
 import { createBoxStyle } from './boxStyle';
 import type { Box, Size } from './geometry';
+import { STANDARD_HEIGHT } from './layout';
 import { SvgLayer } from './SvgLayer';
 
 const SIZE_LIMITS = {
   compact: { scale: 0.8, height: 116, tallHeight: 180 },
-  regular: { scale: 1.25, height: 240, tallHeight: 330 },
+  regular: { scale: 1.25, height: STANDARD_HEIGHT, tallHeight: 330 },
   tappable: { scale: 1.25, height: 400, tallHeight: 460 },
 };
 

@@ -1,9 +1,11 @@
-import { sum, sumBy } from 'es-toolkit';
+import { clamp, maxBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { Box, Size } from './geometry';
 
 /** Figures are designed for this width, at which one unit is about one point on a phone. */
 export const STANDARD_WIDTH = 300;
+
+export const STANDARD_HEIGHT = 240;
 
 export interface Layout<Item> extends Size {
   cells: { item: Item; box: Box }[];
@@ -66,6 +68,26 @@ export function layOutRows<Item extends Size>(
   return { width, height: y - gap, cells };
 }
 
+const ROW_WIDTH_CANDIDATES = [900, 750, 600, 510, 440, 370];
+const MIN_SINGLE_ROW_SCALE = 0.62;
+
+/** Keeps `items` in one row while that is legible, and otherwise wraps them to draw largest. */
+export function layOutRowsToFit<Item extends Size>(
+  items: readonly Item[],
+  gap: number,
+): Layout<Item> {
+  const getScale = ({ width, height }: Size): number =>
+    Math.min(STANDARD_WIDTH / width, STANDARD_HEIGHT / height);
+  const singleRow = layOutRows(items, Infinity, gap);
+  if (getScale(singleRow) >= MIN_SINGLE_ROW_SCALE) return singleRow;
+  return (
+    maxBy(
+      ROW_WIDTH_CANDIDATES.map((maxWidth) => layOutRows(items, maxWidth, gap)),
+      getScale,
+    ) ?? singleRow
+  );
+}
+
 export interface Interval {
   centerX: number;
   width: number;
@@ -76,17 +98,19 @@ export function separateIntervals<Item extends Interval>(
   intervals: readonly Item[],
   totalWidth: number,
 ): Item[] {
-  const separated = intervals.map((interval) => ({ ...interval }));
-  let minStart = 0;
-  let remainingWidth = sum(intervals.map(({ width }) => width));
-  for (const interval of [...separated].sort((a, b) => a.centerX - b.centerX)) {
-    const maxStart = totalWidth - remainingWidth;
-    const start = Math.max(minStart, Math.min(interval.centerX - interval.width / 2, maxStart));
-    interval.centerX = start + interval.width / 2;
-    minStart = start + interval.width;
-    remainingWidth -= interval.width;
-  }
-  return separated;
+  const sorted = sortBy(intervals, ['centerX']);
+  const getWidth = ({ width }: Item): number => width;
+  const getPackedCenter = (interval: Item): number =>
+    sumBy(sorted.slice(0, sorted.indexOf(interval)), getWidth) + interval.width / 2;
+  // Intervals are disjoint if their offsets from a row packed against 0 never decrease.
+  const offsets = sorted.map((interval) => interval.centerX - getPackedCenter(interval));
+  const maxOffset = Math.max(0, totalWidth - sumBy(intervals, getWidth));
+  return intervals.map((interval) => {
+    const index = sorted.indexOf(interval);
+    const offset =
+      (Math.max(...offsets.slice(0, index + 1)) + Math.min(...offsets.slice(index))) / 2;
+    return { ...interval, centerX: getPackedCenter(interval) + clamp(offset, 0, maxOffset) };
+  });
 }
 
 /** Assigns each interval the lowest level on which it overlaps no earlier interval. */

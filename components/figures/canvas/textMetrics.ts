@@ -6,11 +6,22 @@ import type { Size } from './geometry';
 export const LINE_HEIGHT = 1.15;
 
 /** Advance widths of Andika Bold in em, rounded up by class. SVG text cannot be measured. */
+const WIDTH_CLASSES = [
+  { pattern: /\s/, width: 0.28 },
+  { pattern: /[ijl.,:;']/, width: 0.35 },
+  { pattern: /[ft!·()-]/, width: 0.44 },
+  { pattern: /[crszIJ]/, width: 0.52 },
+  { pattern: /[ekvyL?/]/, width: 0.56 },
+  { pattern: /[mM]/, width: 0.92 },
+  { pattern: /W/, width: 1.06 },
+  { pattern: /[wßA-DGHKNOQRU-YÄÖÜ%]/, width: 0.76 },
+];
+const DEFAULT_CHARACTER_WIDTH = 0.62;
+
 function getCharacterWidth(character: string): number {
-  if (/[\s.,:;!'ijl·]/.test(character)) return 0.33;
-  if (/[frt()-]/.test(character)) return 0.46;
-  if (/[mwMW]/.test(character)) return 0.92;
-  return /[A-ZÄÖÜ]/.test(character) ? 0.72 : 0.6;
+  return (
+    WIDTH_CLASSES.find(({ pattern }) => pattern.test(character))?.width ?? DEFAULT_CHARACTER_WIDTH
+  );
 }
 
 export function estimateTextWidth(text: string, fontSize: number): number {

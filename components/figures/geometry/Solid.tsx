@@ -78,9 +78,7 @@ export function Solid({ name, shades }: { name: SolidName; shades: Shades }): Re
       {faces.map(([surface, path]) => (
         <Path key={path} d={path} fill={fills[surface]} />
       ))}
-      {hiddenEdges && (
-        <Path d={hiddenEdges} fill="none" strokeWidth={1} strokeDasharray="3 3" opacity={0.7} />
-      )}
+      {hiddenEdges && <Path d={hiddenEdges} fill="none" strokeWidth={1} strokeDasharray="3 3" />}
     </G>
   );
 }

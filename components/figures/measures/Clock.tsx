@@ -39,6 +39,16 @@ export function Clock({ figure }: FigureProps<'clock'>): ReactElement {
         stroke={FIGURE_COLORS.blueLight}
         strokeWidth={6}
       />
+      <G strokeLinecap="round">
+        <Path d={MINUTE_TICKS} stroke={FIGURE_COLORS.inkSoft} strokeWidth={1} />
+        <Path d={HOUR_TICKS} stroke={FIGURE_COLORS.ink} strokeWidth={2} />
+        <Path d={createRadialPath(0, 41, hourDegrees)} stroke={FIGURE_COLORS.ink} strokeWidth={7} />
+        <Path
+          d="M-2.8 10L-0.9-76h1.8L2.8 10z"
+          fill={FIGURE_COLORS.blue}
+          transform={`translate(${CENTER.x} ${CENTER.y}) rotate(${minuteDegrees})`}
+        />
+      </G>
       {range(1, 13).map((numeral) => (
         <FigureText
           key={numeral}
@@ -47,16 +57,7 @@ export function Clock({ figure }: FigureProps<'clock'>): ReactElement {
           fontSize={18}
         />
       ))}
-      <G strokeLinecap="round">
-        <Path d={MINUTE_TICKS} stroke={FIGURE_COLORS.inkSoft} strokeWidth={1} />
-        <Path d={HOUR_TICKS} stroke={FIGURE_COLORS.ink} strokeWidth={2} />
-        <Path d={createRadialPath(0, 41, hourDegrees)} stroke={FIGURE_COLORS.ink} strokeWidth={7} />
-        <Path
-          d="M-2.4 10L-0.8-75h1.6L2.4 10z"
-          fill={FIGURE_COLORS.blue}
-          transform={`translate(${CENTER.x} ${CENTER.y}) rotate(${minuteDegrees})`}
-        />
-      </G>
+
       <Circle
         cx={CENTER.x}
         cy={CENTER.y}

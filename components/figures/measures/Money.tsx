@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FigureCanvas } from '../canvas/FigureCanvas';
-import { layOutRows, STANDARD_WIDTH } from '../canvas/layout';
+import { layOutRows, layOutRowsToFit, STANDARD_HEIGHT, STANDARD_WIDTH } from '../canvas/layout';
 import { useFigureOptions } from '../FigureContext';
 import type { FigureProps } from '../types';
 import { Banknote } from './Banknote';
@@ -9,7 +9,6 @@ import { Coin } from './Coin';
 import { DENOMINATIONS } from './denominations';
 
 const COMPACT_ROW_WIDTH = 215;
-const WIDE_ROW_WIDTH = 430;
 
 export function Money({ figure: { cents } }: FigureProps<'money'>): ReactElement {
   const { isCompact, selection } = useFigureOptions();
@@ -24,8 +23,8 @@ export function Money({ figure: { cents } }: FigureProps<'money'>): ReactElement
     };
   });
   const narrowLayout = layOutRows(items, isCompact ? COMPACT_ROW_WIDTH : STANDARD_WIDTH, 0);
-  const isTooTall = !selection && narrowLayout.height > STANDARD_WIDTH;
-  const { cells, ...size } = isTooTall ? layOutRows(items, WIDE_ROW_WIDTH, 0) : narrowLayout;
+  const isTooTall = !selection && narrowLayout.height > STANDARD_HEIGHT;
+  const { cells, ...size } = isTooTall ? layOutRowsToFit(items, 0) : narrowLayout;
   const regions = cells.map(({ item: { design }, box }) => ({
     box,
     label: `${design.amount}-${design.unit}-${design.kind === 'coin' ? 'Münze' : 'Schein'}`,

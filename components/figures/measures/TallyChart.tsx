@@ -39,7 +39,7 @@ export function TallyChart({ figure }: FigureProps<'tallyChart'>): ReactElement 
   const captionWidths = figure.rows.map(({ label, picture }) =>
     picture ? 0 : estimateTextWidth(label, FONT_SIZE),
   );
-  const captionWidth = clamp(Math.max(...captionWidths) + PADDING, 58, 116);
+  const captionWidth = clamp(Math.max(...captionWidths) + PADDING, 58, 136);
   const bundleCount = Math.max(1, ...figure.rows.map(({ value }) => Math.ceil(value / 5)));
   const bundlesPerLine = clamp(
     bundleCount,
@@ -54,6 +54,7 @@ export function TallyChart({ figure }: FigureProps<'tallyChart'>): ReactElement 
   const rows = cells.map(({ item, box }) => ({
     ...item,
     box,
+    isFramed: true,
     captionBox: insetBox({ ...box, width: captionWidth }, 4),
   }));
   const pictures = rows.flatMap(({ picture, captionBox }) =>

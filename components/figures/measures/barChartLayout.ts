@@ -10,7 +10,7 @@ import { formatCell } from '../descriptions';
 type BarChart = FigureOf<'barChart'>;
 
 export const CHART_FONT_SIZE = 15;
-const TITLE_HEIGHT = 32;
+const TITLE_HEIGHT = 36;
 const PLOT_HEIGHT = 156;
 const PICTURE_SIZE = 36;
 const CAPTION_HEIGHT = 21;

@@ -7,7 +7,7 @@ import { FIGURE_COLORS } from '@/theme/figureColors';
 import { FigureCanvas } from '../canvas/FigureCanvas';
 import type { Point, Size } from '../canvas/geometry';
 import { GridLines } from '../canvas/GridLines';
-import { getFiveStructureOffset, layOutRows } from '../canvas/layout';
+import { getFiveStructureOffset, layOutRowsToFit } from '../canvas/layout';
 import { describeCount, joinSentences } from '../descriptions';
 import type { FigureProps } from '../types';
 
@@ -71,29 +71,26 @@ function ThousandCube(): ReactElement {
   );
 }
 
-const BLOCK_TYPES = [
+interface BlockType extends Size {
+  field: 'thousands' | 'hundreds' | 'tens' | 'ones';
+  name: string;
+  shape: ReactElement;
+}
+
+const BLOCK_TYPES: BlockType[] = [
   {
     field: 'thousands',
     name: 'Tausenderwürfel',
     width: EDGE + CUBE_DEPTH,
     height: EDGE + CUBE_DEPTH,
-    rowLength: 5,
     shape: <ThousandCube />,
   },
-  {
-    field: 'hundreds',
-    name: 'Hunderterplatten',
-    width: EDGE,
-    height: EDGE,
-    rowLength: 5,
-    shape: <BlockFace />,
-  },
+  { field: 'hundreds', name: 'Hunderterplatten', width: EDGE, height: EDGE, shape: <BlockFace /> },
   {
     field: 'tens',
     name: 'Zehnerstangen',
     width: UNIT,
     height: EDGE,
-    rowLength: 20,
     shape: <BlockFace columnCount={1} />,
   },
   {
@@ -101,19 +98,18 @@ const BLOCK_TYPES = [
     name: 'Einerwürfel',
     width: UNIT,
     height: UNIT,
-    rowLength: 5,
     shape: <BlockFace columnCount={1} rowCount={1} fill={FIGURE_COLORS.orange} />,
   },
-] as const;
+];
 
-function getBlockPosition(
-  { width, height, rowLength }: Size & { rowLength: number },
-  index: number,
-): Point {
-  return {
-    x: getFiveStructureOffset(index % rowLength, width + BLOCK_GAP, FIVE_GAP),
-    y: Math.floor(index / rowLength) * (height + BLOCK_GAP),
-  };
+/** Units stand in columns of five, rods in one row, and plates and cubes in rows of five. */
+function getBlockPosition({ field, width, height }: BlockType, index: number): Point {
+  const columnPitch = width + BLOCK_GAP;
+  const rowPitch = height + BLOCK_GAP;
+  const fiveIndex = Math.floor(index / 5);
+  if (field === 'ones') return { x: fiveIndex * (columnPitch + 3), y: (index % 5) * rowPitch };
+  if (field === 'tens') return { x: getFiveStructureOffset(index, columnPitch, FIVE_GAP), y: 0 };
+  return { x: (index % 5) * columnPitch, y: fiveIndex * rowPitch };
 }
 
 export function BaseTenBlocks({ figure }: FigureProps<'baseTenBlocks'>): ReactElement {
@@ -130,8 +126,7 @@ export function BaseTenBlocks({ figure }: FigureProps<'baseTenBlocks'>): ReactEl
   });
   const filledGroups = groups.filter(({ positions }) => positions.length > 0);
   const shownGroups = filledGroups.length > 0 ? filledGroups : groups.slice(-2);
-  const maxRowWidth = Math.max(360, ...shownGroups.map(({ width }) => width));
-  const { cells, width, height } = layOutRows(shownGroups, maxRowWidth, GROUP_GAP);
+  const { cells, width, height } = layOutRowsToFit(shownGroups, GROUP_GAP);
   // Without plates and cubes there is room to draw the units larger.
   const scale = figure.thousands || figure.hundreds ? 1 : 1.3;
   const label = joinSentences(

@@ -14,10 +14,11 @@ import { describeCell, describeQuantity, joinSentences } from '../descriptions';
 import { useFigureOptions } from '../FigureContext';
 import type { FigureProps } from '../types';
 import {
-  LABEL_FONT_SIZE,
+  JUMP_FONT_SIZE,
   layOutNumberLine,
   MARKER_FONT_SIZE,
   type JumpLayout,
+  type LabelLayout,
   type MarkerLayout,
 } from './numberLineLayout';
 
@@ -54,15 +55,55 @@ function describeNumberLine(figure: FigureOf<'numberLine'>): string {
   );
 }
 
-function Jump({ label, fromX, toX, height, lineY }: JumpLayout & { lineY: number }): ReactElement {
+function Label({
+  text,
+  x,
+  y,
+  fontSize,
+  isRotated,
+  lineY,
+}: LabelLayout & { lineY: number }): ReactElement {
+  return (
+    <>
+      <Path d={`M${x} ${lineY}V${y}`} stroke={FIGURE_COLORS.outline} strokeWidth={0.8} />
+      <Path
+        d={`M${x} ${lineY - 10}v21`}
+        stroke={FIGURE_COLORS.ink}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
+      {isRotated ? (
+        <G transform={`translate(${x} ${y + 3}) rotate(-90)`}>
+          <FigureText x={0} y={0} value={text} fontSize={fontSize} anchor="end" />
+        </G>
+      ) : (
+        <FigureText x={x} y={y + 11} value={text} fontSize={fontSize} />
+      )}
+    </>
+  );
+}
+
+function Jump({
+  label,
+  fromX,
+  toX,
+  height,
+  cornerWidth,
+  lineY,
+}: JumpLayout & { lineY: number }): ReactElement {
   const centerX = (fromX + toX) / 2;
   const endY = lineY - 5;
-  const controlHeight = 2 * (height - 5);
-  const arrowDegrees = (Math.atan2(controlHeight, toX - centerX) * 180) / Math.PI;
+  const topY = lineY - height;
+  const cornerOffset = Math.sign(toX - fromX) * cornerWidth;
+  const controlOffset = cornerOffset / 5;
+  const path =
+    `M${fromX} ${endY}Q${fromX + controlOffset} ${topY} ${fromX + cornerOffset} ${topY}` +
+    `H${toX - cornerOffset}Q${toX - controlOffset} ${topY} ${toX} ${endY}`;
+  const arrowDegrees = (Math.atan2(endY - topY, cornerOffset / 3) * 180) / Math.PI;
   return (
     <>
       <Path
-        d={`M${fromX} ${endY}Q${centerX} ${endY - controlHeight} ${toX} ${endY}`}
+        d={path}
         fill="none"
         stroke={FIGURE_COLORS.blue}
         strokeWidth={2.2}
@@ -77,14 +118,14 @@ function Jump({ label, fromX, toX, height, lineY }: JumpLayout & { lineY: number
         x={centerX}
         y={lineY - height - 11}
         value={label}
-        fontSize={LABEL_FONT_SIZE}
+        fontSize={JUMP_FONT_SIZE}
         color={FIGURE_COLORS.blueDark}
       />
     </>
   );
 }
 
-function Marker({ label, valueX, pinBox, lineY }: MarkerLayout & { lineY: number }): ReactElement {
+function Pin({ label, valueX, pinBox, lineY }: MarkerLayout & { lineY: number }): ReactElement {
   const pinBottom = { x: getCenter(pinBox).x, y: pinBox.y + pinBox.height };
   return (
     <>
@@ -119,7 +160,11 @@ export function NumberLine({ figure }: FigureProps<'numberLine'>): ReactElement 
       width={width}
       height={height}
       label={describeNumberLine(figure)}
-      regions={markers}
+      regions={markers.map(({ label, box }) => ({
+        label: describeCell(label),
+        box,
+        isFramed: true,
+      }))}
     >
       <G fill="none" stroke={FIGURE_COLORS.ink} strokeLinecap="round" strokeLinejoin="round">
         <Path d={`M4 ${lineY}H${width - 2}`} strokeWidth={2} />
@@ -133,18 +178,15 @@ export function NumberLine({ figure }: FigureProps<'numberLine'>): ReactElement 
             strokeWidth={ticks.length > 51 ? 0.8 : 1.3}
           />
         ))}
-        {labels.map(({ x, y }) => (
-          <Path key={x} d={`M${x} ${lineY - 10}V${Math.min(y - 11, lineY + 13)}`} strokeWidth={2} />
-        ))}
       </G>
-      {labels.map(({ x, y, text }) => (
-        <FigureText key={text} x={x} y={y + 1} value={text} fontSize={LABEL_FONT_SIZE} />
+      {labels.map((label) => (
+        <Label key={label.text} {...label} lineY={lineY} />
       ))}
       {jumps.map((jump, index) => (
         <Jump key={index} {...jump} lineY={lineY} />
       ))}
       {markers.map((marker, index) => (
-        <Marker key={index} {...marker} lineY={lineY} />
+        <Pin key={index} {...marker} lineY={lineY} />
       ))}
     </FigureCanvas>
   );

@@ -5,7 +5,7 @@ import type { FigureOf } from '@/domain/figures/figure';
 
 import { FigureCanvas } from '../canvas/FigureCanvas';
 import { insetBox, type Box, type Point } from '../canvas/geometry';
-import { layOutRows } from '../canvas/layout';
+import { layOutRowsToFit } from '../canvas/layout';
 import { Panel } from '../canvas/Panel';
 import { StrikeThrough } from '../canvas/StrikeThrough';
 import { describeCount, joinSentences } from '../descriptions';
@@ -15,11 +15,10 @@ const PITCH = 46;
 const PADDING = 7;
 const TEN_GAP = 10;
 const GROUP_GAP = 12;
-const MAX_ROW_WIDTH = 372;
 
 type Group = FigureOf<'pictureGroups'>['groups'][number];
 
-/** Rows hold five pictures. Three or more small groups are packed like the pips of a die. */
+/** Rows hold five pictures. Three or more small groups have shorter rows, to stand side by side. */
 function getColumnCount(groups: readonly Group[]): number {
   const maxCount = Math.max(...groups.map(({ count }) => count));
   if (groups.length < 3 || maxCount > 9) return 5;
@@ -54,7 +53,7 @@ export function PictureGroups({ figure }: FigureProps<'pictureGroups'>): ReactEl
     height:
       getPictureBox({ x: 0, y: 0 }, Math.max(0, group.count - 1), columnCount).y + PITCH + PADDING,
   }));
-  const { cells, ...size } = layOutRows(panels, MAX_ROW_WIDTH, GROUP_GAP);
+  const { cells, ...size } = layOutRowsToFit(panels, GROUP_GAP);
   const pictures = cells.flatMap(({ item: { picture, count, crossedOutCount = 0 }, box }) =>
     range(count).map((index) => ({
       id: picture,

@@ -2,7 +2,7 @@ import { range, sortBy, sum, uniq } from 'es-toolkit';
 
 import type { FigureOf } from '@/domain/figures/figure';
 
-import { createCenteredBox, type Box, type Point, type Size } from '../canvas/geometry';
+import { createCenteredBox, insetBox, type Box, type Point, type Size } from '../canvas/geometry';
 import { separateIntervals, stackIntervals } from '../canvas/layout';
 import { estimateTextWidth } from '../canvas/textMetrics';
 import { formatCell } from '../descriptions';
@@ -10,19 +10,31 @@ import { formatCell } from '../descriptions';
 type NumberLine = FigureOf<'numberLine'>;
 type Scale = (value: number) => number;
 
-export const LABEL_FONT_SIZE = 16;
+export const JUMP_FONT_SIZE = 16;
 export const MARKER_FONT_SIZE = 20;
 const LABEL_LINE_HEIGHT = 21;
 const JUMP_HEIGHT = 24;
-const JUMP_LEVEL_HEIGHT = 26;
-const MARKER_HEIGHT = 30;
-const TAP_TARGET_SIZE = 58;
+const JUMP_LEVEL_HEIGHT = 38;
+const LABEL_OFFSET = 12;
+const MIN_MARGIN = 17;
+const MARKER_SIZE = 36;
+const TAPPABLE_MARKER_SIZE = 56;
+const MARKER_GAP = 6;
+
+/** The point is the middle of the label's top edge. */
+export interface LabelLayout extends Point {
+  text: string;
+  fontSize: number;
+  isRotated: boolean;
+}
 
 export interface JumpLayout {
   label: string;
   fromX: number;
   toX: number;
   height: number;
+  /** The width of each curved end. A jump above others has steep ends that clear their labels. */
+  cornerWidth: number;
 }
 
 export interface MarkerLayout {
@@ -37,7 +49,7 @@ export interface MarkerLayout {
 export interface NumberLineLayout extends Size {
   lineY: number;
   ticks: { x: number; length: number }[];
-  labels: (Point & { text: string })[];
+  labels: LabelLayout[];
   jumps: JumpLayout[];
   markers: MarkerLayout[];
 }
@@ -85,7 +97,7 @@ function layOutJumps({ jumps = [] }: NumberLine, getX: Scale): JumpLayout[] {
       fromX,
       toX,
       centerX: (fromX + toX) / 2,
-      width: Math.max(Math.abs(toX - fromX), estimateTextWidth(label, LABEL_FONT_SIZE)),
+      width: Math.max(Math.abs(toX - fromX), estimateTextWidth(label, JUMP_FONT_SIZE)),
     };
   });
   return stackIntervals(sortBy(intervals, [({ width }) => Math.round(width)])).map(
@@ -94,6 +106,7 @@ function layOutJumps({ jumps = [] }: NumberLine, getX: Scale): JumpLayout[] {
       fromX,
       toX,
       height: JUMP_HEIGHT + level * JUMP_LEVEL_HEIGHT,
+      cornerWidth: Math.min(Math.abs(toX - fromX) / 2, level > 0 ? JUMP_HEIGHT : Infinity),
     }),
   );
 }
@@ -105,27 +118,68 @@ function layOutMarkers(
   minSize: number,
 ): MarkerLayout[] {
   const intervals = markers.map(({ value, label }) => {
-    const pinWidth = Math.max(MARKER_HEIGHT, estimateTextWidth(label, MARKER_FONT_SIZE) + 12);
-    const width = Math.min(Math.max(minSize, pinWidth + 4), totalWidth / markers.length);
+    const preferredWidth = Math.max(minSize, estimateTextWidth(label, MARKER_FONT_SIZE) + 18);
+    const width = Math.min(preferredWidth, totalWidth / markers.length);
     return {
       label,
       valueX: getX(value),
       centerX: getX(value),
       width,
-      pinWidth: Math.min(pinWidth, width - 4),
     };
   });
-  return separateIntervals(intervals, totalWidth).map(
-    ({ label, valueX, centerX, width, pinWidth }) => {
-      const center = { x: centerX, y: minSize / 2 };
+  return separateIntervals(intervals, totalWidth).map(({ label, valueX, centerX, width }) => {
+    const box = createCenteredBox({ x: centerX, y: minSize / 2 }, width, minSize);
+    return { label, valueX, box, pinBox: insetBox(box, MARKER_GAP / 2) };
+  });
+}
+
+interface LabelStyle {
+  fontSize: number;
+  /** Labels that would collide move down to a further level. */
+  maxLevel: number;
+  isRotated: boolean;
+}
+
+/** In order of preference. */
+const UPRIGHT_LABEL_STYLES: LabelStyle[] = [
+  { fontSize: 18, maxLevel: 0, isRotated: false },
+  { fontSize: 16, maxLevel: 0, isRotated: false },
+  { fontSize: 14, maxLevel: 1, isRotated: false },
+];
+const ROTATED_LABEL_STYLE: LabelStyle = { fontSize: 14, maxLevel: Infinity, isRotated: true };
+
+interface Axis {
+  getX: Scale;
+  labelStyle: LabelStyle;
+  labels: { text: string; centerX: number; level: number }[];
+  levelHeight: number;
+}
+
+function layOutAxis(figure: NumberLine, width: number, labelStyle: LabelStyle): Axis {
+  const { fontSize, isRotated } = labelStyle;
+  const labels = uniq(figure.labeledValues)
+    .sort((a, b) => a - b)
+    .map((value) => {
+      const text = formatCell(value);
+      // Labels need a wider gap between them than the one between their digit groups.
+      const textWidth = estimateTextWidth(text, fontSize) + (text.includes(' ') ? 12 : 4);
       return {
-        label,
-        valueX,
-        pinBox: createCenteredBox(center, pinWidth, MARKER_HEIGHT),
-        box: createCenteredBox(center, width, minSize),
+        value,
+        text,
+        width: isRotated ? fontSize : textWidth,
+        height: isRotated ? textWidth : LABEL_LINE_HEIGHT,
       };
-    },
-  );
+    });
+  const startMargin = Math.max(MIN_MARGIN, (labels.at(0)?.width ?? 0) / 2);
+  const endMargin = Math.max(MIN_MARGIN, (labels.at(-1)?.width ?? 0) / 2);
+  const getX: Scale = (value) =>
+    startMargin + getRelativePosition(figure, value) * (width - startMargin - endMargin);
+  return {
+    getX,
+    labelStyle,
+    labels: stackIntervals(labels.map((label) => ({ ...label, centerX: getX(label.value) }))),
+    levelHeight: Math.max(0, ...labels.map(({ height }) => height)),
+  };
 }
 
 export function layOutNumberLine(
@@ -133,27 +187,24 @@ export function layOutNumberLine(
   width: number,
   isTappable: boolean,
 ): NumberLineLayout {
-  const labelTexts = uniq(figure.labeledValues)
-    .sort((a, b) => a - b)
-    .map((value) => {
-      const text = formatCell(value);
-      return { value, text, width: estimateTextWidth(text, LABEL_FONT_SIZE) + 4 };
-    });
-  const markerSize = isTappable ? TAP_TARGET_SIZE : MARKER_HEIGHT + 4;
-  const margin = Math.max(17, ...labelTexts.map((label) => label.width / 2));
-  const getX: Scale = (value) => margin + getRelativePosition(figure, value) * (width - 2 * margin);
+  const uprightAxis = UPRIGHT_LABEL_STYLES.map((style) => layOutAxis(figure, width, style)).find(
+    ({ labels, labelStyle }) => labels.every(({ level }) => level <= labelStyle.maxLevel),
+  );
+  const { getX, labelStyle, levelHeight, ...axis } =
+    uprightAxis ?? layOutAxis(figure, width, ROTATED_LABEL_STYLE);
 
+  const markerSize = isTappable ? TAPPABLE_MARKER_SIZE : MARKER_SIZE;
   const jumps = layOutJumps(figure, getX);
   const markers = layOutMarkers(figure, getX, width, markerSize);
   const jumpsHeight = Math.max(12, ...jumps.map(({ height }) => height + LABEL_LINE_HEIGHT));
-  const lineY = markers.length > 0 ? markerSize + Math.max(26, jumpsHeight) : jumpsHeight;
-  const labels = stackIntervals(
-    labelTexts.map((label) => ({ ...label, centerX: getX(label.value) })),
-  ).map(({ text, centerX, level }) => ({
+  const lineY = markers.length > 0 ? markerSize + Math.max(30, jumpsHeight) : jumpsHeight;
+  const labelsTop = lineY + LABEL_OFFSET;
+  const labels = axis.labels.map(({ text, centerX, level }) => ({
     text,
     x: centerX,
-    y: lineY + (level + 1) * LABEL_LINE_HEIGHT,
+    y: labelsTop + level * levelHeight,
+    ...labelStyle,
   }));
-  const height = Math.max(lineY, ...labels.map(({ y }) => y)) + 12;
+  const height = Math.max(labelsTop, ...labels.map(({ y }) => y + levelHeight));
   return { width, height, lineY, ticks: layOutTicks(figure, getX), labels, jumps, markers };
 }

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: FIGURE_COLORS.outline,
+    opacity: 0.65,
   },
   ring: {
     position: 'absolute',

@@ -1,6 +1,6 @@
+import { describeCell } from '../../descriptions';
 import type { Accidental } from './glyphs';
 import type { StaffNote } from './staffLayout';
-import { describeCell } from '../../descriptions';
 
 // Tasks ask for the names and values of notes, so these labels say only how the symbols look.
 const NOTE_LABELS: Record<number, string> = {
