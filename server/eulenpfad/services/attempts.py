@@ -78,7 +78,7 @@ def get_attempt_page(profile_id: str, cursor: int, limit: int) -> AttemptPage:
     ).all()
     page_rows = rows[:limit]
     return AttemptPage(
-        attempts=ATTEMPT_LIST.validate_python(page_rows, by_alias=False),
+        attempts=ATTEMPT_LIST.validate_python(page_rows, by_alias=False, by_name=True),
         next_cursor=page_rows[-1].sequence_number if page_rows else cursor,
         has_more=len(rows) > limit,
     )

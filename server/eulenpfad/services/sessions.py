@@ -16,15 +16,19 @@ RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
 
 
+def load_token_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().token_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def issue_token(account: Account) -> str:
     auth_session = AuthSession(account_id=account.id, expires_at=get_now() + SESSION_LIFETIME)
     db.session.add(auth_session)
     claims = {"sub": account.id, "sid": auth_session.id}
-    return jwt.encode(claims, get_settings().token_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_token_key(), TOKEN_ALGORITHM)
 
 
 def authenticate_token(token: str) -> AuthSession:
-    key = get_settings().token_key.get_secret_value()
+    key = load_token_key()
     try:
         claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sub", "sid"]})
     except jwt.InvalidTokenError:
