@@ -402,3 +402,10 @@ altRoutes:
     wrong: [Fahrrad @bicycle]
     help: [Was lässt sich schneiden?]
     solution: [Vom **Apfel** bekommen beide gleich viel.]
+  - id: selbst-machen
+    format: singleChoice
+    prompt: Wer weiß am besten, ob Oma Hilfe möchte?
+    correct: Oma selbst @old-woman-medium
+    wrong: [der Nachbar @man-light]
+    help: [Um wen geht es?]
+    solution: [Das weiß **Oma selbst**. Darum fragst du erst und hörst zu.]

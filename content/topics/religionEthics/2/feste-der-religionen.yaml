@@ -15,7 +15,7 @@ exercises:
       - Wann stellen viele Familien eine Krippe auf?
       - Das Fest liegt bei uns im Winter.
     solution:
-      - Die Bibel erzählt, dass Jesus in Betlehem geboren wurde.
+      - Die Bibel erzählt, dass Jesus in Bethlehem geboren wurde.
       - Daran erinnern sich Christen an **Weihnachten**.
     altRoute: kind-in-krippe
   - id: chanukka-leuchter
