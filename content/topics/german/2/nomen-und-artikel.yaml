@@ -3,6 +3,7 @@ order: 1
 picture: label
 competenceArea: Sprache und Sprachgebrauch untersuchen
 prerequisites: [german-1-der-die-das]
+acceptedWords: [vogel, gras, hase, tante, löwen, affen]
 exercises:
   - id: tier-pflanze-ding
     difficulty: 1
@@ -261,7 +262,7 @@ exercises:
       answer: true
       help: [Passt ein Artikel vor Opa?]
       solution: [Es heißt „der Opa“. Wörter für Menschen sind Nomen.]
-  - id: gelb-kein-nomen
+  - id: sauer-kein-nomen
     difficulty: 2
     format: trueFalse
     prompt: In diesem Satz ist das letzte Wort ein Nomen.
@@ -456,7 +457,7 @@ exercises:
       answer: ["#3"]
       help: [Achte auf den großen Buchstaben.]
       solution: [Auto ist das Nomen. Es steht erst an dritter Stelle.]
-  - id: nomen-hoeren-regen
+  - id: nomen-hoeren-tulpe
     difficulty: 3
     format: listenAndChoose
     prompt: Höre den Satz. Wofür steht sein einziges Nomen?
