@@ -3,6 +3,7 @@ order: 3
 picture: people-hugging
 competenceArea: Zusammenleben
 prerequisites: [religionEthics-1-gefuehle]
+acceptedWords: [Dinos]
 exercises:
   - id: zeichen-gern-haben
     difficulty: 1
@@ -22,7 +23,7 @@ exercises:
       figure: (zwei Hände) @heart-hands-medium
       answer: true
       help: [Schau auf die Lücke zwischen den Händen.]
-      solution: [Das stimmt. Sie zeigen „Ich mag dich“.]
+      solution: [Der Satz stimmt. Sie zeigen „Ich mag dich“.]
   - id: begruessen
     difficulty: 1
     format: tapImage
@@ -59,7 +60,7 @@ exercises:
       - Diese beiden sind befreundet. Schau sie dir an.
       - Braucht man zum Spielen dieselbe Frisur?
     solution:
-      - Das stimmt nicht. Freunde können ganz verschieden sein.
+      - Der Satz stimmt nicht. Freunde können ganz verschieden sein.
       - Wichtig ist, dass sie sich mögen.
     altRoute: wer-befreundet
   - id: wer-ist-allein
@@ -98,7 +99,7 @@ exercises:
       - Was machen die beiden auf der Wiese?
       - Können sie zusammen lachen und einander helfen?
     solution:
-      - Das stimmt. Alle Kinder können Freunde sein.
+      - Der Satz stimmt. Alle Kinder können Freunde sein.
       - Du suchst dir deine Freunde selbst aus.
     altRoute: wer-befreundet
   - id: verabredung
@@ -170,7 +171,7 @@ exercises:
       - Beide mögen das **Puzzle**.
       - Damit haben sie zusammen Spaß.
     altRoute: freude-machen
-  - id: kranker-freund
+  - id: ferner-freund
     difficulty: 2
     format: multipleChoice
     prompt: Tims Freund wohnt weit weg. Was geht aus der Ferne?
@@ -213,7 +214,7 @@ exercises:
       - Zoe turnt gern mit Ben und malt gern mit Sam.
       - Kann sie beide gern haben?
     solution:
-      - Das stimmt. Ein neuer Freund nimmt keinem den Platz weg.
+      - Der Satz stimmt. Ein neuer Freund nimmt keinem den Platz weg.
       - Ob einer oder viele, beides ist gut.
     altRoute: wer-befreundet
   - id: kompliment
@@ -269,7 +270,7 @@ exercises:
       figure: (Einkaufswagen) @shopping-cart
       answer: false
       help: [Wie lernt man andere Kinder kennen?]
-      solution: [Das stimmt nicht. Freunde findet man beim Spielen und Reden.]
+      solution: [Der Satz stimmt nicht. Freunde findet man beim Spielen und Reden.]
   - id: nein-zum-freund
     difficulty: 3
     format: trueFalse
@@ -280,7 +281,7 @@ exercises:
       - Wer entscheidet, wie hoch Juri klettert?
       - Kann Juri unten bleiben und Max trotzdem mögen?
     solution:
-      - Das stimmt nicht. Juri darf Nein sagen.
+      - Der Satz stimmt nicht. Juri darf Nein sagen.
       - Eine Freundschaft hält das aus.
     altRoute: verschieden-wollen
   - id: versprechen
@@ -302,7 +303,7 @@ exercises:
       figure: (Handschlag) @handshake
       answer: true
       help: [Der andere wartet darauf.]
-      solution: [Das stimmt. Gesagt ist dann auch getan.]
+      solution: [Der Satz stimmt. Gesagt ist dann auch getan.]
   - id: streit-vorbei
     difficulty: 3
     format: dragOrder
@@ -340,7 +341,7 @@ exercises:
       - Hör auf Sams zweiten Satz.
       - Will Sam sie wiedersehen?
     solution:
-      - Das stimmt. Sam freut sich auf morgen.
+      - Der Satz stimmt. Sam freut sich auf morgen.
       - Auch Freunde brauchen manchmal Zeit für sich.
     altRoute: verschieden-wollen
   - id: zusammen-stark
@@ -372,7 +373,7 @@ altRoutes:
     figure: { type: scene, backdrop: room, rows: [[(Mädchen) @girl-light, (Kiste) @package, (Junge) @boy-medium-dark]] }
     answer: true
     help: [Vier Hände packen an.]
-    solution: [Das stimmt. Manches geht nur gemeinsam.]
+    solution: [Der Satz stimmt. Manches geht nur gemeinsam.]
   - id: wer-befreundet
     format: singleChoice
     prompt: Was braucht man, um Freunde zu sein?
@@ -407,4 +408,4 @@ altRoutes:
     figure: { type: scene, backdrop: plain, rows: [[(Mädchen) @girl-medium, (will Ball spielen) @soccer-ball], [(Junge) @boy-light, (will malen) @crayon]] }
     answer: false
     help: [Schau neben die beiden Kinder.]
-    solution: [Das stimmt nicht. Sie bleiben trotzdem Freunde.]
+    solution: [Der Satz stimmt nicht. Sie bleiben trotzdem Freunde.]

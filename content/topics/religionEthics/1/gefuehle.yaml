@@ -3,6 +3,7 @@ order: 1
 picture: smiling-face-with-smiling-eyes
 competenceArea: Ich und mein Leben
 prerequisites: []
+acceptedWords: [Juhu]
 exercises:
   - id: freude-erkennen
     difficulty: 1
@@ -40,7 +41,7 @@ exercises:
       - Mach das Gesicht einmal nach.
       - Achte auf die Farbe und auf die Augenbrauen.
     solution:
-      - Das stimmt. Das Gesicht ist rot, die Brauen zeigen nach unten.
+      - Der Satz stimmt. Das Gesicht ist rot, die Brauen zeigen nach unten.
       - Daran erkennst du **Wut**.
     altRoute: brauen
   - id: angst-erkennen
@@ -93,7 +94,7 @@ exercises:
       - Was machen deine Augen kurz vor dem Einschlafen?
       - Dieses Gesicht ruft gerade „Oh!“.
     solution:
-      - Das stimmt nicht. Die Augen sind weit offen.
+      - Der Satz stimmt nicht. Die Augen sind weit offen.
       - Das Gesicht ist **überrascht**.
     altRoute: augen-auf
   - id: gleiche-gefuehle
@@ -158,7 +159,7 @@ exercises:
       wrong: [Ohr @ear-medium]
       help: [Schnuppere einmal.]
       solution: [Durch die **Nase** atmest du ein.]
-  - id: koerper-zeigt
+  - id: ausrufe
     difficulty: 2
     format: matchPairs
     prompt: Was ruft welches Gesicht? Hör die Karten an.
@@ -189,7 +190,7 @@ exercises:
       - Hören Gefühle auf, wenn man groß ist?
       - Auch Eltern vermissen manchmal jemanden.
     solution:
-      - Das stimmt. Alle Menschen haben Gefühle.
+      - Der Satz stimmt. Alle Menschen haben Gefühle.
       - Große und Kleine dürfen weinen.
     altRoute: traene
   - id: wut-ohne-wehtun
@@ -287,7 +288,7 @@ exercises:
       - Vergleiche das linke mit dem rechten Gesicht.
       - Wollen wohl beide den Hund streicheln?
     solution:
-      - Das stimmt nicht. Ein Kind freut sich, das andere hat Angst.
+      - Der Satz stimmt nicht. Ein Kind freut sich, das andere hat Angst.
       - Beide Gefühle sind in Ordnung.
     altRoute: augen-auf
   - id: zwei-gefuehle
@@ -368,7 +369,7 @@ exercises:
       figure: (Sprechblase) @speech-balloon
       answer: true
       help: [Denk an den Satz „Ich bin froh“.]
-      solution: [Das stimmt. So verstehen dich andere.]
+      solution: [Der Satz stimmt. So verstehen dich andere.]
 altRoutes:
   - id: mund-oben
     format: singleChoice
@@ -411,4 +412,4 @@ altRoutes:
     figure: { type: scene, backdrop: plain, rows: [[(weint) @crying-face, (später) @right-arrow, (lacht) @grinning-face]] }
     answer: false
     help: [Sehen beide Gesichter gleich aus?]
-    solution: [Das stimmt nicht. Gefühle kommen und gehen.]
+    solution: [Der Satz stimmt nicht. Gefühle kommen und gehen.]

@@ -45,7 +45,7 @@ exercises:
       - Denk an deine Stimme, dein Lachen und deine Ideen.
       - Kennst du jemanden, bei dem alles genauso ist?
     solution:
-      - Das stimmt. Niemand ist ganz genau wie du.
+      - Der Satz stimmt. Niemand ist ganz genau wie du.
       - Du bist **einmalig**.
     altRoute: zwei-kinder
   - id: lieblingsdinge
@@ -104,7 +104,7 @@ exercises:
       - Denk an deine Klasse beim Turnen und beim Malen.
       - Fällt jedem dasselbe leicht?
     solution:
-      - Das stimmt nicht. Jedes Kind hat eigene **Stärken**.
+      - Der Satz stimmt nicht. Jedes Kind hat eigene **Stärken**.
       - Niemand muss alles können.
     altRoute: zwei-kinder
   - id: das-kann-ich
@@ -160,7 +160,7 @@ exercises:
     difficulty: 2
     format: singleChoice
     prompt: Was ist bei jedem Menschen anders?
-    correct: Fingerabdruck @index-pointing-up-medium
+    correct: Fingerabdruck @fingerprint-lines
     wrong: [Schuhgröße @running-shoe, Geburtstag @birthday-cake]
     help:
       - Was können zwei Kinder gleich haben? Das fällt weg.
@@ -174,7 +174,7 @@ exercises:
       figure: (Schuh) @running-shoe
       answer: true
       help: [Denk an die vielen gleichen Schuhe im Laden.]
-      solution: [Das stimmt. Die Schuhgröße ist nicht einmalig.]
+      solution: [Der Satz stimmt. Die Schuhgröße ist nicht einmalig.]
   - id: steckbrief
     difficulty: 2
     format: multipleChoice
@@ -220,7 +220,7 @@ exercises:
       - Wer steckt unter der Schminke?
       - Wer kommt nach dem Waschen zum Vorschein?
     solution:
-      - Das stimmt. Nur sein Aussehen ist anders.
+      - Der Satz stimmt. Nur sein Aussehen ist anders.
       - Du bleibst du, egal was du anziehst.
     altRoute: neue-muetze
   - id: staerke-erkennen
@@ -263,7 +263,7 @@ exercises:
     prompt: Was können andere an dir sehen, was nicht?
     groups:
       - { category: sichtbar @eyes, items: [Nase @nose-medium-light, Kleidung @t-shirt, Haare @person-curly-hair-medium-light] }
-      - { category: unsichtbar @see-no-evil-monkey, items: [Gedanken @thought-balloon, Träume @sleeping-face] }
+      - { category: unsichtbar @dotted-line-face, items: [Gedanken @thought-balloon, Träume @sleeping-face] }
     help:
       - Was wäre auf einem Foto von dir?
       - Manches erfahren andere nur, wenn du es erzählst.
@@ -301,7 +301,7 @@ exercises:
       figure: (Socken) @socks
       answer: false
       help: [Schau auf deine Füße.]
-      solution: [Das stimmt nicht. Dein Körper verändert sich.]
+      solution: [Der Satz stimmt nicht. Dein Körper verändert sich.]
   - id: mut-wort
     difficulty: 3
     format: clozeSelect
@@ -326,13 +326,13 @@ exercises:
       - Die beiden Jungen sind Zwillinge.
       - Vergleiche die Bilder neben den Herzen.
     solution:
-      - Das stimmt nicht. Einer mag Fußball, der andere die Geige.
+      - Der Satz stimmt nicht. Einer mag Fußball, der andere die Geige.
       - Auch Zwillinge sind zwei eigene Menschen.
     altRoute: verschieden-moegen
   - id: mein-koerper
     difficulty: 3
     format: singleChoice
-    prompt: Wer bestimmt, ob Mila ein Küsschen bekommt?
+    prompt: Wer bestimmt, ob jemand Mila küssen darf?
     correct: Mila selbst @girl-light
     wrong: [ihre Tante @woman-light, ihr Opa @old-man-light]
     help:
@@ -347,7 +347,7 @@ exercises:
       figure: (Stopp-Hand) @raised-hand-light
       answer: true
       help: [Kuscheln sollen beide wollen.]
-      solution: [Das stimmt. Dein Körper gehört dir.]
+      solution: [Der Satz stimmt. Dein Körper gehört dir.]
   - id: wer-bin-ich
     difficulty: 3
     format: singleChoice
@@ -390,7 +390,7 @@ altRoutes:
     figure: { type: scene, backdrop: plain, rows: [[(Mädchen) @girl-medium, (Junge) @boy-light]] }
     answer: false
     help: [Vergleiche die Haare.]
-    solution: [Das stimmt nicht. Jedes Kind ist anders.]
+    solution: [Der Satz stimmt nicht. Jedes Kind ist anders.]
   - id: hobby
     format: singleChoice
     prompt: Ein Kind macht gern Musik. Was braucht es dafür?
@@ -411,14 +411,14 @@ altRoutes:
     figure: (Fahrrad) @bicycle
     answer: true
     help: [Wie hast du sprechen gelernt?]
-    solution: [Das stimmt. Vieles klappt nach einer Weile.]
+    solution: [Der Satz stimmt. Vieles klappt nach einer Weile.]
   - id: neue-muetze
     format: trueFalse
     prompt: Mit einer neuen Kappe bist du ein anderes Kind.
     figure: (Kappe) @billed-cap
     answer: false
     help: [Erkennen dich deine Freunde noch?]
-    solution: [Das stimmt nicht. Du bleibst du.]
+    solution: [Der Satz stimmt nicht. Du bleibst du.]
   - id: foto
     format: singleChoice
     prompt: Was kann man fotografieren?

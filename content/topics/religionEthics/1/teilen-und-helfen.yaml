@@ -8,7 +8,7 @@ exercises:
     difficulty: 1
     format: singleChoice
     prompt: Was teilt Sankt Martin mit dem frierenden Mann?
-    correct: Mantel @coat
+    correct: Mantel @red-cloak
     wrong: [Brot @bread, Geld @coin]
     help:
       - Der Mann sitzt im Schnee und zittert.
@@ -53,7 +53,7 @@ exercises:
       - Opa sucht seine Brille.
       - Wer könnte sie für ihn finden?
     solution:
-      - Das stimmt. Kinder können suchen, tragen oder Freude machen.
+      - Der Satz stimmt. Kinder können suchen, tragen oder Freude machen.
       - Jeder kann etwas für andere tun.
     altRoute: tisch-decken
   - id: helfer-fahrzeuge
@@ -101,7 +101,7 @@ exercises:
       - Denk an einen Erwachsenen, der krank ist.
       - Kann jemand ein Sofa ganz allein tragen?
     solution:
-      - Das stimmt nicht. Jeder Mensch braucht manchmal Hilfe.
+      - Der Satz stimmt nicht. Jeder Mensch braucht manchmal Hilfe.
       - Du darfst immer darum bitten.
     altRoute: wem-geht-es-schlecht
   - id: papa-bittet
@@ -143,14 +143,14 @@ exercises:
       - Zähle die Kekse in jeder Reihe.
       - Ist eine Reihe länger?
     solution:
-      - Das stimmt nicht. Mia hat drei Kekse und Can einen.
+      - Der Satz stimmt nicht. Mia hat drei Kekse und Can einen.
       - Gibt Mia einen ab, haben beide gleich viel.
     altRoute: halber-apfel
   - id: martin-geschichte
     difficulty: 2
     format: dragOrder
     prompt: Ordne die Geschichte von Sankt Martin. Was kommt zuerst?
-    order: [Martin reitet los. @horse, Er sieht den Armen. @cold-face, Er teilt den Mantel. @coat, Der Mann dankt. @smiling-face-with-smiling-eyes]
+    order: [Martin reitet los. @horse, Er sieht den Armen. @cold-face, Er teilt den Mantel. @red-cloak, Der Mann dankt. @smiling-face-with-smiling-eyes]
     help:
       - Martin ist zuerst allein unterwegs.
       - Helfen kann er erst, wenn er die Not bemerkt.
@@ -191,7 +191,7 @@ exercises:
       figure: (Sprechblase) @speech-balloon
       answer: true
       help: [Klingen sie freundlich?]
-      solution: [Das stimmt. Mit „bitte“ fragst du nach etwas.]
+      solution: [Der Satz stimmt. Mit „bitte“ fragst du nach etwas.]
   - id: brot-vergessen
     difficulty: 2
     format: tapImage
@@ -223,7 +223,7 @@ exercises:
     format: singleChoice
     prompt: Womit hilft Bischof Nikolaus in dieser Geschichte?
     figure: { type: text, picture: sailboat, text: "Man erzählt: Eine Stadt hungert. Nikolaus bittet Seeleute um ihre Ladung. Nun können alle Brot backen.", isSpoken: true }
-    correct: Korn @sheaf-of-rice
+    correct: Korn @grain-wheat
     wrong: [Wolle @yarn, Spielzeug @teddy-bear]
     help:
       - Was fehlt den Menschen in der Stadt?
@@ -284,7 +284,7 @@ exercises:
       figure: { type: pictureGroups, label: Kerzen, groups: [{ picture: candle, count: 2 }] }
       answer: true
       help: [Zähle die Flammen.]
-      solution: [Das stimmt. Die erste Kerze verliert ihr Licht nicht.]
+      solution: [Der Satz stimmt. Die erste Kerze verliert ihr Licht nicht.]
   - id: leihen
     difficulty: 3
     format: trueFalse
@@ -295,7 +295,7 @@ exercises:
       - Denk an die Bücherei.
       - Ist Leihen dasselbe wie Schenken?
     solution:
-      - Das stimmt. Geliehenes gehört weiter dem anderen.
+      - Der Satz stimmt. Geliehenes gehört weiter dem anderen.
       - Nur ein Geschenk darfst du behalten.
     altRoute:
       format: singleChoice
@@ -336,7 +336,7 @@ exercises:
       figure: (Lächeln) @slightly-smiling-face
       answer: false
       help: [Lächle einmal. Hat es etwas gekostet?]
-      solution: [Das stimmt nicht. Lächeln kostet nichts.]
+      solution: [Der Satz stimmt nicht. Lächeln kostet nichts.]
   - id: wer-braucht-mehr
     difficulty: 3
     format: singleChoice
@@ -370,7 +370,7 @@ altRoutes:
     format: singleChoice
     prompt: Ein Mann friert. Was wärmt ihn?
     figure: (frierendes Gesicht) @cold-face
-    correct: Mantel @coat
+    correct: Mantel @red-cloak
     wrong: [Brille @glasses]
     help: [Was ziehst du im Winter an?]
     solution: [Der **Mantel** wärmt. Das wusste auch Martin.]
@@ -394,7 +394,7 @@ altRoutes:
     figure: (Teller mit Besteck) @fork-and-knife-with-plate
     answer: true
     help: [Hat Papa nun weniger Arbeit?]
-    solution: [Das stimmt. Helfen heißt mit anpacken.]
+    solution: [Der Satz stimmt. Helfen heißt mit anpacken.]
   - id: halber-apfel
     format: singleChoice
     prompt: Wovon können zwei Kinder je eine Hälfte bekommen?

@@ -35,7 +35,7 @@ exercises:
       figure: (Schultüte) @school-cone
       answer: true
       help: [Schau auf die weißen Zeichen.]
-      solution: [Das stimmt. Es ist eine Schultüte.]
+      solution: [Der Satz stimmt. Es ist eine Schultüte.]
   - id: schmuecken
     difficulty: 1
     format: multipleChoice
@@ -59,7 +59,7 @@ exercises:
       - Wann suchen viele Kinder Nester im Garten?
       - Denk an ein Fest im Frühling.
     solution:
-      - Das stimmt. An Ostern werden Eier gefärbt.
+      - Der Satz stimmt. An Ostern werden Eier gefärbt.
       - Für Christen sind sie ein Zeichen für neues Leben.
     altRoute: ei-und-kueken
   - id: laternenfest
@@ -88,7 +88,7 @@ exercises:
       - Der Advent hat **4** Sonntage.
       - In dieser Zeit warten Christen auf Weihnachten.
     altRoute: zweiter-advent
-  - id: baum-an-ostern
+  - id: geschmueckter-baum
     difficulty: 1
     format: trueFalse
     prompt: So einen Baum schmücken viele Familien zur Einschulung.
@@ -98,7 +98,7 @@ exercises:
       - In welcher Jahreszeit siehst du solche Bäume?
       - Die Schule beginnt im Sommer oder frühen Herbst.
     solution:
-      - Das stimmt nicht. Der Baum gehört zu **Weihnachten**.
+      - Der Satz stimmt nicht. Der Baum gehört zu **Weihnachten**.
       - Da feiern Christen die Geburt von Jesus.
     altRoute: winterfest
   - id: festmusik
@@ -175,7 +175,7 @@ exercises:
       figure: (Krippe) @manger
       answer: true
       help: [Schau unter den Stern.]
-      solution: [Das stimmt. Eine Krippe ist eigentlich für Tierfutter da.]
+      solution: [Der Satz stimmt. Eine Krippe ist eigentlich für Tierfutter da.]
   - id: ramadanfest
     difficulty: 2
     format: singleChoice
@@ -248,7 +248,7 @@ exercises:
       figure: (Kalender) @spiral-calendar
       answer: true
       help: [Der Dezember ist der letzte Monat.]
-      solution: [Das stimmt. Im Januar beginnt ein neues Jahr.]
+      solution: [Der Satz stimmt. Im Januar beginnt ein neues Jahr.]
   - id: alle-weihnachten
     difficulty: 3
     format: trueFalse
@@ -259,7 +259,7 @@ exercises:
       - Neben jedem Kind siehst du ein Zeichen für sein Fest.
       - Vergleiche die drei Zeichen.
     solution:
-      - Das stimmt nicht. Sie feiern Weihnachten, Chanukka und das Ramadanfest.
+      - Der Satz stimmt nicht. Sie feiern Weihnachten, Chanukka und das Ramadanfest.
       - Familien feiern verschiedene Feste. Manche feiern keines davon.
     altRoute: winterfest
   - id: was-ist-gleich
@@ -325,7 +325,7 @@ exercises:
   - id: dritter-advent
     difficulty: 3
     format: numberInput
-    prompt: Heute ist der dritte Advent. Wie viele Kerzen bleiben aus?
+    prompt: Dritter Advent! Wie viele Kerzen am Adventskranz bleiben aus?
     answer: 1
     help:
       - Auf dem Adventskranz stehen vier Kerzen.
@@ -333,7 +333,6 @@ exercises:
     solution:
       - Drei Kerzen brennen. **1** Kerze bleibt aus.
       - So zeigt der Kranz, dass Weihnachten nah ist.
-    solutionFigure: (Adventskranz am vierten Advent) @advent-wreath
     altRoute: zweiter-advent
   - id: fest-ohne-geschenke
     difficulty: 3
@@ -345,7 +344,7 @@ exercises:
       - Was tun die Menschen beim Sommerfest?
       - Ist das ein besonderer Tag für sie?
     solution:
-      - Das stimmt. Auch das Sommerfest ist ein Fest.
+      - Der Satz stimmt. Auch das Sommerfest ist ein Fest.
       - Feiern heißt, sich gemeinsam zu freuen.
     altRoute: fest-oder-alltag
   - id: gute-wuensche
@@ -412,4 +411,4 @@ altRoutes:
     figure: (Brief) @envelope
     answer: false
     help: [Könnte dann jemand rechtzeitig kommen?]
-    solution: [Das stimmt nicht. Die Einladung kommt zuerst.]
+    solution: [Der Satz stimmt nicht. Die Einladung kommt zuerst.]

@@ -3,6 +3,7 @@ order: 4
 picture: candle
 competenceArea: Religionen und Kulturen
 prerequisites: [religionEthics-1-wir-feiern]
+acceptedWords: [Diwali, Dreidel, Mazze, Priyas]
 exercises:
   - id: geburt-jesu
     difficulty: 1
@@ -69,7 +70,7 @@ exercises:
       - Jedes Bild gehört zu einer anderen Religion.
       - Glauben alle Menschen bei uns dasselbe?
     solution:
-      - Das stimmt nicht. Jede Religion hat eigene Feste.
+      - Der Satz stimmt nicht. Jede Religion hat eigene Feste.
       - Viele Familien haben keine Religion und feiern auf ihre Weise.
     altRoute: wer-feiert-was
   - id: datteln
@@ -101,7 +102,7 @@ exercises:
       - Was stellt die Familie auf?
       - Stell dir das Haus am dunklen Abend vor.
     solution:
-      - Das stimmt. An Diwali leuchten überall Lampen.
+      - Der Satz stimmt. An Diwali leuchten überall Lampen.
       - Hindus feiern, dass das Gute stärker ist als das Böse.
     altRoute: chanukka-licht
   - id: fest-und-zeichen
@@ -205,7 +206,7 @@ exercises:
       - An welchem Abend brennen die Kerzen?
       - Wie oft kommt dieser Wochentag?
     solution:
-      - Das stimmt nicht. Schabbat ist **jede Woche**.
+      - Der Satz stimmt nicht. Schabbat ist **jede Woche**.
       - Er dauert von Freitagabend bis Samstagabend.
     altRoute:
       format: singleChoice
@@ -246,7 +247,7 @@ exercises:
       - Jeden Sonntag brennt eine Kerze mehr.
       - Welches Fest ist nah, wenn alle vier brennen?
     solution:
-      - Das stimmt. Advent bedeutet **Ankunft**.
+      - Der Satz stimmt. Advent bedeutet **Ankunft**.
       - Christen warten auf das Fest der Geburt von Jesus.
     altRoute: kind-in-krippe
   - id: osterwoche
@@ -314,7 +315,7 @@ exercises:
       figure: (Topf mit Essen) @pot-of-food
       answer: true
       help: [Haben danach mehr Menschen etwas davon?]
-      solution: [Das stimmt. Teilen heißt abgeben.]
+      solution: [Der Satz stimmt. Teilen heißt abgeben.]
   - id: fest-und-grund
     difficulty: 3
     format: matchPairs
@@ -341,7 +342,7 @@ exercises:
       - Gehört Tom zum Islam?
       - Sitzt er trotzdem mit am Tisch?
     solution:
-      - Das stimmt. Bei vielen Festen sind Gäste willkommen.
+      - Der Satz stimmt. Bei vielen Festen sind Gäste willkommen.
       - Ein Gast muss nicht mitbeten und nicht dasselbe glauben.
     altRoute:
       format: singleChoice

@@ -55,7 +55,7 @@ exercises:
       - Was macht ein Hund, dem jemand auf die Pfote tritt?
       - Viele Katzen verstecken sich, wenn es knallt.
     solution:
-      - Das stimmt. Tiere jaulen, zittern oder laufen weg.
+      - Der Satz stimmt. Tiere jaulen, zittern oder laufen weg.
       - Sie fühlen etwas. Darum sind sie kein Spielzeug.
     altRoute: tier-oder-teddy
   - id: zuhause-der-tiere
@@ -110,7 +110,7 @@ exercises:
       - Verrotten heißt, wieder zu Erde zu werden.
       - Würmer fressen Laub. Können sie auch von Plastik leben?
     solution:
-      - Das stimmt nicht. Plastik bleibt sehr viele Jahre liegen.
+      - Der Satz stimmt nicht. Plastik bleibt sehr viele Jahre liegen.
       - Darum nehmen wir unseren Müll wieder mit.
     altRoute: wohin-muell
   - id: gast-im-wald
@@ -178,7 +178,7 @@ exercises:
   - id: schoepfung
     difficulty: 2
     format: clozeSelect
-    prompt: Juden, Christen und Muslime glauben, dass Gott die Welt erschaffen hat.
+    prompt: Juden, Christen und Muslime glauben, dass Gott die Welt erschaffen hat. Setze ein.
     figure: (Erde) @globe-showing-europe-africa
     text: Darum nennen sie die Welt Gottes _.
     gaps: [[Schöpfung, Sammlung, Entdeckung]]
@@ -235,10 +235,10 @@ exercises:
       - Ein Rehkitz ist ein wildes Tierkind. Kennt es Menschen?
       - Seine Mutter wartet meist ganz in der Nähe.
     solution:
-      - Das stimmt nicht. Streicheln macht dem Kitz Angst.
+      - Der Satz stimmt nicht. Streicheln macht dem Kitz Angst.
       - Geh leise weiter. Dann kommt die Mutter zurück.
     altRoute: nest-entdeckt
-  - id: ohne-bienen
+  - id: bluete-bis-ernte
     difficulty: 3
     format: dragOrder
     prompt: In der Natur hängt vieles zusammen. Was geschieht zuerst, was danach?
@@ -283,7 +283,7 @@ exercises:
       figure: { type: pictureGroups, label: Blumen, groups: [{ picture: blossom, count: 3 }] }
       answer: false
       help: [Decke für jedes Kind eine Blume zu.]
-      solution: [Das stimmt nicht. Keine Blume bleibt übrig.]
+      solution: [Der Satz stimmt nicht. Keine Blume bleibt übrig.]
   - id: spinne-nicht-moegen
     difficulty: 3
     format: trueFalse
@@ -294,13 +294,13 @@ exercises:
       - Was fühlt Mara, und was tut sie?
       - Bleibt die Spinne am Leben?
     solution:
-      - Das stimmt. Mara darf sich gruseln.
+      - Der Satz stimmt. Mara darf sich gruseln.
       - Trotzdem sorgt sie dafür, dass der Spinne nichts passiert.
     altRoute: tier-oder-teddy
   - id: bewahren
     difficulty: 3
     format: clozeSelect
-    prompt: Die Bibel erzählt vom Garten Eden. Der Mensch soll ihn bewahren.
+    prompt: Die Bibel erzählt vom Garten Eden. Der Mensch soll ihn bewahren. Setze ein.
     figure: (Baum) @deciduous-tree
     text: Bewahren bedeutet, etwas zu _.
     gaps: [[schützen, besitzen, verbrauchen]]
@@ -373,7 +373,7 @@ exercises:
       figure: { type: scene, backdrop: room, rows: [[(Schwester) @girl-medium, (Bruder) @boy-medium]] }
       answer: true
       help: [Denk an Geschwister aus deiner Klasse.]
-      solution: [Das stimmt. Die Wörter zeigen eine enge Verbindung.]
+      solution: [Der Satz stimmt. Die Wörter zeigen eine enge Verbindung.]
 altRoutes:
   - id: pflanze-lebt
     format: trueFalse
@@ -381,7 +381,7 @@ altRoutes:
     figure: (Keimling) @seedling
     answer: true
     help: [Was wird aus einem Samen nach dem Gießen?]
-    solution: [Das stimmt. Pflanzen sind Lebewesen.]
+    solution: [Der Satz stimmt. Pflanzen sind Lebewesen.]
   - id: wohin-muell
     format: singleChoice
     prompt: Der Plastikbecher ist leer. Wo schadet er keinem Tier?

@@ -56,7 +56,7 @@ exercises:
       - Wer sitzt im Auto am Steuer?
       - Darf eine Autofahrerin bei Rot weiterfahren?
     solution:
-      - Das stimmt nicht. Auch Erwachsene müssen bei Rot halten.
+      - Der Satz stimmt nicht. Auch Erwachsene müssen bei Rot halten.
       - Regeln gibt es für Große und für Kleine.
     altRoute: ampel-fuer-alle
   - id: schutzregeln
@@ -117,7 +117,7 @@ exercises:
       - Wie kommen die anderen Kinder zu ihrer Zahl?
       - Beim Würfeln soll der Zufall entscheiden.
     solution:
-      - Das stimmt. Es zählt die Zahl, die wirklich gefallen ist.
+      - Der Satz stimmt. Es zählt die Zahl, die wirklich gefallen ist.
       - Heimlich gegen die Regel zu spielen heißt **schummeln**.
     altRoute: gleiche-regel
   - id: erlaubt-im-park
@@ -233,7 +233,7 @@ exercises:
       - Wo ist das Ende der Schlange?
       - Stehen jetzt Kinder hinter Kim, die vor ihr da waren?
     solution:
-      - Das stimmt nicht. Kim steht vor Kindern, die schon länger warten.
+      - Der Satz stimmt nicht. Kim steht vor Kindern, die schon länger warten.
       - Die Regel sorgt dafür, dass alle der Reihe nach drankommen.
     altRoute: gleiche-regel
   - id: regel-entsteht
@@ -290,7 +290,7 @@ exercises:
       - Wer hat die Klassenregeln gemacht?
       - Stell dir vor, eine Regel klappt gar nicht gut.
     solution:
-      - Das stimmt. Klassenregeln sind Abmachungen.
+      - Der Satz stimmt. Klassenregeln sind Abmachungen.
       - Passt eine nicht mehr, kann der Klassenrat eine neue beschließen.
     altRoute: abstimmen
   - id: gebot-und-verbot
@@ -401,7 +401,7 @@ altRoutes:
     figure: (Würfel) @game-die
     answer: false
     help: [Vergleiche Tim mit den anderen.]
-    solution: [Das stimmt nicht. Tim hat einen Vorteil.]
+    solution: [Der Satz stimmt nicht. Tim hat einen Vorteil.]
   - id: verbot-bedeutet
     format: singleChoice
     prompt: Auf dem Schild steht „Nicht füttern“. Was bedeutet das?
@@ -413,10 +413,10 @@ altRoutes:
   - id: was-ist-regel
     format: singleChoice
     prompt: Welcher Satz sagt, was du tun sollst?
-    correct: Häng die Jacke auf.
+    correct: Hänge die Jacke auf.
     wrong: [Die Jacke ist warm.]
     help: [Nach welchem Satz gehst du los?]
-    solution: [Der Satz **„Häng die Jacke auf“** kann eine Regel sein.]
+    solution: [Der Satz **„Hänge die Jacke auf“** kann eine Regel sein.]
   - id: abstimmen
     format: singleChoice
     prompt: Die Klasse stimmt über eine neue Regel ab. Welcher Vorschlag gewinnt?

@@ -75,7 +75,7 @@ exercises:
       - Wollen Freunde jeden Tag genau dasselbe?
       - Stell dir vor, beide möchten denselben Ball haben.
     solution:
-      - Das stimmt. Auch Freunde haben verschiedene Wünsche.
+      - Der Satz stimmt. Auch Freunde haben verschiedene Wünsche.
       - Sie können streiten, sich vertragen und Freunde bleiben.
     altRoute: grund-fuer-streit
   - id: wut-ampel
@@ -121,7 +121,7 @@ exercises:
       - Ball und Drachen will gerade niemand haben.
       - Beide wollen den **Roller**. Wer den Grund kennt, kann eine Lösung suchen.
     altRoute: grund-fuer-streit
-  - id: groesser-oder-kleiner
+  - id: vorwurf-oder-vorschlag
     difficulty: 2
     format: sorting
     prompt: Ist der Satz ein Vorwurf oder ein Vorschlag? Sortiere.
@@ -201,7 +201,7 @@ exercises:
       - In der Regel steht das Wort „sofort“.
       - Was macht Jonas, nachdem Lea gerufen hat?
     solution:
-      - Das stimmt nicht, denn Jonas macht weiter.
+      - Der Satz stimmt nicht, denn Jonas macht weiter.
       - Ein Stopp gilt sofort, auch wenn etwas lustig gemeint ist.
     altRoute: stopp-zeichen
   - id: trommel-streit
@@ -316,7 +316,7 @@ exercises:
       - Spricht Finn über sich oder über Ava?
       - Kommt das Heft in seinem Satz vor?
     solution:
-      - Das stimmt nicht. Finn macht Ava einen Vorwurf.
+      - Der Satz stimmt nicht. Finn macht Ava einen Vorwurf.
       - Zugeben klingt wie „Ich habe dein Heft geworfen. Das tut mir leid.“
     altRoute: tut-mir-leid
   - id: verzeihen
@@ -343,7 +343,7 @@ exercises:
       - Wozu will jedes Kind die Orange haben?
       - Brauchen die beiden denselben Teil der Frucht?
     solution:
-      - Das stimmt. Lina bekommt die ganze Schale und Max den ganzen Saft.
+      - Der Satz stimmt. Lina bekommt die ganze Schale und Max den ganzen Saft.
       - Die Frage „Wozu brauchst du das?“ löst manchen Streit.
     altRoute:
       format: singleChoice
@@ -397,7 +397,7 @@ altRoutes:
     figure: (Glühbirne) @light-bulb
     answer: true
     help: [Wissen die Kinder danach einen Weg?]
-    solution: [Das stimmt. So eine Idee nennt man **Vorschlag**.]
+    solution: [Der Satz stimmt. So eine Idee nennt man **Vorschlag**.]
   - id: gewollt-oder-nicht
     format: singleChoice
     prompt: Was bedeutet „aus Versehen“?
@@ -426,7 +426,7 @@ altRoutes:
     figure: (Würfel) @game-die
     answer: true
     help: ["Zähle die Kinder, die aussuchen dürfen."]
-    solution: [Das stimmt. Beim Abwechseln geht niemand leer aus.]
+    solution: [Der Satz stimmt. Beim Abwechseln geht niemand leer aus.]
   - id: gefuehlswort
     format: singleChoice
     prompt: Welches Wort nennt ein Gefühl?

@@ -3,6 +3,7 @@ order: 5
 picture: rainbow
 competenceArea: Ich und mein Leben
 prerequisites: [religionEthics-1-ich-bin-ich]
+acceptedWords: [Danylo, Merhaba, Salam]
 exercises:
   - id: alle-brauchen
     difficulty: 1
@@ -32,7 +33,7 @@ exercises:
       - Die Brille hilft beim **Sehen**, das Hörgerät beim **Hören**.
       - Der Rollstuhl hilft beim **Fortbewegen**.
     altRoute: brille-hilft
-  - id: tanzen-fuer-alle
+  - id: ballspiel-fuer-alle
     difficulty: 1
     format: trueFalse
     prompt: Nur Jungen können gut Ball spielen.
@@ -42,7 +43,7 @@ exercises:
       - Schau, wer hier in der Halle spielt.
       - Wodurch wird man in einem Sport gut?
     solution:
-      - Das stimmt nicht. Gut wird man durch Übung.
+      - Der Satz stimmt nicht. Gut wird man durch Übung.
       - Jedes Hobby ist für alle Kinder da.
     altRoute: hobby-fuer-alle
   - id: blindenstock
@@ -82,7 +83,7 @@ exercises:
       - In einer Familie sorgen Menschen füreinander.
       - Müssen alle Familien gleich aussehen?
     solution:
-      - Das stimmt. Leo und seine Oma gehören zusammen.
+      - Der Satz stimmt. Leo und seine Oma gehören zusammen.
       - Familien können groß, klein und ganz verschieden sein.
     altRoute:
       format: trueFalse
@@ -90,7 +91,7 @@ exercises:
       figure: (Häuser) @houses
       answer: false
       help: [Denk an die Kinder in deiner Klasse.]
-      solution: [Das stimmt nicht. Schon zwei Menschen können eine Familie sein.]
+      solution: [Der Satz stimmt nicht. Schon zwei Menschen können eine Familie sein.]
   - id: hallo-sprachen
     difficulty: 1
     format: singleChoice
@@ -135,7 +136,7 @@ exercises:
   - id: gebaerden
     difficulty: 2
     format: clozeSelect
-    prompt: Mika ist gehörlos. Er spricht mit Händen und Gesicht.
+    prompt: Mika ist gehörlos. Er spricht mit Händen und Gesicht. Setze ein.
     figure: (Hände) @open-hands-medium-light
     text: Seine Sprache heißt _.
     gaps: [[Gebärdensprache, Blindenschrift, Geheimsprache]]
@@ -240,13 +241,13 @@ exercises:
       - Wie lernt ein Kind sprechen?
       - Könnten alle drei in derselben Straße aufgewachsen sein?
     solution:
-      - Das stimmt nicht. Sprachen lernt man von den Menschen um sich herum.
+      - Der Satz stimmt nicht. Sprachen lernt man von den Menschen um sich herum.
       - Das Aussehen verrät darüber nichts.
     altRoute: fragen-statt-raten
   - id: vorurteil-wort
     difficulty: 3
     format: clozeSelect
-    prompt: Pia kennt den Neuen noch nicht. Sie sagt „Der ist bestimmt langweilig“.
+    prompt: Pia kennt den Neuen noch nicht. Sie sagt „Der ist bestimmt langweilig“. Setze ein.
     text: Das ist ein _.
     gaps: [[Vorurteil, Vorschlag, Vorbild]]
     help:
@@ -267,7 +268,7 @@ exercises:
       - Ein Gegenbeispiel zeigt, dass so ein Satz nicht stimmt.
     solution:
       - Die Sätze über **Jungen** und **alte Leute** tun so, als wären alle gleich.
-      - Das stimmt nicht. Jeder Mensch ist anders.
+      - In Wirklichkeit ist jeder Mensch anders.
     altRoute: hobby-fuer-alle
   - id: gleiche-rechte
     difficulty: 3
@@ -279,7 +280,7 @@ exercises:
       - Ein Recht ist etwas, das dir zusteht.
       - Dürfen nur bestimmte Kinder lernen und spielen?
     solution:
-      - Das stimmt. Die Kinderrechte gelten für jedes Kind.
+      - Der Satz stimmt. Die Kinderrechte gelten für jedes Kind.
       - Aussehen, Sprache oder Religion ändern daran nichts.
     altRoute: jeder-durst
   - id: vorne-sitzen
@@ -381,7 +382,7 @@ altRoutes:
     prompt: Alle Mädchen mögen und können genau dasselbe.
     answer: false
     help: [Denk an zwei Mädchen aus deiner Schule.]
-    solution: [Das stimmt nicht. In jeder Gruppe sind die Menschen verschieden.]
+    solution: [Der Satz stimmt nicht. In jeder Gruppe sind die Menschen verschieden.]
   - id: tasten
     format: multipleChoice
     prompt: Was geht auch mit geschlossenen Augen?
@@ -395,7 +396,7 @@ altRoutes:
     figure: (Eis) @soft-ice-cream
     answer: true
     help: [Vergleiche die ersten beiden Sätze.]
-    solution: [Das stimmt. Das haben sie gemeinsam.]
+    solution: [Der Satz stimmt. Das haben sie gemeinsam.]
   - id: winken
     format: singleChoice
     prompt: Ein Kind lacht und winkt dir zu. Was zeigt es ohne Worte?

@@ -3,6 +3,7 @@ order: 1
 picture: yellow-heart
 competenceArea: Zusammenleben
 prerequisites: [religionEthics-2-regeln]
+acceptedWords: [Hillel]
 exercises:
   - id: wortlaut
     difficulty: 1
@@ -56,7 +57,7 @@ exercises:
       - Die Regel beginnt mit „Behandle andere so …“.
       - Wird bei dem Wort „andere“ jemand ausgenommen?
     solution:
-      - Das stimmt nicht. Mit „andere“ sind alle Menschen gemeint.
+      - Die Aussage stimmt nicht. Mit „andere“ sind alle Menschen gemeint.
       - Die Regel gilt auch bei Fremden und bei Leuten, die man nicht mag.
     altRoute: alle-wuenschen
   - id: warum-golden
@@ -125,7 +126,7 @@ exercises:
       - Überall auf der Welt müssen Menschen miteinander auskommen.
       - Könnten sie an verschiedenen Orten auf dieselbe Idee gekommen sein?
     solution:
-      - Das stimmt. Juden, Christen, Muslime, Hindus und Buddhisten kennen sie.
+      - Die Aussage stimmt. Juden, Christen, Muslime, Hindus und Buddhisten kennen sie.
       - Auch viele Menschen ohne Religion richten sich nach ihr.
     altRoute: alle-wuenschen
   - id: neu-in-der-klasse
@@ -168,7 +169,7 @@ exercises:
       - Wäre Leo damit einverstanden?
     solution:
       - Fragen und Zurückgeben wünscht Leo sich auch. Das **passt**.
-      - Angekaute Stifte und geknickte Bücher will er selbst nicht.
+      - Zerkaute Stifte und geknickte Bücher will er selbst nicht.
     altRoute: nicht-wollen
   - id: wer-folgt-der-regel
     difficulty: 2
@@ -212,7 +213,7 @@ exercises:
       - Die Redewendung bedeutet, **sich seine Lage vorzustellen**.
       - Genau das verlangt die Goldene Regel.
     altRoute: rollen-tauschen
-  - id: nachbar-schlaeft
+  - id: vater-schlaeft
     difficulty: 2
     format: multipleChoice
     prompt: Juri will beim Schlafen nicht gestört werden. Jetzt schläft sein Vater nach der Nachtschicht. Was passt zur Goldenen Regel?
@@ -226,7 +227,7 @@ exercises:
       - Juri **setzt Kopfhörer auf** und **schließt die Tür sacht**.
       - Er schenkt seinem Vater die Ruhe, die er selbst möchte.
     altRoute: rollen-tauschen
-  - id: geheimnis-weitersagen
+  - id: foto-zeigen
     difficulty: 2
     format: trueFalse
     prompt: Emma handelt hier nach der Goldenen Regel.
@@ -236,7 +237,7 @@ exercises:
       - Was verlangt Emma bei ihren eigenen Fotos?
       - Bekommt Zoe dasselbe von ihr?
     solution:
-      - Das stimmt. Emma will gefragt werden und fragt selbst.
+      - Die Aussage stimmt. Emma will gefragt werden und fragt selbst.
       - Für sie und für Zoe gilt derselbe Maßstab.
     altRoute: rollen-tauschen
   - id: keine-rache
@@ -248,7 +249,7 @@ exercises:
       - Fragt die Regel danach, was der andere getan hat?
       - Möchte das Kind selbst geschubst werden?
     solution:
-      - Das stimmt nicht. Zurückschubsen ist Vergeltung.
+      - Die Aussage stimmt nicht. Zurückschubsen ist Vergeltung.
       - Das Kind darf sich aber schützen, „Stopp“ sagen und Hilfe holen.
     altRoute: heimzahlen
   - id: anderer-geschmack
@@ -308,13 +309,13 @@ exercises:
   - id: grund-erkennen
     difficulty: 3
     format: singleChoice
-    prompt: Drei Kinder geben eine gefundene Mütze ab. Wer begründet das mit der Goldenen Regel?
-    figure: (Mütze) @billed-cap
+    prompt: Drei Kinder geben eine gefundene Kappe ab. Wer begründet das mit der Goldenen Regel?
+    figure: (Kappe) @billed-cap
     correct: „Ich hätte meine auch gern zurück.“
     wrong: [„Vielleicht gibt es einen Finderlohn.“, „Sonst bekomme ich noch Ärger.“]
     help:
       - Alle tun dasselbe, aber aus verschiedenen Gründen.
-      - Wer denkt an das Kind, das die Mütze verloren hat?
+      - Wer denkt an das Kind, das die Kappe verloren hat?
     solution:
       - Zwei Kinder denken an Lohn oder Strafe.
       - Nur bei **„Ich hätte meine auch gern zurück“** werden die Rollen getauscht.
@@ -391,7 +392,7 @@ altRoutes:
     figure: (Erde) @globe-showing-asia-australia
     answer: true
     help: [Sie haben Gefühle wie du.]
-    solution: [Das stimmt. Diesen Wunsch teilen Menschen überall.]
+    solution: [Die Aussage stimmt. Diesen Wunsch teilen Menschen überall.]
   - id: rollen-tauschen
     format: singleChoice
     prompt: Mit welcher Frage fühlst du dich in einen anderen ein?

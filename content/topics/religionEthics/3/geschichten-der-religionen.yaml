@@ -3,6 +3,7 @@ order: 4
 picture: noahs-ark
 competenceArea: Religionen und Kulturen
 prerequisites: [religionEthics-3-kirche-synagoge-moschee]
+acceptedWords: [Diwali, Goliat, Musa, Noomi, Sita, Yunus, Zachäus]
 exercises:
   - id: arche
     difficulty: 1
@@ -29,7 +30,7 @@ exercises:
       - Es verbindet Himmel und Erde wie eine Brücke.
     solution:
       - Das Zeichen ist der **Regenbogen**.
-      - Er steht für Gottes Versprechen, dass nie wieder eine Flut alles Leben vernichtet.
+      - In der Erzählung steht er für Gottes Versprechen, dass nie wieder eine Flut alles Leben vernichtet.
     altRoute: noah-kurz
   - id: mose-korb
     difficulty: 1
@@ -73,7 +74,7 @@ exercises:
       - Wer ist riesig, und wer ist noch ein Junge?
       - Der letzte Satz verrät den Ausgang.
     solution:
-      - Das stimmt nicht. Der kleine David gewinnt.
+      - Die Aussage stimmt nicht. Der kleine David gewinnt.
       - Noch heute sagt man „David gegen Goliat“, wenn ein Schwacher gegen einen Starken antritt.
     altRoute:
       format: singleChoice
@@ -106,7 +107,7 @@ exercises:
       - Wo wohnt Siddhartha am Anfang?
       - Warum geht er von dort fort?
     solution:
-      - Das stimmt. Er verlässt den Palast, weil ihn eine Frage nicht loslässt.
+      - Die Aussage stimmt. Er verlässt den Palast, weil ihn eine Frage nicht loslässt.
       - Buddha bedeutet „der Erwachte“.
     altRoute: buddha-kurz
   - id: heilige-buecher
@@ -219,7 +220,7 @@ exercises:
       figure: (Münze) @coin
       answer: true
       help: [Ist der Schaden danach noch da?]
-      solution: [Das stimmt. Der andere hat sein Geld wieder.]
+      solution: [Die Aussage stimmt. Der andere hat sein Geld wieder.]
   - id: rama-und-sita
     difficulty: 2
     format: clozeSelect
@@ -244,13 +245,13 @@ exercises:
     difficulty: 2
     format: trueFalse
     prompt: Von Abraham erzählen Juden, Christen und Muslime.
-    figure: { type: scene, backdrop: night, rows: [[(Zelt) @tent, (Kamel) @camel]] }
+    figure: { type: scene, backdrop: night, rows: [[(Sterne) @sparkles, (Kamel) @camel]] }
     answer: true
     help:
       - Im Koran gibt es einen Propheten namens Ibrahim.
       - Die Bücher der Tora stehen auch in der christlichen Bibel.
     solution:
-      - Das stimmt. Abraham kommt in Tora, Bibel und Koran vor.
+      - Die Aussage stimmt. Abraham kommt in Tora, Bibel und Koran vor.
       - Die drei Religionen sind miteinander verwandt.
     altRoute: abraham-kurz
   - id: namen-im-koran
@@ -301,7 +302,7 @@ exercises:
       prompt: Vier Kinder tragen zusammen ein Tuch mit einem Ball. Nur eines ist beteiligt.
       answer: false
       help: [Wie viele halten das Tuch?]
-      solution: [Das stimmt nicht. Alle vier sind beteiligt.]
+      solution: [Die Aussage stimmt nicht. Alle vier sind beteiligt.]
   - id: elefant
     difficulty: 3
     format: singleChoice
@@ -321,7 +322,7 @@ exercises:
       figure: (Elefant) @elephant
       answer: false
       help: [Was gehört noch zu dem Tier?]
-      solution: [Das stimmt nicht. Das Ohr ist nur ein Teil.]
+      solution: [Die Aussage stimmt nicht. Das Ohr ist nur ein Teil.]
   - id: gleichnis-wort
     difficulty: 3
     format: clozeSelect
@@ -352,13 +353,13 @@ exercises:
     difficulty: 3
     format: trueFalse
     prompt: Am Ende dieser Geschichte siegt die Rache.
-    figure: { type: text, picture: sheaf-of-rice, text: "Tora und Bibel erzählen: Aus Neid verkaufen die Brüder Josef nach Ägypten. Dort wird er mächtig. Jahre später bitten sie hungrig um Korn. Josef umarmt sie und holt die Familie zu sich.", isSpoken: true }
+    figure: { type: text, picture: grain-wheat, text: "Tora und Bibel erzählen: Aus Neid verkaufen die Brüder Josef nach Ägypten. Dort wird er mächtig. Jahre später bitten sie hungrig um Korn. Josef umarmt sie und holt die Familie zu sich.", isSpoken: true }
     answer: false
     help:
       - Was könnte der mächtige Josef seinen Brüdern antun?
       - Vergleiche das mit dem letzten Satz.
     solution:
-      - Das stimmt nicht. Josef verzeiht seinen Brüdern.
+      - Die Aussage stimmt nicht. Josef verzeiht seinen Brüdern.
       - Die Geschichte endet mit **Versöhnung**. Auch der Koran erzählt sie.
     altRoute: mitgefuehl
   - id: rut

@@ -3,6 +3,7 @@ order: 2
 picture: place-of-worship
 competenceArea: Religionen und Kulturen
 prerequisites: [religionEthics-2-feste-der-religionen]
+acceptedWords: [Mihrab]
 exercises:
   - id: wer-betet-wo
     difficulty: 1
@@ -96,7 +97,7 @@ exercises:
       - Schau auf das Pult unten links.
       - Hat das, was dort liegt, Seiten zum Blättern?
     solution:
-      - Das stimmt. Auf der Rolle steht die **Tora**, die heilige Schrift der Juden.
+      - Die Aussage stimmt. Auf der Rolle steht die **Tora**, die heilige Schrift der Juden.
       - Sie ist von Hand auf Hebräisch geschrieben.
     altRoute: tora-bild
   - id: baenke-moschee
@@ -109,7 +110,7 @@ exercises:
       - Schau dir den Boden im Bild an.
       - Muslime stehen, verbeugen sich und knien beim Gebet.
     solution:
-      - Das stimmt nicht. Der Raum ist mit **Teppich** ausgelegt.
+      - Die Aussage stimmt nicht. Der Raum ist mit **Teppich** ausgelegt.
       - So ist Platz für die Bewegungen beim Gebet.
     altRoute: teppich
   - id: kippa
@@ -355,7 +356,7 @@ exercises:
       figure: { type: diagram, picture: mosque-interior }
       answer: false
       help: [Suche nach einem Gesicht.]
-      solution: [Das stimmt nicht. Du siehst Bögen und Muster.]
+      solution: [Die Aussage stimmt nicht. Du siehst Bögen und Muster.]
   - id: gast-sein
     difficulty: 3
     format: trueFalse
@@ -365,7 +366,7 @@ exercises:
       - Auch Schulklassen mit ganz verschiedenen Kindern kommen zu Besuch.
       - Kann man Achtung zeigen, ohne dasselbe zu glauben?
     solution:
-      - Das stimmt nicht. Beten ist freiwillig.
+      - Die Aussage stimmt nicht. Beten ist freiwillig.
       - Gäste sind leise und beachten die Regeln des Hauses.
     altRoute:
       format: singleChoice
@@ -384,7 +385,7 @@ exercises:
       - Wozu wird das Haus heute genutzt?
       - Braucht man zum Beten einen Turm?
     solution:
-      - Das stimmt. Eine Moschee ist ein Ort, an dem Muslime gemeinsam beten.
+      - Die Aussage stimmt. Eine Moschee ist ein Ort, an dem Muslime gemeinsam beten.
       - Viele Moscheen in Deutschland sehen von außen wie gewöhnliche Häuser aus.
     altRoute: teppich
   - id: kirche-bedeutung

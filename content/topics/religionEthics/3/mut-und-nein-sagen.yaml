@@ -3,6 +3,7 @@ order: 5
 picture: lion
 competenceArea: Ich und mein Leben
 prerequisites: [religionEthics-1-ich-bin-ich, religionEthics-3-wahrheit-und-vertrauen]
+acceptedWords: [dazwischengehen]
 exercises:
   - id: stopp-zeigen
     difficulty: 1
@@ -15,7 +16,7 @@ exercises:
       - Welche halten jemanden auf Abstand?
     solution:
       - Die **gekreuzten Arme** und die **flache Hand** zeigen eine Grenze.
-      - Probiere es aus. Steh fest, streck die Hand vor und sag „Stopp!“.
+      - Probiere es aus. Stehe fest, strecke die Hand vor und sage „Stopp!“.
     altRoute: stoppschild
   - id: koerper-gehoert-mir
     difficulty: 1
@@ -27,7 +28,7 @@ exercises:
       - Wem gehört der Körper des Kindes?
       - Eine Umarmung sollen beide wollen.
     solution:
-      - Das stimmt. **Dein Körper gehört dir.**
+      - Die Aussage stimmt. **Dein Körper gehört dir.**
       - Du kannst jemanden lieb haben und trotzdem Nein sagen.
     altRoute: wer-bestimmt
   - id: klares-nein
@@ -69,7 +70,7 @@ exercises:
       - Denk an eine Feuerwehrfrau vor einem brennenden Haus.
       - Braucht man Mut für etwas, das einem ganz leichtfällt?
     solution:
-      - Das stimmt nicht. Auch Mutige haben Angst.
+      - Die Aussage stimmt nicht. Auch Mutige haben Angst.
       - Mut heißt, etwas Wichtiges zu tun, obwohl es schwerfällt.
     altRoute: mut-im-alltag
   - id: nummer-gegen-kummer
@@ -146,7 +147,7 @@ exercises:
       prompt: Ein Kind muss stehen bleiben, wenn jemand aus einem Auto ruft.
       answer: false
       help: [Erwachsene können andere Erwachsene fragen.]
-      solution: [Das stimmt nicht. Du darfst ohne ein Wort weitergehen.]
+      solution: [Die Aussage stimmt nicht. Du darfst ohne ein Wort weitergehen.]
   - id: petzen
     difficulty: 2
     format: singleChoice
@@ -171,7 +172,7 @@ exercises:
       - Ist das ein Geheimnis, das Freude macht?
       - Niemand darf verlangen, dass ein Kind mit Kummer allein bleibt.
     solution:
-      - Das stimmt. Geheimnisse, die bedrücken, darfst du **immer** erzählen.
+      - Die Aussage stimmt. Geheimnisse, die bedrücken, darfst du **immer** erzählen.
       - Lea hat nichts falsch gemacht, auch nicht mit ihrem Versprechen.
     altRoute: hilfe-erlaubt
   - id: mutprobe
@@ -233,7 +234,7 @@ exercises:
       - Die Nummer der Polizei endet mit einer Null.
     solution:
       - Bei Gefahr helfen sofort die Polizei unter ((110|eins eins null)) und die Feuerwehr unter ((112|eins eins zwei)).
-      - Über Sorgen kannst du unter **((116 111|eins eins sechs, eins eins eins))** reden, montags bis samstags am Nachmittag.
+      - Über Sorgen kannst du unter **((116 111|eins eins sechs, eins eins eins))** reden, montags bis samstags von 14 bis 20 Uhr.
     altRoute: kummer-telefon
   - id: nie-schuld
     difficulty: 3
@@ -272,7 +273,7 @@ exercises:
       - Ein Gefühl kann sich mitten im Spiel ändern.
       - Ist es noch ein Spiel, wenn eine nicht mehr will?
     solution:
-      - Das stimmt. Du darfst es dir jederzeit anders überlegen.
+      - Die Aussage stimmt. Du darfst es dir jederzeit anders überlegen.
       - Ab Emmas Nein müssen die anderen aufhören.
     altRoute: wer-bestimmt
   - id: druck-erkennen
@@ -312,7 +313,7 @@ exercises:
       - Ist ein Geschenk ein Tauschgeschäft?
       - Wer entscheidet, wen du küsst?
     solution:
-      - Das stimmt nicht. Für ein Geschenk schuldest du niemandem Nähe.
+      - Die Aussage stimmt nicht. Für ein Geschenk schuldest du niemandem Nähe.
       - Du darfst Nein sagen, auch wenn du es schon angenommen hast.
     altRoute: wer-bestimmt
   - id: rosa-parks
@@ -334,7 +335,7 @@ exercises:
       figure: (Stuhl) @chair
       answer: false
       help: [Was ist mit den anderen Kindern?]
-      solution: [Das stimmt nicht. So eine Regel ist ungerecht.]
+      solution: [Die Aussage stimmt nicht. So eine Regel ist ungerecht.]
   - id: gruppendruck
     difficulty: 3
     format: clozeSelect
@@ -363,7 +364,7 @@ altRoutes:
     figure: (Kind) @child-medium
     answer: true
     help: [Es geht um deinen eigenen Körper.]
-    solution: ["Das stimmt. Dein Körper gehört dir, und zwar jederzeit."]
+    solution: ["Die Aussage stimmt. Dein Körper gehört dir, und zwar jederzeit."]
   - id: angst-warnt
     format: singleChoice
     prompt: Was macht das Herz bei einem Schreck meistens?
@@ -394,13 +395,13 @@ altRoutes:
     figure: (Lehrer) @man-teacher-medium-dark
     answer: true
     help: ["Erwachsene haben die Aufgabe, Kinder zu schützen."]
-    solution: [Das stimmt. Hilfe holen ist immer erlaubt.]
+    solution: [Die Aussage stimmt. Hilfe holen ist immer erlaubt.]
   - id: leises-nein
     format: trueFalse
     prompt: Wer merkt, dass ein Kind etwas nicht will, muss mit dem Festhalten oder Toben aufhören.
     answer: true
     help: [Ein Nein braucht keine laute Stimme.]
-    solution: ["Das stimmt. Wer trotzdem weitermacht, ist allein dafür verantwortlich."]
+    solution: ["Die Aussage stimmt. Wer trotzdem weitermacht, ist allein dafür verantwortlich."]
   - id: echte-frage
     format: singleChoice
     prompt: Welcher Satz setzt ein Kind unter Druck?

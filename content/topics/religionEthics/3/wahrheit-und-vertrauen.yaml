@@ -76,7 +76,7 @@ exercises:
       - Vertrauen heißt, sich auf jemanden zu verlassen.
       - Wer achtet unterwegs auf Hindernisse?
     solution:
-      - Das stimmt. Der Mensch verlässt sich darauf, dass der Hund am Bordstein hält.
+      - Die Aussage stimmt. Der Mensch verlässt sich darauf, dass der Hund am Bordstein hält.
       - Dieses Vertrauen wächst durch langes gemeinsames Üben.
     altRoute: verlassen
   - id: maerchen-luege
@@ -89,7 +89,7 @@ exercises:
       - Wissen die Zuhörer, dass die Geschichte erfunden ist?
       - Zum Lügen gehört, dass man jemanden täuschen will.
     solution:
-      - Das stimmt nicht. Alle wissen, dass ein Märchen ausgedacht ist.
+      - Die Aussage stimmt nicht. Alle wissen, dass ein Märchen ausgedacht ist.
       - Fantasie ist keine Lüge.
     altRoute: absicht
   - id: hirtenjunge
@@ -165,7 +165,7 @@ exercises:
       figure: (Schokolade) @chocolate-bar
       answer: false
       help: [Was sieht man in seinem Gesicht?]
-      solution: [Das stimmt nicht. Diese Lüge kommt nicht weit.]
+      solution: [Die Aussage stimmt nicht. Diese Lüge kommt nicht weit.]
   - id: tatsache-meinung
     difficulty: 2
     format: sorting
@@ -212,7 +212,7 @@ exercises:
       - Wem gehört der Euro eigentlich?
       - Nutzt Zoe das Versehen aus?
     solution:
-      - Das stimmt. Zoe klärt den Irrtum auf.
+      - Die Aussage stimmt. Zoe klärt den Irrtum auf.
       - Sie ist ehrlich, obwohl es niemand gemerkt hätte.
     altRoute: zugeben
   - id: ueberraschung
@@ -261,7 +261,7 @@ exercises:
       prompt: Der Schal kratzt. Dann ist der Satz „Er ist so weich“ ehrlich.
       answer: false
       help: [Passt der Satz zur Wirklichkeit?]
-      solution: [Das stimmt nicht. Für die Mühe kann man aber ehrlich danken.]
+      solution: [Die Aussage stimmt nicht. Für die Mühe kann man aber ehrlich danken.]
   - id: geruecht
     difficulty: 3
     format: singleChoice
@@ -286,7 +286,7 @@ exercises:
       - Was glaubt Papa nach dieser Antwort?
       - Will Tom, dass Papa das glaubt?
     solution:
-      - Das stimmt. Papa soll denken, alles sei fertig.
+      - Die Aussage stimmt. Papa soll denken, alles sei fertig.
       - Wer Wichtiges absichtlich weglässt, sagt nur die **halbe Wahrheit**.
     altRoute: absicht
   - id: schlechtes-versprechen
@@ -299,7 +299,7 @@ exercises:
       - Was kann Finn passieren?
       - Wiege ab, was schwerer zählt, das Versprechen oder sein Leben.
     solution:
-      - Das stimmt nicht. Bei Gefahr gilt so ein Versprechen nicht.
+      - Die Aussage stimmt nicht. Bei Gefahr gilt so ein Versprechen nicht.
       - Mia darf es sofort Erwachsenen sagen. Damit schützt sie Finn.
     altRoute: geheimnis-bauchweh
   - id: drei-siebe
@@ -404,4 +404,4 @@ altRoutes:
     figure: (besorgtes Gesicht) @worried-face
     answer: true
     help: [Niemand muss mit Angst allein bleiben.]
-    solution: [Das stimmt. Hilfe holen ist kein Petzen.]
+    solution: [Die Aussage stimmt. Hilfe holen ist kein Petzen.]

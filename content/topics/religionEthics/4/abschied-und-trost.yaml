@@ -44,7 +44,7 @@ exercises:
       - Viele bringen eine **Kerze** und **Blumen**.
       - Beides sagt ohne Worte „Wir denken an dich“.
     altRoute: erinnern
-  - id: weinen-erlaubt
+  - id: trauer-um-ein-tier
     difficulty: 1
     format: trueFalse
     prompt: Menschen können auch um ein Tier trauern.
@@ -54,7 +54,7 @@ exercises:
       - Ein Haustier gehört oft viele Jahre zur Familie.
       - Kann man ein Tier lieb haben und vermissen?
     solution:
-      - Das stimmt. Trauern kann man um alles, was man lieb hat.
+      - Die Aussage stimmt. Trauern kann man um alles, was man lieb hat.
       - Manchen hilft dann eine kleine Abschiedsfeier.
     altRoute: troesten
   - id: woerter
@@ -72,8 +72,15 @@ exercises:
     solution:
       - Auf dem **Friedhof** sind die Gräber. Bei der **Trauerfeier** nehmen alle Abschied.
       - „Mein **Beileid**“ bedeutet „Ich fühle mit dir“.
-    altRoute: troesten
-  - id: blatt-im-jahr
+    altRoute:
+      format: singleChoice
+      prompt: Ida bringt Blumen zum Grab ihrer Uroma. Wohin geht sie?
+      figure: (Blumen) @bouquet
+      correct: zum Friedhof
+      wrong: [zum Rathaus]
+      help: [Es ist ein stiller Ort mit vielen Bäumen.]
+      solution: [Sie geht **zum Friedhof**. Dort sind die Gräber.]
+  - id: leben-einer-blume
     difficulty: 1
     format: dragOrder
     prompt: Alles Lebendige hat seine Zeit. Ordne das Leben einer Blume. Beginne mit dem Keimen.
@@ -101,7 +108,7 @@ exercises:
       - Alle vier Gesichter gehören zu Menschen, die jemanden vermissen.
       - Zeigen sie dasselbe?
     solution:
-      - Das stimmt nicht. Manche weinen, andere sind wütend, still oder müde.
+      - Die Aussage stimmt nicht. Manche weinen, andere sind wütend, still oder müde.
       - Jede dieser Arten zu trauern ist in Ordnung.
     altRoute: verschieden-trauern
   - id: was-mila-hilft
@@ -156,7 +163,7 @@ exercises:
       - Können an einem Tag verschiedene Gefühle Platz haben?
       - Auch vom Traurigsein braucht man Pausen.
     solution:
-      - Das stimmt. Frohe Momente geben neue Kraft.
+      - Die Aussage stimmt. Frohe Momente geben neue Kraft.
       - Wer lacht, hat den anderen deshalb nicht weniger lieb.
     altRoute: verschieden-trauern
   - id: steine-aufs-grab
@@ -203,7 +210,7 @@ exercises:
       - Zwei dieser Nummern sind Notrufe bei Gefahr.
       - Die gesuchte Nummer hat sechs Ziffern.
     solution:
-      - Unter **((116 111|eins eins sechs, eins eins eins))** hört jemand zu, montags bis samstags am Nachmittag.
+      - Unter **((116 111|eins eins sechs, eins eins eins))** hört jemand zu, montags bis samstags von 14 bis 20 Uhr.
       - Das kostet nichts. Emre kann auch mit seiner Lehrerin sprechen.
     altRoute:
       format: singleChoice
@@ -272,7 +279,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Was erklärt der Vater Lina?
-    figure: { type: text, text: "Lina grübelt, weil sie beim letzten Besuch wütend auf Opa war. Ihr Vater sagt: „Opa ist gestorben, weil sein Herz sehr krank war. Gedanken und Worte können so etwas nicht machen.“", isSpoken: true }
+    figure: { type: text, text: "Lina grübelt, weil sie beim letzten Besuch wütend auf Opa war. Ihr Vater sagt: „Opa ist gestorben, weil er sehr krank war. Gedanken und Worte können so etwas nicht machen.“", isSpoken: true }
     correct: Lina hat keine Schuld.
     wrong: [Niemand kennt den Grund., Opa hatte einen Unfall.]
     help:
@@ -287,7 +294,7 @@ exercises:
       figure: (Herz) @red-heart
       answer: true
       help: [Streit gibt es in jeder Familie.]
-      solution: [Das stimmt. Ein wütender Gedanke macht niemanden krank.]
+      solution: [Die Aussage stimmt. Ein wütender Gedanke macht niemanden krank.]
   - id: trauer-wellen
     difficulty: 3
     format: singleChoice
@@ -307,7 +314,7 @@ exercises:
       figure: (Welle) @water-wave
       answer: true
       help: [Denk an das Wasser an deinen Füßen.]
-      solution: [Das stimmt. Mit Gefühlen ist es ähnlich.]
+      solution: [Die Aussage stimmt. Mit Gefühlen ist es ähnlich.]
   - id: feste-frist
     difficulty: 3
     format: trueFalse
@@ -318,7 +325,7 @@ exercises:
       - Richten sich Gefühle nach dem Kalender?
       - Manche denken noch nach Jahren an einem Geburtstag an jemanden.
     solution:
-      - Das stimmt nicht. Trauer dauert so lange, wie sie dauert.
+      - Die Aussage stimmt nicht. Trauer dauert so lange, wie sie dauert.
       - Manche Religionen kennen Trauerzeiten. Sie sollen Halt geben und verbieten kein Gefühl.
     altRoute: verschieden-trauern
   - id: braeuche-vergleichen
@@ -408,14 +415,14 @@ altRoutes:
     figure: (Kerze) @candle
     answer: true
     help: [Fällt dir bei manchen Dingen jemand ein?]
-    solution: [Das stimmt. Erinnerungen bleiben auch nach einem Abschied.]
+    solution: [Die Aussage stimmt. Erinnerungen bleiben auch nach einem Abschied.]
   - id: verschieden-trauern
     format: trueFalse
     prompt: Mia weint um die Katze. Ihr Bruder geht lieber Fußball spielen. Beide können sie vermissen.
     figure: (Katze) @cat
     answer: true
     help: [Sieht man jedes Gefühl von außen?]
-    solution: [Das stimmt. Jeder trauert auf seine Weise und in seinem Tempo.]
+    solution: [Die Aussage stimmt. Jeder trauert auf seine Weise und in seinem Tempo.]
   - id: nicht-allein
     format: singleChoice
     prompt: Kummer ist wie eine schwere Kiste. Wie trägt sich eine Kiste leichter?

@@ -23,7 +23,7 @@ exercises:
     prompt: Nach welchem Grundsatz wurde hier verteilt?
     figure: { type: scene, backdrop: plain, rows: [[Ida hat viel Hunger. @girl-light, (ein Stück Pizza) @pizza], [Can hat gebacken. @boy-medium, (ein Stück Pizza) @pizza], [Lou ist fast satt. @child-dark, (ein Stück Pizza) @pizza]] }
     correct: Alle bekommen gleich viel.
-    wrong: [Hungrige bekommen mehr., Fleißige bekommen mehr.]
+    wrong: [Hungrige Kinder bekommen mehr., Fleißige bekommen mehr.]
     help:
       - Zähle die Stücke bei jedem Kind.
       - Machen Hunger oder Arbeit hier einen Unterschied?
@@ -55,7 +55,7 @@ exercises:
       - Wie viele Seiten hat eine Münze?
       - Weiß die Münze, wer stärker oder beliebter ist?
     solution:
-      - Das stimmt. Der Zufall bevorzugt niemanden.
+      - Die Aussage stimmt. Der Zufall bevorzugt niemanden.
       - Darum wird oft gelost, wenn sich etwas nicht teilen lässt.
     altRoute: gleiche-chance
   - id: kinderrechte
@@ -84,7 +84,7 @@ exercises:
       - Das Grundgesetz enthält die wichtigsten Regeln Deutschlands.
       - Wäre ein Urteil fair, das vom Geldbeutel abhängt?
     solution:
-      - Das stimmt nicht. Geld darf vor Gericht keinen Unterschied machen.
+      - Die Aussage stimmt nicht. Geld darf vor Gericht keinen Unterschied machen.
       - Im Grundgesetz steht „Alle Menschen sind vor dem Gesetz gleich“.
     altRoute: recht-fuer-alle
   - id: redezeit
@@ -106,7 +106,7 @@ exercises:
       prompt: Mia darf zehn Minuten vorspielen und Tom eine. Beide haben gleich viel Zeit.
       answer: false
       help: [Vergleiche die Minuten.]
-      solution: [Das stimmt nicht. Mia hat viel mehr Zeit.]
+      solution: [Die Aussage stimmt nicht. Mia hat viel mehr Zeit.]
   - id: fairer-handel
     difficulty: 1
     format: singleChoice
@@ -149,7 +149,7 @@ exercises:
     prompt: „Einer teilt, der andere wählt.“ Warum schneidet Leo bei dieser Regel möglichst genau?
     figure: (Kuchen) @shortcake
     correct: Sonst bleibt ihm das kleine Stück.
-    wrong: [Sonst muss er zuerst aussuchen., Sonst bekommt er beide Stücke.]
+    wrong: [Sonst muss er zuerst aussuchen., Sonst bekommt er am Ende beide Stücke.]
     help:
       - Wer darf nach dem Schneiden zuerst zugreifen?
       - Spiele durch, was bei ungleichen Teilen passiert.
@@ -243,7 +243,7 @@ exercises:
       - Die Redewendung meint, gleiche Fälle verschieden zu beurteilen.
       - Vergleiche, was die Jungen getan haben und was daraus folgt.
     solution:
-      - Das stimmt. Beide haben dasselbe getan und werden verschieden behandelt.
+      - Die Aussage stimmt. Beide haben dasselbe getan und werden verschieden behandelt.
       - Gerechtigkeit verlangt, gleiche Fälle gleich zu behandeln.
     altRoute: gleiche-chance
   - id: kisten-am-zaun
@@ -268,8 +268,12 @@ exercises:
         <circle cx="55" cy="38" r="14" fill="#E0A97E"/>
         <circle cx="150" cy="68" r="14" fill="#A56953"/>
         <circle cx="245" cy="100" r="13" fill="#FFC69B"/>
-        <path d="M40 42a15.5 15.5 0 1 1 30 0zM135 72a15.5 15.5 0 1 1 30 0z" fill="#3F2A22"/>
-        <path d="M231 104a14.5 14.5 0 1 1 28 0z" fill="#C8551B"/>
+        <path d="M40 37a15 15 0 0 1 30 0q-15-12-30 0M135 67a15 15 0 0 1 30 0q-15-12-30 0" fill="#3F2A22"/>
+        <path d="M231 100a14 14 0 0 1 28 0q-14-13-28 0" fill="#C8551B"/>
+        <path d="M50 37v2M60 37v2M50 44q5 4 10 0M145 67v2M155 67v2M145 74q5 4 10 0M240 99v2M250 99v2M241 108q4-3 8 0" fill="none" stroke="#321B41" stroke-width="2" stroke-linecap="round"/>
+        <path d="M42 59L31 92M68 59l11 33" stroke="#F92F60" stroke-width="9" stroke-linecap="round"/>
+        <path d="M138 89l-11 25M162 89l11 25" stroke="#00A6ED" stroke-width="9" stroke-linecap="round"/>
+        <path d="M234 118l-10 17M256 118l10 17" stroke="#8D65C5" stroke-width="8" stroke-linecap="round"/>
       regions:
         - { label: großes Kind, box: [18, 16, 74, 172] }
         - { label: mittleres Kind, box: [113, 46, 74, 142] }
@@ -305,7 +309,7 @@ exercises:
       - Stell dir jedes Tier am Stamm vor.
       - Steht der Sieger schon vorher fest?
     solution:
-      - Das stimmt nicht. Die Aufgabe passt nur zum Affen.
+      - Die Aussage stimmt nicht. Die Aufgabe passt nur zum Affen.
       - Gleiche Behandlung bedeutet nicht immer gleiche Chancen.
     altRoute: gleiche-schuhe
   - id: weinberg
@@ -346,7 +350,7 @@ exercises:
       - Wer trägt nach der Abstimmung die ganze Last?
       - Ändert die Zahl der Stimmen daran etwas?
     solution:
-      - Das stimmt nicht. Tim wird ohne guten Grund benachteiligt.
+      - Die Aussage stimmt nicht. Tim wird ohne guten Grund benachteiligt.
       - Auch eine Mehrheit muss die Rechte des Einzelnen achten.
     altRoute: alle-plaetze
   - id: gute-gruende
@@ -417,7 +421,7 @@ altRoutes:
     figure: (Schule) @school
     answer: true
     help: [Rechte muss man nicht kaufen.]
-    solution: [Das stimmt. Das Recht auf Bildung gilt für alle gleich.]
+    solution: [Die Aussage stimmt. Das Recht auf Bildung gilt für alle gleich.]
   - id: gleiche-schuhe
     format: singleChoice
     prompt: Alle Kinder sollen gut laufen können. Welche Schuhe brauchen sie?

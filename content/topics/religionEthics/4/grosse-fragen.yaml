@@ -3,6 +3,7 @@ order: 5
 picture: milky-way
 competenceArea: Ich und mein Leben
 prerequisites: [religionEthics-3-wahrheit-und-vertrauen, religionEthics-4-weltreligionen]
+acceptedWords: [Bello, Demir, theos]
 exercises:
   - id: grosse-frage-erkennen
     difficulty: 1
@@ -81,7 +82,7 @@ exercises:
       - Warum wird heute noch geforscht?
       - Weiß jemand sicher, ob es auf fernen Planeten Leben gibt?
     solution:
-      - Das stimmt nicht. Vieles weiß bis heute niemand.
+      - Die Aussage stimmt nicht. Vieles weiß bis heute niemand.
       - Aus einer Antwort entstehen oft neue Fragen.
     altRoute: nicht-wissen
   - id: staunen
@@ -128,7 +129,7 @@ exercises:
       - Frage im Kopf drei Menschen, was ein gutes Leben ist.
       - Müssen zwei sich irren, wenn alle etwas anderes sagen?
     solution:
-      - Das stimmt. Große Fragen sind keine Rechenaufgaben.
+      - Die Aussage stimmt. Große Fragen sind keine Rechenaufgaben.
       - Man kann aber die Gründe vergleichen und voneinander lernen.
     altRoute: mehrere-antworten
   - id: begruendung
@@ -197,7 +198,7 @@ exercises:
       - Was würde eine Stoppuhr beide Male anzeigen?
       - Vergleiche das mit Bens Erleben.
     solution:
-      - Das stimmt. Die Uhr misst beide Male dasselbe.
+      - Die Aussage stimmt. Die Uhr misst beide Male dasselbe.
       - Gemessene Zeit und erlebte Zeit sind nicht das Gleiche.
     altRoute: messen-oder-denken
   - id: gedankenexperiment
@@ -286,7 +287,7 @@ exercises:
       figure: { type: scene, backdrop: plain, rows: [[(Baby) @baby-dark, (Junge) @boy-dark, (Mann) @man-dark, (alter Mann) @old-man-dark]] }
       answer: true
       help: [Vergleiche das erste Bild mit dem letzten.]
-      solution: [Das stimmt. Darin ähnelt er dem Schiff.]
+      solution: [Die Aussage stimmt. Darin ähnelt er dem Schiff.]
   - id: schluss-ziehen
     difficulty: 3
     format: singleChoice
@@ -306,7 +307,7 @@ exercises:
       figure: (Hund) @dog
       answer: true
       help: [Gehört Bello zu „alle Hunde“?]
-      solution: ["Das stimmt. Was für alle Hunde gilt, gilt auch für Bello."]
+      solution: ["Die Aussage stimmt. Was für alle Hunde gilt, gilt auch für Bello."]
   - id: viele-glauben-es
     difficulty: 3
     format: trueFalse
@@ -317,13 +318,13 @@ exercises:
       - Was kreist nach heutigem Wissen um was?
       - Hatte die Mehrheit damals recht?
     solution:
-      - Das stimmt nicht. Die Erde kreist um die Sonne, auch wenn es kaum jemand dachte.
+      - Die Aussage stimmt nicht. Die Erde kreist um die Sonne, auch wenn es kaum jemand dachte.
       - Auch sehr viele Menschen können sich irren.
     altRoute: alle-voegel
   - id: sinne-taeuschen
     difficulty: 3
     format: trueFalse
-    prompt: Können wir unseren Augen immer trauen? Prüfe diesen Satz. Die beiden roten Linien sind gleich lang.
+    prompt: Die beiden roten Linien sind gleich lang.
     figure:
       type: drawing
       label: Zwei rote Linien übereinander, eine mit Pfeilspitzen und eine mit gespreizten Enden
@@ -338,7 +339,7 @@ exercises:
       - Decke die dunklen Enden mit zwei Fingern ab.
       - Halte den Rand eines Zettels an beide Linien.
     solution:
-      - Das stimmt. Die untere Linie wirkt nur länger.
+      - Die Aussage stimmt. Die untere Linie wirkt nur länger.
       - Sinne können täuschen. Darum fragen Philosophen „Was können wir sicher wissen?“.
     altRoute:
       format: singleChoice
@@ -393,7 +394,7 @@ exercises:
       figure: (Eis) @soft-ice-cream
       answer: false
       help: [Gilt „nie“ auch am Sonntag?]
-      solution: [Das stimmt nicht. Die Sätze widersprechen sich.]
+      solution: [Die Aussage stimmt nicht. Die Sätze widersprechen sich.]
 altRoutes:
   - id: messen-oder-denken
     format: singleChoice
@@ -431,7 +432,7 @@ altRoutes:
     figure: (Keks) @cookie
     answer: true
     help: [Was liegt danach auf ihrem Teller?]
-    solution: [Das stimmt. Das hast du mit einem Gedankenexperiment herausgefunden.]
+    solution: [Die Aussage stimmt. Das hast du mit einem Gedankenexperiment herausgefunden.]
   - id: alle-voegel
     format: singleChoice
     prompt: Viele denken „Alle Vögel können fliegen“. Welches Tier zeigt, dass sie sich irren?

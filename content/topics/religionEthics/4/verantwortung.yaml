@@ -24,14 +24,14 @@ exercises:
     prompt: Wer trägt im Beruf für wen Verantwortung?
     pairs:
       - [Pilotin @woman-pilot-medium-dark, Fluggäste]
-      - [Pfleger @man-health-worker-light, Kranke]
+      - [Arzt @man-health-worker-light, Kranke]
       - [Bäuerin @woman-farmer-medium-light, Tiere im Stall]
       - [Lehrer @man-teacher-medium, Schulklasse]
     help:
       - Wo arbeitet jeder dieser Menschen?
       - Wer verlässt sich dort auf ihn?
     solution:
-      - Die Pilotin sorgt für die Fluggäste, der Pfleger für die Kranken.
+      - Die Pilotin sorgt für die Fluggäste, der Arzt für die Kranken.
       - Die Bäuerin sorgt für ihre Tiere, der Lehrer für seine Klasse.
     altRoute: kuemmern
   - id: hund-taeglich
@@ -71,13 +71,13 @@ exercises:
       - Was tut der Junge im Bild?
       - Denk auch an die Dienste in deiner Klasse.
     solution:
-      - Das stimmt nicht. Auch Kinder übernehmen Aufgaben, die zu ihrem Alter passen.
+      - Die Aussage stimmt nicht. Auch Kinder übernehmen Aufgaben, die zu ihrem Alter passen.
       - Für die großen Dinge bleiben die Erwachsenen zuständig.
     altRoute: kuemmern
   - id: zuverlaessig
     difficulty: 1
     format: clozeSelect
-    prompt: Samir erledigt seinen Dienst jeden Tag, ohne dass ihn jemand erinnert.
+    prompt: Samir erledigt seinen Dienst jeden Tag, ohne dass ihn jemand erinnert. Setze ein.
     figure: (Besen) @broom
     text: Samir ist _.
     gaps: [[zuverlässig, nachlässig, zurückhaltend]]
@@ -113,7 +113,7 @@ exercises:
       - Für neuen Stoff braucht man Baumwolle und viel Wasser.
       - Vergleiche einen Flicken mit einer ganzen Hose.
     solution:
-      - Das stimmt. Ein Flicken braucht viel weniger Material.
+      - Die Aussage stimmt. Ein Flicken braucht viel weniger Material.
       - Dinge lange zu nutzen ist Verantwortung für die Umwelt.
     altRoute: nachwachsen
   - id: bereiche
@@ -185,7 +185,7 @@ exercises:
     format: multipleChoice
     prompt: Mit welchen Sätzen schiebt jemand die Verantwortung von sich weg?
     correct: [Die anderen machen das auch., Du hättest mich erinnern müssen.]
-    wrong: [Daran habe ich nicht gedacht., Ich bringe das wieder in Ordnung.]
+    wrong: [Das war mein eigener Fehler., Ich bringe das wieder in Ordnung.]
     help:
       - Auf wen zeigt der Satz?
       - Wer einen Fehler bei sich selbst sieht, schiebt nichts weg.
@@ -196,7 +196,7 @@ exercises:
   - id: nachhaltig
     difficulty: 2
     format: clozeSelect
-    prompt: Eine Försterin fällt nur so viele Bäume, wie nachwachsen.
+    prompt: Eine Försterin fällt nur so viele Bäume, wie nachwachsen. Setze ein.
     figure: { type: scene, backdrop: forest, rows: [[(Baum) @evergreen-tree, (Holz) @wood, (junger Baum) @seedling]] }
     text: Sie handelt _.
     gaps: [[nachhaltig, nachträglich, nachgiebig]]
@@ -217,21 +217,21 @@ exercises:
       - Wie viele sehen das Bild vorher, wie viele danach?
       - Was wäre, wenn niemand auf „Senden“ tippt?
     solution:
-      - Das stimmt. Jeder ist für sein eigenes Weiterleiten verantwortlich.
+      - Die Aussage stimmt. Jeder ist für sein eigenes Weiterleiten verantwortlich.
       - Du kannst die Kette stoppen und einem Erwachsenen Bescheid sagen.
     altRoute: folge
-  - id: seesterne
+  - id: kleine-hilfe
     difficulty: 2
     format: singleChoice
     prompt: Was will das Mädchen mit seiner Antwort sagen?
-    figure: { type: text, picture: frog, text: "Ein Mädchen trägt mit seiner Mutter Kröten über die Straße. Ein Mann meint: „Alle rettet ihr nie.“ Es setzt eine ins Gras und sagt: „Aber diese hier schon.“", isSpoken: true }
+    figure: { type: text, picture: frog, text: "Ein Mädchen trägt mit seiner Mutter Frösche über die Straße. Ein Mann meint: „Alle rettet ihr nie.“ Das Mädchen setzt einen ins Gras und sagt: „Aber diesen hier schon.“", isSpoken: true }
     correct: Auch eine kleine Hilfe zählt.
-    wrong: ["Hilfe lohnt nur, wenn sie allen nützt.", Die anderen Kröten sind unwichtig.]
+    wrong: ["Hilfe lohnt nur, wenn sie allen nützt.", Die anderen Frösche sind egal.]
     help:
       - Was hat sich für das eine Tier geändert?
       - Stimmt das Mädchen dem Mann zu, dass es sich nicht lohnt?
     solution:
-      - Für diese Kröte geht es um ihr ganzes Leben. **Auch eine kleine Hilfe zählt.**
+      - Für diesen Frosch geht es um sein ganzes Leben. **Auch eine kleine Hilfe zählt.**
       - Niemand muss allein die ganze Welt retten.
     altRoute:
       format: trueFalse
@@ -239,7 +239,7 @@ exercises:
       figure: (Keimling) @seedling
       answer: true
       help: [Schau nur auf die gegossene Pflanze.]
-      solution: [Das stimmt. Für sie macht es einen Unterschied.]
+      solution: [Die Aussage stimmt. Für sie macht es einen Unterschied.]
   - id: grenzen
     difficulty: 3
     format: sorting
@@ -252,13 +252,13 @@ exercises:
       - Welche Aufgaben wären für ein Kind eine zu schwere Last?
     solution:
       - Turnbeutel und Tisch kann ein **Kind** übernehmen.
-      - Geld, Medizin und ihr eigener Streit sind Sache der **Erwachsenen**. Kinder sind daran nie schuld.
+      - Geld, Medizin und ihr eigener Streit sind Sache der **Erwachsenen**. Am Streit der Eltern ist ein Kind nie schuld.
     altRoute:
       format: trueFalse
       prompt: Ein Kind muss dafür sorgen, dass die Familie genug Geld hat.
       answer: false
       help: [Wer darf arbeiten gehen und Verträge schließen?]
-      solution: [Das stimmt nicht. Darum kümmern sich Erwachsene.]
+      solution: [Die Aussage stimmt nicht. Darum kümmern sich Erwachsene.]
   - id: fischteich
     difficulty: 3
     format: numberInput
@@ -303,13 +303,13 @@ exercises:
       - Wollte Finn die Blumen treffen?
       - Kümmert er sich trotzdem um die Folgen?
     solution:
-      - Das stimmt nicht. Finn hatte keine böse Absicht.
+      - Die Aussage stimmt nicht. Finn hatte keine böse Absicht.
       - Er übernimmt trotzdem Verantwortung, indem er den Schaden wiedergutmacht.
     altRoute: ausrede
   - id: gewissen
     difficulty: 3
     format: clozeSelect
-    prompt: Niemand hat gesehen, dass Pia geschummelt hat. Trotzdem sagt eine innere Stimme „Das war nicht in Ordnung“.
+    prompt: Niemand hat gesehen, dass Pia geschummelt hat. Trotzdem sagt eine innere Stimme „Das war nicht in Ordnung“. Setze ein.
     figure: (nachdenkliches Gesicht) @pensive-face
     text: Diese innere Stimme nennt man _.
     gaps: [[Gewissen, Gedächtnis, Gewohnheit]]
@@ -344,7 +344,7 @@ exercises:
       prompt: Ayla kann zur selben Zeit bei der Probe und bei dem verirrten Kind sein.
       answer: false
       help: [Es sind zwei verschiedene Orte.]
-      solution: [Das stimmt nicht. Sie muss sich zwischen zwei Pflichten entscheiden.]
+      solution: [Die Aussage stimmt nicht. Sie muss sich zwischen zwei Pflichten entscheiden.]
   - id: gruende-fuer-schutz
     difficulty: 3
     format: singleChoice
@@ -393,7 +393,7 @@ altRoutes:
     figure: (Kaninchen) @rabbit
     answer: true
     help: [Kann es seinen Napf selbst füllen?]
-    solution: [Das stimmt. Das sollte man vorher wissen und einplanen.]
+    solution: [Die Aussage stimmt. Das sollte man vorher wissen und einplanen.]
   - id: fuer-wen
     format: singleChoice
     prompt: Ida putzt sich die Zähne. Für wen sorgt sie damit?

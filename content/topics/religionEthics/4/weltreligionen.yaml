@@ -3,6 +3,7 @@ order: 1
 picture: globe-showing-asia-australia
 competenceArea: Religionen und Kulturen
 prerequisites: [religionEthics-3-kirche-synagoge-moschee, religionEthics-3-geschichten-der-religionen]
+acceptedWords: [halal, Mizwa, Veden]
 exercises:
   - id: symbole
     difficulty: 1
@@ -99,7 +100,7 @@ exercises:
       - Gehen alle Menschen, die du kennst, in ein Gotteshaus?
       - Könnte es noch mehr als fünf Religionen geben?
     solution:
-      - Das stimmt nicht. Es gibt viele weitere Religionen, etwa die der Sikhs und der Jesiden.
+      - Die Aussage stimmt nicht. Es gibt viele weitere Religionen, etwa die der Sikhs und der Jesiden.
       - Sehr viele Menschen gehören keiner Religion an.
     altRoute: frei-entscheiden
   - id: allah
@@ -112,7 +113,7 @@ exercises:
       - In welcher Sprache ist der Koran geschrieben?
       - Zu wem beten Muslime?
     solution:
-      - Das stimmt. Allah bedeutet Gott.
+      - Die Aussage stimmt. Allah bedeutet Gott.
       - Auch Christen, die Arabisch sprechen, benutzen dieses Wort.
     altRoute: fuenf-saeulen-text
   - id: rad-speichen
@@ -220,7 +221,7 @@ exercises:
       - Erinnere dich an die Geschichte von Siddhartha.
       - Gab es die Welt schon, als er geboren wurde?
     solution:
-      - Das stimmt nicht. Buddha war ein Mensch und lebte vor etwa 2500 Jahren.
+      - Die Aussage stimmt nicht. Buddha war ein Mensch und lebte vor etwa 2500 Jahren.
       - Buddhisten verehren ihn als **Lehrer**.
     altRoute: aus-indien
   - id: speiseregeln
@@ -273,7 +274,7 @@ exercises:
       prompt: Jesus wuchs als Jude auf. Also gab es das Judentum schon vor ihm.
       answer: true
       help: [Auch seine Eltern waren Juden.]
-      solution: [Das stimmt. Das Judentum ist älter als das Christentum.]
+      solution: [Die Aussage stimmt. Das Judentum ist älter als das Christentum.]
   - id: herkunft
     difficulty: 3
     format: sorting
@@ -336,7 +337,7 @@ exercises:
       - Im Koran heißt Jesus Isa.
       - Nennen beide Religionen ihn Gottes Sohn?
     solution:
-      - Das stimmt. Christen glauben an Jesus als Gottes Sohn.
+      - Die Aussage stimmt. Christen glauben an Jesus als Gottes Sohn.
       - Muslime achten ihn als einen großen Propheten.
     altRoute: drei-schriften
   - id: religionsfreiheit
@@ -362,7 +363,7 @@ exercises:
     wrong: [Glauben erkennt man an der Kleidung., In einer Religion leben alle gleich.]
     help:
       - Vergleiche jeweils die beiden Menschen mit derselben Religion.
-      - Könntest du allen vieren ansehen, was sie glauben?
+      - Könntest du jedem von ihnen ansehen, was sie glauben?
     solution:
       - Auch innerhalb einer Religion **wird Glaube verschieden gelebt**.
       - Was einem Menschen wichtig ist, erfährst du von ihm selbst.
@@ -404,7 +405,7 @@ altRoutes:
     prompt: Jan glaubt an Gott, Lou nicht. In Deutschland ist beides erlaubt.
     answer: true
     help: [Darf der Staat einen Glauben vorschreiben?]
-    solution: [Das stimmt. Menschen glauben und leben verschieden.]
+    solution: [Die Aussage stimmt. Menschen glauben und leben verschieden.]
   - id: drei-schriften
     format: singleChoice
     prompt: Wer kommt in allen drei Schriften vor?
@@ -412,7 +413,7 @@ altRoutes:
     correct: Abraham
     wrong: [Jesus]
     help: [Welcher Name steht in beiden Sätzen?]
-    solution: [Von **Abraham** erzählen alle drei. Jesus kommt in zweien vor.]
+    solution: [Von **Abraham** erzählen alle drei. Jesus kommt in zwei Schriften vor.]
   - id: aus-indien
     format: singleChoice
     prompt: Der Ganges ist Hindus heilig. In seiner Nähe lehrte auch der Mensch, den man Buddha nennt. Wo fließt er?
