@@ -301,7 +301,7 @@ exercises:
     difficulty: 2
     format: sequenceRhythm
     prompt: Spiel mit! Tippe die Dinge in der gehörten Reihenfolge.
-    listen: Ich packe meinen Koffer und nehme mit. Eine Hose, ein Buch, einen Teddy und eine Brille.
+    listen: "Ich packe meinen Koffer und nehme mit: eine Hose, ein Buch, einen Teddy und eine Brille."
     pads: [(Teddy) @teddy-bear, (Brille) @glasses, (Hose) @jeans, (Schal) @scarf, (Buch) @closed-book]
     answer: [Hose, Buch, Teddy, Brille]
     help:
@@ -332,7 +332,7 @@ exercises:
       - Könntest du das Fest schon in den Kalender eintragen?
     solution:
       - Anna nennt den Anlass und den Ort, aber keinen Tag.
-      - Du musst fragen **Wann feierst du?**
+      - "Du musst noch fragen: **Wann feierst du?**"
     altRoute:
       format: singleChoice
       prompt: Anna sagt „Wir feiern im Schwimmbad“. Was weißt du jetzt?
@@ -442,7 +442,7 @@ exercises:
     difficulty: 3
     format: listenAndChoose
     prompt: Höre das Gespräch. Worauf einigen sich die Kinder?
-    listen: Nina sagt, ich will schaukeln. Paul sagt, ich aber auch! Nina schlägt vor, erst du zwanzigmal, dann ich zwanzigmal. Paul nickt.
+    listen: "Nina sagt: „Ich will schaukeln.“ Paul sagt: „Ich aber auch!“ Nina schlägt vor: „Erst du zwanzigmal, dann ich zwanzigmal.“ Paul nickt."
     correct: Sie wechseln sich ab.
     wrong: [Nur Paul darf schaukeln., Sie spielen etwas anderes.]
     help:

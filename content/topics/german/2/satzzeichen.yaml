@@ -423,7 +423,7 @@ exercises:
   - id: drei-zeichen
     difficulty: 3
     format: clozeSelect
-    prompt: Setze jedes Satzzeichen genau einmal ein.
+    prompt: Tim schreit auf. Setze jedes Satzzeichen genau einmal ein.
     figure: (Kaktus) @cactus
     text: Aua_ Was ist denn los_ Ich habe mich gestochen_
     gaps:

@@ -228,7 +228,7 @@ exercises:
     format: multipleChoice
     prompt: Welche Nomen ergeben mit „Saft“ ein Getränk?
     correct: [Apfel @red-apple, Trauben @grapes]
-    wrong: [Glas @glass-of-milk, Löffel @spoon]
+    wrong: [Messer @kitchen-knife, Brot @bread]
     help:
       - Hänge „Saft“ hinten an jedes Wort.
       - Der erste Teil sagt, woraus das Getränk gepresst wird.
@@ -239,7 +239,7 @@ exercises:
       format: singleChoice
       prompt: Was kannst du auspressen?
       correct: Trauben @grapes
-      wrong: [Löffel @spoon]
+      wrong: [Brot @bread]
       help: [Es muss saftig sein.]
       solution: [Aus Trauben wird Traubensaft.]
   - id: gemeinsames-wort
