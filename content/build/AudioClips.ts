@@ -26,6 +26,8 @@ export class AudioClips {
   }
 
   addSound(listen: ListenSource): string {
-    return typeof listen === 'string' ? this.addSpeech(listen) : addClip(this.tones, [listen].flat());
+    return typeof listen === 'string'
+      ? this.addSpeech(listen)
+      : addClip(this.tones, [listen].flat());
   }
 }

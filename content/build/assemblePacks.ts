@@ -38,7 +38,10 @@ function createManifest(topics: CompiledTopic[]): Manifest {
   };
 }
 
-function assemblePack(topics: CompiledTopic[], { subject, grade, tier }: Pick<Pack, 'subject' | 'grade' | 'tier'>): AssembledPack {
+function assemblePack(
+  topics: CompiledTopic[],
+  { subject, grade, tier }: Pick<Pack, 'subject' | 'grade' | 'tier'>,
+): AssembledPack {
   return {
     pack: {
       formatVersion: PACK_FORMAT_VERSION,
@@ -55,7 +58,9 @@ function assemblePack(topics: CompiledTopic[], { subject, grade, tier }: Pick<Pa
   };
 }
 
-const PACK_KEYS = SUBJECTS.flatMap((subject) => GRADES.flatMap((grade) => TIERS.map((tier) => ({ subject, grade, tier }))));
+const PACK_KEYS = SUBJECTS.flatMap((subject) =>
+  GRADES.flatMap((grade) => TIERS.map((tier) => ({ subject, grade, tier }))),
+);
 
 /** Assembles each pack that has a topic. */
 export function assemblePacks(topics: CompiledTopic[]): AssembledPack[] {
@@ -66,9 +71,14 @@ export function assemblePacks(topics: CompiledTopic[]): AssembledPack[] {
 }
 
 export function createCatalog(topics: CompiledTopic[]): Catalog {
-  const orderedTopics = PACK_KEYS.filter(({ tier }) => tier === 'full').flatMap((packKey) => selectPackTopics(topics, packKey));
+  const orderedTopics = PACK_KEYS.filter(({ tier }) => tier === 'full').flatMap((packKey) =>
+    selectPackTopics(topics, packKey),
+  );
   return {
-    topics: orderedTopics.map((compiledTopic) => ({ ...compiledTopic.topic, isPlayableWithoutSpeech: isPlayableWithoutSpeech(compiledTopic) })),
+    topics: orderedTopics.map((compiledTopic) => ({
+      ...compiledTopic.topic,
+      isPlayableWithoutSpeech: isPlayableWithoutSpeech(compiledTopic),
+    })),
     pictures: collectPictures(topics.map(({ topic }) => topic.picture)),
   };
 }

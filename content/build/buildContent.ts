@@ -13,7 +13,11 @@ interface BuildDirectories {
 }
 
 /** Builds all packs and the app's assets. Broken content throws before any output changes. */
-export async function buildContent({ topicsDirectory, distDirectory, assetsDirectory }: BuildDirectories): Promise<AssembledPack[]> {
+export async function buildContent({
+  topicsDirectory,
+  distDirectory,
+  assetsDirectory,
+}: BuildDirectories): Promise<AssembledPack[]> {
   const topics = compileTopicsOrThrow(topicsDirectory);
   const problems = findBlockingProblems(topics);
   if (problems.length > 0) throw new ContentError(problems);

@@ -12,6 +12,10 @@ void runCommand(async ([topicsDirectory = TOPICS_DIRECTORY]) => {
   });
   const fullPacks = packs.map(({ pack }) => pack).filter(({ tier }) => tier === 'full');
   const topicCount = fullPacks.flatMap(({ topics }) => topics).length;
-  const exerciseCount = fullPacks.flatMap(({ exercises }) => exercises).filter(({ isAltRoute }) => !isAltRoute).length;
-  console.log(`Built ${packs.length} packs with ${topicCount} topics and ${exerciseCount} exercises`);
+  const exerciseCount = fullPacks
+    .flatMap(({ exercises }) => exercises)
+    .filter(({ isAltRoute }) => !isAltRoute).length;
+  console.log(
+    `Built ${packs.length} packs with ${topicCount} topics and ${exerciseCount} exercises`,
+  );
 });

@@ -19,9 +19,17 @@ const getMinifiedPicture = memoize((pictureId: string): string => {
       'removeDimensions',
     ],
   };
-  return readCachedText('pictures', JSON.stringify([config, svg]), () => optimize(svg, config).data);
+  return readCachedText(
+    'pictures',
+    JSON.stringify([config, svg]),
+    () => optimize(svg, config).data,
+  );
 });
 
 export function collectPictures(pictureIds: string[]): Pictures {
-  return Object.fromEntries(uniq(pictureIds).sort().map((pictureId) => [pictureId, getMinifiedPicture(pictureId)]));
+  return Object.fromEntries(
+    uniq(pictureIds)
+      .sort()
+      .map((pictureId) => [pictureId, getMinifiedPicture(pictureId)]),
+  );
 }

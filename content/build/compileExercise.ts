@@ -28,7 +28,9 @@ export function compileExercise(entry: TaskEntry, context: CompileContext): Exer
     source === undefined ? undefined : compileFigure(source, context.contentDirectory);
 
   const figure = compileOptionalFigure(task.figure);
-  const help = task.help.map((step) => (typeof step === 'string' ? { text: step, figure: undefined } : step));
+  const help = task.help.map((step) =>
+    typeof step === 'string' ? { text: step, figure: undefined } : step,
+  );
   const helpFigures = help.map((step) => compileOptionalFigure(step.figure) ?? null);
   const exercise = {
     id: `${topicId}.${entry.id}`,

@@ -17,21 +17,35 @@ function compileShorthand(source: string): Figure {
 function compileSceneCell(source: string | number | null): SceneCell {
   if (source === null) return null;
   const { label, isLabelShown, picture, hex } = parseItemShorthand(source);
-  if (hex) throw new Error(`A scene cannot show the paint blob "${source}". Use a swatches figure.`);
+  if (hex)
+    throw new Error(`A scene cannot show the paint blob "${source}". Use a swatches figure.`);
   const text = getPlainText(label);
   return { label: text, picture, text: isLabelShown ? text : undefined };
 }
 
-function compileDiagram(source: Extract<FigureSource, { type: 'diagram' }>, contentDirectory: string): Figure {
+function compileDiagram(
+  source: Extract<FigureSource, { type: 'diagram' }>,
+  contentDirectory: string,
+): Figure {
   const diagram = loadDiagram(contentDirectory, source.picture);
   const knownLabels = diagram.regions.map(({ label }) => label);
   // A marker or caption is positioned by its region, so that region has to stay.
-  const usedLabels = [source.regions ?? knownLabels, source.markedRegions ?? [], source.captionedRegions ?? []].flat();
+  const usedLabels = [
+    source.regions ?? knownLabels,
+    source.markedRegions ?? [],
+    source.captionedRegions ?? [],
+  ].flat();
   const unknownLabel = usedLabels.find((label) => !knownLabels.includes(label));
   if (unknownLabel !== undefined) {
-    throw new Error(`Diagram "${source.picture}" has no region "${unknownLabel}". Use one of: ${knownLabels.join(', ')}.`);
+    throw new Error(
+      `Diagram "${source.picture}" has no region "${unknownLabel}". Use one of: ${knownLabels.join(', ')}.`,
+    );
   }
-  return { ...source, ...diagram, regions: diagram.regions.filter(({ label }) => usedLabels.includes(label)) };
+  return {
+    ...source,
+    ...diagram,
+    regions: diagram.regions.filter(({ label }) => usedLabels.includes(label)),
+  };
 }
 
 export function compileFigure(source: FigureSource, contentDirectory: string): Figure {

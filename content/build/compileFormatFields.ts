@@ -10,7 +10,9 @@ import { type CompileContext, compileItem, getItemValue } from './compileItem';
 import { compileMarkup, getPlainText } from './text';
 
 type CommonField = Exclude<keyof Exercise, 'format' | 'answer'>;
-type FormatFields = { [Format in ExerciseFormat]: Omit<ExerciseOf<Format>, CommonField> }[ExerciseFormat];
+type FormatFields = {
+  [Format in ExerciseFormat]: Omit<ExerciseOf<Format>, CommonField>;
+}[ExerciseFormat];
 
 /** A pentatonic scale sounds consonant in every order. */
 const PAD_PITCHES = ['C5', 'D5', 'E5', 'G5', 'A5', 'C6'];
@@ -18,14 +20,22 @@ const PAD_PITCHES = ['C5', 'D5', 'E5', 'G5', 'A5', 'C6'];
 function findRegionIds(figure: Figure | undefined, answer: string | number): string[] {
   const regions = figure ? listFigureRegions(figure) : [];
   const answerValues = [String(answer), getItemValue(answer)];
-  const matches = regions.filter(({ id, value }) => answer === `#${id}` || answerValues.includes(getPlainText(value)));
+  const matches = regions.filter(
+    ({ id, value }) => answer === `#${id}` || answerValues.includes(getPlainText(value)),
+  );
   if (matches.length > 0) return matches.map(({ id }) => id);
   const values = uniq(regions.map(({ value }) => value)).join(', ');
-  throw new Error(`The figure has no tap region "${answer}". ${values ? `Use one of: ${values}.` : 'Use a figure with regions.'}`);
+  throw new Error(
+    `The figure has no tap region "${answer}". ${values ? `Use one of: ${values}.` : 'Use a figure with regions.'}`,
+  );
 }
 
 /** Compiles the items and the key of `task`, whose compiled figure is `figure`. */
-export function compileFormatFields(task: TaskSource, figure: Figure | undefined, context: CompileContext): FormatFields {
+export function compileFormatFields(
+  task: TaskSource,
+  figure: Figure | undefined,
+  context: CompileContext,
+): FormatFields {
   const compileItems = (sources: ItemSource[]): Item[] =>
     sources.map((source) => compileItem(source, task.isReadingTask ?? false, context));
   const { format } = task;
@@ -33,9 +43,17 @@ export function compileFormatFields(task: TaskSource, figure: Figure | undefined
   switch (format) {
     case 'singleChoice':
     case 'listenAndChoose':
-      return { format, options: compileItems([task.correct, ...task.wrong]), answer: getItemValue(task.correct) };
+      return {
+        format,
+        options: compileItems([task.correct, ...task.wrong]),
+        answer: getItemValue(task.correct),
+      };
     case 'multipleChoice':
-      return { format, options: compileItems([...task.correct, ...task.wrong]), answer: task.correct.map(getItemValue) };
+      return {
+        format,
+        options: compileItems([...task.correct, ...task.wrong]),
+        answer: task.correct.map(getItemValue),
+      };
     case 'trueFalse':
       return { format, answer: task.answer };
     case 'numberInput':
@@ -71,14 +89,21 @@ export function compileFormatFields(task: TaskSource, figure: Figure | undefined
         ),
       };
     case 'tapImage':
-      return { format, answer: uniq(task.answer.flatMap((answer) => findRegionIds(figure, answer))) };
+      return {
+        format,
+        answer: uniq(task.answer.flatMap((answer) => findRegionIds(figure, answer))),
+      };
     case 'sequenceRhythm':
       return {
         format,
         pads: compileItems(task.pads).map((pad, index) => ({
           ...pad,
           listenAudioFile:
-            pad.listenAudioFile ?? context.clips.addSound({ instrument: 'glockenspiel', notes: `${PAD_PITCHES[index]}/8` }),
+            pad.listenAudioFile ??
+            context.clips.addSound({
+              instrument: 'glockenspiel',
+              notes: `${PAD_PITCHES[index]}/8`,
+            }),
         })),
         answer: task.answer.map(getItemValue),
       };

@@ -23,11 +23,16 @@ function expandShorthand(source: ItemSource): ItemFields {
 export function getItemValue(source: ItemSource): string {
   const { label, text } = expandShorthand(source);
   const value = getPlainText(label ?? text ?? '');
-  if (value === '') throw new Error(`The item ${JSON.stringify(source)} has no value. Give it a label or a text.`);
+  if (value === '')
+    throw new Error(`The item ${JSON.stringify(source)} has no value. Give it a label or a text.`);
   return value;
 }
 
-export function compileItem(source: ItemSource, isReadingTask: boolean, { contentDirectory, clips }: CompileContext): Item {
+export function compileItem(
+  source: ItemSource,
+  isReadingTask: boolean,
+  { contentDirectory, clips }: CompileContext,
+): Item {
   const { label, text, picture, figure, listen } = expandShorthand(source);
   const spokenText = text ?? (picture ? label : undefined);
   const isSpoken = spokenText !== undefined && !listen && !isReadingTask;

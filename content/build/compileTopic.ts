@@ -4,8 +4,18 @@ import { getPackId, type Topic } from '@/domain/content/pack';
 import { TOPIC_COUNTS } from '../source/curriculum';
 import { generateTasks } from '../source/generatedTasks';
 import { parseWithSchema } from '../source/parseWithSchema';
-import { ContentError, convertToProblems, type Problem, type SourceLocation } from '../source/problem';
-import { CONTENT_DIRECTORY, identifyTopic, listTopicFiles, type TopicIdentity } from '../source/topicFiles';
+import {
+  ContentError,
+  convertToProblems,
+  type Problem,
+  type SourceLocation,
+} from '../source/problem';
+import {
+  CONTENT_DIRECTORY,
+  identifyTopic,
+  listTopicFiles,
+  type TopicIdentity,
+} from '../source/topicFiles';
 import { type TaskEntry, type TopicSource, topicSourceSchema } from '../source/topicSource';
 import { readExercise, readSharedAltRoute } from '../source/writtenTasks';
 import { readYamlFile } from '../source/yamlFile';
@@ -35,7 +45,18 @@ function createTopic({ id, subject, grade }: TopicIdentity, source: TopicSource)
   const { title, order, prerequisites, competenceArea, picture } = source;
   const tier = order <= TOPIC_COUNTS[subject].free ? 'free' : 'full';
   const packId = getPackId(subject, grade, tier);
-  return { id, packId, subject, grade, tier, title, order, prerequisiteIds: prerequisites, competenceArea, picture };
+  return {
+    id,
+    packId,
+    subject,
+    grade,
+    tier,
+    title,
+    order,
+    prerequisiteIds: prerequisites,
+    competenceArea,
+    picture,
+  };
 }
 
 function compileTopic(file: string, contentDirectory: string): Compilation {
@@ -43,7 +64,11 @@ function compileTopic(file: string, contentDirectory: string): Compilation {
   const source = parseWithSchema(topicSourceSchema, readYamlFile(file), { file });
   const problems: Problem[] = [];
 
-  function collectProblems<Result>(rule: string, location: SourceLocation, run: (location: SourceLocation) => Result[]): Result[] {
+  function collectProblems<Result>(
+    rule: string,
+    location: SourceLocation,
+    run: (location: SourceLocation) => Result[],
+  ): Result[] {
     try {
       return run(location);
     } catch (error) {
@@ -53,24 +78,40 @@ function compileTopic(file: string, contentDirectory: string): Compilation {
   }
 
   const exercises = source.exercises.flatMap((fields, index) =>
-    collectProblems('schema', { file, path: ['exercises', index] }, (location) => readExercise(fields, location)),
+    collectProblems('schema', { file, path: ['exercises', index] }, (location) =>
+      readExercise(fields, location),
+    ),
   );
   const altRoutes = source.altRoutes.flatMap((fields, index) =>
-    collectProblems('schema', { file, path: ['altRoutes', index] }, (location) => [readSharedAltRoute(fields, location, exercises)]),
+    collectProblems('schema', { file, path: ['altRoutes', index] }, (location) => [
+      readSharedAltRoute(fields, location, exercises),
+    ]),
   );
-  const generatorContext = { contentDirectory, topic: identity, usedIds: new Map<string, string>() };
+  const generatorContext = {
+    contentDirectory,
+    topic: identity,
+    usedIds: new Map<string, string>(),
+  };
   const generatedTasks = source.generators.flatMap((call, index) =>
-    collectProblems('generator', { file, path: ['generators', index] }, (location) => generateTasks(call, location, generatorContext)),
+    collectProblems('generator', { file, path: ['generators', index] }, (location) =>
+      generateTasks(call, location, generatorContext),
+    ),
   );
 
   const clips = new AudioClips();
   const tasks = [...exercises, ...altRoutes, ...generatedTasks].flatMap((entry) =>
     collectProblems('reference', entry.location, () => [
-      { ...entry, exercise: compileExercise(entry, { contentDirectory, topicId: identity.id, clips }) },
+      {
+        ...entry,
+        exercise: compileExercise(entry, { contentDirectory, topicId: identity.id, clips }),
+      },
     ]),
   );
   const topic = createTopic(identity, source);
-  return { topics: [{ file, source, topic, tasks, clips, isComplete: problems.length === 0 }], problems };
+  return {
+    topics: [{ file, source, topic, tasks, clips, isComplete: problems.length === 0 }],
+    problems,
+  };
 }
 
 /** Compiles as much of `files` as possible. `contentDirectory` holds the generators and diagrams. */
@@ -92,6 +133,9 @@ export function compileTopics(files: string[], contentDirectory = CONTENT_DIRECT
 export function compileTopicsOrThrow(fileOrDirectory: string): CompiledTopic[] {
   const { topics, problems } = compileTopics(listTopicFiles([fileOrDirectory]));
   if (problems.length > 0) throw new ContentError(problems);
-  if (topics.length === 0) throw new ContentError([{ rule: 'file-name', file: fileOrDirectory, message: 'The directory holds no topic file.' }]);
+  if (topics.length === 0)
+    throw new ContentError([
+      { rule: 'file-name', file: fileOrDirectory, message: 'The directory holds no topic file.' },
+    ]);
   return topics;
 }

@@ -1,4 +1,4 @@
-import { type Exercise, listItems, listRequiredAudioFiles } from '@/domain/content/exercise';
+import { type Exercise, listItems } from '@/domain/content/exercise';
 import type { Figure } from '@/domain/figures/figure';
 import { SET_SIZE } from '@/domain/progress/attempt';
 import { listPlayableExercises } from '@/domain/sets/selectExercises';
@@ -15,7 +15,12 @@ export interface PictureUse {
 
 export function listFigures(exercise: Exercise): Figure[] {
   const itemFigures = listItems(exercise).map(({ figure }) => figure);
-  const figures = [exercise.figure, ...itemFigures, ...(exercise.helpFigures ?? []), exercise.solutionFigure];
+  const figures = [
+    exercise.figure,
+    ...itemFigures,
+    ...(exercise.helpFigures ?? []),
+    exercise.solutionFigure,
+  ];
   return figures.flatMap((figure) => figure ?? []);
 }
 
@@ -29,7 +34,9 @@ function listFigurePictureUses(figure: Figure): PictureUse[] {
     case 'diagram':
       return createUses(figure.picture, figure.label);
     case 'scene':
-      return figure.rows.flat().flatMap((cell) => (cell ? createUses(cell.picture, cell.label) : []));
+      return figure.rows
+        .flat()
+        .flatMap((cell) => (cell ? createUses(cell.picture, cell.label) : []));
     case 'pictureGroups':
       return figure.groups.flatMap(({ picture }) => createUses(picture, figure.label));
     case 'barChart':
@@ -55,13 +62,18 @@ export function listPictureUses(exercise: Exercise): PictureUse[] {
 }
 
 export function listTopicPictureUses({ topic, tasks }: CompiledTopic): PictureUse[] {
-  return [...createUses(topic.picture, topic.title), ...tasks.flatMap(({ exercise }) => listPictureUses(exercise))];
+  return [
+    ...createUses(topic.picture, topic.title),
+    ...tasks.flatMap(({ exercise }) => listPictureUses(exercise)),
+  ];
 }
 
 /** True when each difficulty fills a set with the bundled tones alone. */
 export function isPlayableWithoutSpeech({ tasks, clips }: CompiledTopic): boolean {
   const exercises = tasks.map(({ exercise }) => exercise);
   return DIFFICULTIES.every(
-    (difficulty) => listPlayableExercises(exercises, difficulty, (audioFile) => clips.tones.has(audioFile)).length >= SET_SIZE,
+    (difficulty) =>
+      listPlayableExercises(exercises, difficulty, (audioFile) => clips.tones.has(audioFile))
+        .length >= SET_SIZE,
   );
 }

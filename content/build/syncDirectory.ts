@@ -18,12 +18,18 @@ export function syncDirectory(directory: string, files: OutputFiles): void {
   fs.mkdirSync(directory, { recursive: true });
   for (const [relativePath, data] of files) {
     const file = path.join(directory, relativePath);
-    if (!fs.existsSync(file) || !fs.readFileSync(file).equals(data)) writeFileAtomically(file, data);
+    if (!fs.existsSync(file) || !fs.readFileSync(file).equals(data))
+      writeFileAtomically(file, data);
   }
   // In reverse order a directory follows its entries.
-  for (const relativePath of fs.readdirSync(directory, { recursive: true, encoding: 'utf8' }).sort().reverse()) {
+  for (const relativePath of fs
+    .readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .sort()
+    .reverse()) {
     const entry = path.join(directory, relativePath);
-    const isStale = fs.statSync(entry).isDirectory() ? fs.readdirSync(entry).length === 0 : !files.has(relativePath);
+    const isStale = fs.statSync(entry).isDirectory()
+      ? fs.readdirSync(entry).length === 0
+      : !files.has(relativePath);
     if (isStale) fs.rmSync(entry, { recursive: true });
   }
 }

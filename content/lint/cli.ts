@@ -11,10 +11,16 @@ void runCommand(async (paths) => {
     de: await loadDictionary('@cspell/dict-de-de', 'de_DE.trie.gz'),
     en: await loadDictionary('@cspell/dict-en-gb-mit', 'en_GB.trie.gz'),
   });
-  const { topics, problems } = lintContent(paths.length > 0 ? paths : [TOPICS_DIRECTORY], TOPICS_DIRECTORY, spellChecker);
+  const { topics, problems } = lintContent(
+    paths.length > 0 ? paths : [TOPICS_DIRECTORY],
+    TOPICS_DIRECTORY,
+    spellChecker,
+  );
   if (problems.length > 0) {
     console.log(formatProblems(problems));
     process.exitCode = 1;
   }
-  console.log(`${topics.length} topics, ${listMainExercises(topics).length} exercises, ${problems.length} problems`);
+  console.log(
+    `${topics.length} topics, ${listMainExercises(topics).length} exercises, ${problems.length} problems`,
+  );
 });

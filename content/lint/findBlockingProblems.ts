@@ -4,11 +4,15 @@ import { runRules } from './rule';
 import { altRouteExists } from './rules/altRouteExists';
 import { answerKey } from './rules/answerKey';
 import { gapCount } from './rules/gapCount';
+import { instrumentRange } from './rules/instrumentRange';
 import { pictureExists } from './rules/pictureExists';
 import { uniqueId } from './rules/uniqueId';
 import { validSvg } from './rules/validSvg';
 
 /** Runs the rules whose violation makes an exercise unplayable, and therefore fails the build. */
 export function findBlockingProblems(topics: CompiledTopic[]): Problem[] {
-  return runRules([altRouteExists, answerKey, gapCount, pictureExists, uniqueId, validSvg], { topics });
+  return runRules(
+    [altRouteExists, answerKey, gapCount, instrumentRange, pictureExists, uniqueId, validSvg],
+    { topics },
+  );
 }

@@ -10,10 +10,16 @@ import type { Dictionary } from './spellChecker';
 export async function loadDictionary(packageName: string, fileName: string): Promise<Dictionary> {
   // The library is an ES module without a CommonJS entry.
   const { decodeTrie, encodeITrieToBTrie } = await import('cspell-trie-lib');
-  const compressedTrie = fs.readFileSync(path.join(path.dirname(require.resolve(packageName)), fileName));
+  const compressedTrie = fs.readFileSync(
+    path.join(path.dirname(require.resolve(packageName)), fileName),
+  );
   // Parsing the published text form takes seconds, loading the binary form milliseconds.
   const cacheFile = getCacheFile('dictionaries', compressedTrie.toString('base64'));
-  if (!fs.existsSync(cacheFile)) writeFileAtomically(cacheFile, encodeITrieToBTrie(decodeTrie(gunzipSync(compressedTrie).toString())));
+  if (!fs.existsSync(cacheFile))
+    writeFileAtomically(
+      cacheFile,
+      encodeITrieToBTrie(decodeTrie(gunzipSync(compressedTrie).toString())),
+    );
   const trie = decodeTrie(new Uint8Array(fs.readFileSync(cacheFile)));
   return { has: (word) => trie.hasWord(word, true) };
 }

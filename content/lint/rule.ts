@@ -30,18 +30,26 @@ export interface LintRule<Context = LintContext> {
 }
 
 export function runRules<Context>(rules: LintRule<Context>[], context: Context): Problem[] {
-  return rules.flatMap(({ name, check }) => check(context).map((finding) => ({ ...finding, rule: name })));
+  return rules.flatMap(({ name, check }) =>
+    check(context).map((finding) => ({ ...finding, rule: name })),
+  );
 }
 
 /** A message about the whole task, or about the field at `path`. */
 export type TaskFinding = string | { path: YamlPath; message: string };
 
-export function defineTopicRule<Context extends TopicsContext = TopicsContext>(name: string, check: (topic: CompiledTopic, context: Context) => Finding[]): LintRule<Context> {
+export function defineTopicRule<Context extends TopicsContext = TopicsContext>(
+  name: string,
+  check: (topic: CompiledTopic, context: Context) => Finding[],
+): LintRule<Context> {
   return { name, check: (context) => context.topics.flatMap((topic) => check(topic, context)) };
 }
 
 /** Defines a rule that checks each exercise and each alternative route. */
-export function defineTaskRule(name: string, check: (task: CompiledTask, topic: CompiledTopic) => TaskFinding[]): LintRule<TopicsContext> {
+export function defineTaskRule(
+  name: string,
+  check: (task: CompiledTask, topic: CompiledTopic) => TaskFinding[],
+): LintRule<TopicsContext> {
   return defineTopicRule(name, (topic) =>
     topic.tasks.flatMap((task) =>
       check(task, topic).map((finding) =>
@@ -57,11 +65,18 @@ export function definePackRule(name: string, check: (pack: LintedPack) => string
   return {
     name,
     check: ({ packs }) =>
-      packs.flatMap((pack) => check(pack).map((message) => ({ file: pack.directory, message: `${pack.tier} pack: ${message}` }))),
+      packs.flatMap((pack) =>
+        check(pack).map((message) => ({
+          file: pack.directory,
+          message: `${pack.tier} pack: ${message}`,
+        })),
+      ),
   };
 }
 
 /** Lists the exercises of `topics` without the alternative routes. */
 export function listMainExercises(topics: CompiledTopic[]): Exercise[] {
-  return topics.flatMap(({ tasks }) => tasks.map(({ exercise }) => exercise)).filter(({ isAltRoute }) => !isAltRoute);
+  return topics
+    .flatMap(({ tasks }) => tasks.map(({ exercise }) => exercise))
+    .filter(({ isAltRoute }) => !isAltRoute);
 }

@@ -13,13 +13,16 @@ export interface TaskText {
 
 /** Fields whose strings are identifiers or drawing data. */
 const TECHNICAL_FIELDS = new Set(
-  'answer axis backdrop color display format hex instrument notes outline picture sectors shape svg timeSignature type'.split(' '),
+  'answer axis backdrop color display format hex instrument notes outline picture sectors shape svg timeSignature type'.split(
+    ' ',
+  ),
 );
 const FIGURES_WITH_CODED_ROWS: unknown[] = ['grid', 'columnArithmetic'];
 
 function collectTexts(value: unknown, path: YamlPath): TaskText[] {
   if (typeof value === 'string') return [{ path, markup: parseItemShorthand(value).label }];
-  if (Array.isArray(value)) return value.flatMap((entry, index) => collectTexts(entry, [...path, index]));
+  if (Array.isArray(value))
+    return value.flatMap((entry, index) => collectTexts(entry, [...path, index]));
   if (typeof value !== 'object' || value === null) return [];
   const hasCodedRows = 'type' in value && FIGURES_WITH_CODED_ROWS.includes(value.type);
   return Object.entries(value)
@@ -45,5 +48,7 @@ export function splitSentences(markup: string): string[] {
 
 /** Numbers count as words; operators and gaps do not. */
 export function countWords(markup: string): number {
-  return joinDigitGroups(getPlainText(markup)).split(' ').filter((token) => /[\p{L}\d]/u.test(token)).length;
+  return joinDigitGroups(getPlainText(markup))
+    .split(' ')
+    .filter((token) => /[\p{L}\d]/u.test(token)).length;
 }

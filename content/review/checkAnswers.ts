@@ -34,7 +34,9 @@ function parseResponse(exercise: Exercise, answer: string): ExerciseResponse {
     case 'sorting':
       return indexes.map((targetIndex, sourceIndex): IndexPair => [sourceIndex, targetIndex]);
     case 'tapImage':
-      return (answer.match(/\d+/g) ?? []).map((position) => listFigureRegions(exercise.figure)[Number(position) - 1]?.id ?? '');
+      return (answer.match(/\d+/g) ?? []).map(
+        (position) => listFigureRegions(exercise.figure)[Number(position) - 1]?.id ?? '',
+      );
     default:
       return indexes;
   }
@@ -42,7 +44,12 @@ function parseResponse(exercise: Exercise, answer: string): ExerciseResponse {
 
 /** Returns the answers by code. A later line replaces an earlier one. */
 function parseAnswers(answersText: string): Map<string, string> {
-  const lines = answersText.split('\n').map((line) => line.replace(/(^|\s)#.*/, '').trim().toLowerCase());
+  const lines = answersText.split('\n').map((line) =>
+    line
+      .replace(/(^|\s)#.*/, '')
+      .trim()
+      .toLowerCase(),
+  );
   return new Map(
     lines.filter(Boolean).map((line) => {
       const [code = '', ...words] = line.split(/[\s:]+/);
@@ -59,7 +66,9 @@ export function checkAnswers(items: ReviewItem[], answersText: string): AnswerCh
     disagreements: items.flatMap((item) => {
       const answer = answers.get(item.code);
       if (answer === undefined) return [];
-      return evaluateResponse(item.exercise, parseResponse(item.exercise, answer)) === 'correct' ? [] : { item, answer };
+      return evaluateResponse(item.exercise, parseResponse(item.exercise, answer)) === 'correct'
+        ? []
+        : { item, answer };
     }),
     unknownCodes: [...answers.keys()].filter((code) => !knownCodes.has(code)),
     unansweredCodes: sampleCodes.filter((code) => !answers.has(code)),

@@ -14,22 +14,38 @@ function formatEntry(heading: string, lines: string[]): string {
 }
 
 function formatCodes(heading: string, codes: string[]): string[] {
-  return codes.length > 0 ? [`${heading} (${codes.length}): ${codes.slice(0, MAX_LISTED_CODES).join(' ')}`] : [];
+  return codes.length > 0
+    ? [`${heading} (${codes.length}): ${codes.slice(0, MAX_LISTED_CODES).join(' ')}`]
+    : [];
 }
 
 function formatQuestions(topics: CompiledTopic[]): string {
-  const itemsByTopic = groupBy(selectReviewSample(listReviewItems(topics)), ({ exercise }) => exercise.topicId);
+  const itemsByTopic = groupBy(
+    selectReviewSample(listReviewItems(topics)),
+    ({ exercise }) => exercise.topicId,
+  );
   const entries = Object.entries(itemsByTopic).flatMap(([topicId, items]) => [
     `\n# ${topicId}`,
-    ...items.map(({ code, exercise, clips }) => formatEntry(code, describeQuestion(exercise, clips))),
+    ...items.map(({ code, exercise, clips }) =>
+      formatEntry(code, describeQuestion(exercise, clips)),
+    ),
   ]);
   return [ANSWER_INSTRUCTIONS, ...entries].join('\n');
 }
 
-function formatAnswerCheck({ disagreements, unknownCodes, unansweredCodes, sampleSize }: AnswerCheck): string {
+function formatAnswerCheck({
+  disagreements,
+  unknownCodes,
+  unansweredCodes,
+  sampleSize,
+}: AnswerCheck): string {
   return [
     ...disagreements.map(({ item: { code, exercise, clips }, answer }) =>
-      formatEntry(`${code} ${exercise.id}`, [...describeQuestion(exercise, clips), `answered: ${answer}`, ...describeSolution(exercise)]),
+      formatEntry(`${code} ${exercise.id}`, [
+        ...describeQuestion(exercise, clips),
+        `answered: ${answer}`,
+        ...describeSolution(exercise),
+      ]),
     ),
     ...formatCodes('Unknown codes', unknownCodes),
     ...formatCodes('Unanswered', unansweredCodes),
@@ -42,7 +58,11 @@ function formatExercises(topics: CompiledTopic[], idFilter = ''): string {
     tasks
       .filter(({ exercise }) => exercise.id.includes(idFilter))
       .map(({ exercise, altRouteId }) =>
-        formatEntry(exercise.id, [...describeQuestion(exercise, clips), ...describeSolution(exercise), ...(altRouteId ? [`altRoute: ${altRouteId}`] : [])]),
+        formatEntry(exercise.id, [
+          ...describeQuestion(exercise, clips),
+          ...describeSolution(exercise),
+          ...(altRouteId ? [`altRoute: ${altRouteId}`] : []),
+        ]),
       ),
   );
   return entries.join('\n');
@@ -54,10 +74,15 @@ void runCommand(([action, topicsPath, argument]) => {
   } else if (action === 'show' && topicsPath) {
     console.log(formatExercises(compileTopicsOrThrow(topicsPath), argument));
   } else if (action === 'check' && topicsPath && argument) {
-    const check = checkAnswers(listReviewItems(compileTopicsOrThrow(topicsPath)), readTextFile(argument));
+    const check = checkAnswers(
+      listReviewItems(compileTopicsOrThrow(topicsPath)),
+      readTextFile(argument),
+    );
     console.log(formatAnswerCheck(check));
     if (check.disagreements.length + check.unansweredCodes.length > 0) process.exitCode = 1;
   } else {
-    throw new UsageError('npm run content:review -- export <path> | check <path> <answers file> | show <path> [part of an id]');
+    throw new UsageError(
+      'npm run content:review -- export <path> | check <path> <answers file> | show <path> [part of an id]',
+    );
   }
 });

@@ -24,16 +24,35 @@ interface SheetLayout {
   rowCount: number;
 }
 
-const PICTURE_LAYOUT: SheetLayout = { name: 'pictures', tileWidth: 175, imageHeight: 96, columnCount: 9, rowCount: 7 };
-const FIGURE_LAYOUT: SheetLayout = { name: 'figures', tileWidth: 315, imageHeight: 240, columnCount: 5, rowCount: 4 };
+const PICTURE_LAYOUT: SheetLayout = {
+  name: 'pictures',
+  tileWidth: 175,
+  imageHeight: 96,
+  columnCount: 9,
+  rowCount: 7,
+};
+const FIGURE_LAYOUT: SheetLayout = {
+  name: 'figures',
+  tileWidth: 315,
+  imageHeight: 240,
+  columnCount: 5,
+  rowCount: 4,
+};
 const CAPTION_HEIGHT = 76;
 const PADDING = 6;
 const MAX_CAPTION_LENGTH = 75;
-const MISSING_PICTURE = wrapDrawing({ svg: '<path d="M0 0L9 9M9 0L0 9" stroke="red"/>', width: 9, height: 9 });
+const MISSING_PICTURE = wrapDrawing({
+  svg: '<path d="M0 0L9 9M9 0L0 9" stroke="red"/>',
+  width: 9,
+  height: 9,
+});
 
 /** Draws the figure with the box and label of each region. */
 function drawWithRegions(figure: FigureOf<'diagram' | 'drawing'>): string {
-  const svg = figure.type === 'drawing' ? wrapDrawing(figure) : (findPicture(figure.picture) ?? MISSING_PICTURE);
+  const svg =
+    figure.type === 'drawing'
+      ? wrapDrawing(figure)
+      : (findPicture(figure.picture) ?? MISSING_PICTURE);
   const boxes = (figure.regions ?? []).map(
     ({ label, box: [x, y, width, height] }) =>
       `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="none" stroke="#D0D" stroke-width="1" stroke-dasharray="3"/>` +
@@ -43,11 +62,17 @@ function drawWithRegions(figure: FigureOf<'diagram' | 'drawing'>): string {
 }
 
 function listFigureTiles(topics: CompiledTopic[]): Tile[] {
-  const tiles = topics.flatMap(({ tasks }) => tasks).flatMap(({ id, exercise }) =>
-    listFigures(exercise)
-      .filter((figure) => figure.type === 'diagram' || figure.type === 'drawing')
-      .map((figure) => ({ svg: drawWithRegions(figure), title: figure.type === 'diagram' ? figure.picture : id, caption: figure.label })),
-  );
+  const tiles = topics
+    .flatMap(({ tasks }) => tasks)
+    .flatMap(({ id, exercise }) =>
+      listFigures(exercise)
+        .filter((figure) => figure.type === 'diagram' || figure.type === 'drawing')
+        .map((figure) => ({
+          svg: drawWithRegions(figure),
+          title: figure.type === 'diagram' ? figure.picture : id,
+          caption: figure.label,
+        })),
+    );
   return uniqBy(tiles, ({ svg }) => svg);
 }
 
@@ -56,16 +81,24 @@ function listPictureTiles(topics: CompiledTopic[]): Tile[] {
   return Object.entries(usesByPicture).map(([pictureId, uses]) => ({
     svg: findPicture(pictureId) ?? MISSING_PICTURE,
     title: pictureId,
-    caption: uniq(uses.map(({ label }) => label)).sort((left, right) => left.length - right.length).join(' / '),
+    caption: uniq(uses.map(({ label }) => label))
+      .sort((left, right) => left.length - right.length)
+      .join(' / '),
   }));
 }
 
-async function renderTile({ svg, title, caption }: Tile, index: number, layout: SheetLayout): Promise<OverlayOptions[]> {
+async function renderTile(
+  { svg, title, caption }: Tile,
+  index: number,
+  layout: SheetLayout,
+): Promise<OverlayOptions[]> {
   const { tileWidth, imageHeight, columnCount } = layout;
   const width = tileWidth - 2 * PADDING;
   const left = (index % columnCount) * tileWidth + PADDING;
   const top = Math.floor(index / columnCount) * (imageHeight + CAPTION_HEIGHT) + PADDING;
-  const image = sharp(Buffer.from(svg)).resize(width, imageHeight, { fit: 'inside' }).flatten({ background: '#F1EFEA' });
+  const image = sharp(Buffer.from(svg))
+    .resize(width, imageHeight, { fit: 'inside' })
+    .flatten({ background: '#F1EFEA' });
   const text = `<span foreground="#777">${escape(title)}</span>\n${escape(caption.slice(0, MAX_CAPTION_LENGTH))}`;
   const label = sharp({ text: { text, width, font: 'sans 12', wrap: 'word-char', rgba: true } });
   return [
@@ -74,21 +107,33 @@ async function renderTile({ svg, title, caption }: Tile, index: number, layout: 
   ];
 }
 
-async function writeSheets(tiles: Tile[], layout: SheetLayout, outputDirectory: string): Promise<string[]> {
+async function writeSheets(
+  tiles: Tile[],
+  layout: SheetLayout,
+  outputDirectory: string,
+): Promise<string[]> {
   const files: string[] = [];
   for (const sheetTiles of chunk(tiles, layout.columnCount * layout.rowCount)) {
     const file = path.join(outputDirectory, `${layout.name}-${files.length + 1}.png`);
-    const overlays = await Promise.all(sheetTiles.map((tile, index) => renderTile(tile, index, layout)));
+    const overlays = await Promise.all(
+      sheetTiles.map((tile, index) => renderTile(tile, index, layout)),
+    );
     const width = layout.columnCount * layout.tileWidth;
-    const height = Math.ceil(sheetTiles.length / layout.columnCount) * (layout.imageHeight + CAPTION_HEIGHT);
-    await sharp({ create: { width, height, channels: 3, background: 'white' } }).composite(overlays.flat()).toFile(file);
+    const height =
+      Math.ceil(sheetTiles.length / layout.columnCount) * (layout.imageHeight + CAPTION_HEIGHT);
+    await sharp({ create: { width, height, channels: 3, background: 'white' } })
+      .composite(overlays.flat())
+      .toFile(file);
     files.push(file);
   }
   return files;
 }
 
 /** Writes PNG sheets of every picture, diagram and drawing beside its words, and returns their paths. */
-export async function writeContactSheets(topics: CompiledTopic[], outputDirectory: string): Promise<string[]> {
+export async function writeContactSheets(
+  topics: CompiledTopic[],
+  outputDirectory: string,
+): Promise<string[]> {
   fs.mkdirSync(outputDirectory, { recursive: true });
   return [
     ...(await writeSheets(listPictureTiles(topics), PICTURE_LAYOUT, outputDirectory)),

@@ -8,13 +8,23 @@ import { OPTION_LETTERS } from './checkAnswers';
 import { describeFigure, describePicture } from './describeFigure';
 
 function describeSound(audioFile: string, { speech, tones }: AudioClips): string {
-  const spokenText = speech.get(audioFile)?.map((segment) => ('text' in segment ? segment.text : '…')).join(' ');
-  const phrases = tones.get(audioFile)?.map(({ instrument, notes, tempo }) => compact([instrument, tempo && `${tempo}bpm`, notes]).join(' '));
+  const spokenText = speech
+    .get(audioFile)
+    ?.map((segment) => ('text' in segment ? segment.text : '…'))
+    .join(' ');
+  const phrases = tones
+    .get(audioFile)
+    ?.map(({ instrument, notes, tempo }) =>
+      compact([instrument, tempo && `${tempo}bpm`, notes]).join(' '),
+    );
   return `{hear ${spokenText ?? phrases?.join(', then ')}}`;
 }
 
 /** Leaves out the label of a figure or sound card, which the child does not see. */
-function describeItem({ value, text, picture, figure, listenAudioFile }: Item, clips: AudioClips): string {
+function describeItem(
+  { value, text, picture, figure, listenAudioFile }: Item,
+  clips: AudioClips,
+): string {
   return compact([
     (text ?? picture) && describePicture({ label: value, text, picture }),
     figure && describeFigure(figure),
@@ -23,8 +33,10 @@ function describeItem({ value, text, picture, figure, listenAudioFile }: Item, c
 }
 
 function describeAnswerArea(exercise: Exercise, clips: AudioClips): string[] {
-  const listLettered = (items: Item[]): string => items.map((item, index) => `${OPTION_LETTERS[index]}) ${describeItem(item, clips)}`).join('  ');
-  const listNumbered = (items: Item[]): string => items.map((item, index) => `${index + 1}) ${describeItem(item, clips)}`).join('  ');
+  const listLettered = (items: Item[]): string =>
+    items.map((item, index) => `${OPTION_LETTERS[index]}) ${describeItem(item, clips)}`).join('  ');
+  const listNumbered = (items: Item[]): string =>
+    items.map((item, index) => `${index + 1}) ${describeItem(item, clips)}`).join('  ');
   switch (exercise.format) {
     case 'singleChoice':
     case 'multipleChoice':
@@ -43,7 +55,11 @@ function describeAnswerArea(exercise: Exercise, clips: AudioClips): string[] {
     case 'sorting':
       return [listNumbered(exercise.items), listLettered(exercise.categories)];
     case 'tapImage':
-      return [listFigureRegions(exercise.figure).map(({ value }, index) => `${index + 1}) ${value}`).join('  ')];
+      return [
+        listFigureRegions(exercise.figure)
+          .map(({ value }, index) => `${index + 1}) ${value}`)
+          .join('  '),
+      ];
     case 'sequenceRhythm':
       return [`${exercise.answer.length} taps: ${listLettered(exercise.pads)}`];
   }
@@ -60,10 +76,21 @@ export function describeQuestion(exercise: Exercise, clips: AudioClips): string[
   ]);
 }
 
-export function describeSolution({ answer, helpSteps, helpFigures, solutionPath, solutionFigure }: Exercise): string[] {
+export function describeSolution({
+  answer,
+  helpSteps,
+  helpFigures,
+  solutionPath,
+  solutionFigure,
+}: Exercise): string[] {
   const helpLines = helpSteps.map((step, index) => {
     const figure = helpFigures?.[index];
     return compact(['help:', step, figure && describeFigure(figure)]).join(' ');
   });
-  return compact([`key: ${JSON.stringify(answer)}`, ...helpLines, `solution: ${solutionPath.join(' | ')}`, solutionFigure && describeFigure(solutionFigure)]);
+  return compact([
+    `key: ${JSON.stringify(answer)}`,
+    ...helpLines,
+    `solution: ${solutionPath.join(' | ')}`,
+    solutionFigure && describeFigure(solutionFigure),
+  ]);
 }

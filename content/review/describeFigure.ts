@@ -4,12 +4,22 @@ import type { Figure } from '@/domain/figures/figure';
 const MAX_SVG_LENGTH = 500;
 
 /** Writes a picture with its label in the item shorthand of topic files. */
-export function describePicture({ label, text, picture }: { label: string; text?: string; picture?: string }): string {
+export function describePicture({
+  label,
+  text,
+  picture,
+}: {
+  label: string;
+  text?: string;
+  picture?: string;
+}): string {
   return `${text ?? `(${label})`}${picture ? ` @${picture}` : ''}`;
 }
 
 function describeFields(fields: object): string {
-  return JSON.stringify(fields).slice(1, -1).replace(/"(\w+)":/g, '$1:');
+  return JSON.stringify(fields)
+    .slice(1, -1)
+    .replace(/"(\w+)":/g, '$1:');
 }
 
 function describeContent(figure: Figure): string {
@@ -17,13 +27,18 @@ function describeContent(figure: Figure): string {
     case 'picture':
       return describePicture(figure);
     case 'scene': {
-      const rows = figure.rows.map((row) => row.map((cell) => (cell ? describePicture(cell) : '-')).join(', '));
+      const rows = figure.rows.map((row) =>
+        row.map((cell) => (cell ? describePicture(cell) : '-')).join(', '),
+      );
       return `${figure.backdrop}: ${rows.join(' / ')}`;
     }
     case 'diagram':
     case 'drawing': {
       const { label, markedRegions, captionedRegions } = figure;
-      const svg = figure.type === 'drawing' && figure.svg.length <= MAX_SVG_LENGTH ? figure.svg.replaceAll('"', "'") : undefined;
+      const svg =
+        figure.type === 'drawing' && figure.svg.length <= MAX_SVG_LENGTH
+          ? figure.svg.replaceAll('"', "'")
+          : undefined;
       return describeFields({ label, markedRegions, captionedRegions, svg });
     }
     default:

@@ -24,7 +24,9 @@ const ALT_ROUTES_PER_GENERATOR = 3;
 export function listReviewItems(topics: CompiledTopic[]): ReviewItem[] {
   return topics.flatMap(({ tasks, clips }) => {
     const items = tasks.map(({ exercise, generatorName }) => ({
-      code: BigInt(`0x${hashText(exercise.id)}`).toString(36).slice(-CODE_LENGTH),
+      code: BigInt(`0x${hashText(exercise.id)}`)
+        .toString(36)
+        .slice(-CODE_LENGTH),
       exercise: shuffleExercise(exercise, exercise.id),
       clips,
       generatorName,
@@ -35,15 +37,30 @@ export function listReviewItems(topics: CompiledTopic[]): ReviewItem[] {
 
 /** Takes from the generator's topics and difficulties in turn. */
 function sampleGeneratedIds(items: ReviewItem[]): (string | null)[] {
-  const groups = groupBy(items.map(({ exercise }) => exercise), ({ topicId, difficulty }) => `${topicId} ${difficulty}`);
-  const sample = zip(...Object.values(groups)).flat().filter((exercise) => exercise !== undefined).slice(0, EXERCISES_PER_GENERATOR);
-  return [...sample.map(({ id }) => id), ...sample.slice(0, ALT_ROUTES_PER_GENERATOR).map(({ altRouteExerciseId }) => altRouteExerciseId)];
+  const groups = groupBy(
+    items.map(({ exercise }) => exercise),
+    ({ topicId, difficulty }) => `${topicId} ${difficulty}`,
+  );
+  const sample = zip(...Object.values(groups))
+    .flat()
+    .filter((exercise) => exercise !== undefined)
+    .slice(0, EXERCISES_PER_GENERATOR);
+  return [
+    ...sample.map(({ id }) => id),
+    ...sample
+      .slice(0, ALT_ROUTES_PER_GENERATOR)
+      .map(({ altRouteExerciseId }) => altRouteExerciseId),
+  ];
 }
 
 /** Selects every written task and a sample from each generator. */
 export function selectReviewSample(items: ReviewItem[]): ReviewItem[] {
-  const generatedItems = items.filter(({ generatorName, exercise }) => generatorName && !exercise.isAltRoute);
+  const generatedItems = items.filter(
+    ({ generatorName, exercise }) => generatorName && !exercise.isAltRoute,
+  );
   const itemsByGenerator = groupBy(generatedItems, ({ generatorName }) => String(generatorName));
   const sampledIds = new Set(Object.values(itemsByGenerator).flatMap(sampleGeneratedIds));
-  return items.filter(({ generatorName, exercise }) => !generatorName || sampledIds.has(exercise.id));
+  return items.filter(
+    ({ generatorName, exercise }) => !generatorName || sampledIds.has(exercise.id),
+  );
 }

@@ -1,39 +1,76 @@
 import type { Instrument } from '../source/exerciseSource';
 import type { NoiseBand } from './noiseBurst';
-import type { SampledSound } from './soundFont';
 
-/** A melodic instrument plays its `key` for the unpitched note "x". */
-export const INSTRUMENT_SOUNDS: Record<Instrument, SampledSound | NoiseBand[]> = {
-  piano: { program: 0, key: 60 },
-  glockenspiel: { program: 9, key: 79 },
-  xylophone: { program: 13, key: 72 },
-  organ: { program: 19, key: 60 },
-  guitar: { program: 24, key: 55 },
-  violin: { program: 40, key: 69 },
-  cello: { program: 42, key: 50 },
-  harp: { program: 46, key: 67 },
-  trumpet: { program: 56, key: 67 },
-  tuba: { program: 58, key: 43 },
-  clarinet: { program: 71, key: 62 },
-  flute: { program: 73, key: 72 },
-  clap: { key: 39 },
-  drum: { key: 47 },
-  tambourine: { key: 54 },
-  cymbals: { key: 57 },
-  claves: { key: 75 },
-  triangle: { key: 81 },
-  shaker: { key: 82 },
-  snap: [
-    { centerHz: 2300, bandwidthHz: 450, decaySeconds: 0.012, peak: 1 },
-    { centerHz: 5000, bandwidthHz: 4000, decaySeconds: 0.003, peak: 0.5 },
-  ],
-  pat: [
-    { centerHz: 330, bandwidthHz: 140, decaySeconds: 0.022, peak: 1 },
-    { centerHz: 1000, bandwidthHz: 1200, decaySeconds: 0.016, peak: 0.6 },
-  ],
-  stomp: [
-    { centerHz: 85, bandwidthHz: 8, decaySeconds: 0.004, peak: 1 },
-    { centerHz: 210, bandwidthHz: 110, decaySeconds: 0.06, peak: 0.6 },
-    { centerHz: 480, bandwidthHz: 250, decaySeconds: 0.04, peak: 0.3 },
-  ],
+/** `defaultPitch` is played for the unpitched note "x". */
+export type InstrumentSound =
+  | {
+      kind: 'melodicSample';
+      /** General MIDI program, counted from 0. */
+      program: number;
+      defaultPitch: string;
+      /** The SoundFont is silent above it. */
+      highestPitch?: string;
+      /** The slow swell at the start of the recording, which would swallow a short note. */
+      skippedSeconds?: number;
+    }
+  | { kind: 'metalBar'; defaultPitch: string }
+  | { kind: 'drumSample'; key: number }
+  | { kind: 'noiseBurst'; bands: NoiseBand[] };
+
+export const INSTRUMENT_SOUNDS: Record<Instrument, InstrumentSound> = {
+  piano: { kind: 'melodicSample', program: 0, defaultPitch: 'C4' },
+  xylophone: { kind: 'melodicSample', program: 13, defaultPitch: 'C5' },
+  organ: { kind: 'melodicSample', program: 19, defaultPitch: 'C4', highestPitch: 'C7' },
+  guitar: { kind: 'melodicSample', program: 24, defaultPitch: 'G3' },
+  violin: {
+    kind: 'melodicSample',
+    program: 40,
+    defaultPitch: 'A4',
+    highestPitch: 'G7',
+    skippedSeconds: 0.15,
+  },
+  cello: { kind: 'melodicSample', program: 42, defaultPitch: 'D3', skippedSeconds: 0.35 },
+  harp: { kind: 'melodicSample', program: 46, defaultPitch: 'G4' },
+  trumpet: { kind: 'melodicSample', program: 56, defaultPitch: 'G4' },
+  tuba: { kind: 'melodicSample', program: 58, defaultPitch: 'G2', highestPitch: 'C5' },
+  clarinet: { kind: 'melodicSample', program: 71, defaultPitch: 'D4' },
+  flute: { kind: 'melodicSample', program: 73, defaultPitch: 'C5', skippedSeconds: 0.05 },
+  glockenspiel: { kind: 'metalBar', defaultPitch: 'G5' },
+  clap: { kind: 'drumSample', key: 39 },
+  drum: { kind: 'drumSample', key: 47 },
+  tambourine: { kind: 'drumSample', key: 54 },
+  cymbals: { kind: 'drumSample', key: 57 },
+  claves: { kind: 'drumSample', key: 75 },
+  triangle: { kind: 'drumSample', key: 81 },
+  shaker: { kind: 'drumSample', key: 82 },
+  snap: {
+    kind: 'noiseBurst',
+    bands: [
+      { centerHz: 2300, bandwidthHz: 450, decaySeconds: 0.012, peak: 1 },
+      { centerHz: 5000, bandwidthHz: 4000, decaySeconds: 0.003, peak: 0.5 },
+    ],
+  },
+  pat: {
+    kind: 'noiseBurst',
+    bands: [
+      { centerHz: 330, bandwidthHz: 140, decaySeconds: 0.022, peak: 1 },
+      { centerHz: 1000, bandwidthHz: 1200, decaySeconds: 0.016, peak: 0.6 },
+    ],
+  },
+  stomp: {
+    kind: 'noiseBurst',
+    bands: [
+      { centerHz: 85, bandwidthHz: 8, decaySeconds: 0.004, peak: 1 },
+      { centerHz: 210, bandwidthHz: 110, decaySeconds: 0.06, peak: 0.6 },
+      { centerHz: 480, bandwidthHz: 250, decaySeconds: 0.04, peak: 0.45 },
+    ],
+  },
 };
+
+const SEMITONE_LETTERS = 'C D EF G A B';
+
+/** Returns the MIDI note number of a pitch such as "F#4". */
+export function getMidiKey(pitch: string): number {
+  const accidental = Number(pitch[1] === '#') - Number(pitch[1] === 'b');
+  return 12 * (Number(pitch.at(-1)) + 1) + SEMITONE_LETTERS.indexOf(pitch.charAt(0)) + accidental;
+}

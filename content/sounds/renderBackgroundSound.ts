@@ -20,7 +20,11 @@ export async function renderBackgroundSound(): Promise<Float32Array> {
   const samples = new Float32Array(getSampleCount(ARPEGGIOS.length * ARPEGGIO_SECONDS));
   for (const [arpeggioIndex, pitches] of ARPEGGIOS.entries()) {
     for (const [noteIndex, pitch] of pitches.entries()) {
-      const note = applyFades(await renderNote('harp', pitch, NOTE_SECONDS), FADE_IN_SECONDS, FADE_OUT_SECONDS);
+      const note = applyFades(
+        await renderNote('harp', pitch, NOTE_SECONDS),
+        FADE_IN_SECONDS,
+        FADE_OUT_SECONDS,
+      );
       const startSeconds = arpeggioIndex * ARPEGGIO_SECONDS + noteIndex * NOTE_INTERVAL_SECONDS;
       mixInto(samples, note, startSeconds, convertDecibelsToGain(LEVEL_DECIBELS));
     }

@@ -43,7 +43,11 @@ export async function renderPhrases(phrases: Phrase[]): Promise<Float32Array> {
   const samples = new Float32Array(getSampleCount(totalSeconds));
   for (const { instrument, pitch, dynamic, startSeconds, seconds } of notes) {
     const fadeOutSeconds = Math.min(MAX_FADE_OUT_SECONDS, seconds * MAX_FADE_OUT_SHARE);
-    const note = applyFades(await renderNote(instrument, pitch, seconds), FADE_IN_SECONDS, fadeOutSeconds);
+    const note = applyFades(
+      await renderNote(instrument, pitch, seconds),
+      FADE_IN_SECONDS,
+      fadeOutSeconds,
+    );
     mixInto(samples, note, startSeconds, convertDecibelsToGain(DYNAMIC_DECIBELS[dynamic]));
   }
   return samples;

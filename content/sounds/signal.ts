@@ -27,15 +27,27 @@ export function applyHighPass(samples: Float32Array, cutoffHz: number): Float32A
 }
 
 /** Fades `samples` in and out linearly, so that neither end clicks. */
-export function applyFades(samples: Float32Array, fadeInSeconds: number, fadeOutSeconds: number): Float32Array {
+export function applyFades(
+  samples: Float32Array,
+  fadeInSeconds: number,
+  fadeOutSeconds: number,
+): Float32Array {
   const fadeInCount = getSampleCount(fadeInSeconds);
   const fadeOutCount = getSampleCount(fadeOutSeconds);
   const lastIndex = samples.length - 1;
-  return samples.map((sample, index) => sample * Math.min(1, index / fadeInCount, (lastIndex - index) / fadeOutCount));
+  return samples.map(
+    (sample, index) =>
+      sample * Math.min(1, index / fadeInCount, (lastIndex - index) / fadeOutCount),
+  );
 }
 
 /** Adds `source` to `target` from `startSeconds` on. */
-export function mixInto(target: Float32Array, source: Float32Array, startSeconds: number, gain: number): void {
+export function mixInto(
+  target: Float32Array,
+  source: Float32Array,
+  startSeconds: number,
+  gain: number,
+): void {
   const startIndex = getSampleCount(startSeconds);
   const section = target.subarray(startIndex, startIndex + source.length);
   section.set(section.map((sample, index) => sample + gain * (source[index] ?? 0)));

@@ -19,7 +19,10 @@ const VELOCITY = 100;
 const BLOCK_SIZE = 128;
 
 const loadSynthesizer = once(async (): Promise<SpessaSynthProcessor> => {
-  const synthesizer = new SpessaSynthProcessor(SAMPLE_RATE, { effectsEnabled: false, eventsEnabled: false });
+  const synthesizer = new SpessaSynthProcessor(SAMPLE_RATE, {
+    effectsEnabled: false,
+    eventsEnabled: false,
+  });
   const { buffer } = new Uint8Array(fs.readFileSync(FluidR3Mono));
   synthesizer.soundBankManager.addSoundBank(SoundBankLoader.fromArrayBuffer(buffer), 'main');
   await synthesizer.ready;
@@ -27,7 +30,10 @@ const loadSynthesizer = once(async (): Promise<SpessaSynthProcessor> => {
 });
 
 /** Renders one held note from the SoundFont's recordings. */
-export async function renderSampledSound({ program, key }: SampledSound, sampleCount: number): Promise<Float32Array> {
+export async function renderSampledSound(
+  { program, key }: SampledSound,
+  sampleCount: number,
+): Promise<Float32Array> {
   const synthesizer = await loadSynthesizer();
   const channel = program === undefined ? DRUM_CHANNEL : MELODY_CHANNEL;
   synthesizer.stopAll(true);

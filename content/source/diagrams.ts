@@ -23,9 +23,14 @@ export function loadDiagram(contentDirectory: string, diagramId: string): Diagra
   const basePath = path.join(contentDirectory, 'diagrams', diagramId);
   const [svgFile, yamlFile] = [`${basePath}.svg`, `${basePath}.yaml`];
   if (!fs.existsSync(svgFile) || !fs.existsSync(yamlFile)) {
-    throw new Error(`Unknown diagram "${diagramId}". Add content/diagrams/${diagramId}.svg and .yaml.`);
+    throw new Error(
+      `Unknown diagram "${diagramId}". Add content/diagrams/${diagramId}.svg and .yaml.`,
+    );
   }
   const size = getViewBoxSize(readTextFile(svgFile));
   if (!size) throw new Error(`content/diagrams/${diagramId}.svg has no viewBox. Add one.`);
-  return { ...parseWithSchema(diagramFileSchema, readYamlFile(yamlFile), { file: yamlFile }), ...size };
+  return {
+    ...parseWithSchema(diagramFileSchema, readYamlFile(yamlFile), { file: yamlFile }),
+    ...size,
+  };
 }

@@ -14,8 +14,12 @@ function resolveUnion(issue: Issue): Issue[] {
   if (issue.code !== 'invalid_union') return [issue];
   const branches = issue.errors.map((issues) => issues.flatMap(resolveUnion));
   const candidates = branches.filter((issues) => !issues.some(isTypeMismatch));
-  const closestBranch = isUnquotedText(issue.input) ? branches[0] : (minBy(candidates, (issues) => issues.length) ?? branches[0]);
-  return closestBranch?.map((inner) => ({ ...inner, path: [...issue.path, ...inner.path] })) ?? [issue];
+  const closestBranch = isUnquotedText(issue.input)
+    ? branches[0]
+    : (minBy(candidates, (issues) => issues.length) ?? branches[0]);
+  return (
+    closestBranch?.map((inner) => ({ ...inner, path: [...issue.path, ...inner.path] })) ?? [issue]
+  );
 }
 
 /** YAML reads `Tipp: Zähle` as a mapping with one key, which does not look like a field name. */
@@ -44,7 +48,11 @@ function describeIssue(issue: Issue): string {
 }
 
 /** Parses `value`, or throws a `ContentError` with one readable problem per schema issue. */
-export function parseWithSchema<Output>(schema: z.ZodType<Output>, value: unknown, location: SourceLocation): Output {
+export function parseWithSchema<Output>(
+  schema: z.ZodType<Output>,
+  value: unknown,
+  location: SourceLocation,
+): Output {
   const result = schema.safeParse(value, { reportInput: true });
   if (result.success) return result.data;
   throw new ContentError(

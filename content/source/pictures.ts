@@ -28,10 +28,22 @@ export function findPicture(pictureId: string): string | undefined {
 
 export function getViewBoxSize(svg: string): { width: number; height: number } | undefined {
   const [, viewBox] = /<svg[^>]*\sviewBox=["']([^"']+)/.exec(svg) ?? [];
-  const [, , width, height] = viewBox?.trim().split(/[\s,]+/).map(Number) ?? [];
+  const [, , width, height] =
+    viewBox
+      ?.trim()
+      .split(/[\s,]+/)
+      .map(Number) ?? [];
   return width && height ? { width, height } : undefined;
 }
 
-export function wrapDrawing({ svg, width, height }: { svg: string; width: number; height: number }): string {
+export function wrapDrawing({
+  svg,
+  width,
+  height,
+}: {
+  svg: string;
+  width: number;
+  height: number;
+}): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${svg}</svg>`;
 }

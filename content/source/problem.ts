@@ -34,7 +34,11 @@ export function extendLocation(location: SourceLocation, path: YamlPath): Source
 }
 
 /** Returns the problems of a `ContentError`; any other error is attributed to `rule` at `location`. */
-export function convertToProblems(error: unknown, rule: string, location: SourceLocation): Problem[] {
+export function convertToProblems(
+  error: unknown,
+  rule: string,
+  location: SourceLocation,
+): Problem[] {
   if (error instanceof ContentError) return error.problems;
   return [{ ...location, rule, message: error instanceof Error ? error.message : String(error) }];
 }

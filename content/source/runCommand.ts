@@ -5,7 +5,9 @@ import { ContentError } from './problem';
 export class UsageError extends Error {}
 
 /** Runs `command` with the command-line arguments and prints expected errors without a stack trace. */
-export async function runCommand(command: (commandArguments: string[]) => Promise<void> | void): Promise<void> {
+export async function runCommand(
+  command: (commandArguments: string[]) => Promise<void> | void,
+): Promise<void> {
   try {
     await command(process.argv.slice(2));
   } catch (error) {

@@ -18,12 +18,22 @@ export interface TopicIdentity {
   grade: Grade;
 }
 
-const pathSegmentsSchema = z.tuple([subjectSchema, z.coerce.number().pipe(gradeSchema), slugSchema]);
+const pathSegmentsSchema = z.tuple([
+  subjectSchema,
+  z.coerce.number().pipe(gradeSchema),
+  slugSchema,
+]);
 
 export function identifyTopic(file: string): TopicIdentity {
-  const result = pathSegmentsSchema.safeParse(file.replace(/\.yaml$/, '').split(path.sep).slice(-3));
+  const result = pathSegmentsSchema.safeParse(
+    file
+      .replace(/\.yaml$/, '')
+      .split(path.sep)
+      .slice(-3),
+  );
   if (!result.success) {
-    const message = 'Rename the file to <subject>/<grade>/<slug>.yaml, with a slug of a-z, 0-9 and hyphens.';
+    const message =
+      'Rename the file to <subject>/<grade>/<slug>.yaml, with a slug of a-z, 0-9 and hyphens.';
     throw new ContentError([{ rule: 'file-name', file, message }]);
   }
   const [subject, grade] = result.data;
@@ -37,7 +47,9 @@ export function getTopicFile(topicsDirectory: string, topicId: string): string {
 
 function listYamlFiles(fileOrDirectory: string): string[] {
   if (!fs.existsSync(fileOrDirectory)) {
-    throw new ContentError([{ rule: 'file-name', file: fileOrDirectory, message: 'No such file or directory.' }]);
+    throw new ContentError([
+      { rule: 'file-name', file: fileOrDirectory, message: 'No such file or directory.' },
+    ]);
   }
   if (fs.statSync(fileOrDirectory).isFile()) return [fileOrDirectory];
   return fs

@@ -16,7 +16,10 @@ const generatorCallSchema = z
     parameters: fieldsSchema.default({}),
     rows: z.array(fieldsSchema).min(1).optional(),
   })
-  .refine(({ count, rows }) => (count === undefined) !== (rows === undefined), 'Give either count or rows');
+  .refine(
+    ({ count, rows }) => (count === undefined) !== (rows === undefined),
+    'Give either count or rows',
+  );
 
 /** Tasks are parsed one by one later, so that a broken one does not hide problems of the others. */
 export const topicSourceSchema = z.strictObject({

@@ -19,11 +19,16 @@ function getLine(text: string, offset: number): number {
 
 /** Reads UTF-8 text without its byte-order mark, with LF line ends, in NFC. */
 export function readTextFile(file: string): string {
-  const text = new TextDecoder().decode(fs.readFileSync(file)).replace(/\r\n?/g, '\n').normalize('NFC');
+  const text = new TextDecoder()
+    .decode(fs.readFileSync(file))
+    .replace(/\r\n?/g, '\n')
+    .normalize('NFC');
   const invalidOffset = text.search(/[\uFFFD\0]/);
   if (invalidOffset >= 0) {
     const line = getLine(text, invalidOffset);
-    throw new ContentError([{ rule: 'encoding', file, line, message: 'The file is not UTF-8. Save it as UTF-8.' }]);
+    throw new ContentError([
+      { rule: 'encoding', file, line, message: 'The file is not UTF-8. Save it as UTF-8.' },
+    ]);
   }
   return text;
 }
@@ -42,22 +47,33 @@ function parseYaml(file: string, text: string): unknown {
     },
     Scalar(_, node) {
       const [offset = 0, endOffset = 0] = node.range ?? [];
-      if (typeof node.value === 'number' && LOSSY_NUMBER_PATTERN.test(node.source ?? '')) node.value = node.source;
+      if (typeof node.value === 'number' && LOSSY_NUMBER_PATTERN.test(node.source ?? ''))
+        node.value = node.source;
       if (node.type === 'PLAIN' && /^\d,\d+( |, )/.test(text.slice(endOffset - 1, endOffset + 8))) {
-        errors.push({ offset, message: 'A decimal comma inside […] or {…} splits the text. Quote the text.' });
+        errors.push({
+          offset,
+          message: 'A decimal comma inside […] or {…} splits the text. Quote the text.',
+        });
       }
     },
   });
   if (errors.length === 0) return document.toJS();
   throw new ContentError(
-    errors.map(({ offset, message }) => ({ rule: 'yaml-syntax', file, line: getLine(text, offset), message })),
+    errors.map(({ offset, message }) => ({
+      rule: 'yaml-syntax',
+      file,
+      line: getLine(text, offset),
+      message,
+    })),
   );
 }
 
 /** Parsing dominates the time of a build, so its result is cached by file content. */
 export function readYamlFile(file: string): unknown {
   const text = readTextFile(file);
-  return JSON.parse(readCachedText('yaml', PARSER_SOURCE + text, () => JSON.stringify(parseYaml(file, text))));
+  return JSON.parse(
+    readCachedText('yaml', PARSER_SOURCE + text, () => JSON.stringify(parseYaml(file, text))),
+  );
 }
 
 /** Returns the line of the node at `path`, or of its nearest existing ancestor. */

@@ -3,7 +3,15 @@ import { memoize } from 'es-toolkit';
 import { parseMarkup, type TextSpan } from '@/domain/content/markup';
 
 import { expandDates, expandOrdinals, expandTimes, expandYears } from './datesAndTimes';
-import { decomposeFractions, expandEmergencyNumbers, expandFractions, expandMoney, expandNumbers, expandUnits, joinDigitGroups } from './quantities';
+import {
+  decomposeFractions,
+  expandEmergencyNumbers,
+  expandFractions,
+  expandMoney,
+  expandNumbers,
+  expandUnits,
+  joinDigitGroups,
+} from './quantities';
 import { expandOperators, findPunctuationName } from './symbols';
 
 interface Utterance {
@@ -25,8 +33,18 @@ const PAUSE_PATTERNS: Record<Utterance['language'], RegExp> = {
 
 /** Each step may rely on the notation that later steps remove. */
 const GERMAN_EXPANSIONS = [
-  joinDigitGroups, decomposeFractions, expandMoney, expandTimes, expandDates, expandOrdinals, expandUnits, expandFractions,
-  expandOperators, expandYears, expandEmergencyNumbers, expandNumbers,
+  joinDigitGroups,
+  decomposeFractions,
+  expandMoney,
+  expandTimes,
+  expandDates,
+  expandOrdinals,
+  expandUnits,
+  expandFractions,
+  expandOperators,
+  expandYears,
+  expandEmergencyNumbers,
+  expandNumbers,
 ];
 
 /** Joins neighbouring spans of one language, since bold type may cut through a word or an equation. */
@@ -41,11 +59,15 @@ function listUtterances(markup: string): Utterance[] {
 }
 
 function splitAtPauses({ language, text }: Utterance): SpeechSegment[] {
-  const words = language === 'de' ? GERMAN_EXPANSIONS.reduce((result, expand) => expand(result), text) : text;
+  const words =
+    language === 'de' ? GERMAN_EXPANSIONS.reduce((result, expand) => expand(result), text) : text;
   return words.split(PAUSE_PATTERNS[language]).flatMap((part, index): SpeechSegment[] => {
     const isSeparator = index % 2 === 1;
     if (isSeparator) return [{ pauseMs: part === '-' ? SYLLABLE_PAUSE_MS : PAUSE_MS }];
-    const spokenText = part.replace(/[„“”"]/g, '').replace(/^[\s.,:;!?]+| (?=[.,!?])/g, '').trim();
+    const spokenText = part
+      .replace(/[„“”"]/g, '')
+      .replace(/^[\s.,:;!?]+| (?=[.,!?])/g, '')
+      .trim();
     return /[\p{L}\d]/u.test(spokenText) ? [{ language, text: spokenText }] : [];
   });
 }
@@ -53,11 +75,19 @@ function splitAtPauses({ language, text }: Utterance): SpeechSegment[] {
 /** Keeps only the first pause between two utterances, and none at either end. */
 function removeExtraPauses(segments: SpeechSegment[]): SpeechSegment[] {
   const isUtterance = segments.map((segment) => 'text' in segment);
-  return segments.filter((_, index) => isUtterance[index] || (isUtterance[index - 1] && isUtterance.includes(true, index)));
+  return segments.filter(
+    (_, index) =>
+      isUtterance[index] || (isUtterance[index - 1] && isUtterance.includes(true, index)),
+  );
 }
 
 /** Turns exercise text into what a teacher would say; empty when there is nothing to say. */
 export const createSpeech = memoize((markup: string): SpeechSegment[] => {
-  const text = markup.normalize('NFC').replace(/[^\S\n]+/g, ' ').trim();
-  return removeExtraPauses(listUtterances(findPunctuationName(text) ?? text).flatMap(splitAtPauses));
+  const text = markup
+    .normalize('NFC')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+  return removeExtraPauses(
+    listUtterances(findPunctuationName(text) ?? text).flatMap(splitAtPauses),
+  );
 });

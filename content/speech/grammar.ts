@@ -1,9 +1,11 @@
 type Gender = 'masculine' | 'feminine' | 'neuter';
 type GrammaticalCase = 'nominative' | 'accusative' | 'dative';
 
-export const MONTHS = 'Januar Februar März April Mai Juni Juli August September Oktober November Dezember'.split(' ');
+export const MONTHS =
+  'Januar Februar März April Mai Juni Juli August September Oktober November Dezember'.split(' ');
 
-const MASCULINE_EXCEPTION_PATTERN = /(buchstabe|hase|junge|löwe|affe|name|käse|rabe|see|sprung|kuchen|knochen|drachen)$/i;
+const MASCULINE_EXCEPTION_PATTERN =
+  /(buchstabe|hase|junge|löwe|affe|name|käse|rabe|see|sprung|kuchen|knochen|drachen)$/i;
 const NEUTER_PATTERN =
   /(chen|auge|ende|ganze|paar|gramm|kilo|jahr|jahrhundert|kind|bild|wort|mal|feld|stück|glied|glas|buch|heft|haus|auto|tier|blatt|brot|eck|quadrat|rad|tor|bein|viertel|achtel|drittel|muster|paket|^ei|^eis)$/i;
 const FEMININE_PATTERN =
@@ -11,7 +13,7 @@ const FEMININE_PATTERN =
 
 const DATIVE_CUE_PATTERN = /(?<!\p{L})(mit|von|aus|bei|nach|zu|in|an|vor|seit) $/iu;
 const ACCUSATIVE_CUE_PATTERN =
-  /(?<!\p{L})(für|um|ohne|gegen|hat|hast|haben|kauft|kostet|kosten|isst|bekommt|bekommst|braucht|brauchst|nimmt|nimm|gibt|ergibt|ergeben|tausche|gehe|geh) (noch |nur |genau )?$/iu;
+  /(?<!\p{L})(für|um|ohne|gegen|hat|hast|haben|kauft|kostet|kosten|isst|bekommt|bekommst|braucht|brauchst|nimmt|nimm|gibt|ergibt|ergeben|tausche|lege|gehe|geh) (noch |nur |genau |in Gedanken )?$/iu;
 
 /** Guesses from the ending, which is reliable for the nouns that exercises count. */
 function guessGender(noun: string): Gender {
@@ -43,7 +45,8 @@ export function getIndefiniteArticle(precedingText: string, noun: string): strin
 
 /** Returns the ending of an adjective or ordinal between `precedingText` and `noun`. */
 export function getAdjectiveEnding(precedingText: string, noun: string): string {
-  const obliquePattern = /\b(am|im|vom|zum|zur|beim|de[mns]|(jed|[dms]?ein|ihr)e[mn]|einer|(in|an|auf|aus|bei|mit|nach|seit|von|vor|ab|unter|zwischen) der) $/i;
+  const obliquePattern =
+    /\b(am|im|vom|zum|zur|beim|de[mns]|(jed|[dms]?ein|ihr)e[mn]|einer|(in|an|auf|aus|bei|mit|nach|seit|von|vor|ab|unter|zwischen) der) $/i;
   if (obliquePattern.test(precedingText)) return 'en';
   if (/\b(der|die|das|ins|jede[rs]?) $/i.test(precedingText)) return 'e';
   return STRONG_ENDINGS[guessCase(precedingText)][guessGender(noun)];

@@ -4,9 +4,15 @@ import { toCardinal, toOrdinal } from 'n2words/de-DE';
 import { getAdjectiveEnding, getIndefiniteArticle } from './grammar';
 import { createWordPattern, UNITS } from './units';
 
-const UNIT_AFTER_NUMBER_PATTERN = new RegExp(`(\\d+(?:[,/]\\d+)? ?|(?<!\\p{L})[_?] )(${createWordPattern(Object.keys(UNITS))})`, 'gu');
+const UNIT_AFTER_NUMBER_PATTERN = new RegExp(
+  `(\\d+(?:[,/]\\d+)? ?|(?<!\\p{L})[_?] )(${createWordPattern(Object.keys(UNITS))})`,
+  'gu',
+);
 /** These symbols are never letters or syllables of a spelling task. */
-const UNAMBIGUOUS_UNIT_PATTERN = new RegExp(`(?<!\\p{L})${createWordPattern(['ct', '€', 'cm', 'cm²', 'm²', 'dm', 'km', 'kg', 'ml', '°C'])}`, 'gu');
+const UNAMBIGUOUS_UNIT_PATTERN = new RegExp(
+  `(?<!\\p{L})${createWordPattern(['ct', '€', 'cm', 'cm²', 'm²', 'dm', 'km', 'kg', 'ml', '°C'])}`,
+  'gu',
+);
 
 export function joinDigitGroups(text: string): string {
   return text.replace(/(?<![\d,])\d{1,3}( \d{3})+(?!\d)/g, (number) => number.replaceAll(' ', ''));
@@ -22,7 +28,10 @@ export function expandMoney(text: string): string {
 
 /** "1½" becomes "1 1/2". */
 export function decomposeFractions(text: string): string {
-  return text.replace(/ ?([¼-¾⅐-⅞])/g, (_, fraction: string) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`);
+  return text.replace(
+    / ?([¼-¾⅐-⅞])/g,
+    (_, fraction: string) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`,
+  );
 }
 
 export function expandUnits(text: string): string {
@@ -60,18 +69,31 @@ function spellDigits(digits: string): string {
 
 /** Emergency numbers are spoken digit by digit. */
 export function expandEmergencyNumbers(text: string): string {
-  return /Notruf|Feuerwehr|Polizei|Rettungsdienst/.test(text) ? text.replace(/\b11[02]\b(?! \p{Lu})/gu, spellDigits) : text;
+  return /Notruf|Feuerwehr|Polizei|Rettungsdienst/.test(text)
+    ? text.replace(/\b11[02]\b(?! \p{Lu})/gu, spellDigits)
+    : text;
 }
 
 export function expandNumbers(text: string): string {
   return text
-    .replace(/(\d+),(\d+)/g, (_, whole: string, decimals: string) => `${toCardinal(whole)} Komma ${spellDigits(decimals)}`)
-    .replace(/(\d+)-?(?=(?:mal|fach|stellig|er)|-\p{Lu}| Uhr\b| mal\b)/gu, (_, digits: string) => spellPrefix(digits))
-    .replace(/(?<!\d|\b(?:[Dd]ie|der|eine|Zahl|Ziffer) )1(?= (\p{Ll}+e[mnrs]? )?(\p{Lu}\p{L}+))/gu, (one, adjective: string | undefined, noun: string, offset: number, input: string) =>
-      /^(oder|de[mnrs]|die|eine[mnrs]?|unter|über|hinter|neben|zwischen|gegen|ohne|haben|stehen|kommen) $/.test(adjective ?? '')
-        ? one
-        : getIndefiniteArticle(input.slice(0, offset), noun),
+    .replace(
+      /(\d+),(\d+)/g,
+      (_, whole: string, decimals: string) => `${toCardinal(whole)} Komma ${spellDigits(decimals)}`,
+    )
+    .replace(/(\d+)-?(?=(?:mal|fach|stellig|er)|-\p{Lu}| Uhr\b| mal\b)/gu, (_, digits: string) =>
+      spellPrefix(digits),
+    )
+    .replace(
+      /(?<!\d|\b(?:[Dd]ie|der|eine|Zahl|Ziffer) )1(?= (\p{Ll}+e[mnrs]? )?(\p{Lu}\p{L}+))/gu,
+      (one, adjective: string | undefined, noun: string, offset: number, input: string) =>
+        /^(oder|de[mnrs]|die|eine[mnrs]?|unter|über|hinter|neben|zwischen|gegen|ohne|haben|stehen|kommen) $/.test(
+          adjective ?? '',
+        )
+          ? one
+          : getIndefiniteArticle(input.slice(0, offset), noun),
     )
     .replace(/(?<=\p{L})(?=\d)|(?<=\d)(?=\p{L})/gu, ' ')
-    .replace(/\d+/g, (digits) => (digits.startsWith('0') ? spellDigits(digits) : toCardinal(digits)));
+    .replace(/\d+/g, (digits) =>
+      digits.startsWith('0') ? spellDigits(digits) : toCardinal(digits),
+    );
 }

@@ -32,5 +32,8 @@ export function findPunctuationName(text: string): string | undefined {
 }
 
 export function expandOperators(text: string): string {
-  return OPERATOR_REPLACEMENTS.reduce((result, [pattern, words]) => result.replace(pattern, words), text).replace(/ +/g, ' ');
+  return OPERATOR_REPLACEMENTS.reduce(
+    (result, [pattern, words]) => result.replace(pattern, words),
+    text,
+  ).replace(/ +/g, ' ');
 }

@@ -9,7 +9,11 @@ import { defineTaskRule } from '../rule';
 const MAX_DECIMAL_PLACES = 3;
 
 /** Creates the key response with the option at `optionIndex` in place of one key. */
-function createDistractorResponse(exercise: Exercise, choiceIndex: number, optionIndex: number): ExerciseResponse {
+function createDistractorResponse(
+  exercise: Exercise,
+  choiceIndex: number,
+  optionIndex: number,
+): ExerciseResponse {
   switch (exercise.format) {
     case 'clozeSelect':
       return exercise.answer.map((_, gapIndex) => (gapIndex === choiceIndex ? optionIndex : 0));
@@ -21,16 +25,26 @@ function createDistractorResponse(exercise: Exercise, choiceIndex: number, optio
 }
 
 export const answerKey = defineTaskRule('answer-key', ({ exercise }) => {
-  const isAccepted = (response: ExerciseResponse): boolean => evaluateResponse(exercise, response) === 'correct';
+  const isAccepted = (response: ExerciseResponse): boolean =>
+    evaluateResponse(exercise, response) === 'correct';
   if (!isAccepted(createKeyResponse(exercise))) {
-    return [`The app does not accept the key ${JSON.stringify(exercise.answer)}. Use the values of the task's items.`];
+    return [
+      `The app does not accept the key ${JSON.stringify(exercise.answer)}. Use the values of the task's items.`,
+    ];
   }
-  if (exercise.format === 'numberInput' && Number(exercise.answer.toFixed(MAX_DECIMAL_PLACES)) !== exercise.answer) {
-    return [`A child cannot type the key ${exercise.answer}. Round it to at most ${MAX_DECIMAL_PLACES} decimal places.`];
+  if (
+    exercise.format === 'numberInput' &&
+    Number(exercise.answer.toFixed(MAX_DECIMAL_PLACES)) !== exercise.answer
+  ) {
+    return [
+      `A child cannot type the key ${exercise.answer}. Round it to at most ${MAX_DECIMAL_PLACES} decimal places.`,
+    ];
   }
   return listChoices(exercise).flatMap(({ keys, distractors }, choiceIndex) =>
     distractors
-      .filter((_, index) => isAccepted(createDistractorResponse(exercise, choiceIndex, keys.length + index)))
+      .filter((_, index) =>
+        isAccepted(createDistractorResponse(exercise, choiceIndex, keys.length + index)),
+      )
       .map(({ value }) => `The app accepts the distractor "${value}". Replace it.`),
   );
 });

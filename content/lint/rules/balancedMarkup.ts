@@ -7,8 +7,10 @@ function findRepair(markup: string): string | undefined {
   if (markup.split('**').length % 2 === 0) return 'Close each ** with another **.';
   if (!/^(<<>>)*$/.test(markup.match(/<<|>>/g)?.join('') ?? '')) return 'Close each << with >>.';
   const shownText = stripMarkup(markup);
-  if (/\(\(|\|[^|]*\)\)/.test(shownText)) return 'Write ((shown|spoken)) with one bar and no parentheses inside.';
-  if (/(^|[\s)])@[#\w]/.test(shownText)) return 'Write one " @picture-id" or " @#RRGGBB", at the end of an item.';
+  if (/\(\(|\|[^|]*\)\)/.test(shownText))
+    return 'Write ((shown|spoken)) with one bar and no parentheses inside.';
+  if (/(^|[\s)])@[#\w]/.test(shownText))
+    return 'Write one " @picture-id" or " @#RRGGBB", at the end of an item.';
   return undefined;
 }
 

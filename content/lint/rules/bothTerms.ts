@@ -10,5 +10,8 @@ export const bothTerms = definePackRule('both-terms', ({ subject, tier, topics }
   const isUsed = (term: string): boolean => texts.some(({ markup }) => markup.includes(term));
   return Object.entries(SYNONYMS)
     .filter(([term, synonym]) => isUsed(term) && !isUsed(synonym))
-    .map(([term, synonym]) => `Some states say "${synonym}" for "${term}". Give both terms at first use.`);
+    .map(
+      ([term, synonym]) =>
+        `Some states say "${synonym}" for "${term}". Give both terms at first use.`,
+    );
 });

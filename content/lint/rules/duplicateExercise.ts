@@ -9,7 +9,8 @@ export function getTaskSignature(exercise: Exercise): string {
   const { format, figure, listenAudioFile, answer } = exercise;
   // The cards of an arrangement are the whole task, however its prompt is worded.
   const isArrangement = format === 'dragOrder' || format === 'matchPairs' || format === 'sorting';
-  const isAnswerUnordered = format === 'multipleChoice' || format === 'matchPairs' || format === 'sorting';
+  const isAnswerUnordered =
+    format === 'multipleChoice' || format === 'matchPairs' || format === 'sorting';
   return JSON.stringify([
     format,
     isArrangement ? '' : [getPlainText(exercise.prompt), exercise.audioFile],
@@ -17,7 +18,9 @@ export function getTaskSignature(exercise: Exercise): string {
     'equation' in exercise && exercise.equation,
     figure,
     listenAudioFile,
-    listItems(exercise).map((item) => JSON.stringify([item.value, item.text, item.figure, item.listenAudioFile])).sort(),
+    listItems(exercise)
+      .map((item) => JSON.stringify([item.value, item.text, item.figure, item.listenAudioFile]))
+      .sort(),
     isAnswerUnordered ? [...answer].sort() : answer,
   ]);
 }
@@ -31,7 +34,11 @@ export const duplicateExercise: LintRule = {
       for (const { exercise, location } of tasks.filter((task) => !task.exercise.isAltRoute)) {
         const signature = `${topic.subject} ${topic.grade} ${getTaskSignature(exercise)}`;
         const firstId = firstIds.get(signature);
-        if (firstId) findings.push({ ...location, message: `The exercise repeats ${firstId}. Ask something else.` });
+        if (firstId)
+          findings.push({
+            ...location,
+            message: `The exercise repeats ${firstId}. Ask something else.`,
+          });
         else firstIds.set(signature, exercise.id);
       }
     }

@@ -6,6 +6,11 @@ import { definePackRule, listMainExercises } from '../rule';
 
 export const freePackFormats = definePackRule('free-pack-formats', ({ tier, topics }) => {
   if (tier !== 'free' || topics.length === 0) return [];
-  const missingFormats = difference(EXERCISE_FORMATS, listMainExercises(topics).map(({ format }) => format));
-  return missingFormats.length > 0 ? [`Add an exercise of each missing format: ${missingFormats.join(', ')}.`] : [];
+  const missingFormats = difference(
+    EXERCISE_FORMATS,
+    listMainExercises(topics).map(({ format }) => format),
+  );
+  return missingFormats.length > 0
+    ? [`Add an exercise of each missing format: ${missingFormats.join(', ')}.`]
+    : [];
 });

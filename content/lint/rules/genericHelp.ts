@@ -7,7 +7,10 @@ const GENERIC_HELP_PATTERN =
 export const genericHelp = defineTaskRule('generic-help', ({ exercise }) =>
   exercise.helpSteps.flatMap((step, index) =>
     GENERIC_HELP_PATTERN.test(getPlainText(step))
-      ? { path: ['help', index], message: `"${step}" fits any task. Say where to look or which strategy helps here.` }
+      ? {
+          path: ['help', index],
+          message: `"${step}" fits any task. Say where to look or which strategy helps here.`,
+        }
       : [],
   ),
 );

@@ -23,6 +23,9 @@ export const germanNotation = defineTaskRule('german-notation', ({ task }, { top
     const text = getTextInLanguage(markup, 'de');
     const notation = notations.find(({ pattern }) => pattern.test(text));
     if (!notation) return [];
-    return { path, message: `'${notation.pattern.exec(text)?.[0]}' is not German notation. Write it like ${notation.example}.` };
+    return {
+      path,
+      message: `'${notation.pattern.exec(text)?.[0]}' is not German notation. Write it like ${notation.example}.`,
+    };
   });
 });

@@ -15,6 +15,7 @@ import { gapCount } from './gapCount';
 import { genericHelp } from './genericHelp';
 import { germanNotation } from './germanNotation';
 import { helpRevealsAnswer } from './helpRevealsAnswer';
+import { instrumentRange } from './instrumentRange';
 import { itemCount } from './itemCount';
 import { nonReaderAnswers } from './nonReaderAnswers';
 import { pictureExists } from './pictureExists';
@@ -38,4 +39,44 @@ import { trueFalseBalance } from './trueFalseBalance';
 import { uniqueId } from './uniqueId';
 import { validSvg } from './validSvg';
 
-export const LINT_RULES: LintRule[] = [altRouteExists, altRouteUse, answerKey, balancedMarkup, bothTerms, competenceArea, competenceCoverage, distinctOptions, duplicateExercise, earlyEnglish, formatShare, freePackFormats, gapCount, genericHelp, germanNotation, helpRevealsAnswer, itemCount, nonReaderAnswers, pictureExists, pictureShare, playableWithoutSpeech, prerequisites, promptLength, regionalDistractor, repeatedHelp, similarOptions, spelling, splitSentence, stepCount, tapRegions, tapTargetSize, topicFormats, topicOrder, topicSize, trueEquations, trueFalseBalance, uniqueId, validSvg];
+export const LINT_RULES: LintRule[] = [
+  altRouteExists,
+  altRouteUse,
+  answerKey,
+  balancedMarkup,
+  bothTerms,
+  competenceArea,
+  competenceCoverage,
+  distinctOptions,
+  duplicateExercise,
+  earlyEnglish,
+  formatShare,
+  freePackFormats,
+  gapCount,
+  genericHelp,
+  germanNotation,
+  helpRevealsAnswer,
+  instrumentRange,
+  itemCount,
+  nonReaderAnswers,
+  pictureExists,
+  pictureShare,
+  playableWithoutSpeech,
+  prerequisites,
+  promptLength,
+  regionalDistractor,
+  repeatedHelp,
+  similarOptions,
+  spelling,
+  splitSentence,
+  stepCount,
+  tapRegions,
+  tapTargetSize,
+  topicFormats,
+  topicOrder,
+  topicSize,
+  trueEquations,
+  trueFalseBalance,
+  uniqueId,
+  validSvg,
+];

@@ -9,7 +9,9 @@ const hasPicture = memoize((pictureId: string): boolean => findPicture(pictureId
 export const pictureExists = defineTopicRule('picture-exists', ({ file, topic, tasks }) =>
   [
     { pictureId: topic.picture, location: { file, path: ['picture'] } },
-    ...tasks.flatMap(({ exercise, location }) => listPictureUses(exercise).map(({ pictureId }) => ({ pictureId, location }))),
+    ...tasks.flatMap(({ exercise, location }) =>
+      listPictureUses(exercise).map(({ pictureId }) => ({ pictureId, location })),
+    ),
   ]
     .filter(({ pictureId }) => !hasPicture(pictureId))
     .map(({ pictureId, location }) => ({

@@ -3,7 +3,10 @@ import { type Exercise, listItems } from '@/domain/content/exercise';
 import { definePackRule, listMainExercises } from '../rule';
 
 function isIllustrated(exercise: Exercise): boolean {
-  return exercise.figure !== undefined || listItems(exercise).some(({ picture, figure }) => picture ?? figure);
+  return (
+    exercise.figure !== undefined ||
+    listItems(exercise).some(({ picture, figure }) => picture ?? figure)
+  );
 }
 
 export const pictureShare = definePackRule('picture-share', ({ grade, topics }) => {
@@ -12,5 +15,7 @@ export const pictureShare = definePackRule('picture-share', ({ grade, topics }) 
   const count = exercises.filter(isIllustrated).length;
   const missingCount = Math.ceil((minPercent * exercises.length) / 100) - count;
   if (missingCount <= 0) return [];
-  return [`${count} of ${exercises.length} exercises show a picture or figure. Illustrate ${missingCount} more to reach ${minPercent}%.`];
+  return [
+    `${count} of ${exercises.length} exercises show a picture or figure. Illustrate ${missingCount} more to reach ${minPercent}%.`,
+  ];
 });

@@ -9,5 +9,10 @@ export const promptLength = defineTaskRule('prompt-length', ({ task }, { topic }
   const wordCount = countWords(task.prompt);
   const maxWordCount = MAX_WORD_COUNTS[topic.grade];
   if (wordCount <= maxWordCount) return [];
-  return [{ path: ['prompt'], message: `"${task.prompt}" has ${wordCount} words. Shorten it to ${maxWordCount}.` }];
+  return [
+    {
+      path: ['prompt'],
+      message: `"${task.prompt}" has ${wordCount} words. Shorten it to ${maxWordCount}.`,
+    },
+  ];
 });

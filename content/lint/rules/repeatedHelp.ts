@@ -11,7 +11,9 @@ export const repeatedHelp = defineTopicRule('repeated-help', ({ tasks }) => {
   const findings: Finding[] = [];
   for (const { id, exercise, location } of tasks.filter(({ generatorName }) => !generatorName)) {
     exercise.helpSteps.forEach((step, index) => {
-      const longSentences = splitSentences(step).filter((sentence) => countWords(sentence) >= MIN_SENTENCE_WORD_COUNT);
+      const longSentences = splitSentences(step).filter(
+        (sentence) => countWords(sentence) >= MIN_SENTENCE_WORD_COUNT,
+      );
       const texts = [getPlainText(step), ...longSentences];
       const repeatedText = texts.find((text) => firstUserIds.has(text));
       if (repeatedText === undefined) {

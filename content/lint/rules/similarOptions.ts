@@ -18,9 +18,13 @@ function isIllustrated({ picture, figure }: Item): boolean {
 export const similarOptions = defineTaskRule('similar-options', ({ exercise }) =>
   listChoices(exercise).flatMap(({ keys, distractors }) => {
     const options = [...keys, ...distractors];
-    if (options.some(isIllustrated) && !options.every(isIllustrated)) return 'Only some options have a picture. Give one to all or to none.';
+    if (options.some(isIllustrated) && !options.every(isIllustrated))
+      return 'Only some options have a picture. Give one to all or to none.';
     const distractorLength = Math.max(...distractors.map(getTextLength));
-    const maxKeyLength = Math.max(distractorLength * MAX_LENGTH_RATIO, distractorLength + ALWAYS_ALLOWED_EXTRA_LENGTH);
+    const maxKeyLength = Math.max(
+      distractorLength * MAX_LENGTH_RATIO,
+      distractorLength + ALWAYS_ALLOWED_EXTRA_LENGTH,
+    );
     if (keys.some((key) => getTextLength(key) <= maxKeyLength)) return [];
     return `The key "${keys[0]?.value}" stands out by its length. Shorten it or lengthen a distractor.`;
   }),

@@ -32,11 +32,17 @@ export const tapTargetSize = defineTaskRule('tap-target-size', ({ exercise }) =>
   const { figure } = exercise;
   if (figure.type === 'diagram' || figure.type === 'drawing') {
     const minSize = Math.round((MIN_REGION_SIZE * figure.width) / REFERENCE_WIDTH);
-    const labels = (figure.regions ?? []).filter(({ box }) => Math.min(box[2], box[3]) < minSize).map(({ label }) => label);
+    const labels = (figure.regions ?? [])
+      .filter(({ box }) => Math.min(box[2], box[3]) < minSize)
+      .map(({ label }) => label);
     if (labels.length === 0) return [];
-    return [`Too small for a finger: ${labels.join(', ')}. Make each box at least ${minSize} by ${minSize}, or leave it out of regions.`];
+    return [
+      `Too small for a finger: ${labels.join(', ')}. Make each box at least ${minSize} by ${minSize}, or leave it out of regions.`,
+    ];
   }
   const columns = getColumnCounts(figure);
   if (!columns || columns.count <= columns.maxCount) return [];
-  return [`${columns.count} columns of a ${figure.type} figure are too narrow for a finger. Use at most ${columns.maxCount}.`];
+  return [
+    `${columns.count} columns of a ${figure.type} figure are too narrow for a finger. Use at most ${columns.maxCount}.`,
+  ];
 });

@@ -10,6 +10,10 @@ export const topicSize = defineTopicRule('topic-size', (compiledTopic) => {
   return DIFFICULTIES.flatMap((difficulty) => {
     const count = exercises.filter((exercise) => exercise.difficulty === difficulty).length;
     if (count >= minCount) return [];
-    return { file, line: 1, message: `Difficulty ${difficulty} has ${count} of ${minCount} exercises. Add ${minCount - count}.` };
+    return {
+      file,
+      line: 1,
+      message: `Difficulty ${difficulty} has ${count} of ${minCount} exercises. Add ${minCount - count}.`,
+    };
   });
 });

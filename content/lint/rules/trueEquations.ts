@@ -8,7 +8,7 @@ const REFUTATION_PATTERN = /stimmt (also |so )?nicht|nicht stimmen|falsch|Fehler
 export const trueEquations = defineTaskRule('true-equations', ({ exercise }) =>
   exercise.solutionPath.flatMap((step, index) =>
     splitSentences(step)
-      .filter((sentence) => !REFUTATION_PATTERN.test(sentence))
+      .filter((sentence) => /[=<>]/.test(sentence) && !REFUTATION_PATTERN.test(sentence))
       .flatMap(findFalseEquations)
       .map((equation) => ({
         path: ['solution', index],

@@ -15,9 +15,12 @@ const UNSUPPORTED_PATTERN = /<(style|filter|mask|use|image|script|foreignObject)
 const checkSvg = memoize((svg: string): string[] => {
   const [error] = attempt<unknown, Error>(() => optimize(svg, { plugins: [] }));
   if (error) return [`The SVG is not well-formed (${error.message}). Correct the XML.`];
-  if (/\b(NaN|undefined|Infinity)\b/.test(svg)) return ['The SVG contains NaN, undefined or Infinity. Correct the computed value.'];
+  if (/\b(NaN|undefined|Infinity)\b/.test(svg))
+    return ['The SVG contains NaN, undefined or Infinity. Correct the computed value.'];
   const [, element] = UNSUPPORTED_PATTERN.exec(svg) ?? [];
-  return element ? [`The SVG uses <${element}>. Use plain shapes with presentation attributes.`] : [];
+  return element
+    ? [`The SVG uses <${element}>. Use plain shapes with presentation attributes.`]
+    : [];
 });
 
 function checkPictureFile(file: string): Finding[] {
