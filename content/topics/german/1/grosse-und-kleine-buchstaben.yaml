@@ -369,7 +369,7 @@ exercises:
       - Es kommt hier dreimal vor.
     altRoute:
       format: tapImage
-      prompt: Hier steht „RAD“. Tippe das kleine d an.
+      prompt: Hier steht „((RAD|Rad))“. Tippe das kleine d an.
       figure: { type: wordCards, words: [R, a, d], picture: wheel }
       answer: [d]
       help: [Es steht an derselben Stelle wie das große D.]

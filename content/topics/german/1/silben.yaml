@@ -428,7 +428,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Was klingt in der mittleren Silbe((| von Tomate))?
-      figure: { type: syllableArcs, syllables: [To, "", te], picture: tomato }
+      figure: { type: syllableArcs, syllables: [To, "?", te], picture: tomato }
       correct: a
       wrong: [o]
       help: [Singe die mittlere Silbe ganz lang.]

@@ -416,6 +416,7 @@ exercises:
     format: clozeSelect
     prompt: Beide Wörter klingen gleich. Setze sie passend ein.
     figure: (Superheld) @man-superhero-medium-dark
+    isReadingTask: true
     text: DER _ _ DAS SEIL FEST.
     gaps: [[HELD, HÄLT], [HÄLT, HELD]]
     help:

@@ -358,7 +358,7 @@ exercises:
       - Das geheime Ding trägt man auf dem Kopf.
     solution:
       - Nach G kommt H. Nach T kommt U. Nach S kommt T.
-      - Das geheime Wort heißt **HUT**.
+      - Das geheime Wort heißt **Hut**.
     altRoute:
       format: singleChoice
       prompt: Beginne mit der ersten Karte. Was kommt direkt nach G?

@@ -355,7 +355,7 @@ exercises:
     difficulty: 3
     format: tapImage
     prompt: In einem Wort fehlt der doppelte Mitlaut. Tippe es an.
-    figure: { type: wordCards, words: [Die, rote, Tür, steht, weit, ofen.], picture: door }
+    figure: { type: wordCards, words: [Die, große, Tür, steht, weit, ofen.], picture: door }
     answer: ["#6"]
     help:
       - Lies jedes Wort genau so vor, wie es dasteht.

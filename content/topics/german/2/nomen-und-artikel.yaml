@@ -31,12 +31,12 @@ exercises:
     format: multipleChoice
     prompt: Welche Nomen (Namenwörter) stehen für Menschen?
     correct: [Oma @old-woman-medium, Junge @boy-dark]
-    wrong: [Roboter @robot, Affe @monkey]
+    wrong: [Roboter @robot, Katze @cat]
     help:
       - Auch Tiere und Maschinen können ein Gesicht haben.
       - Wer könnte mit dir verwandt sein?
     solution:
-      - Ein Roboter ist ein Ding. Ein Affe ist ein Tier.
+      - Ein Roboter ist ein Ding. Eine Katze ist ein Tier.
       - Die Nomen **Oma** und **Junge** stehen für Menschen.
     altRoute:
       format: trueFalse
@@ -179,7 +179,7 @@ exercises:
       format: singleChoice
       prompt: Was davon kannst du anfassen?
       correct: SOFA
-      wrong: [LIEGT, AUF]
+      wrong: [LIEGT, ((AUF|auf))]
       help: [Es steht im Wohnzimmer.]
       solution: [Das Sofa ist ein Ding. Sofa ist ein Nomen.]
   - id: schulsachen-artikel
@@ -229,7 +229,7 @@ exercises:
     format: multipleChoice
     prompt: Mache die Artikelprobe. Welche Wörter sind Nomen?
     correct: [TISCH, BLUME, KIND]
-    wrong: [OFT, LEISE, SINGT]
+    wrong: [((OFT|oft)), LEISE, SINGT]
     help:
       - Setze der, die oder das vor jedes Wort.
       - Von welchen Wörtern kann es viele geben?
@@ -239,8 +239,8 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Wo klappt die Artikelprobe?
-      correct: DER TISCH
-      wrong: [DER OFT]
+      correct: ((DER|der)) TISCH
+      wrong: [((DER|der)) ((OFT|oft))]
       help: ["Sprich weiter: Hier steht …"]
       solution: [„Der Tisch“ passt. Tisch ist ein Nomen.]
   - id: nomen-zaehlen-opa
@@ -364,7 +364,7 @@ exercises:
     format: multipleChoice
     prompt: Manche Nomen kann man nicht anfassen. Finde sie mit der Artikelprobe.
     figure: (nachdenkliches Gesicht) @thinking-face
-    correct: [FREUDE, MUT]
+    correct: [FREUDE, ((MUT|Mut))]
     wrong: [FROH, MUTIG]
     help:
       - Auch Gefühle haben Namen.
@@ -375,8 +375,8 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Was passt zusammen?
-      correct: DER MUT
-      wrong: [DER MUTIG]
+      correct: ((DER|der)) ((MUT|Mut))
+      wrong: [((DER|der)) MUTIG]
       help: ["Sprich weiter: Zum Springen fehlt mir …"]
       solution: [Es heißt „der Mut“. Mut ist ein Nomen.]
   - id: bestimmt-unbestimmt
@@ -434,8 +434,8 @@ exercises:
     altRoute:
       format: multipleChoice
       prompt: Vor welche Wörter passt „der“ oder „die“?
-      correct: [ZOO, TANTE]
-      wrong: [UND]
+      correct: [((ZOO|Zoo)), TANTE]
+      wrong: [((UND|und))]
       help: [Suche einen Ort und einen Menschen.]
       solution: [Der Zoo und die Tante sind Nomen.]
   - id: immer-nach-artikel

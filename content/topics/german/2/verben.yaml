@@ -394,8 +394,8 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Wo klappt die Probe mit „wir“?
-      correct: WIR SUCHEN
-      wrong: [WIR KUCHEN]
+      correct: ((WIR|wir)) SUCHEN
+      wrong: [((WIR|wir)) KUCHEN]
       help: [Was tun Kinder beim Verstecken?]
       solution: [„Wir suchen“ passt. Suchen ist ein Verb.]
   - id: fliegen-zweimal

@@ -394,6 +394,7 @@ exercises:
     format: clozeSelect
     prompt: Am Ende klingen beide Wörter gleich. Welches gehört wohin?
     figure: (Fahrrad) @bicycle
+    isReadingTask: true
     text: Mein _ hat einen Platten. Opa gibt mir einen guten _.
     gaps: [[Rad, Rat], [Rat, Rad]]
     help:

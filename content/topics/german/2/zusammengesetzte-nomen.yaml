@@ -70,22 +70,22 @@ exercises:
     format: clozeSelect
     prompt: Ergänze den ersten Teil des Wortes.
     figure: (Nest mit Eiern) @nest-with-eggs
-    text: Die Amsel baut ein _nest.
+    text: Die Krähe baut ein _nest.
     gaps: [[Vogel, Oster, Wespen]]
     help:
       - Der erste Teil sagt, wem das Nest gehört.
-      - Eine Amsel hat Federn und einen Schnabel. Was ist sie?
+      - Eine Krähe hat Federn und einen Schnabel. Was ist sie?
     solution:
-      - Die Amsel ist ein Vogel.
+      - Die Krähe ist ein Vogel.
       - Aus Vogel und Nest wird **Vogelnest**.
     altRoute:
       format: singleChoice
-      prompt: Was für ein Tier ist die Amsel?
-      figure: (Amsel) @blackbird
+      prompt: Was für ein Tier ist die Krähe?
+      figure: (Krähe) @blackbird
       correct: ein Vogel
       wrong: [eine Wespe]
-      help: [Sie singt am Morgen.]
-      solution: [Die Amsel ist ein Vogel.]
+      help: [Sie krächzt und hat schwarze Federn.]
+      solution: [Die Krähe ist ein Vogel.]
   - id: schneemann-zwei
     difficulty: 1
     format: trueFalse
