@@ -67,11 +67,11 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Ein Kind steht allein und ist traurig. Tippe es an.
-    figure: { type: scene, backdrop: meadow, rows: [[(lachendes Kind) @grinning-face, (Ball) @soccer-ball, (lächelndes Kind) @smiling-face-with-smiling-eyes, null], [null, null, null, (betrübtes Kind) @disappointed-face]] }
+    figure: { type: scene, backdrop: meadow, rows: [[(lachendes Kind) @grinning-face, (lächelndes Kind) @smiling-face-with-smiling-eyes, null, (betrübtes Kind) @disappointed-face]] }
     answer: [betrübtes Kind]
     help:
-      - Wer spielt nicht mit dem Ball?
-      - Schau an den Rand der Wiese.
+      - Wer hat niemanden neben sich?
+      - Suche einen Mund, der nach unten hängt.
     solution:
       - Das **betrübte Kind** steht am Rand.
       - Die Frage „Spielst du mit?“ kann eine Freundschaft beginnen.

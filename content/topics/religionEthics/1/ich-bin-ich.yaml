@@ -352,7 +352,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: „Ich mag Katzen und Äpfel.“ Wer sagt das?
-    figure: { type: scene, backdrop: plain, rows: [[Ida @girl-light, (Katze) @cat, (Banane) @banana], [Ali @boy-medium, (Katze) @cat, (Apfel) @red-apple], [Zoe @girl-dark, (Hund) @dog, (Apfel) @red-apple]] }
+    figure: { type: scene, backdrop: plain, rows: [[Ida @girl-light, (Katze) @cat, (Banane) @banana], [Ali @boy-medium, (Katze) @cat, (Apfel) @red-apple], [Zoe @girl-dark, (Pferd) @horse, (Apfel) @red-apple]] }
     correct: Ali @boy-medium
     wrong: [Ida @girl-light, Zoe @girl-dark]
     help:

@@ -21,7 +21,7 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Wer braucht gerade Hilfe? Tippe auf das Gesicht.
-    figure: { type: scene, backdrop: meadow, rows: [[(lacht) @grinning-face, (weint laut) @loudly-crying-face], [(ruht sich aus) @relieved-face, (zwinkert) @winking-face]] }
+    figure: { type: scene, backdrop: plain, rows: [[(lacht) @grinning-face, (weint laut) @loudly-crying-face], [(ruht sich aus) @relieved-face, (zwinkert) @winking-face]] }
     answer: [weint laut]
     help:
       - Drei Kindern geht es gut.

@@ -22,7 +22,7 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Zwei Dinge haben Menschen hier liegen lassen. Tippe sie an.
-    figure: { type: scene, backdrop: meadow, rows: [[(Schmetterling) @butterfly, (Becher) @cup-with-straw, (Laub) @fallen-leaf], [(Batterie) @battery, (Pilz) @mushroom, (Feder) @feather]] }
+    figure: { type: scene, backdrop: meadow, rows: [[(Schmetterling) @butterfly, null, (Feder) @feather, null], [(Laub) @fallen-leaf, (Batterie) @battery, (Pilz) @mushroom, (Becher) @cup-with-straw]] }
     answer: [Becher, Batterie]
     help:
       - Was wurde in einer Fabrik gemacht?

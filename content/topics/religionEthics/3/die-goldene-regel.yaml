@@ -85,7 +85,7 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Für die Goldene Regel achtest du auf andere. Wer findet den Streich nicht lustig?
-    figure: { type: scene, backdrop: room, rows: [[(lacht Tränen) @face-with-tears-of-joy, (grinst) @grinning-squinting-face], [(senkt den Blick) @disappointed-face, (kichert) @face-with-hand-over-mouth]] }
+    figure: { type: scene, backdrop: plain, rows: [[(lacht Tränen) @face-with-tears-of-joy, (grinst) @grinning-squinting-face], [(senkt den Blick) @disappointed-face, (kichert) @face-with-hand-over-mouth]] }
     answer: [senkt den Blick]
     help:
       - Tränen gibt es auch beim Lachen. Achte lieber auf den Mund.

@@ -43,7 +43,7 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Welches Tier ist seit den alten Griechen ein Zeichen für Weisheit?
-    figure: { type: scene, backdrop: forest, rows: [[(Löwe) @lion, (Taube) @dove], [(Eule) @owl, (Biene) @honeybee]] }
+    figure: { type: scene, backdrop: plain, rows: [[(Löwe) @lion, (Taube) @dove], [(Eule) @owl, (Biene) @honeybee]] }
     answer: [Eule]
     help:
       - Die anderen drei stehen für Mut, Frieden und Fleiß.
