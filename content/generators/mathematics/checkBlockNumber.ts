@@ -4,18 +4,14 @@ import { defineGenerator } from '@/content/source/generator';
 
 import { createTensTask } from './shared/explanation';
 import { splitTensAndOnes, swapTensAndOnes } from './shared/numbers';
-import { drawBoolean, drawNumber, drawUntil, rangeSchema } from './shared/ranges';
-import { formatTensAndOnes } from './shared/wording';
+import { drawSwappableNumber, rangeSchema } from './shared/ranges';
+import { formatTensAndOnes, formatVerdict } from './shared/wording';
 
 /** A false claim has its tens and ones swapped. */
 export default defineGenerator({
-  parameters: z.strictObject({ numbers: rangeSchema }),
-  generateExercise({ numbers }, random) {
-    const number = drawUntil(
-      () => drawNumber(numbers, random),
-      (value) => value % 10 > 0 && swapTensAndOnes(value) !== value,
-    );
-    const isTrue = drawBoolean(random);
+  parameters: z.strictObject({ numbers: rangeSchema, isTrue: z.boolean() }),
+  generateExercise({ numbers, isTrue }, random) {
+    const number = drawSwappableNumber(numbers, random);
     const claim = isTrue ? number : swapTensAndOnes(number);
     return {
       id: String(number),
@@ -29,7 +25,7 @@ export default defineGenerator({
       ],
       solution: [
         `Im Bild liegen ${formatTensAndOnes(number)}.`,
-        `Das ist die **${number}**. Der Satz ${isTrue ? 'stimmt' : 'stimmt nicht'}.`,
+        `Das ist die **${number}**. ${formatVerdict(isTrue)}`,
       ],
       altRoute: createTensTask(number, 'Wie viele Zehnerstangen siehst du?'),
     };

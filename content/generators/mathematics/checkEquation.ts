@@ -5,14 +5,12 @@ import { defineGenerator } from '@/content/source/generator';
 import { calculationRangesSchema, drawCalculation } from './shared/calculationRanges';
 import { formatCalculationId, formatTerm, listIncorrectResults } from './shared/calculations';
 import { createCalculationFigure } from './shared/figures';
-import { drawBoolean } from './shared/ranges';
 import { explainCalculation } from './shared/strategies';
 
 export default defineGenerator({
-  parameters: z.strictObject({ ranges: calculationRangesSchema }),
-  generateExercise({ ranges }, random) {
+  parameters: z.strictObject({ ranges: calculationRangesSchema, isTrue: z.boolean() }),
+  generateExercise({ ranges, isTrue }, random) {
     const calculation = drawCalculation(ranges, random);
-    const isTrue = drawBoolean(random);
     const claim = isTrue ? calculation.result : random.pickItem(listIncorrectResults(calculation));
     const explanation = explainCalculation(calculation);
     return {

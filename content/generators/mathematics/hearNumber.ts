@@ -5,16 +5,13 @@ import { defineGenerator } from '@/content/source/generator';
 import { createTensTask } from './shared/explanation';
 import { createQuantityFigure } from './shared/figures';
 import { selectDistractors, splitTensAndOnes, swapTensAndOnes } from './shared/numbers';
-import { drawNumber, drawUntil, rangeSchema } from './shared/ranges';
+import { drawSwappableNumber, rangeSchema } from './shared/ranges';
 
 /** For two-digit numbers from 13, whose German name starts with the ones. */
 export default defineGenerator({
   parameters: z.strictObject({ numbers: rangeSchema }),
   generateExercise({ numbers }, random) {
-    const number = drawUntil(
-      () => drawNumber(numbers, random),
-      (value) => value % 10 > 0 && swapTensAndOnes(value) !== value,
-    );
+    const number = drawSwappableNumber(numbers, random);
     const { tens, ones } = splitTensAndOnes(number);
     const candidates = [swapTensAndOnes(number), number - 10, number + 1, number - 1];
     return {

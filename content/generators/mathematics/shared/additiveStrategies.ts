@@ -13,6 +13,7 @@ import {
   createNeighborTask,
   createResultTask,
   createTensTask,
+  explainViaSwappedCalculation,
   type Explanation,
 } from './explanation';
 import {
@@ -159,14 +160,7 @@ function explainByPlaceValue(calculation: Calculation): Explanation {
 /** Explains 2 + 7 as 7 + 2. */
 function explainBySwapping({ left, right }: Calculation): Explanation {
   const swapped = createCalculation(right, '+', left);
-  const { help, solution, solutionFigure } = explainAdditiveCalculation(swapped);
-  const swapHint = `Rechne die Tauschaufgabe ${formatTerm(swapped)}.`;
-  return {
-    help: [swapHint, ...help.slice(1)],
-    solution: [swapHint, ...solution],
-    solutionFigure,
-    altRoute: createResultTask(swapped, 'Rechne zuerst die Tauschaufgabe.'),
-  };
+  return explainViaSwappedCalculation(swapped, explainAdditiveCalculation(swapped));
 }
 
 /** Selects the strategy taught for the operands of an addition or subtraction. */

@@ -98,3 +98,17 @@ export function createTensTask(
     solution: [`Du siehst **${tens}** ${tens === 1 ? 'Zehnerstange' : 'Zehnerstangen'}.`],
   };
 }
+
+/** Leads to `swapped`, the easier "Tauschaufgabe", and continues with its explanation. */
+export function explainViaSwappedCalculation(
+  swapped: Calculation,
+  { help, solution, solutionFigure }: Explanation,
+): Explanation {
+  const swapHint = `Rechne die Tauschaufgabe ${formatTerm(swapped)}.`;
+  return {
+    help: [swapHint, ...help.slice(1)],
+    solution: [swapHint, ...solution],
+    solutionFigure,
+    altRoute: createResultTask(swapped, 'Rechne zuerst die Tauschaufgabe.'),
+  };
+}

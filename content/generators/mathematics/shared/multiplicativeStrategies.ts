@@ -9,7 +9,7 @@ import {
   formatTerm,
   invertCalculation,
 } from './calculations';
-import { createResultTask, type Explanation } from './explanation';
+import { createResultTask, explainViaSwappedCalculation, type Explanation } from './explanation';
 import { createCalculationFigure } from './figures';
 import { listSequence } from './numbers';
 
@@ -88,9 +88,16 @@ function explainFromCoreFact(product: Calculation): Explanation {
   };
 }
 
+/** Explains 9 · 2 as 2 · 9 and 7 · 10 as 10 · 7. */
+function explainBySwapping(product: Calculation): Explanation {
+  const swapped = createCalculation(product.right, '·', product.left);
+  return explainViaSwappedCalculation(swapped, explainProduct(swapped));
+}
+
 /** Selects the strategy taught for a product of two factors from 2 to 10. */
 export function explainProduct(product: Calculation): Explanation {
   if (product.left < 5) return explainByRepeatedSum(product);
+  if (product.left < 10 && [2, 10].includes(product.right)) return explainBySwapping(product);
   return product.left % 5 === 0 ? explainBySkipCounting(product) : explainFromCoreFact(product);
 }
 

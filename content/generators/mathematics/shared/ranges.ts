@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Random } from '@/domain/random';
 
+import { swapTensAndOnes } from './numbers';
+
 const MAX_ATTEMPT_COUNT = 20_000;
 
 /** `[min, max]`, both inclusive, or `[min, max, step]`. */
@@ -42,4 +44,12 @@ export function drawDistinct<Value>(
     values.push(drawUntil(drawValue, (value) => !usedKeys.includes(getKey(value))));
   }
   return values;
+}
+
+/** Draws a number that `swapTensAndOnes` turns into another one of the same length. */
+export function drawSwappableNumber(range: NumberRange, random: Random): number {
+  return drawUntil(
+    () => drawNumber(range, random),
+    (value) => value % 10 > 0 && swapTensAndOnes(value) !== value,
+  );
 }

@@ -23,3 +23,8 @@ export function formatTensAndOnes(number: number): string {
   const { tens, ones } = splitTensAndOnes(number);
   return `${tens} Zehner und ${ones} Einer`;
 }
+
+/** The last solution step of a true-or-false statement. */
+export function formatVerdict(isTrue: boolean): string {
+  return isTrue ? 'Der Satz stimmt.' : 'Der Satz stimmt nicht.';
+}

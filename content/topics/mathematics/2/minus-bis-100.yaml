@@ -18,7 +18,7 @@ generators:
   - { name: tapResultInChart, difficulty: 1, count: 4, parameters: { ranges: *tens } }
   - name: checkEquation
     difficulty: 1
-    count: 4
+    rows: [{ isTrue: false }, { isTrue: true }, { isTrue: false }, { isTrue: true }]
     parameters:
       ranges: &wholeTens { operator: −, left: [50, 100, 10], right: [20, 60, 10], result: [30, 80] }
   - { name: matchResults, difficulty: 1, count: 2, parameters: { ranges: *wholeTens } }
@@ -51,7 +51,7 @@ generators:
   - { name: findStartNumber, difficulty: 3, count: 2, parameters: { ranges: *regrouping } }
   - { name: findIncorrectEquation, difficulty: 3, count: 3, parameters: { ranges: *regrouping } }
   - { name: orderByResult, difficulty: 3, count: 2, parameters: { ranges: *regrouping } }
-  - { name: checkEquation, difficulty: 3, count: 2, parameters: { ranges: *regrouping } }
+  - { name: checkEquation, difficulty: 3, rows: [{ isTrue: false }, { isTrue: true }], parameters: { ranges: *regrouping } }
   - { name: completeTallNumberWall, difficulty: 3, count: 2, parameters: { baseStones: [6, 28], maxTop: 100, missingStone: base } }
   - { name: deriveFromNeighborEquation, difficulty: 3, count: 2, parameters: { ranges: { operator: −, left: [53, 97], right: [20, 40, 10], result: [13, 77] } } }
   - { name: selectTermsWithResult, difficulty: 3, parameters: { maxDeviation: 10, ranges: *regrouping }, rows: [{ target: 36 }] }

@@ -15,7 +15,7 @@ generators:
     parameters:
       ranges: &tens { operator: +, left: [21, 69], right: [10, 40, 10], result: [31, 100] }
   - { name: tapResultInChart, difficulty: 1, count: 3, parameters: { ranges: *tens } }
-  - { name: checkEquation, difficulty: 1, count: 3, parameters: { ranges: *ones } }
+  - { name: checkEquation, difficulty: 1, rows: [{ isTrue: true }, { isTrue: false }, { isTrue: true }], parameters: { ranges: *ones } }
   - name: completeNumberWall
     difficulty: 1
     count: 3

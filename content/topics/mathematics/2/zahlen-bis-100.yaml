@@ -5,7 +5,7 @@ competenceArea: Zahl und Operation
 prerequisites: [mathematics-1-zahlen-bis-20]
 generators:
   - { name: readPlaceValues, difficulty: 1, count: 5, parameters: { tens: [2, 7], ones: [1, 9], display: blocks } }
-  - { name: checkBlockNumber, difficulty: 1, count: 4, parameters: { numbers: [21, 79] } }
+  - { name: checkBlockNumber, difficulty: 1, rows: [{ isTrue: true }, { isTrue: false }, { isTrue: true }, { isTrue: false }], parameters: { numbers: [21, 79] } }
   - { name: locateOnNumberLine, difficulty: 1, count: 4, parameters: { starts: [0, 0], tickStep: 10 } }
   - { name: continueCounting, difficulty: 1, count: 2, parameters: { starts: [10, 50, 10], step: 10 } }
   - { name: findNeighborNumbers, difficulty: 1, count: 3, parameters: { numbers: [23, 78, 11] } }

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { defineGenerator } from '@/content/source/generator';
+
+import {
+  createCalculation,
+  formatCalculationId,
+  formatSolvedEquation,
+  formatTerm,
+  operatorSchema,
+} from './shared/calculations';
+import {
+  chartSchema,
+  createChartFigure,
+  createChartTask,
+  describeEntries,
+  findEntry,
+} from './shared/charts';
+
+/** Asks for the sum or the difference of two entries. */
+export default defineGenerator({
+  parameters: z.strictObject({
+    chart: chartSchema,
+    labels: z.tuple([z.string(), z.string()]),
+    operator: operatorSchema.extract(['+', '−']),
+  }),
+  generateExercise({ chart, labels, operator }) {
+    const first = findEntry(chart, labels[0]);
+    const second = findEntry(chart, labels[1]);
+    const calculation = createCalculation(first.value, operator, second.value);
+    const isSum = operator === '+';
+    return {
+      id: `${chart.title}-${formatCalculationId(calculation)}`,
+      format: 'numberInput',
+      prompt: isSum
+        ? `Wie viele ${first.label} und ${second.label} sind es zusammen?`
+        : `Wie viele ${first.label} sind es mehr als ${second.label}?`,
+      figure: createChartFigure(chart),
+      answer: calculation.result,
+      help: [
+        `Lies zuerst ab: Wie viele ${first.label} sind es? Wie viele ${second.label}?`,
+        isSum
+          ? `Rechne ${formatTerm(calculation)}.`
+          : `Wie viel fehlt von ${second.value} bis ${first.value}?`,
+      ],
+      solution: [
+        describeEntries([first, second]),
+        `${isSum ? 'Zusammen' : 'Der Unterschied'}: ${formatSolvedEquation(calculation)}`,
+      ],
+      altRoute: createChartTask(chart, first),
+    };
+  },
+});
