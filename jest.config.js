@@ -1,3 +1,6 @@
+// The tests of local midnight and daylight saving time expect this zone.
+process.env.TZ = 'Europe/Berlin';
+
 /** Packages that are published as ES modules or untranspiled source, matched by name prefix. */
 const TRANSPILED_PACKAGES = [
   'react-native',

@@ -12,7 +12,3 @@ export function formatLocalDate(time: Date): LocalDate {
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return dayjs(date).add(dayCount, 'day').format(LOCAL_DATE_FORMAT);
 }
-
-export function getMillisecondsUntilMidnight(now: Date): number {
-  return dayjs(now).add(1, 'day').startOf('day').diff(now);
-}

@@ -42,6 +42,8 @@ jest.mock('expo-audio', () => ({
 // The app loads its fonts before the first screen, so icons render without a state update.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'de' }]) }));
+
 setUpTests();
 
 beforeEach(() => setLanguage('de'));
