@@ -2,7 +2,9 @@
 
 import random
 from datetime import timedelta
+from pathlib import Path
 
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import exists, select
 
 from eulenpfad.clock import SCHOOL_TIME_ZONE, get_now, get_school_date
@@ -28,13 +30,19 @@ PARENT_EMAIL = "parent@example.org"
 PASSWORD = "eulenpfad-demo"
 INVITE_CODE = "EULE24"
 CLASS_SIZE = 24
+ASSIGNMENTS_PATH = Path(__file__).with_name("demo_assignments.json")
 
-# Topic id, days until the due date, number of results. A past assignment is closed.
-DEMO_ASSIGNMENTS = [
-    ("mathematics-2-a", -3, 22),
-    ("german-2-b", 2, 15),
-    ("mathematics-2-c", 5, 7),
-]
+
+class DemoAssignment(BaseModel):
+    """Names a bundled topic and some of its exercises. An overdue assignment is seeded closed."""
+
+    topic_id: str
+    days_until_due: int
+    result_count: int
+    exercise_slugs: list[str]
+
+
+DEMO_ASSIGNMENTS = TypeAdapter(list[DemoAssignment]).validate_json(ASSIGNMENTS_PATH.read_bytes())
 
 
 def create_child(parent_email: str, pseudonym: str) -> Profile:
@@ -110,11 +118,11 @@ def seed_demo_data() -> None:
         for index, pseudonym in enumerate(pseudonyms)
     ]
 
-    for topic_id, days_until_due, result_count in DEMO_ASSIGNMENTS:
-        assignment = create_assignment(school_class, topic_id, days_until_due)
-        exercise_ids = [f"{topic_id}.{index}" for index in range(8)]
-        for profile in generator.sample(classmates, result_count):
+    for demo in DEMO_ASSIGNMENTS:
+        assignment = create_assignment(school_class, demo.topic_id, demo.days_until_due)
+        exercise_ids = [f"{demo.topic_id}.{slug}" for slug in demo.exercise_slugs]
+        for profile in generator.sample(classmates, demo.result_count):
             finish_set(profile, assignment, exercise_ids, generator)
-        if days_until_due < 0:
+        if demo.days_until_due < 0:
             assignments.close_assignment(teacher, assignment.id)
     db.session.commit()

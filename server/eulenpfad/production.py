@@ -14,6 +14,10 @@ from eulenpfad.factory import create_app
 REDIS_TIMEOUT_SECONDS = 3
 
 
+class InvalidEnvironmentError(Exception):
+    """Not a SystemExit, because gunicorn restarts a worker that exits while loading."""
+
+
 class ProductionSettings(Settings):
     redis_url: RedisDsn
     mail_server: str
@@ -24,14 +28,14 @@ class ProductionSettings(Settings):
 
 
 def load_settings() -> ProductionSettings:
-    """Read the environment, or exit with one line that names every invalid variable."""
+    """Read the environment, or raise an error that names every invalid variable."""
     try:
         settings = ProductionSettings()
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None
+        raise InvalidEnvironmentError("; ".join(problems)) from None
     if settings.token_key == settings.email_hash_key:
-        raise SystemExit("Invalid environment. TOKEN_KEY and EMAIL_HASH_KEY must differ")
+        raise InvalidEnvironmentError("TOKEN_KEY and EMAIL_HASH_KEY must differ")
     return settings
 
 
