@@ -14,9 +14,9 @@ function sliceSeconds(samples, startSeconds, endSeconds) {
   return samples.subarray(getSampleCount(startSeconds), getSampleCount(endSeconds));
 }
 
-/** Returns the frequency of the lag at which the signal best matches itself. */
+/** Returns the frequency of the lag at which the signal best matches itself, after the attack. */
 function measurePitchHz(samples) {
-  const window = Array.from(sliceSeconds(samples, 0.15, 0.2));
+  const window = Array.from(sliceSeconds(samples, 0.45, 0.5));
   const correlations = range(0, 400).map((lag) =>
     window.reduce((sum, sample, index) => sum + sample * (window[index + lag] ?? 0), 0),
   );

@@ -17,11 +17,12 @@ function getLine(text: string, offset: number): number {
   return text.slice(0, offset).split('\n').length;
 }
 
-/** Reads UTF-8 text without its byte-order mark, with LF line ends, in NFC. */
+/** Reads UTF-8 text without its byte-order mark, with LF line ends and ordinary spaces, in NFC. */
 export function readTextFile(file: string): string {
   const text = new TextDecoder()
     .decode(fs.readFileSync(file))
     .replace(/\r\n?/g, '\n')
+    .replace(/[\u00A0\u202F]/g, ' ')
     .normalize('NFC');
   const invalidOffset = text.search(/[\uFFFD\0]/);
   if (invalidOffset >= 0) {
