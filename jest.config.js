@@ -36,7 +36,11 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    transform: {
+      // As in Metro, React Compiler skips dependencies.
+      'node_modules.+\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, isNodeModule: true } }],
+      '\\.[jt]sx?$': ['babel-jest', { caller }],
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };

@@ -1,0 +1,42 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { API_URL, APP_URL } from './e2e/support/addresses';
+
+const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432');
+databaseUrl.pathname = '/eulenpfad_e2e';
+
+const apiServer = {
+  command: 'poetry -C server run python ../dev/server/run.py',
+  url: `${API_URL}/health`,
+  timeout: 600_000,
+  stderr: 'ignore' as const,
+  env: { DATABASE_URL: databaseUrl.href, PORT: new URL(API_URL).port, CORS_ORIGINS: APP_URL },
+};
+
+const appServer = {
+  command: `expo export --platform web dev && sirv dev/dist --quiet --port ${new URL(APP_URL).port}`,
+  url: APP_URL,
+  timeout: 600_000,
+  env: { API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+};
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'de-DE',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  webServer: process.env.E2E_APP_URL ? undefined : [apiServer, appServer],
+});
