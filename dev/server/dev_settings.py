@@ -1,9 +1,12 @@
+from pathlib import Path
 from typing import Annotated
 
 from pydantic import Field, PostgresDsn, SecretStr
 from pydantic_settings import NoDecode
 
 from eulenpfad.config import Settings
+
+DATA_DIRECTORY = Path(__file__).resolve().parents[1] / ".data"
 
 
 class DevSettings(Settings):
@@ -18,6 +21,9 @@ class DevSettings(Settings):
     token_key: SecretStr = SecretStr("public-token-key-for-development-only")
     email_hash_key: SecretStr = SecretStr("public-email-hash-key-for-development-only")
     mail_sender: str = "Eulenpfad <eulenpfad@example.org>"
+    pack_directory: Path = DATA_DIRECTORY / "packs"
+    clip_cache_directory: Path = DATA_DIRECTORY / "clips"
+    operator_key: SecretStr = SecretStr("public-operator-key-for-development-only")
     bcrypt_rounds: int = 4
     # Browser tests register many accounts from one address.
     ip_rate_limit: str = "100000 per 15 minutes"

@@ -14,11 +14,13 @@ from dev_settings import DevSettings
 from eulenpfad.collaborators import Collaborators
 from eulenpfad.factory import create_app
 from outbox import Outbox, create_outbox_blueprint
+from receipts import FakeReceiptVerifier
 
 
 def create_dev_app(settings: DevSettings, outbox: Outbox) -> APIFlask:
     collaborators = Collaborators(
         mailer=outbox,
+        receipt_verifier=FakeReceiptVerifier(),
         celery_config={"task_always_eager": True, "broker_url": "memory://"},
         rate_limit_storage=MemoryStorage(),
         socket_queue_url=None,

@@ -8,13 +8,22 @@ from werkzeug.routing import BaseConverter
 
 from eulenpfad.routes import BLUEPRINTS
 from eulenpfad.routes.error_handlers import register_error_handlers
-from eulenpfad.schemas.common import ID_PATTERN
+from eulenpfad.schemas.common import ID_PATTERN, TOPIC_ID_PATTERN
+from eulenpfad.schemas.packs import PACK_ID_PATTERN
 
 MAX_BODY_BYTES = 512 * 1024
 
 
 class IdConverter(BaseConverter):
     regex = ID_PATTERN
+
+
+class PackIdConverter(BaseConverter):
+    regex = PACK_ID_PATTERN
+
+
+class TopicIdConverter(BaseConverter):
+    regex = TOPIC_ID_PATTERN
 
 
 class JsonProvider(DefaultJSONProvider):
@@ -41,6 +50,8 @@ def create_api() -> APIFlask:
     )
     app.json = JsonProvider(app)
     app.url_map.converters["id"] = IdConverter
+    app.url_map.converters["pack_id"] = PackIdConverter
+    app.url_map.converters["topic_id"] = TopicIdConverter
     app.after_request(add_default_headers)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:

@@ -13,9 +13,15 @@ class Mailer(Protocol):
     def send(self, message: Message) -> None: ...
 
 
+class ReceiptVerifier(Protocol):
+    def verify_receipt(self, receipt: str) -> bool:
+        """Return whether `receipt` proves a current subscription to the full tier."""
+
+
 @dataclass(frozen=True, kw_only=True)
 class Collaborators:
     mailer: Mailer
+    receipt_verifier: ReceiptVerifier
     celery_config: Mapping[str, object]
     rate_limit_storage: Storage
     # None delivers events only to the sockets of the emitting process.

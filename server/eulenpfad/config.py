@@ -1,5 +1,6 @@
 """Settings, read from environment variables with the upper-case field names."""
 
+from pathlib import Path
 from typing import Annotated
 
 import limits
@@ -17,6 +18,10 @@ class Settings(BaseSettings):
     token_key: SecretKey
     email_hash_key: SecretKey
     mail_sender: str
+    pack_directory: Path
+    clip_cache_directory: Path
+    # Without it, every pack upload is refused.
+    operator_key: SecretKey | None = None
     cors_origins: Annotated[list[str], NoDecode] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)

@@ -11,6 +11,7 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = auto()
     FORBIDDEN = auto()
     WRONG_PASSWORD = auto()
+    ENTITLEMENT_REQUIRED = auto()
     NOT_FOUND = auto()
     CODE_NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
@@ -19,6 +20,7 @@ class ErrorCode(StrEnum):
     ASSIGNMENT_LIMIT_REACHED = auto()
     PROFILE_DELETED = auto()
     PAYLOAD_TOO_LARGE = auto()
+    RANGE_NOT_SATISFIABLE = auto()
     VALIDATION_FAILED = auto()
     RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
@@ -33,6 +35,7 @@ STATUS_AND_MESSAGE: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.INVALID_CREDENTIALS: (401, "No account matches email, password and role."),
     ErrorCode.FORBIDDEN: (403, "The account's role may not use this route."),
     ErrorCode.WRONG_PASSWORD: (403, "currentPassword does not match."),
+    ErrorCode.ENTITLEMENT_REQUIRED: (403, "A full pack needs an entitled family or X-Receipt."),
     ErrorCode.NOT_FOUND: (404, "The resource does not exist or belongs to another account."),
     ErrorCode.CODE_NOT_FOUND: (404, "No class has this inviteCode."),
     ErrorCode.METHOD_NOT_ALLOWED: (405, "The route does not support this method."),
@@ -41,6 +44,7 @@ STATUS_AND_MESSAGE: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.ASSIGNMENT_LIMIT_REACHED: (409, "The class has the maximum of open assignments."),
     ErrorCode.PROFILE_DELETED: (410, "The profile has been deleted."),
     ErrorCode.PAYLOAD_TOO_LARGE: (413, "The request body exceeds the size limit."),
+    ErrorCode.RANGE_NOT_SATISFIABLE: (416, "The Range header is malformed or outside the file."),
     ErrorCode.VALIDATION_FAILED: (422, "The values listed in fields are invalid."),
     ErrorCode.RATE_LIMITED: (429, "Too many requests. Retry-After gives the wait in seconds."),
     ErrorCode.INTERNAL_ERROR: (500, "The server failed to handle the request."),

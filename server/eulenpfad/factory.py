@@ -12,6 +12,8 @@ from eulenpfad.database import init_database
 from eulenpfad.sockets.server import init_sockets
 from eulenpfad.tasks import init_celery
 
+EXPOSED_HEADERS = ["Accept-Ranges", "Content-Range", "ETag", "Retry-After"]
+
 
 def create_app(settings: Settings, collaborators: Collaborators) -> APIFlask:
     app = create_api()
@@ -22,7 +24,7 @@ def create_app(settings: Settings, collaborators: Collaborators) -> APIFlask:
     init_celery(app, collaborators.celery_config)
     init_sockets(app, settings.cors_origins, collaborators.socket_queue_url)
     register_commands(app)
-    CORS(app, origins=settings.cors_origins, expose_headers=["Retry-After"], max_age=3600)
+    CORS(app, origins=settings.cors_origins, expose_headers=EXPOSED_HEADERS, max_age=3600)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )

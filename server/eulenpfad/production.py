@@ -18,6 +18,13 @@ class InvalidEnvironmentError(Exception):
     """Not a SystemExit, because gunicorn restarts a worker that exits while loading."""
 
 
+class NoVendorReceiptVerifier:
+    """Accepts no receipt, because no billing vendor issues any."""
+
+    def verify_receipt(self, receipt: str) -> bool:
+        return False
+
+
 class ProductionSettings(Settings):
     redis_url: RedisDsn
     mail_server: str
@@ -45,6 +52,7 @@ def create_production_app() -> APIFlask:
     mail = Mail()
     collaborators = Collaborators(
         mailer=mail,
+        receipt_verifier=NoVendorReceiptVerifier(),
         celery_config={"broker_url": redis_url, "broker_connection_max_retries": None},
         rate_limit_storage=RedisStorage(
             redis_url, wrap_exceptions=True, socket_timeout=REDIS_TIMEOUT_SECONDS

@@ -5,6 +5,7 @@ from eulenpfad.models.attempts import Attempt
 from eulenpfad.models.base import Base
 from eulenpfad.models.classes import Assignment, AssignmentResult, Membership, SchoolClass
 from eulenpfad.models.families import DeletedProfile, Family, Profile
+from eulenpfad.models.packs import PackVersion
 
 __all__ = [
     "Account",
@@ -16,6 +17,7 @@ __all__ = [
     "DeletedProfile",
     "Family",
     "Membership",
+    "PackVersion",
     "Profile",
     "ResetCode",
     "SchoolClass",

@@ -9,6 +9,7 @@ from eulenpfad.routes import (
     families,
     health,
     memberships,
+    packs,
 )
 
 BLUEPRINTS = (
@@ -20,4 +21,5 @@ BLUEPRINTS = (
     classes.blueprint,
     memberships.blueprint,
     assignments.blueprint,
+    packs.blueprint,
 )
