@@ -10,6 +10,7 @@ import {
 } from '@/test/contentFixtures';
 
 import { buildContent } from './buildContent';
+import { compileTopicsOrThrow } from './compileTopic';
 
 let directory;
 
@@ -26,8 +27,7 @@ function writeTopic(slug, order, exerciseFields) {
 }
 
 function runBuild() {
-  return buildContent({
-    topicsDirectory: resolvePath('topics'),
+  return buildContent(compileTopicsOrThrow(resolvePath('topics')), {
     distDirectory: resolvePath('dist'),
     assetsDirectory: resolvePath('assets'),
   });
