@@ -20,6 +20,7 @@ export const FIGURE_COLORS = {
   green: '#3F9E63',
   violet: '#6247B5',
   highlight: '#FFE08A',
+  mark: '#FFC928',
   brick: '#FFEBD6',
   brickOutline: '#C98F55',
   wood: '#F6DDAE',

@@ -5,7 +5,7 @@ import { listFigureRegions } from '@/domain/figures/regions';
 import { SAMPLE_FIGURES } from '@/test/figureSamples';
 import { renderWithTheme } from '@/test/renderWithTheme';
 
-import { areBoxesOverlapping, insetBox } from './canvas/geometry';
+import { getOverlapArea, insetBox } from './canvas/geometry';
 import { TappableFigure } from './TappableFigure';
 
 const TAPPABLE_FIGURES = Object.values(SAMPLE_FIGURES).filter(
@@ -59,7 +59,7 @@ test.each(CANVAS_FIGURES)('keeps the checkboxes of a $type from overlapping', (f
 
   const boxes = screen.getAllByRole('checkbox').map(getPercentageBox);
 
-  expect(boxes.filter((a) => boxes.some((b) => a !== b && areBoxesOverlapping(a, b)))).toEqual([]);
+  expect(boxes.filter((a) => boxes.some((b) => a !== b && getOverlapArea(a, b) > 0))).toEqual([]);
 });
 
 test('checks only the selected region', () => {

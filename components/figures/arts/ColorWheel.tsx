@@ -29,6 +29,7 @@ export function ColorWheel({ figure }: FigureProps<'colorWheel'>): ReactElement 
       center,
       isHidden,
       isMarked,
+      isFramed: true,
       fill: isHidden ? FIGURE_COLORS.white : COLOR_WHEEL_COLORS[index],
       label: `${describeCell(isHidden ? ASKED_VALUE : name)}${isMarked ? ' markiert' : ''}`,
       box: createCenteredBox(center, RADII.outer - RADII.inner),

@@ -36,7 +36,7 @@ interface FigureCanvasProps extends Size {
   background?: ReactNode;
   /** SVG content below the pictures. */
   children?: ReactNode;
-  /** SVG content above the pictures. */
+  /** SVG content above the pictures and regions. */
   overlay?: ReactNode;
 }
 
@@ -81,9 +81,13 @@ export function FigureCanvas({
             <PackPicture id={id} size={Math.round(box.width * scale)} />
           </View>
         ))}
-        {overlay && <SvgLayer {...canvasSize}>{overlay}</SvgLayer>}
       </View>
       {selection && <RegionLayer regions={regions} canvasSize={canvasSize} selection={selection} />}
+      {overlay && (
+        <SvgLayer {...canvasSize} zIndex={regions.length}>
+          {overlay}
+        </SvgLayer>
+      )}
     </View>
   );
 }

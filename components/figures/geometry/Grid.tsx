@@ -39,6 +39,7 @@ const AXIS_LABELS: Record<Axis, string> = {
   horizontal: 'waagerecht',
   diagonal: 'von links oben nach rechts unten',
 };
+const SMALL_GRID_MAGNIFICATION = 1.3;
 const AXIS_OVERHANG = 9;
 const COORDINATE_MARGIN = 26;
 
@@ -140,6 +141,7 @@ export function Grid({ figure }: FigureProps<'grid'>): ReactElement {
       height={getOffset(rows.length) + endMargin}
       label={label}
       regions={squares}
+      magnification={selection ? 1 : SMALL_GRID_MAGNIFICATION}
     >
       <Rect {...gridBox} fill={FIGURE_COLORS.white} />
       <GridLines

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { RichText } from '@/components/exercises/RichText';
@@ -24,7 +24,7 @@ export function SyllableArcs({
     .map((syllable) => stripMarkup(syllable) || EMPTY_SYLLABLE_SAMPLE)
     .join(' ');
   const { textStyle, onLayout } = useFittedFontSize([word], isCompact ? 24 : 36);
-  const { fontSize } = textStyle;
+  const fontSize = textStyle.fontSize * useWindowDimensions().fontScale;
   const arcLabels = syllables.map((syllable) =>
     syllable ? `Bogen mit ${describeCell(describeMarkup(syllable))}` : 'Bogen',
   );

@@ -18,6 +18,9 @@ const SHORT_TEXT_FORMATS = [
   { maxLength: 60, fontSize: 24, compactFontSize: 18, align: 'center' },
 ] as const;
 
+/** Verses and equations up to this length shrink rather than wrap. */
+const MAX_UNBROKEN_LINE_LENGTH = 24;
+
 export function TextFigure({
   figure: { title, text, picture },
 }: FigureProps<'text'>): ReactElement {
@@ -27,8 +30,13 @@ export function TextFigure({
   const { fontSize, compactFontSize, align } =
     SHORT_TEXT_FORMATS.find(({ maxLength }) => displayedText.length <= maxLength) ??
     READING_TEXT_FORMAT;
+  const unbrokenParts = displayedText
+    .split('\n')
+    .flatMap((line) =>
+      !isCompact && line.length * fontScale <= MAX_UNBROKEN_LINE_LENGTH ? line : splitWords(line),
+    );
   const { textStyle, onLayout } = useFittedFontSize(
-    splitWords(displayedText),
+    unbrokenParts,
     isCompact ? compactFontSize : fontSize,
   );
 

@@ -13,13 +13,14 @@ import type { FigureProps } from '../types';
 import { IllustratedText } from './IllustratedText';
 
 /** Up to this many letter cards shrink to share one row, so that they read as a word. */
-const MAX_LETTER_COUNT = 6;
+const MAX_LETTER_COUNTS = { tappable: 6, static: 9 };
 
 export function WordCards({ figure: { words, picture } }: FigureProps<'wordCards'>): ReactElement {
   const { isCompact, selection } = useFigureOptions();
   const describeWord = (word: string): string => describeCell(describeMarkup(word));
+  const maxLetterCount = selection ? MAX_LETTER_COUNTS.tappable : MAX_LETTER_COUNTS.static;
   const isSpelledWord =
-    !isCompact && words.length <= MAX_LETTER_COUNT && words.every((word) => word.length === 1);
+    !isCompact && words.length <= maxLetterCount && words.every((word) => word.length === 1);
 
   return (
     <IllustratedText

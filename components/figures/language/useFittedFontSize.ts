@@ -11,14 +11,17 @@ interface FittedFont {
 }
 
 const MIN_FONT_SIZE = 15;
+/** After scaling. Text that is large already gains nothing from doubling. */
+const MAX_SCALED_FONT_SIZE = 44;
 
 /** Reduces `maxFontSize` until each of `words` fits one line at the system's font scale. */
 export function useFittedFontSize(words: readonly string[], maxFontSize: number): FittedFont {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(STANDARD_WIDTH);
+  const upperLimit = Math.min(maxFontSize, MAX_SCALED_FONT_SIZE / fontScale);
   const fontSize = Math.max(
     MIN_FONT_SIZE,
-    Math.floor(fitFontSize(words, width / fontScale, maxFontSize)),
+    Math.floor(fitFontSize(words, width / fontScale, upperLimit)),
   );
   return {
     textStyle: { fontSize, lineHeight: fontSize + 10 },

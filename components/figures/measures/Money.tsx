@@ -9,6 +9,7 @@ import { Coin } from './Coin';
 import { DENOMINATIONS } from './denominations';
 
 const COMPACT_ROW_WIDTH = 215;
+const COMPACT_MAGNIFICATION = 1.5;
 
 export function Money({ figure: { cents } }: FigureProps<'money'>): ReactElement {
   const { isCompact, selection } = useFigureOptions();
@@ -35,6 +36,7 @@ export function Money({ figure: { cents } }: FigureProps<'money'>): ReactElement
       {...size}
       label={`Geld: ${regions.map(({ label }) => label).join(', ')}.`}
       regions={regions}
+      magnification={isCompact ? COMPACT_MAGNIFICATION : 1}
     >
       {cells.map(({ item: { design }, box }, index) =>
         design.kind === 'coin' ? (

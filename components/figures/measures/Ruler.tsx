@@ -90,7 +90,7 @@ export function Ruler({ figure: { lengthCm, fromMm, toMm } }: FigureProps<'ruler
           x={getX(centimeters * 10)}
           y={RULER_Y + 29}
           value={centimeters}
-          fontSize={Math.min(18, centimeterWidth * 0.7)}
+          fontSize={Math.min(18, centimeterWidth * 0.5 + 3.5)}
         />
       ))}
       <FigureText

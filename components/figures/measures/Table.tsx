@@ -1,6 +1,8 @@
+import { sum } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Icon } from '@/components/common/Icon';
 import { RichText } from '@/components/exercises/RichText';
 import { describeMarkup, getDisplayedText } from '@/components/exercises/richTextSpans';
 import { FIGURE_COLORS } from '@/theme/figureColors';
@@ -11,7 +13,7 @@ import { useFigureOptions } from '../FigureContext';
 import type { FigureProps } from '../types';
 import { CELL_PADDING, layOutTable } from './tableLayout';
 
-/** Scrolls sideways when large text makes it wider than its parent. */
+/** Scrolls sideways when long words or large text make it wider than its parent. */
 export function Table({ figure }: FigureProps<'table'>): ReactElement {
   const { isCompact } = useFigureOptions();
   const { fontScale } = useWindowDimensions();
@@ -23,6 +25,7 @@ export function Table({ figure }: FigureProps<'table'>): ReactElement {
     maxFontSize: isCompact ? 15 : 18,
     fontScale,
   });
+  const isScrollable = Math.floor(sum(columnWidths)) > availableWidth;
   const label = joinSentences(
     'Tabelle',
     ...describeRows(
@@ -74,6 +77,11 @@ export function Table({ figure }: FigureProps<'table'>): ReactElement {
           ))}
         </View>
       </ScrollView>
+      {isScrollable && (
+        <View style={styles.scrollHint}>
+          <Icon name="swap-horizontal" color={FIGURE_COLORS.inkSoft} />
+        </View>
+      )}
     </View>
   );
 }
@@ -89,6 +97,7 @@ const styles = StyleSheet.create({
     borderColor: FIGURE_COLORS.gridLine,
     backgroundColor: FIGURE_COLORS.white,
   },
+  scrollHint: { alignItems: 'center', backgroundColor: FIGURE_COLORS.panel },
   row: { flexDirection: 'row' },
   headerRow: { backgroundColor: FIGURE_COLORS.header },
   bodyRow: { borderTopWidth: 1, borderColor: FIGURE_COLORS.gridLine },

@@ -1,4 +1,4 @@
-import { areBoxesOverlapping } from '../canvas/geometry';
+import { getOverlapArea } from '../canvas/geometry';
 import { layOutBarChart } from './barChartLayout';
 
 function buildLayout(values, { axisStep = 2, label = 'Hund' } = {}) {
@@ -27,5 +27,5 @@ test('labels every second line of a dense axis', () => {
 test('staggers captions that are wider than their columns', () => {
   const { bars } = buildLayout([1, 2, 3, 4, 5], { label: 'Donnerstag' });
 
-  expect(areBoxesOverlapping(bars[0].captionBox, bars[1].captionBox)).toBe(false);
+  expect(getOverlapArea(bars[0].captionBox, bars[1].captionBox)).toBe(0);
 });

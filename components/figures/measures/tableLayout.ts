@@ -33,7 +33,11 @@ export function layOutTable(
   const contentWidth = availableWidth - columnCount * spacingWidth;
   const wordWidthEm = sum(columns.map((column) => column.wordWidthEm));
   const textWidthEm = sum(columns.map((column) => column.textWidthEm));
-  const fontSize = clamp(Math.floor(contentWidth / wordWidthEm), MIN_FONT_SIZE, maxFontSize);
+  const fontSize = clamp(
+    Math.floor(contentWidth / (wordWidthEm * fontScale)),
+    MIN_FONT_SIZE,
+    maxFontSize,
+  );
   const spareWidth = Math.max(0, contentWidth - wordWidthEm * fontSize * fontScale);
   return {
     fontSize,

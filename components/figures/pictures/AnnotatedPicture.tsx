@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, SvgXml } from 'react-native-svg';
+import { Circle, G, Path, Rect, SvgXml } from 'react-native-svg';
 
 import type { FigureOf } from '@/domain/figures/figure';
 import { FIGURE_COLORS } from '@/theme/figureColors';
 
 import { FigureCanvas } from '../canvas/FigureCanvas';
 import { FigureCell } from '../canvas/FigureCell';
-import {
-  createCenteredBox,
-  createLinePath,
-  getCenter,
-  type Point,
-  type Size,
-} from '../canvas/geometry';
-import { Marker, MARKER_RADIUS } from '../canvas/Marker';
+import { createLinePath, getCenter, insetBox, type Point, type Size } from '../canvas/geometry';
+import { Marker } from '../canvas/Marker';
 import { joinSentences } from '../descriptions';
-import { getTargetBox } from '../regions/regionGeometry';
+import { getTargetBox, type RegionShape } from '../regions/regionGeometry';
 import { CAPTION_FONT_SIZE, layOutCaptions } from './captionLayout';
 
 interface AnnotatedPictureProps {
@@ -33,21 +27,55 @@ function describePosition({ x, y }: Point, { width, height }: Size): string | un
   return POSITION_LABELS[Math.floor((3 * y) / height)]?.[Math.floor((3 * x) / width)];
 }
 
+interface RegionMarkProps extends RegionShape {
+  anchor: Point;
+}
+
+/** Frames the region without covering it. Outlines can nest, so they also get a marker. */
+function RegionMark({ box, outline, anchor }: RegionMarkProps): ReactElement {
+  const shape =
+    outline === undefined ? <Rect {...insetBox(box, 3)} rx={20} /> : <Path d={outline} />;
+  return (
+    <>
+      <G fill="none" strokeLinejoin="round">
+        <G stroke={FIGURE_COLORS.ink} strokeWidth={6}>
+          {shape}
+        </G>
+        <G stroke={FIGURE_COLORS.mark} strokeWidth={3.4}>
+          {shape}
+        </G>
+      </G>
+      {outline !== undefined && <Marker {...anchor} />}
+    </>
+  );
+}
+
 /** An SVG document with the markers, captions and tap regions of `figure`. */
 export function AnnotatedPicture({ figure, xml }: AnnotatedPictureProps): ReactElement {
   const { markedRegions = [], captionedRegions = [] } = figure;
   const size = { width: figure.width, height: figure.height };
   const regions = (figure.regions ?? []).map(({ label, box: [x, y, width, height], outline }) => {
     const region = { label, outline, box: { x, y, width, height } };
-    return { ...region, anchor: getCenter(getTargetBox(region)) };
+    const targetBox = getTargetBox(region);
+    return {
+      ...region,
+      isFramed: markedRegions.includes(label),
+      targetBox,
+      anchor: getCenter(targetBox),
+    };
   });
   const markers = regions.filter(({ label }) => markedRegions.includes(label));
   const captions = layOutCaptions(
     regions
       .filter(({ label }) => captionedRegions.includes(label))
-      .map(({ label, anchor }) => ({ text: label, anchor })),
+      .map((region) => ({
+        text: region.label,
+        anchor: region.anchor,
+        otherRegionBoxes: regions
+          .filter((other) => other !== region)
+          .map(({ targetBox }) => targetBox),
+      })),
     size,
-    markers.map(({ anchor }) => createCenteredBox(anchor, 2 * MARKER_RADIUS)),
   );
   const label = joinSentences(
     figure.label,
@@ -63,23 +91,14 @@ export function AnnotatedPicture({ figure, xml }: AnnotatedPictureProps): ReactE
       label={label}
       regions={regions}
       isTall={figure.type === 'diagram'}
+      overlay={captions.map(({ text, box }) => (
+        <FigureCell key={text} box={box} value={text} fontSize={CAPTION_FONT_SIZE} />
+      ))}
       background={xml && <SvgXml xml={xml} width="100%" height="100%" />}
     >
-      {markers.map(
-        ({ outline }, index) =>
-          outline && (
-            <Path
-              key={index}
-              d={outline}
-              fill={FIGURE_COLORS.orange}
-              fillRule="evenodd"
-              fillOpacity={0.6}
-              stroke={FIGURE_COLORS.ink}
-              strokeWidth={2}
-              strokeLinejoin="round"
-            />
-          ),
-      )}
+      {markers.map((region) => (
+        <RegionMark key={region.label} {...region} />
+      ))}
       {captions.map(({ anchor, box }, index) => (
         <G key={index}>
           <Path
@@ -96,12 +115,6 @@ export function AnnotatedPicture({ figure, xml }: AnnotatedPictureProps): ReactE
             strokeWidth={1.2}
           />
         </G>
-      ))}
-      {markers.map(({ anchor }, index) => (
-        <Marker key={index} {...anchor} />
-      ))}
-      {captions.map(({ text, box }, index) => (
-        <FigureCell key={index} box={box} value={text} fontSize={CAPTION_FONT_SIZE} />
       ))}
     </FigureCanvas>
   );

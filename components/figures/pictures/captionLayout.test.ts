@@ -1,32 +1,31 @@
-import { areBoxesOverlapping } from '../canvas/geometry';
+import { getOverlapArea } from '../canvas/geometry';
 import { layOutCaptions } from './captionLayout';
 
 const CANVAS_SIZE = { width: 300, height: 200 };
 
-function buildCaption(x, y) {
-  return { text: 'Wurzel', anchor: { x, y } };
+function buildCaption(x, y, otherRegionBoxes = []) {
+  return { text: 'Wurzel', anchor: { x, y }, otherRegionBoxes };
 }
 
 test('keeps a caption in the corner inside the canvas', () => {
-  const [{ box }] = layOutCaptions([buildCaption(0, 200)], CANVAS_SIZE, []);
+  const [{ box }] = layOutCaptions([buildCaption(0, 200)], CANVAS_SIZE);
 
-  expect(box).toMatchObject({ x: 1, y: 171, height: 23 });
+  expect(box).toMatchObject({ x: 1, y: 169, height: 23 });
 });
 
 test('separates the captions of neighbouring anchors', () => {
   const [first, second] = layOutCaptions(
     [buildCaption(140, 100), buildCaption(160, 100)],
     CANVAS_SIZE,
-    [],
   );
 
-  expect(areBoxesOverlapping(first.box, second.box)).toBe(false);
+  expect(getOverlapArea(first.box, second.box)).toBe(0);
 });
 
-test('leaves an obstacle uncovered', () => {
-  const obstacle = { x: 130, y: 90, width: 40, height: 40 };
+test('places the caption of a thin layer beside its anchor and not on the adjacent layers', () => {
+  const adjacentLayers = [0, 115].map((y) => ({ x: 0, y, width: 300, height: 85 }));
 
-  const [{ box }] = layOutCaptions([buildCaption(150, 100)], CANVAS_SIZE, [obstacle]);
+  const [{ box }] = layOutCaptions([buildCaption(150, 100, adjacentLayers)], CANVAS_SIZE);
 
-  expect(areBoxesOverlapping(box, obstacle)).toBe(false);
+  expect(box).toMatchObject({ x: 158, y: 88.5 });
 });

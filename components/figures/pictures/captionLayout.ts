@@ -1,8 +1,10 @@
-import { clamp, minBy, range } from 'es-toolkit';
+import { clamp, minBy, sumBy } from 'es-toolkit';
 
 import {
-  areBoxesOverlapping,
   createCenteredBox,
+  getCenter,
+  getOverlapArea,
+  insetBox,
   type Box,
   type Point,
   type Size,
@@ -11,36 +13,81 @@ import { estimateTextWidth } from '../canvas/textMetrics';
 
 export const CAPTION_FONT_SIZE = 15;
 const CAPTION_HEIGHT = 23;
+const CAPTION_PADDING = 6;
+const ANCHOR_SIZE = 10;
+const LEADER_LENGTHS = [8, 18, 32, 48];
+const DIRECTIONS = [
+  [0, 1],
+  [0, -1],
+  [1, 0],
+  [-1, 0],
+  [1, 1],
+  [-1, 1],
+  [1, -1],
+  [-1, -1],
+] as const;
+
+/** Per square unit that a caption covers, and per unit of its distance from the anchor. */
+const COSTS = { obstacle: 100, otherRegion: 1, distance: 14 };
 
 interface Caption {
   text: string;
   anchor: Point;
+  /** A caption on one of these could be read as that region's name. */
+  otherRegionBoxes: readonly Box[];
 }
 
-/** Places each caption just below its anchor, or as near as `obstacles` and other captions allow. */
+function listCandidateBoxes({ text, anchor }: Caption, canvasSize: Size): Box[] {
+  const width = Math.min(
+    canvasSize.width - 2,
+    estimateTextWidth(text, CAPTION_FONT_SIZE) + 2 * CAPTION_PADDING,
+  );
+  const height = CAPTION_HEIGHT;
+  return LEADER_LENGTHS.flatMap((length) =>
+    DIRECTIONS.map(([directionX, directionY]) => ({
+      x: clamp(
+        anchor.x + directionX * (length + width / 2) - width / 2,
+        1,
+        canvasSize.width - width - 1,
+      ),
+      y: clamp(
+        anchor.y + directionY * (length + height / 2) - height / 2,
+        1,
+        canvasSize.height - height - 1,
+      ),
+      width,
+      height,
+    })),
+  );
+}
+
+function getCost(
+  box: Box,
+  { anchor, otherRegionBoxes }: Caption,
+  obstacles: readonly Box[],
+): number {
+  const center = getCenter(box);
+  const getCoveredArea = (boxes: readonly Box[]): number =>
+    sumBy(boxes, (other) => getOverlapArea(box, other));
+  return (
+    COSTS.obstacle * getCoveredArea(obstacles) +
+    COSTS.otherRegion * getCoveredArea(otherRegionBoxes) +
+    COSTS.distance * Math.hypot(center.x - anchor.x, center.y - anchor.y)
+  );
+}
+
+/** Places each caption near its anchor, clear of anchors, other captions and other regions. */
 export function layOutCaptions(
   captions: readonly Caption[],
   canvasSize: Size,
-  obstacles: readonly Box[],
 ): (Caption & { box: Box })[] {
-  const occupiedBoxes = [
-    ...obstacles,
-    ...captions.map(({ anchor }) => createCenteredBox(anchor, 10)),
-  ];
-  return captions.map((caption) => {
-    const width = Math.min(
-      canvasSize.width - 2,
-      estimateTextWidth(caption.text, CAPTION_FONT_SIZE) / 0.9 + 4,
+  const obstacles = captions.map(({ anchor }) => createCenteredBox(anchor, ANCHOR_SIZE));
+  return captions.flatMap((caption) => {
+    const box = minBy(listCandidateBoxes(caption, canvasSize), (candidate) =>
+      getCost(candidate, caption, obstacles),
     );
-    const x = clamp(caption.anchor.x - width / 2, 1, canvasSize.width - width - 1);
-    const preferredBox = { x, y: caption.anchor.y + 9, width, height: CAPTION_HEIGHT };
-    const freeBoxes = range(1, Math.ceil(canvasSize.height - CAPTION_HEIGHT), 2)
-      .map((y) => ({ ...preferredBox, y }))
-      .filter(
-        (candidate) => !occupiedBoxes.some((occupied) => areBoxesOverlapping(candidate, occupied)),
-      );
-    const box = minBy(freeBoxes, ({ y }) => Math.abs(y - preferredBox.y)) ?? preferredBox;
-    occupiedBoxes.push(box);
+    if (!box) return [];
+    obstacles.push(insetBox(box, -2));
     return { ...caption, box };
   });
 }

@@ -16,7 +16,7 @@ export interface RegionLayerProps {
   selection: RegionSelection;
 }
 
-/** Highlights selected outlines and handles presses that hit an outline beside its checkbox. */
+/** Draws the outlines and handles presses that hit an outline beside its checkbox. */
 export function OutlineLayer({ regions, canvasSize, selection }: RegionLayerProps): ReactElement {
   const playTapHaptic = useTapHaptic();
 
@@ -45,6 +45,22 @@ export function OutlineLayer({ regions, canvasSize, selection }: RegionLayerProp
       style={StyleSheet.absoluteFill}
     >
       <SvgLayer {...canvasSize}>
+        {regions.map(
+          ({ outline, isFramed }, index) =>
+            outline !== undefined &&
+            !isFramed &&
+            !selection.isDisabled && (
+              <G key={index} fill="none" opacity={0.6}>
+                <Path d={outline} stroke={FIGURE_COLORS.white} strokeWidth={1.3} />
+                <Path
+                  d={outline}
+                  stroke={FIGURE_COLORS.outline}
+                  strokeWidth={1.3}
+                  strokeDasharray="4 3"
+                />
+              </G>
+            ),
+        )}
         {regions.map(
           ({ outline }, index) =>
             outline !== undefined &&

@@ -78,6 +78,9 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: FIGURE_COLORS.outline,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: FIGURE_COLORS.white,
     opacity: 0.65,
   },
   ring: {

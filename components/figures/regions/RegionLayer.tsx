@@ -14,7 +14,10 @@ export function RegionLayer({ regions, canvasSize, selection }: RegionLayerProps
         <OutlineLayer regions={regions} canvasSize={canvasSize} selection={selection} />
       )}
       {regions.map((region, index) => {
-        const largerRegions = regions.filter(({ box }) => getArea(box) > getArea(region.box));
+        const box = getTargetBox(region);
+        const largerRegions = regions.filter(
+          (other) => getArea(getTargetBox(other)) > getArea(box),
+        );
         const rectangularVariant = region.isFramed ? 'framed' : 'hinted';
         return (
           <RegionCheckbox
@@ -23,10 +26,7 @@ export function RegionLayer({ regions, canvasSize, selection }: RegionLayerProps
             label={region.label}
             selection={selection}
             variant={region.outline === undefined ? rectangularVariant : 'outlined'}
-            style={[
-              createBoxStyle(getTargetBox(region), canvasSize),
-              { zIndex: largerRegions.length },
-            ]}
+            style={[createBoxStyle(box, canvasSize), { zIndex: largerRegions.length }]}
           />
         );
       })}

@@ -9,13 +9,21 @@ import { listLedgerSteps } from './stems';
 
 const OPEN_HEADS: Record<number, string> = { 1: NOTE_HEADS.whole, 2: NOTE_HEADS.half };
 
+interface NoteSymbolProps {
+  note: PlacedNote;
+  isOnRhythmLine: boolean;
+}
+
 /** A rest, or a note head with its ledger lines and accidental. */
-export function NoteSymbol({ note }: { note: PlacedNote }): ReactElement {
+export function NoteSymbol({ note, isOnRhythmLine }: NoteSymbolProps): ReactElement {
   const { kind, denominator, step, accidental, isDotted, x } = note;
+  // A whole rest hangs from the fourth line, or from the only line that there is.
+  const isHangingFromRhythmLine = isOnRhythmLine && kind === 'rest' && denominator === 1;
+  const y = (isHangingFromRhythmLine ? 2 : -step) * STEP_HEIGHT;
   const paths =
     kind === 'rest' ? RESTS[denominator] : [OPEN_HEADS[denominator] ?? NOTE_HEADS.filled];
   return (
-    <G transform={`translate(${x} ${-step * STEP_HEIGHT})`}>
+    <G transform={`translate(${x} ${y})`}>
       {listLedgerSteps(step).map((ledgerStep) => (
         <Path
           key={ledgerStep}

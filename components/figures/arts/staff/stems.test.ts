@@ -17,6 +17,10 @@ test('takes the direction of a beam from the note farthest from the middle line'
   expect(buildStemGroups('C5/8 D4/8')[0].isUp).toBe(true);
 });
 
+test('extends the stem of a high note to the middle line', () => {
+  expect(buildStemGroups('E6')[0].stems[0].tipY).toBe(0);
+});
+
 test('gives whole notes and rests no stem', () => {
   expect(buildStemGroups('C4/1 r/8')).toEqual([]);
 });

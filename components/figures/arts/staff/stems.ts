@@ -50,10 +50,13 @@ function createStemGroup(notes: NoteGroup): StemGroup {
           -MAX_BEAM_SLOPE,
           MAX_BEAM_SLOPE,
         );
-  const intercepts = notes.map(({ step, x }) => -step * STEP_HEIGHT - slope * x);
-  const beamIntercept = isUp
-    ? Math.min(...intercepts) - STEM_LENGTH
-    : Math.max(...intercepts) + STEM_LENGTH;
+  // Each stem has its full length and reaches at least the middle line.
+  const getOutermost = isUp ? Math.min : Math.max;
+  const intercepts = notes.map(
+    ({ step, x }) =>
+      getOutermost(0, -step * STEP_HEIGHT + (isUp ? -STEM_LENGTH : STEM_LENGTH)) - slope * x,
+  );
+  const beamIntercept = getOutermost(...intercepts);
   return {
     isUp,
     stems: notes.map(({ x, step, denominator }) => ({
