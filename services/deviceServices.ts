@@ -12,6 +12,7 @@ import { BACKGROUND_SOUND_ASSET } from '@/assets/generated/contentAssets';
 import { createAssetContent } from './assetContent';
 import { createDeviceAudioOutput } from './audio/deviceAudioOutput';
 import { createDeviceConnectivity } from './deviceConnectivity';
+import { deviceSharing } from './deviceSharing';
 import type { Services } from './services';
 
 const ID_LENGTH = 21;
@@ -29,6 +30,7 @@ export function createDeviceServices(apiUrl: string): Services {
     connectivity: createDeviceConnectivity(apiUrl),
     http: createHttpClient(apiUrl),
     keyValueStorage: AsyncStorage,
+    sharing: deviceSharing,
     tokenStorage: SecureStore,
     subscribeToChanges: createChangeSubscriber(apiUrl),
     // Hermes has no `crypto.getRandomValues`, which nanoid uses by default.

@@ -6,6 +6,7 @@ import type { AudioOutput } from './audio/audioOutput';
 import type { BundledContent } from './bundledContent';
 import type { Connectivity } from './connectivity';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
 /** The app's collaborators. An entry point passes them to `<App>`. */
@@ -15,6 +16,7 @@ export interface Services {
   connectivity: Connectivity;
   http: AxiosInstance;
   keyValueStorage: KeyValueStorage;
+  sharing: Sharing;
   tokenStorage: TokenStorage;
   subscribeToChanges: SubscribeToChanges;
   createId(): string;

@@ -48,6 +48,11 @@ export function createTestServices(overrides = {}) {
     connectivity: createStore(() => ({ isOnline: true })),
     http: createUnreachableHttpClient(),
     keyValueStorage: createMemoryStorage(),
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareJsonFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(),
+    },
     tokenStorage: createMemoryTokenStorage(),
     subscribeToChanges: () => () => {},
     createId: createTestId,

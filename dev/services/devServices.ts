@@ -8,6 +8,8 @@ import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
 import type { TokenStorage } from '@/services/tokenStorage';
 
+import { browserSharing } from './browserSharing';
+
 const DEV_SERVER_PORT = 5050;
 
 /** The browser has no keychain. */
@@ -36,6 +38,7 @@ export function createDevServices(): Services {
   return {
     ...services,
     bundledContent: createAssetContent(fetchAssetText),
+    sharing: browserSharing,
     tokenStorage: browserTokenStorage,
   };
 }

@@ -5,3 +5,5 @@ export { adultCheck } from './adultCheck';
 export { pseudonyms } from './pseudonyms';
 export { profiles } from './profiles';
 export { child } from './child';
+export { apiErrors } from './apiErrors';
+export { auth } from './auth';

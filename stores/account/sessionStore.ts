@@ -28,7 +28,7 @@ export interface SessionStore extends ReadonlyStore<SessionState> {
 }
 
 export function createSessionStore(
-  { http, keyValueStorage, tokenStorage }: Services,
+  { http, keyValueStorage, sharing, tokenStorage }: Services,
   role: Schemas['Role'],
 ): SessionStore {
   const tokenKey = `token.${role}`;
@@ -75,6 +75,7 @@ export function createSessionStore(
     async clearSession() {
       await update(() => SIGNED_OUT);
       await tokenStorage.deleteItemAsync(tokenKey);
+      sharing.deleteSharedFiles();
     },
   };
 }

@@ -1,0 +1,52 @@
+export const auth = {
+  fields: {
+    email: 'E-Mail-Adresse',
+    password: 'Passwort',
+    currentPassword: 'Aktuelles Passwort',
+    newPassword: 'Neues Passwort',
+    passwordHint: 'Mindestens {{min}} Zeichen',
+    resetCode: 'Code aus der E-Mail',
+  },
+  validation: {
+    email: 'Bitte geben Sie eine Adresse wie name@beispiel.de ein.',
+    passwordRequired: 'Bitte geben Sie Ihr Passwort ein.',
+    passwordTooShort: 'Das Passwort braucht mindestens {{min}} Zeichen.',
+    passwordTooLong: 'Das Passwort darf höchstens {{max}} Zeichen haben.',
+    resetCode: 'Der Code hat {{length}} Ziffern.',
+  },
+  titles: { parent: 'Ihr Familienkonto', teacher: 'Für Lehrkräfte' },
+  mode: 'Anmelden oder registrieren',
+  modes: { signIn: 'Anmelden', register: 'Registrieren' },
+  submit: { signIn: 'Anmelden', register: 'Konto erstellen' },
+  privacy: 'Wir speichern Ihre Adresse nicht im Klartext und senden keine Werbung.',
+  reset: {
+    link: 'Passwort vergessen?',
+    requestTitle: 'Passwort vergessen',
+    requestMessage: 'Wir senden Ihnen einen Code, mit dem Sie ein neues Passwort festlegen.',
+    sendCode: 'Code senden',
+    hasCode: 'Ich habe schon einen Code',
+    confirmTitle: 'Schauen Sie in Ihr Postfach',
+    confirmMessage:
+      'Wenn es zu {{email}} ein Konto gibt, finden Sie dort einen Code. Er gilt 15 Minuten.',
+    confirm: 'Speichern und anmelden',
+    resend: 'Neuen Code senden',
+    resent: 'Neuer Code angefordert',
+  },
+  changePassword: {
+    title: 'Passwort ändern',
+    description: 'Meldet andere Geräte ab',
+    done: 'Passwort geändert',
+  },
+  export: { title: 'Daten exportieren', description: 'Alle Daten des Kontos als Datei' },
+  deletion: {
+    title: 'Konto und alle Daten löschen',
+    keyword: 'LÖSCHEN',
+    prompt: 'Zur Bestätigung „{{keyword}}“ eingeben',
+    confirm: 'Endgültig löschen',
+  },
+  language: { title: 'Sprache', device: 'Gerät', de: 'Deutsch', en: 'English' },
+  query: {
+    offline: 'Sobald Sie wieder online sind, geht es hier von selbst weiter.',
+    stale: 'Sie sehen den zuletzt geladenen Stand.',
+  },
+};
