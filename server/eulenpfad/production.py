@@ -3,13 +3,13 @@
 from typing import Literal
 
 from apiflask import APIFlask
-from flask_mail import Mail
 from limits.storage import RedisStorage
 from pydantic import RedisDsn, SecretStr, ValidationError
 
 from eulenpfad.collaborators import Collaborators
 from eulenpfad.config import Settings
 from eulenpfad.factory import create_app
+from eulenpfad.mail import VerifyingMail
 
 REDIS_TIMEOUT_SECONDS = 3
 
@@ -49,7 +49,7 @@ def load_settings() -> ProductionSettings:
 def create_production_app() -> APIFlask:
     settings = load_settings()
     redis_url = str(settings.redis_url)
-    mail = Mail()
+    mail = VerifyingMail()
     collaborators = Collaborators(
         mailer=mail,
         receipt_verifier=NoVendorReceiptVerifier(),

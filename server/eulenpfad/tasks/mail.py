@@ -1,5 +1,4 @@
 from celery import shared_task
-from celery.exceptions import SoftTimeLimitExceeded
 
 from eulenpfad.collaborators import get_collaborators
 from eulenpfad.database import db
@@ -11,7 +10,7 @@ class MailDeliveryError(Exception):
     """Replaces an SMTP error in logs, because the original can quote the recipient's address."""
 
 
-@shared_task(autoretry_for=(MailDeliveryError,), max_retries=8, retry_backoff=2, soft_time_limit=30)
+@shared_task(autoretry_for=(MailDeliveryError,), max_retries=8, retry_backoff=2)
 def send_reset_code(email: str, role: str, language: str) -> None:
     """Mail a new code if the account exists. The lookup is here so that no request reveals it."""
     account = accounts.find_account(email, Role(role))
@@ -22,7 +21,7 @@ def send_reset_code(email: str, role: str, language: str) -> None:
     message = password_resets.build_reset_mail(email, code, Language(language))
     try:
         get_collaborators().mailer.send(message)
-    except (OSError, SoftTimeLimitExceeded) as error:
+    except OSError as error:
         raise MailDeliveryError(type(error).__name__) from None
 
 
