@@ -11,6 +11,7 @@ import {
 } from './shared/calculations';
 import { selectDistractors, splitTensAndOnes } from './shared/numbers';
 import { explainCalculation } from './shared/strategies';
+import { formatAccusativeCount } from './shared/wording';
 
 /** Adds or removes base-ten blocks. `ranges.right` holds either ones or whole tens. */
 export default defineGenerator({
@@ -18,7 +19,10 @@ export default defineGenerator({
   generateExercise({ ranges }, random) {
     const calculation = drawCalculation(ranges, random);
     const { left, operator, right, result } = calculation;
-    const blocks = right < 10 ? `${right} Einer` : `${right / 10} Zehner`;
+    const blocks =
+      right < 10
+        ? formatAccusativeCount(right, 'Einer')
+        : formatAccusativeCount(right / 10, 'Zehner');
     const action =
       operator === '+' ? `Lege in Gedanken ${blocks} dazu.` : `Nimm in Gedanken ${blocks} weg.`;
     const placeValueError = createCalculation(left, operator, right < 10 ? right * 10 : right / 10);

@@ -19,7 +19,7 @@ export default defineGenerator({
     const centPieces = drawPurse(centPurse, random);
     const cents = [...euroPieces, ...centPieces];
     const total = sumNumbers(cents);
-    const euroError = Math.min(...euroPieces);
+    const euroError = Math.min(...euroPieces) * random.pickItem([-1, 1]);
     const centError = Math.min(...centPieces) * random.pickItem([-1, 1]);
     return {
       id: cents.join('-'),
@@ -27,7 +27,7 @@ export default defineGenerator({
       prompt: 'Wie viele Euro und Cent sind das?',
       figure: { type: 'money', cents: random.shuffleItems(cents) },
       correct: formatMoney(total),
-      wrong: [total - euroError, total + centError, total - euroError + centError].map(formatMoney),
+      wrong: [total + euroError, total + centError, total + euroError + centError].map(formatMoney),
       help: [
         'Zähle Euro und Cent getrennt.',
         {

@@ -4,6 +4,7 @@ import { defineGenerator } from '@/content/source/generator';
 
 import { convertToUnit, denominationsSchema, describePurse, formatMoney } from './shared/money';
 import { sumNumbers } from './shared/numbers';
+import { formatList } from './shared/wording';
 
 export default defineGenerator({
   parameters: z.strictObject({
@@ -33,7 +34,7 @@ export default defineGenerator({
         `Nimm zuerst ${formatMoney(highestPiece)}. Wie viel fehlt dann noch?`,
       ],
       solution: [
-        'Beginne mit dem größten passenden Wert. So geht es zum Beispiel:',
+        `Nimm zum Beispiel ${formatList(payment.map(formatMoney))}.`,
         ...describePurse(payment),
         `Das sind genau **${price}**.`,
       ],

@@ -4,6 +4,7 @@ import { defineGenerator } from '@/content/source/generator';
 
 import { createTensTask } from './shared/explanation';
 import { drawNumber, rangeSchema } from './shared/ranges';
+import { formatAccusativeCount } from './shared/wording';
 
 const DISPLAY_HINTS = {
   blocks: 'Jede Stange ist ein Zehner. Jeder kleine Würfel ist ein Einer.',
@@ -34,7 +35,7 @@ export default defineGenerator({
         DISPLAY_HINTS[parameters.display],
         ones > 9
           ? `Hier liegen ${ones} Einer. Tausche 10 davon gegen einen Zehner.`
-          : `Du siehst ${tens} Zehner, also ${tens * 10}. Nimm die Einer dazu.`,
+          : `Du siehst ${formatAccusativeCount(tens, 'Zehner')}, also ${tens * 10}. Nimm die Einer dazu.`,
       ],
       solution: [
         `Hier liegen ${tens} Zehner und ${ones} Einer.`,

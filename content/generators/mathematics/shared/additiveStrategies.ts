@@ -23,7 +23,7 @@ import {
   createQuantityFigure,
 } from './figures';
 import { roundDown, splitByPlaceValue } from './numbers';
-import { formatList, formatTensAndOnes } from './wording';
+import { formatAccusativeCount, formatList, formatTensAndOnes } from './wording';
 
 function explainWithCounters(calculation: Calculation): Explanation {
   const { left, operator, right } = calculation;
@@ -104,8 +104,8 @@ function explainAppendedOnes(calculation: Calculation): Explanation {
   const figure = createQuantityFigure(result);
   return {
     help: [
-      `Die ${left} hat ${left / 10} Zehner und noch keine Einer.`,
-      { text: `Lege ${right} Einer dazu.`, figure },
+      `Die ${left} hat ${formatAccusativeCount(left / 10, 'Zehner')} und noch keine Einer.`,
+      { text: `Lege ${formatAccusativeCount(right, 'Einer')} dazu.`, figure },
     ],
     solution: [`Zusammen sind es ${formatTensAndOnes(result)}.`, formatSolvedEquation(calculation)],
     solutionFigure: figure,
@@ -118,10 +118,15 @@ function explainWholeTens(calculation: Calculation): Explanation {
   const { left, operator, right } = calculation;
   const tens = createCalculation(Math.floor(left / 10), operator, right / 10);
   const action =
-    operator === '+' ? `Lege ${tens.right} Zehner dazu.` : `Nimm ${tens.right} Zehner weg.`;
+    operator === '+'
+      ? `Lege ${formatAccusativeCount(tens.right, 'Zehner')} dazu.`
+      : `Nimm ${formatAccusativeCount(tens.right, 'Zehner')} weg.`;
   return {
     help: [
-      { text: `Die ${left} hat ${tens.left} Zehner.`, figure: createQuantityFigure(left) },
+      {
+        text: `Die ${left} hat ${formatAccusativeCount(tens.left, 'Zehner')}.`,
+        figure: createQuantityFigure(left),
+      },
       `${action} An der Einerstelle ändert sich nichts.`,
     ],
     solution: [
@@ -171,7 +176,7 @@ export function explainAdditiveCalculation(calculation: Calculation): Explanatio
   if (right < 10 && isCrossingTen(calculation))
     return explainViaAnchor(calculation, roundDown(max, 10));
   if (left < 10 && left < right) return explainBySwapping(calculation);
-  if (max <= 10 && min < 5 && max > 5) return explainViaAnchor(calculation, 5);
+  if (max <= 10 && min < 5 && max > 5 && right > 2) return explainViaAnchor(calculation, 5);
   if (max <= 10) return explainWithCounters(calculation);
   if (splitByPlaceValue(right).length > 1) return explainByPlaceValue(calculation);
   if (right >= 10) return explainWholeTens(calculation);

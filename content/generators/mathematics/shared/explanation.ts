@@ -95,7 +95,9 @@ export function createTensTask(
     figure: { type: 'baseTenBlocks', tens, ones },
     answer: tens,
     help: ['Jede Stange ist ein Zehner. Zähle nur die Stangen.'],
-    solution: [`Du siehst **${tens}** ${tens === 1 ? 'Zehnerstange' : 'Zehnerstangen'}.`],
+    solution: [
+      tens === 1 ? 'Du siehst **eine** Zehnerstange.' : `Du siehst **${tens}** Zehnerstangen.`,
+    ],
   };
 }
 

@@ -28,3 +28,8 @@ export function formatTensAndOnes(number: number): string {
 export function formatVerdict(isTrue: boolean): string {
   return isTrue ? 'Der Satz stimmt.' : 'Der Satz stimmt nicht.';
 }
+
+/** Gives "einen Zehner" or "3 Zehner", as the object of a sentence. */
+export function formatAccusativeCount(count: number, noun: 'Zehner' | 'Einer'): string {
+  return `${count === 1 ? 'einen' : count} ${noun}`;
+}

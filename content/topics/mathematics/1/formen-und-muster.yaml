@@ -22,11 +22,11 @@ generators:
   - name: completePattern
     difficulty: 1
     rows:
-      - unit: [&circle { label: Kreis, picture: yellow-circle }, &square { label: Quadrat, picture: blue-square }]
+      - unit: [&circle { label: Kreis, picture: yellow-circle }, &square { label: Quadrat, picture: shape-square }]
       - unit: [&star { label: Stern, picture: star }, &heart { label: Herz, picture: red-heart }]
       - unit: [&apple { label: Apfel, picture: red-apple }, &banana { label: Banane, picture: banana }]
         gapPosition: 7
-      - unit: [&triangle { label: Dreieck, picture: red-triangle }, *circle]
+      - unit: [&triangle { label: Dreieck, picture: shape-triangle }, *circle]
         gapPosition: 5
   - name: continuePattern
     difficulty: 1
@@ -108,9 +108,9 @@ exercises:
     difficulty: 1
     format: matchPairs
     prompt: Verbinde jedes Ding mit seiner Form.
-    pairs: [[(Keks) @cookie, (Kreis) @yellow-circle], [(Fenster) @window, (Viereck) @blue-square], [(Schild) @sign-danger, (Dreieck) @red-triangle]]
+    pairs: [[(Keks) @cookie, (Kreis) @yellow-circle], [(Tür) @door, (Viereck) @shape-square], [(Schild) @sign-danger, (Dreieck) @shape-triangle]]
     help: [Schau nur auf den äußeren Rand., Beginne mit dem runden Ding. Zähle bei den anderen die Ecken.]
-    solution: [Der Keks ist rund wie ein **Kreis**., Das Fenster ist ein **Viereck**. Das Schild ist ein **Dreieck**.]
+    solution: [Der Keks ist rund wie ein **Kreis**., Die Tür ist ein **Viereck**. Das Schild ist ein **Dreieck**.]
     altRoute: form-ohne-ecken
   - id: viereck-hoeren
     difficulty: 1
@@ -139,8 +139,8 @@ exercises:
     prompt: Welche Form hat der Rand des Schildes? Sortiere.
     groups:
       - { category: Kreis @yellow-circle, items: [(Radweg) @sign-bike-path, (Gehweg) @sign-footpath] }
-      - { category: Dreieck @red-triangle, items: [(Baustelle) @sign-roadworks, (Vorfahrt gewähren) @sign-yield] }
-      - { category: Viereck @blue-square, items: [(Sackgasse) @sign-dead-end, (Erste Hilfe) @sign-first-aid] }
+      - { category: Dreieck @shape-triangle, items: [(Baustelle) @sign-roadworks, (Vorfahrt gewähren) @sign-yield] }
+      - { category: Viereck @shape-square, items: [(Sackgasse) @sign-dead-end, (Erste Hilfe) @sign-first-aid] }
     help: [Das Bild auf dem Schild ist egal., Zähle die Ecken. Ein Schild steht auf der Spitze.]
     solution: [Zwei Schilder haben keine Ecken. Sie sind **Kreise**., Die Schilder mit rotem Rand sind **Dreiecke**., Die beiden anderen sind **Vierecke**.]
     altRoute: gedrehtes-dreieck
@@ -177,7 +177,7 @@ exercises:
     format: multipleChoice
     prompt: Welche Formen findest du in diesem Haus?
     figure: { type: drawing, label: Haus aus Formen, width: 300, height: 160, svg: '<path d="M90 68L150 8L210 68Z" fill="#E5533D"/><rect x="105" y="68" width="90" height="86" fill="#FFD466"/><rect x="155" y="104" width="26" height="50" fill="#8A5A36"/><rect x="116" y="84" width="26" height="26" fill="#3B78CE"/>' }
-    correct: [Dreieck @red-triangle, Viereck @blue-square]
+    correct: [Dreieck @shape-triangle, Viereck @shape-square]
     wrong: [Kreis @yellow-circle, Stern @star]
     help: [Schau dir zuerst das Dach an., 'Welche Form haben Wand, Tür und Fenster?']
     solution: [Das Dach ist ein **Dreieck**., 'Wand, Tür und Fenster sind **Vierecke**.']

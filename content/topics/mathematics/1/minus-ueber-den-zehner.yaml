@@ -72,8 +72,8 @@ exercises:
   - id: aufzug-abwaerts
     difficulty: 2
     format: clozeSelect
-    prompt: Der Aufzug fährt 6 Stockwerke abwärts. Ergänze die Rechnung.
-    figure: { type: text, picture: office-building, isSpoken: true, text: Er startet im Stockwerk 15. }
+    prompt: Wo hält der Aufzug? Ergänze die Rechnung.
+    figure: { type: text, picture: office-building, isSpoken: true, text: Der Aufzug startet im Stockwerk 15 und fährt 6 Stockwerke abwärts. }
     text: 15 _ 6 = _
     gaps: [[−, +], [9, 11, 8]]
     help: ['Werden die Nummern nach unten größer oder kleiner?', Fahre zuerst bis zum Stockwerk 10.]

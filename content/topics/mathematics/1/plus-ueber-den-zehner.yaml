@@ -40,7 +40,7 @@ exercises:
   - id: eierkarton-fuellen
     difficulty: 1
     format: singleChoice
-    prompt: 10 Eier passen in den Karton. Wie viele bleiben übrig?
+    prompt: Du packst 10 Eier ein. Wie viele bleiben übrig?
     figure: { type: pictureGroups, label: Eier, groups: [{ picture: egg, count: 9 }, { picture: egg, count: 4 }] }
     correct: 3
     wrong: [4, 1]

@@ -108,7 +108,7 @@ exercises:
     prompt: 4 Katzen spielen. 2 kommen dazu. Wie viele sind es?
     figure: { type: pictureGroups, label: Katzen, groups: [{ picture: cat, count: 4 }, { picture: black-cat, count: 2 }] }
     answer: 6
-    help: [Es werden mehr Katzen., Zähle nach der 4 mit den schwarzen Katzen weiter.]
+    help: [Es werden mehr Katzen., Zähle nach der 4 in der zweiten Gruppe weiter.]
     solution: [4 + 2 = 6, Jetzt sind es **6** Katzen.]
     altRoute: dazukommen
   - id: affe-frisst-bananen

@@ -1,6 +1,6 @@
 title: Einmaleins
 order: 6
-picture: multiply
+picture: chocolate-bar
 competenceArea: Zahl und Operation
 prerequisites: [mathematics-2-malnehmen-verstehen]
 generators:

@@ -123,7 +123,7 @@ exercises:
     prompt: Wie viele Ecken hat ein Würfel?
     figure: { type: shapes, shapes: [{ shape: cube, color: blue }] }
     answer: 8
-    help: [Zähle zuerst die Ecken der oberen Fläche., Unten sind genauso viele. Eine davon ist im Bild verdeckt.]
+    help: [Zähle zuerst die Ecken der oberen Fläche., Unten sind genauso viele. Eine davon liegt hinten an den gestrichelten Linien.]
     solution: [Oben sind 4 Ecken und unten auch., 4 + 4 = **8**]
     altRoute: ecken-des-quadrats
   - id: flaechen-des-quaders
@@ -133,9 +133,9 @@ exercises:
     figure: { type: shapes, shapes: [{ shape: cuboid, color: orange }] }
     correct: 6
     wrong: [3, 4, 8]
-    help: [Im Bild siehst du nicht alle Flächen., Zu jeder sichtbaren Fläche gehört eine verdeckte gegenüber.]
+    help: [Denke auch an die Flächen hinten und unten., Jeder Fläche liegt eine andere gegenüber. Zähle immer zwei zusammen.]
     solution: ['Die Flächen liegen oben und unten, vorn und hinten, links und rechts.', 2 + 2 + 2 = **6**]
-    altRoute: { format: numberInput, prompt: 'Wie viele Flächen kannst du im Bild sehen?', figure: { type: shapes, shapes: [{ shape: cuboid, color: orange }] }, answer: 3, help: [Jede Fläche ist etwas anders getönt.], solution: [Du siehst **3** Flächen. Die anderen sind verdeckt.] }
+    altRoute: { format: numberInput, prompt: 'Wie viele Flächen dieses Pakets kannst du sehen?', figure: (Paket) @package, answer: 3, help: [Das Klebeband zählt nicht als Fläche.], solution: [Du siehst **3** Flächen. Die anderen sind verdeckt.] }
   - id: abdruck-im-sand
     difficulty: 2
     format: clozeSelect

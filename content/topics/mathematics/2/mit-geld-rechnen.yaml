@@ -53,7 +53,7 @@ generators:
     difficulty: 3
     count: 5
     parameters:
-      euroPurse: { denominations: [100, 200, 500, 1000, 2000, 5000], pieceCount: 4, maxCents: 9900 }
+      euroPurse: { denominations: [100, 200, 500, 1000, 2000, 5000], pieceCount: 4, maxCents: 7900 }
       centPurse: { denominations: [2, 5, 10, 20, 50], pieceCount: 3, maxCents: 79 }
   - name: calculateChange
     difficulty: 3

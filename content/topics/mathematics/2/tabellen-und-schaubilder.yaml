@@ -11,7 +11,7 @@ generators:
         chart: &pets
           title: Unsere Haustiere
           display: barChart
-          entries: [{ label: Hunde, picture: dog, value: 5 }, { label: Katzen, picture: cat, value: 7 }, { label: Kaninchen, picture: rabbit, value: 3 }]
+          entries: [{ label: Hunde, picture: dog-face, value: 5 }, { label: Katzen, picture: cat-face, value: 7 }, { label: Kaninchen, picture: rabbit-face, value: 3 }]
       - label: Birnen
         chart: &fruit
           title: Im Obstkorb

@@ -1,6 +1,6 @@
 title: Teilen
 order: 7
-picture: divide
+picture: pizza
 competenceArea: Zahl und Operation
 prerequisites: [mathematics-2-einmaleins]
 generators:

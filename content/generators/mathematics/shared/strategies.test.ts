@@ -1,0 +1,57 @@
+import { createCalculation } from './calculations';
+import { explainCalculation, explainDistance } from './strategies';
+
+describe('explainCalculation', () => {
+  it('splits a one-digit summand at the next multiple of ten', () => {
+    const { solution } = explainCalculation(createCalculation(38, '+', 7));
+
+    expect(solution).toEqual([
+      'Zerlege die 7 in 2 und 5.',
+      'Bis zum Zehner: 38 + 2 = 40',
+      'Dann der Rest: 40 + 5 = **45**',
+    ]);
+  });
+
+  it('subtracts a two-digit operand by place value', () => {
+    const { solution } = explainCalculation(createCalculation(62, '−', 35));
+
+    expect(solution).toEqual(['Zerlege die 35 in 30 und 5.', '62 − 30 = 32', '32 − 5 = **27**']);
+  });
+
+  it('derives a subtraction from a multiple of ten from the one with 10', () => {
+    const { altRoute } = explainCalculation(createCalculation(40, '−', 3));
+
+    expect(altRoute).toMatchObject({ equation: '10 − 3 = _', answer: 7 });
+  });
+
+  it('swaps the summands when the first is a smaller one-digit number', () => {
+    const { help } = explainCalculation(createCalculation(2, '+', 7));
+
+    expect(help[0]).toBe('Rechne die Tauschaufgabe 7 + 2.');
+  });
+
+  it('derives a product with the factor 9 from the core fact with 10', () => {
+    const { altRoute } = explainCalculation(createCalculation(9, '·', 7));
+
+    expect(altRoute).toMatchObject({ equation: '10 · 7 = _', answer: 70 });
+  });
+
+  it('explains a quotient by its inverse product', () => {
+    const { solution } = explainCalculation(createCalculation(15, ':', 5));
+
+    expect(solution).toEqual(['Die Umkehraufgabe: 3 · 5 = 15', '15 : 5 = **3**']);
+  });
+});
+
+describe('explainDistance', () => {
+  it('adds the two jumps around a multiple of ten', () => {
+    expect(explainDistance(37, 81).solution).toContain('Beide Sprünge: 3 + 41 = 44');
+  });
+
+  it('has no second jump when the end is the next multiple of ten', () => {
+    expect(explainDistance(37, 40).solution).toEqual([
+      'Gehe von 37 aus weiter: 38, 39, 40.',
+      '37 + **3** = 40',
+    ]);
+  });
+});
