@@ -1,6 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AccountScreen } from '../screens/parent/AccountScreen';
+import { ClassLinksScreen } from '../screens/parent/ClassLinksScreen';
+import { CreditsScreen } from '../screens/parent/CreditsScreen';
+import { FamilySignInScreen } from '../screens/parent/FamilySignInScreen';
+import { JoinClassScreen } from '../screens/parent/JoinClassScreen';
+import { PrivacyScreen } from '../screens/parent/PrivacyScreen';
+import { ProgressScreen } from '../screens/parent/ProgressScreen';
+import { SubjectProgressScreen } from '../screens/parent/SubjectProgressScreen';
 import { ParentHomeScreen } from '../screens/parent/ParentHomeScreen';
 import { ProfileEditorScreen } from '../screens/parent/ProfileEditorScreen';
 import { ProfilesScreen } from '../screens/parent/ProfilesScreen';
@@ -18,6 +26,14 @@ export function ParentNavigator({ navigation }: RootScreenProps<'Parent'>): Reac
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="Profiles" component={ProfilesScreen} />
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="SubjectProgress" component={SubjectProgressScreen} />
+        <Stack.Screen name="ClassLinks" component={ClassLinksScreen} />
+        <Stack.Screen name="JoinClass" component={JoinClassScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="FamilySignIn" component={FamilySignInScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>
     </AdultGate>
   );

@@ -29,6 +29,14 @@ export type ParentRoutes = {
   ParentHome: undefined;
   Profiles: undefined;
   ProfileEditor: { profileId: string } | undefined;
+  Progress: undefined;
+  SubjectProgress: { profileId: string; subject: Subject };
+  ClassLinks: undefined;
+  JoinClass: undefined;
+  Account: undefined;
+  FamilySignIn: undefined;
+  Privacy: undefined;
+  Credits: undefined;
   Downloads: undefined;
   Subscription: undefined;
 };

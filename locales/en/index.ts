@@ -7,3 +7,7 @@ export { profiles } from './profiles';
 export { child } from './child';
 export { apiErrors } from './apiErrors';
 export { auth } from './auth';
+export { progress } from './progress';
+export { classLinks } from './classLinks';
+export { familyAccount } from './familyAccount';
+export { about } from './about';

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
+import { AccountRow, ClassLinksRow, ProgressRow } from '@/components/parent/homeRows';
+import { PrivacyCard } from '@/components/parent/PrivacyCard';
+import { SessionNotice } from '@/components/parent/SessionNotice';
 import { MAX_PROFILE_COUNT } from '@/domain/profile';
 import { useProfiles } from '@/hooks/useProfiles';
 
@@ -14,12 +17,17 @@ export function ParentHomeScreen({ navigation }: ParentScreenProps<'ParentHome'>
 
   return (
     <Screen title={t('parentArea')} onBack={navigation.goBack}>
+      <SessionNotice onOpenAccount={() => navigation.navigate('Account')} />
       <ListRow
         icon="people-outline"
         title={t('title')}
         description={t('profileCount', { current: profiles.length, max: MAX_PROFILE_COUNT })}
         onPress={() => navigation.navigate('Profiles')}
       />
+      <ProgressRow onPress={() => navigation.navigate('Progress')} />
+      <ClassLinksRow onPress={() => navigation.navigate('ClassLinks')} />
+      <AccountRow onPress={() => navigation.navigate('Account')} />
+      <PrivacyCard onPress={() => navigation.navigate('Privacy')} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
-import { OwlMessage } from '@/components/owl/OwlMessage';
+import { NoProfileMessage } from '@/components/parent/NoProfileMessage';
 import { Avatar } from '@/components/pictures/Avatar';
 import { type ChildProfile, MAX_PROFILE_COUNT } from '@/domain/profile';
 import { useProfiles } from '@/hooks/useProfiles';
@@ -52,9 +52,7 @@ export function ProfilesScreen({ navigation }: ParentScreenProps<'Profiles'>): R
 
   return (
     <Screen title={t('title')} onBack={navigation.goBack} footer={footer}>
-      {profiles.length === 0 && (
-        <OwlMessage pose="waving" title={t('empty.title')} description={t('empty.description')} />
-      )}
+      {profiles.length === 0 && <NoProfileMessage />}
       {profiles.map((profile) => (
         <ListRow
           key={profile.id}

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/common/Screen';
+import { OwlMessage } from '@/components/owl/OwlMessage';
+import { DueReviews } from '@/components/parent/DueReviews';
+import { HelpAdvice } from '@/components/parent/HelpAdvice';
+import { NoProfileMessage } from '@/components/parent/NoProfileMessage';
+import { ProfileSelector } from '@/components/parent/ProfileSelector';
+import { SectionCard } from '@/components/parent/SectionCard';
+import { SubjectMasteryRow } from '@/components/parent/SubjectMasteryRow';
+import { WeekChart } from '@/components/parent/WeekChart';
+import { formatLocalDate } from '@/domain/dates';
+import { getAverageMastery } from '@/domain/progress/summary';
+import { type Subject, SUBJECTS } from '@/domain/subjects';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useClockValue } from '@/hooks/useClockValue';
+import { useProfiles } from '@/hooks/useProfiles';
+import { useProgress } from '@/hooks/useProgress';
+
+import type { ParentScreenProps } from '../../navigation/routes';
+
+interface ProfileProgressProps {
+  profileId: string;
+  onOpenSubject: (subject: Subject) => void;
+}
+
+function ProfileProgress({ profileId, onOpenSubject }: ProfileProgressProps): ReactElement {
+  const { t } = useTranslation('progress');
+  const { topics } = useCatalog();
+  const progress = useProgress(profileId);
+  const today = useClockValue(formatLocalDate);
+
+  if (Object.keys(progress.topics).length === 0) {
+    return (
+      <OwlMessage pose="sleeping" title={t('empty.title')} description={t('empty.description')} />
+    );
+  }
+  return (
+    <>
+      <WeekChart progress={progress} today={today} />
+      <SectionCard title={t('bySubject')}>
+        {SUBJECTS.map((subject) => (
+          <SubjectMasteryRow
+            key={subject}
+            subject={subject}
+            mastery={getAverageMastery(
+              progress,
+              topics.filter((topic) => topic.subject === subject),
+            )}
+            onPress={() => onOpenSubject(subject)}
+          />
+        ))}
+      </SectionCard>
+      <DueReviews progress={progress} today={today} />
+      <HelpAdvice progress={progress} />
+    </>
+  );
+}
+
+export function ProgressScreen({ navigation }: ParentScreenProps<'Progress'>): ReactElement {
+  const { t } = useTranslation('progress');
+  const profiles = useProfiles();
+  const [selectedId, setSelectedId] = useState<string>();
+  const profileId = (profiles.find(({ id }) => id === selectedId) ?? profiles[0])?.id;
+
+  return (
+    <Screen title={t('title')} onBack={navigation.goBack}>
+      {profileId === undefined ? (
+        <NoProfileMessage onAdd={() => navigation.navigate('ProfileEditor')} />
+      ) : (
+        <>
+          <ProfileSelector value={profileId} onChange={setSelectedId} />
+          <ProfileProgress
+            profileId={profileId}
+            onOpenSubject={(subject) =>
+              navigation.navigate('SubjectProgress', { profileId, subject })
+            }
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import type { LocalDate } from '@/domain/dates';
+import type { Progress } from '@/domain/progress/progress';
+import { listWeekCounts } from '@/domain/progress/summary';
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/theme';
+
+import { SectionCard } from './SectionCard';
+
+const MAX_BAR_HEIGHT = 68;
+
+export function WeekChart({
+  progress,
+  today,
+}: {
+  progress: Progress;
+  today: LocalDate;
+}): ReactElement {
+  const { t } = useTranslation('progress');
+  const styles = useStyles(createStyles);
+  const days = listWeekCounts(progress, today);
+  const counts = days.map(({ attemptCount }) => attemptCount);
+  const maxCount = Math.max(...counts, 1);
+  const totalCount = counts.reduce((sum, count) => sum + count, 0);
+
+  return (
+    <SectionCard title={t('week')} detail={t('exerciseCount', { count: totalCount })}>
+      <View style={styles.chart}>
+        {days.map(({ date, attemptCount: count }) => (
+          <View
+            key={date}
+            accessible
+            role="img"
+            aria-label={`${dayjs(date).format('dddd')}: ${t('exerciseCount', { count })}`}
+            style={styles.day}
+          >
+            {count > 0 && (
+              <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+                {count}
+              </AppText>
+            )}
+            <View
+              style={[
+                styles.bar,
+                count > 0 && styles.filledBar,
+                { height: (MAX_BAR_HEIGHT * count) / maxCount },
+              ]}
+            />
+            <AppText
+              variant={date === today ? 'captionBold' : 'caption'}
+              color={date === today ? 'primary' : 'textSecondary'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {dayjs(date).format('dd')}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </SectionCard>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, minHeight: 48 },
+    day: { flex: 1, alignItems: 'center', gap: 2 },
+    bar: {
+      width: '100%',
+      maxWidth: 44,
+      minHeight: 4,
+      borderRadius: radii.sm,
+      backgroundColor: colors.surfaceMuted,
+    },
+    filledBar: { backgroundColor: colors.primary },
+  });

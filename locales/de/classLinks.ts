@@ -1,0 +1,34 @@
+export const classLinks = {
+  title: 'Klasse',
+  notLinked: 'Mit einer Schulklasse verbinden',
+  enterCode: 'Code eingeben',
+  signInFirst: 'Anmelden und Code eingeben',
+  empty: {
+    title: 'Noch keine Klasse verbunden',
+    description:
+      'Mit dem Code der Lehrkraft erscheinen ihre Aufgaben im Tagesplan Ihres Kindes. Das ist immer kostenlos.',
+  },
+  teacherView: 'Die Lehrkraft sieht nur den Tiernamen und ob eine ihrer Aufgaben erledigt ist.',
+  shownAs: 'In der Klasse: {{name}}',
+  assignmentCount_zero: 'Keine offene Aufgabe',
+  assignmentCount_one: '{{count}} offene Aufgabe',
+  assignmentCount_other: '{{count}} offene Aufgaben',
+  join: {
+    title: 'Klasse verbinden',
+    child: 'Welches Kind?',
+    code: 'Einladungscode',
+    hint: 'Die 6 Zeichen bekommen Sie von der Lehrkraft.',
+    submit: 'Verbinden',
+    length: 'Der Code hat genau 6 Zeichen.',
+    alphabet: 'Der Code enthält nur Buchstaben und Ziffern, aber nie O, I, 0 oder 1.',
+    done: 'Verbunden mit {{className}}',
+  },
+  unlink: {
+    action: 'Verbindung lösen',
+    title: 'Verbindung lösen?',
+    message:
+      '{{name}} verlässt „{{className}}“ und bekommt von dort keine Aufgaben mehr. Alle Sterne bleiben.',
+    confirm: 'Klasse verlassen',
+    done: 'Verbindung gelöst',
+  },
+};

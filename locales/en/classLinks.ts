@@ -1,0 +1,36 @@
+import type { classLinks as german } from '../de/classLinks';
+
+export const classLinks: typeof german = {
+  title: 'Class link',
+  notLinked: 'Link a child to a school class',
+  enterCode: 'Enter code',
+  signInFirst: 'Sign in and enter code',
+  empty: {
+    title: 'No class linked yet',
+    description:
+      'With the teacher’s code, assignments appear in your child’s daily plan. This is always free.',
+  },
+  teacherView: 'The teacher sees only the animal name and whether an assignment is finished.',
+  shownAs: 'In the class: {{name}}',
+  assignmentCount_zero: 'No open assignment',
+  assignmentCount_one: '{{count}} open assignment',
+  assignmentCount_other: '{{count}} open assignments',
+  join: {
+    title: 'Link a class',
+    child: 'Which child?',
+    code: 'Invitation code',
+    hint: 'The teacher gives you these 6 characters.',
+    submit: 'Link class',
+    length: 'The code has exactly 6 characters.',
+    alphabet: 'The code has only letters and digits, and never O, I, 0 or 1.',
+    done: 'Linked to {{className}}',
+  },
+  unlink: {
+    action: 'Unlink',
+    title: 'Unlink this class?',
+    message:
+      '{{name}} leaves “{{className}}” and gets no more assignments from it. All stars stay.',
+    confirm: 'Leave class',
+    done: 'Class unlinked',
+  },
+};
