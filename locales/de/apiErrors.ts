@@ -9,6 +9,7 @@ export const apiErrors = {
   bad_request: UNEXPECTED,
   code_not_found: 'Code nicht gefunden',
   email_taken: 'Für diese Adresse gibt es schon ein Konto. Bitte melden Sie sich an.',
+  entitlement_required: 'Dieser Inhalt gehört zum Abo.',
   forbidden: 'Mit diesem Konto ist das nicht möglich.',
   internal_error: 'Bei uns ist etwas schiefgegangen. Bitte versuchen Sie es später noch einmal.',
   invalid_credentials: 'E-Mail-Adresse und Passwort passen nicht zusammen.',

@@ -8,6 +8,7 @@ export const apiErrors: typeof german = {
   bad_request: UNEXPECTED,
   code_not_found: 'Code not found',
   email_taken: 'This address already has an account. Please sign in.',
+  entitlement_required: 'This content is part of the subscription.',
   forbidden: 'This account cannot do that.',
   internal_error: 'Something went wrong on our side. Please try again later.',
   invalid_credentials: 'The email address and password do not match.',
