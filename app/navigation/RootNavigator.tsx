@@ -11,6 +11,7 @@ import { RoleChoiceScreen } from '../screens/onboarding/RoleChoiceScreen';
 import { ChildNavigator } from './ChildNavigator';
 import { ParentNavigator } from './ParentNavigator';
 import type { RootRoutes } from './routes';
+import { TeacherNavigator } from './TeacherNavigator';
 import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactElement {
           options={{ animation: 'none', gestureEnabled: false }}
         />
         <Stack.Screen name="Parent" component={ParentNavigator} />
+        <Stack.Screen name="Teacher" component={TeacherNavigator} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,7 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Difficulty, Subject } from '@/domain/subjects';
+import type { Topic } from '@/domain/content/pack';
+import type { Difficulty, Grade, Subject } from '@/domain/subjects';
 
 export type RootRoutes = {
   RoleChoice: undefined;
@@ -41,6 +42,18 @@ export type ParentRoutes = {
   Subscription: undefined;
 };
 
+export type TeacherRoutes = {
+  Classes: undefined;
+  ClassEditor: { id: string; name: string; grade: Grade } | undefined;
+  ClassDetail: { classId: string };
+  TopicPicker: { classId: string; grade: Grade };
+  NewAssignment: { classId: string; topic: Topic };
+  AssignmentDetail: { classId: string; assignmentId: string };
+  /** With `exerciseId`, only that exercise is played. */
+  TopicPreview: { topicId: string; difficulty: Difficulty; exerciseId?: string };
+  TeacherAccount: undefined;
+};
+
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
   RootRoutes,
   Name
@@ -59,4 +72,9 @@ export type ChildTabScreenProps<Name extends keyof ChildTabRoutes> = CompositeSc
 export type ParentScreenProps<Name extends keyof ParentRoutes> = CompositeScreenProps<
   NativeStackScreenProps<ParentRoutes, Name>,
   RootScreenProps<'Parent'>
+>;
+
+export type TeacherScreenProps<Name extends keyof TeacherRoutes> = NativeStackScreenProps<
+  TeacherRoutes,
+  Name
 >;

@@ -11,3 +11,4 @@ export { progress } from './progress';
 export { classLinks } from './classLinks';
 export { familyAccount } from './familyAccount';
 export { about } from './about';
+export { teacher } from './teacher';

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { OwlMessage } from '@/components/owl/OwlMessage';
+import { ClassCard } from '@/components/teacher/ClassCard';
+import { useClassListQuery } from '@/hooks/useClassQueries';
+
+import type { TeacherScreenProps } from '../../navigation/routes';
+
+export function ClassesScreen({ navigation }: TeacherScreenProps<'Classes'>): ReactElement {
+  const { t } = useTranslation('teacher');
+  const query = useClassListQuery();
+
+  const accountButton = (
+    <IconButton
+      icon="person-outline"
+      label={t('account.title')}
+      onPress={() => navigation.navigate('TeacherAccount')}
+    />
+  );
+  const createButton = (
+    <Button
+      icon="add"
+      label={t('classes.create')}
+      onPress={() => navigation.navigate('ClassEditor')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('classes.title')}
+      headerRight={accountButton}
+      footer={query.data && createButton}
+    >
+      <QueryView query={query}>
+        {({ classes }) =>
+          classes.length === 0 ? (
+            <OwlMessage
+              pose="waving"
+              title={t('classes.emptyTitle')}
+              description={t('classes.emptyMessage')}
+            />
+          ) : (
+            classes.map((schoolClass) => (
+              <ClassCard
+                key={schoolClass.id}
+                schoolClass={schoolClass}
+                onPress={() => navigation.navigate('ClassDetail', { classId: schoolClass.id })}
+              />
+            ))
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

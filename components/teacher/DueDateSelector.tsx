@@ -1,0 +1,61 @@
+import dayjs from 'dayjs';
+import { upperFirst } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Dialog } from '@/components/common/Dialog';
+import { ListRow } from '@/components/common/ListRow';
+import { countDaysUntil, DAYS_PER_WEEK, listSuggestedDueDates } from '@/domain/classes/dueDates';
+import type { LocalDate } from '@/domain/dates';
+import { useDayFormatter } from '@/hooks/useAssignmentLabels';
+import { useTheme } from '@/hooks/useTheme';
+
+import { ChipGroup } from './ChipGroup';
+import { DueDateCalendar, type DueDateProps } from './DueDateCalendar';
+
+export function DueDateSelector({ today, value, onChange }: DueDateProps): ReactElement {
+  const { t } = useTranslation('teacher');
+  const { spacing } = useTheme();
+  const formatDay = useDayFormatter();
+  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
+
+  function formatSuggestion(date: LocalDate): string {
+    const weekCount = countDaysUntil(date, today) / DAYS_PER_WEEK;
+    return weekCount < 1 ? upperFirst(formatDay(date)) : t('dates.inWeeks', { count: weekCount });
+  }
+
+  function selectCalendarDate(date: LocalDate): void {
+    onChange(date);
+    setIsCalendarVisible(false);
+  }
+
+  return (
+    <>
+      <ChipGroup
+        label={t('newAssignment.dueDate')}
+        options={listSuggestedDueDates(today).map((date) => ({
+          value: date,
+          label: formatSuggestion(date),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
+      <ListRow
+        icon="calendar-outline"
+        title={dayjs(value).format(t('dates.fullFormat'))}
+        description={t('newAssignment.otherDate')}
+        onPress={() => setIsCalendarVisible(true)}
+      />
+      <Dialog
+        isVisible={isCalendarVisible}
+        title={t('newAssignment.dueDate')}
+        onClose={() => setIsCalendarVisible(false)}
+      >
+        <View style={{ marginHorizontal: -spacing.md }}>
+          <DueDateCalendar today={today} value={value} onChange={selectCalendarDate} />
+        </View>
+      </Dialog>
+    </>
+  );
+}

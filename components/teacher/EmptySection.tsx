@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { Owl } from '@/components/owl/Owl';
+
+/** An empty state that is small enough to fit below other content. */
+export function EmptySection({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <EmptyState illustration={<Owl pose="idle" size={112} />} title={title} message={message} />
+  );
+}

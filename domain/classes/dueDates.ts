@@ -1,0 +1,45 @@
+import dayjs from 'dayjs';
+import { uniq } from 'es-toolkit';
+
+import { addDays, type LocalDate } from '../dates';
+
+export const DAYS_PER_WEEK = 7;
+export const MAX_DAYS_UNTIL_DUE = 366;
+
+/** Values of dayjs's `day()`. */
+const MONDAY = 1;
+const FRIDAY = 5;
+
+const schoolDateFormat = new Intl.DateTimeFormat('de-DE', {
+  timeZone: 'Europe/Berlin',
+  day: '2-digit',
+  month: '2-digit',
+  year: 'numeric',
+});
+
+/** Due dates are calendar days in Europe/Berlin, whatever the device's time zone. */
+export function getSchoolDate(now: Date): LocalDate {
+  const [day, month, year] = schoolDateFormat.format(now).split('.');
+  return `${year}-${month}-${day}`;
+}
+
+export function countDaysUntil(date: LocalDate, today: LocalDate): number {
+  return dayjs(date).diff(today, 'day');
+}
+
+function getNextWeekday(today: LocalDate, weekday: number): LocalDate {
+  const dayCount = (weekday - dayjs(today).day() + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDays(today, dayCount === 0 ? DAYS_PER_WEEK : dayCount);
+}
+
+/** Lists the next school day, the next Friday, and the days in one and in two weeks. */
+export function listSuggestedDueDates(today: LocalDate): LocalDate[] {
+  const nextSchoolDay =
+    dayjs(today).day() >= FRIDAY ? getNextWeekday(today, MONDAY) : addDays(today, 1);
+  return uniq([
+    nextSchoolDay,
+    getNextWeekday(today, FRIDAY),
+    addDays(today, DAYS_PER_WEEK),
+    addDays(today, 2 * DAYS_PER_WEEK),
+  ]);
+}

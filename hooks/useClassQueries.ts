@@ -1,0 +1,70 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { getClass, getClassProgress, listClasses } from '@/api/classesApi';
+import { hasErrorCode, type SendRequest } from '@/api/client';
+import type { Schemas } from '@/api/types';
+import type { ClassOverview } from '@/domain/classes/schoolClass';
+
+import { useStores } from './useStores';
+
+const CLASSES_KEY = ['classes'];
+
+export function useClassListQuery(): UseQueryResult<Schemas['ClassList']> {
+  const { sendRequest } = useStores().teacherSession;
+  return useQuery({ queryKey: CLASSES_KEY, queryFn: () => listClasses(sendRequest) });
+}
+
+async function fetchClassOverview(
+  sendRequest: SendRequest,
+  classId: string,
+): Promise<ClassOverview | null> {
+  try {
+    const [schoolClass, progress] = await Promise.all([
+      getClass(sendRequest, classId),
+      getClassProgress(sendRequest, classId),
+    ]);
+    return { ...schoolClass, ...progress };
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) return null;
+    throw error;
+  }
+}
+
+/** The data is null once the class is deleted. */
+export function useClassQuery(classId: string): UseQueryResult<ClassOverview | null> {
+  const { sendRequest } = useStores().teacherSession;
+  return useQuery({
+    queryKey: [...CLASSES_KEY, classId],
+    queryFn: () => fetchClassOverview(sendRequest, classId),
+  });
+}
+
+/** Returns a function that refetches every class query on screen. */
+export function useClassRefresh(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return async () => {
+    // Invalidation alone would reuse a first fetch that started before the change.
+    await queryClient.cancelQueries({ queryKey: CLASSES_KEY });
+    await queryClient.invalidateQueries({ queryKey: CLASSES_KEY });
+  };
+}
+
+/** Sends a request as the teacher, then refetches: a timed-out request may have been applied too. */
+export function useClassMutation<Result, Variables = void>(
+  request: (sendRequest: SendRequest, variables: Variables) => Promise<Result>,
+  onSuccess: () => void,
+): UseMutationResult<Result, Error, Variables> {
+  const { sendRequest } = useStores().teacherSession;
+  const refreshClasses = useClassRefresh();
+  return useMutation({
+    mutationFn: (variables) => request(sendRequest, variables),
+    onSuccess,
+    onSettled: () => void refreshClasses(),
+  });
+}
