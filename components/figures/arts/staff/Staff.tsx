@@ -71,7 +71,7 @@ function System({
       ))}
       {notes.map((note, index) => (
         <G key={index}>
-          <NoteSymbol note={note} />
+          <NoteSymbol note={note} isOnRhythmLine={!isPitched} />
           {note.hasBarLineAfter && (
             <Rect
               x={index === notes.length - 1 ? width - 1.2 : note.slotX + note.slotWidth}
