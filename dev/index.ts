@@ -3,8 +3,11 @@ import { createElement } from 'react';
 
 import { App } from '@/app/App';
 
+import { Gallery } from './gallery/Gallery';
+import { isGalleryRequested } from './gallery/galleryLocation';
 import { createDevServices } from './services/devServices';
 
 const services = createDevServices();
+const Root = isGalleryRequested() ? Gallery : App;
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(Root, { services }));

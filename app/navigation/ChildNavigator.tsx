@@ -8,6 +8,7 @@ import { ThemeProvider } from '@/context/ThemeContext';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useStores } from '@/hooks/useStores';
 
+import { PlayerScreen } from '../screens/child/PlayerScreen';
 import { WorldScreen } from '../screens/child/WorldScreen';
 import { ChildTabs } from './ChildTabs';
 import type { ChildRoutes, RootScreenProps } from './routes';
@@ -21,6 +22,8 @@ function ChildStack(): ReactElement {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={ChildTabs} />
       <Stack.Screen name="World" component={WorldScreen} />
+      {/* Dragging a card from the left edge must not close the player. */}
+      <Stack.Screen name="Player" component={PlayerScreen} options={{ gestureEnabled: false }} />
     </Stack.Navigator>
   );
 }

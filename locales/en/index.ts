@@ -12,3 +12,4 @@ export { classLinks } from './classLinks';
 export { familyAccount } from './familyAccount';
 export { about } from './about';
 export { teacher } from './teacher';
+export { player } from './player';

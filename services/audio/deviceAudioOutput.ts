@@ -1,70 +1,106 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 
-import type { AudioOutput, AudioSource } from './audioOutput';
+import type { AudioOutput, AudioSource, Clip, Utterance } from './audioOutput';
 
-const SPEECH_LOCALES = { de: 'de-DE', en: 'en-GB' };
 const SPEECH_RATE = 0.95;
 const BACKGROUND_VOLUME = 0.3;
 
 /** On iOS, a player that deactivates the audio session would cut off the device voice. */
 const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 
-function releasePlayer(player: AudioPlayer): void {
-  player.pause();
-  player.remove();
-  player.release();
+/** Returns false when iOS refuses to activate the audio session, as it does during a call. */
+function startPlayer(player: AudioPlayer): boolean {
+  try {
+    player.play();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function playSource(source: AudioSource, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const player = createAudioPlayer(source, PLAYER_OPTIONS);
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.didJustFinish || status.error) releasePlayer();
+    });
+
+    function releasePlayer(): void {
+      signal.removeEventListener('abort', releasePlayer);
+      subscription.remove();
+      // `remove` only unregisters the player, which would keep playing.
+      player.pause();
+      player.remove();
+      player.release();
+      resolve();
+    }
+
+    signal.addEventListener('abort', releasePlayer);
+    if (!startPlayer(player)) releasePlayer();
+  });
+}
+
+function speakUtterance({ text, language }: Utterance, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    function finishUtterance(): void {
+      signal.removeEventListener('abort', stopUtterance);
+      resolve();
+    }
+
+    function stopUtterance(): void {
+      void Speech.stop();
+      finishUtterance();
+    }
+
+    signal.addEventListener('abort', stopUtterance);
+    Speech.speak(text, {
+      // Android builds its locale from a bare language code and would not recognise "de-DE".
+      language,
+      rate: SPEECH_RATE,
+      // Android queues utterances while its engine starts, and `stop` does not clear that queue.
+      onStart: () => (signal.aborted ? stopUtterance() : undefined),
+      onDone: finishUtterance,
+      onStopped: finishUtterance,
+      onError: finishUtterance,
+    });
+  });
+}
+
+async function playSequence(clips: Clip[], signal: AbortSignal): Promise<void> {
+  for (const clip of clips) {
+    if (signal.aborted) return;
+    const isUtterance = typeof clip === 'object' && 'text' in clip;
+    await (isUtterance ? speakUtterance(clip, signal) : playSource(clip, signal));
+  }
 }
 
 export function createDeviceAudioOutput(backgroundSound: AudioSource): AudioOutput {
   void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-  let cancelClip: (() => void) | null = null;
+  let playback: AbortController | null = null;
+  let speechPlayback: AbortController | null = null;
   let backgroundPlayer: AudioPlayer | null = null;
 
-  function playSequence([source, ...laterSources]: AudioSource[], onEnd: () => void): void {
-    if (source === undefined) return onEnd();
-    const player = createAudioPlayer(source, PLAYER_OPTIONS);
-    const subscription = player.addListener('playbackStatusUpdate', (status) => {
-      if (status.didJustFinish || status.error) continueWith(laterSources);
-    });
-
-    function continueWith(sources: AudioSource[]): void {
-      cancelClip = null;
-      subscription.remove();
-      releasePlayer(player);
-      playSequence(sources, onEnd);
-    }
-
-    cancelClip = () => continueWith([]);
-    player.play();
-  }
-
-  function stopSpeech(): void {
-    void Speech.stop();
-  }
-
-  function stopPlayback(): void {
-    cancelClip?.();
-    stopSpeech();
+  function playClips(clips: Clip[]): Promise<void> {
+    playback?.abort();
+    playback = new AbortController();
+    return playSequence(clips, playback.signal);
   }
 
   return {
-    stopPlayback,
-    stopSpeech,
-    playClips(sources) {
-      stopPlayback();
-      return new Promise((resolve) => playSequence(sources, resolve));
-    },
+    playClips,
     speakText(text, language) {
-      stopPlayback();
-      Speech.speak(text, { language: SPEECH_LOCALES[language], rate: SPEECH_RATE });
+      void playClips([{ text, language }]);
+      speechPlayback = playback;
     },
+    stopPlayback: () => playback?.abort(),
+    stopSpeech: () => speechPlayback?.abort(),
     setBackgroundSound(isPlaying) {
       if (!isPlaying) return backgroundPlayer?.pause();
       backgroundPlayer ??= createAudioPlayer(backgroundSound, PLAYER_OPTIONS);
       backgroundPlayer.loop = true;
       backgroundPlayer.volume = BACKGROUND_VOLUME;
-      backgroundPlayer.play();
+      startPlayer(backgroundPlayer);
     },
   };
 }

@@ -1,0 +1,56 @@
+import { clamp, sum } from 'es-toolkit';
+
+import { estimateTextWidth } from '@/components/figures/canvas/textMetrics';
+import { SIZES } from '@/theme/sizes';
+import { getMaxFontScale, TYPOGRAPHY } from '@/theme/typography';
+
+import { type GapWord, splitGapWords } from './gapWords';
+
+interface GapFontOptions {
+  width: number;
+  fontScale: number;
+  /** The longest text that each gap must hold. */
+  gapTexts: string[];
+}
+
+/** A gap's border and padding on both sides. */
+export const GAP_INSET = 22;
+
+const MIN_FONT_SIZE = 11;
+const MAX_FONT_SIZE = TYPOGRAPHY.numeralLarge.fontSize;
+const WRAPPED_FONT_SIZE = TYPOGRAPHY.prompt.fontSize;
+
+/** A short text fills one line. A longer one wraps at the prompt's size, never inside a word. */
+export function getGapFontSize(
+  markup: string,
+  { width, fontScale, gapTexts }: GapFontOptions,
+): number {
+  const scale = Math.min(fontScale, getMaxFontScale('prompt'));
+  const lines = splitGapWords(markup);
+
+  function getLineWidth(words: GapWord[], fontSize: number): number {
+    const getTextWidth = (text: string): number => estimateTextWidth(text, fontSize * scale);
+    const partWidths = words
+      .flat()
+      .map((part) =>
+        'text' in part
+          ? getTextWidth(part.text)
+          : Math.max(SIZES.control, getTextWidth(gapTexts[part.gapIndex] ?? '') + GAP_INSET),
+      );
+    return sum(partWidths) + getTextWidth(' ') * words.length;
+  }
+
+  function fitLines(unbrokenLines: GapWord[][]): number {
+    let fontSize = MAX_FONT_SIZE;
+    while (
+      fontSize > MIN_FONT_SIZE &&
+      unbrokenLines.some((words) => getLineWidth(words, fontSize) > width)
+    ) {
+      fontSize -= 1;
+    }
+    return fontSize;
+  }
+
+  const wordFontSize = fitLines(lines.flat().map((word) => [word]));
+  return clamp(fitLines(lines), Math.min(WRAPPED_FONT_SIZE, wordFontSize), MAX_FONT_SIZE);
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Touchable, type TouchableProps } from '@/components/common/Touchable';
+import { useStyles } from '@/hooks/useStyles';
+import { SIZES, type Theme } from '@/theme';
+
+import { CARD_BORDER_WIDTH } from './cardLayout';
+
+export interface AnswerButtonProps extends TouchableProps {
+  /** Draws the outline and tint only. Pass `role` and `aria-checked` for screen readers. */
+  isSelected?: boolean;
+  /** A colour value from the theme that replaces the neutral outline. */
+  outlineColor?: string;
+}
+
+/** The raised surface of everything that a child taps to answer. */
+export function AnswerButton({
+  isSelected = false,
+  outlineColor,
+  style,
+  ...touchableProps
+}: AnswerButtonProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      style={[
+        styles.button,
+        outlineColor !== undefined && {
+          borderColor: outlineColor,
+          boxShadow: `0 3px 0 ${outlineColor}`,
+        },
+        isSelected && styles.selected,
+        style,
+      ]}
+      pressedStyle={styles.selected}
+      {...touchableProps}
+    />
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    button: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minHeight: SIZES.control,
+      borderRadius: 18,
+      borderWidth: CARD_BORDER_WIDTH,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+      boxShadow: `0 3px 0 ${colors.border}`,
+      userSelect: 'none',
+    },
+    selected: {
+      borderColor: colors.primary,
+      backgroundColor: colors.primaryTint,
+      boxShadow: `0 2px 0 1px ${colors.primary}`,
+    },
+  });

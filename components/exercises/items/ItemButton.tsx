@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useExerciseAudio } from '@/hooks/useExerciseAudio';
+import { SIZES } from '@/theme';
+
+import { AnswerButton, type AnswerButtonProps } from './AnswerButton';
+import { ROW_PADDING, TILE_PADDING } from './cardLayout';
+import { ItemContent, type ItemContentProps } from './ItemContent';
+import { useItemLabel } from './useItemLabel';
+
+export interface ItemButtonProps
+  extends ItemContentProps, Omit<AnswerButtonProps, 'onPress' | 'children'> {
+  onPress?: () => void;
+  /** Precedes the content. */
+  leading?: ReactNode;
+}
+
+/** Shows `item` and plays its sound when pressed. */
+export function ItemButton({
+  item,
+  itemIndex,
+  layout,
+  leading,
+  onPress,
+  style,
+  ...buttonProps
+}: ItemButtonProps): ReactElement {
+  const { canPlayCues, playCues } = useExerciseAudio();
+  const getItemLabel = useItemLabel();
+  const tileSpeakerStyle =
+    item.picture === undefined ? styles.belowSpeaker : styles.pictureBelowSpeaker;
+  const speakerStyle = layout.orientation === 'row' ? styles.besideSpeaker : tileSpeakerStyle;
+
+  function handlePress(): void {
+    playCues([item.listenAudioFile]);
+    onPress?.();
+  }
+
+  return (
+    <AnswerButton
+      aria-label={getItemLabel(item, itemIndex)}
+      onPress={handlePress}
+      style={[styles[layout.orientation], style, canPlayCues([item.audioFile]) && speakerStyle]}
+      {...buttonProps}
+    >
+      {leading}
+      <ItemContent item={item} itemIndex={itemIndex} layout={layout} />
+    </AnswerButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, paddingHorizontal: TILE_PADDING, paddingVertical: 8 },
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+    gap: ROW_PADDING,
+    paddingHorizontal: ROW_PADDING,
+    paddingVertical: 6,
+  },
+  besideSpeaker: { paddingRight: SIZES.touchTarget - 4 },
+  belowSpeaker: { paddingTop: SIZES.touchTarget - 8, minHeight: SIZES.touchTarget + SIZES.control },
+  pictureBelowSpeaker: { paddingTop: 30 },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CardLayout } from './cardLayout';
+import { ItemContent, type ItemContentProps } from './ItemContent';
+
+const THUMBNAIL_LAYOUT: CardLayout = {
+  orientation: 'row',
+  textVariant: 'exerciseBold',
+  fontSize: 18,
+  pictureSize: 38,
+};
+
+/** A small rendering of an item that is as wide as its content. */
+export function ItemThumbnail({ item, itemIndex }: Omit<ItemContentProps, 'layout'>): ReactElement {
+  return (
+    <View style={[styles.thumbnail, item.figure && styles.figure]}>
+      <ItemContent item={item} itemIndex={itemIndex} layout={THUMBNAIL_LAYOUT} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { flexShrink: 1, maxWidth: '100%' },
+  figure: { width: 96 },
+});

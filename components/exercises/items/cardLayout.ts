@@ -1,0 +1,116 @@
+import { clamp } from 'es-toolkit';
+
+import { estimateTextWidth, splitWords } from '@/components/figures/canvas/textMetrics';
+import type { Item } from '@/domain/content/exercise';
+import { SIZES } from '@/theme/sizes';
+import { getMaxFontScale, type TextVariant, TYPOGRAPHY } from '@/theme/typography';
+
+import { getDisplayedText } from '../richTextSpans';
+
+/** Shared by all cards of a group, so that none stands out. */
+export interface CardLayout {
+  /** A tile has its picture above its text, a row beside it. */
+  orientation: 'tile' | 'row';
+  textVariant: TextVariant;
+  fontSize: number;
+  pictureSize: number;
+}
+
+export interface GridLayout extends CardLayout {
+  columnCount: number;
+  cardWidth: number;
+}
+
+export interface LayoutOptions {
+  width: number;
+  fontScale: number;
+  maxPictureSize: number;
+  /** The width that controls take from a row, such as a speaker button. */
+  controlWidth?: number;
+}
+
+export const CARD_BORDER_WIDTH = 2;
+export const TILE_PADDING = 4;
+export const ROW_PADDING = 10;
+
+const TILE_INSET = 2 * (TILE_PADDING + CARD_BORDER_WIDTH);
+const ROW_INSET = 2 * (ROW_PADDING + CARD_BORDER_WIDTH);
+const MIN_FIGURE_WIDTH = 116;
+const MIN_PICTURE_SIZE = 48;
+const ROW_PICTURE_SIZE = 52;
+const LARGE_VARIANTS = ['numeral', 'prompt'] as const;
+const MAX_LARGE_TEXT_LENGTHS = { numeral: 7, prompt: 14 };
+
+function listTexts(items: Item[], fontScale: number): string[] {
+  return items.flatMap(({ text }) => (text === undefined ? [] : getDisplayedText(text, fontScale)));
+}
+
+/** Estimates the width of the widest of `texts` on screen. */
+export function getMaxTextWidth(texts: string[], variant: TextVariant, fontScale: number): number {
+  const fontSize = TYPOGRAPHY[variant].fontSize * Math.min(fontScale, getMaxFontScale(variant));
+  return Math.max(0, ...texts.map((text) => estimateTextWidth(text, fontSize)));
+}
+
+export function hasVisual({ picture, figure, text }: Item): boolean {
+  return picture !== undefined || figure !== undefined || text === undefined;
+}
+
+/** Returns the narrowest tile that shows each of `items` with whole words on about two lines. */
+export function getMinTileWidth(items: Item[], fontScale: number): number {
+  const texts = listTexts(items, fontScale);
+  const contentWidth = Math.max(
+    getMaxTextWidth(texts.flatMap(splitWords), 'exerciseBold', fontScale),
+    getMaxTextWidth(texts, 'exerciseBold', fontScale) / (items.some(hasVisual) ? 2 : 1.3),
+    items.some(({ figure }) => figure) ? MIN_FIGURE_WIDTH : 0,
+    items.some(hasVisual) ? MIN_PICTURE_SIZE : 0,
+  );
+  return Math.max(SIZES.touchTarget, contentWidth + TILE_INSET);
+}
+
+/** Chooses the largest text and picture that fit a card of `width` without breaking a word. */
+export function createCardLayout(
+  items: Item[],
+  orientation: CardLayout['orientation'],
+  { width, fontScale, maxPictureSize, controlWidth = 0 }: LayoutOptions,
+): CardLayout {
+  const isTile = orientation === 'tile';
+  const pictureSize = Math.min(maxPictureSize, isTile ? width - TILE_INSET : ROW_PICTURE_SIZE);
+  const rowPictureWidth = items.some(hasVisual) ? pictureSize + ROW_PADDING : 0;
+  const textWidth = width - (isTile ? TILE_INSET : ROW_INSET + rowPictureWidth + controlWidth);
+  const texts = listTexts(items, fontScale);
+  const textVariant =
+    LARGE_VARIANTS.find(
+      (variant) =>
+        texts.every(({ length }) => length <= MAX_LARGE_TEXT_LENGTHS[variant]) &&
+        getMaxTextWidth(texts, variant, fontScale) <= textWidth,
+    ) ?? 'exerciseBold';
+  const wordWidth = getMaxTextWidth(texts.flatMap(splitWords), textVariant, fontScale);
+  const textScale = wordWidth === 0 ? 1 : clamp(textWidth / wordWidth, 0.6 / fontScale, 1);
+  const fontSize = Math.floor(TYPOGRAPHY[textVariant].fontSize * textScale);
+  return { orientation, textVariant, fontSize, pictureSize };
+}
+
+/** Uses tiles in the first of `columnCounts` that fits, else one row per item. */
+export function createGridLayout(
+  items: Item[],
+  columnCounts: number[],
+  options: LayoutOptions & { gap: number },
+): GridLayout {
+  const { width, gap, fontScale } = options;
+  const getCardWidth = (count: number): number => Math.floor((width - gap * (count - 1)) / count);
+  const minTileWidth = getMinTileWidth(items, fontScale);
+  const columnCount = columnCounts.find((count) => getCardWidth(count) >= minTileWidth) ?? 1;
+  const cardWidth = getCardWidth(columnCount);
+  const orientation = columnCount > 1 ? 'tile' : 'row';
+  return {
+    ...createCardLayout(items, orientation, { ...options, width: cardWidth }),
+    columnCount,
+    cardWidth,
+  };
+}
+
+/** Lists the column counts that give `items` a balanced grid, in order of preference. */
+export function listBalancedColumnCounts(items: Item[]): number[] {
+  if (items.length === 3) return items.some(hasVisual) ? [3, 2] : [3];
+  return items.length > 4 ? [3, 2] : [2];
+}

@@ -1,0 +1,137 @@
+import { type ReactElement, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
+
+import { Icon } from '@/components/common/Icon';
+import { ScrollPaneContext } from '@/context/ScrollPaneContext';
+import type { Item } from '@/domain/content/exercise';
+import { useCooldown } from '@/hooks/useCooldown';
+import { useExerciseAudio } from '@/hooks/useExerciseAudio';
+import { useTheme } from '@/hooks/useTheme';
+
+import { createGridLayout, ROW_PADDING } from '../items/cardLayout';
+import { ItemButton } from '../items/ItemButton';
+import { ItemFrame } from '../items/ItemFrame';
+import { useItemLabel } from '../items/useItemLabel';
+import { useLayoutOptions } from '../items/useLayoutOptions';
+import type { WidgetProps } from '../types';
+import { ARROW_SIZE, DirectionArrow } from './DirectionArrow';
+import { useDragActivationDelay } from './useDragActivationDelay';
+
+const COLUMN_GAP = 6;
+const ROW_GAP = 10;
+const GRIP_SIZE = 22;
+
+/** The release that ends a drag can also be reported as a press. */
+const PRESS_AFTER_DRAG_MS = 100;
+
+/** A card is dragged to its position, or two cards are tapped to swap them. */
+export function DragOrder({
+  exercise: { items },
+  response,
+  onChange,
+  width,
+  accent,
+}: WidgetProps<'dragOrder'>): ReactElement {
+  const { t } = useTranslation('player');
+  const { colors, isMotionEnabled } = useTheme();
+  const { scrollRef } = useContext(ScrollPaneContext);
+  const { playCues } = useExerciseAudio();
+  const getItemLabel = useItemLabel();
+  const activationDelay = useDragActivationDelay();
+  const { isCoolingDown, startCooldown } = useCooldown(PRESS_AFTER_DRAG_MS);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const { fontScale, controlWidth } = useLayoutOptions(items);
+  const layout = createGridLayout(items, [items.length], {
+    width,
+    fontScale,
+    gap: COLUMN_GAP,
+    maxPictureSize: 72,
+    controlWidth: controlWidth + ARROW_SIZE + ROW_GAP + GRIP_SIZE + ROW_PADDING,
+  });
+  const isHorizontal = layout.orientation === 'tile';
+
+  function selectOrSwap(itemIndex: number): void {
+    setSelectedIndex(selectedIndex === null ? itemIndex : null);
+    if (selectedIndex === null) return;
+    const swaps = { [selectedIndex]: itemIndex, [itemIndex]: selectedIndex };
+    onChange(response.map((index) => swaps[index] ?? index));
+  }
+
+  function handleDragEnd({
+    data,
+    key,
+    fromIndex,
+    toIndex,
+  }: SortableGridDragEndParams<number>): void {
+    startCooldown();
+    // A slow tap starts a drag that ends where it began.
+    if (fromIndex === toIndex) return selectOrSwap(Number(key));
+    setSelectedIndex(null);
+    onChange(data);
+  }
+
+  function renderCard({ item: itemIndex }: { item: number }): ReactElement {
+    const item = items[itemIndex] as Item;
+    return (
+      <ItemFrame item={item} itemIndex={itemIndex} layout={layout}>
+        <Sortable.Handle>
+          <ItemButton
+            testID={`card-${item.value}`}
+            item={item}
+            itemIndex={itemIndex}
+            layout={layout}
+            role="checkbox"
+            aria-label={t('order.card', {
+              label: getItemLabel(item, itemIndex),
+              number: response.indexOf(itemIndex) + 1,
+              total: items.length,
+            })}
+            aria-checked={itemIndex === selectedIndex}
+            isSelected={itemIndex === selectedIndex}
+            onPress={isCoolingDown ? undefined : () => selectOrSwap(itemIndex)}
+            leading={<Icon name="reorder-two" size={GRIP_SIZE} color={colors.borderStrong} />}
+            style={isHorizontal && styles.tile}
+          />
+        </Sortable.Handle>
+      </ItemFrame>
+    );
+  }
+
+  return (
+    <View style={isHorizontal ? styles.horizontal : styles.vertical}>
+      <DirectionArrow isHorizontal={isHorizontal} color={accent.color} />
+      <View style={!isHorizontal && styles.column}>
+        <Sortable.Grid
+          customHandle
+          data={response}
+          keyExtractor={String}
+          renderItem={renderCard}
+          columns={layout.columnCount}
+          columnGap={COLUMN_GAP}
+          rowGap={ROW_GAP}
+          scrollableRef={scrollRef}
+          dragActivationDelay={activationDelay}
+          dragActivationFailOffset={activationDelay === 0 ? width : 10}
+          inactiveItemOpacity={1}
+          enableActiveItemSnap={false}
+          itemEntering={null}
+          itemExiting={null}
+          activeItemScale={isMotionEnabled ? 1.05 : 1}
+          activationAnimationDuration={isMotionEnabled ? 150 : 0}
+          dropAnimationDuration={isMotionEnabled ? 150 : 0}
+          onDragStart={({ key }) => playCues([items[Number(key)]?.listenAudioFile])}
+          onDragEnd={handleDragEnd}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  horizontal: { gap: COLUMN_GAP },
+  vertical: { flexDirection: 'row', gap: ROW_GAP },
+  column: { flex: 1 },
+  tile: { flexDirection: 'column-reverse', minHeight: 88, paddingBottom: 2 },
+});

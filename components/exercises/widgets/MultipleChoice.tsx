@@ -1,0 +1,22 @@
+import { xor } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { OptionGrid } from '../items/OptionGrid';
+import type { WidgetProps } from '../types';
+
+export function MultipleChoice({
+  exercise,
+  response,
+  onChange,
+  width,
+}: WidgetProps<'multipleChoice'>): ReactElement {
+  return (
+    <OptionGrid
+      options={exercise.options}
+      role="checkbox"
+      selectedIndexes={response}
+      onPressOption={(optionIndex) => onChange(xor(response, [optionIndex]))}
+      width={width}
+    />
+  );
+}

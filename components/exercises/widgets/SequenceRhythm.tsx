@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Grid } from '@/components/common/Grid';
+import { IconButton } from '@/components/common/IconButton';
+import { useExerciseAudio } from '@/hooks/useExerciseAudio';
+import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
+import type { Theme } from '@/theme';
+
+import { createGridLayout, listBalancedColumnCounts } from '../items/cardLayout';
+import { ItemCard } from '../items/ItemCard';
+import { useLayoutOptions } from '../items/useLayoutOptions';
+import type { WidgetProps } from '../types';
+import { SequenceSlots } from './SequenceSlots';
+
+const CARD_PADDING = 10;
+const MAX_PADS_PER_ROW = 4;
+
+export function SequenceRhythm({
+  exercise: { pads, answer },
+  response,
+  onChange,
+  width,
+  accent,
+}: WidgetProps<'sequenceRhythm'>): ReactElement {
+  const { t } = useTranslation('player');
+  const { spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const { playCues } = useExerciseAudio();
+  const columnCounts = [pads.length, ...listBalancedColumnCounts(pads)].filter(
+    (count) => count <= MAX_PADS_PER_ROW,
+  );
+  const layout = createGridLayout(pads, columnCounts, {
+    ...useLayoutOptions(pads),
+    width,
+    gap: spacing.gap,
+    maxPictureSize: 56,
+  });
+  const isEmpty = response.length === 0;
+
+  function appendPad(padIndex: number): void {
+    if (response.length < answer.length) onChange([...response, padIndex]);
+  }
+
+  return (
+    <View style={styles.widget}>
+      <Card style={styles.card}>
+        <SequenceSlots
+          pads={pads}
+          padIndexes={response}
+          slotCount={answer.length}
+          width={width - 2 * (CARD_PADDING + 1)}
+        />
+        <View style={styles.actions}>
+          <IconButton
+            icon="play"
+            label={t('sequence.play')}
+            isDisabled={isEmpty}
+            onPress={() => playCues(response.map((padIndex) => pads[padIndex]?.listenAudioFile))}
+          />
+          <Button
+            label={t('sequence.undo')}
+            icon="arrow-undo"
+            variant="outline"
+            size="compact"
+            isDisabled={isEmpty}
+            onPress={() => onChange(response.slice(0, -1))}
+            style={styles.undo}
+          />
+        </View>
+      </Card>
+      <Grid columnCount={layout.columnCount}>
+        {pads.map((pad, padIndex) => (
+          <ItemCard
+            key={padIndex}
+            testID={`pad-${pad.value}`}
+            item={pad}
+            itemIndex={padIndex}
+            layout={layout}
+            outlineColor={accent.color}
+            onPress={() => appendPad(padIndex)}
+            style={layout.orientation === 'tile' && styles.pad}
+          />
+        ))}
+      </Grid>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    widget: { gap: spacing.gap },
+    card: { gap: CARD_PADDING, padding: CARD_PADDING },
+    actions: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+    },
+    undo: { flexShrink: 1 },
+    pad: { minHeight: 76 },
+  });

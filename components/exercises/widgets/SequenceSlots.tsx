@@ -1,0 +1,97 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Item } from '@/domain/content/exercise';
+import { useStyles } from '@/hooks/useStyles';
+import { SIZES, type Theme } from '@/theme';
+
+import { CARD_BORDER_WIDTH, createGridLayout, TILE_PADDING } from '../items/cardLayout';
+import { ItemContent } from '../items/ItemContent';
+import { useItemLabel } from '../items/useItemLabel';
+
+interface SequenceSlotsProps {
+  pads: Item[];
+  padIndexes: number[];
+  slotCount: number;
+  width: number;
+}
+
+const SLOT_GAP = 6;
+
+export function SequenceSlots({
+  pads,
+  padIndexes,
+  slotCount,
+  width,
+}: SequenceSlotsProps): ReactElement {
+  const { t } = useTranslation('player');
+  const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const getItemLabel = useItemLabel();
+  // A picture or figure identifies its pad, so the slot omits the caption and scales the figure.
+  const symbols = pads.map((pad) =>
+    pad.picture || pad.figure ? { ...pad, text: undefined } : pad,
+  );
+  const layout = createGridLayout(
+    symbols.map((symbol) => ({ ...symbol, figure: undefined })),
+    [1, 2, 3, 4].map((rowCount) => Math.ceil(slotCount / rowCount)),
+    { width, fontScale, gap: SLOT_GAP, maxPictureSize: 42 },
+  );
+
+  return (
+    <View style={styles.slots}>
+      {range(slotCount).map((slotIndex) => {
+        const padIndex = padIndexes[slotIndex] ?? -1;
+        const symbol = symbols[padIndex];
+        const number = slotIndex + 1;
+        return (
+          <View
+            key={slotIndex}
+            accessible
+            role="img"
+            aria-label={
+              symbol
+                ? t('sequence.filledSlot', { number, label: getItemLabel(symbol, padIndex) })
+                : t('sequence.emptySlot', { number })
+            }
+            style={[
+              styles.slot,
+              { width: layout.cardWidth },
+              symbol && styles.filledSlot,
+              slotIndex === padIndexes.length && styles.nextSlot,
+            ]}
+          >
+            {symbol && <ItemContent item={symbol} itemIndex={padIndex} layout={layout} />}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii }: Theme) =>
+  StyleSheet.create({
+    slots: { flexDirection: 'row', flexWrap: 'wrap', gap: SLOT_GAP },
+    slot: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minHeight: SIZES.control + 4,
+      padding: TILE_PADDING,
+      borderRadius: radii.md,
+      borderWidth: CARD_BORDER_WIDTH,
+      borderStyle: 'dashed',
+      borderColor: colors.borderStrong,
+    },
+    filledSlot: {
+      borderStyle: 'solid',
+      borderColor: colors.border,
+      backgroundColor: colors.background,
+    },
+    nextSlot: {
+      borderStyle: 'solid',
+      borderColor: colors.primary,
+      backgroundColor: colors.primaryTint,
+    },
+  });

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconName } from '@/components/common/Icon';
+import type { ExerciseFormat } from '@/domain/content/exercise';
+import { useStyles } from '@/hooks/useStyles';
+import { type Accent, FONT_FAMILIES, type Theme } from '@/theme';
+
+const FORMAT_ICONS: Record<ExerciseFormat, IconName> = {
+  singleChoice: 'radio-button-on',
+  multipleChoice: 'checkmark-done',
+  listenAndChoose: 'ear-outline',
+  trueFalse: 'help-circle-outline',
+  numberInput: 'keypad',
+  clozeSelect: 'extension-puzzle-outline',
+  dragOrder: 'swap-horizontal',
+  matchPairs: 'link',
+  sorting: 'basket-outline',
+  tapImage: 'hand-left-outline',
+  sequenceRhythm: 'footsteps-outline',
+};
+
+export function HowToChip({
+  format,
+  accent,
+}: {
+  format: ExerciseFormat;
+  accent: Accent;
+}): ReactElement {
+  const { t } = useTranslation('player');
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.chip, { backgroundColor: accent.tint }]}>
+      <Icon name={FORMAT_ICONS[format]} size={18} color={accent.color} />
+      <AppText variant="childDetail" style={[styles.label, { color: accent.color }]}>
+        {t(`howTo.${format}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = ({ radii }: Theme) =>
+  StyleSheet.create({
+    chip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      alignSelf: 'flex-start',
+      gap: 6,
+      maxWidth: '100%',
+      paddingHorizontal: 12,
+      paddingVertical: 4,
+      borderRadius: radii.lg,
+    },
+    label: { flexShrink: 1, fontFamily: FONT_FAMILIES.andika.bold },
+  });

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getMaxTextWidth } from '@/components/exercises/items/cardLayout';
+import { RichText } from '@/components/exercises/RichText';
+import { getDisplayedText } from '@/components/exercises/richTextSpans';
+import { SpeakerButton } from '@/components/exercises/SpeakerButton';
+import { splitWords } from '@/components/figures/canvas/textMetrics';
+import type { Exercise } from '@/domain/content/exercise';
+import { SIZES } from '@/theme';
+
+import { usePlayerLayout } from './usePlayerLayout';
+
+const SPEAKER_GAP = 12;
+const MAX_LARGE_LINE_COUNT = 4;
+
+export function Prompt({ exercise }: { exercise: Exercise }): ReactElement {
+  const { t } = useTranslation('player');
+  const { fontScale } = useWindowDimensions();
+  const textWidth = usePlayerLayout().contentWidth - SIZES.control - SPEAKER_GAP;
+  const text = getDisplayedText(exercise.prompt, fontScale);
+  const isLong = getMaxTextWidth([text], 'prompt', 1) > textWidth * MAX_LARGE_LINE_COUNT;
+  const variant = isLong ? 'exerciseBold' : 'prompt';
+  const isBesideSpeaker = getMaxTextWidth(splitWords(text), variant, fontScale) <= textWidth;
+
+  return (
+    <View style={isBesideSpeaker && styles.row}>
+      <SpeakerButton
+        cues={[exercise.audioFile]}
+        label={t('audio.prompt')}
+        variant="primary"
+        size={SIZES.control}
+      />
+      <RichText role="heading" markup={exercise.prompt} variant={variant} style={styles.text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPEAKER_GAP },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AnswerWidget } from '@/components/exercises/AnswerWidget';
+import { evaluateResponse } from '@/domain/answers/evaluateResponse';
+import { createInitialResponse, createRetryResponse } from '@/domain/answers/response';
+import type { Exercise } from '@/domain/content/exercise';
+import type { ExerciseFlow, FlowEvent } from '@/domain/sets/exerciseFlow';
+import type { Subject } from '@/domain/subjects';
+import { useAutoPlay } from '@/hooks/useAutoPlay';
+import { useTheme } from '@/hooks/useTheme';
+
+import { FigureCard } from './FigureCard';
+import { HelpSteps } from './HelpSteps';
+import { HowToChip } from './HowToChip';
+import { ListenButton } from './ListenButton';
+import { OwlHint } from './OwlHint';
+import { PlayerPanes } from './PlayerPanes';
+import { Prompt } from './Prompt';
+import { TaskButtons } from './TaskButtons';
+import { usePlayerLayout } from './usePlayerLayout';
+
+interface TaskViewProps {
+  /** The shuffled task or alternative route. Give the view a new `key` when it changes. */
+  exercise: Exercise;
+  flow: ExerciseFlow;
+  subject: Subject;
+  isLocked: boolean;
+  onEvent: (event: FlowEvent) => void;
+}
+
+export function TaskView({
+  exercise,
+  flow,
+  subject,
+  isLocked,
+  onEvent,
+}: TaskViewProps): ReactElement {
+  const { t } = useTranslation('player');
+  const accent = useTheme().subjectColors[subject];
+  const { contentWidth } = usePlayerLayout();
+  const isAltRoute = flow.phase === 'altRoute';
+  const helpStepCount = isAltRoute ? flow.altRouteHelpStepCount : flow.helpStepCount;
+  /** Grows with every help step and every wrong answer, even when no new step is left. */
+  const revision = helpStepCount + flow.wrongAnswerCount;
+
+  const [response, setResponse] = useState(() => createInitialResponse(exercise));
+  const [initialRevision] = useState(revision);
+  const [lastRetry, setLastRetry] = useState({
+    wrongAnswerCount: flow.wrongAnswerCount,
+    revision: -1,
+  });
+  // The response clears only once the wrong answer is in `flow`, so a failed save loses nothing.
+  if (flow.wrongAnswerCount !== lastRetry.wrongAnswerCount) {
+    setLastRetry({ wrongAnswerCount: flow.wrongAnswerCount, revision });
+    setResponse(createRetryResponse(exercise, response));
+  }
+
+  const evaluation = evaluateResponse(exercise, response);
+  const altRouteCue = isAltRoute ? { text: t('altRoute.intro') } : null;
+  const helpCue = exercise.helpAudioFiles[helpStepCount - 1];
+  const taskCues = [altRouteCue, exercise.audioFile, exercise.listenAudioFile];
+  useAutoPlay(revision === initialRevision ? [...taskCues, helpCue] : [helpCue], revision);
+
+  return (
+    <PlayerPanes
+      testID={`exercise-${exercise.id}`}
+      subject={subject}
+      primary={
+        <>
+          {altRouteCue && (
+            <OwlHint
+              title={t('altRoute.title')}
+              markup={altRouteCue.text}
+              cue={altRouteCue}
+              pose="waving"
+            />
+          )}
+          <Prompt exercise={exercise} />
+          <HowToChip format={exercise.format} accent={accent} />
+          <ListenButton audioFile={exercise.listenAudioFile} accent={accent} />
+          {exercise.figure && exercise.format !== 'tapImage' && (
+            <FigureCard figure={exercise.figure} />
+          )}
+          <HelpSteps
+            exercise={exercise}
+            stepCount={helpStepCount}
+            revision={revision}
+            isAfterAnswer={revision === lastRetry.revision}
+          />
+        </>
+      }
+      secondary={
+        <AnswerWidget
+          key={flow.wrongAnswerCount}
+          exercise={exercise}
+          response={response}
+          onChange={setResponse}
+          width={contentWidth}
+          accent={accent}
+        />
+      }
+      footer={
+        <TaskButtons
+          isLocked={isLocked}
+          onHelp={helpStepCount < exercise.helpSteps.length ? () => onEvent('helpRequested') : null}
+          onSubmit={evaluation === 'incomplete' ? null : () => onEvent(evaluation)}
+        />
+      }
+    />
+  );
+}

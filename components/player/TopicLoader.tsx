@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Screen } from '@/components/common/Screen';
+import { Spinner } from '@/components/common/Spinner';
+import { Owl } from '@/components/owl/Owl';
+import { OwlMessage } from '@/components/owl/OwlMessage';
+import type { ExerciseSet } from '@/domain/sets/exerciseSet';
+import type { Difficulty } from '@/domain/subjects';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useChildProfile } from '@/hooks/useChildProfile';
+import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
+import type { TopicContent } from '@/stores/contentStore';
+import { listResumableSets, openSet } from '@/stores/practice/openSet';
+
+export interface LoadedTopic {
+  content: TopicContent;
+  initialSet: ExerciseSet;
+}
+
+interface TopicLoaderProps {
+  topicId: string;
+  /** Defaults to that of the most recent resumable set, else to the profile's. */
+  difficulty?: Difficulty;
+  assignmentId?: string | null;
+  onBack: () => void;
+  children: (topic: LoadedTopic) => ReactElement;
+}
+
+/** Loads a topic and opens the child's set, with loading and error states. */
+export function TopicLoader({
+  topicId,
+  difficulty,
+  assignmentId = null,
+  onBack,
+  children,
+}: TopicLoaderProps): ReactElement {
+  const { t } = useTranslation('player');
+  const services = useServices();
+  const stores = useStores();
+  const profile = useChildProfile();
+
+  async function loadTopic(): Promise<LoadedTopic> {
+    const content = await stores.content.loadTopic(topicId);
+    const practice = stores.profiles.getPracticeStore(profile.id).getState();
+    const [resumableSet] = listResumableSets(practice.sets, topicId, assignmentId);
+    const request = {
+      profileId: profile.id,
+      topicId,
+      assignmentId,
+      difficulty: difficulty ?? resumableSet?.difficulty ?? profile.defaultDifficulty,
+    };
+    return { content, initialSet: openSet(request, content, practice, services) };
+  }
+
+  const topic = useAsyncValue(loadTopic);
+  if (topic.status === 'ready') return children(topic.value);
+
+  return (
+    <Screen onBack={onBack} contentStyle={styles.content}>
+      {topic.status === 'failed' ? (
+        <OwlMessage
+          pose="thinking"
+          title={t('loadFailed.title')}
+          description={t('loadFailed.message')}
+          action={{ label: t('retry'), icon: 'refresh', onPress: topic.retry }}
+        />
+      ) : (
+        <>
+          <Owl pose="idle" size={140} />
+          <Spinner />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center' },
+});
