@@ -1,18 +1,28 @@
 import hypothesis
 import pytest
 import schemathesis
+from hypothesis import strategies
+from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance, status_code_conformance
 
 from eulenpfad.openapi import OPENAPI_PATH, render_openapi
 
-schema = schemathesis.openapi.from_path(OPENAPI_PATH)
+SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
+OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 
 def test_committed_openapi_file_matches_the_code():
     is_current = OPENAPI_PATH.read_text(encoding="utf-8") == render_openapi()
 
     assert is_current, "openapi.json is stale: run `poetry run python -m eulenpfad.openapi`"
+
+
+def build_case_strategy(operation):
+    """Generate valid requests, and invalid ones too where there is a body or a query."""
+    has_input = bool(operation.body or operation.query)
+    modes = list(GenerationMode) if has_input else [GenerationMode.POSITIVE]
+    return strategies.one_of([operation.as_strategy(generation_mode=mode) for mode in modes])
 
 
 def substitute_values(data, replacements):
@@ -41,8 +51,8 @@ def existing_values(school_class, member, assignment):
     }
 
 
-@schema.parametrize()
-@schema.given(uses_existing_values=hypothesis.strategies.booleans())
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
+@hypothesis.given(data=strategies.data(), uses_existing_values=strategies.booleans())
 @hypothesis.seed(1)
 @hypothesis.settings(
     max_examples=25,
@@ -51,9 +61,10 @@ def existing_values(school_class, member, assignment):
     suppress_health_check=list(hypothesis.HealthCheck),
 )
 def test_generated_request_gets_a_documented_response(
-    app, teacher, member, existing_values, case, uses_existing_values
+    app, teacher, member, existing_values, operation, data, uses_existing_values
 ):
-    definition = case.operation.definition.raw
+    case = data.draw(build_case_strategy(operation))
+    definition = operation.definition.raw
     user = teacher if definition.get("security") == [{"BearerAuth": ["teacher"]}] else member.parent
     if uses_existing_values:
         case.path_parameters = substitute_values(case.path_parameters, existing_values)
