@@ -1,7 +1,11 @@
 """The development server: creates, migrates and seeds its database, and needs no Redis.
 
-Environment: DATABASE_URL, HOST, PORT and CORS_ORIGINS, all optional.
+Environment: DATABASE_URL, HOST, PORT, CORS_ORIGINS and those in docs/packs.md, all optional.
 """
+
+import multiprocessing
+import os
+from contextlib import suppress
 
 import flask_migrate
 from apiflask import APIFlask
@@ -10,11 +14,15 @@ from sqlalchemy.exc import DBAPIError
 
 from database_setup import create_database, describe_database_error
 from demo_data import PARENT_EMAIL, PASSWORD, TEACHER_EMAIL, seed_demo_data
+from dev_packs import publish_all_speech, publish_built_packs
 from dev_settings import DevSettings
 from eulenpfad.collaborators import Collaborators
 from eulenpfad.factory import create_app
+from eulenpfad.tasks.cleanup import purge_expired_records
 from outbox import Outbox, create_outbox_blueprint
 from receipts import FakeReceiptVerifier
+
+LOWEST_PRIORITY_NICENESS = 19
 
 
 def create_dev_app(settings: DevSettings, outbox: Outbox) -> APIFlask:
@@ -30,6 +38,12 @@ def create_dev_app(settings: DevSettings, outbox: Outbox) -> APIFlask:
     return app
 
 
+def run_speech_process(settings: DevSettings) -> None:
+    os.nice(LOWEST_PRIORITY_NICENESS)
+    with suppress(KeyboardInterrupt), create_dev_app(settings, Outbox()).app_context():
+        publish_all_speech(settings.content_directory)
+
+
 def main() -> None:
     settings = DevSettings()
     try:
@@ -41,6 +55,12 @@ def main() -> None:
     with app.app_context():
         flask_migrate.upgrade()
         seed_demo_data()
+        purge_expired_records()
+        publish_built_packs(settings.content_directory, settings.speech_packs or [])
+    if settings.speech_packs is None:
+        # A forked process would share this one's database connections.
+        context = multiprocessing.get_context("spawn")
+        context.Process(target=run_speech_process, args=[settings], daemon=True).start()
     print(f"Demo logins: {TEACHER_EMAIL} and {PARENT_EMAIL}, password {PASSWORD}", flush=True)
     app.extensions["socketio"].run(app, settings.host, settings.port, allow_unsafe_werkzeug=True)
 

@@ -9,6 +9,7 @@ from eulenpfad.routes import (
     families,
     health,
     memberships,
+    pack_uploads,
     packs,
 )
 
@@ -22,4 +23,5 @@ BLUEPRINTS = (
     memberships.blueprint,
     assignments.blueprint,
     packs.blueprint,
+    pack_uploads.blueprint,
 )

@@ -1,3 +1,4 @@
+from apiflask.fields import UploadFile
 from pydantic import Field
 
 from eulenpfad.enums import Grade, Subject, Tier
@@ -35,3 +36,11 @@ class ReceiptHeaders(ApiModel):
     x_receipt: str | None = Field(
         default=None, alias="X-Receipt", description="The opaque receipt of a purchase."
     )
+
+
+class PackUploadRequest(ApiModel):
+    file: UploadFile = Field(description="A zip file of one directory in content/dist.")
+
+
+class AcceptedPackUpload(ApiModel):
+    id: str = Field(description="The pack that a worker will publish.")
