@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -11,7 +13,13 @@ const apiServer = {
   url: `${API_URL}/health`,
   timeout: 600_000,
   stderr: 'ignore' as const,
-  env: { DATABASE_URL: databaseUrl.href, PORT: new URL(API_URL).port, CORS_ORIGINS: APP_URL },
+  env: {
+    DATABASE_URL: databaseUrl.href,
+    PORT: new URL(API_URL).port,
+    CORS_ORIGINS: APP_URL,
+    PACK_DIRECTORY: path.join(__dirname, 'dev/.data/e2e-packs'),
+    SPEECH_PACKS: 'mathematics-2-free',
+  },
 };
 
 const appServer = {
