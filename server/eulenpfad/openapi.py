@@ -65,8 +65,12 @@ def render_openapi() -> str:
     error_schema = ErrorResponse.model_json_schema(ref_template=REFERENCE_PREFIX + "{model}")
     schemas = document["components"]["schemas"] | error_schema.pop("$defs")
     schemas["ErrorResponse"] = error_schema
-    schemas = {shorten_schema_name(name): schema for name, schema in schemas.items()}
-    document["components"]["schemas"] = dict(sorted(schemas.items()))
+    document["components"]["schemas"] = {
+        shorten_schema_name(name): schema for name, schema in schemas.items()
+    }
+    # Sorted because APIFlask's order of security schemes varies between runs.
+    for kind, components in document["components"].items():
+        document["components"][kind] = dict(sorted(components.items()))
     document["paths"] = dict(sorted(document["paths"].items()))
     return re.sub(
         rf"(?<={REFERENCE_PREFIX})[\w.]+",
