@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { outfitIdSchema } from './outfits';
 import { ADJECTIVE_IDS, AVATAR_IDS, avatarIdSchema, pseudonymSchema } from './pseudonyms';
-import { difficultySchema, gradeSchema } from './subjects';
+import { difficultySchema, type Grade, GRADES, gradeSchema } from './subjects';
 
 export const MAX_PROFILE_COUNT = 4;
 
@@ -40,4 +40,9 @@ export function createDefaultSettings(siblings: ChildProfile[]): ProfileSettings
     calmMode: false,
     readAloud: true,
   };
+}
+
+/** Lists each grade that has a profile once, in ascending order. */
+export function listProfileGrades(profiles: ChildProfile[]): Grade[] {
+  return GRADES.filter((grade) => profiles.some((profile) => profile.grade === grade));
 }

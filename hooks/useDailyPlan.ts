@@ -10,7 +10,7 @@ import { isCardFinished, type PlanCard, type PlanInput } from '@/domain/plan/pla
 import type { ChildProfile } from '@/domain/profile';
 import { getTopicProgress } from '@/domain/progress/progress';
 
-import { useActivePackVersions } from './useActivePackVersions';
+import { useActivePacks } from './useActivePacks';
 import { useCatalog } from './useCatalog';
 import { useClockValue } from './useClockValue';
 import { useProgress } from './useProgress';
@@ -35,12 +35,12 @@ interface DailyPlanView {
 function usePlanInput(profile: ChildProfile): PlanInput {
   const { topics } = useCatalog();
   const tier = useTier();
-  const activeVersions = useActivePackVersions();
+  const activePacks = useActivePacks();
   const progress = useProgress(profile.id);
   const today = useClockValue(formatLocalDate);
   const links = useStore(useStores().classLinks, (state) => state.links);
   const playableTopics = topics.filter(
-    (topic) => getTopicAccess(topic, tier, activeVersions) === 'playable',
+    (topic) => getTopicAccess(topic, tier, activePacks) === 'playable',
   );
   return {
     today,

@@ -9,10 +9,13 @@ import { createHttpClient } from '@/api/client';
 import { createChangeSubscriber } from '@/api/liveUpdates';
 import { BACKGROUND_SOUND_ASSET } from '@/assets/generated/contentAssets';
 
+import { emptyAdSlot } from './ads/adSlot';
 import { createAssetContent } from './assetContent';
 import { createDeviceAudioOutput } from './audio/deviceAudioOutput';
+import { createServerBilling } from './billing/serverBilling';
 import { createDeviceConnectivity } from './deviceConnectivity';
 import { deviceSharing } from './deviceSharing';
+import { devicePackStorage } from './packs/devicePackStorage';
 import type { Services } from './services';
 
 const ID_LENGTH = 21;
@@ -24,12 +27,16 @@ async function readAssetFile(assetModule: number): Promise<string> {
 }
 
 export function createDeviceServices(apiUrl: string): Services {
+  const http = createHttpClient(apiUrl);
   return {
+    adSlot: emptyAdSlot,
     audio: createDeviceAudioOutput(BACKGROUND_SOUND_ASSET),
+    billing: createServerBilling(http, SecureStore),
     bundledContent: createAssetContent(readAssetFile),
     connectivity: createDeviceConnectivity(apiUrl),
-    http: createHttpClient(apiUrl),
+    http,
     keyValueStorage: AsyncStorage,
+    packStorage: devicePackStorage,
     sharing: deviceSharing,
     tokenStorage: SecureStore,
     subscribeToChanges: createChangeSubscriber(apiUrl),

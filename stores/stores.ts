@@ -1,11 +1,13 @@
 import type { Services } from '@/services/services';
 
 import { createSessionStore, type SessionStore } from './account/sessionStore';
-import { type ActivePacksStore, createActivePacksStore } from './activePacksStore';
+import { type AdsStore, createAdsStore } from './adsStore';
 import { type AdultGateStore, createAdultGateStore } from './adultGateStore';
 import { type ClassLinksStore, createClassLinksStore } from './classLinksStore';
 import { type ContentStore, createContentStore } from './contentStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { type ActivePacksStore, createActivePacksStore } from './packs/activePacksStore';
+import { createDownloadsStore, type DownloadsStore } from './packs/downloadsStore';
 import { createProfilesStore, type ProfilesStore } from './profilesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createSyncStore, type SyncStore } from './sync/syncStore';
@@ -13,9 +15,11 @@ import { createSyncStore, type SyncStore } from './sync/syncStore';
 /** All state that one device owns. */
 export interface Stores {
   activePacks: ActivePacksStore;
+  ads: AdsStore;
   adultGate: AdultGateStore;
   classLinks: ClassLinksStore;
   content: ContentStore;
+  downloads: DownloadsStore;
   entitlement: EntitlementStore;
   familySession: SessionStore;
   profiles: ProfilesStore;
@@ -29,12 +33,17 @@ export function createStores(services: Services): Stores {
   const familySession = createSessionStore(services, 'parent');
   const profiles = createProfilesStore(services, () => sync.requestSync());
   const sync = createSyncStore(services, { classLinks, familySession, profiles });
+  const activePacks = createActivePacksStore(services);
+  const entitlement = createEntitlementStore(services);
+  const downloads = createDownloadsStore(services, { activePacks, entitlement, familySession });
   return {
-    activePacks: createActivePacksStore(services),
+    activePacks,
+    ads: createAdsStore(services, entitlement),
     adultGate: createAdultGateStore(services),
     classLinks,
-    content: createContentStore(services),
-    entitlement: createEntitlementStore(services),
+    content: createContentStore(services, activePacks, downloads),
+    downloads,
+    entitlement,
     familySession,
     profiles,
     settings: createSettingsStore(services),
@@ -47,9 +56,11 @@ export function createStores(services: Services): Stores {
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.activePacks.load(),
+    stores.ads.load(),
     stores.adultGate.load(),
     stores.classLinks.load(),
     stores.content.load(),
+    stores.downloads.load(),
     stores.entitlement.load(),
     stores.familySession.load(),
     stores.profiles.load(),

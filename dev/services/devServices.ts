@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isRunningInExpoGo } from 'expo';
 import { Asset } from 'expo-asset';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -8,7 +9,11 @@ import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
 import type { TokenStorage } from '@/services/tokenStorage';
 
+import { browserPackStorage } from './browserPackStorage';
 import { browserSharing } from './browserSharing';
+import { expoGoPackStorage } from './expoGoPackStorage';
+import { fakeAdSlot } from './fakeAdSlot';
+import { fakeBilling } from './fakeBilling';
 
 const DEV_SERVER_PORT = 5050;
 
@@ -25,7 +30,7 @@ function getApiUrl(): string {
   return Constants.expoConfig?.extra?.apiUrl ?? `http://${hostname}:${DEV_SERVER_PORT}`;
 }
 
-/** The browser has no file system, so assets come from the bundler. */
+/** The browser has no file system, and Expo Go limits it to the project's own directories. */
 async function fetchAssetText(assetModule: number): Promise<string> {
   const response = await fetch(Asset.fromModule(assetModule).uri);
   if (!response.ok) throw new Error(`GET ${response.url} returned status ${response.status}`);
@@ -33,11 +38,18 @@ async function fetchAssetText(assetModule: number): Promise<string> {
 }
 
 export function createDevServices(): Services {
-  const services = createDeviceServices(getApiUrl());
+  const services = {
+    ...createDeviceServices(getApiUrl()),
+    adSlot: fakeAdSlot,
+    billing: fakeBilling,
+  };
+  const bundledContent = createAssetContent(fetchAssetText);
+  if (isRunningInExpoGo()) return { ...services, bundledContent, packStorage: expoGoPackStorage };
   if (Platform.OS !== 'web') return services;
   return {
     ...services,
-    bundledContent: createAssetContent(fetchAssetText),
+    bundledContent,
+    packStorage: browserPackStorage,
     sharing: browserSharing,
     tokenStorage: browserTokenStorage,
   };

@@ -1,10 +1,11 @@
-import { createTopic } from '@/test/factories';
+import { createTopic, TOPIC_ID } from '@/test/factories';
 
 import { getActiveTier } from '../entitlement';
-import { findActivePack, getTopicAccess } from './topicAccess';
+import { getTopicAccess, listPlayablePacks } from './topicAccess';
 
-const FULL_PACK = { 'mathematics-2-full': 3 };
-const FREE_PACK = { 'mathematics-2-free': 1 };
+const FULL_PACK = { full: { id: 'full', topicIds: [TOPIC_ID], hasSpeech: true } };
+const SILENT_PACK = { silent: { id: 'silent', topicIds: [TOPIC_ID], hasSpeech: false } };
+const OTHER_PACK = { other: { id: 'other', topicIds: ['mathematics-2-minus'], hasSpeech: true } };
 
 test.each([
   ['a bundled topic', {}, 'free', {}, 'playable'],
@@ -19,21 +20,26 @@ test.each([
     'a listening topic with speech',
     { isPlayableWithoutSpeech: false },
     'free',
-    FREE_PACK,
+    FULL_PACK,
     'playable',
   ],
+  [
+    'a listening topic whose pack has no speech',
+    { isPlayableWithoutSpeech: false },
+    'free',
+    SILENT_PACK,
+    'downloadNeeded',
+  ],
   ['a downloaded full topic on the free tier', { tier: 'full' }, 'free', FULL_PACK, 'locked'],
-  ['a full topic with only the free pack', { tier: 'full' }, 'full', FREE_PACK, 'downloadNeeded'],
+  ['a full topic that no pack holds', { tier: 'full' }, 'full', OTHER_PACK, 'downloadNeeded'],
   ['a downloaded full topic on the full tier', { tier: 'full' }, 'full', FULL_PACK, 'playable'],
 ])('reports the access to %s', (_, topicFields, tier, activeVersions, access) => {
   expect(getTopicAccess(createTopic(topicFields), tier, activeVersions)).toBe(access);
 });
 
-test('reads a free topic from the full pack when both are active', () => {
-  expect(findActivePack(createTopic(), { ...FREE_PACK, ...FULL_PACK })).toEqual({
-    packId: 'mathematics-2-full',
-    version: 3,
-  });
+test('prefers the pack with speech', () => {
+  const packs = listPlayablePacks(createTopic(), { ...SILENT_PACK, ...FULL_PACK });
+  expect(packs.map(({ id }) => id)).toEqual(['full', 'silent']);
 });
 
 test('falls back to the free tier at the expiry', () => {

@@ -56,6 +56,8 @@ export function deleteFamilyData(stores: Stores): Promise<void> {
     if (status === 'active' || status === 'expired') {
       await ignoreErrorCodes(deleteAccount(stores.familySession.sendRequest), 'account_deleted');
     }
+    await stores.downloads.removeAllPacks();
+    await stores.ads.update(stores.ads.getInitialState);
     const profileIds = stores.profiles.getState().profiles.map(({ id }) => id);
     await removeFamilyData(stores, profileIds);
   });

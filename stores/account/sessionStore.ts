@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createRequestSender, hasErrorCode, type SendRequest } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import type { Services } from '@/services/services';
+import { getTokenKey } from '@/services/tokenStorage';
 
 import { createPersistedStore, type ReadonlyStore } from '../persistence/persistedStore';
 
@@ -31,7 +32,7 @@ export function createSessionStore(
   { http, keyValueStorage, sharing, tokenStorage }: Services,
   role: Schemas['Role'],
 ): SessionStore {
-  const tokenKey = `token.${role}`;
+  const tokenKey = getTokenKey(role);
   const { update, ...store } = createPersistedStore(keyValueStorage, {
     key: `session/${role}`,
     schema: sessionStateSchema,

@@ -13,7 +13,7 @@ import { WorldScene } from '@/components/worlds/WorldScene';
 import { getTopicAccess } from '@/domain/content/topicAccess';
 import { getTopicProgress } from '@/domain/progress/progress';
 import type { Difficulty, Subject } from '@/domain/subjects';
-import { useActivePackVersions } from '@/hooks/useActivePackVersions';
+import { useActivePacks } from '@/hooks/useActivePacks';
 import { useBackgroundSound } from '@/hooks/useBackgroundSound';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useChildProfile } from '@/hooks/useChildProfile';
@@ -32,7 +32,7 @@ function useTopicRows(subject: Subject): TopicRowData[] {
   const { id: profileId, grade } = useChildProfile();
   const progress = useProgress(profileId);
   const tier = useTier();
-  const activeVersions = useActivePackVersions();
+  const activePacks = useActivePacks();
   const rows = useCatalog()
     .topics.filter((topic) => topic.subject === subject && topic.grade === grade)
     .map((topic) => {
@@ -40,7 +40,7 @@ function useTopicRows(subject: Subject): TopicRowData[] {
       return {
         topic,
         stars,
-        access: getTopicAccess(topic, tier, activeVersions),
+        access: getTopicAccess(topic, tier, activePacks),
         isFinished: reviewStage > 0,
       };
     });

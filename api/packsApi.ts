@@ -1,0 +1,39 @@
+import type { AxiosRequestConfig } from 'axios';
+
+import type { SendRequest } from './client';
+import type { Schemas } from './types';
+
+type PackVersion = Schemas['PackVersion'];
+
+export function listPacks(
+  sendRequest: SendRequest,
+  signal?: AbortSignal,
+): Promise<Schemas['PackList']> {
+  return sendRequest({ method: 'GET', url: '/packs', signal });
+}
+
+export function getTopicPack(
+  sendRequest: SendRequest,
+  topicId: string,
+  signal?: AbortSignal,
+): Promise<PackVersion> {
+  return sendRequest({ method: 'GET', url: `/topics/${topicId}/pack`, signal });
+}
+
+export function getPackFileRoute({ id, version }: PackVersion): AxiosRequestConfig {
+  return { url: `/packs/${id}/file`, params: { version } };
+}
+
+export function getTopicPackFileRoute({ id, version }: PackVersion): AxiosRequestConfig {
+  return { url: `/topics/${id}/pack/file`, params: { version } };
+}
+
+export function createPackFileHeaders(
+  token: string | null,
+  receipt?: string,
+): Record<string, string> {
+  return {
+    ...(token !== null && { Authorization: `Bearer ${token}` }),
+    ...(receipt !== undefined && { 'X-Receipt': receipt }),
+  };
+}
