@@ -4,6 +4,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 import { API_URL, APP_URL } from './e2e/support/addresses';
+import { createStorageState } from './e2e/support/devSwitches';
 
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432');
 databaseUrl.pathname = '/eulenpfad_e2e';
@@ -42,6 +43,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'de-DE',
     timezoneId: 'Europe/Berlin',
+    storageState: createStorageState({ adMode: 'refused', isPanelHidden: true }),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },

@@ -1,13 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { App } from '@/app/App';
-
+import { DevApp } from './DevApp';
 import { Gallery } from './gallery/Gallery';
 import { isGalleryRequested } from './gallery/galleryLocation';
 import { createDevServices } from './services/devServices';
 
 const services = createDevServices();
-const Root = isGalleryRequested() ? Gallery : App;
+const Root = isGalleryRequested() ? Gallery : DevApp;
 
 registerRootComponent(() => createElement(Root, { services }));

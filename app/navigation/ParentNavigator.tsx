@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AccountScreen } from '../screens/parent/AccountScreen';
 import { ClassLinksScreen } from '../screens/parent/ClassLinksScreen';
 import { CreditsScreen } from '../screens/parent/CreditsScreen';
+import { DownloadsScreen } from '../screens/parent/DownloadsScreen';
 import { FamilySignInScreen } from '../screens/parent/FamilySignInScreen';
 import { JoinClassScreen } from '../screens/parent/JoinClassScreen';
 import { PrivacyScreen } from '../screens/parent/PrivacyScreen';
@@ -12,6 +13,7 @@ import { SubjectProgressScreen } from '../screens/parent/SubjectProgressScreen';
 import { ParentHomeScreen } from '../screens/parent/ParentHomeScreen';
 import { ProfileEditorScreen } from '../screens/parent/ProfileEditorScreen';
 import { ProfilesScreen } from '../screens/parent/ProfilesScreen';
+import { SubscriptionScreen } from '../screens/parent/SubscriptionScreen';
 import { AdultGate } from './AdultGate';
 import type { ParentRoutes, RootScreenProps } from './routes';
 import { useStackOptions } from './useStackOptions';
@@ -28,6 +30,8 @@ export function ParentNavigator({ navigation }: RootScreenProps<'Parent'>): Reac
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="SubjectProgress" component={SubjectProgressScreen} />
+        <Stack.Screen name="Downloads" component={DownloadsScreen} />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="ClassLinks" component={ClassLinksScreen} />
         <Stack.Screen name="JoinClass" component={JoinClassScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Topic } from '@/domain/content/pack';
+import type { PreviewOptions } from '@/domain/sets/previewSet';
 import type { Difficulty, Grade, Subject } from '@/domain/subjects';
 
 export type RootRoutes = {
@@ -38,7 +39,7 @@ export type ParentRoutes = {
   FamilySignIn: undefined;
   Privacy: undefined;
   Credits: undefined;
-  Downloads: undefined;
+  Downloads: { grade: Grade } | undefined;
   Subscription: undefined;
 };
 
@@ -49,8 +50,7 @@ export type TeacherRoutes = {
   TopicPicker: { classId: string; grade: Grade };
   NewAssignment: { classId: string; topic: Topic };
   AssignmentDetail: { classId: string; assignmentId: string };
-  /** With `exerciseId`, only that exercise is played. */
-  TopicPreview: { topicId: string; difficulty: Difficulty; exerciseId?: string };
+  TopicPreview: PreviewOptions;
   TeacherAccount: undefined;
 };
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,8 @@ import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useChildProfile } from '@/hooks/useChildProfile';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
-import type { TopicContent } from '@/stores/contentStore';
+import { DownloadNeededError, type TopicContent } from '@/stores/contentStore';
+import { loadAssignedTopic } from '@/stores/packs/topicPacks';
 import { listResumableSets, openSet } from '@/stores/practice/openSet';
 
 export interface LoadedTopic {
@@ -37,13 +38,15 @@ export function TopicLoader({
   onBack,
   children,
 }: TopicLoaderProps): ReactElement {
-  const { t } = useTranslation('player');
+  const { t } = useTranslation(['player', 'downloads']);
   const services = useServices();
   const stores = useStores();
   const profile = useChildProfile();
 
   async function loadTopic(): Promise<LoadedTopic> {
-    const content = await stores.content.loadTopic(topicId);
+    const content = await (assignmentId === null
+      ? stores.content.loadTopic(topicId)
+      : loadAssignedTopic(stores, topicId));
     const practice = stores.profiles.getPracticeStore(profile.id).getState();
     const [resumableSet] = listResumableSets(practice.sets, topicId, assignmentId);
     const request = {
@@ -55,16 +58,19 @@ export function TopicLoader({
     return { content, initialSet: openSet(request, content, practice, services) };
   }
 
+  useEffect(() => stores.activePacks.retainFiles(), [stores]);
   const topic = useAsyncValue(loadTopic);
   if (topic.status === 'ready') return children(topic.value);
 
+  const isDownloadNeeded = topic.status === 'failed' && topic.error instanceof DownloadNeededError;
+  const failureKey = isDownloadNeeded ? 'downloads:needed' : 'loadFailed';
   return (
     <Screen onBack={onBack} contentStyle={styles.content}>
       {topic.status === 'failed' ? (
         <OwlMessage
           pose="thinking"
-          title={t('loadFailed.title')}
-          description={t('loadFailed.message')}
+          title={t(`${failureKey}.title`)}
+          description={t(`${failureKey}.message`)}
           action={{ label: t('retry'), icon: 'refresh', onPress: topic.retry }}
         />
       ) : (

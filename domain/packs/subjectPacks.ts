@@ -4,8 +4,7 @@ import { getPackId } from '../content/pack';
 import { type Grade, type Subject, SUBJECTS, type Tier } from '../subjects';
 import type { ActivePack, ActivePacks, PublishedPack } from './activePacks';
 
-export type PackState =
-  'notDownloaded' | 'downloading' | 'verifying' | 'active' | 'failed' | 'updateAvailable';
+type IdleState = 'notDownloaded' | 'active' | 'updateAvailable';
 
 export type DownloadFailure =
   'connectionLost' | 'damaged' | 'interrupted' | 'notEntitled' | 'storageFull' | 'unavailable';
@@ -20,16 +19,14 @@ export type PackDownload =
 export type PackDownloads = Partial<Record<string, PackDownload>>;
 
 /** One subject of one grade. `activePack` stays usable in every `state`. */
-export interface SubjectPack {
+export type SubjectPack = (PackDownload | { state: IdleState }) & {
   /** The pack that the family's tier downloads. */
   packId: string;
   subject: Subject;
   grade: Grade;
-  state: PackState;
   activePack: ActivePack | undefined;
   publishedPack: PublishedPack | undefined;
-  download: PackDownload | undefined;
-}
+};
 
 export interface PackInventory {
   tier: Tier;
@@ -38,7 +35,7 @@ export interface PackInventory {
   downloads: PackDownloads;
 }
 
-function getIdleState(active?: ActivePack, published?: PublishedPack): PackState {
+function getIdleState(active?: ActivePack, published?: PublishedPack): IdleState {
   if (!active) return 'notDownloaded';
   if (!published) return 'active';
   const isUpdate =
@@ -56,13 +53,12 @@ export function listSubjectPacks(
       activePacks[getPackId(subject, grade, 'full')] ??
       activePacks[getPackId(subject, grade, 'free')];
     const publishedPack = publishedPacks.find(({ id }) => id === packId);
-    const download = downloads[packId];
-    const state = download?.state ?? getIdleState(activePack, publishedPack);
-    return { packId, subject, grade, state, activePack, publishedPack, download };
+    const status = downloads[packId] ?? { state: getIdleState(activePack, publishedPack) };
+    return { ...status, packId, subject, grade, activePack, publishedPack };
   });
 }
 
-export function isDownloadRunning({ state }: { state: PackState }): boolean {
+export function isDownloadRunning({ state }: SubjectPack): boolean {
   return state === 'downloading' || state === 'verifying';
 }
 

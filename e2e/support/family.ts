@@ -35,12 +35,13 @@ export async function openParentArea(page) {
   if (await question.isVisible()) await passAdultCheck(page);
 }
 
-/** Fills in the open profile editor and saves it. */
+/** Fills in the open profile editor, saves it and declines the download offer. */
 export async function saveProfile(page, { grade = 2, calmMode = false, readAloud = false } = {}) {
   await pressControl(page, `Klasse ${grade}`, 'radio');
   await getControl(page, /^Ruhemodus/, 'switch').setChecked(calmMode);
   await getControl(page, /^Vorlesen/, 'switch').setChecked(readAloud);
   await pressControl(page, 'Speichern');
+  if (readAloud) await pressControl(page, 'Später');
 }
 
 /** Opens a fresh install, adds "Flinker Fuchs" and ends on the profile picker. */

@@ -13,3 +13,5 @@ export { familyAccount } from './familyAccount';
 export { about } from './about';
 export { teacher } from './teacher';
 export { player } from './player';
+export { downloads } from './downloads';
+export { subscription } from './subscription';

@@ -73,8 +73,10 @@ export function WorldScreen({ navigation, route }: ChildScreenProps<'World'>): R
   function openTopic({ topic, access }: TopicRowData): void {
     if (access === 'playable') {
       navigation.navigate('Player', { topicId: topic.id, difficulty });
+    } else if (access === 'locked') {
+      navigation.navigate('Parent', { screen: 'Subscription' });
     } else {
-      navigation.navigate('Parent', { screen: access === 'locked' ? 'Subscription' : 'Downloads' });
+      navigation.navigate('Parent', { screen: 'Downloads', params: { grade: topic.grade } });
     }
   }
 

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
+import { DownloadsRow } from '@/components/packs/DownloadsRow';
 import { AccountRow, ClassLinksRow, ProgressRow } from '@/components/parent/homeRows';
 import { PrivacyCard } from '@/components/parent/PrivacyCard';
 import { SessionNotice } from '@/components/parent/SessionNotice';
+import { SubscriptionRow } from '@/components/subscription/SubscriptionRow';
 import { MAX_PROFILE_COUNT } from '@/domain/profile';
 import { useProfiles } from '@/hooks/useProfiles';
 
@@ -25,7 +27,9 @@ export function ParentHomeScreen({ navigation }: ParentScreenProps<'ParentHome'>
         onPress={() => navigation.navigate('Profiles')}
       />
       <ProgressRow onPress={() => navigation.navigate('Progress')} />
+      <DownloadsRow onPress={() => navigation.navigate('Downloads')} />
       <ClassLinksRow onPress={() => navigation.navigate('ClassLinks')} />
+      <SubscriptionRow onPress={() => navigation.navigate('Subscription')} />
       <AccountRow onPress={() => navigation.navigate('Account')} />
       <PrivacyCard onPress={() => navigation.navigate('Privacy')} />
     </Screen>

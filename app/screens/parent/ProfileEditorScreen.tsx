@@ -7,6 +7,7 @@ import { DiscardChangesDialog } from '@/components/common/DiscardChangesDialog';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { showToast } from '@/components/common/Toast';
+import { DownloadOfferDialog } from '@/components/packs/DownloadOfferDialog';
 import { ProfileForm } from '@/components/profiles/ProfileForm';
 import { createDefaultSettings, type ProfileSettings } from '@/domain/profile';
 import { useProfiles } from '@/hooks/useProfiles';
@@ -14,6 +15,8 @@ import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 import { useStores } from '@/hooks/useStores';
 
 import type { ParentScreenProps } from '../../navigation/routes';
+
+type EditorStatus = 'editing' | 'writing' | 'failed' | 'offeringDownloads' | 'written';
 
 export function ProfileEditorScreen({
   navigation,
@@ -28,7 +31,7 @@ export function ProfileEditorScreen({
     () => profiles.find(({ id }) => id === profileId) ?? createDefaultSettings(profiles),
   );
   const [changes, setChanges] = useState<Partial<ProfileSettings>>({});
-  const [status, setStatus] = useState<'editing' | 'writing' | 'failed' | 'written'>('editing');
+  const [status, setStatus] = useState<EditorStatus>('editing');
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const settings = { ...initialSettings, ...changes };
   const isEditable = status === 'editing' || status === 'failed';
@@ -41,13 +44,17 @@ export function ProfileEditorScreen({
     if (status === 'written') navigation.goBack();
   }, [navigation, status]);
 
-  async function closeAfterWrite(write: Promise<unknown>, confirmation: string): Promise<void> {
+  async function closeAfterWrite(
+    write: Promise<unknown>,
+    confirmation: string,
+    nextStatus: EditorStatus = 'written',
+  ): Promise<void> {
     setIsDeleteDialogVisible(false);
     setStatus('writing');
     try {
       await write;
       showToast(confirmation);
-      setStatus('written');
+      setStatus(nextStatus);
     } catch {
       setStatus('failed');
     }
@@ -57,7 +64,7 @@ export function ProfileEditorScreen({
     const write = profileId
       ? stores.profiles.updateProfile(profileId, changes)
       : stores.profiles.addProfile(settings);
-    void closeAfterWrite(write, t('saved'));
+    void closeAfterWrite(write, t('saved'), settings.readAloud ? 'offeringDownloads' : 'written');
   }
 
   const footer = (
@@ -101,6 +108,9 @@ export function ProfileEditorScreen({
             }}
           />
         </>
+      )}
+      {status === 'offeringDownloads' && (
+        <DownloadOfferDialog grade={settings.grade} onClose={() => setStatus('written')} />
       )}
       <DiscardChangesDialog hasChanges={isEditable && Object.keys(changes).length > 0} />
     </Screen>

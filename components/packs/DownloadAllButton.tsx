@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import {
+  isDownloadRunning,
+  listDownloadablePacks,
+  type SubjectPack,
+} from '@/domain/packs/subjectPacks';
+import { usePackLabels } from '@/hooks/usePackLabels';
+import { useStores } from '@/hooks/useStores';
+
+interface DownloadAllButtonProps {
+  subjectPacks: SubjectPack[];
+  canDownload: boolean;
+}
+
+/** Becomes "Cancel all" once every missing pack is in the queue. */
+export function DownloadAllButton({
+  subjectPacks,
+  canDownload,
+}: DownloadAllButtonProps): ReactElement {
+  const { t } = useTranslation('downloads');
+  const { appendSize } = usePackLabels();
+  const { downloads } = useStores();
+  const downloadablePacks = listDownloadablePacks(subjectPacks);
+  const runningPacks = subjectPacks.filter(isDownloadRunning);
+
+  if (downloadablePacks.length === 0 && runningPacks.length > 0) {
+    return (
+      <Button
+        variant="outline"
+        icon="close"
+        label={t('actions.cancelAll')}
+        onPress={() => runningPacks.forEach(({ packId }) => downloads.cancelDownload(packId))}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="cloud-download-outline"
+      label={appendSize(t('actions.downloadAll'), downloadablePacks)}
+      isDisabled={!canDownload || downloadablePacks.length === 0}
+      onPress={() => downloadablePacks.forEach(({ id }) => void downloads.downloadPack(id))}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+export const downloads = {
+  title: 'Downloads',
+  size: '{{megabytes, number(maximumFractionDigits: 1)}}\u00A0MB',
+  summary_zero: 'Noch nichts geladen',
+  summary_one: '1 Fach offline · {{size}}',
+  summary_other: '{{count}} Fächer offline · {{size}}',
+  explanation: {
+    free: 'Geladene Fächer liest Ulla vor, auch ohne Internet.',
+    full: 'Geladene Fächer haben alle Themen und Ulla liest sie vor, auch ohne Internet.',
+  },
+  offline: 'Geladene Fächer funktionieren weiter.',
+  listFailed: 'Eulenpfad ist gerade nicht erreichbar. Geladene Fächer funktionieren weiter.',
+  gradeHeading: 'Fächer für Klasse {{grade}}',
+  packName: '{{subject}}, Klasse {{grade}}',
+  queued: 'Wartet',
+  states: {
+    notDownloaded: 'Nicht geladen',
+    downloading: '{{percent}}\u00A0% geladen',
+    verifying: 'Wird geprüft',
+    active: 'Offline bereit',
+    updateAvailable: 'Update verfügbar',
+  },
+  failures: {
+    connectionLost: 'Verbindung abgebrochen, bitte erneut versuchen',
+    damaged: 'Download beschädigt, bitte erneut versuchen',
+    interrupted: 'Download unterbrochen, bitte erneut versuchen',
+    notEntitled: 'Das Abo wurde nicht erkannt. Bitte prüfen Sie Abo und Anmeldung.',
+    storageFull: 'Der Speicher ist voll. Bitte schaffen Sie Platz und versuchen Sie es erneut.',
+    unavailable: 'Gerade nicht verfügbar, bitte später erneut versuchen',
+  },
+  activeVersionKept: 'Die bisherige Version bleibt nutzbar.',
+  actions: {
+    download: '{{name}} herunterladen',
+    update: '{{name}} aktualisieren',
+    retry: '{{name}} erneut herunterladen',
+    cancel: 'Download von {{name}} abbrechen',
+    remove: '{{name}} entfernen',
+    downloadAll: 'Alle laden',
+    cancelAll: 'Alle abbrechen',
+  },
+  remove: {
+    title: '{{name}} entfernen?',
+    message: 'Sterne und Lernstand bleiben erhalten. Sie können das Fach jederzeit wieder laden.',
+  },
+  offer: {
+    title: 'Vorlesen für Klasse {{grade}} laden?',
+    message:
+      'Ulla liest die Aufgaben vor, sobald die Fächer geladen sind, danach auch ohne Internet. Am besten laden Sie im WLAN.',
+    accept: 'Laden',
+    decline: 'Später',
+    started: 'Die Fächer werden geladen. Ihr Kind kann schon üben.',
+    postponed: 'Gespeichert. Zum Vorlesen laden Sie die Fächer später unter „Downloads“.',
+  },
+  needed: {
+    title: 'Diese Aufgaben muss ich erst holen',
+    message: 'Dafür brauche ich Internet. Such dir so lange ein anderes Thema aus.',
+  },
+};
