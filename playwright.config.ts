@@ -3,7 +3,7 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_URL, APP_URL } from './e2e/support/addresses';
+import { API_URL, APP_URL, FAKE_API_URL } from './e2e/support/addresses';
 import { createStorageState } from './e2e/support/devSwitches';
 
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432');
@@ -21,6 +21,12 @@ const apiServer = {
     PACK_DIRECTORY: path.join(__dirname, 'dev/.data/e2e-packs'),
     SPEECH_PACKS: 'mathematics-2-free',
   },
+};
+
+const fakeApiServer = {
+  command: 'tsx dev/fakeServer/listen.ts',
+  url: `${FAKE_API_URL}/health`,
+  env: { PORT: new URL(FAKE_API_URL).port },
 };
 
 const appServer = {
@@ -48,5 +54,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
-  webServer: process.env.E2E_APP_URL ? undefined : [apiServer, appServer],
+  webServer: process.env.E2E_APP_URL ? undefined : [apiServer, fakeApiServer, appServer],
 });

@@ -12,10 +12,7 @@ export function joinClass(
   return sendRequest({ method: 'POST', url: '/memberships', data });
 }
 
-export function removeMembership(
-  sendRequest: SendRequest,
-  membershipId: string,
-): Promise<Schemas['Membership']> {
+export function removeMembership(sendRequest: SendRequest, membershipId: string): Promise<void> {
   return sendRequest({
     method: 'PATCH',
     url: `/memberships/${membershipId}`,

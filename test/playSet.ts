@@ -14,7 +14,7 @@ export async function openTestSet(
 }
 
 /** Opens or resumes a set and saves it after each flow event, as the player does. */
-export async function playEvents({ stores, services }, request, events) {
+export async function playEvents({ stores, services }, request, events, onSaved) {
   let set = await openTestSet({ stores, services }, request);
   const { exercises } = await stores.content.loadTopic(set.topicId);
   for (const event of events) {
@@ -22,6 +22,7 @@ export async function playEvents({ stores, services }, request, events) {
     const routedExercise = getRoutedExercise(exercises, getCurrentExerciseId(set));
     set = applySetEvent(set, event, routedExercise, services.getCurrentTime());
     await stores.profiles.getPracticeStore(set.profileId).saveSet(set);
+    onSaved?.(set);
   }
   return set;
 }
