@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
+import type { ClassAssignment } from '@/api/types';
 import { countDaysUntil, DAYS_PER_WEEK, getSchoolDate } from '@/domain/classes/dueDates';
-import type { ClassAssignment } from '@/domain/classes/schoolClass';
 import type { Topic } from '@/domain/content/pack';
 import type { LocalDate } from '@/domain/dates';
 

@@ -8,8 +8,7 @@ import {
 
 import { getClass, getClassProgress, listClasses } from '@/api/classesApi';
 import { hasErrorCode, type SendRequest } from '@/api/client';
-import type { Schemas } from '@/api/types';
-import type { ClassOverview } from '@/domain/classes/schoolClass';
+import type { ClassOverview, Schemas } from '@/api/types';
 
 import { useStores } from './useStores';
 

@@ -18,6 +18,7 @@ import { NewAssignmentScreen } from '../screens/teacher/NewAssignmentScreen';
 import { TeacherAccountScreen } from '../screens/teacher/TeacherAccountScreen';
 import { TeacherSignInScreen } from '../screens/teacher/TeacherSignInScreen';
 import { TopicPickerScreen } from '../screens/teacher/TopicPickerScreen';
+import { TopicPreviewScreen } from '../screens/teacher/TopicPreviewScreen';
 import { AdultGate } from './AdultGate';
 import type { TeacherRoutes } from './routes';
 import { useStackOptions } from './useStackOptions';
@@ -54,6 +55,11 @@ function SignedInStack(): ReactElement {
         <Stack.Screen name="TopicPicker" component={TopicPickerScreen} />
         <Stack.Screen name="NewAssignment" component={NewAssignmentScreen} />
         <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
+        <Stack.Screen
+          name="TopicPreview"
+          component={TopicPreviewScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="TeacherAccount" component={TeacherAccountScreen} />
       </Stack.Navigator>
     </OutfitContext>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ClassAssignment } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ProgressRing } from '@/components/common/ProgressRing';
-import type { ClassAssignment } from '@/domain/classes/schoolClass';
 import { useAssignmentLabels } from '@/hooks/useAssignmentLabels';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';

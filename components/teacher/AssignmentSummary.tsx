@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ClassAssignment } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { RowContent } from '@/components/common/RowContent';
-import type { ClassAssignment } from '@/domain/classes/schoolClass';
 import { useAssignmentLabels } from '@/hooks/useAssignmentLabels';
 import { useTheme } from '@/hooks/useTheme';
 

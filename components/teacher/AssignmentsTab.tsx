@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type ClassAssignment,
-  type ClassOverview,
-  groupAssignments,
-} from '@/domain/classes/schoolClass';
+import type { ClassAssignment, ClassOverview } from '@/api/types';
+import { groupAssignments } from '@/domain/classes/schoolClass';
 
 import { AssignmentCard } from './AssignmentCard';
 import { EmptySection } from './EmptySection';

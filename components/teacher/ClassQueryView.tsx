@@ -3,9 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ClassOverview } from '@/api/types';
 import { QueryView } from '@/components/common/QueryView';
 import { OwlMessage } from '@/components/owl/OwlMessage';
-import type { ClassOverview } from '@/domain/classes/schoolClass';
 
 interface ClassQueryViewProps {
   query: UseQueryResult<ClassOverview | null>;

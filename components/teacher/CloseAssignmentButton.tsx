@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { closeAssignment } from '@/api/assignmentsApi';
+import type { ClassAssignment } from '@/api/types';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { type ClassAssignment, MIN_STATISTICS_RESULT_COUNT } from '@/domain/classes/schoolClass';
+import { MIN_STATISTICS_RESULT_COUNT } from '@/domain/classes/schoolClass';
 
 import { RequestDialog } from './RequestDialog';
 

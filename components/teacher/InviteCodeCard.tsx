@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { renewInviteCode } from '@/api/classesApi';
+import type { ClassOverview } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { showToast } from '@/components/common/Toast';
-import type { ClassOverview } from '@/domain/classes/schoolClass';
 import { useServices } from '@/hooks/useServices';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';

@@ -2,13 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { removeMembership } from '@/api/membershipsApi';
+import type { ClassOverview } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
-import {
-  type ClassOverview,
-  countCompletedAssignments,
-  type NamedMember,
-} from '@/domain/classes/schoolClass';
+import { countCompletedAssignments, type NamedMember } from '@/domain/classes/schoolClass';
 import { useTheme } from '@/hooks/useTheme';
 
 import { EmptySection } from './EmptySection';

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { ClassOverview } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { type ClassOverview, groupAssignments } from '@/domain/classes/schoolClass';
+import { groupAssignments } from '@/domain/classes/schoolClass';
 import { useAssignedTopic, useDayFormatter } from '@/hooks/useAssignmentLabels';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';

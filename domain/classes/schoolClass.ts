@@ -2,17 +2,27 @@ import { sortBy } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import type { Schemas } from '@/api/types';
+import type { LocalDate } from '../dates';
+import type { Pseudonym } from '../pseudonyms';
 
 export const MAX_OPEN_ASSIGNMENT_COUNT = 10;
 /** With fewer results, class statistics would reveal individual scores. */
 export const MIN_STATISTICS_RESULT_COUNT = 5;
 const MAX_CLASS_NAME_LENGTH = 40;
 
-/** Everything that a teacher sees of one class. */
-export type ClassOverview = Schemas['SchoolClass'] & Schemas['ClassProgress'];
-export type ClassAssignment = Schemas['AssignmentProgress'];
-export type NamedMember = Schemas['ClassMember'] & { name: string };
+export interface NamedMember {
+  membershipId: string;
+  pseudonym: Pseudonym;
+  pseudonymNumber: number;
+  /** The localised pseudonym with its number. */
+  name: string;
+}
+
+interface SortableAssignment {
+  state: 'open' | 'closed';
+  dueDate: LocalDate;
+  createdAt: string;
+}
 
 export function createClassNameSchema(t: TFunction<'teacher'>): z.ZodString {
   return z
@@ -25,9 +35,9 @@ export function createClassNameSchema(t: TFunction<'teacher'>): z.ZodString {
 }
 
 /** Orders open assignments by earliest due date, and closed ones by latest. */
-export function groupAssignments(
-  assignments: ClassAssignment[],
-): Record<Schemas['AssignmentState'], ClassAssignment[]> {
+export function groupAssignments<Assignment extends SortableAssignment>(
+  assignments: Assignment[],
+): { open: Assignment[]; closed: Assignment[] } {
   const sortedAssignments = sortBy(assignments, ['dueDate', 'createdAt']);
   return {
     open: sortedAssignments.filter(({ state }) => state === 'open'),
@@ -46,7 +56,7 @@ export function sortMembers(members: NamedMember[], language: string): NamedMemb
 }
 
 export function countCompletedAssignments(
-  assignments: ClassAssignment[],
+  assignments: { completedMembershipIds: string[] }[],
   membershipId: string,
 ): number {
   return assignments.filter(({ completedMembershipIds }) =>

@@ -1,7 +1,6 @@
-import type { ApiErrorCode } from '@/api/client';
+const UNEXPECTED = 'Etwas ist schiefgegangen. Bitte versuchen Sie es noch einmal.';
 
-const UNEXPECTED = 'Das hat nicht geklappt. Bitte versuchen Sie es noch einmal.';
-
+/** One entry per `ApiErrorCode`. `useErrorFormatter` fails the type check when one is missing. */
 export const apiErrors = {
   account_deleted: 'Dieses Konto wurde gelöscht.',
   assignment_limit_reached:
@@ -20,6 +19,7 @@ export const apiErrors = {
   payload_too_large: 'Das sind zu viele Daten auf einmal.',
   profile_deleted: 'Dieses Profil wurde gelöscht.',
   profile_limit_reached: 'Höchstens 4 Profile',
+  range_not_satisfiable: UNEXPECTED,
   rate_limited: 'Das waren viele Versuche. Bitte probieren Sie es später noch einmal.',
   service_unavailable:
     'Eulenpfad ist gerade nicht erreichbar. Bitte versuchen Sie es später noch einmal.',
@@ -28,4 +28,4 @@ export const apiErrors = {
   unexpected: UNEXPECTED,
   validation_failed: 'Bitte prüfen Sie Ihre Eingaben.',
   wrong_password: 'Das aktuelle Passwort stimmt nicht.',
-} satisfies Record<ApiErrorCode | 'unexpected', string>;
+};

@@ -1,5 +1,6 @@
 export const teacher = {
-  signInDescription: 'Aufgaben stellen und sehen, wie weit Ihre Klasse ist.',
+  signInDescription:
+    'Stellen Sie Aufgaben in wenigen Schritten und sehen Sie, wie weit Ihre Klasse ist.',
   childCount_one: '{{count}} Kind',
   childCount_other: '{{count}} Kinder',
   assignmentCount_one: '{{count}} Aufgabe',
@@ -141,9 +142,10 @@ export const teacher = {
   },
   preview: {
     title: 'Vorschau',
-    finishedTitle: 'Ende der Vorschau',
-    finishedMessage: 'So üben die Kinder. Aus der Vorschau wird nichts gespeichert.',
-    more: 'Weitere Übungen',
+    banner: 'Vorschau · nichts wird gespeichert',
+    noAudioTitle: 'Die Hörtexte fehlen noch',
+    noAudioMessage:
+      'Sie konnten nicht geladen werden. Öffnen Sie die Vorschau noch einmal, wenn Sie online sind.',
   },
   account: {
     title: 'Konto',

@@ -1,6 +1,6 @@
 import type { apiErrors as german } from '../de/apiErrors';
 
-const UNEXPECTED = 'That did not work. Please try again.';
+const UNEXPECTED = 'Something went wrong. Please try again.';
 
 export const apiErrors: typeof german = {
   account_deleted: 'This account has been deleted.',
@@ -19,6 +19,7 @@ export const apiErrors: typeof german = {
   payload_too_large: 'That is too much data at once.',
   profile_deleted: 'This profile has been deleted.',
   profile_limit_reached: 'Maximum of 4 profiles',
+  range_not_satisfiable: UNEXPECTED,
   rate_limited: 'That was a lot of attempts. Please try again later.',
   service_unavailable: 'Eulenpfad cannot be reached right now. Please try again later.',
   timeout: 'The answer is taking too long. Please try again.',

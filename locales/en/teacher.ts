@@ -1,7 +1,7 @@
 import type { teacher as german } from '../de/teacher';
 
 export const teacher: typeof german = {
-  signInDescription: 'Set assignments and see how far your class has got.',
+  signInDescription: 'Set assignments in a few taps and see how far your class has got.',
   childCount_one: '{{count}} child',
   childCount_other: '{{count}} children',
   assignmentCount_one: '{{count}} assignment',
@@ -139,9 +139,9 @@ export const teacher: typeof german = {
   },
   preview: {
     title: 'Preview',
-    finishedTitle: 'End of the preview',
-    finishedMessage: 'This is how the children practise. Nothing from the preview is saved.',
-    more: 'More exercises',
+    banner: 'Preview · nothing is saved',
+    noAudioTitle: 'The recordings are missing',
+    noAudioMessage: 'They could not be downloaded. Open the preview again when you are online.',
   },
   account: {
     title: 'Account',

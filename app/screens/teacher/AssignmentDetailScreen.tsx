@@ -24,10 +24,10 @@ export function AssignmentDetailScreen({
   const query = useClassQuery(classId);
   const assignment = query.data?.assignments.find(({ id }) => id === assignmentId);
 
-  function openPreview(exerciseId?: string): void {
+  function openPreview(firstExerciseId?: string): void {
     if (!assignment) return;
     const { topicId, difficulty } = assignment;
-    navigation.navigate('TopicPreview', { topicId, difficulty, exerciseId });
+    navigation.navigate('TopicPreview', { topicId, difficulty, firstExerciseId });
   }
 
   return (
@@ -46,7 +46,7 @@ export function AssignmentDetailScreen({
           assignment && (
             <>
               <AssignmentSummary assignment={assignment} memberCount={memberCount} />
-              <ClassStatistics assignment={assignment} />
+              <ClassStatistics assignment={assignment} onOpenExercise={openPreview} />
               {memberCount === 0 ? (
                 <EmptySection
                   title={t('members.emptyTitle')}
