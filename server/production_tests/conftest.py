@@ -36,13 +36,16 @@ def smtp(ports):
 
 
 @pytest.fixture(scope="session")
-def environment(ports):
+def environment(ports, tmp_path_factory):
     with create_temporary_database() as database_url:
         yield os.environ | {
             "DATABASE_URL": database_url,
             "REDIS_URL": f"redis://{LOOPBACK}:{ports['redis']}",
             "TOKEN_KEY": secrets.token_hex(32),
             "EMAIL_HASH_KEY": secrets.token_hex(32),
+            "OPERATOR_KEY": secrets.token_hex(32),
+            "PACK_DIRECTORY": str(tmp_path_factory.mktemp("packs")),
+            "CLIP_CACHE_DIRECTORY": str(tmp_path_factory.mktemp("clips")),
             "MAIL_SERVER": LOOPBACK,
             "MAIL_PORT": str(ports["smtp"]),
             "MAIL_SECURITY": "none",

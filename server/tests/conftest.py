@@ -8,6 +8,7 @@ from eulenpfad.database import db
 from outbox import Outbox
 from run import create_dev_app
 from tests.support.database import Database, create_temporary_database
+from tests.support.packs import build_pack_files, publish_files
 from tests.support.users import Parent, Teacher, create_member
 
 
@@ -42,6 +43,25 @@ def reset_state(app, database, outbox):
     database.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
     app.extensions["collaborators"].rate_limit_storage.reset()
     outbox.messages.clear()
+
+
+@pytest.fixture(autouse=True)
+def settings(app, tmp_path):
+    """The app's settings, with empty storage directories for each test."""
+    settings = app.extensions["settings"]
+    settings.pack_directory = tmp_path / "packs"
+    settings.clip_cache_directory = tmp_path / "clips"
+    return settings
+
+
+@pytest.fixture
+def pack_directory(settings):
+    return settings.pack_directory
+
+
+@pytest.fixture
+def published_packs(app, settings):
+    return [publish_files(app, build_pack_files(tier)) for tier in ["free", "full"]]
 
 
 @pytest.fixture

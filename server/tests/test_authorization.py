@@ -30,7 +30,10 @@ PUBLIC_OPERATIONS = {
     "login",
     "requestResetCode",
     "resetPassword",
+    "listPacks",
 }
+# These depend on entitlements, assignments or the operator key. test_pack_access.py covers them.
+PACK_OPERATIONS = {"downloadPack", "getTopicPack", "downloadTopicPack", "uploadPack"}
 ACCESS_RULES = {
     "logout": AccessRule((Parent, Teacher)),
     "getAccount": AccessRule((Parent, Teacher)),
@@ -101,7 +104,7 @@ def build_request(record_ids, school_class, member):
 
 
 def test_every_operation_has_an_access_rule():
-    assert set(OPERATIONS) == PUBLIC_OPERATIONS | set(ACCESS_RULES)
+    assert set(OPERATIONS) == PUBLIC_OPERATIONS | PACK_OPERATIONS | set(ACCESS_RULES)
 
 
 @pytest.mark.parametrize(("operation_id", "user_class"), ALLOWED_CASES)

@@ -7,6 +7,7 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance, status_code_conformance
 
 from eulenpfad.openapi import OPENAPI_PATH, render_openapi
+from tests.support.packs import FREE_PACK_ID, FREE_TOPIC_ID
 
 SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
@@ -38,7 +39,7 @@ def substitute_values(data, replacements):
 
 
 @pytest.fixture
-def existing_values(school_class, member, assignment):
+def existing_values(school_class, member, assignment, published_packs):
     """Values that let a generated request pass the ownership checks and reach its service."""
     return {
         "class_id": school_class["id"],
@@ -47,6 +48,8 @@ def existing_values(school_class, member, assignment):
         "profileId": member.id,
         "membership_id": member.membership["id"],
         "assignment_id": assignment["id"],
+        "pack_id": FREE_PACK_ID,
+        "topic_id": FREE_TOPIC_ID,
         "dueDate": assignment["dueDate"],
     }
 
@@ -61,17 +64,21 @@ def existing_values(school_class, member, assignment):
     suppress_health_check=list(hypothesis.HealthCheck),
 )
 def test_generated_request_gets_a_documented_response(
-    app, teacher, member, existing_values, operation, data, uses_existing_values
+    app, settings, teacher, member, existing_values, operation, data, uses_existing_values
 ):
     case = data.draw(build_case_strategy(operation))
     definition = operation.definition.raw
-    user = teacher if definition.get("security") == [{"BearerAuth": ["teacher"]}] else member.parent
+    token = member.parent.token
+    if definition.get("security") == [{"BearerAuth": ["teacher"]}]:
+        token = teacher.token
+    elif definition.get("security") == [{"OperatorAuth": []}]:
+        token = settings.operator_key.get_secret_value()
     if uses_existing_values:
         case.path_parameters = substitute_values(case.path_parameters, existing_values)
         case.body = substitute_values(case.body, existing_values)
     app.extensions["collaborators"].rate_limit_storage.reset()
 
-    response = case.call(app=app, headers={"Authorization": f"Bearer {user.token}"})
+    response = case.call(app=app, headers={"Authorization": f"Bearer {token}"})
 
     case.validate_response(
         response, checks=[not_a_server_error, status_code_conformance, response_schema_conformance]

@@ -7,6 +7,8 @@ REQUIRED_ENVIRONMENT = {
     "REDIS_URL": "redis://127.0.0.1",
     "TOKEN_KEY": "t" * 32,
     "EMAIL_HASH_KEY": "e" * 32,
+    "PACK_DIRECTORY": "packs",
+    "CLIP_CACHE_DIRECTORY": "clips",
     "MAIL_SERVER": "127.0.0.1",
     "MAIL_SENDER": "eulenpfad@example.org",
 }
