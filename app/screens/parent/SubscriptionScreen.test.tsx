@@ -1,0 +1,73 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { BillingError } from '@/services/billing/billing';
+import { createPackDevice, FULL_PACK_ID } from '@/test/packDevice';
+import {
+  pressControl,
+  renderParentArea,
+  renderToday,
+  seedProfile,
+  setDeviceTime,
+} from '@/test/renderApp';
+import { submitChoice } from '@/test/renderPlayer';
+import { createTestBilling, createTestServices, FULL_ENTITLEMENT } from '@/test/testServices';
+
+jest.useFakeTimers();
+
+async function renderSubscription(billing = createTestBilling()) {
+  const services = createTestServices({ billing });
+  await seedProfile(services);
+  await renderParentArea(services);
+  await pressControl(/^Abo/);
+  return services;
+}
+
+test("counts the topics that the full tier adds to the child's grade", async () => {
+  await renderSubscription();
+  expect(screen.getByText('Klasse 2: 5 statt 4 Themen')).toBeOnTheScreen();
+});
+
+test.each([
+  [new BillingError('cancelled'), /^Der Vorgang wurde abgebrochen/],
+  [new BillingError('unavailable'), /^Ein Kauf ist in der App zurzeit nicht möglich/],
+  [new Error('Declined'), /^Das hat gerade nicht geklappt/],
+])('keeps the free plan after %s', async (error, message) => {
+  const { billing } = await renderSubscription();
+  billing.purchase.mockRejectedValue(error);
+  await pressControl('Vollversion abonnieren');
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Kostenlos' })).toBeOnTheScreen();
+});
+
+test('explains a purchase that takes longer than 5 s', async () => {
+  const { billing } = await renderSubscription();
+  billing.purchase.mockReturnValue(new Promise(() => {}));
+  await pressControl('Vollversion abonnieren');
+  await act(async () => jest.advanceTimersByTime(5_000));
+  expect(await screen.findByText(/^Das dauert etwas länger/)).toBeOnTheScreen();
+});
+
+test('shows the expiry date before and after it passes', async () => {
+  const services = await renderSubscription(
+    createTestBilling({ tier: 'full', expiresAt: '2027-01-11T10:01:00.000Z' }),
+  );
+  expect(screen.getByText('Gültig bis 11. Januar 2027')).toBeOnTheScreen();
+  await setDeviceTime(services, '2027-01-11T10:01:00.000Z');
+  expect(screen.getByText(/^Die Vollversion ist am 11. Januar 2027 abgelaufen/)).toBeOnTheScreen();
+});
+
+test('an open set continues after the expiry, and its topic then locks', async () => {
+  const { services, stores } = await createPackDevice([FULL_PACK_ID]);
+  await stores.entitlement.purchasePlan();
+  await stores.downloads.downloadPack(FULL_PACK_ID);
+  await renderToday({}, services);
+  await pressControl('Fächer', 'tab');
+  await pressControl(/Zahlenberge/);
+  await pressControl(/^Die Uhr/);
+
+  await setDeviceTime(services, FULL_ENTITLEMENT.expiresAt);
+  await submitChoice('12');
+  expect(screen.getByTestId(/^solution-/)).toBeOnTheScreen();
+  await pressControl('Übung schließen');
+  expect(await screen.findByRole('button', { name: 'Die Uhr, Elternbereich' })).toBeOnTheScreen();
+});
