@@ -7,6 +7,8 @@ import type { Figure } from '@/domain/figures/figure';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
+import { usePlayerLayout } from './usePlayerLayout';
+
 export function FigureCard({
   figure,
   isHelp = false,
@@ -15,9 +17,13 @@ export function FigureCard({
   isHelp?: boolean;
 }): ReactElement {
   const styles = useStyles(createStyles);
+  const { isShort } = usePlayerLayout();
   return (
     <Card style={[styles.card, isHelp && styles.help]}>
-      <FigureView figure={figure} />
+      <FigureView
+        figure={figure}
+        size={isShort && figure.type === 'picture' ? 'compact' : 'regular'}
+      />
     </Card>
   );
 }

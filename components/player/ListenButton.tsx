@@ -8,6 +8,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useExerciseAudio } from '@/hooks/useExerciseAudio';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import type { Accent, Theme } from '@/theme';
 
 const WAVEFORM_BAR_HEIGHTS = [12, 26, 40, 22, 32, 14];
@@ -21,6 +22,7 @@ export function ListenButton({
   accent: Accent;
 }): ReactElement | null {
   const { t } = useTranslation('player');
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { canPlayCues, playCues } = useExerciseAudio();
   const isTextLarge = useIsTextLarge();
@@ -30,18 +32,18 @@ export function ListenButton({
     <Touchable
       aria-label={t('audio.listen')}
       onPress={() => playCues([audioFile])}
-      style={[styles.button, { backgroundColor: accent.color }]}
+      style={[styles.button, { backgroundColor: accent.tint, borderColor: accent.color }]}
     >
-      <View style={styles.playSymbol}>
-        <Icon name="play" size={30} color={accent.color} />
+      <View style={[styles.playSymbol, { backgroundColor: accent.color }]}>
+        <Icon name="play" size={30} color={colors.onPrimary} />
       </View>
-      <AppText variant="prompt" color="onPrimary" style={styles.label}>
+      <AppText variant="prompt" style={styles.label}>
         {t('audio.listen')}
       </AppText>
       {!isTextLarge && (
         <View style={styles.waveform}>
           {WAVEFORM_BAR_HEIGHTS.map((height) => (
-            <View key={height} style={[styles.bar, { height }]} />
+            <View key={height} style={[styles.bar, { height, backgroundColor: accent.color }]} />
           ))}
         </View>
       )}
@@ -49,16 +51,16 @@ export function ListenButton({
   );
 }
 
-const createStyles = ({ colors, radii, shadows }: Theme) =>
+const createStyles = ({ radii }: Theme) =>
   StyleSheet.create({
     button: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: 14,
-      padding: 12,
+      padding: 8,
       paddingRight: 24,
       borderRadius: radii.round,
-      ...shadows.raised,
+      borderWidth: 2,
     },
     playSymbol: {
       alignItems: 'center',
@@ -67,9 +69,8 @@ const createStyles = ({ colors, radii, shadows }: Theme) =>
       height: 60,
       paddingLeft: 4,
       borderRadius: radii.round,
-      backgroundColor: colors.onPrimary,
     },
     label: { flex: 1 },
     waveform: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-    bar: { width: 5, borderRadius: radii.round, backgroundColor: colors.onPrimary, opacity: 0.7 },
+    bar: { width: 5, borderRadius: radii.round, opacity: 0.6 },
   });

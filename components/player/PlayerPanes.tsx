@@ -38,6 +38,7 @@ export function PlayerPanes({
         <View style={[styles.panes, { width: totalWidth }]}>
           <ScrollPane>
             {primary}
+            <View style={styles.spacer} />
             {!isSideBySide && secondary}
           </ScrollPane>
           {isSideBySide && <ScrollPane>{secondary}</ScrollPane>}
@@ -62,6 +63,8 @@ const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     horizon: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+    // Takes only spare height, so it cancels the gap that it would add.
+    spacer: { flexGrow: 0.2, maxHeight: spacing.lg, marginTop: -spacing.gap },
     panes: { flex: 1, flexDirection: 'row', alignSelf: 'center' },
     footer: {
       alignItems: 'center',

@@ -11,27 +11,25 @@ import type { Exercise } from '@/domain/content/exercise';
 import { SIZES } from '@/theme';
 
 import { usePlayerLayout } from './usePlayerLayout';
+import { usePromptCues } from './usePromptCues';
 
 const SPEAKER_GAP = 12;
-const MAX_LARGE_LINE_COUNT = 4;
 
 export function Prompt({ exercise }: { exercise: Exercise }): ReactElement {
   const { t } = useTranslation('player');
+  const cues = usePromptCues(exercise);
   const { fontScale } = useWindowDimensions();
-  const textWidth = usePlayerLayout().contentWidth - SIZES.control - SPEAKER_GAP;
+  const { contentWidth, isShort } = usePlayerLayout();
+  const maxLargeLineCount = isShort ? 2 : 4;
+  const textWidth = contentWidth - SIZES.control - SPEAKER_GAP;
   const text = getDisplayedText(exercise.prompt, fontScale);
-  const isLong = getMaxTextWidth([text], 'prompt', 1) > textWidth * MAX_LARGE_LINE_COUNT;
+  const isLong = getMaxTextWidth([text], 'prompt', 1) > textWidth * maxLargeLineCount;
   const variant = isLong ? 'exerciseBold' : 'prompt';
   const isBesideSpeaker = getMaxTextWidth(splitWords(text), variant, fontScale) <= textWidth;
 
   return (
     <View style={isBesideSpeaker && styles.row}>
-      <SpeakerButton
-        cues={[exercise.audioFile]}
-        label={t('audio.prompt')}
-        variant="primary"
-        size={SIZES.control}
-      />
+      <SpeakerButton cues={cues} label={t('audio.prompt')} variant="primary" size={SIZES.control} />
       <RichText role="heading" markup={exercise.prompt} variant={variant} style={styles.text} />
     </View>
   );

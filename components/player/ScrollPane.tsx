@@ -31,9 +31,10 @@ export function ScrollPane({ children }: { children: ReactNode }): ReactElement 
   }
 
   return (
-    <View style={styles.pane}>
+    <View style={[styles.pane, scrollOffset > 0 && styles.scrolledPane]}>
       <Animated.ScrollView
         ref={scrollRef}
+        testID="scroll-pane"
         alwaysBounceVertical={false}
         scrollEventThrottle={100}
         onScroll={(event) => setScrollOffset(event.nativeEvent.contentOffset.y)}
@@ -60,8 +61,10 @@ export function ScrollPane({ children }: { children: ReactNode }): ReactElement 
 
 const createStyles = ({ colors, shadows, spacing }: Theme) =>
   StyleSheet.create({
-    pane: { flex: 1 },
+    pane: { flex: 1, borderTopWidth: 1, borderColor: 'transparent' },
+    scrolledPane: { borderColor: colors.border },
     content: {
+      flexGrow: 1,
       gap: spacing.gap,
       paddingHorizontal: spacing.gutter,
       paddingTop: spacing.sm,

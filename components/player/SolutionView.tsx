@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -49,7 +50,9 @@ export function SolutionView({
   const title = t(`solution.${getOutcome(flow)}`);
   const taskCues = [exercise.audioFile, exercise.listenAudioFile];
   // The key of a `tapImage` task is its figure.
-  const figure = exercise.format === 'tapImage' ? undefined : exercise.figure;
+  const isFigureRepeated =
+    exercise.format === 'tapImage' || isEqual(exercise.figure, exercise.solutionFigure);
+  const figure = isFigureRepeated ? undefined : exercise.figure;
 
   // After an alternative route, the child needs to hear which task the solution is about.
   useAutoPlay([
@@ -76,7 +79,7 @@ export function SolutionView({
                 size={figure.type === 'picture' ? 'compact' : 'regular'}
               />
             )}
-            <AppText variant="captionBold" color="textSecondary">
+            <AppText variant="childDetail" color="textSecondary">
               {t('solution.key')}
             </AppText>
             <AnswerKey exercise={exercise} />

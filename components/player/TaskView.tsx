@@ -19,6 +19,7 @@ import { PlayerPanes } from './PlayerPanes';
 import { Prompt } from './Prompt';
 import { TaskButtons } from './TaskButtons';
 import { usePlayerLayout } from './usePlayerLayout';
+import { usePromptCues } from './usePromptCues';
 
 interface TaskViewProps {
   /** The shuffled task or alternative route. Give the view a new `key` when it changes. */
@@ -57,10 +58,14 @@ export function TaskView({
   }
 
   const evaluation = evaluateResponse(exercise, response);
+  const isAfterAnswer = revision === lastRetry.revision;
   const altRouteCue = isAltRoute ? { text: t('altRoute.intro') } : null;
-  const helpCue = exercise.helpAudioFiles[helpStepCount - 1];
-  const taskCues = [altRouteCue, exercise.audioFile, exercise.listenAudioFile];
-  useAutoPlay(revision === initialRevision ? [...taskCues, helpCue] : [helpCue], revision);
+  const taskCues = [altRouteCue, ...usePromptCues(exercise), exercise.listenAudioFile];
+  const helpCues = [
+    isAfterAnswer ? { text: t('tryAgain') } : null,
+    exercise.helpAudioFiles[helpStepCount - 1],
+  ];
+  useAutoPlay(revision === initialRevision ? [...taskCues, ...helpCues] : helpCues, revision);
 
   return (
     <PlayerPanes
@@ -86,7 +91,7 @@ export function TaskView({
             exercise={exercise}
             stepCount={helpStepCount}
             revision={revision}
-            isAfterAnswer={revision === lastRetry.revision}
+            isAfterAnswer={isAfterAnswer}
           />
         </>
       }

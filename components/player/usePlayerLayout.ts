@@ -7,12 +7,15 @@ import { SIZES } from '@/theme';
 interface PlayerLayout {
   /** True on tablets in landscape, where task and answer each get a pane. */
   isSideBySide: boolean;
+  /** True on small phones, where the task leaves more room for the answer. */
+  isShort: boolean;
   /** The width of all panes, including their gutters. */
   totalWidth: number;
   /** The width of a pane's content. */
   contentWidth: number;
 }
 
+const MIN_REGULAR_HEIGHT = 700;
 const MIN_SIDE_BY_SIDE_WIDTH = 800;
 const MAX_SIDE_BY_SIDE_WIDTH = 1120;
 
@@ -26,5 +29,10 @@ export function usePlayerLayout(): PlayerLayout {
     isSideBySide ? MAX_SIDE_BY_SIDE_WIDTH : SIZES.contentMaxWidth,
   );
   const paneWidth = isSideBySide ? totalWidth / 2 : totalWidth;
-  return { isSideBySide, totalWidth, contentWidth: paneWidth - 2 * spacing.gutter };
+  return {
+    isSideBySide,
+    isShort: height < MIN_REGULAR_HEIGHT,
+    totalWidth,
+    contentWidth: paneWidth - 2 * spacing.gutter,
+  };
 }

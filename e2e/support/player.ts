@@ -5,11 +5,12 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Exercise } from '../../domain/content/exercise';
 import type { Pack } from '../../domain/content/pack';
+import { pressControl } from './family';
 
 const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content/dist');
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true });
+export function readPack(packId: string): Pack {
+  return JSON.parse(readFileSync(path.join(CONTENT_DIRECTORY, packId, 'pack.json'), 'utf8'));
 }
 
 /** Reads the task or alternative route on screen from the built content. */
@@ -17,19 +18,17 @@ export async function readCurrentExercise(page: Page): Promise<Exercise> {
   const testId = await page.getByTestId(/^exercise-/).getAttribute('data-testid');
   const exerciseId = String(testId).replace('exercise-', '');
   const packId = `${exerciseId.split('-', 2).join('-')}-full`;
-  const pack: Pack = JSON.parse(
-    readFileSync(path.join(CONTENT_DIRECTORY, packId, 'pack.json'), 'utf8'),
-  );
-  const exercise = pack.exercises.find(({ id }) => id === exerciseId);
+  const exercise = readPack(packId).exercises.find(({ id }) => id === exerciseId);
   if (!exercise) throw new Error(`Pack "${packId}" has no exercise "${exerciseId}"`);
   return exercise;
 }
 
-/** Lists the values of the cards of a `dragOrder` task in order, or the top card in `sorting`. */
-export function readCardValues(page: Page): Promise<string[]> {
-  return page
-    .getByTestId(/^card-/)
-    .evaluateAll((cards) => cards.map((card) => String(card.dataset.testid).replace('card-', '')));
+/** Lists, in order, the values of the cards whose test id is `<kind>-<value>`. */
+export async function readCardValues(page: Page, kind = 'card'): Promise<string[]> {
+  const testIds = await page
+    .getByTestId(new RegExp(`^${kind}-`))
+    .evaluateAll((cards) => cards.map((card) => String(card.dataset.testid)));
+  return testIds.map((testId) => testId.replace(`${kind}-`, ''));
 }
 
 async function swapCardsIntoOrder(page: Page, expectedValues: string[]) {
@@ -100,7 +99,7 @@ export async function enterKey(page: Page, exercise: Exercise) {
       return sortCards(page, exercise.answer);
     case 'numberInput':
       for (const character of String(exercise.answer)) {
-        await getButton(page, character === '.' ? 'Komma' : character).click();
+        await pressControl(page, character === '.' ? 'Komma' : character);
       }
   }
 }
@@ -108,13 +107,13 @@ export async function enterKey(page: Page, exercise: Exercise) {
 /** Answers the task or alternative route on screen correctly and waits for the solution path. */
 export async function solveCurrentExercise(page: Page) {
   await enterKey(page, await readCurrentExercise(page));
-  await getButton(page, 'Fertig').click();
+  await pressControl(page, 'Fertig');
   await expect(page.getByTestId(/^solution-/)).toBeVisible();
 }
 
 /** Leaves the solution path for the next task or the summary. */
 export async function leaveSolution(page: Page) {
-  await getButton(page, 'Weiter').click();
+  await pressControl(page, 'Weiter');
   await expect(page.getByTestId(/^solution-/)).toBeHidden();
 }
 
@@ -129,5 +128,5 @@ export async function solveUntilSummary(page: Page) {
 /** Solves the remaining exercises of the open set and leaves its summary. */
 export async function finishSet(page: Page) {
   await solveUntilSummary(page);
-  await getButton(page, 'Weiter').click();
+  await pressControl(page, 'Weiter');
 }

@@ -18,7 +18,7 @@ export const player = {
     trueFalse: 'Überlege und entscheide',
     numberInput: 'Tippe die Zahl ein',
     clozeSelect: 'Fülle jede Lücke',
-    dragOrder: 'Ziehe die Karten oder tippe zwei an',
+    dragOrder: 'Ziehe oder tausche die Karten',
     matchPairs: 'Tippe an, was zusammengehört',
     sorting: 'Tippe auf den passenden Korb',
     tapImage: 'Tippe im Bild an, was passt',

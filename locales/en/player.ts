@@ -20,7 +20,7 @@ export const player: typeof german = {
     trueFalse: 'Think and decide',
     numberInput: 'Type the number',
     clozeSelect: 'Fill each gap',
-    dragOrder: 'Drag the cards or tap two to swap',
+    dragOrder: 'Drag or swap the cards',
     matchPairs: 'Tap what belongs together',
     sorting: 'Tap the basket that fits',
     tapImage: 'Tap what fits in the picture',

@@ -28,8 +28,7 @@ export function ItemButton({
 }: ItemButtonProps): ReactElement {
   const { canPlayCues, playCues } = useExerciseAudio();
   const getItemLabel = useItemLabel();
-  const tileSpeakerStyle =
-    item.picture === undefined ? styles.belowSpeaker : styles.pictureBelowSpeaker;
+  const tileSpeakerStyle = !layout.hasFreeCorners && styles.belowSpeaker;
   const speakerStyle = layout.orientation === 'row' ? styles.besideSpeaker : tileSpeakerStyle;
 
   function handlePress(): void {
@@ -61,6 +60,8 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   besideSpeaker: { paddingRight: SIZES.touchTarget - 4 },
-  belowSpeaker: { paddingTop: SIZES.touchTarget - 8, minHeight: SIZES.touchTarget + SIZES.control },
-  pictureBelowSpeaker: { paddingTop: 30 },
+  belowSpeaker: {
+    paddingTop: SIZES.touchTarget - 12,
+    minHeight: SIZES.touchTarget + SIZES.control,
+  },
 });

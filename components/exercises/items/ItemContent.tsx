@@ -33,7 +33,13 @@ export function ItemContent({ item, itemIndex, layout }: ItemContentProps): Reac
   const symbolSize = Math.min(pictureSize, MAX_SOUND_SYMBOL_SIZE);
 
   return (
-    <View style={isRow ? styles.row : [styles.tile, item.figure && styles.figureTile]}>
+    <View
+      style={
+        isRow
+          ? [styles.row, layout.isPictureAboveText && styles.stackedRow]
+          : [styles.tile, item.figure && styles.figureTile]
+      }
+    >
       {item.picture !== undefined && (
         <View style={isDark && styles.paper}>
           <PackPicture id={item.picture} size={pictureSize - (isDark ? 2 * PAPER_PADDING : 0)} />
@@ -63,6 +69,7 @@ export function ItemContent({ item, itemIndex, layout }: ItemContentProps): Reac
 const createStyles = ({ colors, radii }: Theme) =>
   StyleSheet.create({
     row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: ROW_PADDING },
+    stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
     tile: { flexShrink: 1, maxWidth: '100%', alignItems: 'center', gap: 4 },
     figureTile: { width: '100%' },
     text: { flexShrink: 1, maxWidth: '100%' },

@@ -6,6 +6,8 @@ import { ItemContent, type ItemContentProps } from './ItemContent';
 
 const THUMBNAIL_LAYOUT: CardLayout = {
   orientation: 'row',
+  isPictureAboveText: false,
+  hasFreeCorners: false,
   textVariant: 'exerciseBold',
   fontSize: 18,
   pictureSize: 38,

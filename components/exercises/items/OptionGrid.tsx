@@ -81,7 +81,11 @@ export function OptionGrid({
             isSelected={isSelected}
             onPress={() => onPressOption(index)}
             leading={hasIndicator && renderIndicator(isSelected)}
-            style={isTile ? [styles.tile, hasIndicator && styles.belowIndicator] : styles.row}
+            style={
+              isTile
+                ? [styles.tile, hasIndicator && !layout.hasFreeCorners && styles.belowIndicator]
+                : styles.row
+            }
           />
         );
       })}

@@ -9,8 +9,11 @@ import { getDisplayedText } from '../richTextSpans';
 
 /** Shared by all cards of a group, so that none stands out. */
 export interface CardLayout {
-  /** A tile has its picture above its text, a row beside it. */
+  /** A tile centres its content below its controls. A row has them side by side. */
   orientation: 'tile' | 'row';
+  isPictureAboveText: boolean;
+  /** True when controls in a tile's upper corners stay clear of its picture. */
+  hasFreeCorners: boolean;
   textVariant: TextVariant;
   fontSize: number;
   pictureSize: number;
@@ -38,6 +41,8 @@ const ROW_INSET = 2 * (ROW_PADDING + CARD_BORDER_WIDTH);
 const MIN_FIGURE_WIDTH = 116;
 const MIN_PICTURE_SIZE = 48;
 const ROW_PICTURE_SIZE = 52;
+const CORNER_WIDTH = 38;
+const MIN_TEXT_SCALE = 0.7;
 const LARGE_VARIANTS = ['numeral', 'prompt'] as const;
 const MAX_LARGE_TEXT_LENGTHS = { numeral: 7, prompt: 14 };
 
@@ -75,19 +80,26 @@ export function createCardLayout(
 ): CardLayout {
   const isTile = orientation === 'tile';
   const pictureSize = Math.min(maxPictureSize, isTile ? width - TILE_INSET : ROW_PICTURE_SIZE);
-  const rowPictureWidth = items.some(hasVisual) ? pictureSize + ROW_PADDING : 0;
-  const textWidth = width - (isTile ? TILE_INSET : ROW_INSET + rowPictureWidth + controlWidth);
   const texts = listTexts(items, fontScale);
+  const words = texts.flatMap(splitWords);
+  const contentWidth = width - (isTile ? TILE_INSET : ROW_INSET + controlWidth);
+  const widthBesidePicture = contentWidth - (items.some(hasVisual) ? pictureSize + ROW_PADDING : 0);
+  const isPictureAboveText =
+    isTile || getMaxTextWidth(words, 'exerciseBold', fontScale) > widthBesidePicture;
+  const textWidth = isPictureAboveText ? contentWidth : widthBesidePicture;
   const textVariant =
     LARGE_VARIANTS.find(
       (variant) =>
         texts.every(({ length }) => length <= MAX_LARGE_TEXT_LENGTHS[variant]) &&
         getMaxTextWidth(texts, variant, fontScale) <= textWidth,
     ) ?? 'exerciseBold';
-  const wordWidth = getMaxTextWidth(texts.flatMap(splitWords), textVariant, fontScale);
-  const textScale = wordWidth === 0 ? 1 : clamp(textWidth / wordWidth, 0.6 / fontScale, 1);
+  const wordWidth = getMaxTextWidth(words, textVariant, fontScale);
+  const textScale =
+    wordWidth === 0 ? 1 : clamp(textWidth / wordWidth, MIN_TEXT_SCALE / fontScale, 1);
   const fontSize = Math.floor(TYPOGRAPHY[textVariant].fontSize * textScale);
-  return { orientation, textVariant, fontSize, pictureSize };
+  const hasFreeCorners =
+    items.every(({ picture }) => picture !== undefined) && width >= pictureSize + 2 * CORNER_WIDTH;
+  return { orientation, isPictureAboveText, hasFreeCorners, textVariant, fontSize, pictureSize };
 }
 
 /** Uses tiles in the first of `columnCounts` that fits, else one row per item. */

@@ -92,7 +92,6 @@ export function ClozeSelect({
         <GapText markup={exercise.text} fontSize={fontSize} renderGap={renderGap} />
       </Card>
       <OptionGrid
-        key={activeGapIndex}
         options={exercise.gapOptions[activeGapIndex] ?? []}
         role="radio"
         selectedIndexes={[response[activeGapIndex] ?? null]}

@@ -1,9 +1,9 @@
 import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
-import { Icon } from '@/components/common/Icon';
 import { ScrollPaneContext } from '@/context/ScrollPaneContext';
 import type { Item } from '@/domain/content/exercise';
 import { useCooldown } from '@/hooks/useCooldown';
@@ -17,11 +17,12 @@ import { useItemLabel } from '../items/useItemLabel';
 import { useLayoutOptions } from '../items/useLayoutOptions';
 import type { WidgetProps } from '../types';
 import { ARROW_SIZE, DirectionArrow } from './DirectionArrow';
+import { DragGrip, GRIP_WIDTH } from './DragGrip';
 import { useDragActivationDelay } from './useDragActivationDelay';
 
 const COLUMN_GAP = 6;
 const ROW_GAP = 10;
-const GRIP_SIZE = 22;
+const LIFT_DURATION_MS = 150;
 
 /** The release that ends a drag can also be reported as a press. */
 const PRESS_AFTER_DRAG_MS = 100;
@@ -35,7 +36,7 @@ export function DragOrder({
   accent,
 }: WidgetProps<'dragOrder'>): ReactElement {
   const { t } = useTranslation('player');
-  const { colors, isMotionEnabled } = useTheme();
+  const { isMotionEnabled } = useTheme();
   const { scrollRef } = useContext(ScrollPaneContext);
   const { playCues } = useExerciseAudio();
   const getItemLabel = useItemLabel();
@@ -48,7 +49,7 @@ export function DragOrder({
     fontScale,
     gap: COLUMN_GAP,
     maxPictureSize: 72,
-    controlWidth: controlWidth + ARROW_SIZE + ROW_GAP + GRIP_SIZE + ROW_PADDING,
+    controlWidth: controlWidth + ARROW_SIZE + ROW_GAP + GRIP_WIDTH + ROW_PADDING,
   });
   const isHorizontal = layout.orientation === 'tile';
 
@@ -91,7 +92,7 @@ export function DragOrder({
             aria-checked={itemIndex === selectedIndex}
             isSelected={itemIndex === selectedIndex}
             onPress={isCoolingDown ? undefined : () => selectOrSwap(itemIndex)}
-            leading={<Icon name="reorder-two" size={GRIP_SIZE} color={colors.borderStrong} />}
+            leading={<DragGrip />}
             style={isHorizontal && styles.tile}
           />
         </Sortable.Handle>
@@ -101,6 +102,8 @@ export function DragOrder({
 
   return (
     <View style={isHorizontal ? styles.horizontal : styles.vertical}>
+      {/* The grid has no option to stop its cards from sliding. */}
+      {!isMotionEnabled && <ReducedMotionConfig mode={ReduceMotion.Always} />}
       <DirectionArrow isHorizontal={isHorizontal} color={accent.color} />
       <View style={!isHorizontal && styles.column}>
         <Sortable.Grid
@@ -119,8 +122,8 @@ export function DragOrder({
           itemEntering={null}
           itemExiting={null}
           activeItemScale={isMotionEnabled ? 1.05 : 1}
-          activationAnimationDuration={isMotionEnabled ? 150 : 0}
-          dropAnimationDuration={isMotionEnabled ? 150 : 0}
+          activationAnimationDuration={LIFT_DURATION_MS}
+          dropAnimationDuration={LIFT_DURATION_MS}
           onDragStart={({ key }) => playCues([items[Number(key)]?.listenAudioFile])}
           onDragEnd={handleDragEnd}
         />
@@ -133,5 +136,5 @@ const styles = StyleSheet.create({
   horizontal: { gap: COLUMN_GAP },
   vertical: { flexDirection: 'row', gap: ROW_GAP },
   column: { flex: 1 },
-  tile: { flexDirection: 'column-reverse', minHeight: 88, paddingBottom: 2 },
+  tile: { flexDirection: 'column-reverse', gap: 8, minHeight: 96 },
 });

@@ -1,0 +1,146 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { getTotalStars } from '@/domain/progress/progress';
+import { pressControl, renderApp, renderToday, seedProfile } from '@/test/renderApp';
+import { pressPlayerButton, submitChoice } from '@/test/renderPlayer';
+import { createTestServices, startStores } from '@/test/testServices';
+
+jest.useFakeTimers();
+
+const openTopic = () => pressControl(/Plus bis 100/);
+
+async function renderPlayerScreen(profileOptions = {}) {
+  const services = await renderToday(profileOptions);
+  await openTopic();
+  return services;
+}
+
+async function solveExercises(exerciseCount) {
+  for (let count = 0; count < exerciseCount; count += 1) {
+    await submitChoice('12');
+    await pressPlayerButton('Weiter');
+  }
+}
+
+async function relaunchApp(services, profileName = /Flinker Fuchs/) {
+  screen.unmount();
+  await renderApp(services);
+  await pressControl(profileName);
+}
+
+async function readStoredResult(services) {
+  const { profiles } = await startStores(services);
+  const [{ id }] = profiles.getState().profiles;
+  const { attemptCount, progress } = profiles.getPracticeStore(id).getState();
+  return { attemptCount, stars: getTotalStars(progress) };
+}
+
+/** Taps twice on the spot where submit and continue replace each other. */
+async function doubleTapSubmit() {
+  for (const delayMs of [150, 1000]) {
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', { name: /^(Fertig|Weiter)$/ })),
+    );
+    await act(async () => jest.advanceTimersByTime(delayMs));
+  }
+}
+
+/** Makes the write after `successCount` successful ones fail. */
+function failStorageWrite({ keyValueStorage }, successCount) {
+  const { setItem } = keyValueStorage;
+  const spy = jest.spyOn(keyValueStorage, 'setItem');
+  for (let count = 0; count < successCount; count += 1) spy.mockImplementationOnce(setItem);
+  spy.mockRejectedValueOnce(new Error('Disk full'));
+}
+
+test('counts double taps on a wrong and on a correct answer once each', async () => {
+  const services = await renderPlayerScreen();
+  await pressControl('11', 'radio');
+  await doubleTapSubmit();
+  expect(screen.getAllByTestId('help-step')).toHaveLength(1);
+
+  await pressControl('12', 'radio');
+  await doubleTapSubmit();
+  expect(screen.getByRole('heading', { name: 'So geht der Weg' })).toBeOnTheScreen();
+  expect(await readStoredResult(services)).toEqual({ attemptCount: 1, stars: 2 });
+});
+
+describe('after 3 exercises and a help step', () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressHardwareBack = () => act(async () => addBackListener.mock.lastCall[1]());
+
+  test.each([
+    ['hardware back', pressHardwareBack],
+    ['process termination', relaunchApp],
+  ])('resumes exercise 4 with its help after %s', async (_, leavePlayer) => {
+    const services = await renderPlayerScreen();
+    await solveExercises(3);
+    await pressPlayerButton('Hilfe');
+    await leavePlayer(services);
+    await openTopic();
+    expect(screen.getByRole('progressbar', { name: 'Aufgabe 4 von 5' })).toBeOnTheScreen();
+    expect(screen.getByText('Wie viel fehlt bis 10?')).toBeOnTheScreen();
+    expect(await readStoredResult(services)).toEqual({ attemptCount: 3, stars: 9 });
+  });
+});
+
+test("starts at exercise 1 where only a sibling's set is unfinished", async () => {
+  const services = await renderPlayerScreen();
+  await solveExercises(1);
+  await seedProfile(services, { pseudonym: 'swift-bear', avatarId: 'bear' });
+  await relaunchApp(services, /Flinker Bär/);
+  await openTopic();
+  expect(screen.getByRole('progressbar', { name: 'Aufgabe 1 von 5' })).toBeOnTheScreen();
+});
+
+test('ends on a summary with the stars and the new outfit, then on Today', async () => {
+  await renderPlayerScreen();
+  await solveExercises(5);
+  expect(screen.getByText('Du hast 15 Sterne gesammelt.')).toBeOnTheScreen();
+  expect(screen.getByText('Neues Kostüm: Entdeckerin')).toBeOnTheScreen();
+
+  await pressPlayerButton('Weiter');
+  expect(await screen.findByRole('tab', { name: 'Heute', selected: true })).toBeOnTheScreen();
+});
+
+test('shows the summary without confetti in calm mode', async () => {
+  await renderPlayerScreen({ calmMode: true });
+  await solveExercises(5);
+  expect(screen.getByTestId('set-summary')).toBeOnTheScreen();
+  expect(screen.queryByTestId('confetti', { includeHiddenElements: true })).toBeNull();
+});
+
+test('opens the topic on retry after its pack could not be read', async () => {
+  const { bundledContent } = createTestServices();
+  const openPack = jest.fn(bundledContent.openPack).mockRejectedValueOnce(new Error('Read failed'));
+  await renderToday({}, createTestServices({ bundledContent: { ...bundledContent, openPack } }));
+  await openTopic();
+  await pressControl('Noch einmal versuchen');
+  expect(screen.getByRole('heading', { name: 'Wie viel ist 7 + 5?' })).toBeOnTheScreen();
+});
+
+describe('a failed save', () => {
+  test('keeps the task and its answer', async () => {
+    failStorageWrite(await renderPlayerScreen(), 0);
+    await submitChoice('12');
+    await pressControl('Zurück');
+    expect(screen.getByRole('radio', { name: '12' })).toBeChecked();
+  });
+
+  test.each([0, 1])('records one attempt on retry after %i successful writes', async (count) => {
+    const services = await renderPlayerScreen();
+    failStorageWrite(services, count);
+    await submitChoice('12');
+    await pressControl('Noch einmal versuchen');
+    expect(await readStoredResult(services)).toEqual({ attemptCount: 1, stars: 3 });
+  });
+
+  test('keeps a committed attempt when the child then answers differently', async () => {
+    failStorageWrite(await renderPlayerScreen(), 1);
+    await submitChoice('12');
+    await pressControl('Zurück');
+    await submitChoice('11');
+    expect(screen.getByText('3 Sterne für dich')).toBeOnTheScreen();
+  });
+});
