@@ -33,7 +33,7 @@ const appServer = {
   command: `expo export --platform web dev && sirv dev/dist --quiet --port ${new URL(APP_URL).port}`,
   url: APP_URL,
   timeout: 600_000,
-  env: { API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 };
 
 export default defineConfig({

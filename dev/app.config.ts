@@ -15,7 +15,6 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: { supportsTablet: true },
   web: { output: 'single', lang: 'de' },
-  extra: { apiUrl: process.env.API_URL },
 };
 
 export default config;

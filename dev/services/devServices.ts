@@ -24,10 +24,10 @@ const browserTokenStorage: TokenStorage = {
   deleteItemAsync: (key) => AsyncStorage.removeItem(key),
 };
 
-/** Without `API_URL`, the development server runs on the machine that serves the bundle. */
+/** Without `EXPO_PUBLIC_API_URL`, the development server runs on the machine that serves the bundle. */
 function getApiUrl(): string {
   const [hostname] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
-  return Constants.expoConfig?.extra?.apiUrl ?? `http://${hostname}:${DEV_SERVER_PORT}`;
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${DEV_SERVER_PORT}`;
 }
 
 /** The browser has no file system, and Expo Go limits it to the project's own directories. */
