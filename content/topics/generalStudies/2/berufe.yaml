@@ -3,6 +3,7 @@ order: 8
 picture: woman-firefighter-medium
 competenceArea: Sozialwissenschaftliche Perspektive
 prerequisites: [generalStudies-1-material-und-werkzeug, generalStudies-1-in-der-schule]
+acceptedWords: [Kaya]
 exercises:
   - id: braende-loeschen
     difficulty: 1

@@ -3,6 +3,7 @@ order: 3
 picture: green-salad
 competenceArea: Naturwissenschaftliche Perspektive
 prerequisites: [generalStudies-1-obst-und-gemuese, generalStudies-1-zaehne]
+acceptedWords: [Schokomüsli]
 exercises:
   - id: durstloescher
     difficulty: 1

@@ -3,6 +3,7 @@ order: 1
 picture: hedgehog
 competenceArea: Naturwissenschaftliche Perspektive
 prerequisites: [generalStudies-1-jahreszeiten]
+acceptedWords: [Igelin, Kobel]
 exercises:
   - id: winterschlaefer
     difficulty: 1

@@ -3,6 +3,7 @@ order: 5
 picture: seedling
 competenceArea: Naturwissenschaftliche Perspektive
 prerequisites: [generalStudies-1-obst-und-gemuese]
+acceptedWords: [Schirmchen]
 exercises:
   - id: wurzel-finden
     difficulty: 1

@@ -3,6 +3,7 @@ order: 4
 picture: dandelion
 competenceArea: Naturwissenschaftliche Perspektive
 prerequisites: [generalStudies-1-jahreszeiten]
+acceptedWords: [Schirmchen]
 exercises:
   - id: loewenzahn-erkennen
     difficulty: 1
