@@ -31,6 +31,8 @@ async function dragWithPointer(page, source, target) {
   await source.hover();
   const { x, y, width, height } = await target.boundingBox();
   await page.mouse.down();
+  // In a task that scrolls, a card must be held before it moves.
+  await page.waitForTimeout(400);
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 30 });
   await page.mouse.up();
 }

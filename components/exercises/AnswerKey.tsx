@@ -145,7 +145,13 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     },
     shrinking: { flexShrink: 1 },
     text: { flexShrink: 1, fontSize: 20, lineHeight: 30 },
-    pair: { flexDirection: 'row', alignItems: 'center' },
+    pair: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      rowGap: 2,
+      alignItems: 'center',
+    },
     pairLine: { flexGrow: 1, width: 14, height: 3, backgroundColor: colors.primary },
     category: { gap: spacing.xs, paddingLeft: 10, borderLeftWidth: 3, borderColor: colors.primary },
   });

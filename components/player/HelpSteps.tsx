@@ -2,7 +2,6 @@ import { type ReactElement, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { describeMarkup } from '@/components/exercises/richTextSpans';
 import { ScrollPaneContext } from '@/context/ScrollPaneContext';
 import type { Exercise } from '@/domain/content/exercise';
@@ -55,13 +54,9 @@ export function HelpSteps({
         onLayout={isLatest ? scrollToStep : undefined}
         style={styles.step}
       >
-        {isLatest && isAfterAnswer && (
-          <AppText variant="exerciseBold" color="helpLabel">
-            {t('tryAgain')}
-          </AppText>
-        )}
         <OwlHint
           title={t('helpStep', { number: index + 1 })}
+          intro={isLatest && isAfterAnswer ? t('tryAgain') : undefined}
           markup={markup}
           cue={exercise.helpAudioFiles[index]}
           pose={isLatest ? 'thinking' : undefined}

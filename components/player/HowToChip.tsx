@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import type { ExerciseFormat } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
-import { type Accent, FONT_FAMILIES, type Theme } from '@/theme';
+import { type Accent, FONT_FAMILIES, getMaxFontScale, type Theme } from '@/theme';
 
 const FORMAT_ICONS: Record<ExerciseFormat, IconName> = {
   singleChoice: 'radio-button-on',
@@ -34,7 +34,11 @@ export function HowToChip({
   return (
     <View style={[styles.chip, { backgroundColor: accent.tint }]}>
       <Icon name={FORMAT_ICONS[format]} size={18} color={accent.color} />
-      <AppText variant="childDetail" style={[styles.label, { color: accent.color }]}>
+      <AppText
+        variant="childDetail"
+        maxFontSizeMultiplier={getMaxFontScale('prompt')}
+        style={[styles.label, { color: accent.color }]}
+      >
         {t(`howTo.${format}`)}
       </AppText>
     </View>

@@ -16,13 +16,14 @@ import { FONT_FAMILIES, type Theme } from '@/theme';
 
 interface OwlHintProps {
   title: string;
+  intro?: string;
   markup: string;
   cue: AudioCue;
   /** Without a pose, the bubble stands alone. */
   pose?: OwlPose;
 }
 
-export function OwlHint({ title, markup, cue, pose }: OwlHintProps): ReactElement {
+export function OwlHint({ title, intro, markup, cue, pose }: OwlHintProps): ReactElement {
   const { t } = useTranslation('player');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
@@ -44,6 +45,7 @@ export function OwlHint({ title, markup, cue, pose }: OwlHintProps): ReactElemen
             style={styles.speaker}
           />
         </View>
+        {intro !== undefined && <AppText variant="exerciseBold">{intro}</AppText>}
         <RichText markup={markup} />
       </SpeechBubble>
     </View>

@@ -28,17 +28,19 @@ export function PlayerPanes({
   testID,
 }: PlayerPanesProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { isSideBySide, totalWidth } = usePlayerLayout();
+  const { isSideBySide, isTablet, totalWidth } = usePlayerLayout();
   const { bottom } = useSafeAreaInsets();
 
   return (
     <View testID={testID} style={styles.fill}>
       <View style={styles.fill}>
-        <WorldHorizon subject={subject} style={styles.horizon} />
+        <WorldHorizon
+          subject={subject}
+          style={[styles.horizon, isTablet && styles.tabletHorizon]}
+        />
         <View style={[styles.panes, { width: totalWidth }]}>
           <ScrollPane>
             {primary}
-            <View style={styles.spacer} />
             {!isSideBySide && secondary}
           </ScrollPane>
           {isSideBySide && <ScrollPane>{secondary}</ScrollPane>}
@@ -63,8 +65,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     horizon: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-    // Takes only spare height, so it cancels the gap that it would add.
-    spacer: { flexGrow: 0.2, maxHeight: spacing.lg, marginTop: -spacing.gap },
+    tabletHorizon: { height: 130 },
     panes: { flex: 1, flexDirection: 'row', alignSelf: 'center' },
     footer: {
       alignItems: 'center',

@@ -9,8 +9,10 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
+import { usePlayerLayout } from './usePlayerLayout';
+
 /** Less hidden content than this is padding or the lower edge of a visible control. */
-const MIN_HIDDEN_HEIGHT = 48;
+const MIN_HIDDEN_HEIGHT = 32;
 const PAGE_SCROLL_SHARE = 0.8;
 
 /** Scrolls its content and shows an arrow while there is more below, which a child would miss. */
@@ -18,6 +20,7 @@ export function ScrollPane({ children }: { children: ReactNode }): ReactElement 
   const { t } = useTranslation('player');
   const { isMotionEnabled } = useTheme();
   const styles = useStyles(createStyles);
+  const { isShort, isTablet } = usePlayerLayout();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [paneHeight, setPaneHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -41,7 +44,11 @@ export function ScrollPane({ children }: { children: ReactNode }): ReactElement 
         onMomentumScrollEnd={(event) => setScrollOffset(event.nativeEvent.contentOffset.y)}
         onLayout={(event) => setPaneHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => setContentHeight(height)}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          isShort && styles.shortContent,
+          isTablet && styles.tabletContent,
+        ]}
       >
         <ScrollPaneContext value={{ scrollRef, isScrollable: contentHeight > paneHeight + 1 }}>
           {children}
@@ -64,12 +71,13 @@ const createStyles = ({ colors, shadows, spacing }: Theme) =>
     pane: { flex: 1, borderTopWidth: 1, borderColor: 'transparent' },
     scrolledPane: { borderColor: colors.border },
     content: {
-      flexGrow: 1,
-      gap: spacing.gap,
+      gap: spacing.md,
       paddingHorizontal: spacing.gutter,
       paddingTop: spacing.sm,
       paddingBottom: spacing.gap,
     },
+    shortContent: { gap: spacing.gap },
+    tabletContent: { gap: spacing.gutter, paddingTop: spacing.xxl },
     arrow: {
       position: 'absolute',
       right: spacing.xs,

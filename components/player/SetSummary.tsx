@@ -57,7 +57,7 @@ export function SetSummary({
         subject={topic.subject}
         primary={
           <WorldScene subject={topic.subject} style={[styles.scene, { height: sceneHeight }]}>
-            <Owl pose="happy" size={sceneHeight * 0.75} />
+            <Owl pose="happy" size={sceneHeight * 0.65} />
           </WorldScene>
         }
         secondary={

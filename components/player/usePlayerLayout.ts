@@ -7,6 +7,7 @@ import { SIZES } from '@/theme';
 interface PlayerLayout {
   /** True on tablets in landscape, where task and answer each get a pane. */
   isSideBySide: boolean;
+  isTablet: boolean;
   /** True on small phones, where the task leaves more room for the answer. */
   isShort: boolean;
   /** The width of all panes, including their gutters. */
@@ -16,6 +17,7 @@ interface PlayerLayout {
 }
 
 const MIN_REGULAR_HEIGHT = 700;
+const MIN_TABLET_SIZE = 700;
 const MIN_SIDE_BY_SIDE_WIDTH = 800;
 const MAX_SIDE_BY_SIDE_WIDTH = 1120;
 
@@ -31,6 +33,7 @@ export function usePlayerLayout(): PlayerLayout {
   const paneWidth = isSideBySide ? totalWidth / 2 : totalWidth;
   return {
     isSideBySide,
+    isTablet: Math.min(width, height) >= MIN_TABLET_SIZE,
     isShort: height < MIN_REGULAR_HEIGHT,
     totalWidth,
     contentWidth: paneWidth - 2 * spacing.gutter,

@@ -19,7 +19,7 @@ export const player = {
     numberInput: 'Tippe die Zahl ein',
     clozeSelect: 'Fülle jede Lücke',
     dragOrder: 'Ziehe oder tausche die Karten',
-    matchPairs: 'Tippe an, was zusammengehört',
+    matchPairs: 'Tippe erst links, dann rechts',
     sorting: 'Tippe auf den passenden Korb',
     tapImage: 'Tippe im Bild an, was passt',
     sequenceRhythm: 'Tippe der Reihe nach',

@@ -21,7 +21,7 @@ export const player: typeof german = {
     numberInput: 'Type the number',
     clozeSelect: 'Fill each gap',
     dragOrder: 'Drag or swap the cards',
-    matchPairs: 'Tap what belongs together',
+    matchPairs: 'Tap left, then right',
     sorting: 'Tap the basket that fits',
     tapImage: 'Tap what fits in the picture',
     sequenceRhythm: 'Tap one after the other',

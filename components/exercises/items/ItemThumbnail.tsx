@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+
 import type { CardLayout } from './cardLayout';
 import { ItemContent, type ItemContentProps } from './ItemContent';
 
-const THUMBNAIL_LAYOUT: CardLayout = {
+const THUMBNAIL_LAYOUT: Omit<CardLayout, 'isPictureAboveText'> = {
   orientation: 'row',
-  isPictureAboveText: false,
   hasFreeCorners: false,
   textVariant: 'exerciseBold',
   fontSize: 18,
@@ -15,9 +16,14 @@ const THUMBNAIL_LAYOUT: CardLayout = {
 
 /** A small rendering of an item that is as wide as its content. */
 export function ItemThumbnail({ item, itemIndex }: Omit<ItemContentProps, 'layout'>): ReactElement {
+  const isPictureAboveText = useIsTextLarge();
   return (
     <View style={[styles.thumbnail, item.figure && styles.figure]}>
-      <ItemContent item={item} itemIndex={itemIndex} layout={THUMBNAIL_LAYOUT} />
+      <ItemContent
+        item={item}
+        itemIndex={itemIndex}
+        layout={{ ...THUMBNAIL_LAYOUT, isPictureAboveText }}
+      />
     </View>
   );
 }

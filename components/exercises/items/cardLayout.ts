@@ -43,6 +43,7 @@ const MIN_PICTURE_SIZE = 48;
 const ROW_PICTURE_SIZE = 52;
 const CORNER_WIDTH = 38;
 const MIN_TEXT_SCALE = 0.7;
+const MAX_SYMBOL_SCALE = 1.35;
 const LARGE_VARIANTS = ['numeral', 'prompt'] as const;
 const MAX_LARGE_TEXT_LENGTHS = { numeral: 7, prompt: 14 };
 
@@ -94,8 +95,10 @@ export function createCardLayout(
         getMaxTextWidth(texts, variant, fontScale) <= textWidth,
     ) ?? 'exerciseBold';
   const wordWidth = getMaxTextWidth(words, textVariant, fontScale);
-  const textScale =
-    wordWidth === 0 ? 1 : clamp(textWidth / wordWidth, MIN_TEXT_SCALE / fontScale, 1);
+  // A number, letter or sign that stands alone grows into the room of a picture.
+  const isSymbol = isTile && !items.some(hasVisual) && texts.every(({ length }) => length <= 3);
+  const maxTextScale = isSymbol ? clamp(maxPictureSize / SIZES.control, 1, MAX_SYMBOL_SCALE) : 1;
+  const textScale = clamp(textWidth / wordWidth, MIN_TEXT_SCALE / fontScale, maxTextScale);
   const fontSize = Math.floor(TYPOGRAPHY[textVariant].fontSize * textScale);
   const hasFreeCorners =
     items.every(({ picture }) => picture !== undefined) && width >= pictureSize + 2 * CORNER_WIDTH;

@@ -16,6 +16,8 @@ interface BasketProps extends ItemContentProps {
   onPress: () => void;
 }
 
+export const BASKET_GAP = 10;
+
 const WEAVE_STRAND_COUNT = 4;
 
 /** A category of a sorting task, drawn as a basket with a handle and a woven base. */

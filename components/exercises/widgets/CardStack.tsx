@@ -23,7 +23,7 @@ interface CardStackProps extends ItemContentProps {
   onDrop: (x: number, y: number) => void;
 }
 
-const LOWER_CARD_ROTATIONS = ['3deg', '-3deg'];
+const LOWER_CARD_ROTATIONS = ['4deg', '-5deg'];
 
 /** The cards that are left to sort. The top one can be dragged. */
 export function CardStack({
@@ -42,12 +42,20 @@ export function CardStack({
   }));
   const pan = Gesture.Pan()
     .activateAfterLongPress(useDragActivationDelay())
-    .onStart(() => isDragging.set(true))
-    .onUpdate((event) => offset.set({ x: event.translationX, y: event.translationY }))
+    .onStart(() => {
+      'worklet';
+      isDragging.set(true);
+    })
+    .onUpdate((event) => {
+      'worklet';
+      offset.set({ x: event.translationX, y: event.translationY });
+    })
     .onEnd((event, isCompleted) => {
+      'worklet';
       if (isCompleted) scheduleOnRN(onDrop, event.absoluteX, event.absoluteY);
     })
     .onFinalize(() => {
+      'worklet';
       isDragging.set(false);
       offset.set({ x: 0, y: 0 });
     });
@@ -90,7 +98,8 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     lowerCard: {
       borderRadius: radii.lg,
       borderWidth: CARD_BORDER_WIDTH,
-      borderColor: colors.border,
+      borderColor: colors.borderStrong,
+      opacity: 0.5,
       backgroundColor: colors.card,
     },
   });

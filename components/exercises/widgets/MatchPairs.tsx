@@ -1,6 +1,7 @@
+import { clamp } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IndexPair } from '@/domain/answers/response';
 import type { Item } from '@/domain/content/exercise';
@@ -24,6 +25,8 @@ type Column = typeof LEFT | typeof RIGHT;
 /** Subjects whose colours are easy to tell apart and are neither red nor a "correct" green. */
 const LINE_TONES = ['mathematics', 'religionEthics', 'music', 'english'] as const;
 
+const PICTURES_SHARE_OF_HEIGHT = 0.27;
+
 /** Tapping one card of each column connects them and replaces their earlier connections. */
 export function MatchPairs({
   exercise: { leftItems, rightItems },
@@ -37,12 +40,13 @@ export function MatchPairs({
   const getItemLabel = useItemLabel();
   const [selection, setSelection] = useState<{ column: Column; rowIndex: number } | null>(null);
   const [rowCenters, setRowCenters] = useState<Record<number, number>>({});
+  const pictureHeight = useWindowDimensions().height * PICTURES_SHARE_OF_HEIGHT;
   const items = [...leftItems, ...rightItems];
   const lineWidth = useIsNarrow() ? 36 : 52;
   const layouts = createPairsLayout(leftItems, rightItems, {
     ...useLayoutOptions(items),
     width: width - lineWidth,
-    maxPictureSize: 56,
+    maxPictureSize: clamp(Math.round(pictureHeight / leftItems.length), 48, 84),
   });
 
   function getPairColor([leftIndex]: IndexPair): string {

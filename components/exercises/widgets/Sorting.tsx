@@ -1,4 +1,4 @@
-import { chunk, clamp, range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,14 +9,13 @@ import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
 import { createCardLayout, createGridLayout, getMinTileWidth } from '../items/cardLayout';
-import { ItemButton } from '../items/ItemButton';
 import { useItemLabel } from '../items/useItemLabel';
 import { SpeakerButton } from '../SpeakerButton';
 import type { WidgetProps } from '../types';
-import { Basket } from './Basket';
+import { Basket, BASKET_GAP } from './Basket';
 import { CardStack } from './CardStack';
+import { SortedCards } from './SortedCards';
 
-const BASKET_GAP = 10;
 const MIN_STACK_WIDTH = 168;
 
 /** Baskets stay side by side while their labels need to shrink by no more than this factor. */
@@ -24,12 +23,13 @@ const MIN_LABEL_SCALE = 0.75;
 
 /** Shows one card at a time. Tapping a basket or dropping the card on it sorts the card. */
 export function Sorting({
-  exercise: { items, categories },
+  exercise,
   response,
   onChange,
   width,
   accent,
 }: WidgetProps<'sorting'>): ReactElement {
+  const { items, categories } = exercise;
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
@@ -53,9 +53,11 @@ export function Sorting({
     [categories.length],
     { width, fontScale: fontScale * MIN_LABEL_SCALE, gap: BASKET_GAP, maxPictureSize: 44 },
   );
-  const columnOptions = { width: cardWidth, fontScale, maxPictureSize: 44 };
-  const basketLayout = createCardLayout(categories, orientation, columnOptions);
-  const sortedCardLayout = createCardLayout(items, orientation, columnOptions);
+  const basketLayout = createCardLayout(categories, orientation, {
+    width: cardWidth,
+    fontScale,
+    maxPictureSize: 44,
+  });
 
   function sortTopCard(categoryIndex: number): void {
     if (topIndex !== undefined) onChange([...response, [topIndex, categoryIndex]]);
@@ -79,58 +81,27 @@ export function Sorting({
     );
   }
 
-  function getCategoryLabel(categoryIndex: number): string {
-    return getItemLabel(categories[categoryIndex] as Item, items.length + categoryIndex);
-  }
-
-  function renderBasket(categoryIndex: number): ReactElement {
-    const category = categories[categoryIndex] as Item;
+  function renderBasket(category: Item, categoryIndex: number): ReactElement {
+    const itemIndex = items.length + categoryIndex;
     return (
       <View
         key={categoryIndex}
         ref={(view) => void (basketViews.current[categoryIndex] = view)}
         collapsable={false}
-        style={styles.column}
+        style={{ width: cardWidth }}
       >
         <Basket
           item={category}
-          itemIndex={items.length + categoryIndex}
+          itemIndex={itemIndex}
           layout={basketLayout}
           accent={accent}
           onPress={() => sortTopCard(categoryIndex)}
         />
         <SpeakerButton
           cues={[category.audioFile, category.listenAudioFile]}
-          label={t('audio.text', { text: getCategoryLabel(categoryIndex) })}
+          label={t('audio.text', { text: getItemLabel(category, itemIndex) })}
           style={styles.speaker}
         />
-      </View>
-    );
-  }
-
-  function renderSortedCards(categoryIndex: number): ReactElement {
-    return (
-      <View key={categoryIndex} style={[styles.column, styles.sortedCards]}>
-        {response
-          .filter(([, index]) => index === categoryIndex)
-          .map(([itemIndex]) => {
-            const item = items[itemIndex] as Item;
-            return (
-              <ItemButton
-                key={itemIndex}
-                testID="sorted-card"
-                item={{ ...item, audioFile: undefined }}
-                itemIndex={itemIndex}
-                layout={sortedCardLayout}
-                aria-label={t('sorting.remove', {
-                  label: getItemLabel(item, itemIndex),
-                  basket: getCategoryLabel(categoryIndex),
-                })}
-                onPress={() => returnCard(itemIndex)}
-                style={styles.sortedCard}
-              />
-            );
-          })}
       </View>
     );
   }
@@ -165,19 +136,21 @@ export function Sorting({
           />
         )}
       </View>
-      {chunk(range(categories.length), columnCount).map((categoryIndexes) => (
-        <View key={categoryIndexes.join()} style={styles.sortedCards}>
-          <View style={styles.row}>{categoryIndexes.map(renderBasket)}</View>
-          <View style={styles.row}>{categoryIndexes.map(renderSortedCards)}</View>
-        </View>
-      ))}
+      <View style={styles.baskets}>{categories.map(renderBasket)}</View>
+      <SortedCards
+        exercise={exercise}
+        pairs={response}
+        width={width}
+        basketWidth={cardWidth}
+        onReturnCard={returnCard}
+      />
     </View>
   );
 }
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    widget: { gap: spacing.md },
+    widget: { gap: spacing.gap },
     stack: { zIndex: 1 },
     emptyStack: {
       flexGrow: 1,
@@ -188,9 +161,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderStyle: 'dashed',
       borderColor: colors.border,
     },
-    row: { flexDirection: 'row', gap: BASKET_GAP },
-    column: { flex: 1 },
-    speaker: { alignSelf: 'center', marginBottom: -spacing.sm },
-    sortedCards: { gap: spacing.sm },
-    sortedCard: { flexGrow: 0, paddingVertical: 4 },
+    baskets: { flexDirection: 'row', flexWrap: 'wrap', gap: BASKET_GAP },
+    speaker: { alignSelf: 'center', marginBottom: -spacing.md },
   });
