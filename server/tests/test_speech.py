@@ -23,6 +23,7 @@ def render_text(text, language="de"):
         ("Nach G kommt H. So geht es", "Nach G kommt H . So geht es"),
         ("St. Martin hilft z. B. gern", "St. Martin hilft z. B. gern"),
         ("Fuß mit ß", "Fuß mit Eszett"),
+        ("Jacke mit ck, nicht mit kk", "Jacke mit c k, nicht mit k k"),
         ("Yak mit Y", "Yak mit Ypsilon"),
         ("Ayşe und Łukasz hören Dvořák", "Aysche und lukasz hören Dvorák"),
         ("Ba\N{COMBINING DIAERESIS}r", "Bär"),

@@ -21,6 +21,8 @@ PERIOD_REGEX = re.compile(
 )
 GERMAN_LETTER_NAMES = {"ß": "Eszett", "Y": "Ypsilon", "y": "Ypsilon"}
 SINGLE_LETTER_REGEX = re.compile(r"\b\w\b")
+# Pico reads these as one short sound, so that "ck" and "kk" would be indistinguishable.
+SPELLED_GROUP_REGEX = re.compile(r"\b(?:ck|tz|chs|([bdfgklmnprstz])\1)\b")
 CONTROL_CHARACTER_REGEX = re.compile(r"[\x00-\x1f]")
 
 
@@ -29,12 +31,13 @@ def transliterate_letter(letter: str) -> str:
     return TRANSLITERATIONS.get(letter.lower(), base_letters)
 
 
+def name_german_letters(text: str) -> str:
+    text = SPELLED_GROUP_REGEX.sub(lambda match: " ".join(match[0]), text)
+    return SINGLE_LETTER_REGEX.sub(lambda match: GERMAN_LETTER_NAMES.get(match[0], match[0]), text)
+
+
 def prepare_text(text: str, language: Language) -> str:
     text = CONTROL_CHARACTER_REGEX.sub(" ", unicodedata.normalize("NFC", text))
     text = NON_LATIN_1_LETTER_REGEX.sub(lambda match: transliterate_letter(match[0]), text)
     text = PERIOD_REGEX.sub(lambda match: match["abbreviation"] or " .", text)
-    if language is Language.DE:
-        return SINGLE_LETTER_REGEX.sub(
-            lambda match: GERMAN_LETTER_NAMES.get(match[0], match[0]), text
-        )
-    return text
+    return name_german_letters(text) if language is Language.DE else text
