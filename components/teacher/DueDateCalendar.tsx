@@ -6,6 +6,7 @@ import DateTimePicker from 'react-native-ui-datepicker';
 import { Icon } from '@/components/common/Icon';
 import { MAX_DAYS_UNTIL_DUE } from '@/domain/classes/dueDates';
 import { addDays, formatLocalDate, type LocalDate } from '@/domain/dates';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
@@ -22,6 +23,8 @@ export interface DueDateProps {
 
 export function DueDateCalendar({ today, value, onChange }: DueDateProps): ReactElement {
   const styles = useStyles(createStyles);
+  const largeTextStyles = useStyles(createLargeTextStyles);
+  const isTextLarge = useIsTextLarge();
   return (
     <DateTimePicker
       mode="single"
@@ -35,7 +38,8 @@ export function DueDateCalendar({ today, value, onChange }: DueDateProps): React
       disableMonthPicker
       disableYearPicker
       components={NAVIGATION_ICONS}
-      styles={styles}
+      monthCaptionFormat={isTextLarge ? 'short' : 'full'}
+      styles={isTextLarge ? { ...styles, ...largeTextStyles } : styles}
     />
   );
 }
@@ -53,4 +57,11 @@ const createStyles = ({ colors, radii, spacing, typography }: Theme) =>
     selected: { backgroundColor: colors.primary },
     selected_label: { ...typography.bodyBold, color: colors.onPrimary },
     disabled: { opacity: 0.35 },
+  });
+
+/** Seven columns of scaled digits fit only with a smaller base size. */
+const createLargeTextStyles = ({ colors, typography }: Theme) =>
+  StyleSheet.create({
+    day_label: { ...typography.caption, color: colors.text },
+    selected_label: { ...typography.captionBold, color: colors.onPrimary },
   });

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Dialog } from '@/components/common/Dialog';
 import { ListRow } from '@/components/common/ListRow';
 import { countDaysUntil, DAYS_PER_WEEK, listSuggestedDueDates } from '@/domain/classes/dueDates';
@@ -11,7 +12,7 @@ import type { LocalDate } from '@/domain/dates';
 import { useDayFormatter } from '@/hooks/useAssignmentLabels';
 import { useTheme } from '@/hooks/useTheme';
 
-import { ChipGroup } from './ChipGroup';
+import { ChoiceTiles } from './ChoiceTiles';
 import { DueDateCalendar, type DueDateProps } from './DueDateCalendar';
 
 export function DueDateSelector({ today, value, onChange }: DueDateProps): ReactElement {
@@ -32,11 +33,14 @@ export function DueDateSelector({ today, value, onChange }: DueDateProps): React
 
   return (
     <>
-      <ChipGroup
+      <ChoiceTiles
         label={t('newAssignment.dueDate')}
         options={listSuggestedDueDates(today).map((date) => ({
           value: date,
           label: formatSuggestion(date),
+          leading: (
+            <AppText color="textSecondary">{dayjs(date).format(t('dates.shortFormat'))}</AppText>
+          ),
         }))}
         value={value}
         onChange={onChange}

@@ -9,12 +9,13 @@ export const teacher = {
   noMembers: 'noch keine Kinder',
   unknownTopic: 'Thema aus einer anderen App-Version',
   dates: {
+    shortFormat: 'D. MMM',
     dayFormat: 'D. MMMM',
     fullFormat: 'dddd, D. MMMM',
     today: 'heute',
     tomorrow: 'morgen',
     due: 'bis {{day}}',
-    inWeeks_one: 'In einer Woche',
+    inWeeks_one: 'In {{count}} Woche',
     inWeeks_other: 'In {{count}} Wochen',
   },
   classes: {
@@ -100,7 +101,7 @@ export const teacher = {
     topicTitle: 'Thema wählen',
     subject: 'Fach',
     topic: 'Thema',
-    alreadyAssigned: 'schon aufgegeben',
+    alreadyAssigned: 'Schon aufgegeben',
     noTopicsTitle: 'Hier gibt es keine Themen',
     noTopicsMessage: 'Wählen Sie ein anderes Fach oder eine andere Klassenstufe.',
     competenceArea: 'Kompetenzbereich: {{area}}',
@@ -127,7 +128,7 @@ export const teacher = {
   statistics: {
     title: 'So lief es in der Klasse',
     pending:
-      'Nach dem Abschließen sehen Sie, wobei die Klasse Hilfe brauchte. Dafür müssen mindestens {{min}} Kinder fertig sein.',
+      'Ab {{min}} Ergebnissen sehen Sie nach dem Abschließen, wobei die Klasse Hilfe brauchte.',
     unavailableTitle: 'Keine Auswertung',
     unavailable:
       'Beim Abschließen waren weniger als {{min}} Kinder fertig. Die Zahlen ließen sonst auf einzelne Kinder schließen.',

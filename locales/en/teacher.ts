@@ -10,12 +10,13 @@ export const teacher: typeof german = {
   noMembers: 'no children yet',
   unknownTopic: 'Topic from another app version',
   dates: {
+    shortFormat: 'D MMM',
     dayFormat: 'D MMMM',
     fullFormat: 'dddd, D MMMM',
     today: 'today',
     tomorrow: 'tomorrow',
     due: 'due {{day}}',
-    inWeeks_one: 'In a week',
+    inWeeks_one: 'In {{count}} week',
     inWeeks_other: 'In {{count}} weeks',
   },
   classes: {
@@ -60,7 +61,7 @@ export const teacher: typeof german = {
       'Our class “{{name}}” practises with the Eulenpfad app. This is how your child joins:',
       '',
       '1. Open Eulenpfad and add a profile in the parent area.',
-      '2. Tap “Class” there and sign in.',
+      '2. Tap “Class link” there and sign in.',
       '3. Enter this code: {{code}}',
       '',
       'Assignments then appear under “Today” and are free. I only see your child’s animal name and whether an assignment is done.',
@@ -98,7 +99,7 @@ export const teacher: typeof german = {
     topicTitle: 'Choose a topic',
     subject: 'Subject',
     topic: 'Topic',
-    alreadyAssigned: 'assigned before',
+    alreadyAssigned: 'Assigned before',
     noTopicsTitle: 'No topics here',
     noTopicsMessage: 'Choose another subject or grade.',
     competenceArea: 'Competence area: {{area}}',
@@ -123,8 +124,7 @@ export const teacher: typeof german = {
   },
   statistics: {
     title: 'How the class did',
-    pending:
-      'After closing, you see where the class needed help. At least {{min}} children must be done for that.',
+    pending: 'With {{min}} or more results, closing shows you where the class needed help.',
     unavailableTitle: 'No summary',
     unavailable:
       'Fewer than {{min}} children were done at closing. Figures would reveal how individual children did.',

@@ -19,6 +19,7 @@ import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Owl } from '@/components/owl/Owl';
 import { createCredentialSchemas } from '@/domain/credentials';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useServices } from '@/hooks/useServices';
 
 import type { SignInScreenProps } from './types';
@@ -39,6 +40,7 @@ export function CredentialsScreen({
 }: SignInScreenProps<'Credentials'>): ReactElement {
   const { t } = useTranslation(['auth', 'apiErrors']);
   const { http } = useServices();
+  const isNarrow = useIsNarrow();
   const [mode, setMode] = useState<Mode>('signIn');
   const isRegistering = mode === 'register';
 
@@ -69,7 +71,7 @@ export function CredentialsScreen({
   return (
     <Screen onBack={onBack}>
       <Message
-        illustration={<Owl pose="waving" size={112} outfitId={OWL_OUTFITS[role]} />}
+        illustration={!isNarrow && <Owl pose="waving" size={128} outfitId={OWL_OUTFITS[role]} />}
         title={t(`titles.${role}`)}
         message={description}
       />

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { InterfacePicture } from '@/components/pictures/InterfacePicture';
 import { GradeSelector } from '@/components/profiles/GradeSelector';
-import { ChipGroup } from '@/components/teacher/ChipGroup';
+import { ChoiceTiles } from '@/components/teacher/ChoiceTiles';
 import { EmptySection } from '@/components/teacher/EmptySection';
 import { Section } from '@/components/teacher/Section';
 import { TopicTile } from '@/components/teacher/TopicTile';
@@ -32,19 +32,17 @@ export function TopicPickerScreen({
   const subjectOptions = SUBJECTS.map((value) => ({
     value,
     label: t(`common:subjectsShort.${value}`),
-    leading: <InterfacePicture name={value} size={22} />,
+    leading: <InterfacePicture name={value} size={34} />,
   }));
 
   function describeTopic({ id, competenceArea }: Topic): string {
     const isAssigned = assignments.some(({ topicId }) => topicId === id);
-    return isAssigned
-      ? `${competenceArea} · ${t('newAssignment.alreadyAssigned')}`
-      : competenceArea;
+    return isAssigned ? `${competenceArea}\n${t('newAssignment.alreadyAssigned')}` : competenceArea;
   }
 
   return (
     <Screen title={t('newAssignment.topicTitle')} onBack={navigation.goBack}>
-      <ChipGroup
+      <ChoiceTiles
         label={t('newAssignment.subject')}
         options={subjectOptions}
         value={subject}

@@ -5,9 +5,9 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import type { SegmentOption } from '@/components/common/SegmentedControl';
 import { useStyles } from '@/hooks/useStyles';
-import { SIZES, type Theme } from '@/theme';
+import type { Theme } from '@/theme';
 
-interface ChipGroupProps<Value> {
+interface ChoiceTilesProps<Value> {
   label: string;
   options: Omit<SegmentOption<Value>, 'accessibilityLabel'>[];
   value: Value;
@@ -15,12 +15,12 @@ interface ChipGroupProps<Value> {
 }
 
 /** A single choice among more options than a SegmentedControl can hold. */
-export function ChipGroup<Value extends string>({
+export function ChoiceTiles<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChipGroupProps<Value>): ReactElement {
+}: ChoiceTilesProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -32,10 +32,10 @@ export function ChipGroup<Value extends string>({
           aria-checked={option.value === value}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.chip}
+          style={styles.tile}
         >
           {option.leading}
-          <AppText variant="bodyBold" style={styles.label}>
+          <AppText variant="captionBold" align="center">
             {option.label}
           </AppText>
         </Card>
@@ -47,17 +47,14 @@ export function ChipGroup<Value extends string>({
 const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    chip: {
+    tile: {
       flexGrow: 1,
-      flexDirection: 'row',
       alignItems: 'center',
-      justifyContent: 'center',
-      gap: 6,
+      gap: 2,
+      minWidth: 72,
       maxWidth: '100%',
-      minHeight: SIZES.touchTarget,
-      paddingHorizontal: spacing.gap,
-      paddingVertical: spacing.xs,
-      borderRadius: radii.xl,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.sm,
+      borderRadius: radii.md,
     },
-    label: { flexShrink: 1 },
   });
