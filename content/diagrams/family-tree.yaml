@@ -5,5 +5,5 @@ regions:
   - { label: Jan, box: [18, 113, 64, 64] }
   - { label: Anna, box: [118, 113, 64, 64] }
   - { label: Sami, box: [218, 113, 64, 64] }
-  - { label: Lina, box: [123, 216, 64, 80] }
-  - { label: Emil, box: [213, 216, 64, 80] }
+  - { label: Lina, box: [123, 214, 64, 64] }
+  - { label: Emil, box: [213, 214, 64, 64] }

@@ -164,7 +164,7 @@ exercises:
     difficulty: 2
     format: tapImage
     prompt: Lina trägt Gelb. Tippe im Stammbaum auf beide Großeltern.
-    figure: &familyTree { type: diagram, picture: family-tree, captionedRegions: [Lina] }
+    figure: &familyTree { type: diagram, picture: family-tree }
     answer: [Inge, Karl]
     help:
       - Lina ist unten. Ihre Linie führt hinauf zu den Eltern.
@@ -333,7 +333,7 @@ exercises:
       - Er ist ihr Bruder und damit Linas **Onkel Jan**.
     altRoute:
       format: tapImage
-      prompt: Tippe zuerst auf Linas Mama.
+      prompt: Lina trägt Gelb. Tippe auf ihre Mama.
       figure: *familyTree
       answer: [Anna]
       help: [Suche die Frau in der mittleren Reihe.]

@@ -315,8 +315,8 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Womit kratzt du dich, wenn es juckt?
-      correct: Fingernägel @raised-back-of-hand-medium
-      wrong: [Ohren @ear-medium]
+      correct: Fingernägel
+      wrong: [Zähne]
       help: [Probiere es an deinem Arm aus.]
       solution: [Du nimmst die **Fingernägel**. Bei der Katze heißen sie Krallen.]
   - id: hund-knurrt

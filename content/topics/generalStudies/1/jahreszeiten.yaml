@@ -305,7 +305,7 @@ exercises:
     difficulty: 2
     format: singleChoice
     prompt: Was schützt deine Haut im Sommer vor Sonnenbrand?
-    correct: Sonnencreme @lotion-bottle
+    correct: Sonnencreme @sunscreen-tube
     wrong: [Seife @soap, Wasser @droplet]
     help:
       - Auch beim Baden kann die Haut verbrennen.

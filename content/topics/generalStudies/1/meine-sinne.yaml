@@ -302,15 +302,15 @@ exercises:
   - id: badewasser
     difficulty: 2
     format: singleChoice
-    prompt: Womit spürst du, ob das Badewasser warm ist?
+    prompt: Wie merkst du, ob das Badewasser warm ist?
     figure: (Badewanne) @bathtub
-    correct: Hand @raised-hand-medium-dark
-    wrong: [Zahn @tooth, Auge @eye]
+    correct: fühlen @raised-hand-medium-dark
+    wrong: [hören @ear-medium-dark, riechen @nose-medium-dark]
     help:
-      - Warmes und kaltes Wasser sehen gleich aus.
+      - Wärme hat keinen Duft und macht kein Geräusch.
       - Was tauchst du vorsichtig hinein?
     solution:
-      - Du prüfst vorsichtig mit der **Hand**.
+      - Du **fühlst** vorsichtig mit der Hand.
       - Deine Haut spürt Wärme und Kälte.
     altRoute:
       format: singleChoice

@@ -415,7 +415,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Es ist Dienstag. Was hat Ava gestern gemacht?
-    figure: &weekPlan { type: scene, backdrop: plain, rows: [[Montag @soccer-ball, Dienstag @instrument-recorder, Mittwoch @person-swimming-medium]] }
+    figure: &weekPlan { type: scene, backdrop: plain, rows: [[Montag, Dienstag, Mittwoch], [(Fußball) @soccer-ball, (Flöte) @instrument-recorder, (Schwimmen) @person-swimming-medium]] }
     correct: Fußball gespielt
     wrong: [Flöte gespielt, Schwimmen geübt]
     help:

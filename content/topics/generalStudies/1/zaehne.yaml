@@ -225,7 +225,7 @@ exercises:
     difficulty: 2
     format: clozeSelect
     prompt: Wie heißt die Krankheit, die Löcher in Zähne macht?
-    figure: (Zahn) @tooth
+    figure: (Zahn mit Loch) @tooth-cavity
     text: Sie heißt _.
     gaps: [[Karies, Masern, Grippe]]
     help:
@@ -323,7 +323,7 @@ exercises:
     difficulty: 3
     format: dragOrder
     prompt: Wie entsteht ein Loch? Beginne mit dem Zucker.
-    order: [Zucker klebt am Zahn. @candy, Bakterien machen Säure. @microbe, Säure macht ein Loch. @tooth]
+    order: [Zucker klebt am Zahn. @candy, Bakterien machen Säure. @microbe, Säure macht ein Loch. @tooth-cavity]
     help:
       - Winzige Lebewesen im Mund fressen den Zucker.
       - Der Schaden am Zahn kommt ganz zuletzt.

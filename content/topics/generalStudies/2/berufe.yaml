@@ -131,7 +131,7 @@ exercises:
     prompt: Wer braucht das bei der Arbeit? Sortiere.
     groups:
       - { category: Koch, items: [Zwiebel @onion, Salz @salt] }
-      - { category: Mechanikerin, items: [Reifen @wheel, Schraube @nut-and-bolt] }
+      - { category: Mechanikerin, items: [Reifen @car-tire, Schraube @nut-and-bolt] }
     help:
       - Die Mechanikerin repariert Autos.
       - Was davon kommt in eine Suppe?

@@ -231,7 +231,7 @@ exercises:
   - id: zuckerwuerfel
     difficulty: 2
     format: numberInput
-    prompt: Wie viele Zuckerwürfel stecken in diesem Glas Limonade? Lies ab.
+    prompt: Wie viele Zuckerwürfel stecken in einem Glas Limonade? Lies ab.
     figure: &sugar { type: barChart, title: Zuckerwürfel in einem Glas, axisStep: 1, bars: [{ label: Wasser, value: 0 }, { label: Schorle, value: 3 }, { label: Limonade, value: 7 }] }
     answer: 7
     help:

@@ -504,7 +504,7 @@ exercises:
     pairs:
       - [Fallschirm @parachute, Sie bremst den Fall.]
       - [Segelboot @sailboat, Sie schiebt vorwärts.]
-      - [Reifen @wheel, Sie federt Stöße ab.]
+      - [Reifen @car-tire, Sie federt Stöße ab.]
       - [Flöte @instrument-recorder, Sie macht Töne.]
     help:
       - Stell dir jedes Ding ohne Luft vor. Was ginge dann nicht?

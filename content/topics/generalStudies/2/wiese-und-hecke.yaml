@@ -329,12 +329,12 @@ exercises:
     format: singleChoice
     prompt: Welches Tier ist kein Insekt?
     correct: Spinne @spider
-    wrong: [Käfer @beetle, Fliege @fly, Ameise @ant]
+    wrong: [Käfer @beetle, Fliege @fly]
     help:
       - Insekten erkennst du an der Zahl ihrer Beine.
       - Suche das Tier mit mehr als 6 Beinen.
     solution:
-      - Käfer, Fliege und Ameise haben 6 Beine. Sie sind Insekten.
+      - Käfer und Fliege haben 6 Beine. Sie sind Insekten.
       - Die **Spinne** hat 8 Beine. Sie ist kein Insekt.
     altRoute:
       format: numberInput
