@@ -3,11 +3,8 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_URL, APP_URL, FAKE_API_URL } from './e2e/support/addresses';
+import { API_URL, APP_URL, DATABASE_URL, FAKE_API_URL } from './e2e/support/addresses';
 import { createStorageState } from './e2e/support/devSwitches';
-
-const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432');
-databaseUrl.pathname = '/eulenpfad_e2e';
 
 const apiServer = {
   command: 'poetry -C server run python ../dev/server/run.py',
@@ -15,7 +12,7 @@ const apiServer = {
   timeout: 600_000,
   stderr: 'ignore' as const,
   env: {
-    DATABASE_URL: databaseUrl.href,
+    DATABASE_URL,
     PORT: new URL(API_URL).port,
     CORS_ORIGINS: APP_URL,
     PACK_DIRECTORY: path.join(__dirname, 'dev/.data/e2e-packs'),
