@@ -401,11 +401,10 @@ exercises:
       solution: [Dort hängen **keine Früchte**. Der Baum ruht.]
   - id: apfelsaft-machen
     difficulty: 3
-    format: sequenceRhythm
-    prompt: Wie entsteht Apfelsaft? Tippe der Reihe nach.
+    format: dragOrder
+    prompt: Wie entsteht Apfelsaft? Beginne am Baum.
     figure: { type: scene, backdrop: plain, rows: [[(Apfelbaum) @apple-tree-autumn, (Pfeil) @right-arrow, (Apfelsaft) @beverage-box]] }
-    pads: [pressen, pflücken, Saft abfüllen, Äpfel waschen]
-    answer: [pflücken, Äpfel waschen, pressen, Saft abfüllen]
+    order: [pflücken, Äpfel waschen, pressen, Saft abfüllen]
     help:
       - Am Anfang hängen die Äpfel noch am Baum.
       - In die Presse dürfen nur saubere Äpfel.

@@ -167,7 +167,6 @@ exercises:
     difficulty: 2
     format: sequenceRhythm
     prompt: Tippe die Schultage der Reihe nach. Beginne mit Montag.
-    figure: (Schultasche) @backpack
     pads: [Mittwoch, Freitag, Montag, Donnerstag, Dienstag]
     answer: [Montag, Dienstag, Mittwoch, Donnerstag, Freitag]
     help:

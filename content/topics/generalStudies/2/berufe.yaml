@@ -405,11 +405,10 @@ exercises:
       solution: ['**Er liest Kindern vor.** Er schenkt ihnen seine Zeit.']
   - id: vom-feld-zum-laden
     difficulty: 3
-    format: sequenceRhythm
-    prompt: Vom Feld bis zum Ladentisch. Tippe die Berufe der Reihe nach.
+    format: dragOrder
+    prompt: Wer arbeitet nacheinander für dein Brot? Beginne auf dem Feld.
     figure: { type: scene, backdrop: plain, rows: [[(Getreide) @grain-wheat, (Pfeil) @right-arrow, (Brot) @bread]] }
-    pads: [Bäckerin, Verkäufer, Landwirtin, Müller]
-    answer: [Landwirtin, Müller, Bäckerin, Verkäufer]
+    order: [Landwirtin, Müller, Bäckerin, Verkäufer]
     help:
       - Jeder braucht das, was vorher jemand gemacht hat.
       - Aus Korn wird Mehl, aus Mehl wird Teig.

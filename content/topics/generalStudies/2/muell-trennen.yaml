@@ -404,11 +404,10 @@ exercises:
       solution: [Der Satz stimmt. So wird die Hose nicht zu Müll.]
   - id: mehrwegflasche
     difficulty: 3
-    format: sequenceRhythm
-    prompt: Du hast eine volle Mehrwegflasche gekauft. Tippe ihren Weg der Reihe nach.
+    format: dragOrder
+    prompt: Du hast eine volle Mehrwegflasche gekauft. Was passiert nacheinander? Ordne.
     figure: (Flasche) @glass-bottle
-    pads: [in der Fabrik spülen, austrinken, neu füllen, zurückgeben]
-    answer: [austrinken, zurückgeben, in der Fabrik spülen, neu füllen]
+    order: [austrinken, zurückgeben, in der Fabrik spülen, neu füllen]
     help:
       - Der Laden nimmt nur leere Flaschen an.
       - Ein frisches Getränk kommt nur in eine saubere Flasche.

@@ -447,11 +447,10 @@ exercises:
       solution: [Die **Wärme** weckt ihn. Danach braucht er Futter.]
   - id: weg-der-nuss
     difficulty: 3
-    format: sequenceRhythm
-    prompt: Was macht das Eichhörnchen mit einer Vorratsnuss? Tippe der Reihe nach.
+    format: dragOrder
+    prompt: Was macht das Eichhörnchen mit einer Vorratsnuss? Beginne am Strauch.
     figure: (Eichhörnchen) @red-squirrel
-    pads: [knacken, vergraben, fressen, pflücken, ausgraben]
-    answer: [pflücken, vergraben, ausgraben, knacken, fressen]
+    order: [pflücken, vergraben, ausgraben, knacken, fressen]
     help:
       - Am Anfang hängt die Nuss noch am Strauch.
       - Im Boden hält sich die Nuss nur mit ihrer Schale.

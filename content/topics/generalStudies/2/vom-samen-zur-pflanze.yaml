@@ -122,11 +122,10 @@ exercises:
       solution: [Der Satz stimmt nicht. Ein Stein lebt nicht. Nur ein Samen kann keimen.]
   - id: aussaat
     difficulty: 1
-    format: sequenceRhythm
-    prompt: Du ziehst Kresse in einem leeren Topf. Tippe die Schritte der Reihe nach.
+    format: dragOrder
+    prompt: Du ziehst Kresse in einem leeren Topf. Beginne mit dem ersten Schritt.
     figure: (junge Pflanze) @seedling
-    pads: [ernten, Erde einfüllen, säen und gießen]
-    answer: [Erde einfüllen, säen und gießen, ernten]
+    order: [Erde einfüllen, säen und gießen, ernten]
     help:
       - Die Samen brauchen etwas, worauf sie liegen.
       - Abschneiden kannst du erst, was gewachsen ist.
