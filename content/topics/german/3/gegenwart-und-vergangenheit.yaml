@@ -452,10 +452,10 @@ exercises:
   - id: zeiten-tippen
     difficulty: 3
     format: sequenceRhythm
-    prompt: Tippe für jeden Satz die Zeit. Beginne oben.
-    figure: { type: text, text: "Mein Knie tut weh.\nIch bin gestürzt.\nPapa holte ein Pflaster.\nEs klebt gut.", picture: adhesive-bandage }
-    pads: [Gegenwart, Vergangenheit]
-    answer: [Gegenwart, Vergangenheit, Vergangenheit, Gegenwart]
+    prompt: Jetzt (Gegenwart) oder vorbei (Vergangenheit)? Tippe für jeden Satz. Beginne oben.
+    figure: { type: text, text: "Mein Knie tut weh.\nIch bin gestürzt.\nPapa holte ein Pflaster.\nEs klebt gut." }
+    pads: [jetzt, vorbei]
+    answer: [jetzt, vorbei, vorbei, jetzt]
     help:
       - Frage bei jedem Satz, ob es noch so ist oder schon geschah.
       - Im zweiten Satz gehören zwei Verbteile zusammen.

@@ -268,9 +268,9 @@ exercises:
     difficulty: 2
     format: tapImage
     prompt: Welcher Satz zeigt, dass Nils Angst hat?
-    figure: { type: wordCards, words: [Nils stieg auf den Dachboden., In der Ecke stand eine Truhe., Sein Herz klopfte bis zum Hals., Der Deckel war staubig.] }
+    figure: { type: wordCards, words: [Nils stieg auf den Dachboden., Sein Herz klopfte bis zum Hals., In der Ecke stand eine Truhe., Der Deckel war staubig.] }
     isReadingTask: true
-    answer: ["#3"]
+    answer: ["#2"]
     help:
       - Geschichten zeigen Gefühle oft, ohne sie zu nennen.
       - Suche den Satz über den Körper von Nils.

@@ -68,7 +68,7 @@ exercises:
     figure: { type: wordCards, words: [der, "**Fuchs**,", die Füchse], picture: fox }
     answer: ["#3"]
     help:
-      - Das fette Stichwort steht in der Einzahl.
+      - Das fett gedruckte Stichwort steht in der Einzahl.
       - Wie heißt es, wenn mehrere Tiere im Bau sitzen?
     solution:
       - Vorn stehen der Artikel und das Stichwort.
@@ -188,7 +188,7 @@ exercises:
       - "Also: **Mais, Mantel, Maschine, Maus**."
     altRoute:
       format: singleChoice
-      prompt: Vergleiche die fetten Buchstaben. Welches Wort kommt zuerst?
+      prompt: Vergleiche die markierten Buchstaben. Welches Wort kommt zuerst?
       correct: Ma**i**s
       wrong: [Ma**u**s]
       help: [Welcher der beiden folgt auf das h?]
@@ -219,7 +219,7 @@ exercises:
     correct: [den Artikel, die Mehrzahl, die Trennung]
     wrong: [ein Reimwort, die Größe der Pflanze]
     help:
-      - Schau vor das fette Wort und hinter das Komma.
+      - Schau vor das fett gedruckte Wort und hinter das Komma.
       - Auch der Punkt mitten im Wort hat eine Aufgabe.
     solution:
       - „Der“ ist der **Artikel**, „die Kakteen“ ist die **Mehrzahl**.
@@ -345,7 +345,7 @@ exercises:
       prompt: Welches Wort steht im Wörterbuch weiter hinten?
       correct: St**u**rm
       wrong: [St**e**in]
-      help: [Welcher fette Buchstabe liegt näher am z?]
+      help: [Welcher markierte Buchstabe liegt näher am z?]
       solution: [„Sturm“ kommt nach „Stein“.]
   - id: umlaut-einordnen
     difficulty: 3
@@ -360,7 +360,7 @@ exercises:
       - "Also: **Kabel, Käfer, Kamm, Käse, Katze**."
     altRoute:
       format: singleChoice
-      prompt: Nur der fette Buchstabe zählt. Welches Wort kommt zuerst?
+      prompt: Nur der markierte Buchstabe zählt. Welches Wort kommt zuerst?
       correct: Kä**f**er
       wrong: [Ka**m**m]
       help: [Sage das Abc bis zum m auf.]

@@ -258,9 +258,9 @@ exercises:
     difficulty: 2
     format: tapImage
     prompt: Welcher Satz erklärt, warum Flamingos rosa sind? Tippe ihn an.
-    figure: { type: wordCards, words: [Flamingos leben an flachen Seen., Ihre Küken sind noch grau., Die Farbe kommt vom Futter., Oft stehen sie auf einem Bein.], picture: flamingo }
+    figure: { type: wordCards, words: [Flamingos leben an flachen Seen., Oft stehen sie auf einem Bein., Ihre Federn fallen sofort auf., Die Farbe kommt vom Futter.], picture: flamingo }
     isReadingTask: true
-    answer: ["#3"]
+    answer: ["#4"]
     help:
       - Das Wort „rosa“ kommt nicht vor. Suche einen Oberbegriff dafür.
       - Der Satz muss einen Grund nennen.
@@ -378,9 +378,9 @@ exercises:
     difficulty: 3
     format: tapImage
     prompt: Ein Sachtext nennt Tatsachen. Welcher Satz gehört nicht hinein?
-    figure: { type: wordCards, words: [Spinnen haben acht Beine., Viele bauen Netze., Ich finde sie wunderschön., Sie fressen Insekten.], picture: spider }
+    figure: { type: wordCards, words: [Spinnen haben acht Beine., Ich finde sie wunderschön., Viele bauen Netze., Sie fressen Insekten.], picture: spider }
     isReadingTask: true
-    answer: ["#3"]
+    answer: ["#2"]
     help:
       - Tatsachen kann man nachprüfen.
       - Bei welchem Satz könnte jemand ganz anders denken?

@@ -69,7 +69,7 @@ exercises:
     wrong: [Wann jagt die Eule?, Wo jagt die Eule?]
     help:
       - Das Subjekt ist fett gedruckt.
-      - Beantworte alle drei Fragen. Wann kommen die fetten Wörter heraus?
+      - Beantworte alle drei Fragen. Wann kommen die fett gedruckten Wörter heraus?
     solution:
       - „Wann?“ führt zu „nachts“ und „Wo?“ zu „im Wald“.
       - Zum Subjekt führt die Frage **Wer oder was jagt?**
@@ -121,7 +121,7 @@ exercises:
   - id: subjekt-oder-praedikat
     difficulty: 1
     format: sorting
-    prompt: Subjekt (Wer oder was?) oder Prädikat (Was tut jemand?)? Sortiere.
+    prompt: Subjekt (Satzgegenstand) oder Prädikat (Satzaussage)? Sortiere.
     figure: { type: text, text: "Oma liest.\nDer Kater schnurrt.\nDas Feuer knistert.", picture: cat }
     groups:
       - { category: Subjekt, items: [Oma, der Kater, das Feuer] }
@@ -218,14 +218,14 @@ exercises:
     difficulty: 2
     format: dragOrder
     prompt: Stelle den Satz zu einer Frage um. Beginne mit dem Prädikat.
-    figure: { type: text, text: Du fütterst heute die Fische., picture: tropical-fish }
-    order: [Fütterst, du, heute, die Fische?]
+    figure: { type: text, text: Du fütterst die bunten Fische., picture: tropical-fish }
+    order: [Fütterst, du, die, bunten, Fische?]
     help:
       - Auf die Frage soll man mit Ja oder Nein antworten.
       - Das Subjekt folgt gleich auf das Verb.
     solution:
       - Prädikat und Subjekt tauschen die Plätze.
-      - "**Fütterst du heute die Fische?**"
+      - "**Fütterst du die bunten Fische?**"
     altRoute:
       format: singleChoice
       prompt: Welches Wort ist in „Du fütterst die Fische“ das Prädikat?
@@ -371,16 +371,16 @@ exercises:
   - id: bauplan-tippen
     difficulty: 3
     format: sequenceRhythm
-    prompt: Bestimme die Satzglieder von vorn nach hinten.
-    figure: { type: wordCards, words: [Am Abend, leuchtet, der Mond, über dem See.], picture: crescent-moon }
-    pads: [Subjekt, Prädikat, anderes Satzglied]
-    answer: [anderes Satzglied, Prädikat, Subjekt, anderes Satzglied]
+    prompt: Subjekt, Prädikat, Ort oder Zeit? Bestimme die Karten der Reihe nach.
+    figure: { type: wordCards, words: [Am Abend, leuchtet, der Mond, über dem See.] }
+    pads: [Subjekt, Prädikat, Ort, Zeit]
+    answer: [Zeit, Prädikat, Subjekt, Ort]
     help:
       - Suche zuerst das Verb und frage damit „Wer oder was?“.
       - Zwei Karten antworten auf „Wann?“ und „Wo?“.
     solution:
       - An zweiter Stelle steht das **Prädikat** „leuchtet“, an dritter das **Subjekt** „der Mond“.
-      - Vorn und hinten stehen **andere Satzglieder** für Zeit und Ort.
+      - Die erste Karte nennt die **Zeit**, die letzte den **Ort**.
     altRoute:
       format: singleChoice
       prompt: Wer oder was leuchtet?

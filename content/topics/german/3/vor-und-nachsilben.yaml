@@ -105,13 +105,13 @@ exercises:
   - id: vorn-oder-hinten
     difficulty: 1
     format: sorting
-    prompt: Ist der fette Baustein eine Vorsilbe oder eine Nachsilbe?
+    prompt: Ist der markierte Baustein eine Vorsilbe oder eine Nachsilbe?
     groups:
       - { category: Vorsilbe, items: ["**ver**laufen", "**zer**reißen", "**un**klar"] }
       - { category: Nachsilbe, items: ["Frei**heit**", "freund**lich**", "ess**bar**"] }
     help:
       - Suche zuerst den Teil, der die Bedeutung trägt.
-      - Steht das Fettgedruckte davor oder danach?
+      - Steht der markierte Teil davor oder danach?
     solution:
       - Vor dem Stamm stehen **ver**, **zer** und **un**.
       - Nach dem Stamm stehen **heit**, **lich** und **bar**.

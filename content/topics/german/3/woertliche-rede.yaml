@@ -307,26 +307,26 @@ exercises:
     difficulty: 2
     format: numberInput
     prompt: Wie viele Wörter spricht der Zauberer?
-    figure: { type: text, text: "Der alte Zauberer murmelt: „Wo steckt mein Hut?“ Dann sucht er weiter.", picture: man-mage-light }
+    figure: { type: text, text: "Der alte Zauberer murmelt: „Wo steckt mein Rabe?“ Dann sucht er weiter.", picture: man-mage-light }
     answer: 4
     help:
       - Beginne bei den Anführungszeichen unten zu zählen.
       - Den letzten Satz sagt nicht der Zauberer.
     solution:
-      - Die Rede heißt „Wo steckt mein Hut?“.
+      - Die Rede heißt „Wo steckt mein Rabe?“.
       - Das sind **4** Wörter.
     altRoute:
       format: singleChoice
       prompt: Welchen Satz sagt der Zauberer selbst?
-      correct: Wo steckt mein Hut?
+      correct: Wo steckt mein Rabe?
       wrong: [Dann sucht er weiter.]
-      help: [Von seinen Sachen sagt er „mein“.]
+      help: [Von seinem Vogel sagt er „mein“.]
       solution: [Er spricht nur die Frage.]
   - id: zeichenfolge
     difficulty: 3
     format: sequenceRhythm
     prompt: Hier fehlen vier Zeichen. Tippe sie in der richtigen Reihenfolge.
-    figure: { type: text, text: Nora fragt_ _Spielst du mit_ _ }
+    figure: { type: text, text: "Nora fragt\nSpielst du mit" }
     isReadingTask: true
     pads: ["“", "?", ":", ".", "„"]
     answer: [":", "„", "?", "“"]

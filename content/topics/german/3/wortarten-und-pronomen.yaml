@@ -190,7 +190,7 @@ exercises:
     difficulty: 2
     format: sequenceRhythm
     prompt: Tippe für jedes Wort die Wortart. Beginne vorn.
-    figure: { type: text, text: Die kleine Maus knabbert Käse., picture: mouse }
+    figure: { type: text, text: Die kleine Maus knabbert Käse. }
     pads: [Nomen, Verb, Adjektiv, Artikel]
     answer: [Artikel, Adjektiv, Nomen, Verb, Nomen]
     help:
@@ -227,7 +227,7 @@ exercises:
   - id: jonas-und-ich
     difficulty: 2
     format: singleChoice
-    prompt: Welches Pronomen kann die fetten Wörter ersetzen?
+    prompt: Welches Pronomen kann die fett gedruckten Wörter ersetzen?
     figure: { type: text, text: "**Jonas und ich** bauen einen Schneemann.", picture: snowman }
     correct: Wir
     wrong: [Sie, Ihr]
@@ -403,7 +403,7 @@ exercises:
     difficulty: 3
     format: sequenceRhythm
     prompt: Tippe die Wortarten der Reihe nach.
-    figure: { type: text, text: SIE HAT EINE GUTE IDEE., picture: light-bulb }
+    figure: { type: text, text: SIE HAT EINE GUTE IDEE. }
     pads: [Nomen, Verb, Adjektiv, Artikel, Pronomen]
     answer: [Pronomen, Verb, Artikel, Adjektiv, Nomen]
     help:

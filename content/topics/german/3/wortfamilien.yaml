@@ -410,7 +410,7 @@ exercises:
       - Richtig heißt es **Fahrkarte**.
     altRoute:
       format: numberInput
-      prompt: Wie viele Buchstaben hat der fette Wortstamm?
+      prompt: Wie viele Buchstaben hat der fett gedruckte Wortstamm?
       figure: { type: text, text: "**fahr**en" }
       answer: 4
       help: [Zähle auch den stummen Buchstaben.]

@@ -202,9 +202,9 @@ exercises:
     difficulty: 2
     format: tapImage
     prompt: Ein Bericht bleibt sachlich. Welchen Satz streichst du?
-    figure: { type: wordCards, words: [Die Klasse besuchte die Feuerwehr., Die Führung begann um 9 Uhr., Das war der absolute Wahnsinn!, Mittags fuhren alle zurück.], picture: fire-engine }
+    figure: { type: wordCards, words: [Die Klasse besuchte die Feuerwehr., Das war der absolute Wahnsinn!, Die Führung begann um 9 Uhr., Mittags fuhren alle zurück.], picture: fire-engine }
     isReadingTask: true
-    answer: ["#3"]
+    answer: ["#2"]
     help:
       - Sachlich heißt ohne Gefühle und ohne eigene Meinung.
       - Welcher Satz beantwortet keine W-Frage?

@@ -104,12 +104,12 @@ exercises:
   - id: frage-waehlen
     difficulty: 1
     format: singleChoice
-    prompt: Wie fragst du nach den fetten Wörtern?
+    prompt: Wie fragst du nach den fett gedruckten Wörtern?
     figure: { type: text, text: Der Honig schmeckt **dem Bären**., picture: honey-pot }
     correct: Wem schmeckt der Honig?
     wrong: [Was schmeckt dem Bären?, Wessen Honig schmeckt?]
     help:
-      - Die fetten Wörter dürfen in der Frage nicht vorkommen.
+      - Die fett gedruckten Wörter dürfen in der Frage nicht vorkommen.
       - Sie müssen genau als Antwort passen.
     solution:
       - "**Wem schmeckt der Honig?** Dem Bären."
@@ -182,7 +182,7 @@ exercises:
   - id: dativ-oder-akkusativ
     difficulty: 2
     format: sorting
-    prompt: Dativ (Wem-Fall) oder Akkusativ (Wen-Fall)? Frage nach den fetten Wörtern.
+    prompt: Dativ (Wem-Fall) oder Akkusativ (Wen-Fall)? Frage nach den markierten Wörtern.
     groups:
       - { category: Dativ, items: [Ich danke **dem Arzt**., Er winkt **einem Kind**.] }
       - { category: Akkusativ, items: [Ich frage **den Arzt**., Er tröstet **ein Kind**.] }
@@ -341,7 +341,7 @@ exercises:
     difficulty: 3
     format: sequenceRhythm
     prompt: Der Satz hat vier Nomen. Tippe ihre Fälle von vorn nach hinten.
-    figure: { type: text, text: Dem Gast bringt der Sohn des Wirts einen Tee., picture: teacup-without-handle }
+    figure: { type: text, text: Dem Gast bringt der Sohn des Wirts einen Tee. }
     pads: [Wer-Fall, Wessen-Fall, Wem-Fall, Wen-Fall]
     answer: [Wem-Fall, Wer-Fall, Wessen-Fall, Wen-Fall]
     help:
@@ -398,7 +398,7 @@ exercises:
   - id: dativ-mehrzahl
     difficulty: 3
     format: singleChoice
-    prompt: In welchem Fall stehen die fetten Wörter?
+    prompt: In welchem Fall stehen die fett gedruckten Wörter?
     figure: { type: text, text: Die Bäuerin bringt **den Schafen** Wasser., picture: ewe }
     correct: Dativ (Wem-Fall)
     wrong: [Akkusativ (Wen-Fall), Genitiv (Wessen-Fall)]

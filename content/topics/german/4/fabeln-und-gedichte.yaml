@@ -308,7 +308,7 @@ exercises:
   - id: elfchen
     difficulty: 2
     format: trueFalse
-    prompt: Dieses Gedicht ist ein Elfchen. Es zeigt, dass sich jedes Gedicht reimt.
+    prompt: In diesem kurzen Gedicht, einem Elfchen, reimen sich die Verse.
     figure: { type: text, text: "Gelb\ndie Blätter\nsie segeln leise\nich laufe ihnen nach\nHerbst" }
     answer: false
     help:

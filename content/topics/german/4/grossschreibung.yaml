@@ -367,7 +367,7 @@ exercises:
     difficulty: 3
     format: sequenceRhythm
     prompt: Tippe für jedes Wort, ob es groß oder klein beginnt.
-    figure: { type: text, text: ZUM MALEN BRAUCHE ICH RUHE., picture: artist-palette }
+    figure: { type: text, text: ZUM MALEN BRAUCHE ICH RUHE. }
     pads: [groß, klein]
     answer: [groß, groß, klein, klein, groß]
     help:
@@ -390,13 +390,13 @@ exercises:
     prompt: Welche Sätze sind richtig geschrieben?
     isReadingTask: true
     correct: [Ich gehe zum Turnen., Wir wollen heute turnen.]
-    wrong: [Ich kann gut Turnen., Vom turnen bin ich müde.]
+    wrong: [Er darf nicht Turnen., Vom turnen bin ich müde.]
     help:
       - Suche in jedem Satz nach einem versteckten Artikel.
-      - Nach „wollen“ und „kann“ bleibt ein Verb ein Verb.
+      - Nach „wollen“ und „darf“ bleibt ein Verb ein Verb.
     solution:
       - Richtig sind **zum Turnen** und **wollen turnen**.
-      - Die anderen müssen „kann gut turnen“ und „vom Turnen“ heißen.
+      - Die anderen müssen „darf nicht turnen“ und „vom Turnen“ heißen.
     altRoute:
       format: multipleChoice
       prompt: In welchen Wörtern steckt „dem“?
@@ -468,7 +468,7 @@ exercises:
   - id: morgen-zweimal
     difficulty: 3
     format: singleChoice
-    prompt: In welchem Satz schreibst du das fette Wort groß?
+    prompt: In welchem Satz schreibst du das fett gedruckte Wort groß?
     figure: (Sonnenaufgang) @sunrise
     correct: Das war ein kalter **MORGEN**.
     wrong: [Wir sehen uns **MORGEN**., Hast du **MORGEN** Zeit?]

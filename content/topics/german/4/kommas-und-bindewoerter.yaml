@@ -166,14 +166,14 @@ exercises:
     difficulty: 2
     format: tapImage
     prompt: Hinter welchem Wort fehlt das Komma?
-    figure: { type: wordCards, words: [Malte, hofft, sehr, dass, es, bald, schneit.], picture: sled }
-    answer: ["#3"]
+    figure: { type: wordCards, words: [Malte, hofft, seit, Tagen, dass, es, bald, schneit.], picture: sled }
+    answer: ["#4"]
     help:
       - Suche zuerst das Bindewort.
       - Das Komma steht davor, also am Ende der Karte links daneben.
     solution:
       - Mit „dass“ beginnt ein Nebensatz. Er wird mit Komma abgetrennt.
-      - Malte hofft **sehr,** dass es bald schneit.
+      - Malte hofft seit **Tagen,** dass es bald schneit.
     altRoute:
       format: singleChoice
       prompt: Wo steht im Beispiel das Komma?
@@ -304,14 +304,14 @@ exercises:
     difficulty: 2
     format: tapImage
     prompt: Hier werden Tätigkeiten aufgezählt. Hinter welchem Wort fehlt das Komma?
-    figure: { type: wordCards, words: [Wir, sammeln, Holz, machen, Feuer, und, singen, Lieder.], picture: camping }
-    answer: ["#3"]
+    figure: { type: wordCards, words: [Alle, Kinder, sammeln, trockenes, Holz, machen, Feuer, und, singen, Lieder.], picture: camping }
+    answer: ["#5"]
     help:
       - Zu jedem der drei Verben gehört ein Nomen.
       - Wo endet die erste Tätigkeit?
     solution:
-      - Die Teile heißen „sammeln Holz“, „machen Feuer“ und „singen Lieder“.
-      - Wir sammeln **Holz,** machen Feuer und singen Lieder.
+      - Die Teile heißen „sammeln trockenes Holz“, „machen Feuer“ und „singen Lieder“.
+      - Alle Kinder sammeln trockenes **Holz,** machen Feuer und singen Lieder.
     altRoute:
       format: matchPairs
       prompt: Was gehört am Lagerfeuer zusammen?

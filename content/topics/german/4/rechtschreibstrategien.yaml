@@ -70,7 +70,7 @@ exercises:
   - id: beweiswoerter
     difficulty: 1
     format: matchPairs
-    prompt: Welches Wort beweist die fette Stelle?
+    prompt: Welches Wort beweist die markierte Stelle?
     pairs: [["Han**d** @raised-hand-medium", Hände], ["Zel**t** @tent", Zelte], ["Z**ä**hne @tooth", Zahn], ["H**äu**ser @houses", Haus]]
     help:
       - Für das Wortende brauchst du ein längeres Wort.
@@ -166,7 +166,7 @@ exercises:
   - id: strategie-sortieren
     difficulty: 2
     format: sorting
-    prompt: Welche Strategie hilft an der fetten Stelle?
+    prompt: Welche Strategie hilft an der markierten Stelle?
     groups:
       - { category: verlängern, items: [Die**b**, Stran**d**] }
       - { category: ableiten, items: [K**ä**lte, Tr**äu**me] }
@@ -474,8 +474,8 @@ exercises:
   - id: strategien-tippen
     difficulty: 3
     format: sequenceRhythm
-    prompt: Das Wort hat drei fette Stellen. Tippe von links nach rechts die passende Strategie.
-    figure: { type: text, text: Er**d**b**ee**rs**ä**fte, picture: strawberry }
+    prompt: Das Wort hat drei fett gedruckte Stellen. Tippe von links nach rechts die passende Strategie.
+    figure: { type: text, text: Er**d**b**ee**rs**ä**fte }
     pads: [ableiten, merken, verlängern]
     answer: [verlängern, merken, ableiten]
     help:

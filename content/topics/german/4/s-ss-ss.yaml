@@ -140,8 +140,8 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Welches Wort hat ein kurzes u?
-      correct: (Kuss) @kiss-mark
-      wrong: [(Kuh) @cow]
+      correct: Kuss @kiss-mark
+      wrong: [Kuh @cow]
       help: [Es ist schnell vorbei wie in „Mund“.]
       solution: [„Kuss“ hat ein kurzes u.]
   - id: wissen-hoeren
@@ -317,14 +317,14 @@ exercises:
     difficulty: 2
     format: trueFalse
     prompt: Nach einem langen Selbstlaut schreibt man jeden s-Laut als ß.
-    figure: { type: text, text: Der Hase hat Spaß., picture: rabbit }
+    figure: { type: text, text: Der Hase hoppelt über die Straße., picture: rabbit }
     answer: false
     help:
       - Beide Nomen im Beispiel haben ein langes a.
       - Werden ihre s-Laute gleich geschrieben?
     solution:
       - „Hase“ hat ein langes a und trotzdem ein s.
-      - Das ß steht nur für den **scharfen** s-Laut wie in „Späße“.
+      - Das ß steht nur für den **scharfen** s-Laut wie in „Straße“.
     altRoute:
       format: singleChoice
       prompt: Wie klingt das a in „Hase“?
@@ -481,7 +481,7 @@ exercises:
     difficulty: 3
     format: numberInput
     prompt: In wie viele Lücken gehört ein ß?
-    figure: { type: text, text: Viele Grü_e von der In_el! Das Wa_er ist warm und ich e_e sü_e Melonen., picture: desert-island }
+    figure: { type: text, text: "Viele Grü_e von der In_el!\nDas Wa_er ist warm.\nIch e_e sü_e Melonen." }
     isReadingTask: true
     answer: 2
     help:

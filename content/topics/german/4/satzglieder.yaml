@@ -235,7 +235,7 @@ exercises:
   - id: wie-lange
     difficulty: 2
     format: singleChoice
-    prompt: Mit welcher Frage findest du das fette Satzglied?
+    prompt: Mit welcher Frage findest du das fett gedruckte Satzglied?
     figure: { type: text, text: Der Kuchen bleibt **eine Stunde** im Ofen., picture: timer-clock }
     correct: Wie lange?
     wrong: [Wie oft?, Wen oder was?]
@@ -313,7 +313,7 @@ exercises:
     difficulty: 3
     format: sequenceRhythm
     prompt: Bestimme die Satzglieder von vorn nach hinten. Ein Objekt ist eine Satzergänzung.
-    figure: { type: text, text: Am Morgen holt der Bauer die Eier aus dem Stall., picture: egg }
+    figure: { type: text, text: Am Morgen holt der Bauer die Eier aus dem Stall. }
     pads: [Subjekt, Prädikat, Objekt, Ort, Zeit]
     answer: [Zeit, Prädikat, Subjekt, Objekt, Ort]
     help:
@@ -370,7 +370,7 @@ exercises:
   - id: zeitangabe-oder-objekt
     difficulty: 3
     format: sorting
-    prompt: Ist das fette Satzglied ein Objekt (Satzergänzung) oder eine Zeitangabe?
+    prompt: Ist das markierte Satzglied ein Objekt (Satzergänzung) oder eine Zeitangabe?
     groups:
       - { category: Objekt, items: [Er liest **den ganzen Brief**., Sie kennt **jeden Weg**.] }
       - { category: Zeitangabe, items: [Er liest **den ganzen Tag**., Sie turnt **jeden Montag**.] }

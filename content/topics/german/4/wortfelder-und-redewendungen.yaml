@@ -240,8 +240,8 @@ exercises:
     difficulty: 2
     format: tapImage
     prompt: Welches Wort gehört nicht zum Wortfeld „lachen“?
-    figure: { type: wordCards, words: [kichern, schmunzeln, schluchzen, grinsen] }
-    answer: ["#3"]
+    figure: { type: wordCards, words: [schluchzen, kichern, schmunzeln, grinsen] }
+    answer: ["#1"]
     help:
       - Mache zu jedem Verb das passende Gesicht.
       - Einmal zeigen die Mundwinkel nach unten.

@@ -206,13 +206,13 @@ exercises:
     prompt: Bildest du das Perfekt (2. Vergangenheit) mit „haben“ oder mit „sein“?
     groups:
       - { category: ich habe, items: [gelesen, gelacht, geholfen] }
-      - { category: ich bin, items: [gekommen, gefallen, gerannt] }
+      - { category: ich bin, items: [gekommen, gegangen, gerannt] }
     help:
       - Sprich jede Karte mit beiden Anfängen.
       - Wer dabei den Ort wechselt, braucht „sein“.
     solution:
       - Ich habe **gelesen**, **gelacht** und **geholfen**.
-      - Ich bin **gekommen**, **gefallen** und **gerannt**. Dabei ändert sich der Ort.
+      - Ich bin **gekommen**, **gegangen** und **gerannt**. Dabei ändert sich der Ort.
     altRoute:
       format: clozeSelect
       prompt: Du bist außer Atem. Was sagst du?
@@ -355,7 +355,7 @@ exercises:
       wrong: [Es hat geregnet.]
       help: [Das Verb darf nur einen Teil haben.]
       solution: [„Regnete“ ist Präteritum. „Hat geregnet“ ist Perfekt.]
-  - id: see-gefroren
+  - id: frieren-und-schmelzen
     difficulty: 3
     format: clozeSelect
     prompt: Setze „frieren“ ins Perfekt und „schmelzen“ ins Futur.
@@ -453,7 +453,7 @@ exercises:
     difficulty: 3
     format: sequenceRhythm
     prompt: Tippe zu jedem Satz die Zeitform. Beginne oben.
-    figure: { type: text, text: "Ich habe einen Kern gesät.\nEr war winzig.\nDie Pflanze wird blühen.\nSie hat eine Knospe.", picture: seedling }
+    figure: { type: text, text: "Ich habe einen Kern gesät.\nEr war winzig.\nDie Pflanze wird blühen.\nSie hat eine Knospe." }
     pads: [Präsens, Präteritum, Perfekt, Futur]
     answer: [Perfekt, Präteritum, Futur, Präsens]
     help:

@@ -329,7 +329,7 @@ exercises:
     difficulty: 3
     format: listenAndChoose
     prompt: Höre zu. Welcher Vorschlag ist ein Kompromiss, bei dem beide etwas bekommen?
-    listen: Jana möchte in der Pause auf dem kleinen Platz Fußball spielen. Ali möchte dort Seil springen. Für beides zugleich ist der Platz zu klein.
+    listen: Jana möchte in der Pause auf dem kleinen Platz Fußball spielen. Ali möchte dort Federball spielen. Für beides zugleich ist der Platz zu klein.
     correct: Sie wechseln sich täglich ab.
     wrong: [Jana bekommt den Platz für immer., Der Platz wird für alle gesperrt.]
     help:
@@ -342,7 +342,7 @@ exercises:
       format: trueFalse
       prompt: Wenn Jana den Platz für immer bekommt, geht Ali leer aus.
       answer: true
-      help: [Wann könnte Ali dort springen?]
+      help: [Wann könnte Ali dort spielen?]
       solution: [Ali bekäme nichts. Das wäre kein Kompromiss.]
   - id: zwischen-den-zeilen
     difficulty: 3
