@@ -51,7 +51,8 @@ const createStyles = ({ radii, spacing }: Theme) =>
       flexGrow: 1,
       alignItems: 'center',
       gap: 2,
-      minWidth: 72,
+      // With the gaps, at most four tiles share a row.
+      minWidth: '20%',
       maxWidth: '100%',
       paddingHorizontal: spacing.xs,
       paddingVertical: spacing.sm,

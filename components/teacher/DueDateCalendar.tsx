@@ -8,6 +8,7 @@ import { MAX_DAYS_UNTIL_DUE } from '@/domain/classes/dueDates';
 import { addDays, formatLocalDate, type LocalDate } from '@/domain/dates';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 const NAVIGATION_ICONS = {
@@ -23,8 +24,11 @@ export interface DueDateProps {
 
 export function DueDateCalendar({ today, value, onChange }: DueDateProps): ReactElement {
   const styles = useStyles(createStyles);
-  const largeTextStyles = useStyles(createLargeTextStyles);
+  const { colors, typography } = useTheme();
   const isTextLarge = useIsTextLarge();
+  // Seven columns of scaled digits fit only with a smaller base size.
+  const dayFont = isTextLarge ? typography.caption : typography.body;
+
   return (
     <DateTimePicker
       mode="single"
@@ -39,7 +43,7 @@ export function DueDateCalendar({ today, value, onChange }: DueDateProps): React
       disableYearPicker
       components={NAVIGATION_ICONS}
       monthCaptionFormat={isTextLarge ? 'short' : 'full'}
-      styles={isTextLarge ? { ...styles, ...largeTextStyles } : styles}
+      styles={{ ...styles, day_label: { ...dayFont, color: colors.text } }}
     />
   );
 }
@@ -52,16 +56,8 @@ const createStyles = ({ colors, radii, spacing, typography }: Theme) =>
     year_selector_label: { ...typography.bodyBold, color: colors.text },
     weekday_label: { ...typography.caption, color: colors.textSecondary },
     day: { borderRadius: radii.md },
-    day_label: { ...typography.body, color: colors.text },
     today: { backgroundColor: colors.primaryTint },
     selected: { backgroundColor: colors.primary },
-    selected_label: { ...typography.bodyBold, color: colors.onPrimary },
+    selected_label: { fontFamily: typography.bodyBold.fontFamily, color: colors.onPrimary },
     disabled: { opacity: 0.35 },
-  });
-
-/** Seven columns of scaled digits fit only with a smaller base size. */
-const createLargeTextStyles = ({ colors, typography }: Theme) =>
-  StyleSheet.create({
-    day_label: { ...typography.caption, color: colors.text },
-    selected_label: { ...typography.captionBold, color: colors.onPrimary },
   });
