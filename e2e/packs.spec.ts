@@ -1,5 +1,10 @@
 import { expect, test } from '@playwright/test';
 
+import { createAssignment } from '@/api/assignmentsApi';
+import { addDays, formatLocalDate } from '@/domain/dates';
+
+import { API_URL } from './support/addresses';
+import { createClassWithMember } from './support/api';
 import { createStorageState } from './support/devSwitches';
 import {
   getControl,
@@ -9,14 +14,14 @@ import {
   passAdultCheck,
   pressControl,
   setUpFirstProfile,
+  startAsFamily,
 } from './support/family';
+import { signInAsFamily } from './support/familyAccount';
 import { finishSet, leaveSolution, solveCurrentExercise } from './support/player';
 
 const FULL_TOPIC = 'Mit Geld rechnen';
 
 test.use({ storageState: createStorageState({ adMode: 'available' }) });
-
-test.beforeEach(({ page }) => setUpFirstProfile(page));
 
 function getMathematicsRow(page) {
   return page.getByTestId('pack-mathematics');
@@ -58,6 +63,7 @@ test('acceptance 7: a downloaded subject plays offline with its audio', async ({
   page,
   context,
 }) => {
+  await setUpFirstProfile(page);
   await openParentArea(page);
   await pressControl(page, /^Downloads/);
   await pressControl(page, 'Mathematik, Klasse 2 herunterladen');
@@ -95,6 +101,7 @@ test('acceptance 8: the topics of a damaged pack stay unplayable', async ({ page
     body[10] ^= 1;
     await route.fulfill({ response, body });
   });
+  await setUpFirstProfile(page);
   await openToday(page);
   await openWorld(page, 'Zahlenberge');
 
@@ -111,6 +118,7 @@ test('acceptance 8: the topics of a damaged pack stay unplayable', async ({ page
 test('acceptance 11: one ad follows a free set, and none follows the purchase', async ({
   page,
 }) => {
+  await setUpFirstProfile(page);
   await openToday(page);
   await pressControl(page, /Zahlen bis 100, Mathe/);
   for (let count = 0; count < 5; count += 1) {
@@ -134,4 +142,26 @@ test('acceptance 11: one ad follows a free set, and none follows the purchase', 
   await openWorld(page, 'Zahlenberge');
   await expect(getControl(page, `${FULL_TOPIC}, 15 Sterne, geschafft`)).toBeVisible();
   await expect(getAd(page)).toBeHidden();
+});
+
+test('homework from a full topic is downloaded after a sync and plays offline', async ({
+  page,
+  context,
+}) => {
+  const topicId = 'mathematics-2-mit-geld-rechnen';
+  const dueDate = addDays(formatLocalDate(new Date()), 2);
+  const { teacher, email, schoolClass } = await createClassWithMember(API_URL);
+  await createAssignment(teacher, { classId: schoolClass.id, topicId, difficulty: 1, dueDate });
+  await startAsFamily(page);
+  await signInAsFamily(page, email);
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('activePacks')))
+    .toContain(topicId);
+  await page.reload();
+  await openToday(page);
+
+  await context.setOffline(true);
+  await pressControl(page, new RegExp(`^Aus deiner Klasse, ${FULL_TOPIC}`));
+
+  await expect(page.getByTestId(new RegExp(`^exercise-${topicId}`))).toBeVisible();
 });

@@ -15,7 +15,7 @@ interface DownloadAllButtonProps {
   canDownload: boolean;
 }
 
-/** Becomes "Cancel all" once every missing pack is in the queue. */
+/** Becomes "Cancel all" while several packs are in the queue, or the last one is. */
 export function DownloadAllButton({
   subjectPacks,
   canDownload,
@@ -26,7 +26,7 @@ export function DownloadAllButton({
   const downloadablePacks = listDownloadablePacks(subjectPacks);
   const runningPacks = subjectPacks.filter(isDownloadRunning);
 
-  if (downloadablePacks.length === 0 && runningPacks.length > 0) {
+  if (runningPacks.length > 1 || (runningPacks.length === 1 && downloadablePacks.length === 0)) {
     return (
       <Button
         variant="outline"

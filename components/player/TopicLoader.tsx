@@ -10,6 +10,7 @@ import type { ExerciseSet } from '@/domain/sets/exerciseSet';
 import type { Difficulty } from '@/domain/subjects';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useChildProfile } from '@/hooks/useChildProfile';
+import { useOwlSpeech } from '@/hooks/useOwlSpeech';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { DownloadNeededError, type TopicContent } from '@/stores/contentStore';
@@ -60,17 +61,20 @@ export function TopicLoader({
 
   useEffect(() => stores.activePacks.retainFiles(), [stores]);
   const topic = useAsyncValue(loadTopic);
-  if (topic.status === 'ready') return children(topic.value);
-
   const isDownloadNeeded = topic.status === 'failed' && topic.error instanceof DownloadNeededError;
   const failureKey = isDownloadNeeded ? 'downloads:needed' : 'loadFailed';
+  const title = t(`${failureKey}.title`);
+  const message = t(`${failureKey}.message`);
+  useOwlSpeech(topic.status === 'failed' ? `${title}. ${message}` : null);
+
+  if (topic.status === 'ready') return children(topic.value);
   return (
     <Screen onBack={onBack} contentStyle={styles.content}>
       {topic.status === 'failed' ? (
         <OwlMessage
           pose="thinking"
-          title={t(`${failureKey}.title`)}
-          description={t(`${failureKey}.message`)}
+          title={title}
+          description={message}
           action={{ label: t('retry'), icon: 'refresh', onPress: topic.retry }}
         />
       ) : (

@@ -1,6 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
@@ -8,7 +9,7 @@ import { Dialog } from '@/components/common/Dialog';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { type Entitlement, FREE_ENTITLEMENT, getActiveTier } from '@/domain/entitlement';
 import { useStyles } from '@/hooks/useStyles';
-import type { Theme } from '@/theme';
+import { SIZES, type Theme } from '@/theme';
 
 import { AD_MODES, devSwitches, PURCHASE_MODES, setSwitches } from '../services/devSwitches';
 import { createFullEntitlement } from '../services/fakeBilling';
@@ -46,9 +47,10 @@ function ModeSwitch<Mode extends string>({
   );
 }
 
-/** Opens from a handle in the right gutter, where no screen has a control. */
+/** Opens from a handle in the header's right gutter, where no screen has a control. */
 export function SwitchPanel(): ReactElement | null {
   const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
   const switches = useStore(devSwitches);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -59,7 +61,7 @@ export function SwitchPanel(): ReactElement | null {
         role="button"
         aria-label="Development switches"
         onPress={() => setIsOpen(true)}
-        style={styles.handle}
+        style={[styles.handle, { marginTop: insets.top }]}
       />
       <Dialog
         isVisible={isOpen}
@@ -92,14 +94,14 @@ export function SwitchPanel(): ReactElement | null {
   );
 }
 
-const createStyles = ({ colors, radii }: Theme) =>
+const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     handle: {
       position: 'absolute',
-      top: '45%',
+      top: spacing.gap,
       right: 0,
       width: 10,
-      height: 56,
+      height: SIZES.touchTarget,
       borderTopLeftRadius: radii.sm,
       borderBottomLeftRadius: radii.sm,
       backgroundColor: colors.borderStrong,

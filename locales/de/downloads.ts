@@ -53,6 +53,7 @@ export const downloads = {
   },
   needed: {
     title: 'Diese Aufgaben muss ich erst holen',
-    message: 'Dafür brauche ich Internet. Such dir so lange ein anderes Thema aus.',
+    message:
+      'Dafür brauche ich Internet. Frag einen Erwachsenen oder such dir ein anderes Thema aus.',
   },
 };

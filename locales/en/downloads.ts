@@ -55,6 +55,6 @@ export const downloads: typeof german = {
   },
   needed: {
     title: 'I need to fetch these tasks first',
-    message: 'That takes the internet. Pick another topic for now.',
+    message: 'For that I need the internet. Ask a grown-up or pick another topic.',
   },
 };

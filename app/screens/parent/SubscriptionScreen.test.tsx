@@ -71,3 +71,12 @@ test('an open set continues after the expiry, and its topic then locks', async (
   await pressControl('Übung schließen');
   expect(await screen.findByRole('button', { name: 'Die Uhr, Elternbereich' })).toBeOnTheScreen();
 });
+
+test('the free tier shows no ad when a set is closed unfinished', async () => {
+  const { adSlot } = await renderToday();
+  await pressControl(/Plus bis 100/);
+  await submitChoice('12');
+  await pressControl('Übung schließen');
+  expect(adSlot.requestInterstitial).toHaveBeenCalledTimes(1);
+  expect(adSlot.show).not.toHaveBeenCalled();
+});
