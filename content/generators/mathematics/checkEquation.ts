@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import { calculationRangesSchema, drawCalculation } from './shared/calculationRanges';
@@ -17,12 +18,12 @@ export default defineGenerator({
       ...explanation,
       id: formatCalculationId(calculation),
       format: 'trueFalse',
-      prompt: `${formatTerm(calculation)} = ${claim}`,
+      prompt: `${formatTerm(calculation)} = ${formatNumber(claim)}`,
       figure: createCalculationFigure(calculation),
       answer: isTrue,
       solution: [
         ...explanation.solution,
-        `Das Ergebnis ${claim} ${isTrue ? 'stimmt' : 'stimmt nicht'}.`,
+        `Das Ergebnis ${formatNumber(claim)} ${isTrue ? 'stimmt' : 'stimmt nicht'}.`,
       ],
     };
   },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import {
@@ -41,7 +42,7 @@ export default defineGenerator({
         `Lies zuerst ab: Wie viele ${first.label} sind es? Wie viele ${second.label}?`,
         isSum
           ? `Rechne ${formatTerm(calculation)}.`
-          : `Wie viel fehlt von ${second.value} bis ${first.value}?`,
+          : `Wie viel fehlt von ${formatNumber(second.value)} bis ${formatNumber(first.value)}?`,
       ],
       solution: [
         describeEntries([first, second]),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import { calculationRangesSchema, drawCalculation } from './shared/calculationRanges';
@@ -33,17 +34,17 @@ export default defineGenerator({
       format: 'clozeSelect',
       prompt: 'Rechne und vergleiche. Welches Zeichen passt?',
       figure: hasFigure ? createCalculationFigure(calculation) : undefined,
-      text: `${term} _ ${number}`,
+      text: `${term} _ ${formatNumber(number)}`,
       gaps: [listRelationOptions(result, number)],
       help: [
         `Rechne zuerst ${term} aus.`,
-        `Vergleiche dein Ergebnis mit ${number}.`,
+        `Vergleiche dein Ergebnis mit ${formatNumber(number)}.`,
         RELATION_HINT,
       ],
       solution: [
         formatEquation(calculation),
         describeRelation(result, number),
-        `${term} **${getRelation(result, number)}** ${number}`,
+        `${term} **${getRelation(result, number)}** ${formatNumber(number)}`,
       ],
       altRoute: createResultTask(calculation),
     };

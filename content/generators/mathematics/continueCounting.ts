@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import { createStep } from './shared/calculations';
@@ -8,6 +9,9 @@ import { createJumpFigure } from './shared/figures';
 import { listSequence } from './shared/numbers';
 import { drawNumber, rangeSchema } from './shared/ranges';
 import { describeStep, formatList } from './shared/wording';
+
+/** Six longer numbers in one row are too small to read on a phone. */
+const MAX_SINGLE_ROW_NUMBER = 999;
 
 /** Shows three numbers of a sequence and has the child tap the next three. */
 export default defineGenerator({
@@ -21,20 +25,22 @@ export default defineGenerator({
     const distractors = isUnitStep
       ? [lastGiven - step]
       : [lastGiven + Math.sign(step), lastGiven + 2 * step + Math.sign(step)];
+    const gaps = answer.map(() => '?');
+    const rows = start > MAX_SINGLE_ROW_NUMBER ? [given, gaps] : [[...given, ...gaps]];
     return {
       id: given.join('-'),
       format: 'sequenceRhythm',
       prompt: 'Wie geht es weiter? Tippe die nächsten drei Zahlen.',
-      figure: { type: 'scene', backdrop: 'plain', rows: [[...given, '?', '?', '?']] },
+      figure: { type: 'scene', backdrop: 'plain', rows },
       pads: random.shuffleItems([...answer, ...distractors]),
       answer,
       help: [
-        `Wie kommst du von ${start} zu ${start + step}?`,
-        `Die Zahl ${describeStep(step)}. Mache bei ${lastGiven} weiter.`,
+        `Wie kommst du von ${formatNumber(start)} zu ${formatNumber(start + step)}?`,
+        `Die Zahl ${describeStep(step)}. Mache bei ${formatNumber(lastGiven)} weiter.`,
       ],
       solution: [
         `Die Zahl ${describeStep(step)}.`,
-        `Nach ${lastGiven} kommen hier **${formatList(answer)}**.`,
+        `Nach ${formatNumber(lastGiven)} kommen hier **${formatList(answer)}**.`,
       ],
       solutionFigure: createJumpFigure(answer.map((value) => createStep(value - step, value))),
       altRoute: isUnitStep

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import { calculationRangesSchema, drawCalculations } from './shared/calculationRanges';
@@ -23,7 +24,7 @@ export default defineGenerator({
       id: formatCalculationId(target),
       format: 'singleChoice',
       prompt: 'In welcher Rechnung steckt ein Fehler?',
-      correct: `${formatTerm(target)} = ${claim}`,
+      correct: `${formatTerm(target)} = ${formatNumber(claim)}`,
       wrong: others.map(formatEquation),
       help: [
         'Decke die Ergebnisse ab. Rechne selbst und vergleiche dann.',
@@ -35,7 +36,7 @@ export default defineGenerator({
       solution: [
         `Der Fehler steckt bei ${formatTerm(target)}.`,
         ...explainCalculation(target).solution,
-        `Das Ergebnis ist ${target.result} und nicht ${claim}.`,
+        `Das Ergebnis ist ${formatNumber(target.result)} und nicht ${formatNumber(claim)}.`,
       ],
       altRoute: createResultTask(target, 'Rechne diese Aufgabe selbst nach.'),
     };

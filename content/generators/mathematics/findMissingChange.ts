@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import { calculationRangesSchema, drawUnequalOperands } from './shared/calculationRanges';
@@ -17,8 +18,10 @@ export default defineGenerator({
       id: formatCalculationId(calculation),
       format: 'numberInput',
       prompt:
-        operator === '+' ? `Wie viel fehlt bis zur ${result}?` : 'Wie viel musst du wegnehmen?',
-      equation: `${left} ${operator} _ = ${result}`,
+        operator === '+'
+          ? `Wie viel fehlt ${result > 1000 ? 'bis' : 'bis zur'} ${formatNumber(result)}?`
+          : 'Wie viel musst du wegnehmen?',
+      equation: `${formatNumber(left)} ${operator} _ = ${formatNumber(result)}`,
       figure:
         Math.max(left, result) <= 10 ? createFrameFigure(left) : createDistanceFigure(left, result),
       answer: right,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import { calculationRangesSchema, drawUnequalOperands } from './shared/calculationRanges';
@@ -25,11 +26,11 @@ export default defineGenerator({
       id: formatCalculationId(calculation),
       format: 'numberInput',
       prompt: 'Mit welcher Zahl beginnt die Aufgabe?',
-      equation: `_ ${operator} ${right} = ${result}`,
+      equation: `_ ${operator} ${formatNumber(right)} = ${formatNumber(result)}`,
       figure: isAdditive ? createJumpFigure([calculation], [result]) : undefined,
       answer: left,
       help: [
-        `Beginne beim Ergebnis ${result} und gehe den Weg zurück.`,
+        `Beginne beim Ergebnis ${formatNumber(result)} und gehe den Weg zurück.`,
         {
           text: `Rechne die Umkehraufgabe ${formatTerm(inverse)}.`,
           figure: createCalculationFigure(inverse),

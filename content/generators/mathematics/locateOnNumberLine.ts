@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import type { FigureSource } from '@/content/source/exerciseSource';
 import { defineGenerator } from '@/content/source/generator';
 
@@ -45,16 +46,16 @@ export default defineGenerator({
     return {
       id: `${min}-${max}-${value}${hasCenterLabel ? '' : '-sparse'}`,
       format: 'tapImage',
-      prompt: `Wo liegt die ${value}? Tippe auf den Buchstaben.`,
+      prompt: `Wo liegt die ${formatNumber(value)}? Tippe auf den Buchstaben.`,
       figure: { ...line, markers, labeledValues: hasCenterLabel ? [min, center, max] : [min, max] },
       answer: [label],
       help: [
-        `Von Strich zu Strich wird die Zahl um ${tickStep} größer.`,
-        `In der Mitte liegt die ${center}. Gehe von dort nach ${side}.`,
+        `Von Strich zu Strich wird die Zahl um ${formatNumber(tickStep)} größer.`,
+        `In der Mitte liegt die ${formatNumber(center)}. Gehe von dort nach ${side}.`,
       ],
       solution: [
-        `Gehe von der ${center} aus ${tickDistance === 1 ? 'einen Strich' : `${tickDistance} Striche`} nach ${side}.`,
-        `Die ${value} liegt bei **${label}**.`,
+        `Gehe von der ${formatNumber(center)} aus ${tickDistance === 1 ? 'einen Strich' : `${tickDistance} Striche`} nach ${side}.`,
+        `Die ${formatNumber(value)} liegt bei **${label}**.`,
       ],
       solutionFigure: {
         ...line,
@@ -63,11 +64,13 @@ export default defineGenerator({
       },
       altRoute: {
         format: 'singleChoice',
-        prompt: `Liegt die ${value} links oder rechts von der ${center}?`,
+        prompt: `Liegt die ${formatNumber(value)} links oder rechts von der ${formatNumber(center)}?`,
         figure: line,
         correct: side,
         wrong: [oppositeSide],
-        help: [`Gehst du von der ${center} zur ${min} hin oder zur ${max} hin?`],
+        help: [
+          `Gehst du von der ${formatNumber(center)} zur ${formatNumber(min)} hin oder zur ${formatNumber(max)} hin?`,
+        ],
         solution: [`${describeRelation(value, center)} Darum liegt sie **${side}**.`],
       },
     };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import {
@@ -23,7 +24,9 @@ export default defineGenerator({
         `Suche zuerst die ${example.label}. Wie viele sind es?`,
         CHART_READING_HINTS[chart.display],
       ],
-      solution: chart.entries.map(({ label, value }) => `Es sind **${value}** ${label}.`),
+      solution: chart.entries.map(
+        ({ label, value }) => `Es sind **${formatNumber(value)}** ${label}.`,
+      ),
       altRoute: createChartTask(chart, example),
     };
   },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import { calculationRangesSchema, drawCalculations } from './shared/calculationRanges';
@@ -24,7 +25,7 @@ export default defineGenerator({
       ],
       solution: [
         ...sorted.map(formatEquation),
-        `Von klein nach groß: **${sorted.map(({ result }) => result).join(', ')}**`,
+        `Von klein nach groß: **${sorted.map(({ result }) => formatNumber(result)).join(', ')}**`,
       ],
       altRoute: createResultTask(example),
     };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import {
@@ -23,11 +24,11 @@ export default defineGenerator({
       order: entries.map(({ label, picture }) => `${label} @${picture}`),
       help: [
         CHART_READING_HINTS[chart.display],
-        `Die größte Anzahl ist ${Math.max(...values)}. Wozu gehört sie?`,
+        `Die größte Anzahl ist ${formatNumber(Math.max(...values))}. Wozu gehört sie?`,
       ],
       solution: [
         describeEntries(entries),
-        values.join(' > '),
+        values.map(formatNumber).join(' > '),
         `Die Reihenfolge: **${entries.map(({ label }) => label).join(', ')}**`,
       ],
       altRoute: createChartTask(chart, random.pickItem(entries)),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import {
@@ -14,8 +15,10 @@ import {
 import { listSequence } from './shared/numbers';
 
 function describeReading({ display }: Chart, { label, value }: ChartEntry): string[] {
-  if (display === 'barChart') return [`Die Säule für die ${label} reicht bis zur ${value}.`];
-  if (display === 'table') return [`In der Zeile für die ${label} steht die ${value}.`];
+  if (display === 'barChart')
+    return [`Die Säule für die ${label} reicht bis zur ${formatNumber(value)}.`];
+  if (display === 'table')
+    return [`In der Zeile für die ${label} steht die ${formatNumber(value)}.`];
   if (value <= 5) return [`In der Zeile für die ${label} stehen ${value} Striche.`];
   const parts = [...listSequence(5, 0, Math.floor(value / 5)), value % 5].filter(
     (part) => part > 0,
@@ -37,7 +40,10 @@ export default defineGenerator({
         `Suche die ${chart.display === 'barChart' ? 'Säule' : 'Zeile'} für die ${label}.`,
         CHART_READING_HINTS[chart.display],
       ],
-      solution: [...describeReading(chart, entry), `Es sind **${entry.value}** ${label}.`],
+      solution: [
+        ...describeReading(chart, entry),
+        `Es sind **${formatNumber(entry.value)}** ${label}.`,
+      ],
       altRoute: createChartTask(chart, entry),
     };
   },

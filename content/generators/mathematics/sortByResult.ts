@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import { calculationRangesSchema, drawCalculations } from './shared/calculationRanges';
@@ -17,18 +18,22 @@ export default defineGenerator({
     return {
       id: formatCalculationId(...below, ...above),
       format: 'sorting',
-      prompt: `Ist das Ergebnis kleiner oder größer als ${threshold}? Sortiere.`,
+      prompt: `Ist das Ergebnis kleiner oder größer als ${formatNumber(threshold)}? Sortiere.`,
       groups: [
-        { category: `kleiner als ${threshold}`, items: below.map(formatTerm) },
-        { category: `größer als ${threshold}`, items: above.map(formatTerm) },
+        { category: `kleiner als ${formatNumber(threshold)}`, items: below.map(formatTerm) },
+        { category: `größer als ${formatNumber(threshold)}`, items: above.map(formatTerm) },
       ],
       help: [
-        `Rechne zuerst ${formatTerm(example)} und vergleiche mit ${threshold}.`,
+        `Rechne zuerst ${formatTerm(example)} und vergleiche mit ${formatNumber(threshold)}.`,
         ...explainCalculation(example).help,
       ],
       solution: [
-        ...below.map((term) => `${formatEquation(term)}. Das ist **kleiner** als ${threshold}.`),
-        ...above.map((term) => `${formatEquation(term)}. Das ist **größer** als ${threshold}.`),
+        ...below.map(
+          (term) => `${formatEquation(term)}. Das ist **kleiner** als ${formatNumber(threshold)}.`,
+        ),
+        ...above.map(
+          (term) => `${formatEquation(term)}. Das ist **größer** als ${formatNumber(threshold)}.`,
+        ),
       ],
       altRoute: createResultTask(example),
     };

@@ -1,3 +1,5 @@
+import { formatNumber } from '@/content/build/text';
+
 import {
   type Calculation,
   createCalculation,
@@ -143,7 +145,7 @@ function explainByPlaceValue(calculation: Calculation): Explanation {
   const { left, right } = calculation;
   const steps = splitIntoSteps(calculation);
   const [firstStep] = steps;
-  const splitHint = `Zerlege die ${right} in ${formatList(steps.map((step) => step.right))}.`;
+  const splitHint = `Zerlege die ${formatNumber(right)} in ${formatList(steps.map((step) => step.right))}.`;
   return {
     help: [
       splitHint,

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
+
 import { roundDown, selectDistractors, splitByPlaceValue } from './numbers';
+import { countTrailingZeros } from './placeValues';
 
 export const operatorSchema = z.enum(['+', '−', '·', ':']);
 export type Operator = z.infer<typeof operatorSchema>;
@@ -59,11 +62,18 @@ export function splitIntoSteps(calculation: Calculation): [Calculation, ...Calcu
   return [createStep(left, ten), createStep(ten, result)];
 }
 
+/** Lists deviations that keep the trailing zeros or the last digit of a large `result`. */
+function listPlaceValueErrors(result: number): number[] {
+  const unit = result < 30 ? 1 : 10 ** Math.max(1, countTrailingZeros(result));
+  return [-unit, unit, -2 * unit, 2 * unit];
+}
+
 /** Lists two or three results of typical errors: miscounting, a lost ten, a neighbouring product. */
 export function listIncorrectResults({ operator, left, right, result }: Calculation): number[] {
   const direction = operator === '+' ? 1 : -1;
   let offsets = [-direction, direction, 2, 3];
-  if (operator === '·') offsets = [right, -right, left + right - result];
+  if (Math.max(left, result) > 100) offsets = listPlaceValueErrors(result);
+  else if (operator === '·') offsets = [right, -right, left + right - result];
   else if (operator !== ':' && result > 10 && right % 10 === 0) offsets = [-10, 10, -20];
   else if (result > 20) offsets = [-10 * direction, -direction, direction];
   return selectDistractors(
@@ -74,16 +84,16 @@ export function listIncorrectResults({ operator, left, right, result }: Calculat
 }
 
 export function formatTerm({ left, operator, right }: Calculation): string {
-  return `${left} ${operator} ${right}`;
+  return `${formatNumber(left)} ${operator} ${formatNumber(right)}`;
 }
 
 export function formatEquation(calculation: Calculation): string {
-  return `${formatTerm(calculation)} = ${calculation.result}`;
+  return `${formatTerm(calculation)} = ${formatNumber(calculation.result)}`;
 }
 
 /** Formats the equation with a bold result, for the last step of a solution path. */
 export function formatSolvedEquation(calculation: Calculation): string {
-  return `${formatTerm(calculation)} = **${calculation.result}**`;
+  return `${formatTerm(calculation)} = **${formatNumber(calculation.result)}**`;
 }
 
 /** Builds an exercise id that does not depend on the order of `calculations`. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import type { FigureSource, TaskSource } from '@/content/source/exerciseSource';
 import { pictureIdSchema } from '@/domain/figures/fields';
 
@@ -46,7 +47,7 @@ export function createChartFigure({ title, display, axisStep, entries }: Chart):
 
 /** Gives "Es sind 3 Hunde und 5 Katzen." */
 export function describeEntries(entries: ChartEntry[]): string {
-  return `Es sind ${formatList(entries.map(({ label, value }) => `${value} ${label}`))}.`;
+  return `Es sind ${formatList(entries.map(({ label, value }) => `${formatNumber(value)} ${label}`))}.`;
 }
 
 /** Creates an alternative route that asks for the value of one entry, out of two options. */
@@ -61,6 +62,6 @@ export function createChartTask(chart: Chart, entry: ChartEntry): TaskSource {
     correct: entry.value,
     wrong: [entry.value + offset],
     help: [CHART_READING_HINTS[chart.display]],
-    solution: [`Es sind **${entry.value}** ${entry.label}.`],
+    solution: [`Es sind **${formatNumber(entry.value)}** ${entry.label}.`],
   };
 }

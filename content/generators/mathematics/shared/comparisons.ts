@@ -1,3 +1,4 @@
+import { formatNumber } from '@/content/build/text';
 import type { TaskSource } from '@/content/source/exerciseSource';
 
 const RELATION_WORDS = { '<': 'kleiner als', '>': 'größer als', '=': 'gleich' };
@@ -16,7 +17,7 @@ export function listRelationOptions(left: number, right: number): string[] {
 }
 
 export function describeRelation(left: number, right: number): string {
-  return `${left} ist ${RELATION_WORDS[getRelation(left, right)]} ${right}.`;
+  return `${formatNumber(left)} ist ${RELATION_WORDS[getRelation(left, right)]} ${formatNumber(right)}.`;
 }
 
 /** Creates an alternative route that asks for the smaller one of two `numbers`. */
@@ -30,6 +31,6 @@ export function createSmallestNumberTask(numbers: number[]): TaskSource {
     correct: min,
     wrong: [max],
     help: ['Am Rechenstrich werden die Zahlen nach rechts größer.'],
-    solution: [`Die **${min}** steht weiter links. Sie ist kleiner.`],
+    solution: [`Die **${formatNumber(min)}** steht weiter links. Sie ist kleiner.`],
   };
 }

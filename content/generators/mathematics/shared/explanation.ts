@@ -1,8 +1,10 @@
+import { formatNumber } from '@/content/build/text';
 import type { TaskSource } from '@/content/source/exerciseSource';
 
 import { type Calculation, createStep, formatSolvedEquation, formatTerm } from './calculations';
 import { createCalculationFigure, createJumpFigure } from './figures';
 import { roundDown, sortAscending, splitTensAndOnes } from './numbers';
+import { isBeyondTimesTables, reduceCalculation } from './partialCalculations';
 
 /** The parts of an exercise that teach how to reach its answer. */
 export interface Explanation extends Pick<TaskSource, 'help' | 'solution' | 'solutionFigure'> {
@@ -12,9 +14,9 @@ export interface Explanation extends Pick<TaskSource, 'help' | 'solution' | 'sol
 function describeOperation({ left, operator, right }: Calculation): string {
   switch (operator) {
     case '+':
-      return `Zu ${left} ${right === 1 ? 'kommt' : 'kommen'} ${right} dazu.`;
+      return `Zu ${formatNumber(left)} ${right === 1 ? 'kommt' : 'kommen'} ${formatNumber(right)} dazu.`;
     case '−':
-      return `Von ${left} nimmst du ${right} weg.`;
+      return `Von ${formatNumber(left)} nimmst du ${formatNumber(right)} weg.`;
     case '·':
       return `Es sind ${left} Reihen mit je ${right} Punkten.`;
     case ':':
@@ -26,7 +28,7 @@ function describeFigureUse({ left, operator, right, result }: Calculation): stri
   if (operator === '·') return `Rechne für jede Reihe ${right} dazu.`;
   if (operator === ':') return `Jede Reihe hat ${right} Punkte. Zähle die Reihen.`;
   if (Math.max(left, result) > 20)
-    return `Starte am Rechenstrich bei ${left}. Springe ${operator === '+' ? 'vorwärts' : 'zurück'}.`;
+    return `Starte am Rechenstrich bei ${formatNumber(left)}. Springe ${operator === '+' ? 'vorwärts' : 'zurück'}.`;
   if (operator === '+') return 'Wie viele Plättchen haben beide Farben zusammen?';
   return 'Wie viele Plättchen sind nicht durchgestrichen?';
 }
@@ -36,14 +38,17 @@ export function createResultTask(
   calculation: Calculation,
   prompt = 'Rechne zuerst diese Aufgabe.',
 ): TaskSource {
+  const { hints, steps } = isBeyondTimesTables(calculation)
+    ? reduceCalculation(calculation)
+    : { hints: [describeFigureUse(calculation)], steps: [describeOperation(calculation)] };
   return {
     format: 'numberInput',
     prompt,
     equation: `${formatTerm(calculation)} = _`,
     figure: createCalculationFigure(calculation),
     answer: calculation.result,
-    help: [describeFigureUse(calculation)],
-    solution: [describeOperation(calculation), formatSolvedEquation(calculation)],
+    help: hints,
+    solution: [...steps, formatSolvedEquation(calculation)],
   };
 }
 

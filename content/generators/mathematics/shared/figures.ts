@@ -3,6 +3,7 @@ import type { FigureOf } from '@/domain/figures/figure';
 
 import { type Calculation, createStep, splitIntoSteps } from './calculations';
 import { sortAscending, splitTensAndOnes, sumNumbers } from './numbers';
+import { isBeyondTimesTables, reduceCalculation } from './partialCalculations';
 import { formatChange } from './wording';
 
 /** Draws `counts` as runs of counters in the smallest frame that holds them. */
@@ -43,6 +44,7 @@ export function createDistanceFigure(from: number, to: number): FigureSource {
 /** Illustrates `calculation` without printing its result. */
 export function createCalculationFigure(calculation: Calculation): FigureSource {
   const { left, operator, right, result } = calculation;
+  if (isBeyondTimesTables(calculation)) return reduceCalculation(calculation).figure;
   if (operator === '·') return { type: 'dotArray', rowCount: left, columnCount: right };
   if (operator === ':') return { type: 'dotArray', rowCount: result, columnCount: right };
   if (Math.max(left, result) > 20) return createJumpFigure(splitIntoSteps(calculation), [left]);

@@ -14,6 +14,11 @@ export function roundDown(number: number, unit: number): number {
   return number - (number % unit);
 }
 
+/** Rounds to the nearest multiple of `unit`; the midpoint is rounded up. */
+export function roundToUnit(number: number, unit: number): number {
+  return Math.round(number / unit) * unit;
+}
+
 /** 47 gives `{ tens: 4, ones: 7 }`. */
 export function splitTensAndOnes(number: number): { tens: number; ones: number } {
   return { tens: Math.floor(number / 10), ones: number % 10 };

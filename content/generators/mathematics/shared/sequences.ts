@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatNumber } from '@/content/build/text';
 import type { TaskSource } from '@/content/source/exerciseSource';
 
 import { type Calculation, createStep } from './calculations';
@@ -35,10 +36,12 @@ export function createFirstStepTask({ start, steps }: Sequence): TaskSource {
   return {
     format: 'numberInput',
     prompt: 'Wie groß ist der erste Sprung?',
-    equation: `${start} ${operator} _ = ${result}`,
+    equation: `${formatNumber(start)} ${operator} _ = ${formatNumber(result)}`,
     figure: createDistanceFigure(start, result),
     answer: right,
     help: ['Ergänze von der kleineren zur größeren Zahl.'],
-    solution: [`${start} ${operator} **${right}** = ${result}`],
+    solution: [
+      `${formatNumber(start)} ${operator} **${formatNumber(right)}** = ${formatNumber(result)}`,
+    ],
   };
 }

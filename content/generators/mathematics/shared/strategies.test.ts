@@ -41,9 +41,43 @@ describe('explainCalculation', () => {
 
     expect(solution).toEqual(['Die Umkehraufgabe: 3 · 5 = 15', '15 : 5 = **3**']);
   });
+
+  it('compensates for a subtrahend just below a multiple of 100', () => {
+    const { solution } = explainCalculation(createCalculation(776, '−', 198));
+
+    expect(solution).toEqual([
+      'Die Hilfsaufgabe: 776 − 200 = 576',
+      'Dabei hast du 2 zu viel weggenommen.',
+      '576 + 2 = **578**',
+    ]);
+  });
+
+  it('derives a sum of whole thousands from the sum of their counts', () => {
+    const { altRoute } = explainCalculation(createCalculation(45_000, '+', 8000));
+
+    expect(altRoute).toMatchObject({ equation: '45 + 8 = _', answer: 53 });
+  });
+
+  it('splits a large dividend into multiples of the divisor', () => {
+    const { help } = explainCalculation(createCalculation(1390, ':', 5));
+
+    expect(help[0]).toBe('Zerlege die 1390 in 1000, 350 und 40.');
+  });
+
+  it('keeps the zero of the dividend that the basic fact needs', () => {
+    const { altRoute } = explainCalculation(createCalculation(3000, ':', 6));
+
+    expect(altRoute).toMatchObject({ equation: '30 : 6 = _', answer: 5 });
+  });
 });
 
 describe('explainDistance', () => {
+  it('stops at the next ten and the next hundred on the way to 1000', () => {
+    expect(explainDistance(346, 1000).solution).toContain(
+      'Die Sprünge zusammen: 4 + 50 + 600 = 654',
+    );
+  });
+
   it('adds the two jumps around a multiple of ten', () => {
     expect(explainDistance(37, 81).solution).toContain('Beide Sprünge: 3 + 41 = 44');
   });

@@ -4,18 +4,28 @@ import { explainAdditiveCalculation } from './additiveStrategies';
 import { type Calculation, createStep, formatEquation } from './calculations';
 import { createDistanceTask, createNeighborTask, type Explanation } from './explanation';
 import { createJumpFigure } from './figures';
+import {
+  explainByReduction,
+  explainLargeAdditiveCalculation,
+  explainLargeDistance,
+} from './largeNumberStrategies';
 import { explainProduct, explainQuotient } from './multiplicativeStrategies';
 import { listSequence, roundDown, sortAscending } from './numbers';
+import { isBeyondTimesTables } from './partialCalculations';
 
 /** Returns two help steps, a solution path and an alternative route for `calculation`. */
 export function explainCalculation(calculation: Calculation): Explanation {
+  if (isBeyondTimesTables(calculation)) return explainByReduction(calculation);
   if (calculation.operator === '·') return explainProduct(calculation);
   if (calculation.operator === ':') return explainQuotient(calculation);
+  if (Math.max(calculation.left, calculation.result) > 100)
+    return explainLargeAdditiveCalculation(calculation);
   return explainAdditiveCalculation(calculation);
 }
 
 /** Explains the distance from `start` to `end` by completing to a multiple of ten between them. */
 export function explainDistance(start: number, end: number): Explanation {
+  if (end > 100) return explainLargeDistance(start, end);
   const { operator, right: distance } = createStep(start, end);
   const isAscending = end > start;
   const ten = isAscending ? roundDown(start, 10) + 10 : roundDown(start - 1, 10);
