@@ -504,7 +504,7 @@ exercises:
       wrong: [Balkenbrücke @bridge-beam]
       help: [Wo ist etwas über der Straße?]
       solution: [Die **Hängebrücke** braucht in der Mitte keinen Pfeiler.]
-  - id: schere-pappe
+  - id: astschere
     difficulty: 3
     format: clozeSelect
     prompt: Du schneidest einen dicken Zweig mit der Astschere. Wie geht es am leichtesten? Ergänze.

@@ -104,7 +104,7 @@ exercises:
       answer: true
       help: [Beides wird aus Holz gemacht.]
       solution: [Beides **brennt leicht** und taugt nicht als Unterlage.]
-  - id: docht
+  - id: kerzenwachs
     difficulty: 1
     format: tapImage
     prompt: Jedes Feuer braucht einen Brennstoff. Tippe auf den Brennstoff der Kerze, das Wachs.

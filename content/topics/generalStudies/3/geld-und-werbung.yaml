@@ -102,7 +102,7 @@ exercises:
       wrong: [eine Taxifahrt]
       help: [Du musst es anfassen können.]
       solution: [Ein **Buch** ist eine Ware.]
-  - id: automat
+  - id: bankkarte
     difficulty: 1
     format: trueFalse
     prompt: Wer mit der Bankkarte bezahlt, gibt kein echtes Geld aus.

@@ -127,7 +127,7 @@ exercises:
       wrong: [arbeiten]
       help: [Hör auf die Mitte des Wortes.]
       solution: [Sie **wohnen** dort. Das tun auch Kinder.]
-  - id: plan-wochenmarkt
+  - id: schulhaus
     difficulty: 1
     format: tapImage
     prompt: Die Gemeinde kauft neue Tafeln und Tische für den Unterricht. Tippe auf das Gebäude, in das sie kommen.

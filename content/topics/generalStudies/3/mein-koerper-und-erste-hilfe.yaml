@@ -107,8 +107,9 @@ exercises:
     difficulty: 1
     format: singleChoice
     prompt: Ole hat sich das Schienbein gestoßen. Es blutet nicht, wird aber dick. Was hilft?
-    correct: kühlen @snowflake
-    wrong: [ein Pflaster @adhesive-bandage, weiterrennen @pose-run]
+    figure: (Bein) @leg-light
+    correct: kühlen
+    wrong: [wärmen, Pflaster aufkleben]
     help:
       - Die Haut ist heil. Die Schwellung entsteht darunter.
       - Was holt die Lehrerin bei einer Beule?
@@ -142,7 +143,7 @@ exercises:
       answer: true
       help: [Manche Menschen schnarchen sogar.]
       solution: [Du **atmest weiter**. Das Blut muss den Sauerstoff auch nachts verteilen.]
-  - id: magen-finden
+  - id: darm-finden
     difficulty: 1
     format: tapImage
     prompt: Wo liegt der Darm? Tippe auf die Stelle.

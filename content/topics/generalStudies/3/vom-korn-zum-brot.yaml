@@ -324,7 +324,7 @@ exercises:
       wrong: [zerreiben]
       help: [Wozu nimmst du ein Messer?]
       solution: [Die Sense kann Halme **schneiden**.]
-  - id: was-wird-daraus
+  - id: arbeitsorte
     difficulty: 2
     format: sorting
     prompt: Was geschieht wo? Sortiere.

@@ -25,7 +25,7 @@ exercises:
       wrong: [aus Dampf]
       help: [Auf deiner warmen Hand schmilzt sie.]
       solution: [Sie besteht **aus Eis**. Eis ist festes Wasser.]
-  - id: gefrierpunkt
+  - id: schmelzpunkt
     difficulty: 1
     format: numberInput
     prompt: Bei wie viel Grad Celsius beginnt ein Eiswürfel zu schmelzen?
@@ -159,7 +159,7 @@ exercises:
       wrong: [Eimer @bucket]
       help: [Worin kannst du liegen?]
       solution: [In die **Badewanne** passen etwa 15 Eimer.]
-  - id: pfuetze
+  - id: waesche-trocknet
     difficulty: 2
     format: clozeSelect
     prompt: Die nasse Wäsche hing in der Sonne. Jetzt ist sie trocken. Ergänze.
