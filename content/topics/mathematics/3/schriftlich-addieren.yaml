@@ -22,7 +22,7 @@ generators:
   - { name: calculateInColumns, difficulty: 2, count: 5, parameters: { carryCount: 1, ranges: *sums } }
   - { name: calculateInColumns, difficulty: 2, count: 2, parameters: { carryCount: 2, ranges: *shortSummand } }
   - { name: tapResultDigits, difficulty: 2, count: 4, parameters: { carryCount: 1, ranges: *sums } }
-  - { name: chooseEstimate, difficulty: 2, count: 4, parameters: { ranges: { operator: +, left: [213, 489], right: [112, 386], result: [325, 800] } } }
+  - { name: chooseEstimate, difficulty: 2, count: 4, parameters: { ranges: { operator: +, left: [213, 489], right: [113, 387, 2], result: [325, 800] } } }
   - { name: selectCarryColumns, difficulty: 2, count: 2, parameters: { carryCount: 2, ranges: *sums } }
 
   - { name: calculateInColumns, difficulty: 3, count: 4, parameters: { carryCount: 2, ranges: *sums } }

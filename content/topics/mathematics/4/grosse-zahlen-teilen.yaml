@@ -18,7 +18,7 @@ generators:
     difficulty: 2
     count: 4
     parameters:
-      ranges: &quotients { operator: ':', left: [639, 4950], right: [3, 7], result: [213, 789] }
+      ranges: &quotients { operator: ':', left: [639, 4950], right: [3, 7], result: [213, 789, 2] }
   - { name: completePartialCalculations, difficulty: 2, count: 3, parameters: { ranges: { operator: ':', left: [1260, 7920, 10], right: [3, 8], result: [320, 980, 10] } } }
   - { name: chooseResultByEstimate, difficulty: 2, count: 3, parameters: { ranges: *quotients } }
   - { name: checkByInverse, difficulty: 2, count: 3, parameters: { ranges: *quotients } }
