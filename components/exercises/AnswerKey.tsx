@@ -101,9 +101,9 @@ export function AnswerKey({ exercise }: { exercise: Exercise }): ReactElement {
       return (
         <View style={styles.rows}>
           {exercise.answer.map(([left, right], index) => (
-            <View key={index} style={styles.pair}>
+            <View key={index} style={[styles.group, styles.list]}>
               {renderItem(exercise.leftItems, left)}
-              <View style={styles.pairLine} />
+              {arrow}
               {renderItem(exercise.rightItems, right)}
             </View>
           ))}
@@ -113,7 +113,7 @@ export function AnswerKey({ exercise }: { exercise: Exercise }): ReactElement {
       return (
         <View style={styles.rows}>
           {exercise.categories.map((category, index) => (
-            <View key={index} style={styles.category}>
+            <View key={index} style={styles.group}>
               <ItemThumbnail item={{ text: category.value, ...category }} itemIndex={index} />
               {renderList(
                 exercise.items,
@@ -145,13 +145,5 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     },
     shrinking: { flexShrink: 1 },
     text: { flexShrink: 1, fontSize: 20, lineHeight: 30 },
-    pair: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'flex-end',
-      rowGap: 2,
-      alignItems: 'center',
-    },
-    pairLine: { flexGrow: 1, width: 14, height: 3, backgroundColor: colors.primary },
-    category: { gap: spacing.xs, paddingLeft: 10, borderLeftWidth: 3, borderColor: colors.primary },
+    group: { gap: spacing.xs, paddingLeft: 10, borderLeftWidth: 3, borderColor: colors.primary },
   });

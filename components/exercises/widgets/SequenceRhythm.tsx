@@ -55,23 +55,6 @@ export function SequenceRhythm({
           slotCount={answer.length}
           width={width - 2 * (CARD_PADDING + 1)}
         />
-        <View style={styles.actions}>
-          <IconButton
-            icon="play"
-            label={t('sequence.play')}
-            isDisabled={isEmpty}
-            onPress={() => playCues(response.map((padIndex) => pads[padIndex]?.listenAudioFile))}
-          />
-          <Button
-            label={t('sequence.undo')}
-            icon="arrow-undo"
-            variant="outline"
-            size="compact"
-            isDisabled={isEmpty}
-            onPress={() => onChange(response.slice(0, -1))}
-            style={styles.undo}
-          />
-        </View>
       </Card>
       <Grid columnCount={layout.columnCount}>
         {pads.map((pad, padIndex) => (
@@ -87,6 +70,23 @@ export function SequenceRhythm({
           />
         ))}
       </Grid>
+      <View style={styles.actions}>
+        <IconButton
+          icon="play"
+          label={t('sequence.play')}
+          isDisabled={isEmpty}
+          onPress={() => playCues(response.map((padIndex) => pads[padIndex]?.listenAudioFile))}
+        />
+        <Button
+          label={t('sequence.undo')}
+          icon="arrow-undo"
+          variant="outline"
+          size="compact"
+          isDisabled={isEmpty}
+          onPress={() => onChange(response.slice(0, -1))}
+          style={styles.undo}
+        />
+      </View>
     </View>
   );
 }
@@ -94,7 +94,7 @@ export function SequenceRhythm({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     widget: { gap: spacing.gap },
-    card: { gap: CARD_PADDING, padding: CARD_PADDING },
+    card: { padding: CARD_PADDING },
     actions: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -102,5 +102,5 @@ const createStyles = ({ spacing }: Theme) =>
       gap: spacing.sm,
     },
     undo: { flexShrink: 1 },
-    pad: { minHeight: 76 },
+    pad: { minHeight: 68 },
   });

@@ -37,7 +37,12 @@ export function SequenceSlots({
   const layout = createGridLayout(
     symbols.map((symbol) => ({ ...symbol, figure: undefined })),
     [1, 2, 3, 4].map((rowCount) => Math.ceil(slotCount / rowCount)),
-    { width, fontScale, gap: SLOT_GAP, maxPictureSize: 42 },
+    {
+      width,
+      fontScale,
+      gap: SLOT_GAP,
+      maxPictureSize: SIZES.touchTarget - 2 * (TILE_PADDING + CARD_BORDER_WIDTH),
+    },
   );
 
   return (
@@ -77,7 +82,7 @@ const createStyles = ({ colors, radii }: Theme) =>
     slot: {
       alignItems: 'center',
       justifyContent: 'center',
-      minHeight: SIZES.control + 4,
+      minHeight: SIZES.touchTarget,
       padding: TILE_PADDING,
       borderRadius: radii.md,
       borderWidth: CARD_BORDER_WIDTH,

@@ -48,7 +48,7 @@ export function Sorting({
     MIN_STACK_WIDTH,
     width - BASKET_GAP,
   );
-  const { columnCount, cardWidth, orientation } = createGridLayout(
+  const { cardWidth, orientation } = createGridLayout(
     categories.map((category) => ({ ...category, figure: undefined })),
     [categories.length],
     { width, fontScale: fontScale * MIN_LABEL_SCALE, gap: BASKET_GAP, maxPictureSize: 44 },
