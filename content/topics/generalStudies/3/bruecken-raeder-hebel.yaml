@@ -405,7 +405,7 @@ exercises:
   - id: hebelwaage
     difficulty: 3
     format: numberInput
-    prompt: Links liegen zwei Klötze auf Platz 2. Auf welchen Platz rechts legst du einen gleichen Klotz, damit die Wippe gerade steht?
+    prompt: Du hältst die Wippe fest. Links liegen zwei Klötze auf Platz 2. Auf welchem Platz rechts bringt ein einziger Klotz sie ins Gleichgewicht?
     figure:
       type: drawing
       label: Eine Wippe mit den Plätzen 1 bis 5 auf jeder Seite. Links liegen zwei Klötze auf Platz 2.

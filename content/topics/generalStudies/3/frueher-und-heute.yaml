@@ -12,7 +12,7 @@ exercises:
     pairs:
       - [Waschbrett @washboard, Waschmaschine @washing-machine]
       - [Schreibmaschine @typewriter, Computer @laptop]
-      - [Schiefertafel @slate-board, Heft @notebook]
+      - [Schiefertafel @slate-board, Heft @exercise-book]
     help:
       - Überlege, wozu man das alte Ding benutzt hat.
       - Zwei Geräte haben Tasten mit Buchstaben.
@@ -164,7 +164,7 @@ exercises:
   - id: zeitleiste-tippen
     difficulty: 2
     format: tapImage
-    prompt: Opa Hasan kam 1970 in die Schule. Tippe auf die Stelle der Zeitleiste.
+    prompt: Opa Hasan kam ((1970|neunzehnhundertsiebzig)) in die Schule. Tippe auf die Stelle der Zeitleiste.
     figure:
       type: numberLine
       min: 1900
@@ -175,13 +175,13 @@ exercises:
     answer: [C]
     help:
       - Von Strich zu Strich vergehen zehn Jahre.
-      - Starte bei 1950 und zähle in Zehnerschritten weiter.
+      - Starte bei ((1950|neunzehnhundertfünfzig)) und zähle in Zehnerschritten weiter.
     solution:
-      - Nach 1950 kommen die Striche für 1960 und 1970.
-      - Zwei Striche rechts von 1950 steht **C**.
+      - Nach ((1950|neunzehnhundertfünfzig)) kommen die Striche für ((1960|neunzehnhundertsechzig)) und ((1970|neunzehnhundertsiebzig)).
+      - Zwei Striche rechts von ((1950|neunzehnhundertfünfzig)) steht **C**.
     altRoute:
       format: singleChoice
-      prompt: War das Jahr 1970 vor oder nach 1950?
+      prompt: War das Jahr 1970 vor oder nach ((1950|neunzehnhundertfünfzig))?
       correct: danach
       wrong: [davor]
       help: [Spätere Jahre haben größere Zahlen.]
@@ -212,7 +212,7 @@ exercises:
     difficulty: 2
     format: dragOrder
     prompt: So schicken Menschen Nachrichten. Ordne. Beginne mit der ältesten Erfindung.
-    order: [Brief @envelope, Telefon mit Kabel @telephone, Smartphone @mobile-phone]
+    order: [Brief @envelope, Festnetztelefon @telephone, Smartphone @mobile-phone]
     help:
       - Was konnte schon ein Bote zu Pferd überbringen?
       - Das neueste Gerät kann am meisten.
@@ -222,10 +222,10 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Welches Telefon gab es zuerst?
-      correct: mit Kabel @telephone
+      correct: mit Hörer @telephone
       wrong: [mit Bildschirm @mobile-phone]
       help: [Welches siehst du in alten Filmen?]
-      solution: [Das Telefon **mit Kabel** ist älter.]
+      solution: [Das Telefon **mit Hörer** ist älter.]
   - id: zeitzeugin-hoeren
     difficulty: 2
     format: listenAndChoose
@@ -253,7 +253,7 @@ exercises:
     prompt: Lies den Text. Was war in Annas Schule anders als in deiner?
     figure:
       type: text
-      title: Eine Dorfschule um 1900
+      title: Eine Dorfschule um ((1900|neunzehnhundert))
       text: Anna sitzt mit 60 Kindern in einem Raum. Sie lernt lesen und rechnen. Wer schwatzt, bekommt Schläge mit dem Stock.
     correct: [60 Kinder in einer Klasse, Schläge waren erlaubt]
     wrong: [Kinder lernten lesen, Kinder lernten rechnen]
@@ -352,13 +352,13 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Zeitzeugen haben etwas selbst erlebt. Wozu kannst du keine Zeitzeugen mehr befragen?
-    correct: zur Eisenbahn von 1835
-    wrong: [zur Mondlandung von 1969, zum Mauerfall von 1989]
+    correct: zur Eisenbahn von ((1835|achtzehnhundertfünfunddreißig))
+    wrong: [zur Mondlandung von ((1969|neunzehnhundertneunundsechzig)), zum Mauerfall von ((1989|neunzehnhundertneunundachtzig))]
     help:
       - Nur wenige Menschen werden älter als 100 Jahre.
       - Welches Ereignis ist viel länger her?
     solution:
-      - Die **Eisenbahn von 1835** fuhr vor mehr als 190 Jahren. So alt wird kein Mensch.
+      - Die **Eisenbahn von ((1835|achtzehnhundertfünfunddreißig))** fuhr vor mehr als 190 Jahren. So alt wird kein Mensch.
       - Von ihr wissen wir aus Zeitungen, Briefen und Bildern.
     altRoute:
       format: singleChoice
@@ -402,7 +402,7 @@ exercises:
       - Musik kam damals von großen schwarzen Platten.
     solution:
       - Den **Laptop** und die **CD** gab es erst rund 70 Jahre später.
-      - Tafel, Kerze, Waschbrett und Schreibmaschine kannte man 1910.
+      - Tafel, Kerze, Waschbrett und Schreibmaschine kannte man ((1910|neunzehnhundertzehn)).
     altRoute:
       format: singleChoice
       prompt: Worauf tippte man im Jahr 1910 einen Brief?
@@ -413,7 +413,7 @@ exercises:
   - id: zwei-erinnerungen
     difficulty: 3
     format: singleChoice
-    prompt: Oma meint, das Hochwasser war 1993. Opa meint, es war 1995. Wie findest du es am sichersten heraus?
+    prompt: Oma meint, das Hochwasser war ((1993|neunzehnhundertdreiundneunzig)). Opa meint, es war ((1995|neunzehnhundertfünfundneunzig)). Wie findest du es am sichersten heraus?
     correct: in alten Zeitungen nachlesen
     wrong: [dem Älteren von beiden glauben, das Jahr in der Mitte nehmen]
     help:
@@ -436,17 +436,17 @@ exercises:
     figure:
       type: table
       rows: [[Jahr, Ereignis im Ort], ["1850", Mühle gebaut], ["1900", Bahnhof gebaut], ["1940", Mühle abgerissen]]
-    correct: "1920"
-    wrong: ["1880", "1960"]
+    correct: "((1920|neunzehnhundertzwanzig))"
+    wrong: ["((1880|achtzehnhundertachtzig))", "((1960|neunzehnhundertsechzig))"]
     help:
       - Ab wann gab es den Bahnhof? Bis wann gab es die Mühle?
       - Gesucht ist ein Jahr, in dem beide standen.
     solution:
-      - Beide Gebäude gab es nur zwischen 1900 und 1940.
-      - In diese Zeit passt **1920**.
+      - Beide Gebäude gab es nur zwischen ((1900|neunzehnhundert)) und ((1940|neunzehnhundertvierzig)).
+      - In diese Zeit passt **((1920|neunzehnhundertzwanzig))**.
     altRoute:
       format: trueFalse
-      prompt: Der Bahnhof wurde 1900 gebaut. Ein Foto von 1880 kann ihn zeigen.
+      prompt: Der Bahnhof wurde ((1900|neunzehnhundert)) gebaut. Ein Foto von ((1880|achtzehnhundertachtzig)) kann ihn zeigen.
       answer: false
       help: [Welches Jahr war zuerst?]
       solution: [Im Jahr 1880 gab es ihn **noch nicht**.]

@@ -172,7 +172,7 @@ exercises:
     answer: [See]
     help:
       - Lege den Finger auf Schaukel und Rutsche.
-      - Auf der Windrose ergeben die linke und die rechte Seite das Wort „WO“.
+      - Auf der Windrose ergeben die linke und die rechte Seite das Wort „((WO|wo))“.
     solution:
       - Wenn Norden oben ist, liegt Westen links.
       - Links vom Spielplatz liegt der **See**.

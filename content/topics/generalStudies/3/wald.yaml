@@ -342,13 +342,13 @@ exercises:
     difficulty: 3
     format: dragOrder
     prompt: Wer wird von wem gefressen? Baue die Nahrungskette. Beginne mit der Pflanze.
-    order: [Eichenblatt @leaf-oak, Raupe @bug, Meise @great-tit, Waldkauz @owl]
+    order: [Eichenblatt @leaf-oak, Raupe @bug, Meise @great-tit, Eule @owl]
     help:
       - Welches der Tiere knabbert an Blättern?
       - Am Ende steht ein Jäger mit scharfen Krallen.
     solution:
       - Das **Eichenblatt** ist Futter für die **Raupe**.
-      - Die **Meise** frisst Raupen. Sie selbst kann zur Beute vom **Waldkauz** werden.
+      - Die **Meise** frisst Raupen. Sie selbst kann zur Beute der **Eule** werden.
     altRoute:
       format: singleChoice
       prompt: Womit füttert die Meise ihre Jungen?

@@ -163,7 +163,7 @@ exercises:
     difficulty: 2
     format: clozeSelect
     prompt: Die nasse Wäsche hing in der Sonne. Jetzt ist sie trocken. Ergänze.
-    figure: { type: scene, backdrop: meadow, rows: [[(Sonne) @sun, (Hemd) @t-shirt, (Socken) @socks]] }
+    figure: { type: scene, backdrop: meadow, rows: [[(Sonne) @sun, (T-Shirt) @t-shirt, (Socken) @socks]] }
     text: Das Wasser ist _. Es ist jetzt _.
     gaps: [[verdunstet, geschmolzen, gefroren], [in der Luft, in der Sonne, im Stoff]]
     help:
@@ -361,8 +361,8 @@ exercises:
       - Aus der Flasche entweicht wenig Dampf, aus dem geschlossenen Glas keiner.
     altRoute:
       format: singleChoice
-      prompt: Wie trocknet ein nasses Hemd schneller?
-      figure: (Hemd) @t-shirt
+      prompt: Wie trocknet ein nasses T-Shirt schneller?
+      figure: (T-Shirt) @t-shirt
       correct: ausgebreitet
       wrong: [zusammengeknüllt]
       help: [Die Luft soll überall herankommen.]

@@ -381,11 +381,10 @@ exercises:
       solution: [Polen liegt **im Osten**.]
   - id: reiseroute
     difficulty: 3
-    format: sequenceRhythm
-    prompt: Ein Zug fährt von Norden nach Süden durch die markierten Länder. Tippe sie der Reihe nach.
+    format: dragOrder
+    prompt: Ein Zug fährt durch die markierten Länder. Ordne ihre Namen von Norden nach Süden.
     figure: { type: diagram, picture: germany, markedRegions: [Hamburg, Niedersachsen, Hessen, Baden-Württemberg] }
-    pads: [Hessen, Hamburg, Baden-Württemberg, Niedersachsen]
-    answer: [Hamburg, Niedersachsen, Hessen, Baden-Württemberg]
+    order: [Hamburg, Niedersachsen, Hessen, Baden-Württemberg]
     help:
       - Die Fahrt beginnt in einem Stadtstaat.
       - Der Zug hält danach in Hannover, Frankfurt am Main und Stuttgart.
@@ -451,7 +450,7 @@ exercises:
       - Der Feiertag heißt „Tag der Deutschen Einheit“.
     solution:
       - Es gab **zwei** Staaten, die Bundesrepublik im Westen und die DDR im Osten.
-      - Nach dem Fall der Mauer wurde Deutschland 1990 **wieder vereint**.
+      - Nach dem Fall der Mauer wurde Deutschland im Jahr 1990 **wieder vereint**.
     altRoute:
       format: singleChoice
       prompt: Was bedeutet „Einheit“?

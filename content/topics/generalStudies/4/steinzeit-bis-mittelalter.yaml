@@ -345,7 +345,6 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Du legst jeden Tag ein Buch auf den Stapel. Wo liegt das vom ersten Tag?
-      figure: (Bücherstapel) @books
       correct: ganz unten
       wrong: [ganz oben]
       help: [Wohin kommt jedes neue Buch?]
@@ -425,21 +424,21 @@ exercises:
     answer: [B, C]
     help:
       - Suche zuerst 500. Es liegt mitten zwischen 0 und 1000.
-      - Suche dann 1500. Was liegt zwischen deinen beiden Stellen?
+      - Suche dann ((1500|fünfzehnhundert)). Was liegt zwischen deinen beiden Stellen?
     solution:
       - Punkt **B** steht beim Jahr 750, Punkt **C** beim Jahr 1250.
       - A liegt noch in der Römerzeit, D schon in der Neuzeit.
     altRoute:
       format: singleChoice
-      prompt: Welches Jahr liegt zwischen 500 und 1500?
+      prompt: Welches Jahr liegt zwischen 500 und ((1500|fünfzehnhundert))?
       correct: "750"
-      wrong: ["250", "1750"]
+      wrong: ["250", "((1750|siebzehnhundertfünfzig))"]
       help: [Es darf weder zu klein noch zu groß sein.]
       solution: [Das Jahr **750** gehört zum Mittelalter.]
   - id: mittelaltermarkt
     difficulty: 3
     format: tapImage
-    prompt: Pflanzen aus Amerika kamen erst nach 1492 zu uns. Welche zwei passen nicht auf einen Markt im Jahr 1300? Tippe darauf.
+    prompt: Pflanzen aus Amerika kamen erst nach ((1492|vierzehnhundertzweiundneunzig)) zu uns. Welche zwei passen nicht auf einen Markt im Jahr 1300? Tippe darauf.
     figure:
       type: scene
       backdrop: shelf
@@ -462,7 +461,7 @@ exercises:
   - id: buchdruck
     difficulty: 3
     format: multipleChoice
-    prompt: Um 1450 druckte Johannes Gutenberg Bücher mit beweglichen Buchstaben aus Metall. Welche Folgen hatte das?
+    prompt: Um ((1450|vierzehnhundertfünfzig)) druckte Johannes Gutenberg Bücher mit beweglichen Buchstaben aus Metall. Welche Folgen hatte das?
     figure: (Bücher) @books
     correct: [Bücher wurden billiger., Wissen verbreitete sich schneller.]
     wrong: [Bücher wurden seltener., Weniger Menschen lernten lesen.]

@@ -483,13 +483,13 @@ exercises:
     difficulty: 3
     format: multipleChoice
     prompt: Im ganzen Ort fällt der Strom aus. Was funktioniert trotzdem?
-    correct: [Taschenlampe @flashlight, Fahrradlicht @bicycle]
+    correct: [Taschenlampe @flashlight, Fotoapparat @camera]
     wrong: [Waschmaschine @washing-machine, Fernseher @television]
     help:
       - Alle vier brauchen Strom. Aber woher bekommen sie ihn?
       - Aus der Steckdose kommt jetzt nichts mehr.
     solution:
-      - Die **Taschenlampe** und das **Fahrradlicht** haben eine eigene Stromquelle.
+      - Die **Taschenlampe** und der **Fotoapparat** haben Batterien oder einen Akku.
       - Waschmaschine und Fernseher hängen am Stromnetz und bleiben aus.
     altRoute:
       format: trueFalse
