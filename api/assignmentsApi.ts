@@ -1,23 +1,23 @@
 import type { SendRequest } from './client';
-import type { Schemas } from './types';
+import type { RequestBody, ResponseBody, Schemas } from './types';
 
 export function listFamilyAssignments(
   sendRequest: SendRequest,
-): Promise<Schemas['FamilyAssignmentList']> {
+): Promise<ResponseBody<'listFamilyAssignments'>> {
   return sendRequest({ method: 'GET', url: '/assignments' });
 }
 
 export function createAssignment(
   sendRequest: SendRequest,
-  data: Schemas['CreateAssignmentRequest'],
-): Promise<Schemas['Assignment']> {
+  data: RequestBody<'createAssignment'>,
+): Promise<ResponseBody<'createAssignment'>> {
   return sendRequest({ method: 'POST', url: '/assignments', data });
 }
 
 export function closeAssignment(
   sendRequest: SendRequest,
   assignmentId: string,
-): Promise<Schemas['Assignment']> {
+): Promise<ResponseBody<'closeAssignment'>> {
   return sendRequest({
     method: 'PATCH',
     url: `/assignments/${assignmentId}`,

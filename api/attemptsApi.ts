@@ -1,12 +1,12 @@
 import type { SendRequest } from './client';
-import type { Schemas } from './types';
+import type { RequestBody, ResponseBody } from './types';
 
 const PAGE_SIZE = 1000;
 
 export function uploadAttempts(
   sendRequest: SendRequest,
-  data: Schemas['AttemptBatch'],
-): Promise<Schemas['AttemptBatchResult']> {
+  data: RequestBody<'uploadAttempts'>,
+): Promise<ResponseBody<'uploadAttempts'>> {
   return sendRequest({ method: 'POST', url: '/attempts/batch', data });
 }
 
@@ -14,7 +14,7 @@ export function listAttempts(
   sendRequest: SendRequest,
   profileId: string,
   cursor: number,
-): Promise<Schemas['AttemptPage']> {
+): Promise<ResponseBody<'listAttempts'>> {
   return sendRequest({
     method: 'GET',
     url: `/profiles/${profileId}/attempts`,

@@ -1,34 +1,34 @@
 import type { SendRequest } from './client';
-import type { Schemas } from './types';
+import type { RequestBody, ResponseBody } from './types';
 
 export function register(
   sendRequest: SendRequest,
-  data: Schemas['RegisterRequest'],
-): Promise<Schemas['Session']> {
+  data: RequestBody<'register'>,
+): Promise<ResponseBody<'register'>> {
   return sendRequest({ method: 'POST', url: '/auth/register', data });
 }
 
 export function login(
   sendRequest: SendRequest,
-  data: Schemas['LoginRequest'],
-): Promise<Schemas['Session']> {
+  data: RequestBody<'login'>,
+): Promise<ResponseBody<'login'>> {
   return sendRequest({ method: 'POST', url: '/auth/login', data });
 }
 
-export function logout(sendRequest: SendRequest): Promise<void> {
+export function logout(sendRequest: SendRequest): Promise<ResponseBody<'logout'>> {
   return sendRequest({ method: 'POST', url: '/auth/logout' });
 }
 
 export function requestResetCode(
   sendRequest: SendRequest,
-  data: Schemas['ResetCodeRequest'],
-): Promise<void> {
+  data: RequestBody<'requestResetCode'>,
+): Promise<ResponseBody<'requestResetCode'>> {
   return sendRequest({ method: 'POST', url: '/auth/password-reset', data });
 }
 
 export function resetPassword(
   sendRequest: SendRequest,
-  data: Schemas['ResetPasswordRequest'],
-): Promise<Schemas['Session']> {
+  data: RequestBody<'resetPassword'>,
+): Promise<ResponseBody<'resetPassword'>> {
   return sendRequest({ method: 'POST', url: '/auth/password-reset/confirm', data });
 }

@@ -1,46 +1,49 @@
 import type { SendRequest } from './client';
-import type { Schemas } from './types';
+import type { RequestBody, ResponseBody } from './types';
 
-export function listClasses(sendRequest: SendRequest): Promise<Schemas['ClassList']> {
+export function listClasses(sendRequest: SendRequest): Promise<ResponseBody<'listClasses'>> {
   return sendRequest({ method: 'GET', url: '/classes' });
 }
 
 export function createClass(
   sendRequest: SendRequest,
-  data: Schemas['CreateClassRequest'],
-): Promise<Schemas['SchoolClass']> {
+  data: RequestBody<'createClass'>,
+): Promise<ResponseBody<'createClass'>> {
   return sendRequest({ method: 'POST', url: '/classes', data });
 }
 
 export function getClass(
   sendRequest: SendRequest,
   classId: string,
-): Promise<Schemas['ClassDetail']> {
+): Promise<ResponseBody<'getClass'>> {
   return sendRequest({ method: 'GET', url: `/classes/${classId}` });
 }
 
 export function updateClass(
   sendRequest: SendRequest,
   classId: string,
-  data: Schemas['UpdateClassRequest'],
-): Promise<Schemas['SchoolClass']> {
+  data: RequestBody<'updateClass'>,
+): Promise<ResponseBody<'updateClass'>> {
   return sendRequest({ method: 'PATCH', url: `/classes/${classId}`, data });
 }
 
-export function deleteClass(sendRequest: SendRequest, classId: string): Promise<void> {
+export function deleteClass(
+  sendRequest: SendRequest,
+  classId: string,
+): Promise<ResponseBody<'deleteClass'>> {
   return sendRequest({ method: 'DELETE', url: `/classes/${classId}` });
 }
 
 export function renewInviteCode(
   sendRequest: SendRequest,
   classId: string,
-): Promise<Schemas['SchoolClass']> {
+): Promise<ResponseBody<'renewInviteCode'>> {
   return sendRequest({ method: 'POST', url: `/classes/${classId}/invite-code` });
 }
 
 export function getClassProgress(
   sendRequest: SendRequest,
   classId: string,
-): Promise<Schemas['ClassProgress']> {
+): Promise<ResponseBody<'getClassProgress'>> {
   return sendRequest({ method: 'GET', url: `/classes/${classId}/progress` });
 }

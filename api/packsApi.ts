@@ -1,14 +1,14 @@
 import type { AxiosRequestConfig } from 'axios';
 
 import type { SendRequest } from './client';
-import type { Schemas } from './types';
+import type { ResponseBody, Schemas } from './types';
 
 type PackVersion = Schemas['PackVersion'];
 
 export function listPacks(
   sendRequest: SendRequest,
   signal?: AbortSignal,
-): Promise<Schemas['PackList']> {
+): Promise<ResponseBody<'listPacks'>> {
   return sendRequest({ method: 'GET', url: '/packs', signal });
 }
 
@@ -16,7 +16,7 @@ export function getTopicPack(
   sendRequest: SendRequest,
   topicId: string,
   signal?: AbortSignal,
-): Promise<PackVersion> {
+): Promise<ResponseBody<'getTopicPack'>> {
   return sendRequest({ method: 'GET', url: `/topics/${topicId}/pack`, signal });
 }
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
+import { RowContent } from '@/components/common/RowContent';
 import { Touchable } from '@/components/common/Touchable';
 import { Avatar } from '@/components/pictures/Avatar';
 import { ADJECTIVE_IDS, AVATAR_IDS, type Pseudonym, splitPseudonym } from '@/domain/pseudonyms';
@@ -28,20 +28,18 @@ export function PseudonymPicker({ value, onChange }: PseudonymPickerProps): Reac
 
   return (
     <Card style={styles.card}>
-      <View style={styles.preview}>
-        <Avatar avatarId={animalId} size={72} />
-        <View style={styles.name}>
-          <AppText variant="title" aria-live="polite">
-            {formatPseudonym(value)}
-          </AppText>
-          <AppText variant="detail" color="textSecondary">
-            {t('pseudonym.hint')}
-          </AppText>
-        </View>
-        <IconButton
-          icon="shuffle"
-          label={t('pseudonym.next')}
-          onPress={() => onChange(`${nextAdjectiveId}-${animalId}`)}
+      <View aria-live="polite" style={styles.preview}>
+        <RowContent
+          leading={<Avatar avatarId={animalId} size={64} />}
+          title={formatPseudonym(value)}
+          description={t('pseudonym.hint')}
+          trailing={
+            <IconButton
+              icon="shuffle"
+              label={t('pseudonym.next')}
+              onPress={() => onChange(`${nextAdjectiveId}-${animalId}`)}
+            />
+          }
         />
       </View>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
@@ -67,13 +65,7 @@ export function PseudonymPicker({ value, onChange }: PseudonymPickerProps): Reac
 const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.gap, paddingHorizontal: 0 },
-    preview: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.gap,
-      paddingHorizontal: spacing.md,
-    },
-    name: { flex: 1 },
+    preview: { paddingHorizontal: spacing.md },
     options: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -2,15 +2,9 @@ import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 
 import type { operations } from '@/api/schema.generated';
-import type { Schemas } from '@/api/types';
+import type { RequestBody, ResponseBody, Schemas } from '@/api/types';
 
 import type { AccountRecord, Database } from './database';
-
-type JsonContent<Message> = Message extends { content: { 'application/json': infer Body } }
-  ? Body
-  : void;
-
-type SuccessBody<Responses> = JsonContent<Responses[keyof Responses & (200 | 201 | 204)]>;
 
 export interface RequestContext {
   database: Database;
@@ -25,11 +19,11 @@ export type Handlers = {
     context: RequestContext,
     request: {
       path: operations[Id]['parameters']['path'];
-      body: JsonContent<NonNullable<operations[Id]['requestBody']>>;
+      body: RequestBody<Id>;
       query: Record<string, string | undefined>;
       headers: Record<string, string | undefined>;
     },
-  ) => SuccessBody<operations[Id]['responses']> | Response;
+  ) => ResponseBody<Id> | Response;
 };
 
 export function throwApiError(status: ContentfulStatusCode, code: Schemas['ErrorCode']): never {

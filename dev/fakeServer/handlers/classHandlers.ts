@@ -41,7 +41,7 @@ export const classHandlers = {
       assignments: [],
     };
     database.classes.push(schoolClass);
-    return describeClass(database, schoolClass);
+    return describeClassDetail(database, schoolClass);
   },
   getClass: (context, { path }) =>
     describeClassDetail(context.database, getOwnClass(context, path.class_id)),
@@ -49,7 +49,7 @@ export const classHandlers = {
     const schoolClass = getOwnClass(context, path.class_id);
     schoolClass.fields.name = body.name ?? schoolClass.fields.name;
     schoolClass.fields.grade = body.grade ?? schoolClass.fields.grade;
-    return describeClass(context.database, schoolClass);
+    return describeClassDetail(context.database, schoolClass);
   },
   deleteClass(context, { path }) {
     const { classes } = context.database;
@@ -58,7 +58,7 @@ export const classHandlers = {
   renewInviteCode(context, { path }) {
     const schoolClass = getOwnClass(context, path.class_id);
     schoolClass.fields.inviteCode = createInviteCode();
-    return describeClass(context.database, schoolClass);
+    return describeClassDetail(context.database, schoolClass);
   },
   getClassProgress(context, { path }) {
     const schoolClass = getOwnClass(context, path.class_id);
