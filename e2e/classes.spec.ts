@@ -1,5 +1,3 @@
-import { expect, test } from '@playwright/test';
-
 import * as assignmentsApi from '@/api/assignmentsApi';
 import { addDays, formatLocalDate } from '@/domain/dates';
 
@@ -15,6 +13,7 @@ import {
 import { enterInviteCode, signInAsFamily } from './support/familyAccount';
 import { finishSet } from './support/player';
 import { createAssignment, createClass, registerTeacher } from './support/teacher';
+import { expect, test } from './support/test';
 
 const TODAY = formatLocalDate(new Date());
 
@@ -43,11 +42,8 @@ test('acceptance 4: Today shows the assignment first and the review second', asy
 });
 
 test.describe('with a teacher and a family on separate devices', () => {
-  let teacherPage;
-
   /** Ends with the teacher on the class screen and the child on Today. */
-  test.beforeEach(async ({ page, browser }) => {
-    teacherPage = await (await browser.newContext()).newPage();
+  test.beforeEach(async ({ page, otherPage: teacherPage }) => {
     await registerTeacher(teacherPage);
     const inviteCode = await createClass(teacherPage, 'Klasse 2b');
     await startAsFamily(page);
@@ -59,9 +55,10 @@ test.describe('with a teacher and a family on separate devices', () => {
     await openToday(page);
   });
 
-  test.afterEach(() => teacherPage.context().close());
-
-  test('acceptance 9: joining brings the assignment and unlinking removes it', async ({ page }) => {
+  test('acceptance 9: joining brings the assignment and unlinking removes it', async ({
+    page,
+    otherPage: teacherPage,
+  }) => {
     const assignmentCard = getControl(page, /^Aus deiner Klasse, Plus bis 100/);
     const getTeacherText = (text) =>
       teacherPage.getByText(text, { exact: true }).filter({ visible: true });
@@ -82,7 +79,10 @@ test.describe('with a teacher and a family on separate devices', () => {
     await expect(assignmentCard).toHaveCount(0);
   });
 
-  test('homework on a locked topic is playable and its result arrives live', async ({ page }) => {
+  test('homework on a locked topic is playable and its result arrives live', async ({
+    page,
+    otherPage: teacherPage,
+  }) => {
     await createAssignment(teacherPage, { subject: 'Mathe', topic: 'Die Uhr' });
 
     await pressControl(page, /^Aus deiner Klasse, Die Uhr/);

@@ -1,7 +1,5 @@
 import { execFileSync } from 'node:child_process';
 
-import { expect, test } from '@playwright/test';
-
 import { exportAccount } from '@/api/accountApi';
 
 import { API_URL, DATABASE_URL } from './support/addresses';
@@ -17,6 +15,7 @@ import {
 } from './support/family';
 import { enterInviteCode, openFamilySignIn, signInAsFamily } from './support/familyAccount';
 import { finishSet } from './support/player';
+import { expect, test } from './support/test';
 
 test('acceptance 12: deleting the account empties the device and the server', async ({ page }) => {
   const { parent, email, profileId } = await createClassWithMember(API_URL);
@@ -50,7 +49,10 @@ test('refuses to delete the account offline', async ({ page, context }) => {
   await expect(page.getByText('Verbindung erforderlich')).toBeVisible();
 });
 
-test('restores stars earned before registering on a second device', async ({ page, browser }) => {
+test('restores stars earned before registering on a second device', async ({
+  page,
+  otherPage: tablet,
+}) => {
   const email = createEmail();
   await setUpFirstProfile(page);
   await openToday(page);
@@ -61,14 +63,12 @@ test('restores stars earned before registering on a second device', async ({ pag
   await registerAccount(page, email);
   await expect(page.getByText('Alles gesichert', { exact: true })).toBeVisible();
 
-  const tablet = await (await browser.newContext()).newPage();
   await startAsFamily(tablet);
   await signInAsFamily(tablet, email);
   await tablet.reload();
   await openToday(tablet);
 
   await expect(getControl(tablet, '15 Sterne', 'img')).toBeVisible();
-  await tablet.context().close();
 });
 
 test('names an unknown invitation code', async ({ page }) => {

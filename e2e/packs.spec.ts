@@ -1,5 +1,3 @@
-import { expect, test } from '@playwright/test';
-
 import { createAssignment } from '@/api/assignmentsApi';
 import { addDays, formatLocalDate } from '@/domain/dates';
 
@@ -18,6 +16,7 @@ import {
 } from './support/family';
 import { signInAsFamily } from './support/familyAccount';
 import { finishSet, leaveSolution, solveCurrentExercise } from './support/player';
+import { expect, test } from './support/test';
 
 const FULL_TOPIC = 'Mit Geld rechnen';
 

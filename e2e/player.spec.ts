@@ -1,5 +1,3 @@
-import { expect, test } from '@playwright/test';
-
 import { EXERCISE_FORMATS } from '../domain/content/exercise';
 import { getControl, openToday, pressControl, setUpFirstProfile } from './support/family';
 import {
@@ -12,6 +10,7 @@ import {
   solveUntilSummary,
 } from './support/player';
 import { submitWrongAnswer } from './support/wrongAnswers';
+import { expect, test } from './support/test';
 
 const TOPIC_CARD = /Zahlen bis 100, Mathe/;
 

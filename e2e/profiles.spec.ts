@@ -1,5 +1,3 @@
-import { expect, test } from '@playwright/test';
-
 import {
   answerAdultCheck,
   getControl,
@@ -10,6 +8,7 @@ import {
   setUpFirstProfile,
   startAsFamily,
 } from './support/family';
+import { expect, test } from './support/test';
 
 test('acceptance 1: a first profile gets a tile and new-topic cards', async ({ page }) => {
   await setUpFirstProfile(page, { grade: 2 });

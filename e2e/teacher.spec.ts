@@ -1,5 +1,3 @@
-import { expect, test } from '@playwright/test';
-
 import { listFamilyAssignments } from '@/api/assignmentsApi';
 import { joinClass } from '@/api/membershipsApi';
 
@@ -8,6 +6,7 @@ import { createFamily, uploadSet } from './support/api';
 import { deleteAccount, fillField, resetPassword, signIn } from './support/auth';
 import { getControl, pressControl } from './support/family';
 import { createAssignment, createClass, openTeacherMode, registerTeacher } from './support/teacher';
+import { expect, test } from './support/test';
 
 const ASSIGNMENT = { subject: 'Mathe', topic: 'Plus bis 100' };
 
