@@ -20,7 +20,7 @@ exercises:
     altRoute:
       format: trueFalse
       prompt: Am Anfang von „Maus“ sind deine Lippen zu.
-      figure: (Mund) @mouth
+      figure: (Maus) @mouse
       answer: true
       help: [Lege beim Sprechen einen Finger an die Lippen.]
       solution: [Die Lippen sind zu. Du summst wie bei „Mama“.]
@@ -33,7 +33,7 @@ exercises:
     wrong: [(Igel) @hedgehog, (Esel) @donkey]
     help:
       - Bei „Apfel“ geht dein Mund gleich weit auf.
-      - Sprich jedes Tier. Wo öffnet sich dein Mund genauso?
+      - Sprich jeden Tiernamen. Wo öffnet sich dein Mund genauso?
     solution:
       - Apfel beginnt mit A.
       - Auch **Affe** beginnt mit A.
@@ -91,7 +91,7 @@ exercises:
     figure: { type: scene, backdrop: plain, rows: [[(Fisch) @fish, (Löwe) @lion]] }
     answer: false
     help:
-      - Halte die Hand vor den Mund. Sprich beide Tiere.
+      - Halte die Hand vor den Mund. Sprich beide Tiernamen.
       - Pustest du bei beiden am Anfang Luft aus?
     solution:
       - Fisch beginnt mit F. Löwe beginnt mit L.
@@ -110,7 +110,7 @@ exercises:
     pairs: [[(Igel) @hedgehog, I], [(Uhr) @mantelpiece-clock, U], [(Esel) @donkey, E]]
     help:
       - Singe den Anfang von jedem Bild.
-      - Höre dir die Buchstaben an. Welcher klingt genauso?
+      - Sprich die drei Buchstaben laut. Welcher klingt genauso?
     solution:
       - Igel beginnt mit **I** und Uhr mit **U**.
       - Esel beginnt mit **E**.
@@ -167,10 +167,10 @@ exercises:
     format: sorting
     prompt: Sortiere die Bilder nach ihrem Anlaut.
     groups:
-      - { category: F wie Fisch, items: [(Feder) @feather, (Fuchs) @fox] }
-      - { category: R wie Rose, items: [(Rakete) @rocket, (Ring) @ring] }
+      - { category: F wie Fisch @fish, items: [(Feder) @feather, (Fuchs) @fox] }
+      - { category: R wie Rose @garden-rose, items: [(Rakete) @rocket, (Ring) @ring] }
     help:
-      - Sprich jedes Bild einmal nach „Fisch“ und einmal nach „Rose“.
+      - Sprich jedes Wort einmal nach „Fisch“ und einmal nach „Rose“.
       - Bei zwei Bildern pustest du am Anfang wie der Wind.
     solution:
       - "**Feder** und **Fuchs** beginnen wie Fisch."
@@ -178,7 +178,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Was beginnt wie **Rose**?
-      figure: (Rose) @rose
+      figure: (Rose) @garden-rose
       correct: (Ring) @ring
       wrong: [(Feder) @feather]
       help: [Der Anfang klingt wie ein leises Knurren.]
@@ -187,6 +187,7 @@ exercises:
     difficulty: 2
     format: multipleChoice
     prompt: Was beginnt mit B wie Ball?
+    figure: { type: text, text: B, picture: soccer-ball }
     correct: [(Banane) @banana, (Bus) @bus]
     wrong: [(Tomate) @tomato, (Wal) @spouting-whale]
     help:
@@ -249,7 +250,7 @@ exercises:
     correct: (Maus) @mouse
     wrong: [(Katze) @cat, (Kuh) @cow, (Kamel) @two-hump-camel]
     help:
-      - Sprich alle vier Tiere nacheinander.
+      - Sprich alle vier Tiernamen nacheinander.
       - Drei von ihnen beginnen wie „König“.
     solution:
       - Katze, Kuh und Kamel beginnen mit K.
@@ -264,14 +265,14 @@ exercises:
   - id: zaehlen-mit-s
     difficulty: 2
     format: numberInput
-    prompt: Wie viele Bilder beginnen wie **Sonne**?((| Säge, Hammer, Seife, Socken.))
-    figure: { type: scene, backdrop: shelf, rows: [[(Säge) @carpentry-saw, (Hammer) @hammer, (Seife) @soap, (Socken) @socks]] }
+    prompt: Wie viele Bilder beginnen wie **Sonne**?((| Säge, Hammer, Seife, Salat.))
+    figure: { type: scene, backdrop: shelf, rows: [[(Säge) @carpentry-saw, (Hammer) @hammer, (Seife) @soap, (Salat) @green-salad]] }
     answer: 3
     help:
       - Zeige auf jedes Bild und sage davor „Sonne“.
       - Klingt der Anfang gleich? Dann strecke einen Finger aus.
     solution:
-      - Säge, Seife und Socken beginnen wie Sonne.
+      - Säge, Seife und Salat beginnen wie Sonne.
       - Das sind **3** Bilder.
     altRoute:
       format: singleChoice
@@ -283,7 +284,7 @@ exercises:
   - id: anlaut-tippen-pinguin
     difficulty: 2
     format: tapImage
-    prompt: Tippe den ersten Buchstaben ((dieses Tieres|von Pinguin)) an.
+    prompt: Womit beginnt ((dieser Tiername|das Wort Pinguin))? Tippe den Buchstaben an.
     figure: { type: wordCards, words: [I, "N", P, T], picture: penguin }
     answer: [P]
     help:
@@ -366,11 +367,11 @@ exercises:
     format: sorting
     prompt: Diese Anlaute klingen ähnlich. Sortiere.
     groups:
-      - { category: G wie Gabel, items: [(Gurke) @cucumber, (Gans) @goose, (Gitarre) @guitar] }
-      - { category: K wie König, items: [(Käse) @cheese-wedge, (Korb) @basket, (Kaktus) @cactus] }
+      - { category: G wie Giraffe @giraffe, items: [(Gurke) @cucumber, (Gans) @white-goose, (Gitarre) @guitar] }
+      - { category: K wie Kuh @cow, items: [(Käse) @cheese-wedge, (Korb) @basket, (Kaktus) @cactus] }
     help:
       - Halte beim Sprechen ein Blatt Papier vor den Mund.
-      - Bei „König“ wackelt es. Bei „Gabel“ bleibt es fast still.
+      - Bei „Kuh“ wackelt es. Bei „Giraffe“ bleibt es fast still.
     solution:
       - "**Gurke, Gans** und **Gitarre** beginnen weich mit G."
       - "**Käse, Korb** und **Kaktus** beginnen hart mit K."
@@ -378,7 +379,7 @@ exercises:
       format: singleChoice
       prompt: Wo spürst du am Anfang einen Luftstoß?
       correct: (Korb) @basket
-      wrong: [(Gans) @goose]
+      wrong: [(Gurke) @cucumber]
       help: [Sprich beide Wörter gegen deine Hand.]
       solution: [Beim K in Korb spürst du die Luft.]
   - id: anlaute-tippen-hut

@@ -8,7 +8,7 @@ exercises:
   - id: wo-klingt-au
     difficulty: 1
     format: singleChoice
-    prompt: In welchem Tier hörst du **au**?
+    prompt: In welchem Tiernamen hörst du **au**?
     correct: (Maus) @mouse
     wrong: [(Hase) @rabbit, (Kuh) @cow]
     help:
@@ -16,7 +16,7 @@ exercises:
       - Dein Mund geht erst weit auf und wird dann rund.
     solution:
       - In **Maus** hörst du au.
-      - Zwei Selbstlaute klingen zusammen. Das heißt Zwielaut.
+      - Zwei Selbstlaute klingen zusammen. Das heißt Zwielaut oder Doppellaut.
     altRoute:
       format: trueFalse
       prompt: „Haus“ und „Maus“ klingen in der Mitte gleich.
@@ -28,14 +28,14 @@ exercises:
     format: singleChoice
     prompt: Was beginnt mit **Ei**?
     figure: (Ei) @egg
-    correct: (Eimer) @bucket
+    correct: (Einhorn) @unicorn
     wrong: [(Esel) @donkey, (Igel) @hedgehog]
     help:
       - E und i klingen zusammen ganz anders als allein.
-      - Klatsche die Bilder. Wo heißt die erste Silbe „Ei“?
+      - Sage „Ei“. Zu welchem Bild kannst du gleich weitersprechen?
     solution:
-      - Du schwingst Ei-mer.
-      - Der **Eimer** beginnt mit Ei.
+      - Esel beginnt nur mit E und Igel nur mit I.
+      - Das **Einhorn** beginnt mit Ei.
     altRoute:
       format: trueFalse
       prompt: „Ei“ und „Esel“ klingen am Anfang gleich.
@@ -68,13 +68,13 @@ exercises:
     difficulty: 1
     format: matchPairs
     prompt: Verbinde jedes Bild mit seinem Anfang.
-    pairs: [[(Auto) @automobile, Au], [(Eis) @soft-ice-cream, Ei], [(Euro) @euro-banknote, Eu]]
+    pairs: [[(Auto) @automobile, Au], [(Eis) @soft-ice-cream, Ei], [(Eule) @owl, Eu]]
     help:
-      - Lass dir die drei Zwielaute vorlesen.
-      - Sprich einen Zwielaut und mache daraus eines der Bilder.
+      - Sage zu jedem Bild nur den Anfang des Wortes.
+      - Vergleiche ihn mit „Auge“, „Eimer“ und „Euro“.
     solution:
       - Auto beginnt mit **Au** und Eis mit **Ei**.
-      - Euro beginnt mit **Eu**.
+      - Eule beginnt mit **Eu**.
     altRoute:
       format: singleChoice
       prompt: Was beginnt wie **Auge**?
@@ -116,7 +116,7 @@ exercises:
       - Du hörst **ei** und nicht eu.
     altRoute:
       format: singleChoice
-      prompt: Was hörst du mitten in ((diesem Wort|Bein))?
+      prompt: Was hörst du mitten in „Bein“?
       figure: (Bein) @leg-medium
       correct: ei wie Eis @soft-ice-cream
       wrong: [eu wie Eule @owl]
@@ -145,7 +145,7 @@ exercises:
   - id: hoeren-eu
     difficulty: 1
     format: listenAndChoose
-    prompt: Höre die Wörter. Welcher Zwielaut steckt in allen?
+    prompt: Höre die Wörter. Welcher Zwielaut (Doppellaut) steckt in allen?
     figure: (Ohr) @ear-medium
     listen: neu, Heu, Leute
     correct: eu
@@ -216,14 +216,14 @@ exercises:
     text: Am_se
     gaps: [[ei, eu, au]]
     help:
-      - Klatsche ((das Tier|Ameise)). Höre auf die zweite Silbe.
+      - Klatsche ((den Tiernamen|Ameise)). Höre auf die zweite Silbe.
       - Darin versteckt sich etwas, das ein Huhn legt.
     solution:
       - Du schwingst A-mei-se.
       - In der zweiten Silbe steht **ei**.
     altRoute:
       format: singleChoice
-      prompt: Welches kurze Wort steckt in ((diesem Tier|Ameise))?
+      prompt: Welches kurze Wort steckt in ((diesem Tiernamen|Ameise))?
       figure: (Ameise) @ant
       correct: Eis @soft-ice-cream
       wrong: [Maus @mouse]
@@ -316,12 +316,12 @@ exercises:
     difficulty: 2
     format: matchPairs
     prompt: Welche Bilder haben denselben Zwielaut? Verbinde.
-    pairs: [[(Pfau) @peacock, (Baum) @deciduous-tree], [(Schwein) @pig, (Eimer) @bucket], [(Eule) @owl, (Feuer) @fire]]
+    pairs: [[(Pfau) @peacock, (Baum) @deciduous-tree], [(Ameise) @ant, (Leiter) @ladder], [(Eule) @owl, (Feuer) @fire]]
     help:
-      - Finde zuerst den Zwielaut in jedem Tier.
+      - Finde zuerst den Zwielaut in jedem Tiernamen.
       - Beim Partner darf er an einer anderen Stelle stehen.
     solution:
-      - "**Pfau und Baum** haben au. **Schwein und Eimer** haben ei."
+      - "**Pfau und Baum** haben au. **Ameise und Leiter** haben ei."
       - "**Eule und Feuer** haben eu."
     altRoute:
       format: singleChoice
@@ -400,13 +400,13 @@ exercises:
     prompt: Lies den Satz. Setze die Zwielaute ein.
     figure: { type: scene, backdrop: meadow, rows: [[(Maus) @mouse, (Stein) @rock]] }
     isReadingTask: true
-    text: H_te sitzt die M_s am St_n.
+    text: H_te sitzt die M_s neben dem St_n.
     gaps: [[eu, au, ei], [au, ei, eu], [ei, eu, au]]
     help:
       - Zwei Wörter findest du im Bild.
       - Das erste Wort meint den Tag zwischen gestern und morgen.
     solution:
-      - Der Satz heißt „Heute sitzt die Maus am Stein“.
+      - Der Satz heißt „Heute sitzt die Maus neben dem Stein“.
       - Du brauchst **eu**, **au** und **ei**.
     altRoute:
       format: matchPairs

@@ -19,7 +19,7 @@ exercises:
       - Es heißt **der** Hund.
     altRoute:
       format: singleChoice
-      prompt: Höre beide Sätze an. Welcher klingt richtig?
+      prompt: Welcher Satz über den Hund klingt richtig?
       correct: Der Hund bellt.
       wrong: [Das Hund bellt.]
       help: [Denke an „Der Wolf heult“.]
@@ -52,8 +52,8 @@ exercises:
     correct: das Auto
     wrong: [der Auto, die Auto]
     help:
-      - Lass dir alle drei Karten vorlesen.
-      - Auto hat denselben Begleiter wie Fahrrad und Taxi.
+      - "Sprich mit jeder Karte weiter: Da fährt …"
+      - Auto hat denselben Begleiter wie Fahrrad und Schiff.
     solution:
       - Es heißt **das Auto**.
       - Merke dir jedes Wort gleich mit seinem Artikel.
@@ -80,7 +80,7 @@ exercises:
       prompt: Die Frau, die Tante, die … Wer passt dazu?
       correct: Oma @old-woman-medium
       wrong: [Opa @old-man-medium]
-      help: [Sprich beide Bilder mit „die“.]
+      help: [Sprich beide Wörter mit „die“.]
       solution: [Es heißt „die Oma“.]
   - id: die-katze-stimmt
     difficulty: 1
@@ -125,7 +125,7 @@ exercises:
     difficulty: 1
     format: listenAndChoose
     prompt: Welchen Artikel (Begleiter) hörst du im Satz?
-    figure: (Pferd) @horse
+    figure: (Ohr) @ear-medium
     listen: Heute frisst das Pferd Heu.
     correct: das
     wrong: [der, die]
@@ -174,7 +174,7 @@ exercises:
       - { category: das, items: [Zebra @zebra, Kamel @two-hump-camel] }
     help:
       - "Sprich zu jeder Karte: Im Zoo wohnt …"
-      - Beginne mit den Tieren, bei denen du sicher bist.
+      - Probiere alle drei Artikel aus. In jeden Korb kommen zwei Tiere.
     solution:
       - Es heißt **der** Löwe und **der** Affe.
       - Es heißt **die** Giraffe und **die** Schlange.
@@ -184,7 +184,7 @@ exercises:
       prompt: Das Pferd, das Pony, das … Welches Tier passt?
       correct: Zebra @zebra
       wrong: [Löwe @lion]
-      help: [Sprich beide Tiere mit „das“.]
+      help: [Sprich beide Tiernamen mit „das“.]
       solution: [Es heißt „das Zebra“.]
   - id: alle-mit-die
     difficulty: 2
@@ -329,7 +329,7 @@ exercises:
     correct: Schwein @pig
     wrong: [Kuh @cow, Ziege @goat, Ente @duck]
     help:
-      - Sprich jedes Tier mit seinem Begleiter.
+      - Sprich jeden Tiernamen mit seinem Begleiter.
       - Dreimal sagst du „die“.
     solution:
       - Es heißt die Kuh, die Ziege und die Ente.
@@ -422,15 +422,15 @@ exercises:
   - id: das-maedchen
     difficulty: 3
     format: trueFalse
-    prompt: Für ein einzelnes Kind sagst du „das Mädchen“.
-    figure: (Mädchen) @girl-medium-dark
+    prompt: Mädchen, Kätzchen und Häschen haben denselben Artikel.
+    figure: { type: scene, backdrop: plain, rows: [[Mädchen @girl-medium-dark, Kätzchen @cat, Häschen @rabbit]] }
     answer: true
     help:
-      - Der Artikel gehört zum Wort. Höre auf das Ende von „Mädchen“.
-      - Vergleiche mit Kätzchen und Häschen.
+      - Erzähle, wer lacht, wer schnurrt und wer hoppelt.
+      - Alle drei Wörter enden wie „Märchen“. Welchen Begleiter hat das?
     solution:
-      - Es heißt das Kätzchen und das Häschen.
-      - Genauso heißt es **das** Mädchen.
+      - Es heißt das Mädchen, das Kätzchen und das Häschen.
+      - Alle drei haben den Artikel **das**.
     altRoute:
       format: singleChoice
       prompt: Nur ein Kind lacht. Welcher Satz klingt richtig?
@@ -442,19 +442,19 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Ich kann fliegen. Mein Artikel ist **das**. Wer bin ich?
-    correct: (Flugzeug) @airplane
-    wrong: [(Vogel) @bird, (Rakete) @rocket, (Fahrrad) @bicycle]
+    correct: Flugzeug @airplane
+    wrong: [Vogel @bird, Rakete @rocket, Fahrrad @bicycle]
     help:
       - Lass zuerst weg, was nicht fliegen kann.
-      - Setze vor die übrigen drei Bilder „das“.
+      - Setze vor die übrigen drei Wörter „das“.
     solution:
       - Der Vogel und die Rakete haben andere Artikel. Das Fahrrad fliegt nicht.
       - Gesucht ist **das Flugzeug**.
     altRoute:
       format: multipleChoice
-      prompt: Vor welche Bilder passt **das**?
-      correct: [(Flugzeug) @airplane, (Fahrrad) @bicycle]
-      wrong: [(Vogel) @bird]
+      prompt: Vor welche Wörter passt **das**?
+      correct: [Flugzeug @airplane, Fahrrad @bicycle]
+      wrong: [Vogel @bird]
       help: [Sie haben denselben Begleiter wie Auto.]
       solution: [Es heißt „das Flugzeug“ und „das Fahrrad“.]
   - id: alle-tiere-der

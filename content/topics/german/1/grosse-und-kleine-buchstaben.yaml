@@ -93,7 +93,7 @@ exercises:
     answer: false
     help:
       - Lies beide Karten laut vor.
-      - Suche den kleinen Buchstaben im Wort „Affe“. Wo steht er?
+      - Klingen beide wie der Anfang von „Affe“?
     solution:
       - Du siehst ein großes A und ein kleines e.
       - Zum A gehört aber das kleine **a**.
@@ -134,7 +134,7 @@ exercises:
       - { category: groß @elephant, items: [A, R, T] }
       - { category: klein @mouse, items: [a, r, t] }
     help:
-      - Jeden Buchstaben gibt es hier zweimal. Suche die Paare.
+      - Könnte dieser Buchstabe vorn in einem Namen stehen?
       - Mit den großen beginnen die Namen Ali, Rosa und Tom.
     solution:
       - "**A, R** und **T** sind Großbuchstaben."
@@ -183,7 +183,7 @@ exercises:
       - Das kleine **h** hat einen langen Strich, das kleine **n** einen kurzen.
     altRoute:
       format: tapImage
-      prompt: Hier steht „HAHN“ noch einmal. Tippe das kleine h.
+      prompt: „Hahn“ beginnt mit dem großen H. Tippe das kleine.
       figure: { type: wordCards, words: [H, a, h, "n"], picture: rooster }
       answer: ["#3"]
       help: [Es kommt direkt nach dem a.]
@@ -252,7 +252,7 @@ exercises:
     difficulty: 2
     format: clozeSelect
     prompt: Welcher Buchstabe passt in die Mitte((| von Sofa))?
-    figure: (Sofa) @couch-and-lamp
+    figure: (Sofa) @plain-sofa
     isReadingTask: true
     text: So_a
     gaps: [[f, F]]
@@ -358,7 +358,7 @@ exercises:
   - id: alle-d
     difficulty: 3
     format: tapImage
-    prompt: Tippe alle kleinen Partner vom großen D an.
+    prompt: Welcher kleine Buchstabe gehört zum D? Tippe ihn überall an.
     figure: { type: scene, backdrop: plain, rows: [[b, d, p, d], [d, q, b, p]] }
     answer: [d]
     help:
@@ -369,10 +369,10 @@ exercises:
       - Es kommt hier dreimal vor.
     altRoute:
       format: tapImage
-      prompt: Hier steht „((RAD|Rad))“. Tippe das kleine d an.
+      prompt: „Rad“ hat ein kleines d. Tippe es an.
       figure: { type: wordCards, words: [R, a, d], picture: wheel }
       answer: [d]
-      help: [Es steht an derselben Stelle wie das große D.]
+      help: [Es steht ganz am Ende.]
       solution: [So sieht das kleine d aus.]
   - id: name-umschreiben
     difficulty: 3
@@ -473,7 +473,7 @@ exercises:
       prompt: Wie viele Großbuchstaben hat dieser Name?
       figure: { type: text, text: Leon, picture: boy-medium }
       answer: 1
-      help: [Zähle nur die hohen Buchstaben.]
+      help: [Vergleiche mit „LEON“. Was ist groß geblieben?]
       solution: [Nur das L am Anfang ist groß.]
   - id: immer-niedrig
     difficulty: 3

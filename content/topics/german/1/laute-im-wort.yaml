@@ -27,24 +27,24 @@ exercises:
   - id: f-in-sofa
     difficulty: 1
     format: singleChoice
-    prompt: Wo hörst du das F((| in Sofa))?
-    figure: (Sofa) @couch-and-lamp
+    prompt: Wo hörst du das F((| in Affe))?
+    figure: (Affe) @monkey
     correct: in der Mitte
     wrong: [am Anfang, am Ende]
     help:
       - Beim F pustest du wie am Anfang von „Fisch“.
       - Hörst du vor dem Pusten etwas? Und danach?
     solution:
-      - „So**f**a“ beginnt mit S und endet mit a.
-      - Das F steht **in der Mitte**.
+      - „A**ff**e“ beginnt mit A und endet mit e.
+      - Das F hörst du **in der Mitte**.
     altRoute:
       format: singleChoice
-      prompt: Was hörst du ganz am Ende((| von Sofa))?
-      figure: (Sofa) @couch-and-lamp
-      correct: a
+      prompt: Was hörst du ganz am Ende((| von Affe))?
+      figure: (Affe) @monkey
+      correct: e
       wrong: [f]
-      help: [Dein Mund bleibt offen.]
-      solution: [Am Ende klingt a. Das f kommt davor.]
+      help: [Das Wort endet wie „Hase“.]
+      solution: [Am Ende klingt e. Das f kommt davor.]
   - id: l-in-wal
     difficulty: 1
     format: trueFalse
@@ -52,14 +52,14 @@ exercises:
     figure: (Wal) @spouting-whale
     answer: true
     help:
-      - Sprich ((das Tier|Wal)) bis zum allerletzten Laut.
+      - Sprich ((den Tiernamen|Wal)) bis zum allerletzten Laut.
       - Tippt deine Zunge irgendwann oben hinter die Zähne?
     solution:
       - Du hörst W, a und l.
       - Das **l** steht am Ende von „Wal“.
     altRoute:
       format: singleChoice
-      prompt: Was beginnt so, wie ((dieses Tier|Wal)) endet?
+      prompt: Was beginnt so, wie „Wal“ endet?
       figure: (Wal) @spouting-whale
       correct: Löwe @lion
       wrong: [Affe @monkey]
@@ -114,7 +114,7 @@ exercises:
     answer: [Banane]
     help:
       - Der Laut versteckt sich mitten im Wort.
-      - Schwinge jede Frucht. Beginnt eine Silbe wie „Nase“?
+      - Schwinge den Namen jeder Frucht. Beginnt eine Silbe wie „Nase“?
     solution:
       - Du schwingst Ba-na-ne.
       - In **Banane** hörst du das N sogar zweimal.
@@ -253,7 +253,7 @@ exercises:
     difficulty: 2
     format: dragOrder
     prompt: Lege die Laute((| von Rose)) der Reihe nach.
-    figure: (Rose) @rose
+    figure: (Rose) @garden-rose
     order: [R, o, s, e]
     help:
       - Lege zuerst nur die erste Silbe.
@@ -264,7 +264,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Was hörst du((| in Rose)) direkt nach dem R?
-      figure: (Rose) @rose
+      figure: (Rose) @garden-rose
       correct: o
       wrong: [e]
       help: [Deine Lippen werden rund.]
@@ -366,7 +366,7 @@ exercises:
       format: singleChoice
       prompt: In welchem Wort hörst du ein R?
       correct: (Brot) @bread
-      wrong: [(Boot) @sailboat]
+      wrong: [(Boot) @canoe]
       help: [Sprich den Anfang in Zeitlupe.]
       solution: [In Brot kommt nach dem B ein r.]
   - id: fehlender-laut-blume
@@ -397,7 +397,7 @@ exercises:
     figure: { type: wordCards, words: [H, a, "n", s, e], picture: rabbit }
     answer: ["#3"]
     help:
-      - Sprich ((das Tier|Hase)) und zeige bei jedem Laut auf eine Karte.
+      - Sprich ((den Tiernamen|Hase)) und zeige bei jedem Laut auf eine Karte.
       - Was hörst du direkt nach dem a? Was liegt dort?
     solution:
       - In „Hase“ hörst du H, a, s und e.
@@ -412,10 +412,10 @@ exercises:
   - id: wortkette
     difficulty: 3
     format: dragOrder
-    prompt: Lege eine Kette. Jeder Endlaut ist der nächste Anlaut.
+    prompt: Starte mit „Igel“. Jedes Wort beginnt, wie das vorige endet.
     order: [(Igel) @hedgehog, (Lama) @llama, (Ananas) @pineapple, (Salat) @green-salad]
     help:
-      - Beginne mit dem stacheligen Tier. Womit endet sein Name?
+      - Sprich „Igel“ ganz langsam. Welchen Laut hörst du zuletzt?
       - Suche immer das Bild, das mit dem letzten Laut beginnt.
     solution:
       - Igel endet mit l, Lama mit a und Ananas mit s.
@@ -430,7 +430,7 @@ exercises:
   - id: laute-zaehlen-nest
     difficulty: 3
     format: numberInput
-    prompt: Zähle alle Laute((| in Nest)). Wie viele sind es?
+    prompt: ((Das Wort|Das Wort Nest)) hat nur eine Silbe. Zähle seine Laute.
     figure: (Nest) @nest-with-eggs
     answer: 4
     help:
@@ -451,13 +451,13 @@ exercises:
   - id: verstecktes-wort
     difficulty: 3
     format: singleChoice
-    prompt: Welches Tier versteckt sich in ((diesem Wort|Waffel))?
+    prompt: Welches Tier versteckt sich im Wort **Waffel**?
     figure: (Waffel) @waffle
     correct: (Affe) @monkey
     wrong: [(Wal) @spouting-whale, (Wolf) @wolf]
     help:
       - Die Laute des Tieres stehen direkt hintereinander.
-      - Lass bei ((dem Wort|Waffel)) den ersten und den letzten Laut weg.
+      - Lass bei „Waffel“ den ersten und den letzten Laut weg.
     solution:
       - Nimm von „Waffel“ das W und das l weg.
       - Übrig bleibt der **Affe**.
@@ -471,21 +471,21 @@ exercises:
   - id: in-allen-woertern
     difficulty: 3
     format: singleChoice
-    prompt: Welcher Laut steckt in allen Wörtern?((| Ente, Hut, Tomate.))
-    figure: { type: scene, backdrop: plain, rows: [[(Ente) @duck, (Hut) @top-hat, (Tomate) @tomato]] }
+    prompt: Welcher Laut steckt in allen Wörtern?((| Ente, Brot, Tomate.))
+    figure: { type: scene, backdrop: plain, rows: [[(Ente) @duck, (Brot) @bread, (Tomate) @tomato]] }
     correct: T
     wrong: [E, M]
     help:
       - Der Laut kann vorn, in der Mitte oder hinten stehen.
-      - Beginne mit dem kürzesten Wort. Es hat nur drei Laute.
+      - Beginne mit dem kürzesten Wort. Prüfe daran jeden Buchstaben.
     solution:
-      - E und M hörst du nicht in „Hut“.
-      - Das **T** steckt in Ente, Hut und Tomate.
+      - E und M hörst du nicht in „Brot“.
+      - Das **T** steckt in Ente, Brot und Tomate.
     altRoute:
       format: singleChoice
-      prompt: Welchen dieser Laute hörst du((| in Hut))?
-      figure: (Hut) @top-hat
+      prompt: Welchen dieser Laute hörst du((| in Brot))?
+      figure: (Brot) @bread
       correct: T
       wrong: [M]
       help: [Höre auf das Ende.]
-      solution: [Hut endet mit t.]
+      solution: [Brot endet mit t.]

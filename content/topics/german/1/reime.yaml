@@ -28,20 +28,21 @@ exercises:
     format: singleChoice
     prompt: Hose, Dose … Welches Bild reimt sich darauf?
     figure: { type: scene, backdrop: plain, rows: [[(Hose) @jeans, (Dose) @canned-food]] }
-    correct: (Rose) @rose
-    wrong: [(Tulpe) @tulip, (Baum) @deciduous-tree]
+    correct: (Rose) @garden-rose
+    wrong: [(Hase) @rabbit, (Hut) @top-hat]
     help:
       - Sprich „Hose, Dose“ und hänge jedes Bild einmal an.
-      - Die gesuchte Pflanze kann piksen.
+      - Das Reimwort klingt am Ende genauso. Nur sein Anfang ist anders.
     solution:
       - Hose, Dose und **Rose** klingen fast gleich.
       - Nur der erste Laut ist anders.
     altRoute:
-      format: trueFalse
-      prompt: Hose und Tulpe klingen fast gleich.
-      answer: false
-      help: [Vergleiche mit Hose und Dose.]
-      solution: [Tulpe klingt ganz anders als Hose.]
+      format: singleChoice
+      prompt: Wo hörst du ein O wie in **Hose**?
+      correct: Rose @garden-rose
+      wrong: [Hase @rabbit]
+      help: [Deine Lippen werden dabei rund.]
+      solution: [In Hose und Rose klingt ein langes O.]
   - id: hase-nase
     difficulty: 1
     format: trueFalse
@@ -154,7 +155,7 @@ exercises:
       prompt: Welches Wort hat zwei Silben wie **Tonne**?
       correct: (Sonne) @sun
       wrong: [(Stern) @star]
-      help: [Klatsche beide Bilder.]
+      help: [Klatsche beide Wörter.]
       solution: [Sonne hat zwei Silben.]
 
   - id: drei-paare
@@ -163,7 +164,7 @@ exercises:
     prompt: Finde die drei Reimpaare.
     pairs: [[(Hahn) @rooster, (Zahn) @tooth], [(Insel) @desert-island, (Pinsel) @paintbrush], [(Schwein) @pig, (Bein) @leg-medium]]
     help:
-      - Höre dir zuerst alle Bilder an.
+      - Sage zuerst zu jedem Bild das Wort.
       - Beginne mit der Insel. Sie steckt ganz in ihrem Reimwort.
     solution:
       - Es reimen sich **Hahn und Zahn** und **Insel und Pinsel**.
@@ -197,7 +198,7 @@ exercises:
   - id: vers-zelt
     difficulty: 2
     format: clozeSelect
-    prompt: Höre den Vers. Welches Wort reimt sich?
+    prompt: Der Vers soll sich reimen. Welches Wort passt?
     text: Mitten auf dem Feld steht ein kleines _.
     gaps: [[Zelt @tent, Haus @house, Pferd @horse]]
     help:
@@ -237,8 +238,8 @@ exercises:
     format: sorting
     prompt: Lege jedes Bild zu seinem Reimwort.
     groups:
-      - { category: Vase, items: [(Hase) @rabbit, (Nase) @nose-light] }
-      - { category: Dose, items: [(Hose) @jeans, (Rose) @rose] }
+      - { category: Vase @amphora, items: [(Hase) @rabbit, (Nase) @nose-light] }
+      - { category: Dose @canned-food, items: [(Hose) @jeans, (Rose) @garden-rose] }
     help:
       - Die letzte Silbe ist überall gleich. Höre auf die erste.
       - Klingt darin ein A oder ein O?
@@ -269,13 +270,13 @@ exercises:
       prompt: Wo hörst du ein U wie in **rund**?
       correct: (Mund) @mouth
       wrong: [(Mond) @crescent-moon]
-      help: [Sprich beide Bilder direkt nach „rund“.]
+      help: [Sprich beide Wörter direkt nach „rund“.]
       solution: [In Mund klingt ein U.]
   - id: reime-zaehlen
     difficulty: 2
     format: numberInput
     prompt: Wie viele Bilder reimen sich auf **rot**?((| Brot, Rose, Boot, Bett.))
-    figure: { type: scene, backdrop: plain, rows: [[(Brot) @bread, (Rose) @rose, (Boot) @sailboat, (Bett) @bed]] }
+    figure: { type: scene, backdrop: plain, rows: [[Brot @bread, Rose @garden-rose, Boot @canoe, Bett @bed]] }
     answer: 2
     help:
       - Sage vor jedem Bild „rot“.
@@ -287,13 +288,13 @@ exercises:
       format: singleChoice
       prompt: Welches Wort endet wie **rot**?
       correct: (Brot) @bread
-      wrong: [(Rose) @rose]
+      wrong: [(Rose) @garden-rose]
       help: [Das ganze Wort „rot“ steckt darin.]
       solution: [Brot reimt sich auf rot.]
   - id: hoeren-reimpaar
     difficulty: 2
     format: listenAndChoose
-    prompt: Höre den Vers. Was reimt sich darin auf „Traum“?
+    prompt: Höre den Vers. Was reimt sich auf das letzte Wort?
     listen: Die Eule sitzt im Baum und hat dort einen Traum.
     correct: (Baum) @deciduous-tree
     wrong: [(Eule) @owl, (Trauben) @grapes]
@@ -333,7 +334,7 @@ exercises:
   - id: reim-echo
     difficulty: 3
     format: sequenceRhythm
-    prompt: "Tippe die Reimwörter der Reihe nach: **Tuch, Stall, Tatze**."
+    prompt: Was reimt sich auf **Tuch, Stall, Tatze**? Tippe nacheinander.
     pads: [(Katze) @cat, (Buch) @closed-book, (Tasche) @handbag, (Ball) @soccer-ball]
     answer: [Buch, Ball, Katze]
     help:
@@ -378,7 +379,7 @@ exercises:
     figure: (Maus) @mouse
     order: [Die kleine Maus, läuft schnell, nach Haus.]
     help:
-      - Höre dir jede Karte an.
+      - Nach der Maus kommt, was sie tut.
       - Das Reimwort zu „Maus“ gehört ganz ans Ende.
     solution:
       - Maus reimt sich auf Haus.
@@ -445,18 +446,18 @@ exercises:
       prompt: Was reimt sich auf **Bohne**?
       correct: [(Krone) @crown, (Zitrone) @lemon]
       wrong: [(Brille) @glasses]
-      help: [Die Wörter enden mit „ohne“.]
+      help: [Die Wörter klingen am Ende wie „ohne“.]
       solution: [Krone und Zitrone reimen sich auf Bohne.]
   - id: zwei-verse
     difficulty: 3
     format: clozeSelect
-    prompt: Dichte mit! Beide Sätze sollen sich reimen.
+    prompt: Dichte mit! Was reimt sich auf **Floh** und **Hahn**?
     text: Der kleine Floh wohnt im _. Der bunte Hahn fährt gerne _.
     figure: (Hahn) @rooster
     gaps: [[Zoo, Wald], [Bahn, Bus]]
     help:
       - Jedes Satzende soll so klingen wie das Tier im Satz.
-      - Suche erst den Reim auf „Floh“, dann den auf „Hahn“.
+      - Im ersten Reimwort klingt ein langes O, im zweiten ein langes A.
     solution:
       - Auf Floh reimt sich **Zoo**.
       - Auf Hahn reimt sich **Bahn**.

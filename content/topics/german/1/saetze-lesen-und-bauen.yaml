@@ -10,7 +10,7 @@ exercises:
     format: singleChoice
     prompt: Lies den Satz. Was malt Oma?
     figure: { type: text, text: Oma malt eine Rose. }
-    correct: (Rose) @rose
+    correct: (Rose) @garden-rose
     wrong: [(Hose) @jeans, (Rakete) @rocket]
     help:
       - Das Ding steht am Ende des Satzes.
@@ -22,7 +22,7 @@ exercises:
       format: singleChoice
       prompt: Lies nur das letzte Wort.
       figure: { type: syllableArcs, syllables: [Ro, se] }
-      correct: (Rose) @rose
+      correct: (Rose) @garden-rose
       wrong: [(Hose) @jeans]
       help: [Es beginnt wie „rot“.]
       solution: [Das Wort heißt Rose.]
@@ -153,7 +153,7 @@ exercises:
   - id: auftrag-ente
     difficulty: 1
     format: tapImage
-    prompt: "Lies und mache es: **((Tippe auf die Ente.|))**"
+    prompt: "Lies den Auftrag: **((Tippe auf die Ente.|))**"
     figure: { type: scene, backdrop: meadow, rows: [[(Esel) @donkey, (Eule) @owl, (Ente) @duck]] }
     answer: [Ente]
     help:
@@ -247,7 +247,7 @@ exercises:
       - Lena **trinkt** ein Glas Milch.
     altRoute:
       format: singleChoice
-      prompt: Höre beide Sätze an. Welcher hat einen Sinn?
+      prompt: Welcher Satz ergibt einen Sinn?
       correct: Lena trinkt Milch.
       wrong: [Lena turnt Milch.]
       help: [Stell dir beides vor.]

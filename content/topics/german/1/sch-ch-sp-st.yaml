@@ -3,7 +3,7 @@ order: 9
 picture: star
 competenceArea: Schreiben
 prerequisites: [german-1-laute-im-wort, german-1-woerter-lesen]
-acceptedWords: [Schtern, Spern]
+acceptedWords: [Schtern, Sdern]
 exercises:
   - id: wie-schere
     difficulty: 1
@@ -58,7 +58,7 @@ exercises:
       - Du schreibst dafür ((Sp|S, P)).
     altRoute:
       format: singleChoice
-      prompt: In welchem Tier hörst du ein P?
+      prompt: In welchem Tiernamen hörst du ein P?
       correct: (Spinne) @spider
       wrong: [(Schnecke) @snail]
       help: [Fühle mit dem Finger an deinen Lippen.]
@@ -144,10 +144,10 @@ exercises:
     prompt: Höre auf die Mitte des Wortes. Welches Bild passt?
     listen: Tasche
     correct: (Tasche) @handbag
-    wrong: [(Tasse) @hot-beverage]
+    wrong: [(Tasse) @empty-mug]
     help:
       - Zischt es wie eine Schlange oder rauscht es wie eine Dusche?
-      - Sprich beide Bilder und höre dann noch einmal zu.
+      - Sprich beide Wörter und höre dann noch einmal zu.
     solution:
       - In der Mitte hat es gerauscht.
       - Das Wort heißt **Tasche**.
@@ -155,7 +155,7 @@ exercises:
       format: singleChoice
       prompt: Was reimt sich auf **Flasche**?
       correct: (Tasche) @handbag
-      wrong: [(Tasse) @hot-beverage]
+      wrong: [(Tasse) @empty-mug]
       help: [Deine Lippen gehen in der Mitte nach vorn.]
       solution: [Flasche und Tasche rauschen in der Mitte.]
 
@@ -166,20 +166,20 @@ exercises:
     groups:
       - { category: ((Sch|wie Schule)), items: [(Schlange) @snake, (Schuh) @running-shoe] }
       - { category: ((Sp|wie Spiel)), items: [(Spinne) @spider, (Spritze) @syringe] }
-      - { category: ((St|wie Stein)), items: [(Stift) @pencil, (Stiefel) @womans-boot] }
+      - { category: ((St|wie Stein)), items: [(Stern) @star, (Stuhl) @chair] }
     help:
-      - Sprich jedes Bild in Zeitlupe. Was kommt nach dem Rauschen?
+      - Sprich jedes Wort in Zeitlupe. Was kommt nach dem Rauschen?
       - Hörst du dort kein P und kein T, brauchst du drei Buchstaben.
     solution:
       - "**Schlange** und **Schuh** beginnen wie Schule."
       - "**Spinne** und **Spritze** beginnen wie Spiel."
-      - "**Stift** und **Stiefel** beginnen wie Stein."
+      - "**Stern** und **Stuhl** beginnen wie Stein."
     altRoute:
       format: matchPairs
       prompt: Welchen Laut hörst du direkt nach dem Rauschen?
-      pairs: [[(Spinne) @spider, p], [(Stift) @pencil, t]]
+      pairs: [[(Spinne) @spider, p], [(Stuhl) @chair, t]]
       help: [Für einen Laut brauchst du beide Lippen.]
-      solution: [Bei Spinne folgt ein p. Bei Stift folgt ein t.]
+      solution: [Bei Spinne folgt ein p. Bei Stuhl folgt ein t.]
   - id: luecke-stein
     difficulty: 2
     format: clozeSelect
@@ -218,7 +218,7 @@ exercises:
       - Du schreibst **Drache** mit ((ch|C, H)).
     altRoute:
       format: singleChoice
-      prompt: Wo faucht es wie in ((diesem Tier|Drache))?
+      prompt: Wo faucht es wie in ((diesem Wort|Drache))?
       figure: (Drache) @dragon
       correct: Buch @closed-book
       wrong: [Fisch @fish]
@@ -227,9 +227,9 @@ exercises:
   - id: sch-irgendwo
     difficulty: 2
     format: multipleChoice
-    prompt: Wo hörst du den Anlaut von **Schaf** im Wort?
+    prompt: In welchen Wörtern hörst du ((sch|ein Rauschen)) wie in **Schaf**?
     correct: [(Frosch) @frog, (Dusche) @shower]
-    wrong: [(Haus) @house, (Kuchen) @shortcake]
+    wrong: [(Haus) @house, (Buch) @closed-book]
     help:
       - Das Rauschen kann in der Mitte oder am Ende stehen.
       - Ein Zischen zählt nicht. Ein Fauchen im Hals auch nicht.
@@ -288,43 +288,43 @@ exercises:
   - id: ch-oder-sch
     difficulty: 2
     format: sorting
-    prompt: Klingt es wie in **Dach** oder wie in **Tisch**?
+    prompt: Hörst du ((ch|ein Fauchen)) wie in **Dach** oder ((sch|ein Rauschen wie in Tisch))?
     groups:
-      - { category: ((ch|wie Dach)), items: [(Kuchen) @shortcake, (Knochen) @bone] }
-      - { category: ((sch|wie Tisch)), items: [(Tasche) @handbag, (Muschel) @spiral-shell] }
+      - { category: ((ch|wie Dach)), items: [(Drache) @dragon, (Knochen) @bone] }
+      - { category: ((sch|wie Tisch)), items: [(Tasche) @handbag, (Dusche) @shower] }
     help:
       - Halte bei jedem Bild den Laut in der Mitte fest.
       - Spürst du ihn hinten im Hals oder vorn an den Zähnen?
     solution:
-      - In **Kuchen** und **Knochen** faucht es wie in Dach.
-      - In **Tasche** und **Muschel** rauscht es wie in Tisch.
+      - In **Drache** und **Knochen** faucht es wie in Dach.
+      - In **Tasche** und **Dusche** rauscht es wie in Tisch.
     altRoute:
       format: singleChoice
-      prompt: Was reimt sich auf **suchen**?
-      correct: (Kuchen) @shortcake
-      wrong: [(Muschel) @spiral-shell]
+      prompt: Was reimt sich auf **Sache**?
+      correct: (Drache) @dragon
+      wrong: [(Tasche) @handbag]
       help: [In der Mitte faucht es.]
-      solution: [Kuchen hat denselben Laut wie suchen und Dach.]
+      solution: [Drache hat denselben Laut wie Sache und Dach.]
   - id: wo-rauscht-es
     difficulty: 2
     format: singleChoice
-    prompt: Wo rauscht es in ((diesem Wort|Hirsch))?
-    figure: (Hirsch) @deer
-    correct: am Ende
-    wrong: [am Anfang, in der Mitte]
+    prompt: Wo hörst du das ((sch|Rauschen in Kirschen))?
+    figure: (Kirschen) @cherries
+    correct: in der Mitte
+    wrong: [am Anfang, am Ende]
     help:
       - Fahre beim Sprechen mit dem Finger von links nach rechts.
       - Wann schieben sich deine Lippen vor? Kommt danach noch etwas?
     solution:
-      - Bei „Hir**sch**“ kommt das Rauschen zuletzt.
-      - Es steht **am Ende**.
+      - „Kir**sch**en“ beginnt mit K. Nach dem Rauschen geht das Wort noch weiter.
+      - Du hörst es **in der Mitte**.
     altRoute:
       format: trueFalse
-      prompt: ((Dieses Tier|Hirsch)) beginnt wie „Schaf“.
-      figure: (Hirsch) @deer
+      prompt: ((Dieses Wort|Das Wort Kirschen)) beginnt wie „Schaf“.
+      figure: (Kirschen) @cherries
       answer: false
-      help: [Hauchst du zuerst oder rauschst du?]
-      solution: [Hirsch beginnt mit H. Das Rauschen kommt später.]
+      help: [Knackt es zuerst oder rauscht es?]
+      solution: [„Kirschen“ beginnt mit K. Das Rauschen kommt später.]
 
   - id: stern-schreiben
     difficulty: 3
@@ -333,7 +333,7 @@ exercises:
     figure: (Stern) @star
     isReadingTask: true
     correct: Stern
-    wrong: [Schtern, Spern]
+    wrong: [Schtern, Sdern]
     help:
       - Diesen Anfang schreibst du anders, als du ihn sprichst.
       - Vor einem t genügt für das Rauschen ein einziger Buchstabe.
@@ -470,19 +470,19 @@ exercises:
   - id: strauss-legen
     difficulty: 3
     format: dragOrder
-    prompt: Lege ((das Wort zum Bild|das Wort Strauß)).
+    prompt: Viele Blumen sind zusammengebunden. Lege ((das Wort dafür|das Wort Strauß)).
     figure: (Strauß) @bouquet
     isReadingTask: true
     order: [St, r, au, ß]
     help:
-      - Viele Blumen sind zusammengebunden. Sprich ((das Wort|Strauß)) ganz langsam.
+      - Das Wort reimt sich auf „Haus“. Sprich es ganz langsam.
       - Vor dem Zwielaut knurrt noch ein Laut. Am Ende zischt es.
     solution:
       - Auf ((St|S, T)) folgen r, au und ((ß|Eszett)).
       - So entsteht **Strauß**.
     altRoute:
       format: singleChoice
-      prompt: Was hörst du((| in Strauß)) direkt vor dem au?
+      prompt: Was hörst du in „Strauß“ direkt vor dem au?
       figure: (Strauß) @bouquet
       correct: r
       wrong: [s]

@@ -34,7 +34,7 @@ exercises:
     wrong: [(Milch) @glass-of-milk, (Salat) @green-salad]
     help:
       - Beim O sind deine Lippen rund.
-      - Sprich jedes Bild gedehnt. Fühle dabei deine Lippen.
+      - Sprich jedes Wort gedehnt. Fühle dabei deine Lippen.
     solution:
       - In Milch klingt ein i, in Salat ein a.
       - Das o hörst du in **Brot**.
@@ -157,7 +157,7 @@ exercises:
       - In allen klingt ein langes **e**.
     altRoute:
       format: singleChoice
-      prompt: Welches Tier beginnt so, wie ((dieses Wort|Schnee)) endet?
+      prompt: Welches Tier beginnt so, wie „Schnee“ endet?
       figure: (Schnee) @snowflake
       correct: Esel @donkey
       wrong: [Ameise @ant]
@@ -210,20 +210,20 @@ exercises:
     format: sorting
     prompt: Hörst du o oder u? Sortiere.
     groups:
-      - { category: o, items: [(Frosch) @frog, (Wolf) @wolf, (Boot) @sailboat] }
+      - { category: o, items: [(Frosch) @frog, (Mond) @crescent-moon, (Brot) @bread] }
       - { category: u, items: [(Kuh) @cow, (Fuchs) @fox, (Buch) @closed-book] }
     help:
       - Sprich jedes Wort einmal mit o und einmal mit u.
       - Beim u ist die Öffnung deiner Lippen kleiner.
     solution:
-      - In **Frosch, Wolf** und **Boot** klingt ein o.
+      - In **Frosch, Mond** und **Brot** klingt ein o.
       - In **Kuh, Fuchs** und **Buch** klingt ein u.
     altRoute:
       format: matchPairs
       prompt: Beginne mit zwei Wörtern. Was klingt darin?
-      pairs: [[(Boot) @sailboat, o], [(Kuh) @cow, u]]
+      pairs: [[(Brot) @bread, o], [(Kuh) @cow, u]]
       help: [Beide Selbstlaute kannst du lange dehnen.]
-      solution: [Boot hat ein o. Kuh hat ein u.]
+      solution: [Brot hat ein o. Kuh hat ein u.]
   - id: alle-in-tomate
     difficulty: 2
     format: tapImage
@@ -266,24 +266,24 @@ exercises:
   - id: reihe-sofa
     difficulty: 2
     format: sequenceRhythm
-    prompt: Tippe die Selbstlaute((| von Sofa)) der Reihe nach.
-    figure: { type: syllableArcs, syllables: ["", ""], picture: couch-and-lamp }
+    prompt: Tippe die Selbstlaute((| von Pizza)) der Reihe nach.
+    figure: { type: syllableArcs, syllables: ["", ""], picture: pizza }
     pads: [a, e, i, o, u]
-    answer: [o, a]
+    answer: [i, a]
     help:
       - Zu jedem der beiden Bögen gehört ein Selbstlaut.
-      - Bei ((diesem Wort|Sofa)) ist dein Mund erst rund und dann weit offen.
+      - Bei ((diesem Wort|Pizza)) ist dein Mund erst breit und dann weit offen.
     solution:
-      - Du schwingst So-fa.
-      - Erst klingt ein **o**, dann ein **a**.
+      - „Pizza“ hat zwei Silben.
+      - Erst klingt ein **i**, dann ein **a**.
     altRoute:
       format: singleChoice
-      prompt: Was klingt in der ersten Silbe((| von Sofa))?
-      figure: (Sofa) @couch-and-lamp
-      correct: o
+      prompt: Was klingt in der ersten Silbe((| von Pizza))?
+      figure: (Pizza) @pizza
+      correct: i
       wrong: [a]
       help: [Stoppe nach dem ersten Klatschen.]
-      solution: [Die erste Silbe heißt „So“.]
+      solution: [Vorn klingt ein i wie in „Pinsel“.]
   - id: luecken-kamel
     difficulty: 2
     format: clozeSelect
@@ -293,7 +293,7 @@ exercises:
     text: K_m_l
     gaps: [[a, o, e], [e, a, i]]
     help:
-      - Sprich ((das Tier|Kamel)) in zwei Silben. Jede hat eine Lücke.
+      - Sprich ((den Tiernamen|Kamel)) in zwei Silben. Jede hat eine Lücke.
       - Die zweite Silbe klingt wie ((das weiße Pulver zum Backen|das Wort Mehl)).
     solution:
       - Du schwingst Ka-mel.
@@ -356,7 +356,7 @@ exercises:
     correct: (Banane) @banana
     wrong: [(Ananas) @pineapple, (Tomate) @tomato]
     help:
-      - Schwinge jedes Bild und zeige dabei auf die Bögen.
+      - Schwinge jedes Wort und zeige dabei auf die Bögen.
       - Prüfe besonders den ersten und den letzten Bogen.
     solution:
       - Tomate hat vorn ein o. Ananas hat hinten ein a.
@@ -437,7 +437,7 @@ exercises:
     correct: (Rakete) @rocket
     wrong: [(Roboter) @robot, (Paket) @package]
     help:
-      - Sprich jedes Bild und zeige dabei auf die Karten.
+      - Sprich jedes Wort und zeige dabei auf die Karten.
       - Du musst nacheinander R, k und t hören.
     solution:
       - In die Lücken passen a, e und e.
@@ -458,7 +458,7 @@ exercises:
     wrong: [(Flamingo) @flamingo, (Delfin) @dolphin]
     help:
       - Die Mitlaute und die Zahl der Silben sind gleich geblieben.
-      - Sprich jedes Tier mit ganz rundem Mund.
+      - Sprich jeden Tiernamen mit ganz rundem Mund.
     solution:
       - Setze statt der drei O wieder e, e und a ein.
       - Dann hörst du **Elefant**.

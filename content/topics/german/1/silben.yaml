@@ -72,12 +72,12 @@ exercises:
     format: singleChoice
     prompt: Bei welchem Tier klatschst du nur einmal?
     correct: (Kuh) @cow
-    wrong: [(Ziege) @goat, (Elefant) @elephant]
+    wrong: [(Tiger) @tiger, (Elefant) @elephant]
     help:
-      - Klatsche jedes Tier einzeln.
+      - Klatsche jeden Tiernamen einzeln.
       - Welcher Name ist am schnellsten gesagt?
     solution:
-      - Zie-ge hat zwei Silben und E-le-fant drei.
+      - Ti-ger hat zwei Silben und E-le-fant drei.
       - Nur **Kuh** hat eine Silbe.
     altRoute:
       format: numberInput
@@ -135,7 +135,7 @@ exercises:
     wrong: [(Bus) @bus, (Auto) @automobile]
     help:
       - Zähle die Schläge der Trommel.
-      - Sprich jedes Fahrzeug zur Trommel. Jeder Schlag ist eine Silbe.
+      - Sprich jedes Wort zur Trommel. Jeder Schlag ist eine Silbe.
     solution:
       - Die Trommel schlägt dreimal.
       - Ra-ke-te hat drei Silben. Die **Rakete** passt.
@@ -171,14 +171,14 @@ exercises:
   - id: tiere-sortieren
     difficulty: 2
     format: sorting
-    prompt: Wie viele Silben hat jedes Tier? Sortiere.
+    prompt: Wie viele Silben hat jeder Tiername? Sortiere.
     groups:
       - { category: eine Silbe, items: [(Hund) @dog, (Frosch) @frog] }
       - { category: zwei Silben, items: [(Löwe) @lion, (Katze) @cat] }
       - { category: drei Silben, items: [(Krokodil) @crocodile, (Papagei) @parrot] }
     help:
-      - Nimm eine Karte und klatsche den Namen.
-      - Beginne mit den kürzesten Namen. In jeden Korb gehören zwei Tiere.
+      - Sprich den Namen des Tieres und klatsche dazu.
+      - Zähle beim Klatschen mit. In jeden Korb gehören zwei Tiere.
     solution:
       - "**Hund** und **Frosch** haben eine Silbe."
       - "**Löwe** und **Katze** haben zwei Silben."
@@ -274,7 +274,7 @@ exercises:
     difficulty: 2
     format: clozeSelect
     prompt: Welche Silbe fehlt am Anfang((| von Rose))?
-    figure: (Rose) @rose
+    figure: (Rose) @garden-rose
     text: _((se|))
     gaps: [[Ro, Ho, Ra]]
     help:
@@ -286,7 +286,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Was beginnt mit derselben Silbe wie ((diese Blume|Rose))?
-      figure: (Rose) @rose
+      figure: (Rose) @garden-rose
       correct: Roboter @robot
       wrong: [Rakete @rocket]
       help: [Dein Mund wird dabei rund.]
@@ -336,12 +336,12 @@ exercises:
     difficulty: 3
     format: dragOrder
     prompt: Ordne nach der Silbenzahl. Beginne mit einer Silbe.
-    order: [(Wal) @spouting-whale, (Tiger) @tiger, (Ameise) @ant]
+    order: [(Pferd) @horse, (Igel) @hedgehog, (Ameise) @ant]
     help:
       - Es zählt nicht, wie groß das Tier ist.
       - Klatsche die Namen. Mit jeder Karte kommt eine Silbe dazu.
     solution:
-      - "**Wal** hat eine Silbe, **Tiger** zwei und **Ameise** drei."
+      - "**Pferd** hat eine Silbe, **Igel** zwei und **Ameise** drei."
       - Das kleinste Tier hat hier den längsten Namen.
     altRoute:
       format: numberInput
@@ -378,7 +378,7 @@ exercises:
     correct: [(Krokodil) @crocodile, (Elefant) @elephant]
     wrong: [(Kamel) @two-hump-camel, (Flamingo) @flamingo]
     help:
-      - Schwinge das Zaubertier. Welches Tier beginnt mit Kro-ko?
+      - Schwinge das Zauberwort. Welches Tier beginnt mit Kro-ko?
       - Die letzte Silbe stammt vom Ende eines anderen Tieres.
     solution:
       - Die ersten zwei Silben kommen vom **Krokodil**.
@@ -393,12 +393,12 @@ exercises:
   - id: silben-tauschen
     difficulty: 3
     format: singleChoice
-    prompt: Vorn wie **Hase**, hinten wie **Ofen**. Welches Wort entsteht?
+    prompt: Erste Silbe von **Hase**, letzte von **Ofen**. Was entsteht?
     figure: { type: syllableArcs, syllables: ["", ""], picture: magic-wand }
     correct: Hafen
     wrong: [Hose, Haken]
     help:
-      - Nimm die erste Silbe von „Hase“ und die letzte von „Ofen“.
+      - Stoppe bei „Hase“ nach einem Bogen. Hänge das Ende von „Ofen“ an.
       - An dem gesuchten Ort legen Schiffe an.
     solution:
       - Von Ha-se nimmst du „Ha“. Von O-fen nimmst du „fen“.
@@ -440,14 +440,14 @@ exercises:
     figure: { type: scene, backdrop: room, rows: [[(Hund) @dog, (Katze) @cat]] }
     answer: 3
     help:
-      - Klatsche nur die beiden Tiere, ohne das Wort „und“.
+      - Klatsche nur die beiden Tiernamen, ohne das Wort „und“.
       - Zähle beim zweiten Tier weiter, statt neu anzufangen.
     solution:
       - Hund hat eine Silbe. Katze hat zwei.
       - Zusammen sind das **3** Silben.
     altRoute:
       format: matchPairs
-      prompt: Wie viele Silben hat jedes Tier allein?
+      prompt: Wie viele Silben hat jedes Wort allein?
       pairs: [[(Hund) @dog, 1], [(Katze) @cat, 2]]
       help: [Beginne mit dem kürzeren Namen.]
       solution: [Hund hat eine Silbe. Katze hat zwei.]

@@ -91,7 +91,7 @@ exercises:
     difficulty: 1
     format: trueFalse
     prompt: Hier steht der Name dieser Blume.
-    figure: { type: syllableArcs, syllables: [Do, se], picture: rose }
+    figure: { type: syllableArcs, syllables: [Do, se], picture: garden-rose }
     answer: false
     help:
       - Decke das Bild zu und lies nur die Buchstaben.
@@ -102,7 +102,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Mit welchem Buchstaben beginnt ((diese Blume|Rose))?
-      figure: (Rose) @rose
+      figure: (Rose) @garden-rose
       correct: R
       wrong: [D]
       help: [Sie beginnt wie „Rakete“.]
@@ -138,7 +138,7 @@ exercises:
     pairs: [[Na, (Nase) @nose-medium-dark], [To, (Tomate) @tomato], [Ba, (Banane) @banana]]
     help:
       - Ziehe die zwei Buchstaben einer Karte zusammen.
-      - Klatsche dann jedes Bild und höre auf die erste Silbe.
+      - Klatsche dann jedes Wort und höre auf die erste Silbe.
     solution:
       - Mit Na beginnt **Nase** und mit To **Tomate**.
       - Mit Ba beginnt **Banane**.
@@ -278,7 +278,7 @@ exercises:
       format: singleChoice
       prompt: Lies beide Silben. Was steht hier?
       figure: { type: syllableArcs, syllables: [So, fa] }
-      correct: (Sofa) @couch-and-lamp
+      correct: (Sofa) @plain-sofa
       wrong: [(Sonne) @sun]
       help: [Das Wort endet mit a.]
       solution: [Hier steht Sofa und nicht Sonne.]
@@ -503,6 +503,6 @@ exercises:
       format: matchPairs
       prompt: Welches Wort gehört zu welchem Bild?
       isReadingTask: true
-      pairs: [[Boot, (Boot) @sailboat], [Brot, (Brot) @bread]]
+      pairs: [[Boot, (Boot) @canoe], [Brot, (Brot) @bread]]
       help: [Vergleiche den zweiten Buchstaben.]
       solution: [Nur in Brot steht ein r.]

@@ -17,7 +17,7 @@ exercises:
       - Dein Mund zieht sich zusammen wie bei Essig.
     solution:
       - Wie schmeckt die Zitrone? Sie schmeckt **sauer**.
-      - „Sauer“ sagt, wie etwas ist. Es ist ein Adjektiv.
+      - Das Wort „sauer“ sagt, wie etwas ist. Es ist ein Adjektiv.
     altRoute:
       format: matchPairs
       prompt: Wie schmeckt das?
@@ -198,7 +198,7 @@ exercises:
       figure: { type: wordCards, words: [der, junge, Hund] }
       answer: [junge]
       help: [Es verrät etwas über sein Alter.]
-      solution: [Der Hund ist jung. „Junge“ ist hier das Adjektiv.]
+      solution: [Der Hund ist jung. Das Adjektiv heißt hier „junge“.]
   - id: die-suesse-erdbeere
     difficulty: 2
     format: clozeSelect
@@ -229,18 +229,18 @@ exercises:
       - { category: Verben, items: [brüllen, fressen] }
       - { category: Adjektive, items: [wild, hungrig] }
     help:
-      - Suche zuerst die Wörter, vor die ein Artikel passt.
+      - Prüfe bei jeder Karte zuerst, ob „der“ davor passt.
       - "Frage dann: Was tun die Tiere? Wie sind die Tiere?"
     solution:
       - Der **Löwe** und der **Zaun** sind Nomen.
       - Was tun Tiere? Sie **brüllen** und **fressen**. Das sind Verben.
-      - Wie sind sie? **Wild** und **hungrig**. Das sind Adjektive.
+      - Wie sind sie? Sie sind **wild** und **hungrig**. Das sind Adjektive.
     altRoute:
       format: matchPairs
       prompt: Welche Antwort passt zu welcher Frage?
       pairs: [["Was tun Löwen?", brüllen], ["Wie sind Löwen?", wild]]
       help: [Eines davon kannst du laut vormachen.]
-      solution: [„Brüllen“ ist ein Verb. „Wild“ ist ein Adjektiv.]
+      solution: [Das Verb ist „brüllen“. Das Adjektiv ist „wild“.]
   - id: kein-adjektiv
     difficulty: 2
     format: multipleChoice
@@ -252,7 +252,7 @@ exercises:
       - "Probiere jedes Wort im Satz: Die Rakete ist …"
       - Zwei Wörter sagen, was die Rakete tut. Lass sie weg.
     solution:
-      - „Fliegt“ und „startet“ sind Verben.
+      - Die Wörter „fliegt“ und „startet“ sind Verben.
       - Wie ist die Rakete? Sie ist **schnell** und **laut**.
     altRoute:
       format: clozeSelect
@@ -298,7 +298,7 @@ exercises:
       correct: was die Schnecke tut
       wrong: [wie die Schnecke ist]
       help: [Du kannst es auf dem Boden vormachen.]
-      solution: [„Kriecht“ nennt eine Tätigkeit. Es ist ein Verb.]
+      solution: [Das Wort „kriecht“ nennt eine Tätigkeit. Es ist ein Verb.]
   - id: adjektive-zaehlen-drache
     difficulty: 2
     format: numberInput
@@ -317,7 +317,7 @@ exercises:
       figure: { type: wordCards, words: [Er, hat, spitze, Zähne.] }
       answer: [spitze]
       help: [Es beschreibt die Zähne.]
-      solution: [Die Zähne sind spitz. „Spitze“ ist hier das Adjektiv.]
+      solution: [Die Zähne sind spitz. Das Adjektiv heißt hier „spitze“.]
 
   - id: endungen-ein
     difficulty: 3
@@ -359,7 +359,7 @@ exercises:
       correct: Es ist sonnig.
       wrong: [Es ist Sonnig.]
       help: [Das letzte Wort ist kein Nomen mehr.]
-      solution: [„Sonnig“ ist ein Adjektiv. Es beginnt klein.]
+      solution: [Das Wort „sonnig“ ist ein Adjektiv. Es beginnt klein.]
   - id: suchzettel-katze
     difficulty: 3
     format: singleChoice
@@ -394,7 +394,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Das Eichhörnchen saust flink den Baum hinauf. Wie klettert es?
-      figure: (Eichhörnchen) @chipmunk
+      figure: (Eichhörnchen) @red-squirrel
       correct: schnell
       wrong: [langsam]
       help: [Achte auf das Wort „saust“.]
@@ -425,7 +425,7 @@ exercises:
     figure: { type: wordCards, words: [Am, Himmel, schwebt, ein, Roter, Ballon.], picture: balloon }
     answer: [Roter]
     help:
-      - Prüfe alle großen Wörter. Sind sie Satzanfang oder Nomen?
+      - Prüfe alle großgeschriebenen Wörter. Sind sie Satzanfang oder Nomen?
       - Eines sagt nur, wie der Ballon aussieht.
     solution:
       - Himmel und Ballon sind Nomen. „Am“ steht am Satzanfang.
@@ -436,7 +436,7 @@ exercises:
       correct: Adjektiv
       wrong: [Nomen]
       help: [Es antwortet auf die Frage „Wie ist der Ballon?“.]
-      solution: [„Rot“ ist ein Adjektiv.]
+      solution: [Das Wort „rot“ ist ein Adjektiv. Es beginnt klein.]
   - id: vergleich-schneller
     difficulty: 3
     format: clozeSelect

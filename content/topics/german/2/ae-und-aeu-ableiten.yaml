@@ -80,16 +80,17 @@ exercises:
       - Aus au wird ((äu|Ä U)).
     altRoute:
       format: singleChoice
-      prompt: Wo wachsen viele Bäume?
-      correct: im Wald
-      wrong: [in der Vase]
-      help: [Bäume haben einen dicken Stamm.]
-      solution: [Im Wald steht ein Baum neben dem anderen.]
+      prompt: Denke dir die zwei Punkte weg. Was wird aus den dicken Buchstaben?
+      figure: { type: text, text: B**äu**me }
+      correct: au
+      wrong: [ei]
+      help: [Aus dem ä wird wieder ein a.]
+      solution: [Ohne Punkte bleibt au. Das steht auch im verwandten Wort.]
   - id: gaense-von-gans
     difficulty: 1
     format: trueFalse
     prompt: „Gänse“ schreibst du mit ä, weil es von „Gans“ kommt.
-    figure: (Gans) @goose
+    figure: (Gans) @white-goose
     answer: true
     help:
       - Meinen beide Wörter dieselbe Tierart?
@@ -100,7 +101,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Viele Gänse, eine …
-      correct: Gans @goose
+      correct: Gans @white-goose
       wrong: [Ente @duck]
       help: [Der erste Buchstabe bleibt gleich.]
       solution: [Die Einzahl heißt „Gans“.]
@@ -263,12 +264,13 @@ exercises:
       - Bäcker und **backen** gehören zu einer Wortfamilie.
       - Aus dem a in „backen“ wird das ä.
     altRoute:
-      format: singleChoice
-      prompt: Was stellt ein Bäcker her?
-      correct: Brot @bread
-      wrong: [Paket @package]
-      help: [Du kannst es essen.]
-      solution: [Der Bäcker muss das Brot backen.]
+      format: clozeSelect
+      prompt: Was hat der Bäcker vor?
+      figure: (Brot) @bread
+      text: Er will ein Brot _.
+      gaps: [[backen, baden]]
+      help: [Dafür heizt er den Ofen an.]
+      solution: [Er will ein Brot backen. In diesem Verb steht ein a.]
   - id: mehrzahl-mit-aeu
     difficulty: 2
     format: multipleChoice
@@ -376,14 +378,14 @@ exercises:
     format: singleChoice
     prompt: Warum schreibst du „Feuer“ mit ((eu|E U))?
     figure: (Feuer) @fire
-    correct: Kein Verwandter hat au.
-    wrong: [Das kann ich genau hören., Es steht in der Einzahl.]
+    correct: Kein verwandtes Wort hat au.
+    wrong: [Das kann ich ganz genau hören., Es steht in der Einzahl.]
     help:
       - „Feuer“ und „Häuschen“ klingen in der ersten Silbe gleich. Beide stehen in der Einzahl.
       - "Schau dir die Wortfamilie an: feurig, Feuerwehr, anfeuern."
     solution:
       - Den Unterschied kannst du nicht hören. Du prüfst die Wortfamilie.
-      - "**Kein Verwandter hat au.** Darum schreibst du ((eu|E U))."
+      - "**Kein verwandtes Wort hat au.** Darum schreibst du ((eu|E U))."
     altRoute:
       format: trueFalse
       prompt: In einem dieser Wörter steht au.

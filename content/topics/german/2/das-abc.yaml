@@ -107,7 +107,7 @@ exercises:
     answer: [O, P, Q, R]
     help:
       - Lies die Karten laut und sprich gleich weiter.
-      - "Diese Wörter stehen in der richtigen Reihenfolge: Oma, Papa, Qualle, Rose."
+      - Mit den nächsten zwei Buchstaben beginnt das Wort „Opa“.
     solution:
       - Direkt nach N kommt O.
       - Es geht weiter mit **O, P, Q, R**.
@@ -142,11 +142,11 @@ exercises:
   - id: obst-zuerst
     difficulty: 1
     format: singleChoice
-    prompt: Welches Obst steht in der Wörterliste zuerst?
+    prompt: Eine Wörterliste ist nach dem Abc geordnet. Welches Obst steht zuerst?
     correct: Birne @pear
     wrong: [Kirschen @cherries, Melone @watermelon]
     help:
-      - Eine Wörterliste ist nach dem Abc geordnet.
+      - Schau bei jeder Frucht nur auf den ersten Buchstaben.
       - Welcher Anfangsbuchstabe steht am nächsten beim A?
     solution:
       - B kommt im Abc vor K und M.
@@ -204,7 +204,7 @@ exercises:
     order: [Emil @boy-light, Jana @girl-medium-dark, Omar @boy-medium, Tilda @girl-medium-light]
     help:
       - Bei jedem Namen zählt der große Buchstabe am Anfang.
-      - Sprich das Abc. Lege ein Kind ab, sobald sein Buchstabe kommt.
+      - Sprich das Abc. Welchen der vier Buchstaben sagst du zuerst?
     solution:
       - E kommt vor J, J vor O und O vor T.
       - Die Liste heißt **Emil, Jana, Omar, Tilda**.
@@ -295,7 +295,7 @@ exercises:
   - id: nach-maus
     difficulty: 2
     format: multipleChoice
-    prompt: Welche Wörter stehen in der Wörterliste nach „Maus“?
+    prompt: Ordne im Kopf nach dem Abc. Welche Wörter kommen nach „Maus“?
     correct: [Nase @nose, Uhr @mantelpiece-clock]
     wrong: [Löffel @spoon, Feder @feather]
     help:
@@ -426,7 +426,7 @@ exercises:
   - id: kurz-vor-lang
     difficulty: 3
     format: trueFalse
-    prompt: „Elefant“ ist länger als „Esel“, steht im Wörterbuch aber weiter vorn.
+    prompt: Im Wörterbuch steht „Elefant“ vor „Esel“.
     figure: { type: scene, backdrop: plain, rows: [[Esel @donkey, Elefant @elephant]] }
     answer: true
     help:
@@ -434,7 +434,7 @@ exercises:
       - Beide Tiere beginnen mit E. Vergleiche also l und s.
     solution:
       - Der zweite Buchstabe entscheidet. Das l kommt vor dem s.
-      - Darum steht **Elefant vor Esel**, obwohl es länger ist.
+      - Darum steht **Elefant vor Esel**, obwohl das Wort länger ist.
     altRoute:
       format: tapImage
       prompt: Tippe den zweiten Buchstaben von „Esel“ an.

@@ -73,7 +73,7 @@ exercises:
       - { category: Mehrzahl, items: [Sterne, Wolken] }
     help:
       - Setze „viele“ vor jedes Wort. Wo passt es?
-      - Je zwei Wörter gehören zusammen. Das längere meint hier mehrere.
+      - Passt „ein“ oder „eine“ davor? Dann ist nur ein Ding gemeint.
     solution:
       - Ein **Stern** und eine **Wolke** stehen in der Einzahl.
       - Viele **Sterne** und viele **Wolken** stehen in der Mehrzahl.
@@ -127,14 +127,14 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Tippe alle Nomen an, die in der Mehrzahl stehen.
-    figure: { type: scene, backdrop: plain, rows: [[Socken @socks, Birne @pear], [Ball @soccer-ball, Kirschen @cherries]] }
-    answer: [Socken, Kirschen]
+    figure: { type: scene, backdrop: plain, rows: [[Bücher @books, Birne @pear], [Ball @soccer-ball, Kirschen @cherries]] }
+    answer: [Bücher, Kirschen]
     help:
       - Zähle die Dinge auf jedem Bild.
       - Wo siehst du mehr als ein Stück?
     solution:
       - Es gibt nur eine Birne und einen Ball.
-      - "**Socken** und **Kirschen** gibt es je zwei. Das ist die Mehrzahl."
+      - "**Bücher** und **Kirschen** gibt es mehrere. Das ist die Mehrzahl."
     altRoute:
       format: singleChoice
       prompt: Was passt zum Bild?
@@ -428,18 +428,18 @@ exercises:
     difficulty: 3
     format: matchPairs
     prompt: Welche Nomen bekommen in der Mehrzahl dieselbe Endung? Verbinde.
-    pairs: [[Zebra @zebra, Taxi @taxi], [Kind @child-medium, Bild @framed-picture], [Bett @bed, Ohr @ear]]
+    pairs: [[Zebra @zebra, Auto @automobile], [Kind @child-medium, Bild @framed-picture], [Bett @bed, Ohr @ear]]
     help:
       - Bilde erst die Mehrzahl von Zebra, Kind und Bett.
       - Suche dann ein Wort, dessen Mehrzahl am Ende genauso klingt.
     solution:
-      - "**Zebras** und **Taxis** enden gleich."
-      - Genauso ist es bei **Kinder** und **Bilder** und bei **Betten** und **Ohren**.
+      - "**Zebras** und **Autos** enden gleich."
+      - Auch **Kinder** und **Bilder** enden gleich, ebenso **Betten** und **Ohren**.
     altRoute:
       format: singleChoice
       prompt: Welches Wort endet wie „Kinder“?
       correct: Bilder
-      wrong: [Ohren, Taxis]
+      wrong: [Ohren, Autos]
       help: [Vergleiche die letzten beiden Buchstaben.]
       solution: [Kinder und Bilder haben dieselbe Endung.]
   - id: haeuser-bauen

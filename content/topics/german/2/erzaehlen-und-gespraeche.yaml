@@ -362,7 +362,7 @@ exercises:
   - id: meinung-begruenden
     difficulty: 3
     format: singleChoice
-    prompt: Die Klasse plant einen Ausflug. Welcher Satz nennt einen Grund dafür?
+    prompt: Wohin soll der Ausflug gehen? Welcher Satz nennt einen Grund für den Zoo?
     figure: { type: text, text: Ich bin für den Zoo., picture: giraffe, isSpoken: true }
     correct: Dort lernen wir Tiere kennen.
     wrong: [Ich bin wirklich sehr dafür., Alle müssen für den Zoo sein.]
@@ -464,7 +464,7 @@ exercises:
     prompt: Jemand drängelt. Mit welchen Sätzen wehrst du dich, ohne zu beleidigen?
     figure: (erhobene Hand) @raised-hand-medium-light
     correct: ["Stopp, das ärgert mich.", Stell dich bitte hinten an.]
-    wrong: ["Du bist immer so blöd!", "Dich mag sowieso keiner!"]
+    wrong: ["Weg da, du Trampeltier!", "Hau ab, du Nervensäge!"]
     help:
       - Du darfst deutlich sagen, was dich stört.
       - Welche Sätze nennen dein Gefühl oder deinen Wunsch?

@@ -355,7 +355,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Wer hat wohl den Kuchen genommen?
-    figure: { type: text, text: Der Kuchen ist weg! Papa ist seit dem Morgen fort. Auf dem Tisch sind Spuren von Pfoten. Der Papagei sitzt auf seiner Stange. }
+    figure: { type: text, text: Der Kuchen ist weg! Papa ist seit dem Morgen fort. Nur der Hund und der Papagei waren da. Auf dem Tisch sind Spuren von Pfoten. }
     correct: der Hund @dog
     wrong: [der Papagei @parrot, der Papa @man-medium-dark]
     help:

@@ -53,7 +53,7 @@ exercises:
       - { category: kurzes o, items: [(Sonne) @sun, (Frosch) @frog] }
     help:
       - In „Ofen“ klingt das o lang. In „offen“ klingt es kurz.
-      - Sprich jedes Bild einmal gedehnt und einmal ganz knapp.
+      - Sprich jedes Wort einmal gedehnt und einmal ganz knapp.
     solution:
       - In **Hose** und **Brot** kannst du das o dehnen.
       - In **Sonne** und **Frosch** ist es gleich vorbei.
@@ -87,7 +87,7 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Tippe die beiden Tiere mit kurzem a an.
-    figure: { type: scene, backdrop: meadow, rows: [[(Affe) @monkey, (Hase) @rabbit], [(Schaf) @ewe, (Katze) @cat]] }
+    figure: { type: scene, backdrop: meadow, rows: [[Affe @monkey, Hase @rabbit], [Schaf @ewe, Katze @cat]] }
     answer: [Affe, Katze]
     help:
       - Ein kurzes a hörst du in „Tasse“.
@@ -98,8 +98,8 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Wo klingt das a wie in „Tatze“?
-      correct: (Katze) @cat
-      wrong: [(Hase) @rabbit]
+      correct: Katze @cat
+      wrong: [Hase @rabbit]
       help: [Suche das Reimwort.]
       solution: [Tatze und Katze haben ein kurzes a.]
   - id: selbstlaut-in-schiff
@@ -259,7 +259,7 @@ exercises:
       - { category: mit i, items: [(Fisch) @fish, (Ring) @ring, (Brille) @glasses] }
       - { category: mit ((ie|I E)), items: [(Ziege) @goat, (Fliege) @fly, (Zwiebel) @onion] }
     help:
-      - Sprich jedes Bild. Kannst du das i dehnen?
+      - Sprich jedes Wort. Kannst du das i dehnen?
       - Klingt es wie in „Kind“ oder wie in „Wiese“?
     solution:
       - In **Fisch**, **Ring** und **Brille** klingt das i kurz.
@@ -268,20 +268,20 @@ exercises:
       format: matchPairs
       prompt: Wie klingt das i in diesen beiden Wörtern?
       pairs: [[(Fisch) @fish, kurz], [(Ziege) @goat, lang]]
-      help: [Rufe beide Tiere wie aus weiter Ferne.]
+      help: [Rufe beide Tiernamen wie aus weiter Ferne.]
       solution: [In „Fisch“ ist das i kurz. In „Ziege“ ist es lang.]
   - id: doppelter-mitlaut-bilder
     difficulty: 2
     format: multipleChoice
     prompt: Welche Wörter schreibst du mit doppeltem Mitlaut (Konsonanten)?
-    correct: [(Hammer) @hammer, (Schlitten) @sled]
+    correct: [(Hammer) @hammer, (Brille) @glasses]
     wrong: [(Besen) @broom, (Krone) @crown]
     help:
       - Höre bei jedem Bild auf den ersten Selbstlaut.
       - Nur nach einem kurzen Selbstlaut wird verdoppelt.
     solution:
       - In „Besen“ und „Krone“ ist der erste Selbstlaut lang.
-      - In **Hammer** und **Schlitten** ist er kurz. Danach steht der Mitlaut doppelt.
+      - In **Hammer** und **Brille** ist er kurz. Danach steht der Mitlaut doppelt.
     altRoute:
       format: singleChoice
       prompt: Welches Wort hat vorn einen kurzen Selbstlaut?
@@ -442,11 +442,13 @@ exercises:
       - "Das i klingt kurz: **schwimmen** mit zwei m."
       - "Das a klingt lang: **malen** mit einem l."
     altRoute:
-      format: matchPairs
-      prompt: Wie klingt der erste Selbstlaut in diesen Verben?
-      pairs: [[(schwimmen) @woman-swimming-medium-dark, kurz], [(malen) @artist-palette, lang]]
-      help: [Bei welchem Verb kannst du die erste Silbe lange singen?]
-      solution: [In „schwimmen“ ist er kurz. In „malen“ ist er lang.]
+      format: singleChoice
+      prompt: Beginne mit dem zweiten Verb. Wie klingt sein a?
+      figure: { type: text, text: Wir ma_en ein Bild., picture: artist-palette }
+      correct: lang wie in „Wal“
+      wrong: [kurz wie in „Ball“]
+      help: [Kannst du die erste Silbe lange singen?]
+      solution: [Das a klingt lang. Danach wird nicht verdoppelt.]
   - id: merkwort-tiger
     difficulty: 3
     format: multipleChoice

@@ -14,7 +14,7 @@ exercises:
       - { category: Pflanzen, items: [Baum @deciduous-tree, Tulpe @tulip] }
       - { category: Dinge, items: [Schere @scissors, Stuhl @chair] }
     help:
-      - Suche zuerst alles, was fressen und laufen kann.
+      - Frage dich bei jeder Karte, ob das fressen und laufen kann.
       - Was hat Wurzeln? Und was haben Menschen hergestellt?
     solution:
       - Igel und Ente sind Tiere. Baum und Tulpe sind Pflanzen. Schere und Stuhl sind Dinge.
@@ -126,7 +126,7 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Tippe alle Nomen (Namenwörter) für Pflanzen an.
-    figure: { type: scene, backdrop: meadow, rows: [[Rose @rose, Biene @honeybee, Eimer @bucket], [Schnecke @snail, Tanne @evergreen-tree, Kaktus @cactus]] }
+    figure: { type: scene, backdrop: meadow, rows: [[Rose @garden-rose, Biene @honeybee, Eimer @bucket], [Schnecke @snail, Tanne @evergreen-tree, Kaktus @cactus]] }
     answer: [Rose, Tanne, Kaktus]
     help:
       - Pflanzen haben Wurzeln und bleiben an ihrem Platz.
@@ -185,7 +185,7 @@ exercises:
   - id: schulsachen-artikel
     difficulty: 2
     format: sorting
-    prompt: Welcher Artikel gehört zu den Schulsachen?
+    prompt: Sortiere die Schulsachen nach ihrem Artikel.
     groups:
       - { category: der, items: [Pinsel @paintbrush, Stift @pencil] }
       - { category: die, items: [Schere @scissors, Tasche @briefcase] }
@@ -247,7 +247,7 @@ exercises:
     difficulty: 2
     format: numberInput
     prompt: Wie viele Nomen stehen in diesem Satz?
-    figure: { type: text, text: OPA KAUFT BROT UND FRISCHE MILCH., picture: shopping-cart }
+    figure: { type: text, text: OPA KAUFT SCHNELL BROT UND MILCH., picture: shopping-cart }
     answer: 3
     help:
       - Prüfe Wort für Wort, ob ein Artikel davor passt.
@@ -272,7 +272,7 @@ exercises:
       - Lies nur das Wort vor dem Punkt.
       - Nennt es ein Ding? Oder sagt es, wie etwas schmeckt?
     solution:
-      - „Sauer“ sagt, wie die Zitrone ist. Es ist **kein Nomen**.
+      - Das Wort „sauer“ sagt, wie die Zitrone ist. Es ist **kein Nomen**.
       - Das Nomen im Satz ist „Zitrone“.
     altRoute:
       format: singleChoice
@@ -330,7 +330,7 @@ exercises:
       - Zwischen Artikel und Nomen kann noch ein anderes Wort stehen.
       - Wer baut hier? Und was wird gebaut?
     solution:
-      - „Kleine“ und „weiches“ sagen nur, wie etwas ist.
+      - Die Wörter „kleine“ und „weiches“ sagen nur, wie etwas ist.
       - Die Nomen sind **Vogel** und **Nest**. Du schreibst sie groß.
     altRoute:
       format: tapImage
@@ -350,7 +350,7 @@ exercises:
       - Groß schreibst du hier nur den Satzanfang und die Nomen.
       - Ein Nomen bleibt ein Nomen, auch wenn kein Artikel davorsteht.
     solution:
-      - Der Hase und das Gras sind Nomen. „Frisst“ ist keines.
+      - Der Hase und das Gras sind Nomen. Das Wort „frisst“ ist keines.
       - Richtig ist **Der Hase frisst Gras.**
     altRoute:
       format: multipleChoice

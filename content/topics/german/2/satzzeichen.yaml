@@ -346,7 +346,7 @@ exercises:
     figure: { type: text, text: Es schneit Wir holen den Schlitten Dann sausen wir los Das macht Spaß, picture: sled }
     answer: 4
     help:
-      - Suche große Wörter, die keine Nomen sind. Dort beginnt ein Satz.
+      - Suche großgeschriebene Wörter, die keine Nomen sind. Dort beginnt ein Satz.
       - Jeder dieser Sätze hat genau ein Verb.
     solution:
       - Es schneit. Wir holen den Schlitten. Dann sausen wir los. Das macht Spaß.
@@ -356,7 +356,7 @@ exercises:
       prompt: Tippe die beiden Satzanfänge an.
       figure: { type: wordCards, words: [Es, schneit, Wir, holen, den, Schlitten] }
       answer: [Es, Wir]
-      help: [„Schlitten“ ist nur als Nomen groß.]
+      help: [„Schlitten“ ist ein Nomen. Es beginnt auch mitten im Satz groß.]
       solution: [Die Sätze beginnen mit „Es“ und „Wir“.]
   - id: aussage-zur-frage
     difficulty: 3
@@ -423,8 +423,7 @@ exercises:
   - id: drei-zeichen
     difficulty: 3
     format: clozeSelect
-    prompt: Tim schreit auf. Setze jedes Satzzeichen genau einmal ein.
-    figure: (Kaktus) @cactus
+    prompt: Tim schreit auf. Mama fragt. Tim antwortet ruhig. Setze die Satzzeichen ein.
     text: Aua_ Was ist denn los_ Ich habe mich gestochen_
     gaps:
       - ["((!|Ausrufezeichen))", "((?|Fragezeichen))", "((.|Punkt))"]
@@ -445,7 +444,7 @@ exercises:
   - id: zeichen-reparieren
     difficulty: 3
     format: tapImage
-    prompt: Welches Wort hat ein Satzzeichen, das nicht passt? Tippe es an.
+    prompt: Hinter einem Wort passt das Satzzeichen nicht. Tippe das Wort an.
     figure: { type: wordCards, words: ["Hurra!", Wir, zelten., Wo, ist, die, Lampe.], picture: tent }
     answer: ["#7"]
     help:

@@ -16,7 +16,7 @@ exercises:
       - Sie möchte die Felswand hinauf.
     solution:
       - Mia zieht sich an der Wand nach oben.
-      - Das Verb dafür heißt **klettern**.
+      - Das Verb dafür heißt **klettern**. Zu Verben sagt man auch Tunwörter oder Tuwörter.
     altRoute:
       format: trueFalse
       prompt: Mia sitzt in einem Boot.
@@ -80,7 +80,7 @@ exercises:
       text: Ich kann schon _.
       gaps: [[lesen, Heft]]
       help: [Was machst du mit einem Buch?]
-      solution: [Du kannst lesen. Lesen ist ein Verb.]
+      solution: [Du kannst lesen. Das Wort „lesen“ ist ein Verb.]
   - id: schlafen-ist-verb
     difficulty: 1
     format: trueFalse
@@ -120,7 +120,7 @@ exercises:
       correct: tanzen
       wrong: [Schuh]
       help: [Du drehst dich dabei im Takt.]
-      solution: [Du kannst tanzen. Tanzen ist ein Verb.]
+      solution: [Du kannst tanzen. Das Wort „tanzen“ ist ein Verb.]
   - id: schere-schneiden
     difficulty: 1
     format: clozeSelect
@@ -160,7 +160,7 @@ exercises:
       correct: kochen
       wrong: [heute]
       help: [Du brauchst dazu einen Topf.]
-      solution: [Du kannst kochen. Kochen ist ein Verb.]
+      solution: [Du kannst kochen. Das Wort „kochen“ ist ein Verb.]
 
   - id: formen-malen
     difficulty: 2
@@ -258,7 +258,7 @@ exercises:
       figure: { type: wordCards, words: [Er, lacht, laut.] }
       answer: [lacht]
       help: [Was tut man nach einem guten Witz?]
-      solution: [„Lacht“ ist ein Verb. „Laut“ ist keines.]
+      solution: [Das Verb ist „lacht“. Das Wort „laut“ ist keines.]
   - id: wir-spielt
     difficulty: 2
     format: trueFalse
@@ -381,7 +381,7 @@ exercises:
   - id: endung-en-falle
     difficulty: 3
     format: sorting
-    prompt: Alle Wörter enden gleich. Welche sind Verben, welche Nomen?
+    prompt: Mache die Probe mit „wir“. Welche Wörter sind Verben, welche Nomen?
     groups:
       - { category: Verben, items: [SUCHEN, WARTEN, LESEN] }
       - { category: Nomen, items: [KUCHEN, GARTEN, BESEN] }
@@ -397,7 +397,7 @@ exercises:
       correct: ((WIR|wir)) SUCHEN
       wrong: [((WIR|wir)) KUCHEN]
       help: [Was tun Kinder beim Verstecken?]
-      solution: [„Wir suchen“ passt. Suchen ist ein Verb.]
+      solution: [„Wir suchen“ passt. Das Wort „suchen“ ist ein Verb.]
   - id: fliegen-zweimal
     difficulty: 3
     format: tapImage
@@ -428,7 +428,7 @@ exercises:
       - Kannst du zu einem der Wörter eine Grundform bilden?
     solution:
       - Was geschieht heute? Es regnet.
-      - "**Regnet** ist ein Verb. Die Grundform heißt „regnen“."
+      - Das Wort **regnet** ist ein Verb. Die Grundform heißt „regnen“.
     altRoute:
       format: clozeSelect
       prompt: Was kann bei dunklen Wolken geschehen?

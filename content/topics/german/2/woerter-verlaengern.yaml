@@ -174,21 +174,21 @@ exercises:
     prompt: Endet das Wort mit d oder mit t? Verlängere und sortiere.
     groups:
       - { category: d am Ende, items: [(Bild) @framed-picture, (Mond) @crescent-moon, (Fahrrad) @bicycle] }
-      - { category: t am Ende, items: [(Hut) @top-hat, (Elefant) @elephant, (Paket) @package] }
+      - { category: t am Ende, items: [(Hut) @top-hat, (Elefant) @elephant, (Nest) @nest-with-eggs] }
     help:
       - Sprich zu jeder Karte „viele …“.
       - Klingt der Laut in der Mehrzahl weich oder hart?
     solution:
       - "Bilder, Monde, Fahrräder: Du schreibst **Bild, Mond, Fahrrad**."
-      - "Hüte, Elefanten, Pakete: Du schreibst **Hut, Elefant, Paket**."
+      - "Hüte, Elefanten, Nester: Du schreibst **Hut, Elefant, Nest**."
     altRoute:
       format: sorting
       prompt: Diese Wörter sind schon verlängert. Hörst du d oder t?
       groups:
         - { category: d, items: [Bilder, Monde] }
-        - { category: t, items: [Hüte, Pakete] }
+        - { category: t, items: [Hüte, Nester] }
       help: [Höre auf den Anfang der letzten Silbe.]
-      solution: [Bilder und Monde haben ein d. Hüte und Pakete haben ein t.]
+      solution: [Bilder und Monde haben ein d. Hüte und Nester haben ein t.]
   - id: zug-geschenk
     difficulty: 2
     format: clozeSelect
@@ -359,7 +359,7 @@ exercises:
     answer: ["#5"]
     help:
       - Verlängere die beiden Nomen und das Adjektiv.
-      - In „Boote“ und „rote“ hörst du t. Was ist mit dem dritten Wort?
+      - In „Boote“ und „rote“ hörst du t. Was ist mit dem anderen Nomen?
     solution:
       - In „Strände“ hörst du ein d.
       - Richtig ist **Strand**.
@@ -395,7 +395,7 @@ exercises:
     prompt: Am Ende klingen beide Wörter gleich. Welches gehört wohin?
     figure: (Fahrrad) @bicycle
     isReadingTask: true
-    text: Mein _ hat einen Platten. Opa gibt mir einen guten _.
+    text: Mein _ ist kaputt. Opa gibt mir einen guten _.
     gaps: [[Rad, Rat], [Rat, Rad]]
     help:
       - Überlege zuerst, was in jedem Satz gemeint ist.

@@ -83,7 +83,7 @@ exercises:
       prompt: Was für ein Tier ist die Krähe?
       figure: (Krähe) @blackbird
       correct: ein Vogel
-      wrong: [eine Wespe]
+      wrong: [ein Insekt]
       help: [Sie krächzt und hat schwarze Federn.]
       solution: [Die Krähe ist ein Vogel.]
   - id: schneemann-zwei
@@ -402,7 +402,7 @@ exercises:
   - id: fugen-s
     difficulty: 3
     format: sequenceRhythm
-    prompt: Manche Nomen brauchen einen Buchstaben als Kleber. Baue das Wort zum Bild.
+    prompt: Welches Fest wird gefeiert? Baue das Wort. Ein Buchstabe verbindet die beiden Nomen.
     figure: (Torte mit Kerzen) @birthday-cake
     isReadingTask: true
     pads: [tag, "n", Geburt, s]
@@ -463,7 +463,7 @@ exercises:
   - id: mehrzahl-hinten
     difficulty: 3
     format: clozeSelect
-    prompt: Bilde die Mehrzahl. Welcher Teil verändert sich?
+    prompt: Bilde die Mehrzahl. Setze beide Teile des Wortes ein.
     figure: { type: scene, backdrop: meadow, rows: [[(Vogel) @bird, +, (Haus) @house]] }
     text: ein Vogelhaus, viele __
     gaps: [[Vogel, Vögel], [häuser, haus]]
