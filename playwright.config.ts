@@ -35,6 +35,10 @@ const appServer = {
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 1_200_000 },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

@@ -15,6 +15,7 @@ import {
 } from './support/family';
 import { enterInviteCode, openFamilySignIn, signInAsFamily } from './support/familyAccount';
 import { finishSet } from './support/player';
+import { readDeviceStorage } from './support/deviceStorage';
 import { expect, test } from './support/test';
 
 test('acceptance 12: deleting the account empties the device and the server', async ({ page }) => {
@@ -36,7 +37,7 @@ test('acceptance 12: deleting the account empties the device and the server', as
 
   await expect(getControl(page, 'Im Elternbereich einrichten')).toBeVisible();
   expect(findStoredIds()).toEqual([]);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(profileId);
+  expect(await readDeviceStorage(page)).not.toContain(profileId);
 });
 
 test('refuses to delete the account offline', async ({ page, context }) => {

@@ -9,6 +9,7 @@ import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
 import type { TokenStorage } from '@/services/tokenStorage';
 
+import { browserKeyValueStorage } from './browserKeyValueStorage';
 import { browserPackStorage } from './browserPackStorage';
 import { browserSharing } from './browserSharing';
 import { expoGoPackStorage } from './expoGoPackStorage';
@@ -49,6 +50,7 @@ export function createDevServices(): Services {
   return {
     ...services,
     bundledContent,
+    keyValueStorage: browserKeyValueStorage,
     packStorage: browserPackStorage,
     sharing: browserSharing,
     tokenStorage: browserTokenStorage,
