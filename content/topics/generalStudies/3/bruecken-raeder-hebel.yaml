@@ -57,7 +57,7 @@ exercises:
       - Zähle dabei die Ecken.
     solution:
       - Die Stäbe bilden **Dreiecke**.
-      - Ein Dreieck lässt sich nicht verschieben. Das macht die Brücke stabil.
+      - Ein Dreieck aus Stäben behält seine Form. Das macht die Brücke stabil.
     altRoute:
       format: numberInput
       prompt: So sieht eine Lücke der Brücke aus. Wie viele Ecken hat sie?
@@ -339,7 +339,7 @@ exercises:
     format: dragOrder
     prompt: Ein Spielzeugauto rollt von derselben Rampe auf drei Böden. Ordne von der kürzesten zur weitesten Fahrt.
     figure: (Auto) @racing-car
-    order: [lockerer Sand, kurzer Teppich, glatter Holzboden]
+    order: [lockerer Sand, dünner Teppich, glatter Holzboden]
     help:
       - Wo sinken die Räder ein?
       - Je härter und glatter der Boden, desto weniger bremst er.
@@ -388,13 +388,13 @@ exercises:
     format: singleChoice
     prompt: Mama ist schwerer als Tilda. Beide sitzen ganz außen auf der Wippe. Wie kommen sie ins Gleichgewicht?
     figure: (Wippe) @seesaw
-    correct: Mama rückt zur Mitte.
-    wrong: [Tilda rückt zur Mitte., Sie tauschen die Seiten.]
+    correct: Mama rückt näher zur Mitte.
+    wrong: [Tilda rückt näher zur Mitte., Sie tauschen die Seiten.]
     help:
       - Weit außen wirkt ein Gewicht stärker.
       - Wessen Gewicht soll hier schwächer wirken?
     solution:
-      - Wenn **Mama zur Mitte rückt**, wird ihr Hebelarm kürzer.
+      - Wenn **Mama näher zur Mitte rückt**, wird ihr Hebelarm kürzer.
       - Viel Gewicht am kurzen Arm gleicht wenig Gewicht am langen Arm aus.
     altRoute:
       format: trueFalse
@@ -431,10 +431,16 @@ exercises:
     difficulty: 3
     format: trueFalse
     prompt: Drei Zahnräder greifen in einer Reihe ineinander. Das erste und das dritte drehen sich in dieselbe Richtung.
+    figure:
+      type: drawing
+      label: Drei Zahnräder in einer Reihe
+      width: 300
+      height: 116
+      svg: '<polygon points="95,51 109,54 109,62 95,65 92,75 102,84 96,91 84,85 76,92 78,105 69,108 63,96 53,96 47,108 38,105 40,92 32,85 20,91 14,84 24,75 21,65 7,62 7,54 21,51 24,41 14,32 20,25 32,31 40,24 38,11 47,8 53,20 63,20 69,8 78,11 76,24 84,31 96,25 102,32 92,41" fill="#2F78B7"/><polygon points="188,63 200,69 197,78 184,76 177,84 183,96 176,102 167,92 157,95 154,109 146,109 143,95 133,92 124,102 117,96 123,84 116,76 103,78 100,69 112,63 112,53 100,47 103,38 116,40 123,32 117,20 124,14 133,24 143,21 146,7 154,7 157,21 167,24 176,14 183,20 177,32 184,40 197,38 200,47 188,53" fill="#B5482F"/><polygon points="279,51 293,54 293,62 279,65 276,75 286,84 280,91 268,85 260,92 262,105 253,108 247,96 237,96 231,108 222,105 224,92 216,85 204,91 198,84 208,75 205,65 191,62 191,54 205,51 208,41 198,32 204,25 216,31 224,24 222,11 231,8 237,20 247,20 253,8 262,11 260,24 268,31 280,25 286,32 276,41" fill="#3F7F35"/><g font-size="24" fill="#FFFFFF" text-anchor="middle"><text x="58" y="66">1</text><text x="150" y="66">2</text><text x="242" y="66">3</text></g>'
     answer: true
     help:
       - Von Nachbar zu Nachbar wechselt die Richtung.
-      - Male drei Kreise in die Luft. Beginne rechtsherum.
+      - Kreise mit dem Finger um jedes Rad. Beginne beim ersten rechtsherum.
     solution:
       - Der Satz stimmt. Die Räder drehen sich rechtsherum, linksherum, rechtsherum.
       - Nach zwei Wechseln ist die Richtung **wieder dieselbe**.
@@ -449,7 +455,7 @@ exercises:
   - id: uebersetzung
     difficulty: 3
     format: numberInput
-    prompt: Das große Rad hat 16 Zähne, das kleine 8. Das große dreht sich einmal. Wie oft dreht sich das kleine?
+    prompt: Das große Rad hat 16 Zähne, das kleine 8. Das große dreht sich einmal. Wie viele Umdrehungen macht dabei das kleine?
     figure: { type: diagram, picture: gear-pair }
     answer: 2
     help:

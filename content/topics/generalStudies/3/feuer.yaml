@@ -107,7 +107,7 @@ exercises:
   - id: kerzenwachs
     difficulty: 1
     format: tapImage
-    prompt: Jedes Feuer braucht einen Brennstoff. Tippe auf den Brennstoff der Kerze, das Wachs.
+    prompt: Jedes Feuer braucht einen Brennstoff. Wo steckt er bei der Kerze? Tippe darauf.
     figure:
       type: drawing
       label: Eine brennende Kerze in einem Halter
@@ -137,7 +137,7 @@ exercises:
     difficulty: 1
     format: multipleChoice
     prompt: Was schützt Feuerwehrleute im Einsatz?
-    correct: [Helm @rescue-workers-helmet, Handschuhe @gloves, feste Stiefel @hiking-boot]
+    correct: [Helm @rescue-workers-helmet, dicke Handschuhe @gloves, feste Stiefel @hiking-boot]
     wrong: [Schirmmütze @billed-cap, kurze Hose @shorts]
     help:
       - Bei einem Brand gibt es Hitze, Scherben und fallende Teile.
@@ -155,22 +155,22 @@ exercises:
   - id: nutzen-des-feuers
     difficulty: 1
     format: trueFalse
-    prompt: Ein Lagerfeuer gibt Licht und Wärme ab.
-    figure: { type: scene, backdrop: night, rows: [[(Zelt) @tent, (Feuer) @fire]] }
+    prompt: Menschen konnten schon Feuer machen, bevor es Streichhölzer und Feuerzeuge gab.
+    figure: (Feuer) @fire
     answer: true
     help:
-      - Stell dir vor, du sitzt am Abend davor.
-      - Was merken deine Augen, und was merkt deine Haut?
+      - Streichhölzer gibt es erst seit etwa 200 Jahren.
+      - Womit haben sich die Menschen davor gewärmt, und wie haben sie gekocht?
     solution:
-      - Der Satz stimmt. Beim Verbrennen entstehen **Licht und Wärme**.
-      - Darum nutzen Menschen das Feuer seit der Steinzeit.
+      - Der Satz stimmt. Schon in der Steinzeit schlugen Menschen **Funken** aus besonderen Steinen.
+      - Das Feuer gab ihnen Wärme und Licht. Sie konnten damit auch Fleisch braten.
     altRoute:
       format: singleChoice
-      prompt: Warum wird Stockbrot über dem Feuer gar?
-      correct: durch die Wärme
-      wrong: [durch das Knistern]
-      help: [Denk an einen Backofen.]
-      solution: [Das Feuer gibt **Wärme** ab.]
+      prompt: Ein heißer Funke fällt in trockenes Gras. Was kann passieren?
+      correct: Das Gras fängt Feuer.
+      wrong: [Das Gras wird feucht.]
+      help: [So beginnen manche Waldbrände.]
+      solution: [Schon ein **Funke** kann ein Feuer entzünden. Ein Streichholz ist dafür nicht nötig.]
   - id: feuerdreieck
     difficulty: 2
     format: multipleChoice
@@ -220,12 +220,12 @@ exercises:
     difficulty: 2
     format: dragOrder
     prompt: Feueralarm in der Schule! Ordne, was nacheinander geschieht.
-    order: [Der Alarm ertönt., Wir verlassen den Raum., Wir folgen dem Fluchtweg., Wir werden draußen gezählt.]
+    order: [Der Alarm ertönt., Wir stellen uns an der Tür auf., Wir folgen dem Fluchtweg., Wir werden draußen gezählt.]
     help:
       - Woran merkt ihr überhaupt, dass etwas los ist?
       - Erst in Sicherheit wird geprüft, ob alle angekommen sind.
     solution:
-      - Beim **Alarm** lasst ihr alles liegen und **verlasst den Raum**.
+      - Beim **Alarm** lasst ihr alles liegen und **stellt euch ruhig an der Tür auf**.
       - Der **Fluchtweg** führt zur Sammelstelle. Dort werdet ihr **gezählt**.
     altRoute:
       format: singleChoice
@@ -260,7 +260,7 @@ exercises:
   - id: rauchmelder
     difficulty: 2
     format: trueFalse
-    prompt: Im Schlaf weckt dich der Geruch von Rauch sicher auf.
+    prompt: Wenn es nachts brennt, weckt dich der Geruch des Rauchs immer rechtzeitig.
     figure: (Mensch im Bett) @person-in-bed
     answer: false
     help:
@@ -338,7 +338,7 @@ exercises:
   - id: drei-glaeser
     difficulty: 3
     format: tapImage
-    prompt: Drei gleiche Teelichter werden zugleich abgedeckt. Tippe auf das, das am längsten brennt.
+    prompt: Drei gleiche Teelichter werden zugleich abgedeckt. Welches brennt am längsten? Tippe darauf.
     figure:
       type: drawing
       label: Drei Teelichter unter verschieden großen Gläsern
@@ -390,14 +390,15 @@ exercises:
     format: singleChoice
     prompt: In der Pfanne brennt Öl. Du hältst Abstand. Papa schaltet den Herd aus. Was soll er noch tun?
     figure: { type: scene, backdrop: plain, rows: [[(Pfanne) @cooking, (Feuer) @fire]] }
-    correct: einen Deckel auflegen
-    wrong: [Wasser hineingießen, kräftig hineinpusten]
+    correct: einen Metalldeckel auflegen
+    wrong: [kaltes Wasser hineingießen, kräftig in die Flammen pusten]
     help:
       - Brennendes Öl darf auf keinen Fall herumspritzen.
       - Wie nimmt man den Flammen die Luft?
     solution:
-      - Der **Deckel** erstickt die Flammen.
-      - Brennendes Fett löscht man nie mit Wasser. Es verdampft schlagartig und schleudert das Feuer hoch.
+      - Der **Metalldeckel** erstickt die Flammen.
+      - Brennendes Fett löscht man nie mit Wasser. Das Wasser verdampft sofort und schleudert das Feuer hoch.
+      - Geht das nicht ohne Gefahr, verlasst ihr die Küche, schließt die Tür und ruft die ((112|eins eins zwei)).
     altRoute:
       format: singleChoice
       prompt: Was passiert, wenn ein Wassertropfen in heißes Öl fällt?
@@ -441,7 +442,7 @@ exercises:
       correct: mit feinen Spänen
       wrong: [mit dicken Stämmen]
       help: [Ein Streichholz gibt nur wenig Hitze.]
-      solution: [Sie beginnen **mit feinen Spänen**. Die brennen schnell an.]
+      solution: [Sie beginnen **mit feinen Spänen**. Die fangen schnell Feuer.]
   - id: was-brennt-an-der-kerze
     difficulty: 3
     format: dragOrder
@@ -464,21 +465,21 @@ exercises:
     difficulty: 3
     format: multipleChoice
     prompt: Im Keller brennt es. Das Treppenhaus ist voller Rauch, eure Wohnung im dritten Stock nicht. Was tut ihr?
-    correct: [Wohnungstür zulassen, die Feuerwehr anrufen, uns am Fenster zeigen]
-    wrong: [durch den Rauch rennen, den Aufzug nehmen]
+    correct: [die Tür geschlossen halten, die Feuerwehr anrufen, uns am Fenster zeigen]
+    wrong: [schnell durch den Rauch rennen, mit dem Aufzug fahren]
     help:
       - Schon wenige Atemzüge Rauch können bewusstlos machen.
       - Wie bleibt eure Luft sauber, und wie finden euch die Retter?
     solution:
-      - Ihr **lasst die Tür zu**. Durch Rauch geht ihr nicht, und der Aufzug ist bei Feuer eine Falle.
+      - Ihr **haltet die Wohnungstür geschlossen**. Durch Rauch geht ihr nicht, und der Aufzug ist bei Feuer eine Falle.
       - Ihr **ruft die Feuerwehr an** und **zeigt euch am Fenster**. Sie holt euch heraus.
     altRoute:
       format: singleChoice
       prompt: Was hält Rauch aus dem Treppenhaus von euch fern?
       figure: (Tür) @door
       correct: die geschlossene Tür
-      wrong: [ein Tuch vor dem Mund]
-      help: [Giftige Gase gehen durch Stoff hindurch.]
+      wrong: [die angelehnte Tür]
+      help: [Rauch zieht durch jeden Spalt.]
       solution: [Die **geschlossene Tür** hält den Rauch auf.]
   - id: glut-und-wind
     difficulty: 3

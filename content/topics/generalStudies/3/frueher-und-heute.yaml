@@ -35,8 +35,8 @@ exercises:
       - { category: gab es schon, items: [Buch @open-book, Dampflok @locomotive, Kerze @candle] }
       - { category: gab es nicht, items: [Smartphone @mobile-phone, Spielkonsole @video-game] }
     help:
-      - Das Jahr 1900 ist viel länger als 100 Jahre her.
-      - Computer waren damals noch nicht in Gebrauch. Worin steckt einer?
+      - Das Jahr 1900 ist mehr als 120 Jahre her.
+      - Computer gab es damals noch nicht. Worin steckt einer?
     solution:
       - Bücher, Dampfloks und Kerzen **gab es schon**.
       - Smartphones und Spielkonsolen wurden **viel später** erfunden.
@@ -50,21 +50,21 @@ exercises:
   - id: generationen
     difficulty: 1
     format: dragOrder
-    prompt: Das sind Ida, ihre Mutter und deren Mutter. Wer wurde zuerst geboren? Ordne von früher bis heute.
-    order: [Oma @old-woman-medium, Mutter @woman-medium, Ida @girl-medium]
+    prompt: In Idas Familie leben vier Generationen. Ordne. Beginne mit der Person, die zuerst geboren wurde.
+    order: [Urgroßmutter @old-woman-medium, Großvater @old-man-medium, Mutter @woman-medium, Ida @girl-medium]
     help:
-      - Wer hat schon die meisten Geburtstage gefeiert?
       - Eltern kommen immer vor ihren Kindern auf die Welt.
+      - Die Vorsilbe „Ur“ kennst du aus „uralt“.
     solution:
-      - Zuerst wurde **Oma** geboren, dann die **Mutter**, dann **Ida**.
-      - Das sind drei Generationen.
+      - Die **Urgroßmutter** ist hier die Mutter von Idas **Großvater**. Sie wurde zuerst geboren.
+      - Seine Tochter ist Idas **Mutter**. **Ida** gehört zur jüngsten Generation.
     altRoute:
       format: singleChoice
-      prompt: Wer ist älter?
-      correct: Oma @old-woman-medium
-      wrong: [Ida @girl-medium]
-      help: [Achte auf die Haare.]
-      solution: [Die **Oma** ist älter. Sie wurde früher geboren.]
+      prompt: Wie nennt Ida die Mutter ihres Großvaters?
+      correct: Urgroßmutter
+      wrong: [Tante]
+      help: [Eine Tante ist die Schwester von Mama oder Papa.]
+      solution: [Sie ist Idas **Urgroßmutter** und älter als der Großvater.]
   - id: schiefertafel
     difficulty: 1
     format: singleChoice
@@ -253,6 +253,7 @@ exercises:
     prompt: Lies den Text. Was war in Annas Schule anders als in deiner?
     figure:
       type: text
+      isSpoken: true
       title: Eine Dorfschule um ((1900|neunzehnhundert))
       text: Anna sitzt mit 60 Kindern in einem Raum. Sie lernt lesen und rechnen. Wer schwatzt, bekommt Schläge mit dem Stock.
     correct: [60 Kinder in einer Klasse, Schläge waren erlaubt]
@@ -372,14 +373,14 @@ exercises:
     format: sorting
     prompt: Du findest ein Klassenfoto in Schwarz-Weiß. Was kannst du darauf erkennen? Sortiere.
     groups:
-      - { category: zu erkennen, items: [die Frisuren, die Zahl der Kinder] }
-      - { category: bleibt offen, items: [die Farben der Kleider, die Gedanken der Kinder, ihre Lieblingsspiele] }
+      - { category: zu sehen, items: [die Frisuren, die Zahl der Kinder] }
+      - { category: nicht zu sehen, items: [die Farben der Kleider, die Gedanken der Kinder, die Lieblingsspiele] }
     help:
       - Worauf könntest du mit dem Finger zeigen?
       - Denk daran, dass dieses Foto nur Hell und Dunkel kennt.
     solution:
-      - Frisuren und die Zahl der Kinder sind **zu erkennen**.
-      - Farben, Gedanken und Lieblingsspiele **bleiben offen**. Dafür brauchst du andere Quellen.
+      - Frisuren und die Zahl der Kinder sind **zu sehen**.
+      - Farben, Gedanken und Lieblingsspiele sind **nicht zu sehen**. Dafür brauchst du andere Quellen.
     altRoute:
       format: trueFalse
       prompt: Auf einem Foto von dir sieht man, woran du gerade denkst.
@@ -395,13 +396,13 @@ exercises:
       backdrop: shelf
       rows:
         - [(Schiefertafel) @slate-board, (Laptop) @laptop, (Kerze) @candle]
-        - [(CD) @optical-disk, (Waschbrett) @washboard, (Schreibmaschine) @typewriter]
-    answer: [Laptop, CD]
+        - [(Smartphone) @mobile-phone, (Waschbrett) @washboard, (Schreibmaschine) @typewriter]
+    answer: [Laptop, Smartphone]
     help:
-      - Prüfe bei jedem Ding, ob es ohne Elektronik nützlich ist.
-      - Musik kam damals von großen schwarzen Platten.
+      - Prüfe bei jedem Ding, ob es ohne Strom funktioniert.
+      - Einen Bildschirm hatte damals noch niemand zu Hause.
     solution:
-      - Den **Laptop** und die **CD** gab es erst rund 70 Jahre später.
+      - Der **Laptop** und das **Smartphone** wurden erst viele Jahrzehnte später erfunden.
       - Tafel, Kerze, Waschbrett und Schreibmaschine kannte man ((1910|neunzehnhundertzehn)).
     altRoute:
       format: singleChoice

@@ -66,7 +66,7 @@ exercises:
     difficulty: 1
     format: singleChoice
     prompt: Was will die Firma mit diesem Plakat vor allem erreichen?
-    figure: { type: text, text: Der beste Keks der Welt! Hol ihn dir!, picture: cookie }
+    figure: { type: text, text: Der beste Keks der Welt! Hol ihn dir!, picture: cookie, isSpoken: true }
     correct: Ich soll Kekse kaufen.
     wrong: [Ich soll backen lernen., Ich soll gesund essen.]
     help:
@@ -218,17 +218,17 @@ exercises:
       - Nach **6 Wochen** reicht es. Sparen heißt, jetzt zu verzichten und später mehr zu haben.
     altRoute:
       format: numberInput
-      prompt: So viel hat Nala nach drei Wochen. Wie viel Euro sind das?
+      prompt: Nala spart jede Woche 2 €. Jetzt hat sie 6 €. Wie viele Wochen hat das gedauert?
       figure: { type: money, cents: [200, 200, 200] }
-      equation: _ €
-      answer: 6
-      help: [Jede Münze ist 2 € wert.]
-      solution: [Es sind **6 €**. Das ist schon die Hälfte.]
+      equation: _ Wochen
+      answer: 3
+      help: [Jede Münze steht für eine Woche.]
+      solution: [Es hat **3 Wochen** gedauert. Nala hat jetzt die Hälfte des Preises.]
   - id: spot-hoeren
     difficulty: 2
     format: listenAndChoose
     prompt: Hör die Werbung. Mit welchem Trick arbeitet sie?
-    listen: Der neue Blitz Roller ist da! Nur noch heute! Es sind fast keine mehr übrig. Lauf sofort los, sonst ist es zu spät!
+    listen: Der neue Roller ist da! Nur noch heute! Es sind fast keine mehr übrig. Lauf sofort los, sonst ist es zu spät!
     correct: Sie macht Zeitdruck.
     wrong: [Sie verspricht ein Geschenk., Sie lässt einen Star sprechen.]
     help:
@@ -294,7 +294,7 @@ exercises:
     prompt: Du möchtest ein Buch lesen und wenig Geld ausgeben. Was hilft dabei?
     figure: (Buch) @open-book
     correct: [in der Bücherei leihen, gebraucht kaufen, mit Freunden tauschen]
-    wrong: [neu mit Karte bezahlen, Geld dafür leihen]
+    wrong: [mit der Bankkarte zahlen, Geld dafür leihen]
     help:
       - Muss das Buch neu sein und dir gehören?
       - Die Art zu bezahlen ändert nichts am Preis.
@@ -311,7 +311,7 @@ exercises:
     difficulty: 2
     format: trueFalse
     prompt: Auch in einem kostenlosen Handyspiel können Extras echtes Geld kosten.
-    figure: { type: text, text: "100 Edelsteine für 4,99 €", picture: gem-stone }
+    figure: { type: text, text: "100 Edelsteine für 4,99 €", picture: gem-stone, isSpoken: true }
     answer: true
     help:
       - Sieh dir das Angebot aus dem Spiel an.
@@ -335,13 +335,13 @@ exercises:
       - [Alle haben es schon!, dazugehören wollen]
       - [Nur bis morgen!, Zeitdruck]
       - [Mit Gratis-Figur!, Geschenk als Köder]
-      - [Das trägt der Torwart!, berühmtes Vorbild]
+      - [Der Fußballstar trägt es!, berühmtes Vorbild]
     help:
       - Spüre nach, welches Gefühl jeder Spruch auslöst.
       - Wo sollst du dich beeilen, wo jemanden nachahmen?
     solution:
       - „Alle“ weckt den Wunsch **dazuzugehören**. „Nur bis morgen“ macht **Zeitdruck**.
-      - Die Figur ist ein **Köder**, der Torwart ein **Vorbild**. Über die Ware sagt das nichts.
+      - Die Figur ist ein **Köder**, der Star ein **Vorbild**. Über die Ware sagt das nichts.
     altRoute:
       format: singleChoice
       prompt: Was bedeutet „gratis“?
@@ -450,13 +450,13 @@ exercises:
       - Zutaten und Servietten haben zusammen 20 € gekostet.
       - Von 50 € bleiben **30 €** Gewinn. Nicht alles in der Kasse ist also verdient.
     altRoute:
-      format: multipleChoice
-      prompt: Wofür musste die Klasse Geld ausgeben?
+      format: numberInput
+      prompt: Die Zutaten haben 15 € gekostet, die Servietten 5 €. Wie hoch sind die Kosten zusammen?
       figure: (Waffel) @waffle
-      correct: [Zutaten, Servietten]
-      wrong: [Kundschaft]
-      help: [Was wurde vorher eingekauft?]
-      solution: [Die Kosten sind **Zutaten und Servietten**.]
+      equation: _ €
+      answer: 20
+      help: [Beides musste die Klasse vor dem Verkauf bezahlen.]
+      solution: [Die Kosten betragen **20 €**. Sie gehen von den Einnahmen ab.]
   - id: wem-trauen
     difficulty: 3
     format: singleChoice

@@ -129,23 +129,25 @@ exercises:
       solution: [Sie **wohnen** dort. Das tun auch Kinder.]
   - id: schulhaus
     difficulty: 1
-    format: tapImage
-    prompt: Die Gemeinde kauft neue Tafeln und Tische für den Unterricht. Tippe auf das Gebäude, in das sie kommen.
-    figure: { type: diagram, picture: town-map }
-    answer: [Schule]
+    format: singleChoice
+    prompt: Diese Schule ist ein öffentliches Gebäude der Stadt. Woher kommt das Geld für ein neues Dach?
+    figure: (Schule) @school
+    correct: aus der Stadtkasse
+    wrong: [aus den Klassenkassen, vom Lohn der Lehrkräfte]
     help:
-      - Wo lernen Kinder lesen und schreiben?
-      - Suche ein Haus mit Buchstaben.
+      - Wer ein Haus besitzt, muss es auch reparieren lassen.
+      - Lies im ersten Satz nach, wem das Schulhaus gehört.
     solution:
-      - Tafeln und Tische kommen in die **Schule**.
-      - Sich um Schulhäuser zu kümmern, ist eine wichtige Aufgabe von Gemeinden.
+      - Das Schulhaus gehört der Stadt. Darum bezahlt sie das Dach **aus der Stadtkasse**.
+      - In diese Kasse fließen Steuern von Einwohnern und Firmen.
     altRoute:
       format: singleChoice
-      prompt: Wo hast du Unterricht?
-      correct: Schule @school
-      wrong: [Bahnhof @station]
-      help: [Dort triffst du deine Klasse.]
-      solution: [Unterricht hast du in der **Schule**.]
+      prompt: Dieses Haus gehört Frau Berg. Wer bezahlt, wenn es ein neues Dach braucht?
+      figure: (Haus) @house
+      correct: Frau Berg
+      wrong: [ihre Gäste]
+      help: [Gäste sind nur zu Besuch.]
+      solution: [Die Besitzerin **Frau Berg** bezahlt. Auch eine Stadt kann Häuser besitzen.]
   - id: dorf-bis-grossstadt
     difficulty: 1
     format: dragOrder
@@ -209,7 +211,7 @@ exercises:
   - id: gemeinderat
     difficulty: 2
     format: clozeSelect
-    prompt: Der Gemeinderat heißt auch Stadtrat oder Gemeindevertretung. Ergänze.
+    prompt: Der Gemeinderat heißt in manchen Orten Stadtrat oder Gemeindevertretung. Ergänze.
     text: Seine Mitglieder werden von den _ des Ortes _.
     gaps: [[Bürgern, Firmen, Vereinen], [gewählt, ausgelost, eingestellt]]
     help:
@@ -255,7 +257,7 @@ exercises:
     wrong: [Spenden, Zinsen, Löhne]
     help:
       - Dieses Geld gibt man nicht freiwillig. Ein Gesetz schreibt es vor.
-      - Auf Kassenzetteln steht das Wort hinter „Mehrwert“.
+      - Der Name klingt wie ein anderes Wort für „lenken“.
     solution:
       - Dieses Geld heißt **Steuern**.
       - Viele zahlen etwas ein. So lässt sich bezahlen, was alle brauchen.
@@ -389,13 +391,13 @@ exercises:
     format: sorting
     prompt: Das Geld ist knapp. Wofür muss die Gemeinde trotzdem sorgen, und was ist freiwillig?
     groups:
-      - { category: Pflicht, items: [Feuerwehr, Abwasser reinigen, Grundschule] }
+      - { category: Pflicht, items: [Feuerwehr, Abwasser reinigen, Trinkwasser] }
       - { category: freiwillig, items: [Stadtfest, Springbrunnen, Blumenbeete] }
     help:
       - Stell dir vor, es fällt ein Jahr lang weg.
-      - Wäre das nur schade, oder ginge es um Sicherheit, Gesundheit und Lernen?
+      - Wäre das nur schade, oder ginge es um Sicherheit und Gesundheit?
     solution:
-      - Feuerwehr, Abwasser und Schule sind **Pflicht**. Ohne sie geht es nicht.
+      - Feuerwehr, Abwasser und Trinkwasser sind **Pflicht**. Ohne sie geht es nicht.
       - Fest, Brunnen und Beete machen den Ort schöner. Sie sind **freiwillig**.
     altRoute:
       format: singleChoice
@@ -428,13 +430,13 @@ exercises:
     format: singleChoice
     prompt: Eure Klasse bittet um einen Zebrastreifen. Welcher Grund zeigt am besten, dass er nötig ist?
     figure: (Zebrastreifen) @zebra-crossing
-    correct: Täglich queren hier 120 Kinder.
+    correct: Hier müssen 120 Kinder hinüber.
     wrong: [Wir finden die Streifen schön., Der Nachbarort hat auch einen.]
     help:
       - Wozu ist ein Zebrastreifen da?
       - Ein starker Grund hat mit genau dieser Stelle zu tun und lässt sich prüfen.
     solution:
-      - Dass hier **täglich 120 Kinder** über die Straße gehen, kann man nachzählen.
+      - Dass hier **120 Kinder** über die Straße müssen, kann man nachzählen.
       - Es zeigt, dass der Zebrastreifen viele schützen würde.
     altRoute:
       format: singleChoice

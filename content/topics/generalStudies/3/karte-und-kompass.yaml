@@ -172,7 +172,7 @@ exercises:
     answer: [See]
     help:
       - Lege den Finger auf Schaukel und Rutsche.
-      - Auf der Windrose ergeben die linke und die rechte Seite das Wort „((WO|wo))“.
+      - Sprich „Nie ohne Seife waschen“ und zeige dabei im Uhrzeigersinn auf die vier Seiten. Beginne oben.
     solution:
       - Wenn Norden oben ist, liegt Westen links.
       - Links vom Spielplatz liegt der **See**.
@@ -268,7 +268,7 @@ exercises:
   - id: passende-karte
     difficulty: 2
     format: matchPairs
-    prompt: Was suchst du womit? Verbinde.
+    prompt: Auf welcher Karte findest du das am besten? Verbinde.
     pairs:
       - [eine Straße in Köln, Stadtplan]
       - [einen Pfad zum Gipfel, Wanderkarte]
@@ -331,7 +331,7 @@ exercises:
   - id: suedwestlich
     difficulty: 3
     format: tapImage
-    prompt: Linh sagt „Von mir aus liegt der Marktplatz genau im Südwesten.“ Wo steht Linh? Tippe dorthin.
+    prompt: "Linh sagt: „Von mir aus liegt der Marktplatz genau im Südwesten.“ Wo steht Linh? Tippe dorthin."
     figure: { type: diagram, picture: town-map }
     answer: [Krankenhaus]
     help:
@@ -370,7 +370,7 @@ exercises:
   - id: massstab
     difficulty: 3
     format: numberInput
-    prompt: Auf dem Plan steht „1 cm entspricht 100 m“. Dein Weg ist dort so lang wie dieser Stift. Wie lang ist er in Wirklichkeit?
+    prompt: 1 cm auf dem Plan sind 100 m in Wirklichkeit. Dein Weg ist auf dem Plan so lang wie dieser Stift. Wie weit musst du gehen?
     figure: { type: ruler, lengthCm: 8, fromMm: 0, toMm: 60 }
     equation: _ m
     answer: 600
@@ -390,7 +390,7 @@ exercises:
   - id: rueckweg
     difficulty: 3
     format: sequenceRhythm
-    prompt: Kofi geht vom See zur Kirche, ein Feld nach Norden und zwei nach Osten. Tippe denselben Weg zurück, Feld für Feld.
+    prompt: "Kofi geht vom See zur Kirche: ein Feld nach Norden, dann zwei nach Osten. Tippe denselben Weg zurück, Feld für Feld."
     figure: { type: diagram, picture: town-map }
     pads: [Norden, Osten, Süden, Westen]
     answer: [Westen, Westen, Süden]

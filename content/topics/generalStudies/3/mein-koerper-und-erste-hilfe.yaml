@@ -18,7 +18,7 @@ exercises:
       - Der **Schädel** umgibt es wie eine harte Schale.
     altRoute:
       format: tapImage
-      prompt: Wo liegt das Gehirn? Tippe auf das Kind.
+      prompt: Wo liegt das Gehirn? Tippe auf die Stelle.
       figure: { type: diagram, picture: body }
       answer: [Kopf]
       help: [Es liegt hinter der Stirn.]
@@ -97,12 +97,13 @@ exercises:
       - Das **Becken** trägt die Organe im Bauch wie eine Schüssel.
       - Es verbindet die Wirbelsäule mit den Beinen.
     altRoute:
-      format: trueFalse
-      prompt: Brust und Schultern liegen unterhalb vom Bauch.
-      figure: { type: diagram, picture: body }
-      answer: false
-      help: [Zeige beides an dir selbst.]
-      solution: [Sie liegen **über** dem Bauch. Der Knochen darunter heißt also anders.]
+      format: singleChoice
+      prompt: Wo an deinem Körper kannst du die markierten Knochen fühlen?
+      figure: { type: diagram, picture: skeleton, markedRegions: [Becken] }
+      correct: an der Hüfte
+      wrong: [an der Schulter, an der Brust]
+      help: [Gleich darunter beginnen die Beine.]
+      solution: [Du fühlst sie **an der Hüfte**. Brustkorb und Schulterblatt liegen weiter oben.]
   - id: beule
     difficulty: 1
     format: singleChoice
@@ -176,7 +177,7 @@ exercises:
       - Er schützt Herz und Lunge und bewegt sich beim Atmen mit.
     altRoute:
       format: tapImage
-      prompt: Wo schlägt das Herz? Tippe auf das Kind.
+      prompt: Wo schlägt das Herz? Tippe auf die Stelle.
       figure: { type: diagram, picture: body }
       answer: [Brust]
       help: [Dort hört die Ärztin dich ab.]
@@ -266,14 +267,15 @@ exercises:
     difficulty: 2
     format: singleChoice
     prompt: Ben hat sich einen Finger leicht am Topf verbrannt. Was lindert den Schmerz und schont die Haut?
-    correct: Leitungswasser
+    correct: kühles Leitungswasser
     wrong: [Eis aus dem Gefrierfach, Butter oder Mehl]
     help:
       - Die Haut soll sanft abkühlen und sauber bleiben.
       - Starke Kälte schadet verletzter Haut.
     solution:
-      - Ben hält den Finger wenige Minuten unter **Leitungswasser**. Es soll nicht eiskalt sein.
+      - Ben hält den Finger wenige Minuten unter **kühles Leitungswasser**. Es soll nicht eiskalt sein.
       - Eis, Butter und Mehl schaden der Wunde. Er zeigt den Finger einem Erwachsenen.
+      - So kühlt man nur kleine Stellen. Bei einer großen Verbrennung rufst du sofort die ((112|eins eins zwei)).
     altRoute:
       format: trueFalse
       prompt: Eis direkt auf der Haut kann ihr schaden.
@@ -322,7 +324,7 @@ exercises:
   - id: puls-diagramm
     difficulty: 3
     format: tapImage
-    prompt: Yara hat dreimal ihren Puls gezählt, nach dem Liegen, Gehen und Rennen. Tippe auf die Messung nach dem Rennen.
+    prompt: "Yara hat dreimal ihren Puls gezählt: nach dem Liegen, Gehen und Rennen. Tippe auf die Messung nach dem Rennen."
     figure:
       type: barChart
       title: Herzschläge pro Minute
@@ -408,7 +410,7 @@ exercises:
   - id: notfall-oder-nicht
     difficulty: 3
     format: sorting
-    prompt: Wann muss sofort der Rettungsdienst kommen? Sortiere.
+    prompt: Jemandem geht es nicht gut. Wann muss sofort der Rettungsdienst kommen? Sortiere.
     groups:
       - { category: Notruf, items: [bekommt kaum Luft, ist nicht zu wecken, blutet sehr stark] }
       - { category: kein Notruf, items: [hat einen Kratzer, hat Schluckauf, hat Muskelkater] }
@@ -429,7 +431,7 @@ exercises:
   - id: seitenlage
     difficulty: 3
     format: singleChoice
-    prompt: Ein Mann ist bewusstlos und atmet normal. Helfer wählen den Notruf und drehen ihn in die Seitenlage. Wozu?
+    prompt: Ein Mann ist bewusstlos und atmet normal. Helfer wählen den Notruf und drehen ihn in die stabile Seitenlage. Wozu?
     correct: Die Atemwege bleiben frei.
     wrong: [Er wacht davon schneller auf., Er friert auf der Seite nicht.]
     help:
@@ -442,8 +444,8 @@ exercises:
       format: singleChoice
       prompt: Wann läuft Wasser aus einer offenen Flasche heraus?
       figure: (Flasche) @glass-bottle
-      correct: Die Öffnung zeigt zur Seite.
-      wrong: [Die Öffnung zeigt nach oben.]
+      correct: wenn sie auf der Seite liegt
+      wrong: [wenn sie aufrecht steht]
       help: [Stell dir eine umgekippte Flasche vor.]
       solution: [Es läuft **zur Seite** heraus. So bleibt auch der Mund frei zum Atmen.]
   - id: wirbelsaeule

@@ -393,7 +393,7 @@ exercises:
   - id: korn-innen
     difficulty: 3
     format: tapImage
-    prompt: So sieht ein Korn von innen aus. Für helles Mehl wird nur ein Teil verwendet. Tippe darauf.
+    prompt: Welche zwei Teile des Korns stecken im Vollkornmehl, fehlen aber im hellen Mehl? Tippe auf beide.
     figure:
       type: drawing
       label: Ein aufgeschnittenes Korn mit brauner Schale, weißem Mehlkörper und gelbem Keimling
@@ -404,26 +404,26 @@ exercises:
         - { label: Schale, box: [100, 4, 100, 56] }
         - { label: Keimling, box: [24, 92, 84, 56] }
         - { label: Mehlkörper, box: [118, 76, 136, 78] }
-    answer: [Mehlkörper]
+    answer: [Schale, Keimling]
     help:
       - Vergleiche die Farben im Korn mit hellem Mehl.
-      - Die dunkleren Teile werden in der Mühle abgesiebt.
+      - Für helles Mehl wird alles abgesiebt, was dunkler ist.
     solution:
-      - Helles Mehl kommt aus dem weißen **Mehlkörper**.
-      - Im Vollkornmehl sind auch Schale und Keimling. Darum ist es dunkler.
+      - Helles Mehl kommt aus dem weißen Mehlkörper.
+      - Im Vollkornmehl sind auch **Schale und Keimling**. Sie liefern viele Ballaststoffe und Vitamine.
     altRoute:
       format: singleChoice
-      prompt: Welche Farbe hat helles Mehl?
+      prompt: Die Schale eines Korns ist braun. Wie wird das Mehl, wenn sie darin bleibt?
       figure: (Mehl) @flour-sack
-      correct: weiß
-      wrong: [braun]
-      help: [Schau oben in den Sack.]
-      solution: [Es ist **weiß**. Die braune Schale ist also nicht darin.]
+      correct: dunkler
+      wrong: [heller]
+      help: [Was macht ein Löffel Kakao mit weißer Milch?]
+      solution: [Das Mehl wird **dunkler**. Im hellen Mehl fehlt die Schale also.]
   - id: vollkorn-vergleich
     difficulty: 3
     format: trueFalse
-    prompt: Dieses dunkle Brot ist ein Vollkornbrot.
-    figure: { type: text, title: Zutaten, text: "helles Weizenmehl, Wasser, dunkler Sirup, Sonnenblumenkerne, Hefe, Salz" }
+    prompt: Ein dunkles Brot aus diesen Zutaten ist ein Vollkornbrot.
+    figure: { type: text, title: Zutaten, text: "helles Weizenmehl, Wasser, dunkler Sirup, Sonnenblumenkerne, Hefe, Salz", isSpoken: true }
     answer: false
     help:
       - Lies nach, welches Mehl verwendet wurde.
@@ -445,14 +445,14 @@ exercises:
     figure:
       type: table
       rows: [[Tag, Wetter], [Montag, Dauerregen], [Dienstag, Nebel], [Mittwoch, Sonne], [Donnerstag, Sonne]]
-    correct: Donnerstag am Nachmittag
-    wrong: [Dienstag am Nachmittag, Mittwoch ganz früh am Morgen]
+    correct: am Donnerstagnachmittag
+    wrong: [am Dienstagnachmittag, am frühen Mittwochmorgen]
     help:
       - Feuchte Körner schimmeln im Lager.
       - Nach Regen und Tau brauchen die Ähren Zeit zum Trocknen.
     solution:
       - Nur trockenes Korn lässt sich lange lagern.
-      - Am **Donnerstag am Nachmittag** hat die Sonne die Ähren am längsten getrocknet.
+      - Am **Donnerstagnachmittag** hat die Sonne die Ähren am längsten getrocknet.
     altRoute:
       format: singleChoice
       prompt: Was schimmelt schneller?

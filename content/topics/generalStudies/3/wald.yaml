@@ -162,7 +162,7 @@ exercises:
     figure: { type: scene, backdrop: forest, rows: [[(Fliegenpilz) @mushroom, (Schnecke) @snail]] }
     answer: false
     help:
-      - Kennst du den Pilz mit den weißen Punkten?
+      - Kennst du den roten Pilz mit den hellen Flecken?
       - Der Körper einer Schnecke arbeitet anders als deiner.
     solution:
       - Der Satz stimmt nicht. Schnecken vertragen Pilze, die für uns **giftig** sind.
@@ -304,7 +304,7 @@ exercises:
     format: sorting
     prompt: Du bist Gast im Wald. Was ist in Ordnung, was schadet?
     groups:
-      - { category: in Ordnung, items: [Spuren fotografieren, Müll mitnehmen, Vögel beobachten] }
+      - { category: in Ordnung, items: [Spuren fotografieren, Müll wieder mitnehmen, Vögel beobachten] }
       - { category: schadet, items: [Rinde einritzen, Rehkitz streicheln, Giftpilze zertreten] }
     help:
       - Wird dabei ein Lebewesen verletzt oder erschreckt?
@@ -466,7 +466,7 @@ exercises:
   - id: mischwald
     difficulty: 3
     format: trueFalse
-    prompt: Ein Borkenkäfer befällt Fichten. In einem reinen Fichtenwald breitet er sich leichter aus als in einem Mischwald.
+    prompt: Manche Borkenkäfer befallen vor allem Fichten. In einem reinen Fichtenwald breiten sie sich leichter aus als in einem Mischwald.
     answer: true
     help:
       - Die jungen Käfer fliegen los und suchen die nächste Fichte.

@@ -165,7 +165,7 @@ exercises:
     prompt: Die nasse Wäsche hing in der Sonne. Jetzt ist sie trocken. Ergänze.
     figure: { type: scene, backdrop: meadow, rows: [[(Sonne) @sun, (T-Shirt) @t-shirt, (Socken) @socks]] }
     text: Das Wasser ist _. Es ist jetzt _.
-    gaps: [[verdunstet, geschmolzen, gefroren], [in der Luft, in der Sonne, im Stoff]]
+    gaps: [[verdunstet, geschmolzen, gefroren], [in der Luft, für immer weg, im Stoff]]
     help:
       - Wasser verschwindet nicht. Es kann aber unsichtbar werden.
       - Es wird zu einem Gas, das der Wind mitnimmt.
@@ -182,7 +182,7 @@ exercises:
   - id: siedepunkt
     difficulty: 2
     format: numberInput
-    prompt: Du kochst Wasser in einem Haus an der Küste. Bei wie viel Grad Celsius siedet es?
+    prompt: Wenn Wasser sprudelnd kocht, hat es seinen Siedepunkt erreicht. Bei wie viel Grad Celsius liegt er?
     equation: _ Grad
     answer: 100
     help:
@@ -242,10 +242,10 @@ exercises:
     format: matchPairs
     prompt: Wasser verwandelt sich. Verbinde mit dem Fachwort.
     pairs:
-      - [Eis wird Wasser, schmelzen]
-      - [Wasser wird Eis, gefrieren]
-      - [Wasser wird Dampf, verdampfen]
-      - [Dampf wird Wasser, kondensieren]
+      - [Eis wird zu Wasser, schmelzen]
+      - [Wasser wird zu Eis, gefrieren]
+      - [Wasser wird zu Dampf, verdampfen]
+      - [Dampf wird zu Wasser, kondensieren]
     help:
       - Beginne mit den beiden Karten, auf denen Eis vorkommt.
       - In einem Fachwort steckt schon das, was dabei entsteht.
@@ -341,7 +341,7 @@ exercises:
   - id: gefaesse-verdunsten
     difficulty: 3
     format: tapImage
-    prompt: In jedem Gefäß ist gleich viel Wasser. Alle stehen auf derselben Fensterbank. Tippe auf das, das zuerst trocken ist.
+    prompt: In jedem Gefäß ist gleich viel Wasser. Alle stehen auf derselben Fensterbank. Welches ist zuerst trocken? Tippe darauf.
     figure:
       type: drawing
       label: Eine offene Flasche, ein flacher Teller und ein Glas mit Deckel
@@ -381,7 +381,7 @@ exercises:
       - Es drückt so stark, dass Flaschen und sogar Rohre **platzen** können.
     altRoute:
       format: singleChoice
-      prompt: Derselbe Becher vor und nach dem Einfrieren. Was reicht höher?
+      prompt: Du siehst denselben Becher vor und nach dem Einfrieren. Was reicht höher?
       figure:
         type: drawing
         label: Wasser steht bis zum roten Strich, Eis reicht darüber

@@ -36,7 +36,7 @@ exercises:
       - Zähle zuerst die großen Flächen von Norden nach Süden.
       - Zu den 13 Flächenländern kommen noch drei kleine Stadtstaaten.
     solution:
-      - Es gibt 13 Flächenländer und 3 Stadtstaaten.
+      - Es gibt 13 Flächenländer und 3 Stadtstaaten. Das Land Bremen hat auf der Karte zwei Teile.
       - Zusammen sind das **16** Bundesländer.
     altRoute:
       format: numberInput
@@ -59,10 +59,11 @@ exercises:
       - Die Hauptstadt heißt **Berlin**.
       - Dort arbeiten der Bundestag und die Bundesregierung.
     altRoute:
-      format: tapImage
-      prompt: Die Hauptstadt liegt weit im Osten. Tippe darauf.
-      figure: { type: diagram, picture: germany, regions: [Berlin, Hamburg], captionedRegions: [Berlin, Hamburg] }
-      answer: [Berlin]
+      format: singleChoice
+      prompt: Die Hauptstadt liegt weit im Osten. Welche der beiden Städte ist es?
+      figure: { type: diagram, picture: germany, captionedRegions: [Berlin, Hamburg] }
+      correct: Berlin
+      wrong: [Hamburg]
       help: [Osten ist auf der Karte rechts.]
       solution: [Im Osten liegt **Berlin**.]
   - id: groesstes-land
@@ -88,7 +89,10 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Schleswig-Holstein reicht am weitesten nach Norden. Tippe darauf.
-    figure: { type: diagram, picture: germany }
+    figure:
+      type: diagram
+      picture: germany
+      regions: [Schleswig-Holstein, Mecklenburg-Vorpommern, Niedersachsen, Brandenburg, Sachsen-Anhalt, Nordrhein-Westfalen, Hessen, Thüringen, Sachsen, Rheinland-Pfalz, Saarland, Baden-Württemberg, Bayern]
     answer: [Schleswig-Holstein]
     help:
       - Wo ist auf einer Landkarte Norden?
@@ -178,30 +182,35 @@ exercises:
       - Die Stadtstaaten sind **Berlin, Hamburg und Bremen**. Zum Land Bremen gehört auch Bremerhaven.
       - München liegt in Bayern, Köln in Nordrhein-Westfalen.
     altRoute:
-      format: trueFalse
-      prompt: München gehört zu Bayern. Also ist München ein eigenes Bundesland.
-      answer: false
-      help: [Ein Stadtstaat gehört zu keinem anderen Bundesland.]
-      solution: [München ist **kein Stadtstaat**.]
+      format: singleChoice
+      prompt: Ein Stadtstaat ist eine Stadt und zugleich ein Bundesland. Welche Stadt hat auf der Karte eigene Grenzen?
+      figure: { type: diagram, picture: germany, captionedRegions: [Hamburg, Bayern] }
+      correct: Hamburg
+      wrong: [München]
+      help: [München gehört zum Bundesland Bayern.]
+      solution: [Die Stadt **Hamburg** ist ein eigenes Bundesland.]
   - id: brandenburg
     difficulty: 2
     format: tapImage
     prompt: Ein Bundesland umschließt die deutsche Hauptstadt von allen Seiten. Tippe darauf.
-    figure: { type: diagram, picture: germany }
+    figure:
+      type: diagram
+      picture: germany
+      regions: [Schleswig-Holstein, Mecklenburg-Vorpommern, Niedersachsen, Brandenburg, Sachsen-Anhalt, Nordrhein-Westfalen, Hessen, Thüringen, Sachsen, Rheinland-Pfalz, Saarland, Baden-Württemberg, Bayern]
     answer: [Brandenburg]
     help:
       - Suche zuerst den kleinen Stadtstaat im Osten.
-      - Tippe nicht auf ihn, sondern auf die Fläche ringsherum.
+      - Gesucht ist die große Fläche um ihn herum.
     solution:
       - Berlin liegt wie eine Insel mitten in **Brandenburg**.
       - Brandenburgs Landeshauptstadt ist Potsdam.
     altRoute:
-      format: tapImage
-      prompt: Berlin ist der östlichste Stadtstaat. Tippe darauf.
-      figure: { type: diagram, picture: germany, regions: [Berlin, Hamburg, Bremen] }
-      answer: [Berlin]
-      help: [Suche den orangen Fleck ganz rechts.]
-      solution: [Das ist **Berlin**. Rundherum liegt ein einziges Land.]
+      format: numberInput
+      prompt: Die Hauptstadt Berlin ist markiert. An wie viele andere Bundesländer grenzt sie?
+      figure: { type: diagram, picture: germany, markedRegions: [Berlin] }
+      answer: 1
+      help: [Fahre mit dem Finger dicht um die Markierung herum. Wechselt die Farbe?]
+      solution: [Berlin grenzt nur an **((1|ein))** Bundesland. Es ist die gelbe Fläche ringsherum.]
   - id: landeshauptstaedte
     difficulty: 2
     format: matchPairs
@@ -326,7 +335,10 @@ exercises:
     difficulty: 3
     format: tapImage
     prompt: Zwei Bundesländer liegen an der Ostsee. Tippe auf beide.
-    figure: { type: diagram, picture: germany }
+    figure:
+      type: diagram
+      picture: germany
+      regions: [Schleswig-Holstein, Mecklenburg-Vorpommern, Niedersachsen, Brandenburg, Sachsen-Anhalt, Nordrhein-Westfalen, Hessen, Thüringen, Sachsen, Rheinland-Pfalz, Saarland, Baden-Württemberg, Bayern]
     answer: [Schleswig-Holstein, Mecklenburg-Vorpommern]
     help:
       - Die Ostsee liegt auf der Karte rechts oben.
@@ -349,7 +361,7 @@ exercises:
     answer: [Thüringen]
     help:
       - Beginne bei Bayern und fahre an seiner Nordgrenze entlang.
-      - Dort liegen drei Länder nebeneinander. Welches hat auf beiden Seiten eines davon?
+      - Dort liegen drei Länder nebeneinander. Hessen ist das linke, Sachsen das rechte.
     solution:
       - Nördlich von Bayern liegen Hessen, Thüringen und Sachsen.
       - Das mittlere ist **Thüringen** mit der Landeshauptstadt Erfurt.
@@ -382,11 +394,11 @@ exercises:
   - id: reiseroute
     difficulty: 3
     format: dragOrder
-    prompt: Ein Zug fährt durch die markierten Länder. Ordne ihre Namen von Norden nach Süden.
+    prompt: Ein Zug startet in einem Stadtstaat und fährt durch die markierten Länder nach Süden. Ordne sie vom Start bis zum Ziel.
     figure: { type: diagram, picture: germany, markedRegions: [Hamburg, Niedersachsen, Hessen, Baden-Württemberg] }
     order: [Hamburg, Niedersachsen, Hessen, Baden-Württemberg]
     help:
-      - Die Fahrt beginnt in einem Stadtstaat.
+      - Welcher der vier Namen gehört zu einer Stadt?
       - Der Zug hält danach in Hannover, Frankfurt am Main und Stuttgart.
     solution:
       - Von **Hamburg** geht es durch **Niedersachsen** nach Hannover.
@@ -402,7 +414,7 @@ exercises:
   - id: fliessrichtung
     difficulty: 3
     format: dragOrder
-    prompt: Diese Städte liegen am Rhein. Finde mit der Tabelle heraus, wie er fließt. Beginne nahe der Quelle.
+    prompt: In welcher Reihenfolge fließt der Rhein durch diese Städte? Die Tabelle hilft dir. Beginne nahe der Quelle.
     figure: { type: table, rows: [[Stadt, Höhe des Ufers], [Köln, etwa 40 m], [Konstanz, etwa 400 m], [Duisburg, etwa 25 m], [Mainz, etwa 85 m]] }
     order: [Konstanz, Mainz, Köln, Duisburg]
     help:

@@ -26,7 +26,7 @@ exercises:
   - id: kontinente-zaehlen
     difficulty: 1
     format: numberInput
-    prompt: Jeder Kontinent hat hier eine eigene Farbe, auch der weiße. Wie viele zeigt die Karte?
+    prompt: Jeder Kontinent hat hier eine eigene Farbe, einer ist weiß. Wie viele Kontinente zeigt die Karte?
     figure: { type: diagram, picture: continents }
     answer: 7
     help:
@@ -95,11 +95,11 @@ exercises:
       - Der Kreis aus zwölf Sternen steht für Zusammenhalt.
     altRoute:
       format: singleChoice
-      prompt: Auf unserem Geld ist der Sternenkreis. Nach welchem Kontinent heißt der Euro?
+      prompt: Der Sternenkreis ist auch auf dem Euro. Nach welchem Kontinent ist dieses Geld benannt?
       correct: Europa
       wrong: [Amerika]
       help: [Vergleiche die ersten Buchstaben.]
-      solution: [Der Euro heißt nach **Europa**.]
+      solution: [Der Euro ist nach **Europa** benannt.]
   - id: flaggen
     difficulty: 1
     format: matchPairs
@@ -201,11 +201,12 @@ exercises:
       - Die **Niederlande** und **Luxemburg** grenzen im Westen an uns, **Tschechien** im Osten.
       - Nach Italien und Spanien fährst du erst durch andere Länder.
     altRoute:
-      format: trueFalse
-      prompt: Zwischen Deutschland und Italien liegen Österreich und die Schweiz. Also ist Italien unser direkter Nachbar.
-      answer: false
-      help: [Nachbarn haben eine gemeinsame Grenze.]
-      solution: [Italien ist **kein** direkter Nachbar.]
+      format: singleChoice
+      prompt: Ein Zug fährt von Deutschland durch Österreich nach Italien. Welches Land grenzt direkt an Deutschland?
+      correct: Österreich @flag-austria
+      wrong: [Italien @flag-italy]
+      help: [In welches Land kommt der Zug gleich hinter der deutschen Grenze?]
+      solution: [Unser Nachbar ist **Österreich**. Italien liegt erst dahinter.]
   - id: land-oder-kontinent
     difficulty: 2
     format: sorting
@@ -281,7 +282,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Dieses Preisschild hängt in der Schweiz. Wie heißt das Geld dort?
-      figure: { type: text, text: 3 Franken, picture: chocolate-bar }
+      figure: { type: text, text: 3 Franken, picture: chocolate-bar, isSpoken: true }
       correct: Franken
       wrong: [Euro]
       help: [Lies das Wort hinter der Zahl.]
@@ -328,7 +329,7 @@ exercises:
   - id: weltreise
     difficulty: 3
     format: sequenceRhythm
-    prompt: Du fliegst von Europa nach Afrika, weiter nach Südamerika und zuletzt zum Südpol. Tippe die drei Flugrichtungen.
+    prompt: Du fliegst von Europa nach Afrika, dann quer über den Ozean nach Südamerika und zuletzt zum Südpol. Tippe die drei Flugrichtungen.
     figure: { type: diagram, picture: continents }
     pads: [Norden, Osten, Süden, Westen]
     answer: [Süden, Westen, Süden]
@@ -430,13 +431,13 @@ exercises:
     prompt: Familie Costa zieht von Portugal nach Deutschland. Beide Länder sind in der EU. Was gilt?
     figure: (Flagge der EU) @flag-european-union
     correct: [Die Eltern dürfen hier arbeiten., Der Notruf ((112|eins eins zwei)) gilt auch hier.]
-    wrong: [Die Landessprache ist dieselbe., Die Hauptstadt ist dieselbe.]
+    wrong: [Alle Gesetze sind genau gleich., Die Regierung ist dieselbe.]
     help:
       - In der EU bleibt jedes Land ein eigener Staat.
       - Gemeinsame Regeln sollen Reisen und Umziehen erleichtern.
     solution:
       - Bürger der EU dürfen in jedem Mitgliedsland **arbeiten**. Überall gilt derselbe **Notruf**.
-      - Seine Sprache und seine Hauptstadt behält jedes Land.
+      - Trotzdem hat jedes Land seine eigene Regierung und viele eigene Gesetze.
     altRoute:
       format: singleChoice
       prompt: Was ist die EU?
@@ -454,7 +455,7 @@ exercises:
       - Wird man Mitglied, nur weil man in der Nähe wohnt?
     solution:
       - Der Satz stimmt. Europa ist ein Kontinent. Der EU muss ein Land erst **beitreten**.
-      - Nicht alle Länder Europas haben das getan.
+      - Die Schweiz und Norwegen zum Beispiel sind keine Mitglieder.
     altRoute:
       format: trueFalse
       prompt: Alle Kinder eines Ortes sind von selbst Mitglied im Sportverein.

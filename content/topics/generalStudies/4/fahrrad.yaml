@@ -34,7 +34,7 @@ exercises:
       - Reflektoren sind die kleinen Platten, die Licht zurückwerfen.
       - Vorn und hinten gelten dieselben Farben wie bei Autolichtern.
     solution:
-      - Der Reflektor vorn ist **weiß**, der hinten ist **rot**. Die Pedale leuchten **gelb**.
+      - Der Reflektor vorn ist **weiß**, der hinten ist **rot**. Die Reflektoren an den Pedalen sind **gelb**.
       - So erkennen andere im Dunkeln, wohin du fährst.
     altRoute:
       format: singleChoice
@@ -52,16 +52,17 @@ exercises:
     answer: 2
     help:
       - Du musst auch anhalten können, wenn eine Bremse versagt.
-      - Jedes Rad hat seine eigene Bremse.
+      - Vorderrad und Hinterrad werden getrennt gebremst.
     solution:
       - Vorgeschrieben sind **2** Bremsen, die unabhängig voneinander wirken.
       - Fällt eine aus, hast du noch die andere.
     altRoute:
-      format: trueFalse
-      prompt: Mit nur einer Bremse kannst du auch dann bremsen, wenn ihr Seil reißt.
-      answer: false
-      help: [Was bleibt dann noch übrig?]
-      solution: [Dafür brauchst du eine **zweite** Bremse.]
+      format: singleChoice
+      prompt: Das Seil der Vorderbremse reißt. Womit kannst du jetzt noch sicher anhalten?
+      correct: mit der Bremse am Hinterrad
+      wrong: [mit den Schuhen am Boden]
+      help: [Es muss auch bergab und bei hohem Tempo klappen.]
+      solution: [Dafür hat das **Hinterrad** eine eigene Bremse.]
   - id: radweg-schild
     difficulty: 1
     format: singleChoice
@@ -73,7 +74,8 @@ exercises:
       - Ein roter Ring verbietet etwas.
     solution:
       - Runde blaue Schilder schreiben etwas vor.
-      - Das **Fahrrad auf Blau** bedeutet Radweg. Im roten Ring bedeutet es ein Verbot.
+      - Das **Fahrrad auf Blau** bedeutet Radweg. Wo es steht, darfst du nicht auf der Fahrbahn radeln.
+      - Ein Fahrrad im roten Ring bedeutet, dass Radfahren verboten ist.
     altRoute:
       format: singleChoice
       prompt: Was sagt der rote Ring?
@@ -215,8 +217,8 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Wie erfährst du, ob von hinten ein Auto kommt?
-      correct: umschauen @eyes
-      wrong: [Handzeichen geben @raised-hand-medium]
+      correct: über die Schulter schauen
+      wrong: [den linken Arm ausstrecken]
       help: [Manche Autos sind kaum zu hören.]
       solution: [Du musst dich **umschauen**. Das kommt vor dem Handzeichen.]
   - id: wer-wartet
@@ -251,7 +253,7 @@ exercises:
       - Diesen Geburtstag feiern viele Kinder in der vierten Klasse.
       - Vom Gehweg aus überquerst du die Straße wie ein Fußgänger.
     solution:
-      - Bis zum **zehnten** Geburtstag darfst du auf dem Gehweg fahren.
+      - Bis zum **zehnten** Geburtstag darfst du auf dem Gehweg fahren. Nimm dort Rücksicht auf Fußgänger.
       - Zum Überqueren der Fahrbahn musst du **absteigen** und schieben.
     altRoute:
       format: singleChoice
@@ -289,13 +291,13 @@ exercises:
       - Woher hat ein Reflektor sein Licht?
       - Ein Fußgänger hat keine Scheinwerfer. Würde er dich sehen?
     solution:
-      - Der Satz stimmt nicht. Reflektoren leuchten nur, wenn sie angestrahlt werden.
+      - Der Satz stimmt nicht. Reflektoren sieht man im Dunkeln nur, wenn sie angestrahlt werden.
       - Schon in der Dämmerung brauchst du **Scheinwerfer und Rücklicht**.
     altRoute:
       format: singleChoice
-      prompt: Was siehst du in einem völlig dunklen Keller?
+      prompt: Was ist auch ohne fremdes Licht zu sehen?
       correct: leuchtende Lampe @flashlight
-      wrong: [blanken Spiegel @mirror]
+      wrong: [blanker Spiegel @mirror]
       help: [Was macht selbst Licht?]
       solution: [Nur die **Lampe** ist zu sehen. Ein Reflektor ist wie ein Spiegel.]
   - id: hier-nicht-fahren
@@ -321,7 +323,7 @@ exercises:
   - id: drei-an-der-kreuzung
     difficulty: 3
     format: dragOrder
-    prompt: Es gibt keine Schilder. Alle wollen geradeaus. In welcher Reihenfolge fahren sie?
+    prompt: Es gibt keine Schilder und keine Ampel. Alle wollen geradeaus. In welcher Reihenfolge fahren sie?
     figure: { type: diagram, picture: crossing-three-vehicles }
     order: [Auto, Fahrrad, Lastwagen]
     help:
@@ -330,9 +332,10 @@ exercises:
     solution:
       - Rechts vom **Auto** kommt niemand. Es fährt zuerst.
       - Dann hat das **Fahrrad** rechts frei. Der **Lastwagen** wartet bis zuletzt.
+      - Auch mit Vorfahrt fährst du erst, wenn die anderen wirklich warten.
     altRoute:
       format: tapImage
-      prompt: Hier sind es nur zwei. Wer hat rechts frei und fährt zuerst?
+      prompt: Hier gilt „rechts vor links“. Wer hat rechts frei und darf zuerst fahren? Tippe darauf.
       figure: { type: diagram, picture: crossing-car-from-left }
       answer: [Fahrrad]
       help: [Die Größe spielt keine Rolle.]
@@ -368,7 +371,7 @@ exercises:
     solution:
       - Du gibst **Handzeichen** und **ordnest dich ein**.
       - Du beachtest **Vorfahrt und Gegenverkehr** und **schaust dich noch einmal um**.
-      - Dann **biegst du ab** und achtest dabei auf Fußgänger.
+      - Dann **biegst du ab** und achtest dabei auf Fußgänger. Bei viel Verkehr steigst du besser rechts ab und schiebst hinüber.
     altRoute:
       format: singleChoice
       prompt: Wann sollen die Autos hinter dir erfahren, dass du zur Mitte fährst?
@@ -419,13 +422,13 @@ exercises:
     format: clozeSelect
     prompt: Auf deiner Seite ist eine Baustelle. Ein Auto kommt dir entgegen, und es ist zu eng für beide. Ergänze.
     figure: (Schild Baustelle) @sign-roadworks
-    text: Zuerst fährt _. Bevor ich ausschere, schaue ich über die _ Schulter.
-    gaps: [[das Auto, mein Rad], [linke, rechte]]
+    text: Du _. Vor dem Ausweichen schaust du über die _ Schulter.
+    gaps: [[lässt das Auto durch, fährst schnell zuerst], [linke, rechte]]
     help:
       - Wer von euch muss auf die Seite des anderen?
       - Auf welcher Seite könnte dich gerade jemand überholen?
     solution:
-      - Das Hindernis ist auf deiner Seite. Darum fährt **das Auto** zuerst.
+      - Das Hindernis ist auf deiner Seite. Darum **lässt du das Auto durch**.
       - Dann schaust du über die **linke** Schulter, gibst Handzeichen und fährst mit Abstand vorbei.
     altRoute:
       format: singleChoice
@@ -459,8 +462,8 @@ exercises:
     format: multipleChoice
     prompt: Die Klasse hat Bremswege mit dem Rad gemessen. Was zeigt die Tabelle?
     figure: { type: table, rows: [[Tempo, trocken, nass], [langsam, 1 m, 2 m], [schnell, 4 m, 7 m]] }
-    correct: [Nässe verlängert den Bremsweg., Tempo verlängert den Bremsweg.]
-    wrong: [Nässe verkürzt den Bremsweg., Langsame Räder stehen sofort.]
+    correct: [Nässe verlängert den Bremsweg., Mehr Tempo verlängert den Bremsweg.]
+    wrong: [Nässe verkürzt den Bremsweg., Das Tempo ist für den Bremsweg egal.]
     help:
       - Vergleiche erst die Zahlen nebeneinander.
       - Vergleiche dann die Zahlen untereinander.

@@ -104,7 +104,7 @@ exercises:
   - id: kiemen
     difficulty: 1
     format: singleChoice
-    prompt: Womit atmet eine Forelle?
+    prompt: Womit atmen Fische wie die Forelle?
     figure: (Fisch) @fish
     correct: mit Kiemen
     wrong: [mit Lungen, mit Flossen]
@@ -180,7 +180,7 @@ exercises:
   - id: ente-angepasst
     difficulty: 2
     format: matchPairs
-    prompt: Die Stockente ist für das Wasser gebaut. Was hilft ihr wobei? Verbinde.
+    prompt: Die Stockente ist an das Leben auf dem Wasser angepasst. Was hilft ihr wobei? Verbinde.
     figure: (Stockente) @duck
     pairs:
       - [Schwimmhäute, paddeln]
@@ -231,12 +231,12 @@ exercises:
       - Die **Libelle** jagt mit vier Flügeln in der Luft.
       - Ihre Larve lebt im Wasser. Darum braucht sie saubere Gewässer.
     altRoute:
-      format: numberInput
-      prompt: Wie viele Flügel hat ein Vogel?
-      figure: (Vogel) @bird
-      answer: 2
-      help: [Er hat so viele wie du Arme.]
-      solution: [Ein Vogel hat **2**. Vier Flügel gibt es nur bei Insekten.]
+      format: singleChoice
+      prompt: Das gesuchte Tier hat vier Flügel. Zu welcher Gruppe gehört es?
+      correct: Insekten @butterfly
+      wrong: [Vögel @great-tit]
+      help: [Wie viele Flügel hat eine Meise?]
+      solution: [Vögel haben zwei Flügel. Vier gibt es nur bei **Insekten**.]
   - id: klaeranlage
     difficulty: 2
     format: matchPairs
@@ -281,7 +281,7 @@ exercises:
   - id: versteck-im-roehricht
     difficulty: 2
     format: tapImage
-    prompt: Ein kleiner Vogel flicht sein Nest zwischen hohe Halme. Tippe auf die Zone, in der er brütet.
+    prompt: Ein kleiner Vogel baut sein Nest zwischen hohen Halmen. Tippe auf die Zone, in der er brütet.
     figure: { type: diagram, picture: pond-zones }
     answer: [Röhricht]
     help:
@@ -344,13 +344,13 @@ exercises:
     difficulty: 3
     format: dragOrder
     prompt: Regen spült zu viel Dünger in einen See. Ordne die Folgen. Beginne mit der ersten.
-    order: [Algen wachsen stark., Viele Algen sterben ab., Ihr Abbau kostet Sauerstoff., Fische ersticken.]
+    order: [Algen wachsen stark., Viele Algen sterben ab., Ihr Abbau verbraucht Sauerstoff., Fische ersticken.]
     help:
       - Dünger wirkt im Wasser genauso wie auf dem Feld.
       - Bakterien zersetzen Totes und verbrauchen dabei, was Fische zum Atmen brauchen.
     solution:
       - Der Dünger lässt **Algen wachsen**. Später **sterben sie ab**.
-      - Ihr Abbau **kostet Sauerstoff**, und **Fische ersticken**. Man sagt, der See kippt um.
+      - Ihr Abbau **verbraucht Sauerstoff**, und **Fische ersticken**. Man sagt, der See kippt um.
     altRoute:
       format: singleChoice
       prompt: Was bewirkt Dünger bei Pflanzen und Algen?
@@ -365,7 +365,7 @@ exercises:
     prompt: Was bremst ein Hochwasser, und was verstärkt es? Sortiere.
     groups:
       - { category: bremst, items: [Wiesen zum Überfluten, Wald am Hang, viele Flusskurven] }
-      - { category: verstärkt, items: [Plätze aus Asphalt, gerades Betonbett] }
+      - { category: verstärkt, items: [Plätze aus Asphalt, Flussbett aus Beton] }
     help:
       - Gefährlich wird es, wenn viel Wasser auf einmal ankommt.
       - Wo kann Wasser versickern, sich ausbreiten oder langsamer fließen?
@@ -382,33 +382,30 @@ exercises:
       solution: [Die **Wiese** nimmt das Wasser auf.]
   - id: fische-im-winter
     difficulty: 3
-    format: tapImage
-    prompt: Der See ist zugefroren. Karpfen ruhen dort, wo es am wärmsten ist. Tippe auf diese Schicht.
+    format: singleChoice
+    prompt: Dieser tiefe See ist zugefroren. Warum können die Fische darin trotzdem überleben?
     figure:
       type: drawing
       label: Ein See im Winter mit 0 Grad unter dem Eis, 2 Grad in der Mitte und 4 Grad am Grund
       width: 300
       height: 190
       svg: '<rect width="300" height="190" rx="12" fill="#B98F5F"/><path d="M10 0h280l-14 70H24z" fill="#C5E6FA"/><path d="M24 70h252l-16 54H40z" fill="#9CD1F4"/><path d="M40 124h220l-26 54H66z" fill="#74B9EA"/><path d="M10 0h280l-3 16H13z" fill="#F4FAFE"/><g font-size="17" fill="#1B2A3D" text-anchor="middle"><text x="150" y="49">0 Grad</text><text x="150" y="103">2 Grad</text><text x="150" y="157">4 Grad</text></g>'
-      regions:
-        - { label: unter dem Eis, box: [24, 17, 252, 52] }
-        - { label: in der Mitte, box: [36, 71, 228, 52] }
-        - { label: am Grund, box: [52, 125, 196, 52] }
-    answer: [am Grund]
+    correct: Unten bleibt das Wasser flüssig.
+    wrong: [Direkt unter dem Eis ist es am wärmsten., Der See friert vom Grund her zu.]
     help:
-      - Im Winter ist es im See anders als beim Baden im Sommer.
-      - Vergleiche die drei Temperaturen.
+      - Vergleiche die drei Temperaturen. Wo ist es am wärmsten?
+      - Wasser gefriert erst bei 0 Grad.
     solution:
-      - Wasser mit 4 Grad ist am schwersten und sinkt nach unten.
-      - Darum ist es **am Grund** am wärmsten. In tiefen Seen überleben dort die Fische.
+      - Wasser mit 4 Grad ist am schwersten und sinkt zum Grund. Das Eis schwimmt oben.
+      - Darum **bleibt das Wasser unten flüssig**. Dort ruhen viele Fische bis zum Frühling.
     altRoute:
       format: singleChoice
-      prompt: Was ist wärmer?
-      figure: (Thermometer) @thermometer
-      correct: 4 Grad
-      wrong: [0 Grad]
-      help: [Bei null Grad beginnt Wasser zu gefrieren.]
-      solution: [Wärmer sind **4 Grad**.]
+      prompt: Im Kühlschrank sind es 4 Grad. Wie ist das Wasser in einer Flasche dort?
+      figure: (Flasche) @glass-bottle
+      correct: flüssig
+      wrong: [gefroren]
+      help: [Kannst du ein Getränk aus dem Kühlschrank eingießen?]
+      solution: [Bei 4 Grad ist Wasser **flüssig**. Das gilt auch im See.]
   - id: wasserfloehe-fehlen
     difficulty: 3
     format: clozeSelect
@@ -444,11 +441,11 @@ exercises:
       - Wer Kleidung lange trägt oder weitergibt, spart also Wasser.
     altRoute:
       format: singleChoice
-      prompt: Was muss man gießen?
-      correct: eine Pflanze @seedling
-      wrong: [eine Nähnadel @sewing-needle]
-      help: [Was davon lebt?]
-      solution: [Auch Baumwolle ist **eine Pflanze**.]
+      prompt: Jeans sind aus Baumwolle. Woher kommt sie?
+      correct: von einer Pflanze @seedling
+      wrong: [von einem Schaf @ewe]
+      help: [Baumwolle wird auf Feldern geerntet.]
+      solution: [Sie kommt **von einer Pflanze**. In trockenen Ländern muss man die Felder bewässern.]
   - id: klima-und-meer
     difficulty: 3
     format: dragOrder

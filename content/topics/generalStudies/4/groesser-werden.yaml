@@ -8,20 +8,21 @@ exercises:
     difficulty: 1
     format: dragOrder
     prompt: Ein Mensch verändert sich sein Leben lang. Ordne von jung nach alt.
-    order: [Baby @baby-medium-dark, Schulkind @boy-medium-dark, Erwachsener @man-beard-medium-dark, alter Mann @old-man-medium-dark]
+    figure: { type: scene, backdrop: plain, rows: [[(Baby) @baby-medium-dark, (wird zu) @right-arrow, (Mann) @man-beard-medium-dark]] }
+    order: [Säugling, Kleinkind, Grundschulkind, Jugendlicher, Erwachsener]
     help:
-      - Was warst du früher, und was bist du jetzt?
-      - Achte bei den Großen auf die Farbe der Haare.
+      - Was warst du früher, was bist du jetzt, und was kommt danach?
+      - Ganz am Anfang trinkt ein Mensch nur Milch.
     solution:
-      - Aus dem **Baby** wird ein **Schulkind**.
-      - Nach der Jugend ist man **erwachsen** und wird später **alt**.
+      - Aus dem **Säugling** wird ein **Kleinkind** und dann ein **Grundschulkind**.
+      - Danach ist man **Jugendlicher** und mit 18 Jahren **Erwachsener**.
     altRoute:
       format: singleChoice
-      prompt: Wer ist jünger?
+      prompt: Wen nennt man auch Säugling?
       correct: Baby @baby-medium-dark
       wrong: [Schulkind @boy-medium-dark]
-      help: [Wer kann noch nicht laufen?]
-      solution: [Das **Baby** steht am Anfang.]
+      help: [Im Wort steckt „saugen“.]
+      solution: [Ein **Baby** im ersten Lebensjahr heißt Säugling.]
   - id: pubertaet
     difficulty: 1
     format: singleChoice
@@ -62,25 +63,24 @@ exercises:
       solution: [Das ist bei jedem Kind **anders**.]
   - id: koerperpflege
     difficulty: 1
-    format: matchPairs
-    prompt: Was hilft wogegen? Verbinde.
-    pairs:
-      - [Dusche @shower, Schweißgeruch]
-      - [Zahnbürste @toothbrush, Karies]
-      - [Schlaf @bed, Müdigkeit]
+    format: multipleChoice
+    prompt: In der Pubertät schwitzt man mehr. Was hilft gegen Schweißgeruch?
+    correct: [sich waschen @shower, frische Wäsche @t-shirt]
+    wrong: [weniger trinken @drinking-water, eine dicke Jacke @coat]
     help:
-      - Was tut dir nach dem Sport gut, was nach einem langen Tag?
-      - Karies macht Löcher in die Zähne.
+      - Frischer Schweiß riecht kaum. Der Geruch entsteht erst nach einiger Zeit.
+      - Wie wirst du alten Schweiß auf der Haut und im Stoff wieder los?
     solution:
-      - Waschen hilft gegen **Schweißgeruch**, Putzen gegen **Karies**.
-      - Schlaf vertreibt **Müdigkeit**. Wer wächst, braucht viel davon.
+      - Der Geruch entsteht, wenn Bakterien den Schweiß zersetzen.
+      - Dagegen helfen **Waschen** und **frische Wäsche**. Wer schwitzt, sollte genug trinken.
     altRoute:
       format: singleChoice
-      prompt: Womit wäschst du Schweiß von der Haut?
-      correct: Seife @soap
-      wrong: [Zahnbürste @toothbrush]
-      help: [Es schäumt in deinen Händen.]
-      solution: [Wasser und **Seife** waschen Schweiß ab.]
+      prompt: Dein T-Shirt ist nach dem Sport verschwitzt. Wohin gehört es?
+      figure: (T-Shirt) @t-shirt
+      correct: in die Wäsche
+      wrong: [in den Schrank]
+      help: [Wie würde es morgen riechen?]
+      solution: [Es gehört **in die Wäsche**. Wasser und Waschmittel entfernen den Schweiß.]
   - id: neun-monate
     difficulty: 1
     format: singleChoice
@@ -122,14 +122,14 @@ exercises:
   - id: gut-wachsen
     difficulty: 1
     format: multipleChoice
-    prompt: Was braucht dein Körper, um gesund zu wachsen?
-    correct: [Schlaf @bed, Bewegung @pose-run, gutes Essen @green-salad]
+    prompt: Was braucht dein Körper, um gut zu wachsen?
+    correct: [Schlaf @bed, Bewegung @pose-run, gesundes Essen @green-salad]
     wrong: [Kaffee @hot-beverage, Bonbons @candy]
     help:
       - Knochen und Muskeln brauchen Baustoffe, Training und Pausen.
       - Auf zwei Dinge kann dein Körper ganz verzichten.
     solution:
-      - Gutes **Essen** liefert Baustoffe. **Bewegung** stärkt Knochen und Muskeln.
+      - Gesundes **Essen** liefert Baustoffe. **Bewegung** stärkt Knochen und Muskeln.
       - Im **Schlaf** erholt sich der Körper und wächst.
     altRoute:
       format: singleChoice
@@ -151,31 +151,30 @@ exercises:
       - Die Nabelschnur war am **Bauch** angewachsen.
       - Nach der Geburt wird sie durchtrennt. Das tut nicht weh. Übrig bleibt der Nabel.
     altRoute:
-      format: singleChoice
-      prompt: Was ist von der Nabelschnur geblieben?
-      correct: der Nabel
-      wrong: [der Daumen]
+      format: trueFalse
+      prompt: Dein Nabel ist die Stelle, an der die Nabelschnur angewachsen war.
+      answer: true
       help: [Zerlege das lange Wort.]
-      solution: [Der **Nabel** an deinem Bauch erinnert an sie.]
+      solution: [Der **Nabel** ist ihre Narbe. Du findest ihn an deinem eigenen Körper.]
   - id: veraenderungen
     difficulty: 2
     format: multipleChoice
-    prompt: Was kann sich in der Pubertät bei Mädchen und bei Jungen verändern?
-    correct: [Achselhaare wachsen., Man schwitzt mehr., Es gibt Pickel.]
-    wrong: [Neue Milchzähne kommen., Die Füße werden kleiner.]
+    prompt: Welche Veränderungen in der Pubertät gibt es bei Mädchen ebenso wie bei Jungen?
+    correct: [Achselhaare wachsen., Man schwitzt mehr., Pickel können kommen.]
+    wrong: [Die Periode beginnt., Die Hoden wachsen.]
     help:
-      - Der Körper wird dem von Erwachsenen ähnlicher.
-      - Vieles davon hat mit der Haut zu tun.
+      - Zwei Veränderungen haben mit den Geschlechtsorganen zu tun.
+      - Die Haut verändert sich bei allen Jugendlichen.
     solution:
-      - Es wachsen **Achselhaare** und Haare im Intimbereich.
-      - Die Haut bildet mehr **Schweiß** und Fett. So können **Pickel** entstehen.
+      - Bei Mädchen und Jungen wachsen **Achselhaare**. Die Haut bildet mehr **Schweiß** und Fett, und **Pickel** können entstehen.
+      - Die Periode bekommen Mädchen. Die Hoden wachsen bei Jungen.
     altRoute:
       format: singleChoice
-      prompt: Wer bekommt Milchzähne?
-      correct: Babys und Kleinkinder
-      wrong: [ältere Jugendliche]
-      help: [Es sind die allerersten Zähne.]
-      solution: [Milchzähne kommen bei den **Kleinsten**. Mit der Pubertät hat das nichts zu tun.]
+      prompt: Pickel entstehen, wenn die Haut mehr Fett bildet. Wer kann sie bekommen?
+      correct: Mädchen und Jungen
+      wrong: [nur die Jungen, nur die Mädchen]
+      help: [Denk an ältere Jugendliche aus deiner Nachbarschaft.]
+      solution: [Die Haut verändert sich bei **Mädchen und Jungen**.]
   - id: stimmbruch
     difficulty: 2
     format: listenAndChoose
@@ -220,9 +219,9 @@ exercises:
     format: matchPairs
     prompt: Welches Organ hat welche Aufgabe? Verbinde.
     pairs:
-      - [Eierstöcke, Eizellen reifen dort]
-      - [Hoden, bilden Samenzellen]
-      - [Gebärmutter, ein Baby wächst dort]
+      - [Eierstöcke, Hier reifen Eizellen.]
+      - [Hoden, Hier entstehen Samenzellen.]
+      - [Gebärmutter, Hier wächst ein Baby.]
     help:
       - Bei zwei Organen hilft dir der Anfang des Namens.
       - „Gebären“ bedeutet, ein Kind zur Welt zu bringen.
@@ -296,7 +295,7 @@ exercises:
   - id: geheimnisse
     difficulty: 2
     format: sorting
-    prompt: Gute Geheimnisse machen Freude. Belastende darfst du immer weitersagen. Sortiere.
+    prompt: Gute Geheimnisse machen Freude. Schlechte machen Kummer, und du darfst sie immer weitersagen. Sortiere.
     groups:
       - { category: darf geheim sein, items: [Geschenk für Papa, Überraschung für Oma] }
       - { category: Hilfe holen, items: [Jemand droht mir., Ein Kind wird geschlagen., Eine Berührung macht Angst.] }
@@ -316,51 +315,47 @@ exercises:
       solution: [Es bringt **Freude**. Das ist ein gutes Geheimnis.]
   - id: wachstumsschub
     difficulty: 3
-    format: tapImage
-    prompt: Deniz hat notiert, wie viel er in jedem Lebensjahr gewachsen ist. Tippe auf seinen Wachstumsschub.
-    figure:
-      type: barChart
-      title: Gewachsen in cm
-      axisStep: 2
-      bars: [{ label: mit 11, value: 4 }, { label: mit 12, value: 6 }, { label: mit 13, value: 10 }, { label: mit 14, value: 6 }]
-    answer: [mit 13]
+    format: singleChoice
+    prompt: Deniz wurde an jedem Geburtstag gemessen. Wann hatte er einen Wachstumsschub?
+    figure: { type: table, rows: [[Alter, Größe], [12 Jahre, 149 cm], [13 Jahre, 154 cm], [14 Jahre, 164 cm], [15 Jahre, 169 cm]] }
+    correct: zwischen 13 und 14
+    wrong: [zwischen 12 und 13, zwischen 14 und 15]
     help:
-      - Bei einem Schub geht es plötzlich besonders schnell.
-      - In welchem Jahr kamen die meisten Zentimeter dazu?
+      - Bei einem Schub wächst man besonders schnell.
+      - Rechne aus, wie viele Zentimeter von Zeile zu Zeile dazukommen.
     solution:
-      - Deniz ist **mit 13** um 10 cm gewachsen, mehr als in jedem anderen Jahr.
+      - Deniz ist **zwischen 13 und 14** um 10 cm gewachsen, in den anderen Jahren nur um 5 cm.
       - Bei anderen Kindern kommt der Schub früher oder später.
     altRoute:
-      format: singleChoice
-      prompt: Wann wird eine Hose schneller zu kurz?
-      figure: (Hose) @jeans
-      correct: bei 10 cm im Jahr
-      wrong: [bei 4 cm im Jahr]
-      help: [Wann wachsen die Beine mehr?]
-      solution: [Ganze **10 cm** im Jahr sind ein Schub.]
+      format: numberInput
+      prompt: Mit 12 Jahren war Deniz 149 cm groß, ein Jahr später 154 cm. Wie viel ist er gewachsen?
+      equation: _ cm
+      answer: 5
+      help: [Ergänze von 149 bis 154.]
+      solution: [Er ist **5 cm** gewachsen. Bei einem Schub ist es deutlich mehr.]
   - id: hormone
     difficulty: 3
     format: singleChoice
-    prompt: Hormone starten die Pubertät. Sie reisen im Blut und sagen den Organen, was zu tun ist. Womit kann man sie vergleichen?
-    correct: mit Briefen @envelope
-    wrong: [mit Ziegeln @brick, mit Besen @broom]
+    prompt: Jana ist zwölf. Seit einiger Zeit ist sie mal fröhlich und kurz darauf gereizt. Was stimmt?
+    figure: (Jana) @girl-medium
+    correct: Das erleben viele in der Pubertät.
+    wrong: [Das erleben immer nur Mädchen., Das bleibt jetzt ihr Leben lang so.]
     help:
-      - Bauen Hormone selbst etwas, putzen sie, oder teilen sie etwas mit?
-      - Sie werden an einem Ort losgeschickt und kommen an einem anderen an.
+      - In Janas Alter bildet der Körper mehr Hormone. Das sind Botenstoffe.
+      - Hormone wirken bei allen Jugendlichen, auch auf die Gefühle.
     solution:
-      - Hormone überbringen Nachrichten, so wie **Briefe**. Sie heißen auch Botenstoffe.
-      - Sie wirken auf den Körper und auch auf die Stimmung.
+      - Hormone verändern den Körper und wirken auch auf die Stimmung. **Das erleben viele in der Pubertät**, Mädchen wie Jungen.
+      - Mit der Zeit wird es ruhiger. Darüber zu reden tut oft gut.
     altRoute:
-      format: singleChoice
-      prompt: Hormone heißen auch Botenstoffe. Was tut ein Bote?
-      correct: Nachrichten bringen
-      wrong: [Mauern hochziehen]
-      help: [Denk an den Postboten.]
-      solution: [Ein Bote **bringt Nachrichten**.]
+      format: trueFalse
+      prompt: In der Pubertät können sich auch die Gefühle verändern.
+      answer: true
+      help: [Auch das Gehirn entwickelt sich in dieser Zeit weiter.]
+      solution: [Körper **und Gefühle** verändern sich. Das gehört zum Größerwerden.]
   - id: atmen-im-bauch
     difficulty: 3
     format: matchPairs
-    prompt: Vor der Geburt ist vieles anders. Was übernimmt danach diese Aufgabe? Verbinde.
+    prompt: Im Bauch wird das Baby rundum versorgt. Was übernimmt diese Aufgaben nach der Geburt? Verbinde.
     figure: (Baby wird gefüttert) @man-feeding-baby-medium
     pairs:
       - [Sauerstoff per Nabelschnur, eigene Lunge]
@@ -387,7 +382,7 @@ exercises:
     text: Sie sind aus _ entstanden. Solche Zwillinge heißen _.
     gaps: [[zwei Eizellen, einer Eizelle], [zweieiig, eineiig]]
     help:
-      - Teilt sich ein einziger Keim, haben beide Kinder denselben Bauplan.
+      - Zwillinge aus derselben Eizelle haben denselben Bauplan. Sie sehen fast gleich aus.
       - Haben Lina und Emil denselben Bauplan?
     solution:
       - Die beiden sind so verschieden wie andere Geschwister.
@@ -402,7 +397,7 @@ exercises:
   - id: hilfe-holen
     difficulty: 3
     format: multipleChoice
-    prompt: Ein Bekannter fasst ein Kind so an, dass es sich unwohl fühlt. Er sagt „Das bleibt unser Geheimnis.“ Was stimmt?
+    prompt: "Ein erwachsener Bekannter fasst ein Kind so an, dass es sich unwohl fühlt. Er sagt: „Das bleibt unser Geheimnis.“ Was stimmt?"
     correct: [Das Kind darf es erzählen., Das Kind hat keine Schuld., Das Kind darf weggehen.]
     wrong: [Das Kind muss höflich bleiben., Das Kind muss schweigen.]
     help:

@@ -61,7 +61,7 @@ exercises:
       - Ein Handy oder ein Hund sind **Wünsche**.
     altRoute:
       format: singleChoice
-      prompt: Ohne was wird ein Kind krank?
+      prompt: Was braucht ein Kind, um gesund zu bleiben?
       correct: sauberes Wasser @drinking-water
       wrong: [eigenes Handy @mobile-phone]
       help: [Was braucht der Körper jeden Tag?]
@@ -148,15 +148,15 @@ exercises:
   - id: grundgesetz
     difficulty: 1
     format: singleChoice
-    prompt: Dieser Satz steht in Artikel 1 der wichtigsten Regeln Deutschlands. Wie heißen sie?
-    figure: { type: text, text: Die Würde des Menschen ist unantastbar., picture: open-book }
+    prompt: Dieser Satz steht in unserer Verfassung. Sie enthält die wichtigsten Regeln für Deutschland. Wie heißt sie?
+    figure: { type: text, text: Die Würde des Menschen ist unantastbar., picture: open-book, isSpoken: true }
     correct: Grundgesetz
     wrong: [Hausordnung, Wahlprogramm]
     help:
       - Diese Regeln gelten im ganzen Land, auch für die Regierung.
       - Alle anderen Gesetze bauen darauf auf wie ein Haus auf seinem Boden.
     solution:
-      - Der Satz steht im **Grundgesetz**.
+      - Der Satz steht im **Grundgesetz**, gleich in Artikel ((1|eins)).
       - Er bedeutet, dass jeder Mensch wertvoll ist und geachtet werden muss.
     altRoute:
       format: singleChoice
@@ -172,7 +172,7 @@ exercises:
     figure: (Wahlurne) @ballot-box-with-ballot
     pairs:
       - [frei, Niemand zwingt mich.]
-      - [gleich, Keine Stimme zählt mehr.]
+      - [gleich, Jede Stimme zählt einmal.]
       - [geheim, Niemand sieht mein Kreuz.]
     help:
       - Wofür gibt es die Wahlkabine?
@@ -298,8 +298,9 @@ exercises:
     prompt: Lies den Aushang. Noah hat Sorgen, aber kein Geld, und er will seinen Namen nicht sagen. Kann er anrufen?
     figure:
       type: text
+      isSpoken: true
       title: Nummer gegen Kummer
-      text: Das Kinder- und Jugendtelefon hat die Nummer 116 111. Der Anruf ist kostenlos und anonym.
+      text: Das Kinder- und Jugendtelefon hat die Nummer ((116 111|eins eins sechs, eins eins eins)). Der Anruf ist kostenlos und anonym.
     correct: Ja, beides ist kein Problem.
     wrong:
       - Nein, er muss dafür bezahlen.
@@ -324,7 +325,7 @@ exercises:
     pairs:
       - [Kandidatin, will gewählt werden]
       - [Wähler, gibt seine Stimme ab]
-      - [Partei, Gruppe mit einem Ziel]
+      - [Partei, Gruppe mit ähnlichen Zielen]
       - [Parlament, beschließt Gesetze]
     help:
       - Zwei Wörter meinen einzelne Menschen, zwei meinen viele.
@@ -368,7 +369,7 @@ exercises:
     wrong: [Stichwahl mit Esra und Finn, Die Lehrerin sucht jemanden aus]
     help:
       - Zähle die Striche. Liegt ein Kind allein vorn?
-      - In einer zweiten Runde treten nur die Besten an.
+      - In einer zweiten Runde treten nur die Kinder mit den meisten Stimmen an.
     solution:
       - Esra und Ravi haben je 9 Stimmen.
       - In einer **Stichwahl mit Esra und Ravi** stimmen alle noch einmal ab.
@@ -384,8 +385,8 @@ exercises:
     format: sorting
     prompt: Worüber darf eine Klasse abstimmen? Sortiere.
     groups:
-      - { category: darf sie, items: [Ziel des Ausflugs, Buch zum Vorlesen, Spiel für das Fest] }
-      - { category: darf sie nicht, items: [wer ausgelacht wird, wessen Brief wir öffnen] }
+      - { category: erlaubt, items: [Ziel des Ausflugs, Buch zum Vorlesen, Spiel für das Fest] }
+      - { category: nicht erlaubt, items: [wer ausgelacht wird, wessen Brief wir öffnen] }
     help:
       - Auch eine Mehrheit darf nicht alles.
       - Würde das Ergebnis die Rechte eines Kindes verletzen?
@@ -404,9 +405,10 @@ exercises:
     prompt: Lies den Text. Welche Rechte werden hier verletzt?
     figure:
       type: text
+      isSpoken: true
       text: Ein Junge ist zehn und lebt bei seinen Eltern. Von früh bis spät schleppt er Steine. Sein Rücken schmerzt. Lesen hat er nie gelernt.
     correct: [Bildung, Gesundheit, Spiel und Freizeit]
-    wrong: [Kontakt zu den Eltern, freie Religion]
+    wrong: [Kontakt zu den Eltern, Religionsfreiheit]
     help:
       - Suche zu jedem Recht eine Stelle im Text.
       - Wofür bleibt dem Jungen keine Zeit, und was geschieht mit seinem Körper?
@@ -462,24 +464,24 @@ exercises:
       solution: [Ihr könnt **jemand anderen wählen**.]
   - id: rampe-gerecht
     difficulty: 3
-    format: clozeSelect
-    prompt: Kian fährt Rollstuhl. Zum Musikraum führt nur eine Treppe. Ergänze.
+    format: singleChoice
+    prompt: Kian fährt Rollstuhl. Zum Musikraum führt nur eine Treppe. Welche Lösung achtet seine Rechte?
     figure: (Kind im Rollstuhl) @person-in-manual-wheelchair-medium
-    text: Kian hat _ Recht auf Unterricht wie alle. Darum muss die Schule _.
-    gaps: [[das gleiche, nicht so viel], [einen Zugang schaffen, ihn draußen warten lassen]]
+    correct: Alle haben Musik im Erdgeschoss.
+    wrong: [Kian hat in der Musikstunde frei., Kian übt in dieser Zeit allein Mathe.]
     help:
       - Kein Kind darf wegen einer Behinderung benachteiligt werden.
-      - Das Hindernis ist die Treppe. Was lässt sich daran ändern?
+      - Bei welcher Lösung lernt Kian dasselbe wie seine Klasse?
     solution:
-      - Kian hat **das gleiche** Recht wie alle Kinder.
-      - Die Schule muss **einen Zugang schaffen**, etwa mit einer Rampe oder einem anderen Raum.
+      - Kian hat das gleiche Recht auf Unterricht wie alle Kinder. Das Hindernis ist die Treppe.
+      - Wenn **alle im Erdgeschoss** Musik haben, ist er dabei. Auch eine Rampe oder ein Aufzug würde helfen.
     altRoute:
       format: singleChoice
-      prompt: Worüber kommen alle Kinder ins Haus, mit und ohne Rollstuhl?
-      correct: über eine Rampe
-      wrong: [über eine Treppe]
-      help: [Räder brauchen einen Weg ohne Stufen.]
-      solution: [Eine **Rampe** schließt niemanden aus.]
+      prompt: Kian soll mit seiner Klasse singen können. Was braucht er dafür?
+      correct: einen Weg ohne Stufen
+      wrong: [eine freie Stunde]
+      help: [Er muss in denselben Raum kommen wie die anderen.]
+      solution: [Ein **Weg ohne Stufen** schließt niemanden aus.]
   - id: tisch-decken
     difficulty: 3
     format: trueFalse

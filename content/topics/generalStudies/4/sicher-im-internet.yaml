@@ -107,12 +107,12 @@ exercises:
   - id: alterszeichen
     difficulty: 1
     format: singleChoice
-    prompt: Dieses Zeichen steht auf einem Spiel. Was bedeutet es?
-    figure: { type: text, text: USK ab 12, picture: video-game }
+    prompt: Das steht auf der Hülle eines Spiels. Was bedeutet es?
+    figure: { type: text, text: USK ab 12, picture: video-game, isSpoken: true }
     correct: freigegeben ab 12 Jahren
-    wrong: [spielbar ab 12 Personen, erlaubt ab 12 Uhr mittags]
+    wrong: [spielbar ab 12 Personen, Schwierigkeit der Stufe 12]
     help:
-      - Das Zeichen soll Kinder schützen.
+      - Die Angabe soll Kinder schützen.
       - Ähnliche Zahlen findest du bei Kinofilmen.
     solution:
       - Das Spiel ist **ab 12 Jahren freigegeben**. Jüngeren kann es Angst machen.
@@ -126,16 +126,16 @@ exercises:
       solution: [Die Zahl meint das **Alter**.]
   - id: was-ist-internet
     difficulty: 1
-    format: clozeSelect
-    prompt: Was ist das Internet? Ergänze.
+    format: singleChoice
+    prompt: Was ist das Internet?
     figure: { type: scene, backdrop: plain, rows: [[(Laptop) @laptop, (Weltkugel) @globe-with-meridians, (Smartphone) @mobile-phone]] }
-    text: Es ist ein _ aus vielen Computern. Sie stehen _.
-    gaps: [[Netz, Stapel, Lager], [auf der ganzen Welt, alle in einem Haus]]
+    correct: ein Netz aus vielen Computern
+    wrong: [ein einziger riesiger Computer, ein Programm auf dem Handy]
     help:
-      - Die Geräte sind verbunden wie die Fäden bei einer Spinne.
       - Du kannst damit auch jemandem in Australien schreiben.
+      - Deine Nachricht wird dabei von Gerät zu Gerät weitergereicht.
     solution:
-      - Das Internet ist ein **Netz** aus Computern **auf der ganzen Welt**.
+      - Das Internet ist **ein Netz aus vielen Computern** auf der ganzen Welt.
       - Was du hineinstellst, kann darum sehr weit reisen.
     altRoute:
       format: singleChoice
@@ -227,7 +227,7 @@ exercises:
     difficulty: 2
     format: multipleChoice
     prompt: Diese Nachricht kommt von einer fremden Nummer. Was daran warnt dich vor Betrug?
-    figure: { type: text, text: Hallo! Du hast ein Handy gewonnen! Antworte in 5 Minuten und nenne dein Passwort. }
+    figure: { type: text, text: Hallo! Du hast ein Handy gewonnen! Antworte in 5 Minuten und nenne dein Passwort., isSpoken: true }
     correct: [der Gewinn ohne Grund, die große Eile, die Frage nach dem Passwort]
     wrong: [die Begrüßung mit Hallo, die kurzen Sätze]
     help:
@@ -337,7 +337,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Das schreibt dir jemand, den du nur aus einem Spiel kennst. Was tust du?
-    figure: { type: text, text: Ich bin auch 10! Wollen wir uns im Park treffen? Sag aber deinen Eltern nichts. }
+    figure: { type: text, text: Ich bin auch 10! Wollen wir uns im Park treffen? Sag aber deinen Eltern nichts., isSpoken: true }
     correct: es meinen Eltern zeigen
     wrong: [mit einem Freund hingehen, erst ein Foto verlangen]
     help:
@@ -394,7 +394,7 @@ exercises:
   - id: meldung-pruefen
     difficulty: 3
     format: singleChoice
-    prompt: Ein Video behauptet „Morgen fällt überall die Schule aus!“ Wie prüfst du das am besten?
+    prompt: "In einem Video heißt es: „Morgen fällt überall die Schule aus!“ Wie prüfst du das am besten?"
     figure: (Smartphone) @mobile-phone
     correct: auf der Seite der Schule nachsehen
     wrong: [die Herzen unter dem Video zählen, das Video noch einmal genau ansehen]
@@ -415,7 +415,7 @@ exercises:
     format: matchPairs
     prompt: Eine App soll nur dürfen, was sie wirklich braucht. Verbinde jede App mit der passenden Erlaubnis.
     pairs:
-      - [Wegweiser-App, Standort @round-pushpin]
+      - [Karten-App, Standort @round-pushpin]
       - [Stimmgerät für Gitarre, Mikrofon @microphone]
       - [Lupen-App, Kamera @camera]
       - [Taschenrechner, nichts davon @prohibited]
@@ -423,7 +423,7 @@ exercises:
       - Muss die App hören, sehen oder wissen, wo du bist?
       - Eine App kommt allein mit deinen Eingaben aus.
     solution:
-      - Der Wegweiser braucht den **Standort**, das Stimmgerät das **Mikrofon**, die Lupe die **Kamera**.
+      - Die Karte braucht den **Standort**, das Stimmgerät das **Mikrofon**, die Lupe die **Kamera**.
       - Ein Taschenrechner braucht **nichts davon**. Fragt er trotzdem, lehnst du ab.
     altRoute:
       format: trueFalse

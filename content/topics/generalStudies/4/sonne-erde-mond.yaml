@@ -115,19 +115,19 @@ exercises:
       - Der Satz stimmt nicht. Das Licht kann deine **Augen für immer schädigen**.
       - Schau nie direkt hinein, erst recht nicht mit einem Fernglas.
     altRoute:
-      format: singleChoice
-      prompt: Was ist empfindlicher?
-      correct: das Auge @eye
-      wrong: [der Fuß @foot-medium]
-      help: [Wo stört schon ein Staubkorn?]
-      solution: [Das **Auge** braucht besonderen Schutz.]
+      format: trueFalse
+      prompt: Eine Sonnenbrille hält das ganze Sonnenlicht von deinen Augen fern.
+      figure: (Sonnenbrille) @sunglasses
+      answer: false
+      help: [Könntest du dann noch etwas durch sie sehen?]
+      solution: [Ein Teil des Lichts **kommt hindurch**. Beim Blick in die Sonne ist das viel zu viel.]
   - id: mondlandung
     difficulty: 1
     format: singleChoice
     prompt: Wo landeten im Jahr 1969 zum ersten Mal Menschen?
     figure: (Mensch im Raumanzug) @astronaut-light
     correct: auf dem Mond
-    wrong: [auf dem Mars, auf der Sonne]
+    wrong: [auf dem Mars, auf der Venus]
     help:
       - Der Flug dauerte nur wenige Tage.
       - Das Ziel war unser nächster Nachbar im All.
@@ -279,8 +279,8 @@ exercises:
       - Auf Jupiter, Saturn und Neptun könnte kein Roboter fahren.
     altRoute:
       format: singleChoice
-      prompt: Welcher Planet ist ein Nachbar der Erde?
-      figure: { type: text, text: "Venus, Erde, Mars, Jupiter, Saturn" }
+      prompt: Diese Planeten folgen aufeinander. Welcher ist ein Nachbar der Erde?
+      figure: { type: text, text: "Venus, Erde, Mars, Jupiter, Saturn", isSpoken: true }
       correct: Mars
       wrong: [Saturn]
       help: [Nachbarn stehen direkt nebeneinander.]
@@ -288,7 +288,7 @@ exercises:
   - id: sonne-wandert
     difficulty: 2
     format: singleChoice
-    prompt: Die Sonne scheint jeden Tag über den Himmel zu wandern. Woran liegt das?
+    prompt: Es sieht so aus, als ob die Sonne jeden Tag über den Himmel wandert. Woran liegt das?
     figure: (Sonnenaufgang) @sunrise
     correct: Die Erde dreht sich.
     wrong: [Die Sonne umkreist uns., Der Mond zieht die Sonne.]
@@ -334,13 +334,13 @@ exercises:
       width: 300
       height: 160
       svg: '<rect width="300" height="160" rx="12" fill="#23365A"/><circle cx="48" cy="84" r="38" fill="#FFC83D"/><path d="M98 60h62M100 84h56M98 108h62" stroke="#FFE08A" stroke-width="4" stroke-linecap="round" stroke-dasharray="10 8"/><g transform="rotate(-23 224 86)"><path d="M224 26v120" stroke="#FFFFFF" stroke-width="3"/><circle cx="224" cy="86" r="44" fill="#5DB2EE"/><path d="M180 86h88" stroke="#D93425" stroke-width="2"/></g><path d="M224 42a44 44 0 0 1 0 88z" fill="#0E1A30" opacity="0.5"/><text x="186" y="26" font-size="16" fill="#FFFFFF">N</text>'
-    correct: Der Norden ist zur Sonne geneigt.
+    correct: Unsere Erdhälfte ist zur Sonne geneigt.
     wrong: [Die Erde ist viel näher an der Sonne., Die Sonne selbst ist dann heißer.]
     help:
       - Das Bild zeigt den Juni. Sieh dir die weiße Erdachse an.
       - Zur selben Zeit ist in Australien Winter. Welche Erklärung passt dazu?
     solution:
-      - Die Erdachse steht schräg. Im Sommer ist **der Norden zur Sonne geneigt**.
+      - Die Erdachse steht schräg. Im Sommer ist **unsere Erdhälfte zur Sonne geneigt**, die Nordhalbkugel.
       - Dann steht die Sonne bei uns höher, und die Tage sind länger.
     altRoute:
       format: singleChoice
@@ -360,6 +360,7 @@ exercises:
     solution:
       - Der **Mond** schiebt sich zwischen **Sonne** und **Erde**.
       - Wo sein Schatten hinfällt, wird es mitten am Tag dunkel.
+      - Zuschauen darfst du nur mit einer besonderen Schutzbrille. Eine Sonnenbrille reicht nicht.
     altRoute:
       format: singleChoice
       prompt: Jemand verdeckt dir den Fernseher. Wo steht er?

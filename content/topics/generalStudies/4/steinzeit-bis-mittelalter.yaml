@@ -28,7 +28,7 @@ exercises:
     prompt: Mit diesem Werkzeug aus Stein haben Menschen geschnitten und geschabt. Wie heißt es?
     figure: (spitz zugeschlagener Stein) @hand-axe
     correct: Faustkeil
-    wrong: [Mühlstein, Hufeisen]
+    wrong: [Mahlstein, Steinschleuder]
     help:
       - Es hatte keinen Griff. Wie hielt man es wohl?
       - Der Name nennt die geschlossene Hand.
@@ -37,16 +37,16 @@ exercises:
       - Nach solchen Werkzeugen ist die Steinzeit benannt.
     altRoute:
       format: singleChoice
-      prompt: So hielt man den Stein fest. Wie heißt diese Hand?
+      prompt: So hielt man den Stein fest. Wie nennt man die geschlossene Hand?
       figure: (geschlossene Hand) @raised-fist-medium-dark
       correct: Faust
-      wrong: [Huf]
+      wrong: [Elle]
       help: [Du ballst sie.]
       solution: [Man hielt den Stein in der **Faust**.]
   - id: eiszeit-tiere
     difficulty: 1
     format: multipleChoice
-    prompt: Welche Tiere jagten Menschen in der Steinzeit?
+    prompt: Auf welche Tiere machten die Menschen der Steinzeit Jagd?
     correct: [Mammut @mammoth, Hirsch @deer, Wildpferd @horse]
     wrong: [Dinosaurier @t-rex]
     help:
@@ -134,7 +134,7 @@ exercises:
       - Die Druckerpresse kam erst ganz am Ende des Mittelalters.
     solution:
       - Der Satz stimmt. Sie schrieben **mit Feder und Tinte**.
-      - Ein Buch dauerte viele Monate und war sehr kostbar.
+      - Die Arbeit an einem Buch dauerte viele Monate. Darum war es sehr kostbar.
     altRoute:
       format: singleChoice
       prompt: Was gab es vor 1000 Jahren schon?
@@ -157,11 +157,12 @@ exercises:
       - Käse und Schokolade **gab es nicht**. Niemand hielt Kühe oder Ziegen.
     altRoute:
       format: singleChoice
-      prompt: Was kannst du im Wald pflücken?
-      correct: Beeren @blueberries
-      wrong: [Käse @cheese-wedge]
-      help: [Es wächst an Sträuchern.]
-      solution: [Wilde **Beeren** gab es schon in der Steinzeit.]
+      prompt: Was braucht man, um Käse zu machen?
+      figure: (Käse) @cheese-wedge
+      correct: Milch von Tieren
+      wrong: [Mehl aus Körnern]
+      help: [Käse steht im Laden neben Joghurt und Butter.]
+      solution: [Man braucht **Milch**. Jäger und Sammler hatten aber keine Tiere zum Melken.]
   - id: alt-und-jungsteinzeit
     difficulty: 2
     format: sorting
@@ -379,7 +380,7 @@ exercises:
     correct: Sie versorgten ihre Felder.
     wrong: [Sie folgten den Wildherden., Ihre Kinder mussten zur Schule.]
     help:
-      - Womit ernährten sich die Menschen jetzt?
+      - Wovon ernährten sich die Menschen jetzt?
       - Zwischen Aussaat und Ernte liegen viele Monate.
     solution:
       - Ein Acker lässt sich nicht mitnehmen. Die Menschen **versorgten ihre Felder** und lagerten Vorräte.

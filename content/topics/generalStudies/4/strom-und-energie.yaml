@@ -39,11 +39,12 @@ exercises:
       - Er öffnet und schließt den Stromkreis. So geht die Lampe aus und an.
     altRoute:
       format: singleChoice
-      prompt: Es wird dunkel. Was tust du mit dem Licht?
-      correct: einschalten
-      wrong: [einfassen]
-      help: [Es macht dabei klick.]
-      solution: [Zum **Einschalten** brauchst du einen Schalter.]
+      prompt: Du klappst den kleinen Hebel am markierten Teil zu. Was macht die Lampe?
+      figure: { type: diagram, picture: circuit, markedRegions: [Schalter] }
+      correct: Sie geht an.
+      wrong: [Sie bleibt aus.]
+      help: [Danach hat der Weg des Stroms keine Lücke mehr.]
+      solution: [Sie **geht an**. Mit diesem Teil schaltest du sie ein und aus.]
   - id: wirkungen
     difficulty: 1
     format: matchPairs
@@ -60,11 +61,12 @@ exercises:
       - Der Motor der Straßenbahn macht aus elektrischer Energie **Bewegung**.
     altRoute:
       format: singleChoice
-      prompt: Was macht der Motor mit den Rädern der Straßenbahn?
-      correct: Er dreht sie.
-      wrong: [Er beleuchtet sie.]
-      help: [Die Bahn soll losfahren.]
-      solution: [Er **dreht** sie. So entsteht Bewegung.]
+      prompt: Was erzeugt der Elektromotor in einer Straßenbahn?
+      figure: (Straßenbahn) @tram-car
+      correct: Bewegung
+      wrong: [Licht]
+      help: [Er ist mit den Rädern verbunden.]
+      solution: [Der Motor dreht die Räder. So entsteht **Bewegung**.]
   - id: pole
     difficulty: 1
     format: numberInput
@@ -77,6 +79,7 @@ exercises:
     solution:
       - Eine Batterie hat **2** Pole, den Pluspol und den Minuspol.
       - Strom fließt nur, wenn beide angeschlossen sind.
+      - Verbinde die Pole nie direkt mit einem Draht. Bei so einem Kurzschluss werden Draht und Batterie heiß.
     altRoute:
       format: multipleChoice
       prompt: Welche Zeichen stehen auf der Batterie?
@@ -210,13 +213,13 @@ exercises:
     format: sorting
     prompt: Welche Energiequellen sind erneuerbar, und welche gehen irgendwann zu Ende?
     groups:
-      - { category: erneuerbar, items: [Sonnenlicht @sun, Wind @wind-turbine, Wasserkraft @winding-river] }
+      - { category: erneuerbar, items: [Sonnenlicht @sun, Windkraft @wind-turbine, Wasserkraft @winding-river] }
       - { category: geht zu Ende, items: [Kohle @coal-lumps, Erdöl @oil-drum] }
     help:
       - Was liefert die Natur jeden Tag neu?
       - Was man aus der Tiefe holt und verbrennt, ist danach weg.
     solution:
-      - Sonnenlicht, Wind und Wasserkraft sind **erneuerbar**.
+      - Sonnenlicht, Windkraft und Wasserkraft sind **erneuerbar**.
       - Kohle und Erdöl sind in Millionen Jahren entstanden. Ihr Vorrat **geht zu Ende**.
     altRoute:
       format: trueFalse
@@ -238,6 +241,7 @@ exercises:
     solution:
       - Wasser leitet den Strom vom **Föhn** in den Körper. Auch eine **Drachenschnur** kann leiten.
       - Über **Bahnwagen** springt der Strom sogar durch die Luft, ganz ohne Berührung.
+      - Halte darum immer großen Abstand zu Stromleitungen und Bahngleisen.
     altRoute:
       format: singleChoice
       prompt: Welches Gerät arbeitet mit dem gefährlichen Strom aus der Steckdose?
@@ -305,7 +309,7 @@ exercises:
   - id: dynamo
     difficulty: 2
     format: trueFalse
-    prompt: Ein Dynamo am Fahrrad erzeugt nur Strom, solange sich das Rad dreht.
+    prompt: Ein Dynamo am Fahrrad erzeugt nur dann Strom, wenn sich das Rad dreht.
     figure: (Fahrrad) @bicycle
     answer: true
     help:
@@ -462,15 +466,15 @@ exercises:
   - id: watt-vergleichen
     difficulty: 3
     format: singleChoice
-    prompt: Je mehr Watt, desto mehr Energie braucht ein Gerät pro Minute. Was zeigt die Tabelle?
+    prompt: Je mehr Watt, desto mehr Energie braucht ein Gerät pro Minute. Wofür brauchen diese Geräte am meisten?
     figure: { type: table, rows: [[Gerät, Watt], [LED-Lampe, 8], [Föhn, 1800], [Radio, 10], [Wasserkocher, 2000]] }
-    correct: Wärme braucht viel Energie.
-    wrong: [Licht braucht mehr als Wärme., Töne brauchen mehr als Wärme.]
+    correct: um Wärme zu erzeugen
+    wrong: [um Licht zu erzeugen, um Töne zu erzeugen]
     help:
       - Suche die beiden größten Zahlen.
       - Was haben diese zwei Geräte gemeinsam?
     solution:
-      - Föhn und Wasserkocher heizen. **Wärme braucht viel Energie.**
+      - Föhn und Wasserkocher heizen. Um **Wärme** zu erzeugen, brauchen sie sehr viel Energie.
       - Koche darum nur so viel Wasser, wie du brauchst.
     altRoute:
       format: multipleChoice
@@ -483,14 +487,14 @@ exercises:
     difficulty: 3
     format: multipleChoice
     prompt: Im ganzen Ort fällt der Strom aus. Was funktioniert trotzdem?
-    correct: [Taschenlampe @flashlight, Fotoapparat @camera]
-    wrong: [Waschmaschine @washing-machine, Fernseher @television]
+    correct: [Taschenlampe @flashlight, Fahrradlicht @bicycle]
+    wrong: [Waschmaschine @washing-machine, Straßenbahn @tram-car]
     help:
       - Alle vier brauchen Strom. Aber woher bekommen sie ihn?
-      - Aus der Steckdose kommt jetzt nichts mehr.
+      - Aus Steckdosen und Leitungen kommt jetzt nichts mehr.
     solution:
-      - Die **Taschenlampe** und der **Fotoapparat** haben Batterien oder einen Akku.
-      - Waschmaschine und Fernseher hängen am Stromnetz und bleiben aus.
+      - Die **Taschenlampe** hat Batterien, das **Fahrradlicht** einen Akku oder einen Dynamo.
+      - Waschmaschine und Straßenbahn hängen am Stromnetz und bleiben stehen.
     altRoute:
       format: trueFalse
       prompt: Eine volle Batterie liefert auch bei Stromausfall Energie.
