@@ -90,7 +90,7 @@ exercises:
     format: tapImage
     prompt: Ich sehe was! Tippe auf das passende Bild.
     listen: <<I can see something yellow.>>
-    figure: { type: scene, backdrop: plain, rows: [[(Frosch) @frog, (Tomate) @tomato], [(Zitrone) @lemon, (Hose) @jeans]] }
+    figure: { type: scene, backdrop: plain, rows: [[(Kleeblatt) @four-leaf-clover, (Tomate) @tomato], [(Zitrone) @lemon, (Hose) @jeans]] }
     answer: [Zitrone]
     help: [Die Farbe ist das letzte Wort., Ein Küken ist auch <<yellow>>.]
     solution: [Der Satz heißt „Ich sehe etwas Gelbes“., Gelb ist die **Zitrone**.]
@@ -162,16 +162,16 @@ exercises:
     help: [Drei Farben kennst du schon. Elif nennt eine andere., <<Purple>> ist die Farbe von Veilchen.]
     solution: [<<Favourite colour>> heißt Lieblingsfarbe., <<Purple>> ist **Lila**.]
     altRoute: word-purple
-  - id: panda
+  - id: tree
     difficulty: 2
     format: trueFalse
-    prompt: Beide Farben passen zum Panda.
-    listen: <<The panda is black and white.>>
-    figure: (Panda) @panda
+    prompt: Beide Farben passen zum Baum.
+    listen: <<The tree is green and brown.>>
+    figure: (Baum) @deciduous-tree
     answer: true
-    help: [<<And>> heißt „und“. Es verbindet zwei Farben., Du hörst die Farben von Kohle und Schnee.]
-    solution: [<<Black and white>> heißt **schwarz und weiß**., So sieht ein Panda aus.]
-    altRoute: word-black
+    help: [<<And>> heißt „und“. Es verbindet zwei Farben., Du hörst die Farben von Gurke und Kastanie.]
+    solution: [<<Green and brown>> heißt **grün und braun**., Die Blätter sind grün und der Stamm ist braun.]
+    altRoute: word-brown
   - id: bead-chant
     difficulty: 3
     format: sequenceRhythm
@@ -229,7 +229,7 @@ exercises:
     listen: <<I am red and black.>>
     correct: (Marienkäfer) @lady-beetle
     wrong: [(Biene) @honeybee, (Zebra) @zebra]
-    help: [Alle drei Tiere haben etwas <<black>>., Die erste Farbe entscheidet. Kirschen haben sie auch.]
+    help: [Das Tier nennt zwei Farben., Die erste Farbe entscheidet. Kirschen haben sie auch.]
     solution: [Das Tier ist rot und schwarz., Es ist der **Marienkäfer**.]
     altRoute: word-red
   - id: missing-colour
@@ -281,8 +281,8 @@ altRoutes:
     solution: [<<Blue>> heißt blau.]
   - id: word-green
     format: singleChoice
-    prompt: Der Frosch ist <<green>>. Welche Farbe ist das?
-    figure: (Frosch) @frog
+    prompt: Der Klee ist <<green>>. Welche Farbe ist das?
+    figure: (Kleeblatt) @four-leaf-clover
     correct: (Grün) @#43A047
     wrong: [(Lila) @#8E24AA]
     help: [Im Gras ist er gut versteckt.]

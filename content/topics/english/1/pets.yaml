@@ -135,10 +135,10 @@ exercises:
     solution: [Opa sagt <<black>>., Seine Katze ist **schwarz**.]
     altRoute:
       format: singleChoice
-      prompt: <<Black>> ist ganz dunkel. Welche Katze ist <<black>>?
-      correct: (schwarze Katze) @black-cat
-      wrong: [(helle Katze) @cat]
-      help: [Vergleiche das Fell.]
+      prompt: <<Black>> ist ganz dunkel. Was ist <<black>>?
+      correct: (Reifen) @car-tire
+      wrong: [(Karotte) @carrot]
+      help: [Suche die Farbe von Kohle.]
       solution: [<<Black>> heißt schwarz.]
   - id: guinea-pig
     difficulty: 2
@@ -161,7 +161,7 @@ exercises:
     format: trueFalse
     prompt: Zahl und Tier passen zum Bild.
     listen: <<I can see two cats.>>
-    figure: { type: scene, backdrop: room, rows: [[(Katze) @cat, (Katze) @black-cat]] }
+    figure: { type: scene, backdrop: room, rows: [[(Katze) @cat, (Katze) @cat]] }
     answer: true
     help: [Das s in <<cats>> zeigt mehrere Tiere an., Zähle auf Englisch. Endest du bei <<two>>?]
     solution: [<<Two cats>> sind **zwei Katzen**., Genau die siehst du im Bild.]
@@ -183,7 +183,7 @@ exercises:
     prompt: Löse das Rätsel. Wer spricht?
     listen: <<I am white. I like grass and carrots.>>
     correct: (Kaninchen) @rabbit
-    wrong: [(Katze) @black-cat, (Fisch) @fish]
+    wrong: [(Katze) @cat, (Fisch) @fish]
     help: [Das Tier nennt seine Farbe und sein Futter., <<Grass>> und <<carrots>> klingen fast deutsch.]
     solution: [Das Tier ist weiß. Es mag Gras und Karotten., Das ist das **Kaninchen**.]
     altRoute:
@@ -209,9 +209,9 @@ exercises:
     format: sorting
     prompt: Hat das Tier ein Fell? Höre und sortiere.
     groups:
-      - category: Fell @check-mark-button
+      - category: Fell @guinea-pig
         items: [{ label: <<cat>>, listen: <<cat>> }, { label: <<mouse>>, listen: <<mouse>> }, { label: <<dog>>, listen: <<dog>> }]
-      - category: kein Fell @cross-mark
+      - category: kein Fell @frog
         items: [{ label: <<fish>>, listen: <<fish>> }, { label: <<bird>>, listen: <<bird>> }]
     help: [Stell dir jedes Tier ganz aus der Nähe vor., Ein Tier hat Schuppen und eines hat Federn.]
     solution: ["Katze, Maus und Hund haben ein **Fell**.", <<Fish>> und <<bird>> sind Fisch und Vogel. Sie haben **kein Fell**.]

@@ -192,9 +192,9 @@ exercises:
     format: sorting
     prompt: Hat das Spielzeug Räder? Höre und sortiere.
     groups:
-      - category: Räder @car-tire
+      - category: Räder @tractor
         items: [{ label: <<car>>, listen: <<car>> }, { label: <<train>>, listen: <<train>> }, { label: <<bike>>, listen: <<bike>> }]
-      - category: keine Räder @cross-mark
+      - category: keine Räder @soccer-ball
         items: [{ label: <<kite>>, listen: <<kite>> }, { label: <<teddy bear>>, listen: <<teddy bear>> }]
     help: [Drei Karten nennen Fahrzeuge., <<Bike>> und <<kite>> klingen ähnlich. Nur eines fährt.]
     solution: ["Auto, Zug und Fahrrad haben **Räder**.", Drachen und Teddy haben **keine Räder**.]

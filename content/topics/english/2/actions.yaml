@@ -231,7 +231,14 @@ exercises:
     answer: false
     help: [Vor <<run>> steht ein kleines wichtiges Wort., <<Don't>> bedeutet „tu das nicht“.]
     solution: [<<Don't run>> heißt „Renne **nicht**“., Du sollst gehen. Am Becken ist es rutschig.]
-    altRoute: word-run
+    altRoute:
+      format: singleChoice
+      prompt: Die Ärztin warnt <<Don't jump>>. Was meint sie?
+      figure: (Ärztin) @woman-health-worker-medium
+      correct: Spring nicht!
+      wrong: [Spring höher!]
+      help: [Sie schüttelt dabei den Kopf.]
+      solution: [Mit <<don't>> beginnt ein Verbot.]
   - id: body-actions
     difficulty: 3
     format: matchPairs

@@ -83,7 +83,7 @@ exercises:
     figure: { type: scene, backdrop: room, rows: [[(Socken) @socks, (Schuh) @running-shoe, (Mantel) @coat]] }
     answer: [Mantel]
     help: [Du hörst weder <<socks>> noch <<shoe>>., Ein <<coat>> hat lange Ärmel.]
-    solution: [<<Put on>> heißt „zieh an“., <<Coat>> ist der **Mantel**.]
+    solution: [<<Put on>> heißt „zieh an“., <<Coat>> ist der **Mantel**. Auch eine warme Jacke heißt so.]
     altRoute: word-coat
   - id: wearing
     difficulty: 2

@@ -22,7 +22,7 @@ exercises:
     listen: <<Good morning, Dad!>>
     correct: Papa @man-beard-dark
     wrong: [Oma @old-woman-dark, Schwester @girl-dark]
-    help: [Amy sagt manchmal auch <<Daddy>>., Sie begrüßt ihren Vater.]
+    help: [Amy sagt manchmal auch <<Daddy>>., Sie begrüßt einen Mann.]
     solution: [<<Good morning>> heißt „Guten Morgen“., <<Dad>> ist Amys **Papa**.]
     altRoute: word-dad
   - id: baby
@@ -120,7 +120,7 @@ exercises:
     figure: (Herz) @red-heart
     text: Ich habe meine _ lieb.
     gaps: [[Oma, Mama, Schwester]]
-    help: [Das letzte Wort hat zwei Teile. Der erste ist <<grand>>., Ali meint seine Großmutter.]
+    help: [Das letzte Wort hat zwei Teile. Der erste ist <<grand>>., Ali meint die älteste dieser drei Personen.]
     solution: [<<I love>> heißt „ich habe lieb“., <<My grandma>> ist meine **Oma**.]
     altRoute: word-grandma
   - id: introduce-sister

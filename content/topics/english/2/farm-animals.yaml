@@ -247,7 +247,15 @@ exercises:
     answer: 9
     help: [Auch mehrere Schafe heißen <<sheep>>., Die Zahl davor kommt beim Zählen kurz vor <<ten>>.]
     solution: [<<Nine sheep>> sind **9** Schafe., <<Sheep>> bekommt in der Mehrzahl kein s.]
-    altRoute: word-sheep
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur diesen Teil. Welche Zahl kommt vor?
+      listen: <<Nine sheep.>>
+      figure: (Schaf) @ewe
+      correct: 9
+      wrong: [2]
+      help: [Die deutsche Zahl beginnt mit demselben Laut.]
+      solution: [<<Nine>> ist die 9.]
   - id: hungry-pig
     difficulty: 3
     format: trueFalse

@@ -153,7 +153,13 @@ exercises:
     answer: 5
     help: [Augen heißen <<eyes>>. Welche Zahl hörst du davor?, Zähle an den Fingern auf Englisch bis <<five>>.]
     solution: [<<One nose>> ist eine Nase., <<Five eyes>> sind **5** Augen.]
-    altRoute: word-eyes
+    altRoute:
+      format: numberInput
+      prompt: Die Hand zeigt <<five>>. Welche Zahl ist das?
+      figure: (Hand) @hand-with-fingers-splayed-light
+      answer: 5
+      help: [Zähle vom Daumen bis zum kleinen Finger.]
+      solution: [<<Five>> ist die 5.]
   - id: red-hair
     difficulty: 2
     format: trueFalse

@@ -73,7 +73,7 @@ exercises:
       - [{ label: <<book>>, listen: <<book>> }, (Buch) @open-book]
       - [{ label: <<school bag>>, listen: <<school bag>> }, (Schultasche) @backpack]
       - [{ label: <<pencil>>, listen: <<pencil>> }, (Bleistift) @pencil]
-    help: [Beginne mit <<book>>. Es klingt fast deutsch., In einem Paar steckt zweimal das Wort für Schule.]
+    help: [Beginne mit <<book>>. Es klingt fast deutsch., In eine <<bag>> kannst du etwas hineinpacken.]
     solution: [<<Book>> ist das **Buch** und <<school bag>> die **Schultasche**., <<Pencil>> ist der **Bleistift**.]
     altRoute: word-bag
   - id: chair
@@ -97,11 +97,11 @@ exercises:
     solution: [<<Give me>> heißt „gib mir“., <<The green book>> ist das **grüne Buch**.]
     altRoute:
       format: singleChoice
-      prompt: Ein Frosch ist <<green>>. Welche Farbe ist das?
-      figure: (Frosch) @frog
+      prompt: Eine Gurke ist <<green>>. Welche Farbe ist das?
+      figure: (Gurke) @cucumber
       correct: (Grün) @#43A047
       wrong: [(Rot) @#E53935]
-      help: [Schau auf die Haut des Frosches.]
+      help: [Schau auf die Schale der Gurke.]
       solution: [<<Green>> heißt grün.]
   - id: take-out
     difficulty: 2
@@ -277,7 +277,13 @@ exercises:
     answer: true
     help: [Es gibt zwei Aufträge. Einer gilt für das Fenster., Hörst du vor <<the door>> das Wort <<open>> oder <<close>>?]
     solution: [Das Fenster sollst du öffnen., <<Close the door>> heißt „Schließe die Tür“. Sie ist dann **zu**.]
-    altRoute: word-door
+    altRoute:
+      format: singleChoice
+      prompt: Die Lesezeit ist vorbei. Was passt zu <<Close your book>>?
+      correct: (geschlossenes Buch) @closed-book
+      wrong: [(offenes Buch) @open-book]
+      help: [Gleich packst du das Buch ein.]
+      solution: [<<Close>> heißt „schließe“.]
 altRoutes:
   - id: word-book
     format: singleChoice

@@ -120,7 +120,13 @@ exercises:
     answer: 3
     help: [<<Flat>> heißt Wohnung., <<Rooms>> klingt ähnlich wie „Raum“. Welche Zahl steht davor?]
     solution: [Die Wohnung hat sechs Fenster., <<Three rooms>> sind **3** Zimmer.]
-    altRoute: word-window
+    altRoute:
+      format: singleChoice
+      prompt: <<Bedroom>> heißt Schlafzimmer. Was sind dann <<rooms>>?
+      correct: Zimmer
+      wrong: [Fenster]
+      help: [Vergleiche den zweiten Teil beider Wörter.]
+      solution: [<<Rooms>> sind Zimmer.]
   - id: my-room
     difficulty: 2
     format: multipleChoice
@@ -172,10 +178,10 @@ exercises:
     difficulty: 3
     format: tapImage
     prompt: Welche Katze ist gemeint? <<My cat is next to the bed.>>
-    figure: { type: scene, backdrop: room, rows: [[(Katze) @cat, (Stuhl) @chair, (Bett) @bed, (Katze) @black-cat]] }
+    figure: { type: scene, backdrop: room, rows: [[(Katze) @cat, (Stuhl) @chair, (Bett) @bed, (Katze) @cat]] }
     answer: ["#4"]
     help: [<<Next to>> heißt „neben“., Suche zuerst das Möbelstück zum Schlafen.]
-    solution: [Der Satz heißt „Meine Katze ist neben dem Bett“., Das ist die **schwarze Katze** ganz rechts.]
+    solution: [Der Satz heißt „Meine Katze ist neben dem Bett“., Das ist die **Katze ganz rechts**.]
     altRoute: word-bed
   - id: room-riddle
     difficulty: 3

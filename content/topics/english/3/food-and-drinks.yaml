@@ -230,7 +230,12 @@ exercises:
     answer: [Käse]
     help: [Zeige beim Hören auf jede bestellte Speise., <<Chicken>> ist Fleisch vom Huhn.]
     solution: ["Bestellt sind Hähnchen, Reis und Salat.", Das Wort <<cheese>> kommt nicht vor. Der **Käse** ist zu viel.]
-    altRoute: phrase-can-i-have
+    altRoute:
+      format: matchPairs
+      prompt: Diese zwei Speisen wurden bestellt. Verbinde.
+      pairs: [[<<rice>>, (Reis) @cooked-rice], [<<salad>>, (Salat) @green-salad]]
+      help: [Beide klingen fast wie bei uns.]
+      solution: [<<Rice>> ist Reis und <<salad>> ist Salat.]
   - id: soup-vegetables
     difficulty: 3
     format: multipleChoice

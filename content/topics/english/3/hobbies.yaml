@@ -33,7 +33,13 @@ exercises:
     answer: [Gitarre]
     help: [Das Instrument klingt fast wie auf Deutsch., Nina zupft an Saiten.]
     solution: [<<Guitar>> ist die **Gitarre**., Vor Instrumenten steht meist <<the>>.]
-    altRoute: word-play
+    altRoute:
+      format: singleChoice
+      prompt: Eine <<guitar>> hat meist sechs Saiten. Welches Instrument ist das?
+      correct: (Gitarre) @guitar
+      wrong: [(Trompete) @trumpet]
+      help: [In das andere Instrument bläst man hinein.]
+      solution: [<<Guitar>> heißt Gitarre.]
   - id: hobby-words
     difficulty: 1
     format: matchPairs
@@ -80,7 +86,13 @@ exercises:
     wrong: [(Federball) @badminton, (Basketball) @basketball]
     help: [Der Name besteht aus zwei Wörtern., <<Table>> ist ein Möbelstück mit Platte.]
     solution: [<<Table>> heißt Tisch., <<Table tennis>> ist **Tischtennis**.]
-    altRoute: word-play
+    altRoute:
+      format: singleChoice
+      prompt: Zum Essen sitzen alle am <<table>>. Was ist das?
+      correct: ein Tisch
+      wrong: [ein Korb]
+      help: [Darauf stehen die Teller.]
+      solution: [<<Table>> heißt Tisch.]
   - id: sport-or-music
     difficulty: 2
     format: sorting
@@ -151,7 +163,7 @@ exercises:
       answer: 13
       help: [Zähle von zehn aus weiter.]
       solution: [<<Thirteen>> ist die 13.]
-  - id: cannot-ski
+  - id: cannot-play
     difficulty: 2
     format: trueFalse
     prompt: Mit <<I can't play the piano>> sagt Ole, dass er Klavier spielen kann.
@@ -228,8 +240,8 @@ exercises:
     prompt: Was kann Ben, was kann er noch nicht? Höre und sortiere.
     listen: <<I can swim and I can cook. I can't ride a horse and I can't dance.>>
     groups:
-      - { category: kann er @check-mark-button, items: [schwimmen @man-swimming-medium, kochen @man-cook-medium] }
-      - { category: kann er nicht @cross-mark, items: [reiten @horse-racing-medium, tanzen @man-dancing-medium] }
+      - { category: kann er, items: [schwimmen @man-swimming-medium, kochen @man-cook-medium] }
+      - { category: kann er nicht, items: [reiten @horse-racing-medium, tanzen @man-dancing-medium] }
     help: [<<Can't>> klingt in England mit einem langen a., Im ersten Satz ist nichts verneint.]
     solution: [Ben kann **schwimmen** und **kochen**., Vor **reiten** und **tanzen** hörst du <<can't>>.]
     altRoute: can-cannot

@@ -113,7 +113,7 @@ exercises:
     help: [Sage die beiden Tage zuerst auf Deutsch., Sie beginnen in beiden Sprachen mit demselben Buchstaben.]
     solution: [Der Samstag oder Sonnabend heißt **<<Saturday>>**., Der Sonntag heißt **<<Sunday>>**. Zusammen sind sie das <<weekend>>.]
     altRoute: word-sunday
-  - id: phone-number
+  - id: lock-code
     difficulty: 2
     format: sequenceRhythm
     prompt: Der Code für das Fahrradschloss ist <<four, two, five, two>>. Tippe ihn ein.
@@ -235,7 +235,7 @@ exercises:
     help: [Geburtstag und Feier sind an verschiedenen Tagen., Welcher Tag steht im Satz mit <<party>>?]
     solution: [Der Satz stimmt nicht. Am Montag ist nur der Geburtstag., Gefeiert wird am **Sonntag**.]
     altRoute: word-sunday
-  - id: big-to-small
+  - id: small-to-big
     difficulty: 3
     format: dragOrder
     prompt: Ordne die Zahlwörter. Beginne mit der kleinsten Zahl.

@@ -71,7 +71,7 @@ exercises:
     help: [Die Jahreszeit ist das letzte Wort., Dann sind die Freibäder voll.]
     solution: [<<Season>> heißt Jahreszeit., <<Summer>> ist der **Sommer**.]
     altRoute: summer-winter
-  - id: hear-windy
+  - id: hear-hot
     difficulty: 1
     format: trueFalse
     prompt: Der gehörte Satz passt zum Bild.
@@ -157,7 +157,7 @@ exercises:
     difficulty: 2
     format: singleChoice
     prompt: Draußen ist dichter Nebel. Was sagst du?
-    figure: (Brücke im Nebel) @foggy
+    figure: (Stadt im Nebel) @foggy
     correct: <<It is foggy.>>
     wrong: [<<It is windy.>>, <<It is sunny.>>]
     help: [Decke bei jedem Wetterwort das y ab., Wind und Sonne passen nicht zum Bild.]
