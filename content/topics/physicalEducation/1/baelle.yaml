@@ -11,15 +11,15 @@ exercises:
     prompt: Tippe auf den Fußball.
     figure: { type: scene, backdrop: shelf, rows: [[(Basketball) @basketball, (Fußball) @soccer-ball, (Volleyball) @volleyball]] }
     answer: [Fußball]
-    help: [Mit ihm schießt man Tore., Er hat hier dunkle Flecken.]
-    solution: [Der **Fußball** ist hier schwarz und weiß., Du spielst ihn mit dem Fuß.]
+    help: [Mit ihm schießt man Tore., Er hat hier blaue Flecken.]
+    solution: [Der **Fußball** ist hier blau und weiß., Du spielst ihn mit dem Fuß.]
     altRoute:
       format: trueFalse
       prompt: Dieses Kind spielt Fußball.
       figure: (Kind mit Ball) @pose-kick
       answer: true
       help: [Womit trifft es den Ball?]
-      solution: [Der Satz stimmt. Sein Ball ist schwarz und weiß.]
+      solution: [Der Satz stimmt. Sein Ball ist weiß mit Flecken.]
   - id: wer-prellt
     difficulty: 1
     format: tapImage
@@ -147,8 +147,8 @@ exercises:
     format: sorting
     prompt: Spielt man mit oder ohne Schläger?
     groups:
-      - { category: mit Schläger @check-mark, items: [(Tennis) @tennis, (Tischtennis) @ping-pong, (Hockey) @field-hockey] }
-      - { category: ohne Schläger @cross-mark, items: [(Fußball) @pose-kick, (Handball) @person-playing-handball-medium-dark] }
+      - { category: mit Schläger @badminton, items: [(Tennis) @tennis, (Tischtennis) @ping-pong, (Hockey) @field-hockey] }
+      - { category: ohne Schläger @basketball, items: [(Fußball) @pose-kick, (Handball) @person-playing-handball-medium-dark] }
     help: [Ein Schläger hat einen Griff., Zwei Spiele heißen nach einem Körperteil.]
     solution: ["Tennis, Tischtennis und Hockey spielt man **mit Schläger**.", Fußball und Handball spielt man **ohne Schläger**.]
     altRoute:

@@ -15,7 +15,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Worauf kannst du im Wald balancieren?
-      correct: (Baumstamm) @wood
+      correct: (Baumstamm) @fallen-log
       wrong: [(Pilz) @mushroom]
       help: [Es muss dich tragen.]
       solution: [Du gehst vorsichtig über einen fest liegenden Stamm.]
@@ -72,7 +72,7 @@ exercises:
     format: singleChoice
     prompt: Du balancierst zum ersten Mal. Welches Tempo passt?
     correct: langsam @turtle
-    wrong: [schnell @leopard]
+    wrong: [schnell @racing-car]
     help: [Jeder Fuß muss den Balken treffen., Dafür brauchst du Zeit.]
     solution: [Du gehst **langsam**., So kannst du jeden Schritt gut spüren.]
     altRoute:
@@ -258,7 +258,7 @@ exercises:
     difficulty: 3
     format: multipleChoice
     prompt: Wann ist ein Baumstamm zu rutschig zum Balancieren?
-    figure: (Baumstamm) @wood
+    figure: (Baumstamm) @fallen-log
     correct: [bei Regen @cloud-with-rain, bei Eis @ice]
     wrong: [ganz trocken @sun]
     help: [Deine Schuhe brauchen Halt., Was macht das Holz glatt?]
@@ -292,8 +292,8 @@ exercises:
     format: sorting
     prompt: Was macht Balancieren leichter? Was macht es schwerer?
     groups:
-      - { category: leichter @feather, items: [Hand halten @handshake, langsam gehen @pose-walk] }
-      - { category: schwerer @rock, items: [Ball prellen @pose-bounce, Augen zu @see-no-evil-monkey] }
+      - { category: leichter, items: [Hand halten @handshake, langsam gehen @pose-walk] }
+      - { category: schwerer, items: [Ball prellen @pose-bounce, Augen zu @see-no-evil-monkey] }
     help: [Was gibt dir Halt und Ruhe?, Was lenkt ab oder nimmt dir die Sicht?]
     solution: [Eine Hand und langsames Gehen machen es **leichter**., Prellen und geschlossene Augen machen es **schwerer**.]
     altRoute: arme-zur-seite

@@ -141,7 +141,7 @@ exercises:
       format: listenAndChoose
       prompt: Wie klopft es?
       listen: { instrument: drum, notes: x x x x x x x x, tempo: 180 }
-      correct: schnell @leopard
+      correct: schnell @racing-car
       wrong: [langsam @snail]
       help: [Gibt es lange Pausen?]
       solution: [Es klopft schnell.]

@@ -16,7 +16,7 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Wie bist du beim Rennen?
-      correct: schnell @leopard
+      correct: schnell @racing-car
       wrong: [langsam @snail]
       help: [Denke an ein Wettrennen.]
       solution: [Beim Rennen bist du schnell.]
@@ -119,8 +119,8 @@ exercises:
     format: sorting
     prompt: Bleibst du am Platz oder kommst du vorwärts?
     groups:
-      - { category: am Platz @round-pushpin, items: [(sitzen) @pose-sit, (stehen) @pose-stand] }
-      - { category: vorwärts @right-arrow, items: [(gehen) @pose-walk, (rennen) @pose-run, (krabbeln) @pose-crawl] }
+      - { category: am Platz, items: [(sitzen) @pose-sit, (stehen) @pose-stand] }
+      - { category: vorwärts, items: [(gehen) @pose-walk, (rennen) @pose-run, (krabbeln) @pose-crawl] }
     help: [Du möchtest zur Tür., Womit kommst du dort an?]
     solution: [Beim Sitzen und Stehen bleibst du **am Platz**., "Gehen, Rennen und Krabbeln bringen dich **vorwärts**."]
     altRoute:
@@ -220,7 +220,7 @@ exercises:
       wrong: [(Paket) @package]
       help: [Ecken bremsen.]
       solution: [Der Ball ist rund und dreht sich.]
-  - id: krabbeln-schneller
+  - id: krabbeln-haende
     difficulty: 2
     format: trueFalse
     prompt: Beim Krabbeln bleiben die Hände immer in der Luft.

@@ -74,7 +74,7 @@ exercises:
       prompt: Wie spielt die Trommel hier?
       listen: { instrument: drum, notes: x x x x, tempo: 50 }
       correct: langsam @snail
-      wrong: [schnell @leopard]
+      wrong: [schnell @racing-car]
       help: [Musst du auf den nächsten Schlag warten?]
       solution: [Hier spielt sie langsam. Vergleiche das mit der Aufgabe.]
   - id: spruenge-zaehlen

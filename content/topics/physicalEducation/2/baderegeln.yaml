@@ -62,7 +62,7 @@ exercises:
     prompt: Bevor du ins Wasser gehst, sagst du deinen Erwachsenen Bescheid.
     figure: (Strand) @beach-with-umbrella
     answer: true
-    help: [Wer passt beim Baden auf dich auf?, Dafür müssen sie deinen Ort kennen.]
+    help: [Wer passt beim Baden auf dich auf?, "Sie müssen wissen, wo du bist."]
     solution: [Der Satz **stimmt**., Dann können sie auf dich achten und schnell helfen.]
     altRoute: nie-allein
   - id: frieren
@@ -225,9 +225,9 @@ exercises:
     difficulty: 3
     format: listenAndChoose
     prompt: Im Freibad donnert es. Höre zu. Wer hat recht?
-    listen: "Paul sagt: Es regnet ja noch nicht. Nele sagt: Wir müssen sofort raus. Tim sagt: Wir tauchen unter."
+    listen: "Paul sagt: Es regnet ja noch nicht. Nele sagt: Wir müssen sofort raus. Ida sagt: Wir tauchen unter."
     correct: Nele @girl-dark
-    wrong: [Paul @boy-light, Tim @boy-medium]
+    wrong: [Paul @boy-light, Ida @girl-medium]
     help: [Zu jedem Donner gehört ein Blitz., Bei welchem Vorschlag bleibt niemand im Becken?]
     solution: ["**Nele** hat recht. Alle müssen sofort aus dem Wasser.", Ein Blitz kann schon vor dem Regen einschlagen.]
     altRoute: blitz

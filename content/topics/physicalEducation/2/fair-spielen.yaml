@@ -209,7 +209,7 @@ exercises:
     figure: (Bank) @gym-bench
     correct: Ich gehe von selbst zur Bank.
     wrong: [Ich spiele unauffällig weiter., Ich gehe beim nächsten Treffer.]
-    help: [Gilt eine Regel nur beim Zuschauen?, Was erwartest du nach deinem eigenen Treffer?]
+    help: ["Gilt eine Regel nur, wenn jemand hinschaut?", Was erwartest du nach deinem eigenen Treffer?]
     solution: [Regeln gelten auch ohne Zuschauer., Du **gehst von selbst zur Bank**. So können dir alle vertrauen.]
     altRoute: schummeln
   - id: streit-loesen
@@ -251,9 +251,9 @@ exercises:
     difficulty: 3
     format: listenAndChoose
     prompt: Drei Kinder haben gefoult. Wer entschuldigt sich wirklich?
-    listen: "Ben sagt: Stell dich nicht so an. Lea sagt: Das tut mir leid. Max sagt: Du warst im Weg."
+    listen: "Ben sagt: Stell dich nicht so an. Lea sagt: Das tut mir leid. Mia sagt: Du warst im Weg."
     correct: Lea @girl-medium
-    wrong: [Ben @boy-light, Max @boy-medium-light]
+    wrong: [Ben @boy-light, Mia @girl-medium-light]
     help: [Wer schiebt die Schuld nicht weg?, Nach welchem Satz ginge es dir besser?]
     solution: ["**Lea** sagt: „Das tut mir leid.“", Nur sie steht zu ihrem Foul.]
     altRoute: versehen

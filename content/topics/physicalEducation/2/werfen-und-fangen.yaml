@@ -87,7 +87,7 @@ exercises:
     figure: (Ella) @girl-medium-light
     answer: false
     help: [Weiß Ella dann vom Ball?, Er könnte sie am Kopf treffen.]
-    solution: [Der Satz **stimmt nicht**., Rufe ihren Namen. Wirf erst nach ihrem Blick zu dir.]
+    solution: [Der Satz **stimmt nicht**., "Rufe ihren Namen. Wirf erst, wenn sie dich anschaut."]
     altRoute: augen-zu
   - id: wurf-ordnen
     difficulty: 2

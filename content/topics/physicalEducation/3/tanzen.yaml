@@ -86,10 +86,10 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Welche Schuhe gehören zum Ballett? Tippe darauf.
-    figure: { type: scene, backdrop: shelf, rows: [[(Schlittschuh) @ice-skate, (Spitzenschuhe) @ballet-shoes, (Wanderschuh) @hiking-boot]] }
-    answer: [Spitzenschuhe]
-    help: [Beim Ballett tanzt man leicht und leise., Die Schuhe werden mit Bändern gebunden.]
-    solution: [Zum Ballett gehören die **Spitzenschuhe** in der Mitte., Für den Tanz auf der Spitze übt man viele Jahre.]
+    figure: { type: scene, backdrop: shelf, rows: [[(Schlittschuh) @ice-skate, (Ballettschuhe) @ballet-shoes, (Wanderschuh) @hiking-boot]] }
+    answer: [Ballettschuhe]
+    help: [Beim Ballett tanzt man leicht und leise., Gekreuzte Bänder halten die Schuhe am Fuß.]
+    solution: [Die **Ballettschuhe** in der Mitte sind leicht und biegsam., Hebe die Fersen und gehe drei leise Schritte.]
     altRoute:
       format: singleChoice
       prompt: Wo tanzt man Ballett?
@@ -197,10 +197,10 @@ exercises:
     format: sorting
     prompt: Du tanzt diese Dinge nach. Bewegst du dich fließend oder ruckartig?
     groups:
-      - { category: fließend, items: [sanfte Welle @water-wave, schwebende Feder @feather] }
+      - { category: fließend, items: [Seifenblase @bubbles, schwebende Feder @feather] }
       - { category: ruckartig, items: [alter Roboter @robot, zuckender Blitz @high-voltage] }
     help: [Zeige jedes Ding mit einem Arm., Wo stoppt die Bewegung immer wieder plötzlich?]
-    solution: [Welle und Feder bewegen sich **fließend**., Roboter und Blitz bewegen sich **ruckartig**. Probiere beides!]
+    solution: [Seifenblase und Feder bewegen sich **fließend**., Roboter und Blitz bewegen sich **ruckartig**. Probiere beides!]
     altRoute:
       format: trueFalse
       prompt: Eine Feder sinkt weich und ohne Ruck zu Boden.

@@ -315,7 +315,7 @@ exercises:
       wrong: [über einem Stein]
       help: [Wo fehlt die Stütze?]
       solution: [Die Mitte gibt nach. Beim Rücken ist es genauso.]
-  - id: bocksprung-ordnen
+  - id: bocksprung-schwung
     difficulty: 3
     format: clozeSelect
     prompt: Jule stoppt vor dem Sprungbrett ab und bleibt auf dem Bock sitzen. Erkläre es.
