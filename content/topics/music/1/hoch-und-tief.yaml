@@ -178,7 +178,7 @@ exercises:
     difficulty: 2
     format: trueFalse
     prompt: Beide Töne sind gleich hoch.
-    figure: (Gitarre) @guitar
+    figure: (Gitarre) @instrument-guitar
     listen: { instrument: guitar, notes: G4/2 G3/2 }
     answer: false
     help:

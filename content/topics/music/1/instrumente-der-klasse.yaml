@@ -300,7 +300,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Sterne funkeln hell und zart. Welches Instrument passt dazu?
-    figure: (Sternenhimmel) @night-with-stars
+    figure: (funkelnder Stern) @glowing-star
     correct: Glockenspiel @instrument-glockenspiel
     wrong: [Pauke @instrument-timpani, Holzblock @instrument-woodblock]
     help:

@@ -291,7 +291,14 @@ exercises:
     solution:
       - Nur der dritte Klatscher ist kräftig.
       - Du spielst **leise, leise, laut, leise**.
-    altRoute: anfang-und-ende
+    altRoute:
+      format: tapImage
+      prompt: So sehen die Klatscher aus. Tippe den lauten an.
+      figure: { type: toneShapes, notes: x!p x x!ff x!p }
+      listen: { instrument: clap, notes: x!p x x!ff x!p, tempo: 70 }
+      answer: ["#3"]
+      help: [Er ist dick gemalt.]
+      solution: [Der dritte Klatscher ist laut.]
   - id: trommel-leise-spielen
     difficulty: 3
     format: singleChoice

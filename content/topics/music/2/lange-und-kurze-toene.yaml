@@ -155,7 +155,7 @@ exercises:
       - { category: lang, items: [Becken @instrument-cymbals, Triangel @instrument-triangle, Glocke @bell] }
       - { category: kurz, items: [Klanghölzer @instrument-claves, Holzblock @instrument-woodblock] }
     help:
-      - Suche zuerst alles, was aus Holz ist.
+      - Schau bei jeder Karte, ob du Holz oder Metall siehst.
       - Holz hört nach dem Schlag schnell auf zu schwingen.
     solution:
       - Becken, Triangel und Glocke sind aus Metall. Sie klingen **lang**.

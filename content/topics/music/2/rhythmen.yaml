@@ -342,7 +342,13 @@ exercises:
     solution:
       - Du siehst dreimal „ti-ti“ und einmal „ta“.
       - Zusammen dauert das **4** Schritte.
-    altRoute: paar-zaehlen
+    altRoute:
+      format: numberInput
+      prompt: Jedes „ti-ti“ ist ein Schritt. Wie viele Schritte sind das hier?
+      figure: { type: staff, notes: x/8 x/8 x/8 x/8, captions: [ti, ti, ti, ti] }
+      answer: 2
+      help: [Zähle die Balken.]
+      solution: [Zwei Paare dauern 2 Schritte.]
   - id: gleicher-rhythmus-andere-toene
     difficulty: 3
     format: listenAndChoose

@@ -17,7 +17,13 @@ exercises:
     solution:
       - Eine Notenzeile hat **5** Linien, so viele wie deine Hand Finger.
       - Man zählt sie immer von unten.
-    altRoute: unterste-linie
+    altRoute:
+      format: numberInput
+      prompt: Die Note liegt auf der mittleren Linie. Wie viele Linien liegen darunter?
+      figure: { type: staff, notes: B4/1 }
+      answer: 2
+      help: [Die Linie durch den Notenkopf zählt noch nicht mit.]
+      solution: [Darunter liegen 2 Linien. Darüber liegen genauso viele.]
   - id: schluessel
     difficulty: 1
     format: singleChoice
@@ -349,7 +355,14 @@ exercises:
     solution:
       - Alle drei Köpfe liegen im zweiten Zwischenraum.
       - Der Satz stimmt nicht. Du brauchst **nur den Stab a**.
-    altRoute: hoeher-von-zwei
+    altRoute:
+      format: trueFalse
+      prompt: Diese beiden Notenköpfe sitzen gleich hoch.
+      figure: { type: staff, notes: A4/1 A4 }
+      listen: { instrument: flute, notes: A4/1 A4 }
+      answer: true
+      help: [Liegen beide zwischen denselben Linien?]
+      solution: [Beide sitzen gleich hoch. Es ist derselbe Ton.]
   - id: uebersprungener-ton
     difficulty: 3
     format: clozeSelect

@@ -21,7 +21,7 @@ exercises:
     difficulty: 1
     format: multipleChoice
     prompt: Welche Instrumente haben Saiten?
-    correct: [Gitarre @guitar, Harfe @instrument-harp, Geige @violin]
+    correct: [Gitarre @instrument-guitar, Harfe @instrument-harp, Geige @violin]
     wrong: [Blockflöte @instrument-recorder, Becken @instrument-cymbals]
     help:
       - Saiten sehen aus wie straff gespannte Fäden.
@@ -62,7 +62,7 @@ exercises:
     prompt: Wer spielt dieses Signal?
     listen: { instrument: trumpet, notes: G4/8!f G4/8 G4/8 C5/4. G4 C5/2, tempo: 110 }
     correct: Trompete @trumpet
-    wrong: [Gitarre @guitar, Harfe @instrument-harp]
+    wrong: [Gitarre @instrument-guitar, Harfe @instrument-harp]
     help:
       - Klingt es zart gezupft oder kräftig geblasen?
       - So wird im Märchen ein König angekündigt.
@@ -102,7 +102,7 @@ exercises:
     difficulty: 1
     format: singleChoice
     prompt: Auf welcher Karte wird eine Gitarre gezupft?
-    figure: (Gitarre) @guitar
+    figure: (Gitarre) @instrument-guitar
     correct: { label: verklingende Töne, listen: { instrument: guitar, notes: G3 B3 D4 G4/2 } }
     wrong: [{ label: ausgehaltene Töne, listen: { instrument: clarinet, notes: G3 B3 D4 G4/2 } }]
     help:
@@ -117,11 +117,11 @@ exercises:
     format: sorting
     prompt: Sortiere die Instrumente in ihre Familien.
     groups:
-      - { category: mit Saiten, items: [Cello @instrument-cello, Gitarre @guitar] }
+      - { category: mit Saiten, items: [Cello @instrument-cello, Gitarre @instrument-guitar] }
       - { category: zum Blasen, items: [Klarinette @instrument-clarinet, Tuba @instrument-tuba] }
       - { category: zum Schlagen, items: [Xylofon @instrument-xylophone, Triangel @instrument-triangle] }
     help:
-      - Suche zuerst die zwei Instrumente mit langem Hals.
+      - Laufen dünne Fäden über einen langen Hals?
       - Wer ein Mundstück hat, braucht Atemluft.
     solution:
       - Cello und Gitarre sind **Saiteninstrumente**. Klarinette und Tuba sind **Blasinstrumente**.
@@ -218,7 +218,7 @@ exercises:
     difficulty: 2
     format: trueFalse
     prompt: Die Gitarre ist ein Streichinstrument.
-    figure: (Gitarre) @guitar
+    figure: (Gitarre) @instrument-guitar
     answer: false
     help:
       - Streichinstrumente spielt man mit einem Bogen.
@@ -293,7 +293,7 @@ exercises:
     pads:
       - { text: streichen, picture: instrument-cello, listen: { instrument: cello, notes: G3/2 } }
       - { text: schlagen, picture: drum, listen: { instrument: drum, notes: x/2 } }
-      - { text: zupfen, picture: guitar, listen: { instrument: guitar, notes: G3/2 } }
+      - { text: zupfen, picture: instrument-guitar, listen: { instrument: guitar, notes: G3/2 } }
     answer: [zupfen, streichen, schlagen, streichen]
     help:
       - Gitarre und Cello spielen hier denselben Ton. Nur einer davon verklingt.
@@ -339,14 +339,14 @@ exercises:
       format: singleChoice
       prompt: Eine Orgelpfeife ist ein Rohr mit einem Schlitz. Welchem Instrument ähnelt sie?
       correct: Blockflöte @instrument-recorder
-      wrong: [Gitarre @guitar]
+      wrong: [Gitarre @instrument-guitar]
       help: [Suche ein Instrument in Form eines Rohrs.]
       solution: [Eine Orgelpfeife klingt wie eine Blockflöte durch Luft.]
   - id: saite-kuerzer
     difficulty: 3
     format: listenAndChoose
     prompt: Mara zupft eine Saite. Dann verkürzt sie die Saite mit dem Finger. Was passiert?
-    figure: (Gitarre) @guitar
+    figure: (Gitarre) @instrument-guitar
     listen: { instrument: guitar, notes: G3/2 r G4/2 }
     correct: Der Ton wird höher.
     wrong: [Der Ton wird tiefer., Der Ton bleibt gleich.]
@@ -368,7 +368,7 @@ altRoutes:
     format: singleChoice
     prompt: Welches Instrument setzt du zum Spielen an den Mund?
     correct: Blockflöte @instrument-recorder
-    wrong: [Gitarre @guitar]
+    wrong: [Gitarre @instrument-guitar]
     help: [Es ist innen hohl und hat Löcher für die Finger.]
     solution: [In die Blockflöte bläst du. Sie ist ein Blasinstrument.]
   - id: saiten-sehen
@@ -410,7 +410,7 @@ altRoutes:
   - id: gezupft-hoeren
     format: listenAndChoose
     prompt: Eine Gitarrensaite wird gezupft. Was macht der Ton danach?
-    figure: (Gitarre) @guitar
+    figure: (Gitarre) @instrument-guitar
     listen: { instrument: guitar, notes: E4/1 }
     correct: Er wird leiser.
     wrong: [Er wird lauter.]

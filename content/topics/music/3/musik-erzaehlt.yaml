@@ -213,16 +213,16 @@ exercises:
       wrong: [Donner @cloud-with-lightning]
       help: [Die Töne sind klein und hell.]
       solution: [Am Anfang fallen Tropfen.]
-  - id: riese-und-elfe
+  - id: troll-und-elfe
     difficulty: 2
     format: sorting
-    prompt: Ein schwerer Riese stapft, eine winzige Elfe huscht. Welche Töne passen zu wem?
+    prompt: Ein schwerer Troll stapft, eine winzige Elfe huscht. Welche Töne passen zu wem?
     groups:
-      - { category: Riese @troll, items: [tief, laut, langsam] }
+      - { category: Troll @troll, items: [tief, laut, langsam] }
       - { category: Elfe @person-fairy-medium, items: [hoch, leise, schnell] }
     help:
-      - Immer zwei Wörter sind Gegenteile. Jede Figur bekommt eines davon.
-      - Gehe einmal wie der Riese und einmal wie die Elfe.
+      - Denke zu jedem Wort an sein Gegenteil. Welches von beiden wirkt schwerer?
+      - Gehe einmal wie der Troll und einmal wie die Elfe.
     solution:
       - Schweres Stapfen klingt **tief, laut und langsam**.
       - Leichtes Huschen klingt **hoch, leise und schnell**.
@@ -241,7 +241,14 @@ exercises:
     solution:
       - Die Geige spielt **sehr schnell** und ohne Pause.
       - Die Töne schwirren **auf und ab** wie eine Hummel.
-    altRoute: langsam-oder-schnell
+    altRoute:
+      format: listenAndChoose
+      prompt: Achte nur auf das Tempo. Wie spielt die Geige?
+      listen: { instrument: violin, notes: E5/16 D#5/16 D5/16 C#5/16 C5/16 F5/16 E5/16 D#5/16 E5/8, tempo: 120 }
+      correct: schnell @rabbit
+      wrong: [langsam @snail]
+      help: [Kommst du beim Zählen der Töne hinterher?]
+      solution: [Die Geige spielt sehr schnell.]
   - id: kapelle-kommt
     difficulty: 2
     format: trueFalse

@@ -167,13 +167,13 @@ exercises:
     format: sorting
     prompt: Sprich jedes Wort immer wieder, jede Silbe auf einen Schlag. Welcher Takt entsteht?
     groups:
-      - { category: Zweiertakt, items: [Apfel @red-apple, Birne @pear, Kirsche @cherries] }
+      - { category: Zweiertakt, items: [Apfel @red-apple, Birne @pear, Kirschen @cherries] }
       - { category: Dreiertakt, items: [Ananas @pineapple, Erdbeere @strawberry, Brokkoli @broccoli] }
     help:
       - Alle Wörter sind auf der ersten Silbe betont.
       - Patsche die erste Silbe und klatsche die übrigen.
     solution:
-      - Apfel, Birne und Kirsche haben zwei Silben und ergeben einen **Zweiertakt**.
+      - Apfel, Birne und Kirschen haben zwei Silben und ergeben einen **Zweiertakt**.
       - Ananas, Erdbeere und Brokkoli haben drei Silben und ergeben einen **Dreiertakt**.
     altRoute:
       format: numberInput
@@ -235,7 +235,14 @@ exercises:
     solution:
       - Ein Viervierteltakt hat vier Schläge.
       - Du hörst **einen lauten und drei leise**.
-    altRoute: einen-takt-hoeren
+    altRoute:
+      format: numberInput
+      prompt: Das ist ein Viervierteltakt. Wie viele leise Schläge folgen auf den lauten?
+      figure: { type: toneShapes, notes: x!ff x!p x x }
+      listen: { instrument: claves, notes: x!ff x!p x x, tempo: 70 }
+      answer: 3
+      help: [Zähle die dünnen Striche.]
+      solution: [Auf den lauten Schlag folgen 3 leise.]
   - id: taktstrich-setzen
     difficulty: 3
     format: tapImage
@@ -297,12 +304,12 @@ exercises:
   - id: kuckuck-takt
     difficulty: 3
     format: listenAndChoose
-    prompt: Du hörst „Kuckuck, Kuckuck, ruft’s aus dem Wald“. Welche Begleitung passt zum Takt?
+    prompt: Du hörst „Kuckuck, Kuckuck, ((ruft’s|rufts)) aus dem Wald“. Welche Begleitung passt zum Takt?
     listen: { instrument: flute, notes: G5!ff E5!mf r G5!ff E5!mf r D5!ff C5!mf D5 C5/2!ff, tempo: 140 }
     correct: { label: Begleitung im Dreiertakt, listen: { instrument: drum, notes: x!ff x!p x x!ff x!p x x!ff x!p x x!ff x!p x, tempo: 140 } }
     wrong: [{ label: Begleitung im Vierertakt, listen: { instrument: drum, notes: x!ff x!p x x x!ff x!p x x x!ff x!p x x, tempo: 140 } }]
     help:
-      - Die Wörter „ruft’s aus dem“ füllen genau einen Takt.
+      - Die Wörter „((ruft’s|rufts)) aus dem“ füllen genau einen Takt.
       - Singe zu beiden Karten. Jeder Ruf soll auf einem lauten Schlag beginnen.
     solution:
       - Das Lied hat drei Schläge in jedem Takt.

@@ -3,7 +3,7 @@ order: 5
 picture: globe-showing-europe-africa
 competenceArea: Musik hören und verstehen
 prerequisites: [music-3-musik-erzaehlt, music-4-orchester]
-acceptedWords: [Djembe, Conga, Papageno, Tendai, Mbira, Klatscher]
+acceptedWords: [Djembe, Papageno, Tendai, Mbira, Klatscher]
 exercises:
   - id: mozart-kind
     difficulty: 1
@@ -25,7 +25,7 @@ exercises:
     prompt: Johann Sebastian Bach war vor 300 Jahren ein Meister auf diesem Instrument. Welches hörst du?
     listen: { instrument: organ, notes: A5/16 G5/16 A5/2 r/8 G5/16 F5/16 E5/16 D5/16 C#5 D5/2, tempo: 80 }
     correct: Orgel @instrument-organ
-    wrong: [Gitarre @guitar, Xylofon @instrument-xylophone]
+    wrong: [Gitarre @instrument-guitar, Xylofon @instrument-xylophone]
     help:
       - Die langen Töne verklingen nicht, sie bleiben gleich kräftig.
       - Du kannst diesen Klang in vielen Kirchen hören.
@@ -36,7 +36,7 @@ exercises:
       format: singleChoice
       prompt: Welches Instrument hat viele Pfeifen?
       correct: Orgel @instrument-organ
-      wrong: [Gitarre @guitar]
+      wrong: [Gitarre @instrument-guitar]
       help: [Pfeifen sind aufrechte Rohre.]
       solution: [Die Orgel hat Pfeifen. Mit Luft hält sie Töne lange aus.]
   - id: beethoven-motiv
@@ -65,15 +65,15 @@ exercises:
   - id: djembe
     difficulty: 1
     format: tapImage
-    prompt: Die Djembe kommt aus Westafrika. Man schlägt ihr Fell mit den Händen. Welches Instrument ist mit ihr verwandt?
-    figure: { type: scene, backdrop: stage, rows: [[Akkordeon @accordion, Conga @long-drum, Saxofon @saxophone]] }
-    answer: [Conga]
+    prompt: Die Djembe kommt aus Westafrika. Man schlägt ihr Fell mit den Händen. Tippe sie an.
+    figure: { type: scene, backdrop: stage, rows: [[(Akkordeon) @accordion, (Djembe) @long-drum, (Saxofon) @saxophone]] }
+    answer: [Djembe]
     help:
-      - Die Djembe ist eine Trommel.
+      - Ein Fell ist eine straff gespannte Haut.
       - Suche ein Instrument ohne Tasten und Klappen.
     solution:
-      - Auch die **Conga** ist eine Trommel, die man mit den Händen spielt.
-      - Sie stammt aus Kuba und hat afrikanische Vorfahren.
+      - Die **Djembe** ist eine Trommel in der Form eines Kelchs.
+      - In der Mitte des Fells klingt sie tief, am Rand hell.
     altRoute: fell-trommel
   - id: oper
     difficulty: 1
@@ -467,7 +467,7 @@ altRoutes:
   - id: zupfen-saiten
     format: singleChoice
     prompt: Was zupfst du bei einer Gitarre?
-    figure: (Gitarre) @guitar
+    figure: (Gitarre) @instrument-guitar
     correct: die Saiten
     wrong: [die Tasten]
     help: [Sie sind lang und straff gespannt.]

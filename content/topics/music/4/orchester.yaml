@@ -310,7 +310,14 @@ exercises:
     solution:
       - Du hörst Querflöte, Trompete und Becken, also Holz, Blech und Schlagwerk.
       - Die **Streicher** spielen nicht mit.
-    altRoute: streicher-oder-blech
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist das erste der drei Instrumente. Welches ist es?
+      listen: { instrument: flute, notes: G5/8 A5/8 B5/8 C6/8 D6/2 }
+      correct: Querflöte @instrument-flute
+      wrong: [Cello @instrument-cello]
+      help: [Der Klang ist hoch und luftig.]
+      solution: [Zuerst spielt die Querflöte. Die Holzbläser sind also dabei.]
   - id: viele-geigen
     difficulty: 3
     format: singleChoice

@@ -162,7 +162,14 @@ exercises:
     solution:
       - Nach einem Schlag ist es still. Dann folgen zwei Schläge.
       - Die Pause steht **auf dem zweiten Schlag**.
-    altRoute: note-oder-pause
+    altRoute:
+      format: numberInput
+      prompt: Das Bild zeigt die Trommelschläge. Wie viele kommen vor der Lücke?
+      figure: { type: toneShapes, notes: x r x x }
+      listen: { instrument: drum, notes: x r x x, tempo: 90 }
+      answer: 1
+      help: [Zähle nur links von der freien Stelle.]
+      solution: [Vor der Pause kommt nur ein Schlag.]
   - id: lautstaerken-ordnen
     difficulty: 2
     format: dragOrder

@@ -64,7 +64,13 @@ exercises:
     solution:
       - Das tiefe c liegt auf einer Hilfslinie unter der Notenzeile.
       - Hier ist es die **dritte Note**.
-    altRoute: name-ablesen
+    altRoute:
+      format: tapImage
+      prompt: Welche Note liegt auf einer kurzen Hilfslinie unter der Zeile?
+      figure: { type: staff, notes: C4/1 A4/1 }
+      answer: ["#1"]
+      help: [Sie sieht aus wie ein Planet mit Ring.]
+      solution: [Die linke Note hat eine Hilfslinie. Das ist das tiefe c.]
   - id: fuenf-toene-spielen
     difficulty: 1
     format: sequenceRhythm
