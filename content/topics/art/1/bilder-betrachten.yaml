@@ -50,7 +50,13 @@ exercises:
     wrong: [{ label: Vase, figure: (Vase) @art-vase }, { label: Berge, figure: (Berge) @art-hills }]
     help: [Suche ein Gesicht., Aus einem Bild schauen dich zwei Augen an.]
     solution: ['In einem Bild siehst du Augen, Nase und Mund.', Es zeigt ein **Kind** im roten Pullover.]
-    altRoute: gesicht
+    altRoute:
+      format: tapImage
+      prompt: Hier ist ein Mensch gemalt. Tippe auf die Augen.
+      figure: { type: diagram, picture: art-portrait-study, regions: [Augen, Fenster, Kette] }
+      answer: [Augen]
+      help: [Sie liegen über der Nase.]
+      solution: [An **Augen** und Mund erkennst du ein Gesicht.]
   - id: pferd-blau
     difficulty: 1
     format: trueFalse
@@ -131,7 +137,14 @@ exercises:
     pairs: [[{ label: Boot, figure: (Boot) @art-coast }, Am Meer], [{ label: Bäume, figure: (Bäume) @art-autumn }, Im Herbst], [{ label: Vase, figure: (Vase) @art-vase }, Der Strauß]]
     help: [Was ist in jedem Bild das Wichtigste?, Wann sind Bäume rot und orange?]
     solution: [Das Boot passt zu **Am Meer**. Die bunten Bäume passen zu **Im Herbst**., Die Blumen sind **Der Strauß**. Der Name eines Bildes heißt Titel.]
-    altRoute: wer-schwimmt
+    altRoute:
+      format: singleChoice
+      prompt: Was ist in diesem Bild das Wichtigste?
+      figure: (Ein Gemälde) @art-vase
+      correct: (Blumen) @bouquet
+      wrong: [(Boot) @sailboat]
+      help: [Was steckt in der Vase?]
+      solution: [Das Bild zeigt **Blumen**. Danach kannst du es benennen.]
   - id: museum
     difficulty: 2
     format: singleChoice

@@ -57,7 +57,7 @@ exercises:
     groups:
       - { category: Rot @#E02127, items: [(Erdbeere) @strawberry, (Apfel) @red-apple] }
       - { category: Gelb @#FDE021, items: [(Stern) @star, (Banane) @banana] }
-    help: [Halte jedes Bild neben die beiden Kleckse., Die hellen Dinge gehören zusammen.]
+    help: [Halte jedes Bild neben die beiden Kleckse., Passt die Farbe zur Sonne oder zur Feuerwehr?]
     solution: [Erdbeere und Apfel sind **rot**., Stern und Banane sind **gelb**.]
     altRoute: wie-tomate
   - id: drei-grundfarben
@@ -133,7 +133,13 @@ exercises:
     answer: false
     help: [Es gibt nur drei Grundfarben., Ist die Farbe der Möhre dabei?]
     solution: [Der Satz stimmt nicht., Orange ist aus Gelb und Rot **gemischt**.]
-    altRoute: im-bild-blau
+    altRoute:
+      format: trueFalse
+      prompt: Hier entsteht Orange aus zwei anderen Farben.
+      figure: { type: swatches, isMixture: true, swatches: [{ label: Gelb, hex: '#FDE021' }, { label: Rot, hex: '#E02127' }, { label: Orange, hex: '#F78B1F' }] }
+      answer: true
+      help: [Die ersten beiden Kleckse werden verrührt.]
+      solution: [Der Satz stimmt. Orange ist eine **Mischfarbe**.]
   - id: ampel
     difficulty: 2
     format: clozeSelect

@@ -90,7 +90,7 @@ exercises:
     difficulty: 2
     format: matchPairs
     prompt: Mit welcher Linie zeichnest du das? Verbinde.
-    pairs: [[(Schneckenhaus) @snail, (Spirale) @art-line-spiral], [(Zacken der Krone) @crown, (Zickzack) @art-line-zigzag], [(Lineal) @straight-ruler, (gerade Linie) @art-line-straight]]
+    pairs: [[(Schneckenhaus) @art-clay-snail, (Spirale) @art-line-spiral], [(Zacken der Krone) @crown, (Zickzack) @art-line-zigzag], [(Lineal) @straight-ruler, (gerade Linie) @art-line-straight]]
     help: [Suche zuerst das Ding mit den Spitzen., Welches Ding ist eingerollt?]
     solution: [Das Schneckenhaus ist eine **Spirale**., Die Krone hat oben einen **Zickzack**. Das Lineal ist **gerade**.]
     altRoute: schneckenhaus
@@ -204,7 +204,13 @@ exercises:
     wrong: [(Strich) @art-line-straight, (Striche) @art-line-dashed]
     help: [Locken kringeln sich., Bei welcher Linie dreht sich dein Stift?]
     solution: [Gerade Striche sehen aus wie glatte Haare., Für Locken zeichnest du **Schleifen**.]
-    altRoute: lineal
+    altRoute:
+      format: trueFalse
+      prompt: Eine Locke ist so gerade wie diese Linie.
+      figure: (Linie) @art-line-straight
+      answer: false
+      help: [Wickle in Gedanken ein Haar um deinen Finger.]
+      solution: [Der Satz stimmt nicht. Eine Locke ist **rund gedreht**.]
   - id: form-fehlt
     difficulty: 3
     format: singleChoice
@@ -234,7 +240,13 @@ exercises:
       - { category: in einem Zug, items: [(Spirale) @art-line-spiral, (Zickzack) @art-line-zigzag] }
     help: [Suche nach Lücken., Über eine Lücke muss der Stift hüpfen.]
     solution: [Bei Punkten und Strichen musst du den Stift **anheben**., Spirale und Zickzack zeichnest du **in einem Zug**.]
-    altRoute: kaefer
+    altRoute:
+      format: singleChoice
+      prompt: Welche Spur hat Lücken?
+      correct: (Striche) @art-line-dashed
+      wrong: [(Welle) @art-line-wavy]
+      help: [Wo hört das Schwarz immer wieder auf?]
+      solution: [Zwischen den **Strichen** sind Lücken. Dort hebst du den Stift an.]
   - id: kreis-mit-lineal
     difficulty: 3
     format: trueFalse

@@ -76,7 +76,13 @@ exercises:
     wrong: [Pinsel @art-brush-round, Klebestift @art-glue-stick]
     help: [Das Werkzeug muss sich drehen können., Es hat eine Rolle aus Gummi.]
     solution: [Die **Walze** rollt über die Farbe., So verteilt sie eine dünne Schicht.]
-    altRoute: farbe-noetig
+    altRoute:
+      format: singleChoice
+      prompt: Womit rollst du Teig gleichmäßig aus?
+      correct: Nudelholz @art-rolling-pin
+      wrong: [Löffel @spoon]
+      help: [Suche das Werkzeug mit der dicken Rolle.]
+      solution: [Das **Nudelholz** rollt. Für Druckfarbe gibt es auch so eine Rolle.]
   - id: drucken-schritte
     difficulty: 2
     format: dragOrder
@@ -191,7 +197,14 @@ exercises:
     gaps: [[weiß, blau, schwarz]]
     help: [Die Walze färbt nur die hohen Stellen., Berühren die tiefen Rillen das Papier?]
     solution: [In die Rillen kommt keine Farbe., Dort bleibt das Papier **weiß**.]
-    altRoute: abgedeckt
+    altRoute:
+      format: singleChoice
+      prompt: Wo sitzt bei diesem Stempel die Farbe?
+      figure: (Kartoffelstempel) @art-potato-stamp
+      correct: auf dem hohen Stern
+      wrong: [auf dem tiefen Rand]
+      help: [Suche das Blau.]
+      solution: [Nur **der hohe Stern** hat Farbe. Tiefe Stellen drucken nicht.]
   - id: blatt-unterseite
     difficulty: 3
     format: singleChoice
@@ -210,7 +223,14 @@ exercises:
     order: [Himmel, Hauswand, Fenster]
     help: [Spätere Teile verdecken frühere., Das kleinste Teil liegt ganz oben.]
     solution: [Zuerst klebst du den **Himmel** als Hintergrund., Darauf kommt die **Hauswand** und auf sie das **Fenster**.]
-    altRoute: abgedeckt
+    altRoute:
+      format: singleChoice
+      prompt: Der Knopf klebt auf dem Fisch. Was wurde zuerst aufgeklebt?
+      figure: (Collage) @art-collage
+      correct: der Fisch
+      wrong: [der Knopf]
+      help: [Das untere Teil war zuerst da.]
+      solution: ['**Der Fisch** kam zuerst. Sonst würde er den Knopf verdecken.']
   - id: viel-farbe
     difficulty: 3
     format: trueFalse
@@ -219,7 +239,13 @@ exercises:
     answer: false
     help: [Wohin läuft die Farbe beim Aufdrücken?, Denke an die kleinen Rillen im Stempel.]
     solution: [Der Satz stimmt nicht. Zu viel Farbe läuft in die Rillen., Eine **dünne Schicht** druckt am deutlichsten.]
-    altRoute: rau
+    altRoute:
+      format: trueFalse
+      prompt: Ein dicker Klecks Farbe läuft beim Drücken auseinander.
+      figure: (Klecks) @#2369C0
+      answer: true
+      help: [Denke an viel Marmelade zwischen zwei Broten.]
+      solution: [Der Satz stimmt. Die Farbe quillt in jede Lücke.]
   - id: wolke-reissen
     difficulty: 3
     format: sorting
@@ -238,7 +264,13 @@ exercises:
     answer: true
     help: [Alle Karten sollen gleich aussehen., Gelingt dir derselbe Klecks zweimal?]
     solution: [Der Satz stimmt. Jedes Klecksbild wird durch Zufall anders., Ein **Stempel** druckt immer dieselbe Form.]
-    altRoute: farbe-noetig
+    altRoute:
+      format: trueFalse
+      prompt: Diese drei Abdrücke vom selben Korken haben dieselbe Form.
+      figure: (Korkendruck) @art-print-circles
+      answer: true
+      help: [Vergleiche die drei Umrisse.]
+      solution: [Der Satz stimmt. Beim Stempeln bleibt die Form gleich.]
 altRoutes:
   - id: spur
     format: singleChoice

@@ -84,7 +84,13 @@ exercises:
     order: [(Weiß) @#FFFFFF, (Hellgrau) @#CDD0D3, (Grau) @#9AA0A6, (Dunkelgrau) @#5A6068, (Schwarz) @#23272B]
     help: [Suche zuerst den Anfang und das Ende., Auf jeder Stufe kommt etwas mehr Schwarz dazu.]
     solution: [Die Treppe beginnt mit **Weiß** und endet mit **Schwarz**., 'Dazwischen liegen **Hellgrau, Grau und Dunkelgrau**.']
-    altRoute: dunkelrot
+    altRoute:
+      format: singleChoice
+      prompt: Welches Grau liegt näher am Weiß?
+      correct: (Hellgrau) @#CDD0D3
+      wrong: [(Dunkelgrau) @#5A6068]
+      help: [Denke an eine zarte Wolke.]
+      solution: [Das **Hellgrau** kommt in der Farbtreppe direkt nach Weiß.]
   - id: aufgehellte-paare
     difficulty: 2
     format: matchPairs
@@ -211,7 +217,13 @@ exercises:
     answer: [Gelb, Orange, Braun, Schwarz]
     help: [Direkt an der Flamme ist es am hellsten., Wähle dann immer die hellste übrige Farbe.]
     solution: [Das Licht wird mit dem Abstand schwächer., 'Du malst **Gelb, Orange, Braun, Schwarz**.']
-    altRoute: tag-oder-nacht
+    altRoute:
+      format: singleChoice
+      prompt: Welche dieser beiden Farben ist heller?
+      correct: Orange @#F78B1F
+      wrong: [Braun @#8D5A34]
+      help: [Vergleiche eine Mandarine mit Schokolade.]
+      solution: ['**Orange** ist heller. Es gehört näher an die Flamme.']
   - id: nebel
     difficulty: 3
     format: singleChoice
@@ -226,7 +238,6 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Du hast nur einen schwarzen Stift. Wie wird eine Fläche dunkel?
-    figure: (Stift) @pen
     correct: mit vielen engen Strichen
     wrong: [mit wenigen dünnen Strichen, mit einzelnen kleinen Punkten]
     help: [Zwischen den Strichen bleibt weißes Papier., Wann bleibt am wenigsten Weiß übrig?]

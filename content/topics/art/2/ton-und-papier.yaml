@@ -59,7 +59,14 @@ exercises:
     wrong: [Schere @scissors, Pinsel @art-brush-round]
     help: [Die Platte soll überall gleich dick sein., Denke an den Teig beim Plätzchenbacken.]
     solution: [Ton lässt sich ausrollen wie Teig., Dazu nimmst du ein **Nudelholz**.]
-    altRoute: kugel-finden
+    altRoute:
+      format: singleChoice
+      prompt: Du rollst mit etwas Schwerem über weichen Ton. Wie wird er?
+      figure: (Tonkugel) @art-clay-ball
+      correct: flach
+      wrong: [spitz]
+      help: [Denke an eine Walze beim Straßenbau.]
+      solution: [Er wird **flach**. Du brauchst also ein Werkzeug zum Rollen.]
   - id: papier-gerollt
     difficulty: 1
     format: trueFalse
@@ -120,11 +127,17 @@ exercises:
     difficulty: 2
     format: multipleChoice
     prompt: Womit kannst du ein Muster in feuchten Ton drücken?
-    correct: [Muschel @spiral-shell, Schraube @wood-screw]
+    correct: [Zapfen @cone-pine, Schraube @wood-screw]
     wrong: [Seifenblase @bubbles, Wassertropfen @droplet]
     help: [Das Ding muss fester sein als der Ton., Rillen hinterlassen schöne Spuren.]
-    solution: ['**Muschel und Schraube** sind hart und haben Rillen.', Ihr Muster bleibt im weichen Ton zurück.]
-    altRoute: ton-weich
+    solution: ['**Zapfen und Schraube** sind hart und haben Rillen.', Ihr Muster bleibt im weichen Ton zurück.]
+    altRoute:
+      format: singleChoice
+      prompt: Was ist hart?
+      correct: Schraube @wood-screw
+      wrong: [Seifenblase @bubbles]
+      help: [Eines zerplatzt beim Anfassen.]
+      solution: [Die **Schraube** ist hart. Weicher Ton gibt unter ihr nach.]
   - id: zweimal-falten
     difficulty: 2
     format: numberInput
@@ -175,7 +188,12 @@ exercises:
     wrong: [glattes Blatt @art-paper-cut, Schnipsel @art-paper-torn]
     help: [Stell jedes Papier in Gedanken auf seine Kante., Ganz flaches Papier kippt um.]
     solution: [Falten und Rollen machen Papier stabil., Darum stehen **Zickzack und Röhre** von allein.]
-    altRoute: knick
+    altRoute:
+      format: trueFalse
+      prompt: Eine geknickte Geburtstagskarte kann auf dem Tisch stehen.
+      answer: true
+      help: [Klappe die Karte in Gedanken halb auf.]
+      solution: [Der Satz stimmt. Geknicktes oder gebogenes Papier stützt sich selbst.]
   - id: ungebrannt-wasser
     difficulty: 3
     format: trueFalse

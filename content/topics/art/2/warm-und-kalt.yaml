@@ -86,7 +86,7 @@ exercises:
     groups:
       - { category: warm, items: [(Gelborange) @#FDB913, (Rotorange) @#EF5B24, (Rot) @#E02127] }
       - { category: kalt, items: [(Blau) @#2369C0, (Blaugrün) @#0C97A6, (Hellblau) @#A7C3E6] }
-    help: [Passt der Klecks zu einem Vulkan oder zum Eismeer?, Lege zuerst alle bläulichen Kleckse zusammen.]
+    help: [Passt der Klecks zu einem Vulkan oder zum Eismeer?, Alle bläulichen Kleckse kommen in denselben Korb.]
     solution: ['**Warm** wirken Gelborange, Rotorange und Rot.', '**Kalt** wirken Blau, Blaugrün und Hellblau.']
     altRoute: zwei-kleckse
   - id: warme-zaehlen
@@ -216,10 +216,10 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Womit erkennst du eine Farbe?
-      correct: Auge @eye
+      correct: Augen @eyes
       wrong: [Hand @raised-hand]
       help: [Im Dunkeln erkennst du keine Farben.]
-      solution: [Farben erkennst du mit dem **Auge**. Fühlen kannst du sie nicht.]
+      solution: [Farben erkennst du mit den **Augen**. Fühlen kannst du sie nicht.]
   - id: violett-waermen
     difficulty: 3
     format: clozeSelect
@@ -229,7 +229,12 @@ exercises:
     gaps: [[Rot, Blau], [Blau, Rot]]
     help: [Im Violett stecken eine warme und eine kalte Farbe., Welche der beiden erinnert an Glut?]
     solution: [Mehr **Rot** ergibt ein wärmeres Rotviolett., Mehr **Blau** ergibt ein kälteres Blauviolett.]
-    altRoute: zwei-gruen
+    altRoute:
+      format: matchPairs
+      prompt: Violett besteht aus diesen zwei Farben. Wie wirken sie?
+      pairs: [[Rot @#E02127, warm], [Blau @#2369C0, kalt]]
+      help: [Eine passt zum Ofen und eine zum Gletscher.]
+      solution: [Rot bringt **Wärme** in die Mischung und Blau **Kälte**.]
 altRoutes:
   - id: feuer
     format: singleChoice

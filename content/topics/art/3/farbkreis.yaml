@@ -1,8 +1,9 @@
 title: Farbkreis
 order: 1
-picture: rainbow
+picture: art-color-wheel
 competenceArea: Wahrnehmen
 prerequisites: [art-2-farben-mischen, art-2-warm-und-kalt]
+acceptedWords: [Cyan]
 exercises:
   - id: grundfarben-tippen
     difficulty: 1
@@ -11,7 +12,7 @@ exercises:
     figure: { type: colorWheel, segmentCount: 6 }
     answer: [Gelb, Rot, Blau]
     help: [Aus diesen drei Farben mischst du alle anderen im Kreis., Beginne ganz oben und überspringe immer ein Feld.]
-    solution: ['Die Grundfarben sind **Gelb, Rot und Blau**.', Zwischen ihnen liegt jeweils eine Mischfarbe.]
+    solution: ['Die Grundfarben sind **Gelb, Rot und Blau**.', Zwischen ihnen liegt jeweils eine Mischfarbe., In vielen Farbkästen heißen das Rot und das Blau zum Mischen Magenta und Cyan.]
     altRoute: gruen-gemischt
   - id: luecke-orange
     difficulty: 1
@@ -162,7 +163,13 @@ exercises:
     answer: true
     help: [Lies die Streifen von außen nach innen., Vergleiche die ersten drei mit dem Farbkreis.]
     solution: ['Der Satz stimmt. Von außen siehst du Rot, Orange und Gelb.', Der Farbkreis hat **dieselbe Reihenfolge** wie der Regenbogen.]
-    altRoute: gelb-plus-rot
+    altRoute:
+      format: tapImage
+      prompt: Orange ist markiert. Tippe auf seine beiden Nachbarn.
+      figure: { type: colorWheel, segmentCount: 6, markedSegments: [Orange] }
+      answer: [Gelb, Rot]
+      help: [Ein Nachbar liegt darüber und einer darunter.]
+      solution: [Im Farbkreis liegt Orange zwischen **Gelb und Rot**.]
   - id: gegenfarbe-zwischen
     difficulty: 3
     format: singleChoice

@@ -130,7 +130,14 @@ exercises:
     wrong: [Mallappen @art-rag, Wasserbecher @art-water-cup]
     help: [Aus freier Hand wird jede Form etwas anders., In welchen Dingen ist die Form schon festgelegt?]
     solution: ['**Stempel und Schablone** geben die Form vor.', So wiederholst du ein Motiv ganz genau.]
-    altRoute: wiederholung
+    altRoute:
+      format: singleChoice
+      prompt: Du tupfst zweimal Farbe durch diese Pappe. Was entsteht beim zweiten Mal?
+      figure: (Pappe mit Loch) @art-stencil
+      correct: Stern @art-print-star
+      wrong: [Blatt @art-print-leaf]
+      help: [Das Loch verändert sich nicht.]
+      solution: [Es entsteht jedes Mal derselbe **Stern**.]
   - id: teller
     difficulty: 2
     format: singleChoice

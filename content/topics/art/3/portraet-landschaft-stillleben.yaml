@@ -62,10 +62,10 @@ exercises:
     difficulty: 1
     format: multipleChoice
     prompt: Du baust auf dem Tisch ein Stillleben auf. Was eignet sich dafür?
-    correct: [Zitrone @lemon, Kerze @candle, Muschel @spiral-shell]
+    correct: [Zitrone @lemon, Kerze @candle, Vase @amphora]
     wrong: [Hund @dog, Berg @mountain]
     help: [Die Dinge müssen auf den Tisch passen., Sie dürfen beim Malen nicht weglaufen.]
-    solution: [Ein Stillleben zeigt unbewegte Dinge., '**Zitrone, Kerze und Muschel** kannst du aufstellen.']
+    solution: [Ein Stillleben zeigt unbewegte Dinge., '**Zitrone, Kerze und Vase** kannst du aufstellen.']
     altRoute: haelt-still
   - id: von-der-seite
     difficulty: 1
@@ -95,7 +95,13 @@ exercises:
     wrong: [Fernrohr @telescope, Landkarte @world-map]
     help: [Wen malt sie bei einem Selbstporträt?, Ihr eigenes Gesicht kann sie nicht direkt sehen.]
     solution: [Beim Selbstporträt malt man sich selbst., Im **Spiegel** sieht sie ihr Gesicht.]
-    altRoute: passfoto
+    altRoute:
+      format: singleChoice
+      prompt: Leyla malt ein Selbstporträt. Wer ist darauf zu sehen?
+      correct: Leyla
+      wrong: [ihr Bruder]
+      help: [Achte auf den ersten Teil des Wortes.]
+      solution: ['**Leyla** malt sich selbst. Dazu muss sie ihr Gesicht sehen.']
   - id: augen-im-profil
     difficulty: 2
     format: numberInput

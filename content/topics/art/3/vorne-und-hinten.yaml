@@ -170,7 +170,7 @@ exercises:
   - id: kulisse-kleben
     difficulty: 3
     format: dragOrder
-    prompt: Du klebst eine Landschaft aus Papier. Ein Reh soll vor dem Wald stehen, der Wald vor den Bergen. Was klebst du zuerst?
+    prompt: In deinem Klebebild steht ein Reh vor dem Wald und der Wald vor den Bergen. Ordne die Teile. Welches klebst du zuerst auf?
     order: [Himmel, Berge, Wald, Reh]
     help: [Jedes neue Teil verdeckt die früheren., Arbeite von der Ferne in die Nähe.]
     solution: [Du beginnst ganz hinten mit **Himmel** und **Bergen**., Darauf kommt der **Wald** und zuletzt das **Reh**.]
@@ -208,7 +208,13 @@ exercises:
     answer: false
     help: [Vergleiche die Blumen mit den Bergen., Manche Dinge sind auch in Wirklichkeit klein.]
     solution: [Der Satz stimmt nicht. Die Blumen sind klein und stehen trotzdem vorne., Die Größe hilft nur beim Vergleich **gleicher Dinge** wie der beiden Schafe.]
-    altRoute: haus-mitte
+    altRoute:
+      format: singleChoice
+      prompt: Eine Blume wächst direkt neben einem Baum. Was malst du kleiner?
+      correct: die Blume @tulip
+      wrong: [den Baum @deciduous-tree]
+      help: [Beide sind gleich weit von dir entfernt.]
+      solution: ['**Die Blume** ist auch aus der Nähe kleiner als der Baum.']
   - id: wer-steht-hinten
     difficulty: 3
     format: singleChoice

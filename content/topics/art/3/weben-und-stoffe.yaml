@@ -139,7 +139,14 @@ exercises:
     answer: 3
     help: [Derselbe Strang taucht immer wieder auf., Zähle nur die verschiedenen Farben.]
     solution: ['Du siehst Rot, Gelb und Blau.', Der Zopf hat **3** Stränge. Der äußere kommt immer in die Mitte.]
-    altRoute: quer-farbe
+    altRoute:
+      format: multipleChoice
+      prompt: Welche dieser Farben findest du im Zopf?
+      figure: (Zopf) @art-braid
+      correct: [Rot @#E02127, Gelb @#FDE021, Blau @#2369C0]
+      wrong: [Grün @#1B9E4F]
+      help: [Gehe den Zopf von oben nach unten durch.]
+      solution: ['Du findest **Rot, Gelb und Blau**. Jede Farbe ist ein Strang.']
   - id: kamm
     difficulty: 2
     format: singleChoice

@@ -92,7 +92,13 @@ exercises:
     pairs: [[Architektin, plant Gebäude], [Bildhauer, meißelt Figuren], [Töpferin, formt Gefäße], [Maurer, setzt Stein auf Stein]]
     help: [In drei Berufen steckt die Arbeit schon im Namen., Vor dem Bauen muss jemand zeichnen und rechnen.]
     solution: [Die Architektin **plant Gebäude** und der Maurer **setzt die Steine**., Der Bildhauer **meißelt Figuren** und die Töpferin **formt Gefäße**.]
-    altRoute: stein-werkzeug
+    altRoute:
+      format: singleChoice
+      prompt: Im Wort „Bildhauer“ steckt „hauen“. Welches Werkzeug passt dazu?
+      correct: Hammer @hammer
+      wrong: [Lineal @straight-ruler]
+      help: [Damit schlägt er auf den Meißel.]
+      solution: [Mit **Hammer** und Meißel haut er Figuren aus Stein.]
   - id: material-technik
     difficulty: 2
     format: matchPairs
@@ -144,7 +150,13 @@ exercises:
     wrong: [Büste @art-bust, Relief @art-relief]
     help: [Stein und Ton sind schwer und starr., Suche leichte Teile an Fäden.]
     solution: [Die Teile eines **Mobiles** hängen im Gleichgewicht., Schon wenig Wind dreht sie.]
-    altRoute: wippe
+    altRoute:
+      format: singleChoice
+      prompt: Beides hängt an einem Faden. Was bewegt sich, wenn du leicht pustest?
+      correct: Feder @feather
+      wrong: [Stein @rock]
+      help: [Vergleiche das Gewicht.]
+      solution: [Die leichte **Feder** bewegt sich schon bei einem Hauch.]
   - id: ansichten
     difficulty: 2
     format: trueFalse

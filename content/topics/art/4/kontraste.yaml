@@ -116,7 +116,7 @@ exercises:
     groups:
       - { category: leuchtend, items: [(Rot) @#E02127, (Gelb) @#FDE021, (Blau) @#2369C0] }
       - { category: trüb, items: [(Graurot) @#9C7475, (Graugelb) @#B3AC80, (Graublau) @#7A8799] }
-    help: [Jede Grundfarbe kommt zweimal vor., Welcher der beiden Kleckse wirkt verstaubt?]
+    help: [Findest du diesen Klecks genau so im Farbkreis?, Eine Farbe mit Grau wirkt wie verstaubt.]
     solution: ['Rot, Gelb und Blau aus dem Farbkreis sind **leuchtend**.', Ihre Mischungen mit Grau sind **trüb**.]
     altRoute: grau-dazu
   - id: trueber-werden

@@ -12,7 +12,7 @@ exercises:
     correct: (Pferd) @art-blue-horse
     wrong: [(Teich) @art-pond, (Küste) @art-coast]
     help: [Suche zuerst ein Tier., Gibt es diese Fellfarbe wirklich?]
-    solution: [Das blaue **Pferd** ist nach Art von Franz Marc gezeichnet., Sein berühmtes blaues Pferd von 1911 hängt in München.]
+    solution: [Das blaue **Pferd** ist nach Art von Franz Marc gezeichnet., Sein berühmtes blaues Pferd aus dem Jahr 1911 hängt in München.]
     altRoute: fantasiefarbe
   - id: van-gogh
     difficulty: 1
@@ -21,7 +21,7 @@ exercises:
     correct: (Sterne) @art-swirls
     wrong: [(Haus) @art-night, (Wüste) @art-desert]
     help: [Vergleiche nur die Himmel., Wo scheint sich alles zu drehen?]
-    solution: [Um die **Sterne** kreisen viele kurze Striche., So ähnlich malte van Gogh 1889 seine „Sternennacht“.]
+    solution: [Um die **Sterne** kreisen viele kurze Striche., So ähnlich malte van Gogh im Jahr 1889 seine „Sternennacht“.]
     altRoute: wirbel
   - id: mondrian-farben
     difficulty: 1
@@ -91,8 +91,14 @@ exercises:
     correct: aus Vierecken und Dreiecken
     wrong: [aus Kreisen und Spiralen, aus Punkten und Wellen]
     help: [Schau dir einen einzelnen Turm an., Zähle die Ecken eines Bausteins und eines Daches.]
-    solution: [Die Häuser bestehen **aus Vierecken und Dreiecken**., So ähnlich baute Klee 1928 sein Bild „Burg und Sonne“ auf.]
-    altRoute: nur-formen
+    solution: [Die Häuser bestehen **aus Vierecken und Dreiecken**., So ähnlich baute Klee im Jahr 1928 sein Bild „Burg und Sonne“ auf.]
+    altRoute:
+      format: tapImage
+      prompt: Auch dieses Haus ist aus Formen gebaut. Tippe auf das Dreieck.
+      figure: { type: diagram, picture: art-shape-house }
+      answer: [Dach]
+      help: [Es läuft oben spitz zu.]
+      solution: [Das **Dach** ist ein Dreieck. Die Wand ist ein Viereck.]
   - id: malweisen
     difficulty: 2
     format: matchPairs
@@ -118,7 +124,7 @@ exercises:
     correct: ((Leonardo da Vinci|Leonardo da Wintschi))
     wrong: [Vincent van Gogh, Albrecht Dürer]
     help: [Der Maler lebte vor etwa 500 Jahren., Er stammte aus Italien. Das hörst du an seinem Namen.]
-    solution: ['**((Leonardo da Vinci|Leonardo da Wintschi))** begann das Bild um 1503.', Heute hängt es in einem Museum in Paris.]
+    solution: ['**((Leonardo da Vinci|Leonardo da Wintschi))** begann das Bild um das Jahr 1503.', Heute hängt es in einem Museum in Paris.]
     altRoute: italien
   - id: merian
     difficulty: 2
@@ -208,7 +214,13 @@ exercises:
     wrong: [Blau @#2369C0, Violett @#74389B]
     help: [Aus der Ferne verschmelzen die Punkte im Auge., Denke an die Nachbarn von Orange im Farbkreis.]
     solution: [Das Auge kann winzige Punkte nicht mehr trennen., '**Gelb und Rot** dicht nebeneinander wirken orange.']
-    altRoute: tupfen
+    altRoute:
+      format: singleChoice
+      prompt: Auf der Palette soll aus Gelb Orange werden. Was mischst du dazu?
+      correct: Rot @#E02127
+      wrong: [Blau @#2369C0]
+      help: [Mit einer der beiden Farben entstünde Grün.]
+      solution: [Du brauchst **Rot**. Als Punkte mischen sich dieselben Farben im Auge.]
   - id: zeitleiste
     difficulty: 3
     format: dragOrder
@@ -219,8 +231,8 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Wer lebte früher?
-      correct: Jäger der Steinzeit @mammoth
-      wrong: [die alten Römer @classical-building]
+      correct: Jäger der Steinzeit
+      wrong: [die alten Römer]
       help: [Die einen kannten noch keine Städte.]
       solution: [Die **Jäger der Steinzeit** lebten viel früher. Sie bemalten Höhlen.]
   - id: duerer-druck
@@ -239,8 +251,8 @@ exercises:
     prompt: Maria Sibylla Merians genaue Bilder von Insekten waren auch für die Forschung nützlich.
     figure: (Falter) @butterfly
     answer: true
-    help: [Um 1700 gab es noch keine Fotos., Wie konnte man damals Tiere aus fernen Ländern kennenlernen?]
-    solution: [Der Satz stimmt. Merian reiste 1699 bis nach Südamerika und malte dort Insekten., Sie war **Künstlerin und Forscherin** zugleich.]
+    help: [Vor 300 Jahren gab es noch keine Fotos., Wie konnte man damals Tiere aus fernen Ländern kennenlernen?]
+    solution: [Der Satz stimmt. Merian reiste im Jahr 1699 bis nach Südamerika und malte dort Insekten., Sie war **Künstlerin und Forscherin** zugleich.]
     altRoute: raupe
   - id: wie-marc
     difficulty: 3
@@ -249,21 +261,21 @@ exercises:
     correct: Ida malt eine gelbe Kuh voller Freude.
     wrong: [Tom malt ein Reh genau wie im Tierbuch., Aylin paust das Foto eines Hundes ab.]
     help: [Zwei Kinder wollen ein Tier möglichst echt zeigen., Wer drückt mit der Farbe eine Stimmung aus?]
-    solution: [Bei **Ida** zeigt die Farbe ein Gefühl., Auch Franz Marc malte 1911 eine springende gelbe Kuh.]
+    solution: [Bei **Ida** zeigt die Farbe ein Gefühl., Auch Franz Marc malte im Jahr 1911 eine springende gelbe Kuh.]
     altRoute: fantasiefarbe
   - id: kuenstlerinnen-frueher
     difficulty: 3
     format: singleChoice
     prompt: In Museen hängen viel weniger alte Bilder von Frauen als von Männern. Was ist ein Grund dafür?
     correct: Viele Kunstschulen nahmen keine Frauen auf.
-    wrong: [Frauen hatten damals keine Freude am Malen., Vor 1900 gab es noch keine einzige Malerin.]
+    wrong: [Frauen hatten damals keine Freude am Malen., Damals gab es noch keine einzige Malerin.]
     help: [Maria Sibylla Merian malte schon vor 300 Jahren mit Begeisterung., Durften Mädchen früher jeden Beruf lernen?]
     solution: ['**Viele Kunstschulen nahmen keine Frauen auf.**', Paula Modersohn-Becker lernte darum an einer eigenen Schule für Künstlerinnen.]
     altRoute:
       format: trueFalse
       prompt: Vor 150 Jahren hatten Frauen in Deutschland dieselben Rechte wie Männer.
       answer: false
-      help: [Wählen dürfen Frauen hier erst seit 1918.]
+      help: [Wählen dürfen Frauen hier erst seit dem Jahr 1918.]
       solution: [Der Satz stimmt nicht. Viele Schulen und Berufe waren ihnen verschlossen.]
   - id: musik-malen
     difficulty: 3
@@ -274,7 +286,14 @@ exercises:
     wrong: [(lange Linie) @art-line-straight, (Welle) @art-line-wavy]
     help: [Hörst du einen langen Ton oder mehrere kurze?, Bewege beim Hören einen Finger wie einen Pinsel.]
     solution: [Du hörst sechs kurze Töne in gleicher Höhe., Dazu passen sechs **Punkte** in einer Reihe.]
-    altRoute: tupfen
+    altRoute:
+      format: listenAndChoose
+      prompt: Hör zu. Ist dieser Ton kurz oder lang?
+      listen: { instrument: xylophone, notes: G5/8 }
+      correct: kurz wie ein Tupfer
+      wrong: [lang wie eine Linie]
+      help: [Kannst du beim Hören bis drei zählen?]
+      solution: [Der Ton ist sofort vorbei. Er ist **kurz wie ein Tupfer**.]
 altRoutes:
   - id: fantasiefarbe
     format: trueFalse

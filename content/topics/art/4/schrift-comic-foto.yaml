@@ -41,7 +41,13 @@ exercises:
     wrong: [{ label: dickes A, figure: (dickes A) @art-letter-bold }, { label: dünnes A, figure: (dünnes A) @art-letter-thin }]
     help: [Achte auf die Farbe., Was hängt im Winter an der Dachrinne?]
     solution: [Das **A mit Zapfen** ist blau wie Eis., Schrift kann die Bedeutung eines Wortes zeigen.]
-    altRoute: dicke-schrift
+    altRoute:
+      format: singleChoice
+      prompt: Die Arktis liegt am Nordpol. Welches Bild passt zu ihr?
+      correct: Eisberg @art-ice
+      wrong: [Wüste @art-desert]
+      help: [Dort leben Eisbären.]
+      solution: [Zur Arktis passt der **Eisberg** mit seinen kalten Farben.]
   - id: nahaufnahme
     difficulty: 1
     format: trueFalse
@@ -231,7 +237,13 @@ exercises:
     order: ['„Pass auf, ich schieße!“', '„Oh nein, viel zu hoch!“', Klirr!, „Wer war das?“]
     help: [Was muss vor dem Geräusch passiert sein?, Die Nachbarin meldet sich erst am Schluss.]
     solution: [Erst wird geschossen und der Ball fliegt zu hoch., Dann klirrt die Scheibe. Zuletzt kommt die Frage.]
-    altRoute: klingt-wie
+    altRoute:
+      format: singleChoice
+      prompt: Ein Ball trifft ein Fenster. Was passiert zuerst?
+      correct: Jemand schießt.
+      wrong: [Das Glas zerbricht.]
+      help: [Eines ist die Ursache für das andere.]
+      solution: [Zuerst **schießt jemand**. Damit beginnt die Geschichte.]
   - id: ausschnitt-luegt
     difficulty: 3
     format: trueFalse
@@ -261,7 +273,7 @@ exercises:
     difficulty: 3
     format: sequenceRhythm
     prompt: Für einen Trickfilm brauchst du drei Fotos, auf denen deine Knetfigur jedes Mal etwas weiter ist. Sie steht schon am Start. Tippe die fünf Schritte.
-    pads: [Foto @camera, Schieben @art-clay-snail]
+    pads: [Foto, Schieben]
     answer: [Foto, Schieben, Foto, Schieben, Foto]
     help: [Halte zuerst den Start fest., Zwischen zwei Aufnahmen muss sich etwas ändern.]
     solution: ['Du wechselst ab: **Foto, Schieben, Foto, Schieben, Foto**.', Schnell hintereinander gezeigt werden die Fotos zur Bewegung.]
@@ -279,7 +291,13 @@ exercises:
     answer: [Erzählkasten]
     help: [Diesen Text spricht keine der Figuren., Suche ein Wort für eine Zeit.]
     solution: [Im eckigen **Erzählkasten** steht „Später“., Solche Kästen nennen Ort oder Zeit.]
-    altRoute: zipfel
+    altRoute:
+      format: singleChoice
+      prompt: Welches Wort sagt etwas über die Zeit?
+      correct: danach
+      wrong: [daneben]
+      help: [Es antwortet auf die Frage „Wann?“.]
+      solution: ['**Danach** nennt eine Zeit. So ein Wort steht auch im Comic.']
 altRoutes:
   - id: zipfel
     format: tapImage
