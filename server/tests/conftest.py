@@ -7,8 +7,9 @@ from eulenpfad.config import Settings
 from eulenpfad.database import db
 from outbox import Outbox
 from run import create_dev_app
-from tests.support.database import Database, create_temporary_database
+from tests.support.database import Database
 from tests.support.packs import build_pack_files, publish_files
+from tests.support.temporary_database import create_temporary_database
 from tests.support.users import Parent, Teacher, create_member
 
 

@@ -8,14 +8,9 @@ from eulenpfad.models.base import generate_id
 from eulenpfad.schemas.attempts import AttemptSchema
 from eulenpfad.services.attempts import store_attempts
 from eulenpfad.services.families import lock_family
-from tests.support.concurrency import run_concurrently, wait_until
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import build_attempt, build_set
 from tests.support.users import Parent, read_body, read_error
-
-BLOCKED_BACKENDS = """
-    SELECT pid FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-"""
 
 
 def test_download_returns_the_uploaded_attempts_unchanged(parent, child):
@@ -180,7 +175,7 @@ def test_cursor_does_not_skip_an_attempt_that_commits_late(app, database, parent
         family = lock_family(db.session.get(Account, parent.account["id"]))
         store_attempts(family, [AttemptSchema.model_validate(slow_attempt)])
         upload = executor.submit(parent.upload_attempts, [fast_attempt])
-        wait_until(lambda: upload.done() or database.execute(BLOCKED_BACKENDS))
+        database.wait_until_done_or_blocked(upload)
         page_before_commit = executor.submit(child.get_attempt_page).result()
         db.session.commit()
     page_after_commit = child.get_attempt_page(page_before_commit["nextCursor"])

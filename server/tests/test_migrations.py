@@ -5,7 +5,8 @@ from sqlalchemy.exc import DataError, IntegrityError
 
 from eulenpfad.database import build_engine_url
 from eulenpfad.models import Base
-from tests.support.database import Database, create_temporary_database
+from tests.support.database import Database
+from tests.support.temporary_database import create_temporary_database
 
 # Alembic's own comparison ignores check constraints and enum values; the catalogue has both.
 SCHEMA_QUERY = """

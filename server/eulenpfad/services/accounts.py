@@ -11,11 +11,14 @@ from eulenpfad.services.hashing import hash_email, hash_password, verify_passwor
 
 
 def find_account(email: str, role: Role) -> Account | None:
-    """Load and lock the account, so that its password cannot change before the commit."""
+    """Load and lock the account, so that its password cannot change before the commit.
+
+    The lock is shared, because sign-ins that wait for each other would reveal the account.
+    """
     return db.session.scalar(
         select(Account)
         .where(Account.provider_subject == hash_email(email), Account.role == role)
-        .with_for_update(key_share=True)
+        .with_for_update(read=True)
     )
 
 
@@ -63,6 +66,7 @@ def set_password(account: Account, password: str) -> None:
 
 
 def change_password(account: Account, current_password: str, new_password: str) -> None:
+    sessions.lock_account(account)
     if not verify_password(current_password, account.password_hash):
         raise ApiError(ErrorCode.WRONG_PASSWORD)
     set_password(account, new_password)

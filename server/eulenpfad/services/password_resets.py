@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from flask_mail import Message
 from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 
 from eulenpfad.clock import get_now
 from eulenpfad.config import get_settings
@@ -48,9 +49,14 @@ def hash_reset_code(code: str) -> str:
 
 def issue_reset_code(account: Account) -> str:
     code = "".join(secrets.choice(string.digits) for _ in range(CODE_LENGTH))
-    expires_at = get_now() + timedelta(minutes=CODE_LIFETIME_MINUTES)
-    db.session.merge(
-        ResetCode(account_id=account.id, code_hash=hash_reset_code(code), expires_at=expires_at)
+    values = {
+        "code_hash": hash_reset_code(code),
+        "expires_at": get_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+    }
+    db.session.execute(
+        insert(ResetCode)
+        .values(account_id=account.id, **values)
+        .on_conflict_do_update(index_elements=[ResetCode.account_id], set_=values)
     )
     return code
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
 from eulenpfad.clock import get_now
 from eulenpfad.config import get_settings
@@ -27,13 +27,17 @@ def issue_token(account: Account) -> str:
     return jwt.encode(claims, load_token_key(), TOKEN_ALGORITHM)
 
 
-def authenticate_token(token: str) -> AuthSession:
+def decode_token(token: str) -> dict[str, str]:
+    """Return the claims of a token with a valid signature, without checking its session."""
     key = load_token_key()
     try:
-        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sub", "sid"]})
+        return jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sub", "sid"]})
     except jwt.InvalidTokenError:
         raise ApiError(ErrorCode.UNAUTHORIZED) from None
 
+
+def authenticate_token(token: str) -> AuthSession:
+    claims = decode_token(token)
     auth_session = db.session.get(AuthSession, claims["sid"])
     if auth_session is not None and auth_session.expires_at > get_now():
         return auth_session
@@ -44,9 +48,8 @@ def authenticate_token(token: str) -> AuthSession:
 
 
 def lock_account(account: Account) -> None:
-    """Lock an authenticated account, or raise if it was deleted since the authentication."""
-    query = select(Account.id).where(Account.id == account.id).with_for_update()
-    if db.session.scalar(query) is None:
+    """Lock and reload an account, or raise if it was deleted since the authentication."""
+    if db.session.get(Account, account.id, with_for_update=True, populate_existing=True) is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED)
 
 

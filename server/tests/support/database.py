@@ -1,24 +1,13 @@
-import os
-import secrets
 from contextlib import contextmanager
 
-from sqlalchemy import event, inspect, make_url, text
+from sqlalchemy import event, inspect, text
 
-from database_setup import connect_to_maintenance_database, create_database
+from tests.support.concurrency import wait_until
 
-
-@contextmanager
-def create_temporary_database():
-    """Yield the URL of a new database on the server that DATABASE_URL names, then drop it."""
-    server_url = make_url(os.environ.get("DATABASE_URL") or "postgresql://127.0.0.1:5432")
-    name = f"eulenpfad_test_{secrets.token_hex(6)}"
-    database_url = server_url.set(database=name).render_as_string(hide_password=False)
-    create_database(database_url)
-    try:
-        yield database_url
-    finally:
-        with connect_to_maintenance_database(database_url) as connection:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+BLOCKED_BACKENDS = """
+    SELECT pid FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+"""
 
 
 class Database:
@@ -34,6 +23,10 @@ class Database:
 
     def count_rows(self, table_name):
         return self.execute(f"SELECT count(*) FROM {table_name}")[0][0]
+
+    def wait_until_done_or_blocked(self, future):
+        """Wait until the request of `future` has ended or is waiting for a lock."""
+        wait_until(lambda: future.done() or self.execute(BLOCKED_BACKENDS))
 
     def dump_rows(self):
         """Return every row of every table as text."""
