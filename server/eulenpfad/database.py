@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+import sqlalchemy.exc
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
@@ -10,6 +11,7 @@ from sqlalchemy import URL, make_url
 from eulenpfad.models import Base
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 

@@ -1,11 +1,16 @@
+import os
+import signal
 import socket
 import subprocess
-import sys
+from pathlib import Path
+
+import psutil
 
 from tests.support.concurrency import wait_until
 
 LOOPBACK = "127.0.0.1"
-GUNICORN_ARGUMENTS = ["gunicorn", "eulenpfad.wsgi:app", "--no-control-socket"]
+# PostgreSQL refuses to run as root.
+POSTGRESQL_USER = "nobody" if os.geteuid() == 0 else None
 
 
 def find_free_port():
@@ -14,19 +19,19 @@ def find_free_port():
         return probe.getsockname()[1]
 
 
-def run_module(arguments, environment):
-    command = [sys.executable, "-m", *arguments]
-    return subprocess.run(command, env=environment, capture_output=True, text=True, timeout=60)
+def find_postgresql_program(name):
+    return Path(subprocess.check_output(["pg_config", "--bindir"], text=True).strip()) / name
 
 
 class ServerProcess:
     """A child process that writes to `log_path` and is ready once it has logged `ready_text`."""
 
-    def __init__(self, command, environment, log_path, ready_text):
+    def __init__(self, command, log_path, ready_text, stop_signal=signal.SIGTERM, **popen_options):
         self.command = command
-        self.environment = environment
         self.log_path = log_path
         self.ready_text = ready_text
+        self.stop_signal = stop_signal
+        self.popen_options = popen_options
 
     def __enter__(self):
         self.start()
@@ -37,17 +42,21 @@ class ServerProcess:
 
     def start(self):
         with self.log_path.open("w") as log_file:
-            self.process = subprocess.Popen(
+            self.process = psutil.Popen(
                 self.command,
-                env=self.environment,
                 cwd=self.log_path.parent,
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
+                **self.popen_options,
             )
 
     def stop(self):
-        self.process.terminate()
-        self.process.wait(timeout=60)
+        if self.process.poll() is None:
+            self.process.send_signal(self.stop_signal)
+            self.process.wait(timeout=60)
+
+    def list_children(self):
+        return self.process.children()
 
     def read_log(self):
         return self.log_path.read_text()

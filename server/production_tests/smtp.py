@@ -1,4 +1,7 @@
+import re
 from email import message_from_bytes, policy
+
+from tests.support.concurrency import wait_until
 
 
 class RecordingHandler:
@@ -7,6 +10,12 @@ class RecordingHandler:
     def __init__(self):
         self.messages = {}
         self.addresses_to_refuse_once = set()
+
+    def wait_for_message(self, address):
+        return wait_until(lambda: self.messages.get(address))
+
+    def wait_for_reset_code(self, address):
+        return re.search(r"\d{8}", self.wait_for_message(address).get_content())[0]
 
     async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
         if address in self.addresses_to_refuse_once:

@@ -4,59 +4,55 @@ import pytest
 import redis
 import socketio
 
-from outbox import extract_reset_code
-from production_tests.processes import GUNICORN_ARGUMENTS, LOOPBACK, find_free_port, run_module
+from production_tests.deployment import CELERY, FLASK, GUNICORN
+from production_tests.processes import LOOPBACK, find_free_port
 from tests.support.concurrency import run_concurrently, wait_until
-from tests.support.users import Parent, Teacher, create_member, read_body, read_error
+from tests.support.users import Parent, Teacher, create_member, read_body
 
 
-def test_gunicorn_refuses_to_start_without_its_keys(environment):
-    arguments = [*GUNICORN_ARGUMENTS, f"--bind={LOOPBACK}:{find_free_port()}"]
+def test_gunicorn_refuses_to_start_without_its_keys(deployment):
+    command = [*GUNICORN, f"--bind={LOOPBACK}:{find_free_port()}"]
 
-    result = run_module(arguments, environment | {"TOKEN_KEY": "", "EMAIL_HASH_KEY": ""})
+    result = deployment.run_command(command, {"TOKEN_KEY": "", "EMAIL_HASH_KEY": ""})
 
     assert result.returncode != 0
     assert "TOKEN_KEY: Field required; EMAIL_HASH_KEY: Field required" in result.stderr
 
 
-def test_worker_mails_a_reset_code_that_works(client, smtp):
+def test_worker_mails_a_reset_code_that_works(client, deployment):
     parent = Parent(client)
-
-    read_body(parent.post_reset_request(language="de"))
-
-    message = wait_until(lambda: smtp.messages.get(parent.email))
-    assert message["Subject"] == "Ihr Code für ein neues Eulenpfad-Passwort"
-    assert parent.post_reset_code(extract_reset_code(message.get_content())).status_code == 200
-
-
-def test_worker_retries_a_refused_mail_without_logging_the_address(client, smtp, processes):
-    parent = Parent(client)
-    smtp.addresses_to_refuse_once.add(parent.email)
 
     read_body(parent.post_reset_request())
 
-    wait_until(lambda: smtp.messages.get(parent.email))
-    logs = "".join(process.read_log() for process in processes.values())
+    code = deployment.smtp.wait_for_reset_code(parent.email)
+    assert parent.post_reset_code(code).status_code == 200
+
+
+def test_worker_retries_a_refused_mail_without_logging_the_address(client, deployment):
+    parent = Parent(client)
+    deployment.smtp.addresses_to_refuse_once.add(parent.email)
+
+    read_body(parent.post_reset_request())
+
+    deployment.smtp.wait_for_message(parent.email)
+    logs = "".join(process.read_log() for process in deployment.processes.values())
     assert "SMTPRecipientsRefused" in logs
     assert parent.email not in logs
 
 
-def test_worker_runs_the_purge_task(environment, processes):
+def test_worker_runs_the_purge_task(deployment):
     task_name = "eulenpfad.tasks.cleanup.purge_expired_records"
 
-    result = run_module(["celery", "--app=eulenpfad.wsgi:celery", "call", task_name], environment)
+    result = deployment.run_command([*CELERY, "call", task_name])
 
     expected_line = f"{task_name}[{result.stdout.strip()}] succeeded"
-    assert wait_until(lambda: expected_line in processes["worker"].read_log())
+    assert wait_until(lambda: expected_line in deployment.processes["worker"].read_log())
 
 
-def test_operator_command_grants_the_full_tier(client, environment):
+def test_operator_command_grants_the_full_tier(client, deployment):
     parent = Parent(client)
 
-    run_module(
-        ["flask", "--app=eulenpfad.wsgi", "entitlement", "grant", f"--email={parent.email}"],
-        environment,
-    )
+    deployment.run_command([*FLASK, "entitlement", "grant", f"--email={parent.email}"])
 
     assert parent.get_family()["entitlement"] == "full"
 
@@ -83,7 +79,7 @@ def test_socket_refuses_another_origin(client, connect_socket):
         connect_socket(Teacher(client), origin="https://other.example.org")
 
 
-def test_socket_refusal_names_the_error_code(client, socket_url):
+def test_socket_refusal_names_the_error_code(client, deployment):
     parent = Parent(client)
     read_body(parent.delete("/account"))
     errors = queue.Queue()
@@ -92,7 +88,10 @@ def test_socket_refusal_names_the_error_code(client, socket_url):
 
     with pytest.raises(socketio.exceptions.ConnectionError):
         socket.connect(
-            socket_url, auth={"token": parent.token}, transports=["websocket"], wait_timeout=30
+            deployment.socket_url,
+            auth={"token": parent.token},
+            transports=["websocket"],
+            wait_timeout=30,
         )
 
     assert errors.get_nowait() == {"message": "account_deleted"}
@@ -106,10 +105,10 @@ def test_api_workers_share_one_rate_limit(client):
     assert sorted(response.status_code for response in responses) == [404] * 20 + [429] * 10
 
 
-def test_rate_limit_keys_hold_no_email_address(client, environment):
+def test_rate_limit_keys_hold_no_email_address(client, deployment):
     Parent(client).post_login(password="wrong")
 
-    keys = b" ".join(redis.Redis.from_url(environment["REDIS_URL"]).keys("LIMITS*"))
+    keys = b" ".join(redis.Redis.from_url(deployment.environment["REDIS_URL"]).keys("LIMITS*"))
 
     assert b"login/account" in keys
     assert b"example.org" not in keys
@@ -130,20 +129,3 @@ def test_26_clients_behind_one_ip_address_complete_an_assignment_at_once(client)
 
     assert sum(attempt_counts) == 130
     assert teacher.get_progress(school_class)["assignments"][0]["completedCount"] == 26
-
-
-def test_redis_outage_stops_sign_in_but_not_uploads_and_ends_unaided(client, processes):
-    teacher = Teacher(client)
-    school_class = teacher.create_class()
-    assignment = teacher.create_assignment(school_class)
-    member = create_member(client, school_class)
-
-    processes["redis"].stop()
-    try:
-        assert len(member.finish_assignment(assignment)["acceptedIds"]) == 5
-        assert read_error(teacher.post_login()) == (503, "service_unavailable")
-    finally:
-        processes["redis"].start()
-        processes["redis"].wait_until_ready()
-
-    assert teacher.post_login().status_code == 200

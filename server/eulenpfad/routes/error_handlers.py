@@ -2,10 +2,10 @@
 
 import kombu.exceptions
 import limits.errors
-import sqlalchemy.exc
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify
 
+from eulenpfad.database import DATABASE_OUTAGE_ERRORS
 from eulenpfad.errors import ApiError, ErrorCode
 from eulenpfad.schemas.common import ErrorResponse
 
@@ -20,8 +20,7 @@ CODE_BY_STATUS = {
     500: ErrorCode.INTERNAL_ERROR,
 }
 OUTAGE_ERRORS = (
-    sqlalchemy.exc.OperationalError,
-    sqlalchemy.exc.TimeoutError,
+    *DATABASE_OUTAGE_ERRORS,
     limits.errors.StorageError,
     kombu.exceptions.OperationalError,
 )

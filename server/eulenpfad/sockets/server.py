@@ -2,17 +2,27 @@ from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio import exceptions
 
+from eulenpfad.database import DATABASE_OUTAGE_ERRORS
 from eulenpfad.errors import ApiError
 from eulenpfad.services import sessions
+
+
+def get_session_id(token: str) -> str:
+    try:
+        return sessions.authenticate_token(token).id
+    except DATABASE_OUTAGE_ERRORS:
+        # A client does not reconnect after a failed handshake. The signature suffices, because
+        # the session is checked again for each event.
+        return sessions.decode_token(token)["sid"]
 
 
 def authenticate_socket(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     try:
-        auth_session = sessions.authenticate_token(token if isinstance(token, str) else "")
+        session_id = get_session_id(token if isinstance(token, str) else "")
     except ApiError as error:
         raise exceptions.ConnectionRefusedError(error.code.value) from None
-    join_room(auth_session.id)
+    join_room(session_id)
 
 
 def init_sockets(app: Flask, cors_origins: list[str], queue_url: str | None) -> None:

@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from eulenpfad.collaborators import get_collaborators
-from eulenpfad.database import db
+from eulenpfad.database import DATABASE_OUTAGE_ERRORS, db
 from eulenpfad.enums import Language, Role
 from eulenpfad.services import accounts, password_resets
 
@@ -10,7 +10,9 @@ class MailDeliveryError(Exception):
     """Replaces an SMTP error in logs, because the original can quote the recipient's address."""
 
 
-@shared_task(autoretry_for=(MailDeliveryError,), max_retries=8, retry_backoff=2)
+@shared_task(
+    autoretry_for=(MailDeliveryError, *DATABASE_OUTAGE_ERRORS), max_retries=8, retry_backoff=2
+)
 def send_reset_code(email: str, role: str, language: str) -> None:
     """Mail a new code if the account exists. The lookup is here so that no request reveals it."""
     account = accounts.find_account(email, Role(role))
