@@ -13,7 +13,7 @@ const FEMININE_PATTERN =
 
 const DATIVE_CUE_PATTERN = /(?<!\p{L})(mit|von|aus|bei|nach|zu|in|an|vor|seit) $/iu;
 const ACCUSATIVE_CUE_PATTERN =
-  /(?<!\p{L})(für|um|ohne|gegen|hat|hast|haben|kauft|kostet|kosten|isst|bekommt|bekommst|braucht|brauchst|nimmt|nimm|gibt|ergibt|ergeben|tausche|lege|gehe|geh) (noch |nur |genau |in Gedanken )?$/iu;
+  /(?<!\p{L})(für|um|ohne|gegen|hat|hast|haben|kauft|kostet|kosten|isst|bekommt|bekommst|braucht|brauchst|nimmt|nimmst|nimm|mischst|siehst|gibt|ergibt|ergeben|tausche|lege|gehe|geh) (du )?(noch |nur |genau |in Gedanken )?$/iu;
 
 /** Guesses from the ending, which is reliable for the nouns that exercises count. */
 function guessGender(noun: string): Gender {

@@ -14,12 +14,16 @@ const UNAMBIGUOUS_UNIT_PATTERN = new RegExp(
   'gu',
 );
 
+const MONEY_CONVERSION_PATTERN = /\bct = \d+,|,\d\d € = .*\bct\b/;
+
 export function joinDigitGroups(text: string): string {
   return text.replace(/(?<![\d,])\d{1,3}( \d{3})+(?!\d)/g, (number) => number.replaceAll(' ', ''));
 }
 
 /** "2,50 €" becomes "2 Euro fünfzig", and "0,50 €" becomes "50 Cent". */
 export function expandMoney(text: string): string {
+  // A conversion keeps its comma, or "75 ct = 0,75 €" would say the same on both sides.
+  if (MONEY_CONVERSION_PATTERN.test(text)) return text;
   return text.replace(/(\d+),(\d\d) ?(?:€|Euro\b)/g, (_, euros: string, cents: string) => {
     if (cents === '00') return `${euros} Euro`;
     return euros === '0' ? `${Number(cents)} Cent` : `${euros} Euro ${toCardinal(Number(cents))}`;
@@ -47,6 +51,16 @@ export function expandUnits(text: string): string {
 export function expandFractions(text: string): string {
   return text
     .replace(/\b(\d+) 1\/2\b/g, (_, whole: string) => `${spellPrefix(whole)}einhalb`)
+    .replace(
+      /\b(\d+) ([13])\/4\b/g,
+      (_, whole: string, numerator: string) =>
+        `${spellPrefix(whole)}${spellPrefix(numerator)}viertel`,
+    )
+    .replace(
+      /\b1\/4 (?=(\p{Lu}\p{L}+))/gu,
+      (_, noun: string, offset: number, input: string) =>
+        `${getIndefiniteArticle(input.slice(0, offset), noun)} Viertel `,
+    )
     .replace(/\b1\/2 (?=(\p{Lu}\p{L}+))/gu, (_, noun: string, offset: number, input: string) => {
       const article = `${getIndefiniteArticle(input.slice(0, offset), noun)} `;
       return `${article}halb${getAdjectiveEnding(article, noun)} `;
@@ -83,6 +97,7 @@ export function expandNumbers(text: string): string {
     .replace(/(\d+)-?(?=(?:mal|fach|stellig|er)|-\p{Lu}| Uhr\b| mal\b)/gu, (_, digits: string) =>
       spellPrefix(digits),
     )
+    .replace(/(?<!\d)1(?= \p{L}*[Mm]eter (?:lang|breit|hoch|tief|weit|dick)\b)/gu, 'einen')
     .replace(
       /(?<!\d|\b(?:[Dd]ie|der|eine|Zahl|Ziffer) )1(?= (\p{Ll}+e[mnrs]? )?(\p{Lu}\p{L}+))/gu,
       (one, adjective: string | undefined, noun: string, offset: number, input: string) =>
