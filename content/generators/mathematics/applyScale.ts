@@ -10,6 +10,8 @@ import {
 } from './shared/calculations';
 import { formatConversion, formatMeasure, formatScale } from './shared/measures';
 
+const PRONOUNS: Record<string, string> = { Der: 'er', Die: 'sie', Das: 'es' };
+
 /** Converts between a length in a plan and the real length, both in centimetres. */
 export default defineGenerator({
   parameters: z.strictObject({
@@ -22,6 +24,8 @@ export default defineGenerator({
   generateExercise({ object, scale, planCm, unknown }) {
     const product = createCalculation(planCm, '·', scale);
     const realLength = formatMeasure(product.result, 'm', 'mixed');
+    const [article = ''] = object.split(' ');
+    const question = `Wie lang ist ${PRONOUNS[article]}`;
     const isRealUnknown = unknown === 'real';
     const calculation = isRealUnknown ? product : invertCalculation(product);
     const meaning = `${formatScale(scale)} heißt: 1 cm im Plan sind ${scale} cm in Wirklichkeit.`;
@@ -30,8 +34,8 @@ export default defineGenerator({
       id: `${unknown}-${scale}-${planCm}`,
       format: 'numberInput',
       prompt: isRealUnknown
-        ? `${object} ist im Plan ${planCm} cm lang. Der Maßstab ist ${formatScale(scale)}. Wie lang ist das in Wirklichkeit?`
-        : `${object} ist ${realLength} lang. Wie lang ist das in einem Plan im Maßstab ${formatScale(scale)}?`,
+        ? `${object} ist im Plan ${planCm} cm lang. Der Maßstab ist ${formatScale(scale)}. ${question} in Wirklichkeit?`
+        : `${object} ist ${realLength} lang. ${question} in einem Plan im Maßstab ${formatScale(scale)}?`,
       equation: '_ cm',
       figure: {
         type: 'table',

@@ -28,7 +28,7 @@ export default defineGenerator({
       answer,
       help: [
         `Die erste Ziffer zählt am meisten. Sie steht für die ${plural}.`,
-        `Nimm für jede Stelle die ${extreme} Ziffer, die noch frei und dort erlaubt ist.`,
+        `Nimm für jede Stelle die ${extreme} Ziffer, die noch frei ist.${zeroRule}`,
       ],
       solution: [
         `An die ${plural}stelle kommt die ${leadingDigit}. Dann folgt immer die ${extreme} freie Ziffer.`,

@@ -6,6 +6,7 @@ import { defineGenerator } from '@/content/source/generator';
 import { createCalculation } from './shared/calculations';
 import { createResultTask } from './shared/explanation';
 import { drawNumber, rangeSchema } from './shared/ranges';
+import { explainCalculation } from './shared/strategies';
 
 const FRACTIONS = {
   half: { subject: 'ist die Hälfte', filledCount: 1, partCount: 2 },
@@ -23,7 +24,8 @@ export default defineGenerator({
   generateExercise({ fraction, amounts, unit }, random) {
     const { subject, filledCount, partCount } = FRACTIONS[fraction];
     const amount = drawNumber(amounts, random);
-    const part = amount / partCount;
+    const division = createCalculation(amount, ':', partCount);
+    const part = division.result;
     const answer = filledCount * part;
     const figure: FigureSource = { type: 'fraction', shape: 'bar', partCount, filledCount };
     const multiplication =
@@ -46,10 +48,10 @@ export default defineGenerator({
         ...multiplication,
         `Es sind **${answer} ${unit}**.`,
       ],
-      altRoute: createResultTask(
-        createCalculation(amount, ':', partCount),
-        'Wie groß ist ein Teil?',
-      ),
+      altRoute:
+        filledCount > 1
+          ? createResultTask(division, 'Rechne zuerst nur ein Viertel aus.')
+          : explainCalculation(division).altRoute,
     };
   },
 });

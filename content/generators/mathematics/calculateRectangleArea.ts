@@ -1,8 +1,8 @@
+import type { FigureSource } from '@/content/source/exerciseSource';
 import { defineGenerator } from '@/content/source/generator';
 
 import { createCalculation, formatSolvedEquation } from './shared/calculations';
 import { createRectangleFigure, rectangleRangesSchema } from './shared/drawings';
-import { createResultTask } from './shared/explanation';
 import { createGridFigure } from './shared/grids';
 import { drawNumber } from './shared/ranges';
 
@@ -15,7 +15,13 @@ export default defineGenerator({
     const length = drawNumber(lengths, random);
     const width = drawNumber(widths, random);
     const product = createCalculation(width, '·', length);
-    const firstRowGrid = ['b'.repeat(length), ...Array<string>(width - 1).fill('.'.repeat(length))];
+    const twoRows = createCalculation(2, '·', length);
+    const createGrid = (filledRowCount: number): FigureSource =>
+      createGridFigure(
+        Array.from({ length: width }, (_, row) =>
+          (row < filledRowCount ? 'b' : '.').repeat(length),
+        ),
+      );
     return {
       id: `${length}-${width}`,
       format: 'numberInput',
@@ -25,7 +31,7 @@ export default defineGenerator({
       help: [
         {
           text: `In eine Reihe passen ${length} Quadrate.`,
-          figure: createGridFigure(firstRowGrid),
+          figure: createGrid(1),
         },
         'Wie viele solche Reihen brauchst du? Rechne eine Malaufgabe.',
       ],
@@ -33,7 +39,15 @@ export default defineGenerator({
         `Es sind ${width} Reihen mit je ${length} Quadraten.`,
         formatSolvedEquation(product),
       ],
-      altRoute: createResultTask(product, 'Jeder Punkt steht für ein Quadrat. Wie viele sind es?'),
+      solutionFigure: createGrid(width),
+      altRoute: {
+        format: 'numberInput',
+        prompt: 'Zwei Reihen sind schon ausgelegt. Wie viele blaue Quadrate sind das?',
+        figure: createGrid(2),
+        answer: twoRows.result,
+        help: ['Zähle nur die oberste Reihe. Verdopple dann.'],
+        solution: [formatSolvedEquation(twoRows)],
+      },
     };
   },
 });

@@ -38,6 +38,7 @@ export default defineGenerator({
         2 * otherNeighbor - estimate.left,
       ]),
     ];
+    const roundedOperands = estimate.right === right ? [left] : [left, right];
     const figure = createNeighborFigure(left, unit);
     return {
       id: formatCalculationId(calculation),
@@ -56,7 +57,7 @@ export default defineGenerator({
         `${ROUNDING_RULE} Rechne nach dem Runden im Kopf.`,
       ],
       solution: [
-        describeRounding(left, exponent),
+        ...roundedOperands.map((operand) => describeRounding(operand, exponent)),
         `Der Überschlag: ${formatSolvedEquation(estimate)}`,
         `Das genaue Ergebnis liegt in der Nähe: ${formatEquation(calculation)}`,
       ],

@@ -39,10 +39,7 @@ export default defineGenerator({
         formatEquation(quotient),
         `Der Maßstab ist **${formatScale(scale)}**.`,
       ],
-      altRoute: createResultTask(
-        quotient,
-        'Wie oft passt die Länge des Modells in die wirkliche Länge?',
-      ),
+      altRoute: createResultTask(quotient, `Wie oft passen ${modelCm} cm in ${realCm} cm?`),
     };
   },
 });

@@ -13,6 +13,7 @@ import {
 import { formatList } from './shared/wording';
 
 const ARM_LENGTH = 84;
+const ARC_RADIUS = 26;
 const SQUARE_SIZE = 44;
 const ANGLE_DESCRIPTIONS = { '<': 'kleiner', '=': 'genauso groß', '>': 'größer' };
 const ARM_POSITIONS = {
@@ -35,14 +36,20 @@ export default defineGenerator({
   generateExercise({ degrees, rotationDegrees }) {
     const minutes = [0, degrees].map((angle) => convertToClockMinute(rotationDegrees + angle));
     const label = `Zwei Linien wie Uhrzeiger auf den Minuten ${formatList(minutes)}`;
-    const vertex = `M${DRAWING_WIDTH / 2} ${DRAWING_HEIGHT / 2}`;
+    // Moving the vertex back along the bisector centres the angle in the drawing.
+    const vertexOffset = formatOffset(-ARM_LENGTH / 3, rotationDegrees + degrees / 2);
+    const vertex = `M${DRAWING_WIDTH / 2} ${DRAWING_HEIGHT / 2}m${vertexOffset}`;
+    const chordLength = 2 * ARC_RADIUS * Math.sin((degrees * Math.PI) / 360);
+    const arcStart = formatOffset(ARC_RADIUS, rotationDegrees);
+    const chord = formatOffset(chordLength, rotationDegrees + degrees / 2 + 90);
+    const arcPath = `${vertex}m${arcStart}a${ARC_RADIUS} ${ARC_RADIUS} 0 0 0 ${chord}`;
     const armPath = [0, degrees]
       .map((angle) => `${vertex}l${formatOffset(ARM_LENGTH, rotationDegrees + angle)}`)
       .join('');
     const squarePath = [0, 90, 180]
       .map((angle) => `l${formatOffset(SQUARE_SIZE, rotationDegrees + angle)}`)
       .join('');
-    const arms = `<path d="${armPath}" fill="none" ${LINE_ATTRIBUTES}/>`;
+    const arms = `<path d="${armPath}${arcPath}" fill="none" ${LINE_ATTRIBUTES}/>`;
     const comparison = createDrawing(
       `${label}, mit angelegter Blattecke`,
       `<path d="${vertex}${squarePath}z" fill="#FFD966"/>${arms}`,

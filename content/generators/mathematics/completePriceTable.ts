@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { FigureSource } from '@/content/source/exerciseSource';
@@ -49,9 +50,12 @@ export default defineGenerator({
       altRoute: isUnitPriceGiven
         ? createResultTask(
             createCalculation(2, '·', unitPriceEuros),
-            `Wie viel Euro kosten 2 ${plural}?`,
+            `${upperFirst(singular)} kostet ${unitPriceEuros} €. Wie viel Euro kosten 2 ${plural}?`,
           )
-        : createResultTask(division, `Wie viel Euro kostet ${singular}?`),
+        : createResultTask(
+            division,
+            `${givenCount} ${plural} kosten ${division.left} €. Wie viel Euro kostet ${singular}?`,
+          ),
     };
   },
 });

@@ -48,7 +48,7 @@ export default defineGenerator({
       ],
       altRoute: {
         format: 'numberInput',
-        prompt: 'Finde zuerst die Regel in der ersten Zeile.',
+        prompt: `Aus ${formatNumber(first.left)} macht die Maschine ${formatNumber(first.result)}. Wie rechnet sie?`,
         equation: ruleEquation,
         answer: operand,
         help: [

@@ -18,15 +18,20 @@ export default defineGenerator({
     const target = roundDown(amount, factor) + factor;
     const { help, solution, ...explanation } = explainDistance(amount, target);
     const approach = `Ergänze in der kleineren Einheit: von ${formatMeasure(amount, unit)} bis ${formatMeasure(target, unit)}.`;
+    const targetText = formatMeasure(target, unit, 'mixed');
     return {
       ...explanation,
       id: `${amount}-${smallUnit}`,
       format: 'numberInput',
-      prompt: `Wie viel fehlt bis ${formatMeasure(target, unit, 'mixed')}?`,
-      equation: `${formatMeasure(amount, unit, notation)} + _ ${smallUnit} = ${formatMeasure(target, unit, 'mixed')}`,
+      prompt: `Wie viel fehlt bis zu ${targetText}?`,
+      equation: `${formatMeasure(amount, unit, notation)} + _ ${smallUnit} = ${targetText}`,
       answer: target - amount,
       help: [approach, ...help],
-      solution: [approach, ...solution],
+      solution: [
+        approach,
+        ...solution.slice(0, -1),
+        `Es fehlen **${formatMeasure(target - amount, unit)}**.`,
+      ],
     };
   },
 });

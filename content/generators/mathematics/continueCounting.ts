@@ -7,11 +7,10 @@ import { createStep } from './shared/calculations';
 import { createNeighborTask, createResultTask } from './shared/explanation';
 import { createJumpFigure } from './shared/figures';
 import { listSequence } from './shared/numbers';
+import { getLeadingExponent } from './shared/placeValues';
 import { drawNumber, rangeSchema } from './shared/ranges';
+import { createSequenceFigure } from './shared/sequences';
 import { describeStep, formatList } from './shared/wording';
-
-/** Six longer numbers in one row are too small to read on a phone. */
-const MAX_SINGLE_ROW_NUMBER = 999;
 
 /** Shows three numbers of a sequence and has the child tap the next three. */
 export default defineGenerator({
@@ -22,16 +21,16 @@ export default defineGenerator({
     const lastGiven = start + 2 * step;
     const answer = listSequence(lastGiven + step, step, 3);
     const isUnitStep = Math.abs(step) === 1;
+    // The distractors count on by the largest power of ten below `step`.
+    const incorrectStep = Math.sign(step) * 10 ** getLeadingExponent(Math.abs(step) - 1);
     const distractors = isUnitStep
       ? [lastGiven - step]
-      : [lastGiven + Math.sign(step), lastGiven + 2 * step + Math.sign(step)];
-    const gaps = answer.map(() => '?');
-    const rows = start > MAX_SINGLE_ROW_NUMBER ? [given, gaps] : [[...given, ...gaps]];
+      : [lastGiven + incorrectStep, lastGiven + 2 * step + incorrectStep];
     return {
       id: given.join('-'),
       format: 'sequenceRhythm',
       prompt: 'Wie geht es weiter? Tippe die nächsten drei Zahlen.',
-      figure: { type: 'scene', backdrop: 'plain', rows },
+      figure: createSequenceFigure(given, answer.length),
       pads: random.shuffleItems([...answer, ...distractors]),
       answer,
       help: [

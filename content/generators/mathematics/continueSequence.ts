@@ -4,6 +4,7 @@ import { formatEquation, formatSolvedEquation } from './shared/calculations';
 import { sumNumbers } from './shared/numbers';
 import {
   createFirstStepTask,
+  createSequenceFigure,
   formatRule,
   listSequenceSteps,
   sequenceSchema,
@@ -21,7 +22,7 @@ export default defineGenerator({
       id: given.join('-'),
       format: 'numberInput',
       prompt: 'Finde die Regel. Welche Zahl kommt als Nächstes?',
-      figure: { type: 'scene', backdrop: 'plain', rows: [[...given, '?']] },
+      figure: createSequenceFigure(given, 1),
       answer: sequence.start + sumNumbers(steps.map(({ left, result }) => result - left)),
       help: [
         `Wie kommst du von ${given[0]} zu ${given[1]}? Und von ${given[1]} zu ${given[2]}?`,

@@ -49,7 +49,7 @@ export default defineGenerator({
         prompt: `Du schreibst ${given} in der großen Einheit. Welche Zahl steht vor dem Komma?`,
         correct: unitCount,
         wrong: selectDistractors(unitCount, [amount % factor, unitCount + 1], 1),
-        help: [`${describeUnit(unit)} Wie oft steckt das ganz in ${given}?`],
+        help: [`${describeUnit(unit)} Wie oft passt 1 ${unit} ganz in ${given}?`],
         solution: [
           `${formatMeasure(amount, unit)} = **${unitCount} ${unit}** + ${amount % factor} ${smallUnit}`,
         ],

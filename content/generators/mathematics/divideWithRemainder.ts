@@ -4,14 +4,16 @@ import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
 import { createCalculation, createStep, formatEquation, formatTerm } from './shared/calculations';
+import { createResultTask } from './shared/explanation';
 import { listSequence, selectDistractors } from './shared/numbers';
-import { listPartialCalculations, reduceCalculation } from './shared/partialCalculations';
+import { listPartialCalculations } from './shared/partialCalculations';
 import {
   createExactDivisionTask,
   divisionRangesSchema,
   drawDivision,
   formatSolvedDivision,
 } from './shared/remainders';
+import { formatSum } from './shared/wording';
 
 export default defineGenerator({
   parameters: divisionRangesSchema.extend({
@@ -22,6 +24,9 @@ export default defineGenerator({
     const division = drawDivision(ranges, random);
     const { dividend, divisor, quotient, remainder } = division;
     const exactDivision = createCalculation(dividend - remainder, ':', divisor);
+    const parts = listPartialCalculations(exactDivision);
+    const [firstPart = exactDivision] = parts;
+    const isStepwise = parts.length > 1;
     const groups = [...listSequence(divisor, 0, quotient), remainder].map((count) => ({
       picture: 'blue-circle',
       count,
@@ -42,17 +47,20 @@ export default defineGenerator({
         ),
       ]),
       help: [
-        quotient > 10
-          ? `Teile in Schritten. Beginne mit ${formatTerm(reduceCalculation(exactDivision).firstStep)}.`
+        isStepwise
+          ? `Teile in Schritten. Beginne mit ${formatTerm(firstPart)}.`
           : `Suche die größte Zahl unter ${dividend}, die du ohne Rest durch ${divisor} teilen kannst.`,
         `Rechne ${formatTerm(exactDivision)}. Was bis ${formatNumber(dividend)} noch fehlt, ist der Rest.`,
       ],
       solution: [
-        ...listPartialCalculations(exactDivision).map(formatEquation),
+        ...parts.map(formatEquation),
+        ...(isStepwise ? [`Schon geteilt: ${formatSum(parts.map(({ left }) => left))}`] : []),
         `Übrig bleibt: ${formatEquation(createStep(dividend, remainder))}`,
         formatSolvedDivision(division),
       ],
-      altRoute: createExactDivisionTask(division),
+      altRoute: isStepwise
+        ? createResultTask(firstPart, 'Teile zuerst nur den größten Teil.')
+        : createExactDivisionTask(division),
     };
   },
 });

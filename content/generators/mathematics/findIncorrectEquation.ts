@@ -18,7 +18,10 @@ export default defineGenerator({
   parameters: z.strictObject({ ranges: calculationRangesSchema }),
   generateExercise({ ranges }, random) {
     const [target, ...others] = drawCalculations(3, ranges, random);
-    const claim = random.pickItem(listIncorrectResults(target));
+    // A claim such as 6 · 9 = 15 would stand out without any calculation.
+    const claim = random.pickItem(
+      listIncorrectResults(target).filter((value) => value !== target.left + target.right),
+    );
     const example = random.pickItem(others);
     return {
       id: formatCalculationId(target),

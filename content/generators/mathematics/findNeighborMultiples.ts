@@ -14,11 +14,11 @@ export default defineGenerator({
     const unit = 10 ** parameters.exponent;
     const lower = roundDown(number, unit);
     const upper = lower + unit;
-    const { plural, dativePlural } = getPlaceValue(parameters.exponent);
+    const { plural } = getPlaceValue(parameters.exponent);
     return {
       id: `${number}-${unit}`,
       format: 'clozeSelect',
-      prompt: `Zwischen welchen benachbarten ${dativePlural} liegt die Zahl?`,
+      prompt: `Finde die beiden Nachbar${plural.toLowerCase()}.`,
       text: `_ < ${formatNumber(number)} < _`,
       gaps: [
         [lower, lower - unit, upper],

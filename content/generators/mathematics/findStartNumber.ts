@@ -11,7 +11,6 @@ import {
   formatTerm,
   invertCalculation,
 } from './shared/calculations';
-import { createResultTask } from './shared/explanation';
 import { createCalculationFigure, createJumpFigure } from './shared/figures';
 
 /** Asks for the left operand, which the inverse operation gives. */
@@ -22,12 +21,14 @@ export default defineGenerator({
     const { left, operator, right, result } = calculation;
     const inverse = invertCalculation(calculation);
     const isAdditive = operator === '+' || operator === '−';
+    const equation = `_ ${operator} ${formatNumber(right)} = ${formatNumber(result)}`;
+    const figure = isAdditive ? createJumpFigure([calculation], [result]) : undefined;
     return {
       id: formatCalculationId(calculation),
       format: 'numberInput',
       prompt: 'Mit welcher Zahl beginnt die Aufgabe?',
-      equation: `_ ${operator} ${formatNumber(right)} = ${formatNumber(result)}`,
-      figure: isAdditive ? createJumpFigure([calculation], [result]) : undefined,
+      equation,
+      figure,
       answer: left,
       help: [
         `Beginne beim Ergebnis ${formatNumber(result)} und gehe den Weg zurück.`,
@@ -40,7 +41,15 @@ export default defineGenerator({
         `Die Umkehraufgabe: ${formatSolvedEquation(inverse)}`,
         `Die Probe: ${formatEquation(calculation)}`,
       ],
-      altRoute: createResultTask(inverse, 'Rechne zuerst die Umkehraufgabe.'),
+      altRoute: {
+        format: 'singleChoice',
+        prompt: 'Mit welcher Aufgabe kommst du zurück zum Anfang?',
+        figure: figure ?? { type: 'text', text: equation },
+        correct: formatTerm(inverse),
+        wrong: [formatTerm({ ...inverse, operator })],
+        help: ['Schau auf das Rechenzeichen. Zurück rechnest du das Gegenteil.'],
+        solution: [`Die Umkehraufgabe **${formatTerm(inverse)}** führt zurück zum Anfang.`],
+      },
     };
   },
 });

@@ -24,6 +24,7 @@ function listMisheardNumbers(number: number): number[] {
   return [swapTensAndOnes(number), 1000 * swappedThousands + (number % 1000)];
 }
 
+/** The options are not read aloud, or the child could match them by sound. */
 export default defineGenerator({
   parameters: z.strictObject({ numbers: rangeSchema }),
   generateExercise({ numbers }, random) {
@@ -38,6 +39,7 @@ export default defineGenerator({
       format: 'listenAndChoose',
       prompt: 'Welche Zahl hörst du?',
       listen: formatNumber(number),
+      isReadingTask: true,
       correct: number,
       wrong: selectDistractors(
         number,
@@ -46,7 +48,8 @@ export default defineGenerator({
       ),
       help: [
         `Was hörst du vor dem Wort „${word}“? Damit beginnt die Zahl.`,
-        'Achte dann auf den Rest. Hörst du ein „und“, schreibst du die beiden Ziffern in umgekehrter Reihenfolge.',
+        `Was du danach hörst, füllt die letzten ${number >= 1000 ? 'drei' : 'zwei'} Stellen.`,
+        'Bei Wörtern wie „fünfundachtzig“ hörst du die hintere Ziffer zuerst.',
       ],
       solution: [
         `Du hörst zuerst ${formatNumber(firstPart)} und dann ${secondPart}.`,
@@ -57,6 +60,7 @@ export default defineGenerator({
         format: 'listenAndChoose',
         prompt: 'Hör dir nur den Anfang der Zahl an. Was hörst du?',
         listen: formatNumber(firstPart),
+        isReadingTask: true,
         correct: firstPart,
         wrong: [firstPart / 10],
         help: [`Wie viele Nullen gehören zum Wort „${word}“?`],

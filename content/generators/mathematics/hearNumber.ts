@@ -19,6 +19,7 @@ export default defineGenerator({
       format: 'listenAndChoose',
       prompt: 'Welche Zahl hörst du?',
       listen: `Die Zahl heißt ${number}.`,
+      isReadingTask: true,
       correct: number,
       wrong: selectDistractors(
         number,

@@ -39,7 +39,7 @@ export default defineGenerator({
     return {
       id: `${sectors.map((sector) => sector.charAt(0)).join('')}-${colors.join('-')}`,
       format: 'singleChoice',
-      prompt: `Du drehst einmal. Das Rad soll auf ${event} stehen bleiben. Das ist …`,
+      prompt: `Du drehst einmal. Dass das Rad auf ${event} stehen bleibt, ist …`,
       figure: { type: 'spinner', sectors },
       correct: formatOption(verdict),
       wrong: Object.keys(REASONS)

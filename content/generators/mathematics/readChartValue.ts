@@ -13,8 +13,14 @@ import {
   findEntry,
 } from './shared/charts';
 import { listSequence } from './shared/numbers';
+import { formatList } from './shared/wording';
 
-function describeReading({ display }: Chart, { label, value }: ChartEntry): string[] {
+function describeReading({ display, axisStep }: Chart, { label, value }: ChartEntry): string[] {
+  const halfStep = axisStep / 2;
+  if (display === 'barChart' && value % axisStep === halfStep)
+    return [
+      `Die Säule endet genau in der Mitte zwischen ${formatList([value - halfStep, value + halfStep])}.`,
+    ];
   if (display === 'barChart')
     return [`Die Säule für die ${label} reicht bis zur ${formatNumber(value)}.`];
   if (display === 'table')

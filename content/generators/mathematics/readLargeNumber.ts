@@ -52,7 +52,7 @@ export default defineGenerator({
           : 'Schreibe für jede Stelle eine Ziffer. Liegt dort nichts, schreibst du eine 0.',
       ],
       solution: [
-        `Du siehst ${formatList(values.map((count, index) => `${count} ${getPlaceValue(exponent - index).symbol}`))}.`,
+        `Hier liegen ${formatList(values.map((count, index) => `${count} ${getPlaceValue(exponent - index).symbol}`))}.`,
         formatSum(parts.filter((part) => part > 0)),
         `Die Zahl heißt **${formatNumber(number)}**.`,
       ],

@@ -1,8 +1,15 @@
 import { formatNumber } from '@/content/build/text';
 import type { TaskSource } from '@/content/source/exerciseSource';
 
-import { type Calculation, createStep, formatSolvedEquation, formatTerm } from './calculations';
-import { createCalculationFigure, createJumpFigure } from './figures';
+import {
+  type Calculation,
+  createStep,
+  formatEquation,
+  formatSolvedEquation,
+  formatTerm,
+  splitIntoSteps,
+} from './calculations';
+import { createCalculationFigure } from './figures';
 import { roundDown, sortAscending, splitTensAndOnes } from './numbers';
 import { isBeyondTimesTables, reduceCalculation } from './partialCalculations';
 
@@ -24,12 +31,19 @@ function describeOperation({ left, operator, right }: Calculation): string {
   }
 }
 
+/** Describes `calculation`, with the single jumps of a sum or difference beyond 100. */
+function listOperationSteps(calculation: Calculation): string[] {
+  const jumps =
+    Math.max(calculation.left, calculation.result) > 100 ? splitIntoSteps(calculation) : [];
+  return jumps.length > 1 ? jumps.map(formatEquation) : [describeOperation(calculation)];
+}
+
 function describeFigureUse({ left, operator, right, result }: Calculation): string {
   if (operator === '·') return `Rechne für jede Reihe ${right} dazu.`;
   if (operator === ':') return `Jede Reihe hat ${right} Punkte. Zähle die Reihen.`;
   if (Math.max(left, result) > 20)
     return `Starte am Rechenstrich bei ${formatNumber(left)}. Springe ${operator === '+' ? 'vorwärts' : 'zurück'}.`;
-  if (operator === '+') return 'Wie viele Plättchen haben beide Farben zusammen?';
+  if (operator === '+') return 'Zähle alle Plättchen. Beide Farben zählen mit.';
   return 'Wie viele Plättchen sind nicht durchgestrichen?';
 }
 
@@ -40,7 +54,7 @@ export function createResultTask(
 ): TaskSource {
   const { hints, steps } = isBeyondTimesTables(calculation)
     ? reduceCalculation(calculation)
-    : { hints: [describeFigureUse(calculation)], steps: [describeOperation(calculation)] };
+    : { hints: [describeFigureUse(calculation)], steps: listOperationSteps(calculation) };
   return {
     format: 'numberInput',
     prompt,
@@ -55,7 +69,7 @@ export function createResultTask(
 /** Creates an alternative route that asks for the few unit steps from `start` to `end`. */
 export function createDistanceTask(start: number, end: number): TaskSource {
   const { operator, right } = createStep(start, end);
-  const min = roundDown(Math.min(start, end), 5);
+  const min = roundDown(Math.min(start, end), 10);
   const max = Math.max(min + 10, start, end);
   return {
     format: 'numberInput',
@@ -81,7 +95,14 @@ export function createNeighborTask(number: number, isSuccessor: boolean): TaskSo
   return {
     format: 'numberInput',
     prompt: `Welche Zahl kommt direkt ${preposition} der ${number}?`,
-    figure: createJumpFigure([createStep(number, answer)], [number]),
+    figure: {
+      type: 'numberLine',
+      min: Math.max(0, number - 2),
+      max: number + 2,
+      tickStep: 1,
+      labeledValues: [number],
+      markers: [{ value: answer, label: '?' }],
+    },
     answer,
     help: [`Zähle von ${number} aus ${isSuccessor ? 'vorwärts' : 'rückwärts'}.`],
     solution: [`Direkt ${preposition} der ${number} kommt die **${answer}**.`],

@@ -47,20 +47,29 @@ interface Reduction {
   figure: FigureSource;
 }
 
-function describeScaling(calculation: Calculation, basicFact: Calculation): string {
+function describeScaling(
+  calculation: Calculation,
+  basicFact: Calculation,
+): { hint: string; step: string } {
   const factor = calculation.result / basicFact.result;
-  if (factor === 1)
-    return `Beide Zahlen sind ${calculation.right / basicFact.right}-mal so groß. Darum bleibt das Ergebnis gleich.`;
-  return `Die kleine Aufgabe verrät, wie viele ${getPlaceValue(getLeadingExponent(factor)).plural} herauskommen.`;
+  if (factor === 1) {
+    const rule = `Beide Zahlen sind ${calculation.right / basicFact.right}-mal so groß. Darum bleibt das Ergebnis gleich.`;
+    return { hint: rule, step: rule };
+  }
+  const { plural } = getPlaceValue(getLeadingExponent(factor));
+  return {
+    hint: `Die kleine Aufgabe verrät, wie viele ${plural} herauskommen.`,
+    step: `Die große Aufgabe ergibt ${basicFact.result} ${plural}.`,
+  };
 }
 
 function reduceByScaling(calculation: Calculation): Reduction {
   const basicFact = reduceToBasicFact(calculation);
-  const scaling = describeScaling(calculation, basicFact);
+  const { hint, step } = describeScaling(calculation, basicFact);
   return {
     firstStep: basicFact,
-    hints: [`Die kleine Aufgabe ${formatTerm(basicFact)} hilft dir.`, scaling],
-    steps: [`Die kleine Aufgabe: ${formatEquation(basicFact)}`, scaling],
+    hints: [`Die kleine Aufgabe ${formatTerm(basicFact)} hilft dir.`, hint],
+    steps: [`Die kleine Aufgabe: ${formatEquation(basicFact)}`, step],
     figure: {
       type: 'table',
       rows: [

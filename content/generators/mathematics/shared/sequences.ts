@@ -1,12 +1,16 @@
+import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 
 import { formatNumber } from '@/content/build/text';
-import type { TaskSource } from '@/content/source/exerciseSource';
+import type { FigureSource, TaskSource } from '@/content/source/exerciseSource';
 
 import { type Calculation, createStep } from './calculations';
 import { createDistanceFigure } from './figures';
 import { sumNumbers } from './numbers';
 import { formatChange, formatList } from './wording';
+
+/** Six longer numbers in one row are too small to read on a phone. */
+const MAX_SINGLE_ROW_NUMBER = 999;
 
 export const sequenceSchema = z.strictObject({
   start: z.int(),
@@ -23,6 +27,13 @@ export function listSequenceSteps({ start, steps }: Sequence, stepCount: number)
     const value = start + sumNumbers(changes.slice(0, index));
     return createStep(value, value + change);
   });
+}
+
+/** Shows `numbers` followed by `gapCount` question marks. */
+export function createSequenceFigure(numbers: number[], gapCount: number): FigureSource {
+  const cells = [...numbers, ...Array<string>(gapCount).fill('?')];
+  const rows = Math.max(...numbers) > MAX_SINGLE_ROW_NUMBER ? chunk(cells, 3) : [cells];
+  return { type: 'scene', backdrop: 'plain', rows };
 }
 
 /** Gives "immer + 3" or "abwechselnd + 5 und − 2". */

@@ -72,7 +72,7 @@ generators:
         title: Blumen im Park
         display: barChart
         axisStep: 100
-        entries: [{ label: Tulpen, picture: tulip, value: 450 }, { label: Rosen, picture: rose, value: 250 }, { label: Sonnenblumen, picture: sunflower, value: 300 }]
+        entries: [{ label: Tulpen, picture: tulip, value: 450 }, { label: Rosen, picture: garden-rose, value: 250 }, { label: Sonnenblumen, picture: sunflower, value: 300 }]
   - { name: readChartValue, difficulty: 3, rows: [{ label: Tulpen }, { label: Rosen }], parameters: { chart: *flowers } }
   - { name: orderColorsByChance, difficulty: 3, rows: [{ sectorCounts: [4, 3, 2, 1] }, { sectorCounts: [5, 4, 2, 1] }, { sectorCounts: [5, 4, 3] }] }
   - { name: chooseBestSpinner, difficulty: 3, rows: [{ spinners: [[2, 4], [3, 8]] }, { spinners: [[3, 4], [4, 8], [2, 6]] }, { spinners: [[2, 3], [3, 6], [4, 10]] }] }
@@ -126,7 +126,7 @@ exercises:
   - id: kleidung-kombinieren
     difficulty: 2
     format: numberInput
-    prompt: Juri wählt eine von 3 Kopfbedeckungen und eines von 2 Paar Schuhen. Wie viele Möglichkeiten hat er?
+    prompt: Juri verkleidet sich. Er wählt eine der 3 Kopfbedeckungen und dazu Turnschuhe oder Wanderschuhe. Wie viele Möglichkeiten hat er?
     figure: { type: scene, backdrop: shelf, rows: [[(Kappe) @billed-cap, (Zylinder) @top-hat, (Krone) @crown], [(Turnschuh) @running-shoe, (Wanderschuh) @hiking-boot, null]] }
     answer: 6
     help: [Beginne mit der Kappe und probiere alle Schuhe dazu., Mache das auch mit dem Zylinder und der Krone.]
@@ -204,7 +204,7 @@ exercises:
     answer: 6
     help: [Lege zuerst die 2 nach vorne und tausche die anderen Karten., Danach darf jede andere Karte einmal vorne liegen.]
     solution: ['Es gibt 257, 275, 527, 572, 725 und 752.', 3 · 2 = **6**]
-    altRoute: { format: numberInput, prompt: 'Die 2 liegt vorne. Wie viele Zahlen kannst du mit den Karten 5 und 7 dahinter legen?', answer: 2, help: [Die hinteren Karten können die Plätze tauschen.], solution: [Es sind **2** Zahlen. Sie heißen 257 und 275.] }
+    altRoute: { format: numberInput, prompt: 'Die 2 liegt vorne. Dahinter kommen die Karten 5 und 7. Wie viele dreistellige Zahlen kannst du so legen?', answer: 2, help: [Die hinteren Karten können die Plätze tauschen.], solution: [Es sind **2** Zahlen. Sie heißen 257 und 275.] }
   - id: jeder-gegen-jeden
     difficulty: 3
     format: singleChoice
@@ -234,7 +234,7 @@ exercises:
     wrong: [2, 7, 12]
     help: [Suche die kleinste Summe. Beide Würfel zeigen dann ihre kleinste Zahl., Suche genauso die größte Summe.]
     solution: ['Die kleinste Summe: 1 + 1 = 2', 'Die größte Summe: 6 + 6 = 12', Darum sind **1 und 13** unmöglich.]
-    altRoute: { format: numberInput, prompt: 'Mehr geht nicht. Wie groß ist diese Summe?', figure: { type: dice, values: [6, 6] }, answer: 12, help: [Verdopple die 6.], solution: [6 + 6 = **12**] }
+    altRoute: { format: numberInput, prompt: 'Beide Würfel zeigen ihre größte Zahl. Wie groß ist die Summe?', figure: { type: dice, values: [6, 6] }, answer: 12, help: [Verdopple die 6.], solution: [6 + 6 = **12**] }
   - id: faires-spiel
     difficulty: 3
     format: numberInput

@@ -82,7 +82,7 @@ exercises:
   - id: stuhlreihen
     difficulty: 2
     format: singleChoice
-    prompt: Für das Theater werden 56 Stühle in 7 gleich lange Reihen gestellt. Mit welcher Aufgabe findest du die Stühle in einer Reihe?
+    prompt: Für das Theater werden 56 Stühle in 7 gleich lange Reihen gestellt. Wie viele stehen in einer Reihe? Wähle die passende Aufgabe.
     figure: (Stuhl) @chair
     correct: '56 : 7'
     wrong: [56 − 7, 56 · 7]
@@ -97,7 +97,7 @@ exercises:
     answer: 7
     help: [Teile 26 durch 4. Es bleibt ein Rest., Auch die übrigen Kinder wollen mitfahren.]
     solution: ['26 : 4 = 6 Rest 2', Die 2 übrigen Kinder brauchen noch ein Boot. Es sind **7** Boote.]
-    altRoute: { format: numberInput, prompt: 'Von 26 Kindern sitzen schon je 4 in 6 Booten. Wie viele warten noch?', answer: 2, help: [Rechne 6 · 4 und ergänze bis 26.], solution: [26 − 24 = **2**] }
+    altRoute: { format: numberInput, prompt: 'Es sind 26 Kinder. In 6 Booten sitzen schon je 4 von ihnen. Wie viele warten noch?', answer: 2, help: [Rechne 6 · 4 und ergänze bis 26.], solution: [26 − 24 = **2**] }
   - id: moegliche-reste
     difficulty: 3
     format: multipleChoice

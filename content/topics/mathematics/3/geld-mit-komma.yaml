@@ -68,7 +68,7 @@ exercises:
     answer: ['#2', '#4']
     help: [Suche zuerst die Münze für die Zahl vor dem Komma., Hinter dem Komma stehen die Cent. Dafür reicht eine Münze.]
     solution: ['1,20 € = 1 € 20 ct', Du nimmst **1 € und 20 ct**.]
-    altRoute: { format: singleChoice, prompt: 'Was bedeutet 0,20 €?', correct: 20 ct, wrong: [2 ct], help: [Lies beide Ziffern hinter dem Komma zusammen.], solution: ['0,20 € = **20 ct**'] }
+    altRoute: { format: singleChoice, prompt: 'Was bedeutet ((0,20 €|null Komma zwei null Euro))?', correct: 20 ct, wrong: [2 ct], help: [Lies beide Ziffern hinter dem Komma zusammen.], solution: ['0,20 € = **20 ct**'] }
   - id: preise-schaetzen
     difficulty: 1
     format: matchPairs
@@ -82,11 +82,12 @@ exercises:
     format: singleChoice
     prompt: Wie schreibst du diesen Betrag mit Komma?
     figure: { type: money, cents: [200, 100, 5] }
+    isReadingTask: true
     correct: 3,05 €
     wrong: ['3,50 €', '0,35 €']
     help: [Zähle Euro und Cent getrennt., Die erste Stelle nach dem Komma ist für Zehn-Cent-Stücke.]
     solution: [Es sind 3 € und nur 5 ct. Darum folgt auf das Komma eine 0., '3 € 5 ct = **3,05 €**']
-    altRoute: { format: singleChoice, prompt: 'Wie viele Cent sind 0,50 €?', correct: 50 ct, wrong: [5 ct], help: [Das ist ein halber Euro.], solution: ['0,50 € = **50 ct**', 'Für 5 ct schreibst du 0,05 €.'] }
+    altRoute: { format: singleChoice, prompt: 'Wie viele Cent sind ((0,50 €|null Komma fünf null Euro))?', correct: 50 ct, wrong: [5 ct], help: [Das ist ein halber Euro.], solution: ['0,50 € = **50 ct**', 'Für 5 ct schreibst du ((0,05 €|null Komma null fünf Euro)).'] }
   - id: reichen-fuenf-euro
     difficulty: 2
     format: trueFalse
@@ -143,7 +144,7 @@ exercises:
     answer: 7.7
     help: [Verteile zuerst 14 €., Wechsle den Rest in Cent und halbiere ihn.]
     solution: ['14 € : 2 = 7 €', '140 ct : 2 = 70 ct', 'Jedes Kind bekommt **7,70 €**.']
-    altRoute: { format: numberInput, prompt: 'Was ist die Hälfte von 1,40 €?', equation: _ ct, answer: 70, help: [Das sind 14 Zehn-Cent-Stücke.], solution: ['140 ct : 2 = **70 ct**'] }
+    altRoute: { format: numberInput, prompt: 'Wie viele Cent sind die Hälfte von 1,40 €?', equation: _ ct, answer: 70, help: [Das sind 14 Zehn-Cent-Stücke.], solution: ['140 ct : 2 = **70 ct**'] }
   - id: sparpackung
     difficulty: 3
     format: singleChoice

@@ -101,7 +101,7 @@ exercises:
     wrong: [600 − 1, 600 − 99]
     help: [Die Nachbaraufgabe heißt 6 · 100., 'Bei jeder 100 rechnest du 1 zu viel. Wie oft passiert das?']
     solution: [6 · 100 = 600. Das ist sechsmal 1 zu viel., '**600 − 6** = 594']
-    altRoute: { format: numberInput, prompt: 'Wie viel ist 6 · 10 mehr als 6 · 9?', figure: { type: dotArray, rowCount: 6, columnCount: 10, splitAfterColumn: 9 }, answer: 6, help: [Zähle die Punkte in der letzten Spalte.], solution: [60 − 54 = **6**] }
+    altRoute: { format: numberInput, prompt: 'Um wie viel ist 6 · 10 größer als 6 · 9?', figure: { type: dotArray, rowCount: 6, columnCount: 10, splitAfterColumn: 9 }, answer: 6, help: [Zähle die Punkte in der letzten Spalte.], solution: [60 − 54 = **6**] }
   - id: einer-nicht-malgenommen
     difficulty: 3
     format: singleChoice
@@ -127,5 +127,5 @@ exercises:
     prompt: 5 · 48 hat dasselbe Ergebnis wie 10 · 24.
     answer: true
     help: [Vergleiche die 5 mit der 10 und die 48 mit der 24., 'Stell dir 5 lange Reihen vor, die du alle in der Mitte teilst.']
-    solution: [Der Satz stimmt. Es sind **doppelt** so viele Reihen. Jede ist **halb** so lang., 5 · 48 = 10 · 24 = 240]
+    solution: [Der Satz stimmt. Die 5 wird **verdoppelt** und die 48 **halbiert**. Das gleicht sich aus., 5 · 48 = 10 · 24 = 240]
     altRoute: { format: trueFalse, prompt: 5 · 8 hat dasselbe Ergebnis wie 10 · 4., answer: true, help: [Rechne beide Kernaufgaben aus.], solution: [5 · 8 = 10 · 4 = **40**] }

@@ -59,7 +59,7 @@ exercises:
   - id: puzzle-fehlende-teile
     difficulty: 1
     format: singleChoice
-    prompt: Ein Puzzle hat 500 Teile. Samira hat schon 200 gelegt. Mit welcher Aufgabe findest du die übrigen Teile?
+    prompt: Ein Puzzle hat 500 Teile. Samira hat schon 200 gelegt. Wie viele Teile fehlen noch? Wähle die passende Aufgabe.
     figure: (Puzzleteil) @puzzle-piece
     correct: 500 − 200
     wrong: [500 + 200, 500 − 20]

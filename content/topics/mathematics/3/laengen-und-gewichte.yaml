@@ -69,7 +69,7 @@ exercises:
   - id: weitsprung
     difficulty: 2
     format: numberInput
-    prompt: Wie viele Zentimeter ist Hanna weiter gesprungen als Deniz?
+    prompt: Um wie viele Zentimeter ist Hanna weiter gesprungen als Deniz?
     equation: _ cm
     figure: { type: table, rows: [[Kind, Weite], [Hanna, '3,10 m'], [Deniz, '2,85 m']] }
     answer: 25
@@ -92,7 +92,7 @@ exercises:
     prompt: Mats ist 9 Jahre alt. Welche Einheiten passen?
     figure: (Mats) @boy-medium-light
     text: Mats ist 135 _ groß und wiegt 30 _. Sein Schulweg ist 800 _ lang.
-    gaps: [[cm, mm, m], [kg, g], [m, km, mm]]
+    gaps: [[cm, ((mm|Millimeter)), ((m|Meter))], [kg, ((g|Gramm))], [((m|Meter)), km, ((mm|Millimeter))]]
     help: [Ein Schulkind ist etwas größer als ein Meter., Probiere jede Einheit aus. Stell dir die Größe dann vor.]
     solution: ['**135 cm** sind etwas mehr als ein Meter.', '**30 kg** sind so schwer wie 30 Packungen Mehl.', '**800 m** kann Mats gut zu Fuß gehen.']
     altRoute: { format: singleChoice, prompt: 'Wie hoch ist eine Tür ungefähr?', figure: (Tür) @door, correct: 200 cm, wrong: [200 mm, 200 m], help: [Eine Tür ist etwa zwei Meter hoch.], solution: [2 m = **200 cm**] }

@@ -110,7 +110,7 @@ exercises:
   - id: doppelt-so-weit
     difficulty: 1
     format: trueFalse
-    prompt: Pia hat 300 m Schulweg. Der Weg von Ali ist doppelt so lang. Also geht Ali 150 m.
+    prompt: Pias Schulweg ist 300 m lang. Alis Weg ist doppelt so lang. Also geht Ali 150 m.
     figure: (Schule) @school
     answer: false
     help: [Doppelt bedeutet zweimal so viel., Lege den Weg von Pia zweimal hintereinander.]
@@ -196,7 +196,7 @@ exercises:
   - id: huehner-und-kaninchen
     difficulty: 3
     format: numberInput
-    prompt: Im Stall sind Hühner und Kaninchen. Zusammen haben sie 7 Köpfe und 20 Beine. Wie viele Kaninchen sind es?
+    prompt: Auf der Wiese sind Hühner und Kaninchen. Zusammen haben sie 7 Köpfe und 20 Beine. Wie viele Kaninchen sind es?
     figure: { type: scene, backdrop: meadow, rows: [[(Huhn) @rooster, (Kaninchen) @rabbit]] }
     answer: 3
     help: [Zeichne 7 Kreise und gib jedem zuerst 2 Beine., Verteile die übrigen Beine. Ein Kaninchen braucht 2 Beine mehr.]
@@ -216,7 +216,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: An welchem Tag kommt die Schnecke oben an?
-    figure: { type: text, picture: snail, isSpoken: true, text: Eine Schnecke sitzt unten an einer 100 cm hohen Mauer. Jeden Tag kriecht sie 40 cm hoch. Jede Nacht rutscht sie 20 cm zurück. }
+    figure: { type: text, picture: snail, isSpoken: true, text: Eine Schnecke sitzt unten an einer 100 cm hohen Mauer. Tagsüber kriecht sie immer 40 cm hoch. Nachts rutscht sie 20 cm zurück. }
     correct: am vierten Tag
     wrong: [am dritten Tag, am fünften Tag]
     help: [Notiere die Höhe an jedem Abend und an jedem Morgen., 'Sobald die Schnecke oben ist, rutscht sie nicht mehr.']
@@ -262,7 +262,7 @@ exercises:
   - id: summenfolge
     difficulty: 3
     format: sequenceRhythm
-    prompt: Jede Zahl entsteht aus den beiden Zahlen davor. Tippe die nächsten zwei an.
+    prompt: Ab der 30 entsteht jede Zahl aus den beiden Zahlen davor. Tippe die nächsten zwei an.
     figure: { type: scene, backdrop: plain, rows: [[10, 20, 30, 50, 80]] }
     pads: [110, 130, 160, 210]
     answer: [130, 210]

@@ -73,7 +73,7 @@ exercises:
     figure: (Theater) @performing-arts
     answer: 213
     help: [Rechne 640 − 427. Bei den Einern reicht die 0 nicht., Entbündle einen Zehner. Oder ergänze von 7 bis 10 und schreibe einen Übertrag.]
-    solution: [640 − 427 = **213**, 'Die Probe: 213 + 427 = 640']
+    solution: [Von allen Plätzen ziehst du die verkauften ab., 640 − 427 = **213**, 'Die Probe: 213 + 427 = 640']
     altRoute: { format: numberInput, prompt: Rechne zuerst ohne die Hunderter., equation: 40 − 27 = _, answer: 13, help: [Nimm erst 20 und dann 7 weg.], solution: [40 − 27 = **13**] }
   - id: ziffern-vertauscht
     difficulty: 3

@@ -45,7 +45,7 @@ exercises:
       - { label: Figur wie ein L, figure: { type: grid, label: Figur, rows: [b.., b.., bb.] } }
     help: [Falte jede Figur in Gedanken in der Mitte., Kein farbiges Kästchen darf dabei überstehen.]
     solution: [Bei der **Figur wie ein T** ist links und rechts alles gleich., Ihre Achse läuft mitten durch den Stamm.]
-    solutionFigure: &letterT { type: grid, label: Figur mit Achse, rows: [bbb, .b., .b.], axis: vertical }
+    solutionFigure: &letterT { type: grid, label: Figur mit Linie, rows: [bbb, .b., .b.], axis: vertical }
     altRoute: { format: trueFalse, prompt: Beim Falten an der Linie passen beide Hälften aufeinander., figure: *letterT, answer: true, help: [Vergleiche die linke und die rechte Spalte.], solution: [Beide Seiten sind **Spiegelbilder**.] }
   - id: zahl-im-bauplan
     difficulty: 1
@@ -130,7 +130,7 @@ exercises:
   - id: ein-kaestchen-fehlt
     difficulty: 2
     format: tapImage
-    prompt: Ein Kästchen fehlt, damit die Figur symmetrisch ist. Tippe auf die leere Stelle.
+    prompt: Die Figur soll symmetrisch werden. Tippe auf das Kästchen, das du noch färben musst.
     figure: { type: grid, label: Figur mit Achse, rows: [g..g, gggg, .g.., g..g], axis: vertical }
     answer: [C3]
     help: [Prüfe die Reihen einzeln von oben nach unten., Suche das Kästchen ohne Partner auf der anderen Seite.]
@@ -147,14 +147,14 @@ exercises:
       - { label: Burg, figure: { type: cubeBuilding, heights: [[2, 1, 2]] } }
       - { label: Block, figure: { type: cubeBuilding, heights: [[2, 2], [2, 2]] } }
     help: [Zähle bei jedem Gebäude Turm für Turm., Unter jedem oberen Würfel steht noch einer. Manchmal ist er verdeckt.]
-    solution: ['Die Treppe: 3 + 2 + 1 = **6**', 'Das Sofa: 2 + 2 + 1 + 1 = **6**', Die anderen Gebäude haben 5 und 8 Würfel.]
+    solution: ['Die Treppe mit drei Stufen: 3 + 2 + 1 = **6**', 'Die breite Treppe mit zwei Stufen: 2 + 2 + 1 + 1 = **6**', Die anderen Gebäude haben 5 und 8 Würfel.]
     altRoute: { format: numberInput, prompt: 'Wie viele Würfel stehen in der hinteren Reihe?', figure: *sofa, answer: 4, help: [Hinten stehen zwei gleich hohe Türme.], solution: [2 + 2 = **4**] }
   - id: abstand-zur-achse
     difficulty: 2
     format: clozeSelect
     prompt: Ein Punkt liegt 3 cm links von der Spiegelachse. Wo liegt sein Spiegelpunkt?
-    text: Er liegt _ weit _ von der Achse.
-    gaps: [[3 cm, 6 cm, 1 cm], [rechts, links]]
+    text: Er liegt _ von der Achse. Sein Abstand zur Achse ist _.
+    gaps: [[rechts, links], [3 cm, 6 cm, 1 cm]]
     help: [Beim Spiegeln wechselt ein Punkt die Seite., Beim Falten müssen beide Punkte genau aufeinandertreffen.]
     solution: [Der Abstand zur Achse bleibt gleich., Der Spiegelpunkt liegt **3 cm rechts** von der Achse.]
     altRoute: { format: trueFalse, prompt: Beide roten Kästchen sind gleich weit von der Achse entfernt., figure: { type: grid, label: Zwei Kästchen, rows: [r....r], axis: vertical }, answer: true, help: [Zähle die leeren Kästchen bis zur Linie.], solution: [Auf beiden Seiten liegen **2** leere Kästchen dazwischen.] }

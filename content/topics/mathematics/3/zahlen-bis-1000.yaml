@@ -3,6 +3,7 @@ order: 1
 picture: abacus
 competenceArea: Zahl und Operation
 prerequisites: [mathematics-2-zahlen-bis-100]
+acceptedWords: [Nachbarhunderter]
 generators:
   - { name: readLargeNumber, difficulty: 1, count: 5, parameters: { display: blocks, numbers: [112, 569] } }
   - { name: composeNumber, difficulty: 1, count: 3, parameters: { numbers: [121, 989] } }

@@ -67,7 +67,7 @@ exercises:
     difficulty: 1
     format: singleChoice
     prompt: Das Kreisdiagramm zeigt die Schulwege einer Klasse. Wie kommt die Hälfte der Kinder zur Schule?
-    figure: &pie { type: drawing, label: 'Kreisdiagramm: zu Fuß zwei Viertel, Bus ein Viertel, Rad ein Viertel', width: 300, height: 190, svg: '<g stroke="#FFFFFF" stroke-width="3"><path d="M150 5A90 90 0 0 0 150 185Z" fill="#A5D6A7"/><path d="M150 95V5A90 90 0 0 1 240 95Z" fill="#FFD966"/><path d="M150 95H240A90 90 0 0 1 150 185Z" fill="#A8CCF0"/></g><g font-size="20" text-anchor="middle" fill="#222"><text x="106" y="102">zu Fuß</text><text x="188" y="66">Bus</text><text x="188" y="138">Rad</text></g>' }
+    figure: &pie { type: drawing, label: 'Kreisdiagramm, als Uhr gedacht: Bus gelb von der 12 bis zur 3, Rad blau von der 3 bis zur 6, zu Fuß grün von der 6 bis zur 12', width: 300, height: 190, svg: '<g stroke="#FFFFFF" stroke-width="3"><path d="M150 5A90 90 0 0 0 150 185Z" fill="#A5D6A7"/><path d="M150 95V5A90 90 0 0 1 240 95Z" fill="#FFD966"/><path d="M150 95H240A90 90 0 0 1 150 185Z" fill="#A8CCF0"/></g><g font-size="20" text-anchor="middle" fill="#222"><text x="106" y="102">zu Fuß</text><text x="188" y="66">Bus</text><text x="188" y="138">Rad</text></g>' }
     correct: zu Fuß
     wrong: [mit dem Bus, mit dem Rad]
     help: [Der ganze Kreis steht für die ganze Klasse., Suche den Halbkreis.]
@@ -96,7 +96,7 @@ exercises:
     format: numberInput
     prompt: Das Liniendiagramm zeigt die Temperatur an einem Tag. Wie warm war es um 12 Uhr?
     equation: _ °C
-    figure: &temperatures { type: drawing, label: 'Liniendiagramm: 6 Uhr 5 Grad, 9 Uhr 10 Grad, 12 Uhr 20 Grad, 15 Uhr 25 Grad, 18 Uhr 15 Grad', width: 300, height: 200, svg: '<path d="M42 30H268M42 58H268M42 86H268M42 114H268M42 142H268M58 30V170M106 30V170M154 30V170M202 30V170M250 30V170" stroke="#D0D5DD"/><path d="M42 22V170H268" fill="none" stroke="#222" stroke-width="2"/><path d="M58 142L106 114L154 58L202 30L250 86" fill="none" stroke="#2F5D9E" stroke-width="3"/><g fill="#2F5D9E"><circle cx="58" cy="142" r="5"/><circle cx="106" cy="114" r="5"/><circle cx="154" cy="58" r="5"/><circle cx="202" cy="30" r="5"/><circle cx="250" cy="86" r="5"/></g><g font-size="16" text-anchor="middle" fill="#222"><text x="42" y="15">°C</text><text x="24" y="36">25</text><text x="24" y="64">20</text><text x="24" y="92">15</text><text x="24" y="120">10</text><text x="28" y="148">5</text><text x="28" y="175">0</text><text x="58" y="191">6</text><text x="106" y="191">9</text><text x="154" y="191">12</text><text x="202" y="191">15</text><text x="264" y="191">18 Uhr</text></g>' }
+    figure: &temperatures { type: drawing, label: 'Liniendiagramm, unten die Uhrzeit, links die Temperatur. Über der 0 folgt alle 5 Grad eine Linie. Der Punkt liegt um 6 Uhr auf der ersten Linie, um 9 Uhr auf der zweiten, um 12 Uhr auf der vierten, um 15 Uhr auf der fünften und um 18 Uhr auf der dritten', width: 300, height: 200, svg: '<path d="M42 30H268M42 58H268M42 86H268M42 114H268M42 142H268M58 30V170M106 30V170M154 30V170M202 30V170M250 30V170" stroke="#D0D5DD"/><path d="M42 22V170H268" fill="none" stroke="#222" stroke-width="2"/><path d="M58 142L106 114L154 58L202 30L250 86" fill="none" stroke="#2F5D9E" stroke-width="3"/><g fill="#2F5D9E"><circle cx="58" cy="142" r="5"/><circle cx="106" cy="114" r="5"/><circle cx="154" cy="58" r="5"/><circle cx="202" cy="30" r="5"/><circle cx="250" cy="86" r="5"/></g><g font-size="16" text-anchor="middle" fill="#222"><text x="42" y="15">°C</text><text x="24" y="36">25</text><text x="24" y="64">20</text><text x="24" y="92">15</text><text x="24" y="120">10</text><text x="28" y="148">5</text><text x="28" y="175">0</text><text x="58" y="191">6</text><text x="106" y="191">9</text><text x="154" y="191">12</text><text x="202" y="191">15</text><text x="264" y="191">18 Uhr</text></g>' }
     answer: 20
     help: [Suche unten die 12 und gehe hinauf bis zum Punkt., Gehe vom Punkt gerade nach links zu den Zahlen.]
     solution: [Der Punkt über der 12 liegt auf der Linie 20., Es waren **20 °C**.]
@@ -205,7 +205,7 @@ exercises:
   - id: rad-zur-strichliste
     difficulty: 2
     format: singleChoice
-    prompt: Ein Glücksrad wurde 24-mal gedreht. Welches war es am wahrscheinlichsten?
+    prompt: Ein Glücksrad wurde 24-mal gedreht. Welches Rad passt am besten zur Strichliste?
     figure: &spins { type: tallyChart, rows: [{ label: Rot, value: 19 }, { label: Blau, value: 5 }] }
     correct: { label: drei Viertel rot, figure: { type: spinner, sectors: [red, red, red, blue] } }
     wrong:
@@ -217,7 +217,7 @@ exercises:
   - id: zwei-muenzen
     difficulty: 2
     format: numberInput
-    prompt: Du wirfst diese beiden Münzen. Jede zeigt dann Zahl oder Bild. Wie viele verschiedene Ergebnisse gibt es?
+    prompt: Du wirfst beide Münzen. Jede zeigt Zahl oder Bild. Es zählt, welche Münze was zeigt. Wie viele verschiedene Ergebnisse gibt es?
     figure: { type: money, cents: [200, 50] }
     answer: 4
     help: ['Das Zwei-Euro-Stück zeigt Zahl. Was kann die andere Münze zeigen?', Überlege dasselbe noch einmal für Bild.]
@@ -237,7 +237,7 @@ exercises:
     difficulty: 3
     format: numberInput
     prompt: Ein Zahlenschloss hat 3 Ringe. Auf jedem stehen die Ziffern 1, 2, 3 und 4. Wie viele Einstellungen gibt es?
-    figure: (Schloss) @locked
+    figure: { type: scene, backdrop: plain, rows: [['?', '?', '?']] }
     answer: 64
     help: [Zu jeder Ziffer am ersten Ring passen 4 Ziffern am zweiten., Zu jedem solchen Paar passen wieder 4 Ziffern am dritten Ring.]
     solution: ['Zwei Ringe: 4 · 4 = 16', 'Drei Ringe: 16 · 4 = **64**']
@@ -256,7 +256,7 @@ exercises:
     difficulty: 3
     format: trueFalse
     prompt: Das Diagramm zeigt die Punkte zweier Klassen. Die 4b hat doppelt so viele Punkte wie die 4a.
-    figure: &truncated { type: drawing, label: 'Säulendiagramm, dessen Achse bei 90 beginnt: 4a bis 100, 4b bis 110', width: 300, height: 170, svg: '<path d="M65 20H260M65 80H260" stroke="#D0D5DD"/><path d="M95 80h55v60h-55zM180 20h55v120h-55z" fill="#5B93D6"/><path d="M65 10V140H260" fill="none" stroke="#222" stroke-width="2"/><g font-size="18" text-anchor="middle" fill="#222"><text x="40" y="26">110</text><text x="40" y="86">100</text><text x="44" y="146">90</text><text x="122" y="163">4a</text><text x="207" y="163">4b</text></g>' }
+    figure: &truncated { type: drawing, label: 'Säulendiagramm mit Linien bei 90, 100 und 110. Die Säule der 4a reicht von der unteren bis zur mittleren Linie, die der 4b bis zur oberen', width: 300, height: 170, svg: '<path d="M65 20H260M65 80H260" stroke="#D0D5DD"/><path d="M95 80h55v60h-55zM180 20h55v120h-55z" fill="#5B93D6"/><path d="M65 10V140H260" fill="none" stroke="#222" stroke-width="2"/><g font-size="18" text-anchor="middle" fill="#222"><text x="40" y="26">110</text><text x="40" y="86">100</text><text x="44" y="146">90</text><text x="122" y="163">4a</text><text x="207" y="163">4b</text></g>' }
     answer: false
     help: [Lies die Zahlen ab und traue nicht nur der Höhe., 'Bei welcher Zahl beginnen die Säulen?']
     solution: [Der Satz stimmt nicht. Die 4b hat 110 Punkte und damit nur **10 mehr**., 'Das Bild täuscht, weil die Säulen nicht bei 0 beginnen.']

@@ -44,7 +44,7 @@ exercises:
     wrong: [hundert, zehn]
     help: ['Wie viele Meter hat ein Kilometer?', Vergleiche mit der Zahl der Gramm in einem Kilogramm.]
     solution: [1 km = 1000 m und 1 kg = 1000 g, Kilo bedeutet **tausend**.]
-    altRoute: { format: numberInput, prompt: Zwei halbe Kilometer ergeben einen ganzen., equation: 500 m + 500 m = _ m, answer: 1000, help: [Verdopple 5 Hunderter.], solution: [1 km = **1000 m**] }
+    altRoute: { format: numberInput, prompt: 'Ein halber Kilometer hat 500 m. Wie viele Meter hat ein ganzer?', equation: 500 m + 500 m = _ m, answer: 1000, help: [Verdopple 5 Hunderter.], solution: [1 km = **1000 m**] }
   - id: wegweiser
     difficulty: 1
     format: singleChoice
@@ -54,7 +54,7 @@ exercises:
     wrong: [Burg, Hütte]
     help: [Die kleinste Zahl ist nicht immer die kürzeste Strecke., Schreibe alle Entfernungen in Metern.]
     solution: [2 km = 2000 m, Mit 900 m ist der **See** am nächsten.]
-    altRoute: { format: numberInput, prompt: 'Wie weit ist es zur Burg?', equation: 2 km = _ m, answer: 2000, help: [Jeder Kilometer hat 1000 m.], solution: [2 km = **2000 m**] }
+    altRoute: { format: numberInput, prompt: 'Zur Burg sind es 2 km. Wie viele Meter sind das?', equation: 2 km = _ m, answer: 2000, help: [Jeder Kilometer hat 1000 m.], solution: [2 km = **2000 m**] }
   - id: zwei-tage
     difficulty: 1
     format: trueFalse
@@ -152,7 +152,7 @@ exercises:
   - id: stau-schaetzen
     difficulty: 3
     format: singleChoice
-    prompt: Ein Stau auf einer Spur ist 3 km lang. Jedes Auto braucht mit Abstand etwa 6 m. Wie viele Autos stehen dort?
+    prompt: Ein Stau auf einer Spur ist 3 km lang. Jedes Auto braucht mit der Lücke zum nächsten etwa 6 m. Wie viele Autos stehen im Stau?
     figure: { type: scene, backdrop: street, rows: [[(Auto) @automobile, (Taxi) @taxi, (Auto) @automobile, (Auto) @sport-utility-vehicle]] }
     correct: etwa 500
     wrong: [etwa 18, etwa 50, etwa 5000]

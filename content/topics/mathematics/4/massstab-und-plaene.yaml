@@ -11,8 +11,8 @@ generators:
     difficulty: 1
     parameters: { unknown: real }
     rows:
-      - { object: Der Pinsel, scale: 2, planCm: 9 }
-      - { object: Der Löffel, scale: 3, planCm: 7 }
+      - { object: Das Vogelhaus, scale: 2, planCm: 9 }
+      - { object: Das Holzboot, scale: 3, planCm: 7 }
       - { object: Das Skateboard, scale: 10, planCm: 8 }
       - { object: Der Tisch, scale: 10, planCm: 12 }
 
@@ -73,7 +73,7 @@ exercises:
     difficulty: 1
     format: clozeSelect
     prompt: 'Ein Plan hat den Maßstab ((1 : 100|eins zu hundert)). Was bedeutet das?'
-    figure: (Karte) @world-map
+    figure: { type: table, rows: [[Plan, Wirklichkeit], [1 cm, '?']] }
     text: 1 cm im Plan sind _ in Wirklichkeit. Der Plan zeigt alles _.
     gaps: [[100 cm, 100 m, 10 cm], [verkleinert, vergrößert]]
     help: [Beide Zahlen im Maßstab haben dieselbe Einheit., Die erste Zahl gehört zum Plan. Vergleiche sie mit der zweiten.]
@@ -98,7 +98,7 @@ exercises:
       - { label: Dreieck, figure: { type: shapes, shapes: [{ shape: triangle, color: green }] } }
     help: [Schau wie ein Vogel auf die Tonne hinunter., Du siehst dann nur ihren Deckel.]
     solution: [Von oben siehst du die Wand der Tonne nicht., Im Plan ist sie ein **Kreis**.]
-    altRoute: { format: trueFalse, prompt: Der Deckel dieser Dose ist rund., figure: (Dose) @canned-food, answer: true, help: [Suche am Deckel nach Ecken.], solution: [Der Deckel ist ein **Kreis**.] }
+    altRoute: { format: trueFalse, prompt: Der Deckel dieser Tonne hat Ecken., figure: { type: shapes, shapes: [{ shape: cylinder, color: green }] }, answer: false, help: [Fahre den oberen Rand mit dem Finger nach.], solution: [Der Deckel ist **rund** und hat keine Ecken.] }
   - id: nur-breiter-gezeichnet
     difficulty: 1
     format: trueFalse
@@ -114,7 +114,7 @@ exercises:
     format: numberInput
     prompt: Jedes Stück der Leiste steht für 100 m. Wie weit ist es von A bis B?
     equation: _ m
-    figure: &scaleBar { type: drawing, label: Leiste aus vier gleichen Stücken von A bis B, width: 300, height: 90, svg: '<rect x="30" y="38" width="240" height="16" fill="#FFFFFF" stroke="#222" stroke-width="2"/><path d="M30 38h60v16h-60zM150 38h60v16h-60z" fill="#222"/><g font-size="19" text-anchor="middle" fill="#222"><text x="30" y="27">A</text><text x="270" y="27">B</text><text x="30" y="78">0</text><text x="90" y="78">100 m</text></g>' }
+    figure: &scaleBar { type: drawing, label: 'Leiste von A bis B aus gleich langen Stücken: schwarz, weiß, schwarz, weiß', width: 300, height: 90, svg: '<rect x="30" y="38" width="240" height="16" fill="#FFFFFF" stroke="#222" stroke-width="2"/><path d="M30 38h60v16h-60zM150 38h60v16h-60z" fill="#222"/><g font-size="19" text-anchor="middle" fill="#222"><text x="30" y="27">A</text><text x="270" y="27">B</text><text x="30" y="78">0</text><text x="90" y="78">100 m</text></g>' }
     answer: 400
     help: [Schwarze und weiße Stücke sind gleich lang., Zähle bei jedem Stück 100 m weiter.]
     solution: [Von A bis B sind es 4 Stücke., 4 · 100 m = **400 m**]
@@ -167,7 +167,7 @@ exercises:
     answer: true
     help: [Setze hinter beide Zahlen die Einheit Zentimeter., 'Wie lang zeichnest du dann einen 6 cm langen Schlüssel?']
     solution: [1 cm im Bild ist auch 1 cm in Wirklichkeit., Der Satz stimmt. Das nennt man **Originalgröße**.]
-    altRoute: { format: numberInput, prompt: 'Jeder Zentimeter bleibt ein Zentimeter. Wie lang zeichnest du 6 cm?', equation: _ cm, answer: 6, help: [Du kannst den Schlüssel auf das Blatt legen und umfahren.], solution: [Es bleiben **6 cm**.] }
+    altRoute: { format: numberInput, prompt: '1 cm im Bild steht für 1 cm. Wie lang zeichnest du einen 6 cm langen Schlüssel?', equation: _ cm, answer: 6, help: [Du kannst den Schlüssel auf das Blatt legen und umfahren.], solution: [Es bleiben **6 cm**.] }
   - id: weg-beschreiben
     difficulty: 2
     format: sequenceRhythm
@@ -221,7 +221,7 @@ exercises:
   - id: passt-der-schrank
     difficulty: 3
     format: trueFalse
-    prompt: Jede Kästchenseite steht für 50 cm. Ein 1,80 m breiter Schrank passt an der oberen Wand in die Lücke zwischen den Möbeln.
+    prompt: Jede Kästchenseite steht für 50 cm. Ein Schrank ist 1,80 m breit. Er passt an der oberen Wand in die Lücke zwischen den Möbeln.
     figure: *bedroom
     answer: false
     help: [Zähle die freien Kästchen in der obersten Reihe., Rechne die Lücke in Zentimeter um und vergleiche mit 180 cm.]
@@ -236,7 +236,7 @@ exercises:
     wrong: ['((1 : 100|eins zu 100))', '((1 : 50|eins zu 50))']
     help: [Der Hof ist 5000 cm lang., Teile diese Länge durch die zweite Zahl jedes Maßstabs.]
     solution: ['5000 cm : 100 = 50 cm. Das ist noch zu lang.', '5000 cm : 200 = 25 cm', 'Es passt im Maßstab **((1 : 200|eins zu 200))**.']
-    altRoute: { format: trueFalse, prompt: 'Du zeichnest für jeden Meter 1 cm. Dann passen 50 m auf ein 30 cm langes Blatt.', answer: false, help: ['Wie viele Zentimeter müsstest du zeichnen?'], solution: [50 cm sind **zu lang** für das Blatt.] }
+    altRoute: { format: trueFalse, prompt: 'Du zeichnest für jeden Meter einen Zentimeter. Dann passen 50 m auf ein 30 cm langes Blatt.', answer: false, help: ['Wie viele Zentimeter müsstest du zeichnen?'], solution: [50 cm sind **zu lang** für das Blatt.] }
   - id: massstab-aus-zwei-figuren
     difficulty: 3
     format: singleChoice
@@ -270,13 +270,13 @@ exercises:
   - id: luftlinie
     difficulty: 3
     format: singleChoice
-    prompt: Die gestrichelte Luftlinie von A nach B ist 2 km lang. Was weißt du über den blauen Weg?
-    figure: &detour { type: drawing, label: Eine gerade Linie und ein kurviger Weg von A nach B, width: 300, height: 130, svg: '<path d="M40 65C80 -25 130 15 150 65S220 155 260 65" fill="none" stroke="#2F5D9E" stroke-width="5"/><path d="M40 65H260" stroke="#222" stroke-width="2" stroke-dasharray="7 5"/><g font-size="21" text-anchor="middle" fill="#222"><circle cx="40" cy="65" r="6"/><circle cx="260" cy="65" r="6"/><text x="18" y="72">A</text><text x="282" y="72">B</text></g>' }
+    prompt: Auf einer Karte steht 1 cm für 500 m. Die gestrichelte Luftlinie misst dort 4 cm. Wie lang ist der blaue Weg in Wirklichkeit?
+    figure: { type: drawing, label: Eine gerade Linie und ein kurviger Weg von A nach B, width: 300, height: 130, svg: '<path d="M40 65C80 -25 130 15 150 65S220 155 260 65" fill="none" stroke="#2F5D9E" stroke-width="5"/><path d="M40 65H260" stroke="#222" stroke-width="2" stroke-dasharray="7 5"/><g font-size="21" text-anchor="middle" fill="#222"><circle cx="40" cy="65" r="6"/><circle cx="260" cy="65" r="6"/><text x="18" y="72">A</text><text x="282" y="72">B</text></g>' }
     correct: Er ist länger als 2 km.
     wrong: [Er ist kürzer als 2 km., Er ist genau 2 km lang.]
-    help: [Lege in Gedanken einen Faden auf den blauen Weg., 'Ziehe den Faden gerade. Wo endet er dann?']
-    solution: [Die Luftlinie ist die kürzeste Verbindung., Jeder Weg mit Kurven ist **länger**.]
-    altRoute: { format: trueFalse, prompt: Der blaue Weg macht Umwege., figure: *detour, answer: true, help: [Ein Vogel könnte geradeaus fliegen.], solution: [Jede Kurve ist ein **Umweg**.] }
+    help: [Rechne zuerst die echte Länge der Luftlinie aus., 'Lege in Gedanken einen Faden auf den blauen Weg und ziehe ihn gerade. Wo endet er dann?']
+    solution: ['Die Luftlinie: 4 · 500 m = 2 km', Sie ist die kürzeste Verbindung. Der Weg mit Kurven ist **länger als 2 km**.]
+    altRoute: { format: numberInput, prompt: '1 cm steht für 500 m. Wofür stehen 4 cm?', equation: _ m, answer: 2000, help: [Verdopple 500 m zweimal.], solution: [4 · 500 m = **2000 m**] }
   - id: radtour-planen
     difficulty: 3
     format: numberInput

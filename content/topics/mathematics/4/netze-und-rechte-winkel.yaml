@@ -59,10 +59,10 @@ exercises:
     difficulty: 1
     format: singleChoice
     prompt: Welche beiden Linien sind parallel zueinander?
-    correct: { label: Linien mit gleichem Abstand, figure: &parallel { type: drawing, label: Zwei Linien mit gleichem Abstand, width: 140, height: 100, svg: '<path d="M10 50L130 15M10 85L130 50" stroke="#2F5D9E" stroke-width="4" stroke-linecap="round"/>' } }
+    correct: { label: Beide Linien steigen, figure: &parallel { type: drawing, label: 'Zwei Linien, dazwischen links zwei Fingerbreit Platz und rechts zwei', width: 140, height: 100, svg: '<path d="M10 50L130 15M10 85L130 50" stroke="#2F5D9E" stroke-width="4" stroke-linecap="round"/>' } }
     wrong:
-      - { label: Linien laufen zusammen, figure: &converging { type: drawing, label: Zwei Linien laufen aufeinander zu, width: 140, height: 100, svg: '<path d="M10 15L130 42M10 85L130 60" stroke="#2F5D9E" stroke-width="4" stroke-linecap="round"/>' } }
-      - { label: Linien kreuzen sich, figure: &perpendicular { type: drawing, label: Zwei Linien kreuzen sich mit vier gleichen Winkeln, width: 140, height: 100, svg: '<path d="M16 68L124 32M56 8L84 92" stroke="#2F5D9E" stroke-width="4" stroke-linecap="round"/>' } }
+      - { label: Eine Linie steigt und eine fällt, figure: &converging { type: drawing, label: 'Zwei Linien, dazwischen links vier Fingerbreit Platz und rechts einer', width: 140, height: 100, svg: '<path d="M10 15L130 42M10 85L130 60" stroke="#2F5D9E" stroke-width="4" stroke-linecap="round"/>' } }
+      - { label: Linien kreuzen sich, figure: &perpendicular { type: drawing, label: 'Zwei Linien, auf einer Uhr gedacht: eine von Minute 12 zu Minute 42, die andere von Minute 27 zu Minute 57', width: 140, height: 100, svg: '<path d="M16 68L124 32M56 8L84 92" stroke="#2F5D9E" stroke-width="4" stroke-linecap="round"/>' } }
     help: [Denke an die beiden Schienen einer geraden Bahnstrecke., Verlängere die Linien in Gedanken. Sie dürfen sich nie treffen.]
     solution: [Parallele Linien haben überall **denselben Abstand**., Darum schneiden sie sich nie.]
     solutionFigure: *parallel
@@ -77,7 +77,7 @@ exercises:
     help: [Die Kreise werden zu Boden und Deckel., Rolle das Rechteck in Gedanken zu einer Röhre.]
     solution: [Das Rechteck wickelt sich um beide Kreise., Es entsteht ein **Zylinder** wie bei einer Dose.]
     solutionFigure: { type: shapes, shapes: [{ shape: cylinder, color: blue }] }
-    altRoute: { format: singleChoice, prompt: 'Was hat einen runden Boden und einen runden Deckel?', correct: Dose @canned-food, wrong: [Paket @package], help: [Schau von oben auf beide Dinge.], solution: [Die **Dose** hat zwei Kreisflächen.] }
+    altRoute: { format: singleChoice, prompt: 'Was hat einen runden Boden und einen runden Deckel?', correct: Dose @canned-food, wrong: [Paket @package], help: [Stell dir beide Dinge von oben vor.], solution: [Die **Dose** hat zwei Kreisflächen.] }
   - id: buchstaben-mit-rechtem-winkel
     difficulty: 1
     format: sorting
@@ -94,7 +94,7 @@ exercises:
     wrong: [Münze @coin, Bleistift @pencil]
     help: [Das Werkzeug braucht selbst einen rechten Winkel., Suche zwei gerade Kanten mit einer Ecke dazwischen.]
     solution: [Die kurzen Seiten am **Geodreieck** bilden einen rechten Winkel., Du legst diese Ecke in den Winkel und vergleichst.]
-    altRoute: { format: trueFalse, prompt: Eine runde Münze hat Ecken., figure: (Münze) @coin, answer: false, help: [Fahre um ihren Rand.], solution: [Sie hat **keine Ecken** und damit keine Winkel.] }
+    altRoute: { format: singleChoice, prompt: 'Welche Ecke sieht aus wie die Ecke eines Blattes?', figure: (Geodreieck) @triangular-ruler, correct: unten links, wrong: [oben links, unten rechts], help: [Zwei der Ecken sind viel spitzer als bei einem Blatt.], solution: ['**Unten links** ist ein rechter Winkel.'] }
   - id: netz-einer-pyramide
     difficulty: 2
     format: singleChoice
@@ -105,11 +105,11 @@ exercises:
     help: [Lass das Quadrat als Boden liegen., 'Klappe die Dreiecke hoch. Wo treffen sie sich?']
     solution: [Die vier Dreiecke treffen sich in einer Spitze., Es entsteht eine **Pyramide**.]
     solutionFigure: { type: shapes, shapes: [{ shape: pyramid, color: yellow }] }
-    altRoute: { format: singleChoice, prompt: 'Welche Form hat der Boden in der Mitte?', figure: *pyramidNet, correct: Quadrat, wrong: [Kreis], help: [Achte auf die Ecken.], solution: [Der Boden ist ein **Quadrat**.] }
+    altRoute: { format: singleChoice, prompt: 'Du klappst die Dreiecke hoch, bis sie sich berühren. Was entsteht oben?', figure: *pyramidNet, correct: eine Spitze, wrong: [ein flacher Deckel], help: [Jedes Dreieck wird nach oben immer schmaler.], solution: [Die Dreiecke treffen sich in **einer Spitze**.] }
   - id: quader-steckbrief
     difficulty: 2
     format: matchPairs
-    prompt: Wie viele hat ein Quader davon? Verbinde.
+    prompt: Wie viele Flächen, Ecken und Kanten hat ein Quader? Verbinde.
     figure: &cuboid { type: shapes, shapes: [{ shape: cuboid, color: orange }] }
     pairs: [[Flächen, 6], [Ecken, 8], [Kanten, 12]]
     help: [Denke an einen Schuhkarton mit seinen verdeckten Teilen., 'Zähle immer erst oben, dann unten, dann dazwischen.']

@@ -51,7 +51,7 @@ exercises:
   - id: reicht-das-geld
     difficulty: 2
     format: trueFalse
-    prompt: 1000 € reichen für alle drei Dinge. Ein Überschlag genügt.
+    prompt: 1000 € reichen für Bett, Sofa und Stuhl zusammen.
     figure: { type: scene, backdrop: room, rows: [[389 € @bed, 479 € @couch-and-lamp, 95 € @chair]] }
     answer: true
     help: [Runde jeden Preis auf den nächsten Hunderter auf., 'Ist die genaue Summe größer oder kleiner als dein Überschlag?']
@@ -60,7 +60,7 @@ exercises:
   - id: eine-zahl-dreimal-runden
     difficulty: 2
     format: matchPairs
-    prompt: Die Zahl 27 463 wurde dreimal gerundet. Verbinde.
+    prompt: Runde immer die Zahl 27 463. Verbinde.
     figure: &fiveDigits { type: placeValueTable, display: digits, values: [2, 7, 4, 6, 3] }
     pairs: [[auf Zehner, 27460], [auf Hunderter, 27500], [auf Tausender, 27000]]
     help: [Rechts von der gerundeten Stelle stehen nur noch Nullen., Zähle die Nullen am Ende jeder Zahl.]

@@ -206,7 +206,7 @@ exercises:
   - id: futtervorrat
     difficulty: 3
     format: numberInput
-    prompt: Ein Vorrat Heu reicht für 4 Ponys 30 Tage. Jedes Pony frisst gleich viel. Wie viele Tage reicht er für 8 Ponys?
+    prompt: Für 4 Ponys reicht das Heu 30 Tage lang. Jedes Pony frisst gleich viel. Wie viele Tage reicht es für 8 Ponys?
     figure: (Pony) @horse
     answer: 15
     help: ['Reicht das Heu für mehr Ponys länger oder kürzer?', Doppelt so viele Ponys fressen jeden Tag doppelt so viel.]
@@ -226,7 +226,7 @@ exercises:
     format: numberInput
     prompt: Nach wie vielen Stunden treffen sich die beiden?
     equation: _ h
-    figure: { type: text, picture: bicycle, isSpoken: true, text: Ole und seine Tante wohnen 60 km voneinander entfernt. Sie radeln gleichzeitig los und fahren aufeinander zu. Ole schafft 12 km in der Stunde. Seine Tante schafft 18 km. }
+    figure: { type: text, picture: bicycle, isSpoken: true, text: Ole und seine Tante wohnen 60 km voneinander entfernt. Sie radeln gleichzeitig los und fahren aufeinander zu. In jeder Stunde schafft Ole 12 km und seine Tante 18 km. }
     answer: 2
     help: [Zeichne die Strecke und beide Radler nach einer Stunde., Der Abstand schrumpft von beiden Seiten zugleich.]
     solution: ['In jeder Stunde: 12 km + 18 km = 30 km', '60 : 30 = **2**']
@@ -249,7 +249,7 @@ exercises:
     answer: 9
     help: [{ text: Das gelbe Kästchen ist das Alter von Juna. Die blauen gehören zu Opa., figure: &ages { type: grid, label: Streifen für das Alter, rows: [ybbbbbbb] } }, Verteile die 72 Jahre gleichmäßig auf alle Kästchen.]
     solution: [Zusammen sind es 8 gleiche Teile., '72 : 8 = **9**', 'Die Probe: 9 + 63 = 72']
-    altRoute: { format: numberInput, prompt: 'Juna bekommt einen Teil und Opa sieben. Wie viele Teile sind es zusammen?', figure: *ages, answer: 8, help: [Zähle beide Farben.], solution: [1 + 7 = **8**] }
+    altRoute: { format: numberInput, prompt: 'Junas Alter ist ein Kästchen lang, Opas Alter sieben. Wie viele Kästchen sind es zusammen?', figure: *ages, answer: 8, help: [Zähle beide Farben.], solution: [1 + 7 = **8**] }
   - id: zwei-einkaeufe
     difficulty: 3
     format: numberInput
@@ -263,7 +263,7 @@ exercises:
   - id: seerosen
     difficulty: 3
     format: singleChoice
-    prompt: Seerosen bedecken jede Woche doppelt so viel von einem Teich. Nach 8 Wochen ist er ganz bedeckt. Wann war er halb bedeckt?
+    prompt: Die Seerosen auf einem Teich verdoppeln jede Woche ihre Fläche. Nach 8 Wochen ist der Teich ganz bedeckt. Wann war er halb bedeckt?
     figure: (Seerose) @lotus
     correct: nach 7 Wochen
     wrong: [nach 4 Wochen, nach 6 Wochen]
@@ -283,12 +283,12 @@ exercises:
   - id: zwei-sparer
     difficulty: 3
     format: clozeSelect
-    prompt: Wann haben beide gleich viel gespart?
+    prompt: Wann haben beide gleich viel Geld?
     figure: { type: text, picture: purse, isSpoken: true, text: Mila hat 40 € und spart jeden Monat 5 € dazu. Ravi hat 10 € und spart jeden Monat 10 € dazu. }
     text: Nach _ Monaten hat jedes Kind _.
     gaps: [[6, 3, 4], [70 €, 55 €, 60 €]]
     help: ['Wie groß ist der Vorsprung von Mila am Anfang?', 'Wie viel holt Ravi in jedem Monat auf?']
-    solution: ['Ravi holt von 30 € Vorsprung jeden Monat 5 € auf.', '30 : 5 = **6**', 40 € + 30 € = **70 €**]
+    solution: ['Ravi holt von 30 € Vorsprung jeden Monat 5 € auf.', '30 : 5 = **6**', 40 € + 6 · 5 € = **70 €**]
     altRoute: { format: numberInput, prompt: 'Nach einem Monat hat Mila 45 € und Ravi 20 €. Wie groß ist der Vorsprung noch?', equation: _ €, answer: 25, help: [Ergänze von 20 bis 45.], solution: [45 € − 20 € = **25 €**] }
   - id: maschine-mit-zwei-schritten
     difficulty: 3

@@ -57,7 +57,7 @@ exercises:
     figure: 212 € @tent
     answer: 848
     help: [Rechne 212 · 4., Nimm jede Ziffer mal 4. Beginne rechts.]
-    solution: [212 € · 4 = 848 €, Die Zelte kosten **848 €**.]
+    solution: [200 · 4 = 800 und 12 · 4 = 48, Die Zelte kosten **848 €**.]
     altRoute: { format: numberInput, prompt: Rechne zuerst ohne die Hunderter., equation: 12 · 4 = _, answer: 48, help: [Rechne 10 · 4 und 2 · 4.], solution: [40 + 8 = **48**] }
   - id: heu-fuer-ein-jahr
     difficulty: 2
@@ -67,7 +67,7 @@ exercises:
     figure: (Pferd) @horse
     answer: 2920
     help: [Multipliziere 365 schriftlich mit 8., Bei 8 · 5 schreibst du eine 0 und merkst dir die Zehner.]
-    solution: ['Der Überschlag: 400 · 8 = 3200', 365 · 8 kg = **2920 kg**]
+    solution: ['Hunderter, Zehner und Einer mal 8: 2400 + 480 + 40 = 2920', 365 · 8 kg = **2920 kg**]
     altRoute: { format: numberInput, prompt: 'Das Pferd frisst täglich 8 kg. Wie viel frisst es in 300 Tagen?', equation: _ kg, answer: 2400, help: [Denke an 3 · 8.], solution: [300 · 8 kg = **2400 kg**] }
   - id: null-uebersprungen
     difficulty: 2

@@ -65,7 +65,7 @@ exercises:
     figure: { type: table, rows: [[Zeit, Schritte], [vormittags, 3425], [nachmittags, 5162]] }
     answer: 8587
     help: [Schreibe beide Zahlen Stelle unter Stelle., Addiere von rechts nach links. Es gibt keinen Übertrag.]
-    solution: [3425 + 5162 = 8587, Jonas ist **8587** Schritte gegangen.]
+    solution: ['Vormittag und Nachmittag zusammen: 3425 + 5162 = 8587', Jonas ist **8587** Schritte gegangen.]
     altRoute: { format: numberInput, prompt: Rechne zuerst ohne die Tausender., equation: 425 + 162 = _, answer: 587, help: [Beginne mit 5 + 2.], solution: [425 + 162 = **587**] }
   - id: berge-vergleichen
     difficulty: 2

@@ -78,7 +78,7 @@ exercises:
     difficulty: 2
     format: numberInput
     prompt: Wie viele Kästchen groß ist die grüne Fläche? Rechne auch die halben mit.
-    figure: &halfSquares { type: drawing, label: 'Figur auf Karopapier: unten vier ganze Kästchen, darüber ein halbes, zwei ganze und ein halbes', width: 300, height: 120, svg: '<path d="M50 110V60L100 10H200L250 60V110Z" fill="#A5D6A7" stroke="#2E7D32" stroke-width="3"/><path d="M50 10H250M50 60H250M50 110H250M50 10V110M100 10V110M150 10V110M200 10V110M250 10V110" fill="none" stroke="#667" stroke-width="1"/>' }
+    figure: &halfSquares { type: drawing, label: 'Grüne Kästchen. Obere Reihe: halb, ganz, ganz, halb. Untere Reihe: ganz, ganz, ganz, ganz', width: 300, height: 120, svg: '<path d="M50 110V60L100 10H200L250 60V110Z" fill="#A5D6A7" stroke="#2E7D32" stroke-width="3"/><path d="M50 10H250M50 60H250M50 110H250M50 10V110M100 10V110M150 10V110M200 10V110M250 10V110" fill="none" stroke="#667" stroke-width="1"/>' }
     answer: 7
     help: [Zähle zuerst die ganz gefärbten Kästchen., Zwei Dreiecke ergeben zusammen ein Kästchen.]
     solution: [Es sind 6 ganze und 2 halbe Kästchen., 6 + 1 = **7**]
@@ -203,7 +203,7 @@ exercises:
   - id: terrasse-platten
     difficulty: 3
     format: numberInput
-    prompt: Eine rechteckige Terrasse ist 3 m lang und 2 m breit. Wie viele quadratische Platten mit 50 cm Seitenlänge bedecken sie?
+    prompt: Eine rechteckige Terrasse ist 3 m lang und 2 m breit. Wie viele quadratische Platten mit 50 cm Seitenlänge brauchst du dafür?
     answer: 24
     help: [{ text: Auf einen Meter passen 2 Platten nebeneinander., figure: { type: grid, label: Ein Meterquadrat aus Platten, rows: [oo, oo] } }, Bestimme die Platten einer Reihe und die Zahl der Reihen.]
     solution: [In die Länge passen 6 Platten und in die Breite 4., 4 · 6 = **24**]
