@@ -47,7 +47,7 @@ exercises:
   - id: blue-strawberry
     difficulty: 1
     format: trueFalse
-    prompt: Du hörst die Farbe der Erdbeere.
+    prompt: Die Farbe passt zur Erdbeere.
     listen: <<It is blue.>>
     figure: (Erdbeere) @strawberry
     answer: false
@@ -57,12 +57,12 @@ exercises:
   - id: brown
     difficulty: 1
     format: listenAndChoose
-    prompt: Welche Farbe hat Minas Teddy?
-    listen: <<My teddy is brown.>>
+    prompt: Welche Farbe hat Minas Tasche?
+    listen: <<My bag is brown.>>
     correct: (Braun) @#795548
     wrong: [(Blau) @#1E66E0, (Rosa) @#F48FB1]
     help: [Das letzte Wort klingt fast deutsch., Kakao hat dieselbe Farbe.]
-    solution: [Mina sagt <<brown>>., Ihr Teddy ist **braun**.]
+    solution: [Minas letztes Wort ist <<brown>>., Ihre Tasche ist also **braun**.]
     altRoute: word-brown
   - id: three-colours
     difficulty: 1
@@ -78,12 +78,12 @@ exercises:
   - id: black
     difficulty: 1
     format: listenAndChoose
-    prompt: Welche Farbe hat der Zauberhut?
+    prompt: Welche Farbe hat Juris Fahrrad?
     listen: <<It is black.>>
     correct: (Schwarz) @#212121
     wrong: [(Gelb) @#FDD835, (Rot) @#E53935]
     help: [<<Black>> ist die dunkelste Farbe., Auch ein Rabe sieht so aus.]
-    solution: [Raben und Kohle sind <<black>>., Der Hut ist **schwarz**.]
+    solution: [Raben und Kohle sind <<black>>., Juris Fahrrad ist **schwarz**.]
     altRoute: word-black
   - id: something-yellow
     difficulty: 2
@@ -116,7 +116,8 @@ exercises:
     solution: [Das Schwein ist rosa., Jedes Rosa heißt auf Englisch **<<pink>>**.]
     altRoute:
       format: singleChoice
-      prompt: Der Flamingo ist <<pink>>. Welche Farbe ist das?
+      prompt: Der Flamingo ist „<<pink>>“. Welche Farbe ist das?
+      listen: <<Pink.>>
       figure: (Flamingo) @flamingo
       correct: (Rosa) @#F48FB1
       wrong: [(Grün) @#43A047]
@@ -213,11 +214,12 @@ exercises:
     listen: <<It is not blue. It is not green.>>
     correct: (Orange) @#FB8C00
     wrong: [(Blau) @#1E66E0, (Grün) @#43A047]
-    help: [<<Not>> heißt „nicht“., Halte die beiden genannten Farben zu.]
+    help: [„<<Not>>“ heißt „nicht“., Halte die beiden genannten Farben zu.]
     solution: [Es ist nicht Blau und nicht Grün., Übrig bleibt **Orange**. Auf Englisch sagst du <<orange>>.]
     altRoute:
       format: trueFalse
-      prompt: <<Not>> heißt „nicht“. Diese Banane ist <<not blue>>.
+      prompt: „<<Not>>“ heißt „nicht“. Diese Banane ist „<<not blue>>“.
+      listen: <<Not blue.>>
       figure: (Banane) @banana
       answer: true
       help: [Ist die Banane blau?]
@@ -248,7 +250,7 @@ exercises:
     prompt: Bei welcher Ampelfarbe darfst du gehen? Höre die Karten.
     figure: (gehendes Kind) @pose-walk
     correct: { label: <<It is green.>>, listen: <<It is green.>> }
-    wrong: [{ label: <<It is red.>>, listen: <<It is red.>> }, { label: <<It is grey.>>, listen: <<It is grey.>> }]
+    wrong: [{ label: <<It is red.>>, listen: <<It is red.>> }, { label: <<It is blue.>>, listen: <<It is blue.>> }]
     help: [Sage die Farbe zuerst auf Deutsch., Sie heißt auf Englisch wie die Farbe des Frosches.]
     solution: [Bei Grün schaust du dich um und gehst los., Dazu passt **<<It is green.>>**]
     altRoute: word-green
@@ -261,11 +263,19 @@ exercises:
     answer: false
     help: [Du hörst zwei Fragen und zwei Antworten., Nach welcher Farbe kommt <<yes>>?]
     solution: [Bei <<yellow>> ist die Antwort Nein., Gesucht war <<purple>>. Das ist **Lila**.]
-    altRoute: word-purple
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den Anfang. Ist es Gelb?
+      listen: <<Is it yellow? No.>>
+      correct: Nein @thumbs-down-medium
+      wrong: [Ja @thumbs-up-medium]
+      help: [Beim letzten Wort schüttelt das Kind den Kopf.]
+      solution: [<<No>> heißt Nein. Gelb ist es also nicht.]
 altRoutes:
   - id: word-red
     format: singleChoice
-    prompt: Die Tomate ist <<red>>. Welche Farbe ist das?
+    prompt: Die Tomate ist „<<red>>“. Welche Farbe ist das?
+    listen: <<Red.>>
     figure: (Tomate) @tomato
     correct: (Rot) @#E53935
     wrong: [(Blau) @#1E66E0]
@@ -273,7 +283,8 @@ altRoutes:
     solution: [<<Red>> heißt rot.]
   - id: word-blue
     format: singleChoice
-    prompt: Die Hose ist <<blue>>. Welche Farbe ist das?
+    prompt: Die Hose ist „<<blue>>“. Welche Farbe ist das?
+    listen: <<Blue.>>
     figure: (Hose) @jeans
     correct: (Blau) @#1E66E0
     wrong: [(Rot) @#E53935]
@@ -281,7 +292,8 @@ altRoutes:
     solution: [<<Blue>> heißt blau.]
   - id: word-green
     format: singleChoice
-    prompt: Der Klee ist <<green>>. Welche Farbe ist das?
+    prompt: Der Klee ist „<<green>>“. Welche Farbe ist das?
+    listen: <<Green.>>
     figure: (Kleeblatt) @four-leaf-clover
     correct: (Grün) @#43A047
     wrong: [(Lila) @#8E24AA]
@@ -289,7 +301,8 @@ altRoutes:
     solution: [<<Green>> heißt grün.]
   - id: word-yellow
     format: singleChoice
-    prompt: Das Küken ist <<yellow>>. Welche Farbe ist das?
+    prompt: Das Küken ist „<<yellow>>“. Welche Farbe ist das?
+    listen: <<Yellow.>>
     figure: (Küken) @front-facing-baby-chick
     correct: (Gelb) @#FDD835
     wrong: [(Blau) @#1E66E0]
@@ -297,7 +310,8 @@ altRoutes:
     solution: [<<Yellow>> heißt gelb.]
   - id: word-brown
     format: singleChoice
-    prompt: Die Kastanie ist <<brown>>. Welche Farbe ist das?
+    prompt: Die Kastanie ist „<<brown>>“. Welche Farbe ist das?
+    listen: <<Brown.>>
     figure: (Kastanie) @chestnut
     correct: (Braun) @#795548
     wrong: [(Blau) @#1E66E0]
@@ -305,7 +319,8 @@ altRoutes:
     solution: [<<Brown>> heißt braun.]
   - id: word-black
     format: singleChoice
-    prompt: Der Reifen ist <<black>>. Welche Farbe ist das?
+    prompt: Der Reifen ist „<<black>>“. Welche Farbe ist das?
+    listen: <<Black.>>
     figure: (Reifen) @car-tire
     correct: (Schwarz) @#212121
     wrong: [(Gelb) @#FDD835]
@@ -313,14 +328,16 @@ altRoutes:
     solution: [<<Black>> heißt schwarz.]
   - id: word-white
     format: singleChoice
-    prompt: Schnee ist <<white>>. Was hat dieselbe Farbe?
+    prompt: Schnee ist „<<white>>“. Was hat dieselbe Farbe?
+    listen: <<White.>>
     correct: (Milch) @glass-of-milk
     wrong: [(Schokolade) @chocolate-bar]
     help: [Suche das hellere Bild.]
     solution: [Schnee und Milch sind weiß. Das heißt <<white>>.]
   - id: word-purple
     format: singleChoice
-    prompt: Dieses Herz ist <<purple>>. Welche Farbe ist das?
+    prompt: Dieses Herz ist „<<purple>>“. Welche Farbe ist das?
+    listen: <<Purple.>>
     figure: (Herz) @purple-heart
     correct: (Lila) @#8E24AA
     wrong: [(Gelb) @#FDD835]

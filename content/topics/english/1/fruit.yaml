@@ -17,7 +17,7 @@ exercises:
   - id: banana
     difficulty: 1
     format: tapImage
-    prompt: Was möchte der Affe? Tippe darauf.
+    prompt: Was möchte Emil? Tippe darauf.
     listen: <<A banana, please!>>
     figure: { type: scene, backdrop: shelf, rows: [[(Erdbeere) @strawberry, (Zitrone) @lemon, (Banane) @banana]] }
     answer: [Banane]
@@ -47,7 +47,7 @@ exercises:
   - id: lemon-picture
     difficulty: 1
     format: trueFalse
-    prompt: Du hörst den Namen dieser Frucht.
+    prompt: Der englische Satz passt zum Bild.
     listen: <<It is a lemon.>>
     figure: (Apfel) @red-apple
     answer: false
@@ -100,9 +100,9 @@ exercises:
     format: numberInput
     prompt: Höre die Frage und zähle am Marktstand.
     listen: <<How many lemons?>>
-    figure: { type: scene, backdrop: shelf, rows: [[(Zitrone) @lemon, (Melone) @watermelon, (Zitrone) @lemon], [(Zitrone) @lemon, (Zitrone) @lemon, (Melone) @watermelon]] }
+    figure: { type: scene, backdrop: shelf, rows: [[(Zitrone) @lemon, (Apfel) @red-apple, (Zitrone) @lemon], [(Zitrone) @lemon, (Zitrone) @lemon, (Apfel) @red-apple]] }
     answer: 4
-    help: [<<Lemon>> und <<melon>> klingen ähnlich. Achte auf den Anfang., Zähle nur die sauren Früchte.]
+    help: [<<How many>> heißt „wie viele“. Danach kommt die Frucht., <<Lemons>> sind gelb und sauer. Zähle nur sie.]
     solution: [<<Lemons>> sind Zitronen., Am Stand liegen **4** Zitronen.]
     altRoute: word-lemon
   - id: green-apple
@@ -114,7 +114,14 @@ exercises:
     wrong: [(roter Apfel) @red-apple, (grüne Birne) @pear]
     help: [Du hörst eine Farbe und eine Frucht., Beides muss passen. <<Green>> ist die Farbe von Gras.]
     solution: [<<Green>> heißt grün und <<apple>> heißt Apfel., Sie möchte den **grünen Apfel**.]
-    altRoute: word-apple
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre zuerst nur die Farbe. Welche ist es?
+      listen: <<Green.>>
+      correct: (Grün) @#43A047
+      wrong: [(Rot) @#E53935]
+      help: [Auch Gurken haben diese Farbe.]
+      solution: [<<Green>> heißt grün. Die Kundin möchte etwas Grünes.]
   - id: say-grapes
     difficulty: 2
     format: singleChoice
@@ -141,10 +148,17 @@ exercises:
     listen: <<Five bananas, please.>>
     figure: (Korb) @basket
     text: Papa kauft _ _.
-    gaps: [[5, 4, 9], [Bananen, Birnen]]
+    gaps: [[5, 4, 10], [Bananen, Birnen]]
     help: [Zuerst hörst du die Anzahl., Zeige <<five>> mit den Fingern einer Hand.]
     solution: [<<Five>> heißt fünf., Papa kauft **5 Bananen**.]
-    altRoute: word-banana
+    altRoute:
+      format: numberInput
+      prompt: Zähle mit. Wie viele Finger sind es?
+      listen: <<One, two, three, four, five.>>
+      figure: (Hand) @hand-with-fingers-splayed-medium
+      answer: 5
+      help: [Zeige bei jedem Wort auf einen Finger.]
+      solution: [Das letzte Wort ist <<five>>. Das ist die 5.]
   - id: red-cherries
     difficulty: 2
     format: trueFalse
@@ -166,7 +180,8 @@ exercises:
     solution: [<<Pineapple>> ist die **Ananas**., Im Wort steckt <<apple>>. Ein Apfel ist sie aber nicht.]
     altRoute:
       format: singleChoice
-      prompt: Eine <<pineapple>> hat spitze Blätter. Finde sie.
+      prompt: Eine „<<pineapple>>“ hat spitze Blätter. Finde sie.
+      listen: <<Pineapple.>>
       correct: (Ananas) @pineapple
       wrong: [(Banane) @banana]
       help: [Die Blätter sitzen oben wie eine Krone.]
@@ -181,9 +196,9 @@ exercises:
     help: [Zwei Früchte sind <<yellow>>., <<Sour>> klingt wie ein deutscher Geschmack.]
     solution: [Die Frucht ist gelb und sehr sauer., Das ist die **Zitrone**.]
     altRoute:
-      format: singleChoice
-      prompt: Welcher Geschmack klingt wie <<sour>>?
-      figure: (Zunge) @tongue
+      format: listenAndChoose
+      prompt: Welcher Geschmack klingt fast genauso?
+      listen: <<Sour.>>
       correct: sauer
       wrong: [süß]
       help: [Dabei verziehst du das Gesicht.]
@@ -197,7 +212,15 @@ exercises:
     answer: [Trauben]
     help: [<<I don't like>> heißt „ich mag nicht“., Das sagt Luca im mittleren Satz.]
     solution: [Äpfel und Birnen mag Luca., Er mag keine <<grapes>>. Das sind **Trauben**.]
-    altRoute: word-grapes
+    altRoute:
+      format: listenAndChoose
+      prompt: Luca schüttelt den Kopf. Mag er dieses Obst?
+      listen: <<I don't like grapes.>>
+      figure: (Trauben) @grapes
+      correct: Nein @thumbs-down-light
+      wrong: [Ja @thumbs-up-light]
+      help: [Wann schüttelst du den Kopf?]
+      solution: [<<I don't like grapes>> heißt „Ich mag keine Trauben“.]
   - id: red-or-yellow
     difficulty: 3
     format: sorting
@@ -233,21 +256,30 @@ exercises:
     help: [<<Do you like>> heißt „magst du“., Ida nickt bei ihrer Antwort.]
     solution: [Die Frage heißt „Magst du Melone?“, "Ida sagt **<<Yes, I do.>>**"]
     altRoute:
-      format: singleChoice
-      prompt: Ida strahlt und sagt <<I like melon>>. Was passt?
-      correct: lecker @face-savoring-food
-      wrong: [eklig @nauseated-face]
-      help: [Sie möchte noch ein Stück.]
-      solution: [<<I like>> heißt „ich mag“. Ida findet Melone lecker.]
+      format: listenAndChoose
+      prompt: Ida nickt und antwortet. Was meint sie?
+      listen: <<Yes, I do.>>
+      correct: Ja @thumbs-up-medium
+      wrong: [Nein @thumbs-down-medium]
+      help: [Ihr erstes Wort passt zum Nicken.]
+      solution: [<<Yes>> heißt Ja. So antwortet Ida bei ihrem Lieblingsobst.]
   - id: shopping-list
     difficulty: 3
     format: matchPairs
     prompt: Wie viele sollst du kaufen? Höre und verbinde.
-    listen: <<One melon, six apples and three lemons, please.>>
-    pairs: [[(Melone) @watermelon, 1], [(Apfel) @red-apple, 6], [(Zitrone) @lemon, 3]]
+    listen: <<One melon, six apples and three bananas, please.>>
+    pairs: [[(Melone) @watermelon, 1], [(Apfel) @red-apple, 6], [(Banane) @banana, 3]]
     help: [Die Zahl steht immer vor ihrer Frucht., Von der größten Frucht brauchst du am wenigsten.]
-    solution: [<<One melon>> ist **eine** Melone., Dazu kommen **6** Äpfel und **3** Zitronen.]
-    altRoute: word-melon
+    solution: [<<One melon>> ist **eine** Melone., Dazu kommen **6** Äpfel und **3** Bananen.]
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur einen Teil. Wie viele Äpfel sind es?
+      listen: <<Six apples.>>
+      figure: (Apfel) @red-apple
+      correct: 6
+      wrong: [1]
+      help: [Das erste Wort klingt fast wie die deutsche Zahl.]
+      solution: [<<Six apples>> sind 6 Äpfel.]
   - id: odd-one-out
     difficulty: 3
     format: singleChoice
@@ -257,7 +289,14 @@ exercises:
     wrong: [{ label: <<a pear>>, listen: <<a pear>> }, { label: <<a lemon>>, listen: <<a lemon>> }, { label: <<an orange>>, listen: <<an orange>> }]
     help: [Drei Dinge wachsen an Bäumen., Eine Karte nennt ein Haustier.]
     solution: ["Birne, Zitrone und Orange sind Obst.", Ein Kaninchen gehört nicht dazu. Es heißt **<<rabbit>>**.]
-    altRoute: word-pear
+    altRoute:
+      format: listenAndChoose
+      prompt: Es hoppelt und hat lange Ohren. Was ist es?
+      listen: <<A rabbit.>>
+      correct: (Kaninchen) @rabbit
+      wrong: [(Birne) @pear]
+      help: [Du kannst es streicheln.]
+      solution: [<<A rabbit>> ist ein Kaninchen und kein Obst.]
   - id: offer
     difficulty: 3
     format: trueFalse
@@ -267,60 +306,75 @@ exercises:
     answer: false
     help: [Jemand bietet Ben etwas an. Sagt er <<yes>>?, Seinen Wunsch hörst du vor <<please>>.]
     solution: [Zum Apfel sagt Ben <<no>>., Er möchte eine **Banane**.]
-    altRoute: word-banana
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur Bens Wunsch. Was möchte er?
+      listen: <<A banana, please.>>
+      correct: (Banane) @banana
+      wrong: [(Apfel) @red-apple]
+      help: [Diese Frucht muss er erst schälen.]
+      solution: [Ben bittet um eine Banane.]
 altRoutes:
   - id: word-apple
     format: singleChoice
-    prompt: Ein <<apple>> ist rund und knackig. Finde ihn.
+    prompt: Ein „<<apple>>“ ist rund und knackig. Finde ihn.
+    listen: <<Apple.>>
     correct: (Apfel) @red-apple
     wrong: [(Banane) @banana]
     help: [Du kannst ihn mit Schale essen.]
     solution: [<<Apple>> heißt Apfel.]
   - id: word-banana
     format: singleChoice
-    prompt: Eine <<banana>> musst du schälen. Finde sie.
+    prompt: Eine „<<banana>>“ musst du schälen. Finde sie.
+    listen: <<Banana.>>
     correct: (Banane) @banana
     wrong: [(Kirschen) @cherries]
     help: [Ihre Schale ist gelb.]
     solution: [<<Banana>> heißt Banane.]
   - id: word-melon
-    format: singleChoice
-    prompt: Welche Frucht beginnt wie <<melon>>?
+    format: listenAndChoose
+    prompt: Welche Frucht beginnt auf Deutsch genauso?
+    listen: <<Melon.>>
     correct: (Melone) @watermelon
     wrong: [(Zitrone) @lemon]
     help: [Am Anfang summen deine Lippen.]
     solution: [<<Melon>> heißt Melone.]
   - id: word-strawberry
     format: singleChoice
-    prompt: Eine <<strawberry>> ist rot mit Pünktchen. Finde sie.
+    prompt: Eine „<<strawberry>>“ ist rot mit Pünktchen. Finde sie.
+    listen: <<Strawberry.>>
     correct: (Erdbeere) @strawberry
     wrong: [(Birne) @pear]
     help: [Sie wächst dicht am Boden.]
     solution: [<<Strawberry>> heißt Erdbeere.]
   - id: word-lemon
     format: singleChoice
-    prompt: Eine <<lemon>> schmeckt sehr sauer. Finde sie.
+    prompt: Eine „<<lemon>>“ schmeckt sehr sauer. Finde sie.
+    listen: <<Lemon.>>
     correct: (Zitrone) @lemon
     wrong: [(Melone) @watermelon]
     help: [Man presst ihren Saft aus.]
     solution: [<<Lemon>> heißt Zitrone.]
   - id: word-cherries
     format: singleChoice
-    prompt: <<Cherries>> hängen oft zu zweit am Baum. Finde sie.
+    prompt: „<<Cherries>>“ hängen oft zu zweit am Baum. Finde sie.
+    listen: <<Cherries.>>
     correct: (Kirschen) @cherries
     wrong: [(Ananas) @pineapple]
     help: [Suche zwei lange Stiele.]
     solution: [<<Cherries>> sind Kirschen.]
   - id: word-pear
     format: singleChoice
-    prompt: Eine <<pear>> wächst am Baum. Finde sie.
+    prompt: Eine „<<pear>>“ wächst am Baum. Finde sie.
+    listen: <<Pear.>>
     correct: (Birne) @pear
     wrong: [(Erdbeere) @strawberry]
     help: [Sie ist oft grün oder gelb.]
     solution: [<<Pear>> heißt Birne.]
   - id: word-grapes
     format: singleChoice
-    prompt: <<Grapes>> sind viele kleine Kugeln. Finde sie.
+    prompt: „<<Grapes>>“ sind viele kleine Kugeln. Finde sie.
+    listen: <<Grapes.>>
     correct: (Trauben) @grapes
     wrong: [(Apfel) @red-apple]
     help: [Getrocknet heißen sie Rosinen.]

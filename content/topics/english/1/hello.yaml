@@ -79,11 +79,11 @@ exercises:
     format: clozeSelect
     prompt: Was sagt das Kind? Ergänze auf Deutsch.
     listen: <<Thank you!>>
-    figure: (Geschenk) @wrapped-gift
+    figure: (Kind) @child-medium-light
     text: Das Kind sagt _.
     gaps: [[Danke, Hallo, Tschüss]]
     help: [Das Kind hat gerade ein Geschenk bekommen., <<Thank>> klingt ein wenig wie das deutsche Wort.]
-    solution: [Das Kind freut sich über das Geschenk., <<Thank you>> heißt **Danke**.]
+    solution: [So antwortest du auf ein Geschenk., <<Thank you>> heißt **Danke**.]
     altRoute: word-thanks
   - id: my-name
     difficulty: 2
@@ -125,7 +125,12 @@ exercises:
     answer: 2
     help: [Strecke bei jedem <<hello>> einen Finger aus., Ein Kind wird verabschiedet. Es zählt nicht mit.]
     solution: [Zu Anna sagt die Eule <<goodbye>>., Sie begrüßt Tom und Ben. Das sind **2** Kinder.]
-    altRoute: word-hello
+    altRoute:
+      format: matchPairs
+      prompt: Höre beide Grüße. Was heißen sie?
+      pairs: [[{ label: <<Hello!>>, listen: <<Hello!>> }, Hallo], [{ label: <<Goodbye!>>, listen: <<Goodbye!>> }, Tschüss]]
+      help: [Ein Gruß klingt fast wie auf Deutsch.]
+      solution: [Nur <<hello>> ist eine Begrüßung. <<Goodbye>> heißt Tschüss.]
   - id: tired
     difficulty: 2
     format: tapImage
@@ -135,7 +140,14 @@ exercises:
     answer: [müde]
     help: [Der Gruß am Ende hilft dir., Bei <<tired>> musst du gähnen.]
     solution: [Das Kind sagt Gute Nacht., <<I am tired>> heißt „Ich bin **müde**“.]
-    altRoute: word-night
+    altRoute:
+      format: listenAndChoose
+      prompt: Teddy gähnt beim Sprechen. Was braucht er?
+      listen: <<I am tired.>>
+      correct: (Bett) @bed
+      wrong: [(Ball) @soccer-ball]
+      help: [Ihm fallen schon die Augen zu.]
+      solution: [<<Tired>> heißt müde. Teddy braucht sein Bett.]
   - id: say-sorry
     difficulty: 2
     format: singleChoice
@@ -147,7 +159,8 @@ exercises:
     solution: [Du sagst **<<Sorry!>>**, Das heißt „Entschuldigung“. In England hört man es sehr oft.]
     altRoute:
       format: singleChoice
-      prompt: Ben stößt deinen Turm um. Was meint er mit <<sorry>>?
+      prompt: Ben stößt deinen Turm um. Was meint er mit „<<sorry>>“?
+      listen: <<Sorry.>>
       correct: Entschuldigung
       wrong: [Guten Morgen]
       help: [Es tut Ben leid.]
@@ -199,7 +212,8 @@ exercises:
     solution: ["**<<I am fine, thank you>>** heißt „Mir geht es gut, danke“.", In England gehört diese Frage oft zur Begrüßung.]
     altRoute:
       format: singleChoice
-      prompt: Mia lacht und sagt <<I am fine>>. Was passt?
+      prompt: "Mia lacht und sagt: „<<I am fine.>>“ Was passt?"
+      listen: <<I am fine.>>
       correct: gut @thumbs-up-light
       wrong: [schlecht @thumbs-down-light]
       help: [Wie geht es dir beim Lachen?]
@@ -224,11 +238,18 @@ exercises:
     order: [(traurig) @crying-face, (fröhlich) @grinning-face, (müde) @yawning-face]
     help: [Bei <<sad>> kullert eine Träne., <<Happy>> hörst du in der Mitte.]
     solution: [Zuerst ist Teddy <<sad>>. Das heißt **traurig**., Dann ist er **fröhlich** und zuletzt **müde**.]
-    altRoute: word-happy
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den Anfang. Wie fühlt sich Teddy?
+      listen: <<Teddy is sad.>>
+      correct: (traurig) @crying-face
+      wrong: [(fröhlich) @grinning-face]
+      help: [Teddy braucht Trost.]
+      solution: [<<Sad>> heißt traurig. Dieses Gesicht kommt zuerst.]
   - id: yes-please
     difficulty: 3
     format: singleChoice
-    prompt: Jemand bietet Mia Eis an. Sie möchte. Was passt?
+    prompt: Opa bietet Eis an. Mia möchte eins. Was sagt sie?
     figure: (Eis) @soft-ice-cream
     correct: { label: "<<Yes, please.>>", listen: "<<Yes, please.>>" }
     wrong:
@@ -256,7 +277,14 @@ exercises:
     wrong: [Anna @girl-light, Ben @boy-medium]
     help: [Ein Kind gratuliert. Das andere bedankt sich., Welcher Name folgt auf den Glückwunsch?]
     solution: [Anna sagt <<Happy birthday>> zu Tom., Also hat **Tom** Geburtstag.]
-    altRoute: word-birthday
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den Glückwunsch. Für wen ist er?
+      listen: <<Happy birthday, Tom!>>
+      correct: Tom @boy-medium-dark
+      wrong: [Anna @girl-light]
+      help: [Das letzte Wort ist ein Name.]
+      solution: [Jemand gratuliert Tom zum Geburtstag.]
   - id: are-you-sad
     difficulty: 3
     format: trueFalse
@@ -269,8 +297,9 @@ exercises:
     altRoute: word-happy
 altRoutes:
   - id: word-hello
-    format: singleChoice
-    prompt: Welches Wort klingt fast wie <<hello>>?
+    format: listenAndChoose
+    prompt: Welches deutsche Wort klingt fast genauso?
+    listen: <<Hello!>>
     figure: (winkende Hand) @waving-hand-light
     correct: Hallo
     wrong: [Danke]
@@ -278,42 +307,48 @@ altRoutes:
     solution: [<<Hello>> heißt Hallo.]
   - id: word-night
     format: singleChoice
-    prompt: <<Night>> heißt Nacht. Was leuchtet dann?
+    prompt: „<<Night>>“ heißt Nacht. Was leuchtet dann?
+    listen: <<Night.>>
     correct: (Mond) @crescent-moon
     wrong: [(Sonne) @sun]
     help: [Der Himmel ist dann dunkel.]
     solution: [Der Mond leuchtet. Dann sagen wir <<good night>>.]
   - id: word-yes
     format: singleChoice
-    prompt: Ben nickt und sagt <<yes>>. Was meint er?
+    prompt: Ben nickt und sagt „<<yes>>“. Was meint er?
+    listen: <<Yes.>>
     correct: Ja @thumbs-up-light
     wrong: [Nein @thumbs-down-light]
     help: [Nicke selbst einmal.]
     solution: [<<Yes>> heißt Ja.]
   - id: word-no
-    format: singleChoice
-    prompt: Welches Wort beginnt wie <<no>>?
+    format: listenAndChoose
+    prompt: Welche Antwort beginnt mit demselben Laut?
+    listen: <<No!>>
     correct: Nein @thumbs-down-medium
     wrong: [Ja @thumbs-up-medium]
     help: [Der Anfang klingt wie bei „Nase“.]
     solution: [<<No>> heißt Nein.]
   - id: word-birthday
-    format: singleChoice
-    prompt: Wann singen viele Leute <<Happy birthday>>?
+    format: listenAndChoose
+    prompt: Wann singen viele Leute diese Wörter?
+    listen: <<Happy birthday to you!>>
     correct: Geburtstag @partying-face
     wrong: [Zähneputzen @toothbrush]
     help: [Oft brennen dabei Kerzen.]
     solution: [<<Birthday>> heißt Geburtstag.]
   - id: word-morning
-    format: singleChoice
-    prompt: Welches Wort beginnt wie <<morning>>?
+    format: listenAndChoose
+    prompt: Welche Tageszeit beginnt mit demselben Laut?
+    listen: <<Morning.>>
     correct: Morgen @sunrise
     wrong: [Nacht @crescent-moon]
     help: [Am Anfang sind deine Lippen geschlossen.]
     solution: [<<Morning>> heißt Morgen.]
   - id: word-goodbye
     format: singleChoice
-    prompt: Papa geht und ruft <<goodbye>>. Was heißt das?
+    prompt: Papa geht und ruft „<<goodbye>>“. Was heißt das?
+    listen: <<Goodbye.>>
     figure: (Papa geht) @man-walking-medium
     correct: Tschüss
     wrong: [Hallo]
@@ -321,17 +356,20 @@ altRoutes:
     solution: [<<Goodbye>> heißt Tschüss oder Auf Wiedersehen.]
   - id: word-happy
     format: singleChoice
-    prompt: Wer <<happy>> ist, lacht. Wer ist <<happy>>?
+    prompt: Wer „<<happy>>“ ist, lacht. Wer ist „<<happy>>“?
+    listen: <<Happy.>>
     correct: (lachendes Gesicht) @grinning-face
     wrong: [(weinendes Gesicht) @crying-face]
     help: [Schau auf den Mund.]
     solution: [Das lachende Gesicht ist <<happy>>. Es ist fröhlich.]
   - id: word-thanks
-    format: singleChoice
-    prompt: Wofür sagst du <<thank you>> und freust dich?
-    correct: (Geschenk) @wrapped-gift
-    wrong: [(Beule) @face-with-head-bandage]
-    help: [Was bekommst du gern?]
+    format: listenAndChoose
+    prompt: Mia bekommt ein Geschenk. Was bedeutet ihre Antwort?
+    listen: <<Thank you!>>
+    figure: (Geschenk) @wrapped-gift
+    correct: Danke
+    wrong: [Gute Nacht]
+    help: [Was sagst du nach einem Geschenk?]
     solution: [Für ein Geschenk bedankst du dich mit <<thank you>>.]
   - id: word-name
     format: listenAndChoose

@@ -58,16 +58,15 @@ exercises:
     difficulty: 1
     format: numberInput
     prompt: Welche Zahl hörst du? Tippe sie ein.
-    listen: <<Five. Five fingers.>>
-    figure: (Hand) @hand-with-fingers-splayed-medium-dark
+    listen: <<Five. Number five.>>
     answer: 5
-    help: [Beim Abklatschen sagt man <<give me five>>., Zähle die Finger im Bild.]
-    solution: [Die Hand zeigt <<five fingers>>., <<Five>> ist die **5**.]
+    help: [Beim Abklatschen sagt man <<give me five>>., { text: Diese Hand zeigt <<five>>. Zähle die Finger., figure: (Hand) @hand-with-fingers-splayed-medium-dark }]
+    solution: [Eine Hand hat <<five fingers>>., <<Five>> ist die **5**.]
     altRoute: word-five
   - id: ten-stars
     difficulty: 1
     format: trueFalse
-    prompt: Du hörst, wie viele Sterne es sind.
+    prompt: Die Zahl passt zum Bild.
     listen: <<Ten stars.>>
     figure: { type: scene, backdrop: night, rows: [[(Stern) @star, (Stern) @star]] }
     answer: false
@@ -109,21 +108,21 @@ exercises:
   - id: eight
     difficulty: 2
     format: listenAndChoose
-    prompt: Wie viele Beine hat die Spinne? Sie verrät es.
+    prompt: Ein Monster spricht. Wie viele Beine hat es?
     listen: <<I have got eight legs.>>
     correct: (8) @keycap-8
     wrong: [(6) @keycap-6, (10) @keycap-10]
     help: [Das Zahlwort endet in beiden Sprachen auf t., Es liegt zwischen <<seven>> und <<nine>>.]
-    solution: [<<Eight>> heißt acht., Eine Spinne hat **8** Beine.]
+    solution: [<<Eight>> heißt acht., Das Monster hat **8** Beine wie eine Spinne.]
     altRoute: count-to-ten
   - id: lock-code
     difficulty: 2
     format: dragOrder
-    prompt: Knacke das Schloss. Lege die Zahlen wie gehört.
-    listen: <<Five. Two. Nine.>>
-    order: [(5) @keycap-5, (2) @keycap-2, (9) @keycap-9]
+    prompt: Ordne die Zahlen so, wie du sie hörst.
+    listen: <<Five. Two. Eight.>>
+    order: [(5) @keycap-5, (2) @keycap-2, (8) @keycap-8]
     help: [Zeige jede gehörte Zahl mit den Fingern., Die kleinste Zahl gehört in die Mitte.]
-    solution: [Zuerst kommt <<five>>. Das ist die **5**., Dann folgen die **2** und die **9**.]
+    solution: [Zuerst kommt <<five>>. Das ist die **5**., Dann folgen die **2** und die **8**.]
     altRoute: word-five
   - id: bingo
     difficulty: 2
@@ -143,7 +142,7 @@ exercises:
     figure: { type: dice, values: [5] }
     answer: false
     help: [Zähle die Würfelpunkte auf Englisch., Kommst du dabei bis <<six>>?]
-    solution: [Jan ruft eine Sechs aus., Der Würfel zeigt aber **fünf** Punkte. Das heißt <<five>>.]
+    solution: [Jan sagt <<six>>. Das heißt sechs., Der Würfel zeigt aber **fünf** Punkte. Das heißt <<five>>.]
     altRoute: word-six
   - id: dice-pairs
     difficulty: 2
@@ -207,7 +206,14 @@ exercises:
     answer: true
     help: [Mit welcher Zahl geht es los?, Zeige mit den Fingern mit. Werden es mehr oder weniger?]
     solution: ["Du hörst 10, 9, 8, 7.", Die Zahlen werden kleiner. Das ist **rückwärts**.]
-    altRoute: word-ten
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den Anfang. Welche Zahl kommt zuerst?
+      listen: <<Ten, nine.>>
+      correct: (10) @keycap-10
+      wrong: [(9) @keycap-9]
+      help: [Für die erste Zahl brauchst du alle Finger.]
+      solution: [Erst kommt die 10 und dann die 9.]
   - id: how-old
     difficulty: 3
     format: listenAndChoose
@@ -222,7 +228,7 @@ exercises:
   - id: one-hand
     difficulty: 3
     format: sorting
-    prompt: Wie viele Hände brauchst du zum Zeigen? Sortiere.
+    prompt: Zeige die Zahl mit Fingern. Wie viele Hände brauchst du?
     groups:
       - category: eine Hand @raised-hand-medium
         items: [{ label: <<two>>, listen: <<two>> }, { label: <<four>>, listen: <<four>> }]
@@ -235,12 +241,19 @@ exercises:
     difficulty: 3
     format: listenAndChoose
     prompt: Die Kinder zählen ihre Murmeln. Wer hat die meisten?
-    listen: <<Tom has got five. Anna has got nine. Ben has got two.>>
+    listen: <<Tom has got four. Ben has got two. Anna has got nine.>>
     correct: Anna @girl-light
     wrong: [Tom @boy-medium-dark, Ben @boy-medium]
     help: [Zu jedem Namen gehört eine Zahl., Welches Zahlwort kommt beim Zählen zuletzt?]
-    solution: [Tom hat 5 Murmeln und Ben hat 2., <<Nine>> ist die 9. Die meisten hat also **Anna**.]
-    altRoute: word-five
+    solution: [Tom hat 4 Murmeln und Ben hat 2., <<Nine>> ist die 9. Die meisten hat also **Anna**.]
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur einen Satz. Wie viele Murmeln hat Anna?
+      listen: <<Anna has got nine.>>
+      correct: (9) @keycap-9
+      wrong: [(2) @keycap-2]
+      help: [Die Zahl beginnt wie das Wort „Nase“.]
+      solution: [<<Nine>> ist die 9. Hat jemand noch mehr?]
   - id: not-called
     difficulty: 3
     format: tapImage
@@ -268,42 +281,48 @@ altRoutes:
     solution: ["<<Eight, nine, ten>> heißt acht, neun, zehn."]
   - id: word-two
     format: numberInput
-    prompt: Das Fahrrad hat <<two>> Räder. Wie viele sind das?
+    prompt: Das Fahrrad hat „<<two>>“ Räder. Wie viele sind das?
+    listen: <<Two.>>
     figure: (Fahrrad) @bicycle
     answer: 2
     help: [Zähle vorne und hinten.]
     solution: [<<Two>> ist die 2.]
   - id: word-four
     format: numberInput
-    prompt: Der Klee hat <<four>> Blätter. Wie viele sind das?
+    prompt: Der Klee hat „<<four>>“ Blätter. Wie viele sind das?
+    listen: <<Four.>>
     figure: (Kleeblatt) @four-leaf-clover
     answer: 4
     help: [Zähle einmal im Kreis herum.]
     solution: [<<Four>> ist die 4.]
   - id: word-five
     format: numberInput
-    prompt: Der Stern hat <<five>> Zacken. Wie viele sind das?
+    prompt: Der Stern hat „<<five>>“ Zacken. Wie viele sind das?
+    listen: <<Five.>>
     figure: (Stern) @star
     answer: 5
     help: [Beginne oben an der Spitze.]
     solution: [<<Five>> ist die 5.]
   - id: word-six
     format: numberInput
-    prompt: Der Würfel zeigt <<six>>. Wie viele Punkte sind das?
+    prompt: Der Würfel zeigt „<<six>>“. Wie viele Punkte sind das?
+    listen: <<Six.>>
     figure: { type: dice, values: [6] }
     answer: 6
     help: [Zähle beide Reihen.]
     solution: [<<Six>> ist die 6.]
   - id: word-seven
     format: singleChoice
-    prompt: Schneewittchen trifft <<seven>> Zwerge. Wie viele sind das?
+    prompt: Schneewittchen trifft „<<seven>>“ Zwerge. Wie viele sind das?
+    listen: <<Seven.>>
     correct: (7) @keycap-7
     wrong: [(2) @keycap-2]
     help: [Welche Zahl klingt ähnlich wie <<seven>>?]
     solution: [<<Seven>> ist die 7.]
   - id: word-ten
     format: numberInput
-    prompt: Das sind <<ten fingers>>. Wie viele Finger sind das?
+    prompt: Das sind „<<ten fingers>>“. Wie viele Finger sind das?
+    listen: <<Ten fingers.>>
     figure: { type: scene, backdrop: plain, rows: [[(Hand) @hand-with-fingers-splayed-light, (Hand) @hand-with-fingers-splayed-light]] }
     answer: 10
     help: [Zähle an der zweiten Hand weiter.]

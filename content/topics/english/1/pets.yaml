@@ -47,7 +47,7 @@ exercises:
   - id: bird-picture
     difficulty: 1
     format: trueFalse
-    prompt: Du hörst den Namen dieses Tieres.
+    prompt: Der englische Satz passt zum Bild.
     listen: <<It is a bird.>>
     figure: (Hund) @dog
     answer: false
@@ -100,7 +100,7 @@ exercises:
     format: numberInput
     prompt: Höre die Frage und zähle im Bild.
     listen: <<How many dogs?>>
-    figure: { type: scene, backdrop: meadow, rows: [[(Hund) @dog, (Katze) @cat, (Hund) @dog], [(Katze) @cat, (Hund) @dog, (Kaninchen) @rabbit]] }
+    figure: { type: scene, backdrop: plain, rows: [[(Hund) @dog, (Katze) @black-cat, (Hund) @dog], [(Katze) @black-cat, (Hund) @dog, (Kaninchen) @rabbit]] }
     answer: 3
     help: [<<How many>> heißt „wie viele“., Zähle nur die bellenden Tiere.]
     solution: [<<Dogs>> sind Hunde., Im Bild sind **3** Hunde.]
@@ -123,7 +123,7 @@ exercises:
     wrong: [{ label: <<hamster>>, listen: <<hamster>> }, { label: <<cat>>, listen: <<cat>> }]
     help: [Der Name klingt ganz anders als auf Deutsch., Lass die Karten für Hamster und Katze weg.]
     solution: [Das Bild zeigt ein Kaninchen., Es heißt **<<rabbit>>**.]
-    altRoute: word-cat
+    altRoute: word-rabbit
   - id: cat-colour
     difficulty: 2
     format: listenAndChoose
@@ -135,7 +135,8 @@ exercises:
     solution: [Opa sagt <<black>>., Seine Katze ist **schwarz**.]
     altRoute:
       format: singleChoice
-      prompt: <<Black>> ist ganz dunkel. Was ist <<black>>?
+      prompt: „<<Black>>“ ist ganz dunkel. Was ist „<<black>>“?
+      listen: <<Black.>>
       correct: (Reifen) @car-tire
       wrong: [(Karotte) @carrot]
       help: [Suche die Farbe von Kohle.]
@@ -151,7 +152,8 @@ exercises:
     solution: [<<Guinea pig>> ist das **Meerschweinchen**., In beiden Sprachen steckt ein Schwein im Namen.]
     altRoute:
       format: singleChoice
-      prompt: Ein <<guinea pig>> hat Fell und quiekt. Finde es.
+      prompt: Ein „<<guinea pig>>“ hat Fell und quiekt. Finde es.
+      listen: <<Guinea pig.>>
       correct: (Meerschweinchen) @guinea-pig
       wrong: [(Fisch) @fish]
       help: [Wer hat keine Schuppen?]
@@ -187,12 +189,13 @@ exercises:
     help: [Das Tier nennt seine Farbe und sein Futter., <<Grass>> und <<carrots>> klingen fast deutsch.]
     solution: [Das Tier ist weiß. Es mag Gras und Karotten., Das ist das **Kaninchen**.]
     altRoute:
-      format: singleChoice
-      prompt: Was klingt ähnlich wie <<carrot>>?
+      format: listenAndChoose
+      prompt: Welches Futter klingt auf Deutsch ähnlich?
+      listen: <<Carrot.>>
       correct: (Karotte) @carrot
       wrong: [(Wurm) @worm]
       help: [Es ist ein Gemüse.]
-      solution: [<<Carrot>> heißt Karotte.]
+      solution: [<<Carrot>> heißt Karotte oder Möhre. Wer knabbert sie gern?]
   - id: pet-food
     difficulty: 3
     format: matchPairs
@@ -235,7 +238,14 @@ exercises:
     wrong: [(Katze) @cat, (Hund) @dog]
     help: [Zweimal ist die Antwort <<no>>., Welches Tier hörst du direkt vor <<yes>>?]
     solution: [Katze und Hund sind es nicht., Bei <<bird>> heißt es Ja. Es ist der **Vogel**.]
-    altRoute: word-bird
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur das Ende. Welches Tier ist es?
+      listen: <<Is it a bird? Yes!>>
+      correct: (Vogel) @bird
+      wrong: [(Katze) @cat]
+      help: [Ein <<bird>> baut ein Nest.]
+      solution: [<<Bird>> heißt Vogel und <<yes>> heißt Ja.]
   - id: have-you-got
     difficulty: 3
     format: trueFalse
@@ -257,10 +267,10 @@ exercises:
     difficulty: 3
     format: tapImage
     prompt: Welches Tier heißt Max? Tippe darauf.
-    listen: <<My cat is Lily. My dog is Max. My rabbit is Bob.>>
-    figure: { type: scene, backdrop: room, rows: [[(Kaninchen) @rabbit, (Katze) @cat, (Hund) @dog]] }
+    listen: <<My dog is Max. My cat is Lily. My rabbit is Bob.>>
+    figure: { type: scene, backdrop: room, rows: [[(Kaninchen) @rabbit, (Katze) @black-cat, (Hund) @dog]] }
     answer: [Hund]
-    help: [Jeder Satz nennt ein Tier und seinen Namen., Max kommt im mittleren Satz vor.]
+    help: [Jeder Satz nennt ein Tier und seinen Namen., Max kommt im ersten Satz vor.]
     solution: [Du hörst <<My dog is Max>>., Max ist der **Hund**.]
     altRoute: word-dog
   - id: how-many-fish
@@ -283,42 +293,48 @@ exercises:
 altRoutes:
   - id: word-cat
     format: singleChoice
-    prompt: Eine <<cat>> miaut. Wer ist das?
+    prompt: Eine „<<cat>>“ miaut. Wer ist das?
+    listen: <<Cat.>>
     correct: (Katze) @cat
     wrong: [(Vogel) @bird]
     help: [Sie hat Schnurrhaare.]
     solution: [<<Cat>> heißt Katze.]
   - id: word-dog
     format: singleChoice
-    prompt: Ein <<dog>> bellt. Wer ist das?
+    prompt: Ein „<<dog>>“ bellt. Wer ist das?
+    listen: <<Dog.>>
     correct: (Hund) @dog
     wrong: [(Fisch) @fish]
     help: [Er holt gern Stöckchen.]
     solution: [<<Dog>> heißt Hund.]
   - id: word-fish
     format: singleChoice
-    prompt: Ein <<fish>> lebt im Wasser. Wer ist das?
+    prompt: Ein „<<fish>>“ lebt im Wasser. Wer ist das?
+    listen: <<Fish.>>
     correct: (Fisch) @fish
     wrong: [(Maus) @mouse]
     help: [Er hat keine Beine.]
     solution: [<<Fish>> heißt Fisch.]
   - id: word-mouse
     format: singleChoice
-    prompt: Eine <<mouse>> ist winzig und piepst. Wer ist das?
+    prompt: Eine „<<mouse>>“ ist winzig und piepst. Wer ist das?
+    listen: <<Mouse.>>
     correct: (Maus) @mouse
     wrong: [(Hund) @dog]
     help: [Sie passt in ein kleines Loch.]
     solution: [<<Mouse>> heißt Maus.]
   - id: word-bird
     format: singleChoice
-    prompt: Ein <<bird>> fliegt zum Nest. Wer ist das?
+    prompt: Ein „<<bird>>“ fliegt zum Nest. Wer ist das?
+    listen: <<Bird.>>
     correct: (Vogel) @bird
     wrong: [(Kaninchen) @rabbit]
     help: [Er ist aus einem Ei geschlüpft.]
     solution: [<<Bird>> heißt Vogel.]
   - id: word-rabbit
     format: singleChoice
-    prompt: Ein <<rabbit>> hat lange Ohren. Wer ist das?
+    prompt: Ein „<<rabbit>>“ hat lange Ohren. Wer ist das?
+    listen: <<Rabbit.>>
     correct: (Kaninchen) @rabbit
     wrong: [(Vogel) @bird]
     help: [Schau den Tieren auf den Kopf.]

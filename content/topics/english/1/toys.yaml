@@ -47,7 +47,7 @@ exercises:
   - id: train-picture
     difficulty: 1
     format: trueFalse
-    prompt: Du hörst den Namen dieses Spielzeugs.
+    prompt: Der englische Satz passt zum Bild.
     listen: <<It is a train.>>
     figure: (Ball) @soccer-ball
     answer: false
@@ -120,8 +120,8 @@ exercises:
     prompt: Wie heißt das auf Englisch? Höre die Karten.
     figure: (Fahrrad) @bicycle
     correct: { label: <<bike>>, listen: <<bike>> }
-    wrong: [{ label: <<kite>>, listen: <<kite>> }, { label: <<ball>>, listen: <<ball>> }]
-    help: [Zwei Karten nennen Drachen und Ball., Das Wort steckt am Ende von „Mountainbike“.]
+    wrong: [{ label: <<car>>, listen: <<car>> }, { label: <<ball>>, listen: <<ball>> }]
+    help: [Zwei Karten nennen Auto und Ball., In der Mitte des gesuchten Wortes hörst du „ei“.]
     solution: [Das Bild zeigt ein Fahrrad., Es heißt **<<bike>>**.]
     altRoute: word-bike
   - id: red-car
@@ -135,7 +135,8 @@ exercises:
     solution: [Der Satz heißt „Mein Auto ist grün“., Dieses Auto ist aber **rot**.]
     altRoute:
       format: singleChoice
-      prompt: Gras ist <<green>>. Welche Farbe ist das?
+      prompt: Gras ist „<<green>>“. Welche Farbe ist das?
+      listen: <<Green.>>
       correct: (Grün) @#43A047
       wrong: [(Rot) @#E53935]
       help: [Denk an eine Wiese.]
@@ -170,7 +171,14 @@ exercises:
     answer: true
     help: [Sind das alles <<balls>>?, Zähle sie auf Englisch und vergleiche.]
     solution: [<<Three balls>> sind **drei Bälle**., So viele liegen im Regal.]
-    altRoute: word-ball
+    altRoute:
+      format: numberInput
+      prompt: Zähle mit. Wie viele Bälle sind es?
+      listen: <<One, two, three. Three balls.>>
+      figure: { type: scene, backdrop: plain, rows: [[(Ball) @soccer-ball, (Ball) @soccer-ball, (Ball) @soccer-ball]] }
+      answer: 3
+      help: [Zeige bei jeder Zahl auf einen Ball.]
+      solution: [<<Three balls>> sind 3 Bälle.]
   - id: fly-riddle
     difficulty: 3
     format: listenAndChoose
@@ -181,12 +189,13 @@ exercises:
     help: [Zuerst hörst du eine Farbe. Zwei Bilder passen dazu., <<Fly>> heißt fliegen.]
     solution: [Das Spielzeug ist rot und kann fliegen., Beides passt nur zum **Ballon**.]
     altRoute:
-      format: singleChoice
-      prompt: <<Fly>> macht man mit Flügeln. Wer kann das?
+      format: listenAndChoose
+      prompt: Jemand ruft hoch aus der Luft. Wer ist es?
+      listen: <<I can fly!>>
       correct: (Vogel) @bird
-      wrong: [(Auto) @automobile]
-      help: [Wer kommt hoch in die Luft?]
-      solution: [Der Vogel kann fliegen. Das heißt <<fly>>.]
+      wrong: [(Hund) @dog]
+      help: [Wer hat Flügel?]
+      solution: [<<Fly>> heißt fliegen. Das kann der Vogel.]
   - id: wheels
     difficulty: 3
     format: sorting
@@ -195,9 +204,9 @@ exercises:
       - category: Räder @tractor
         items: [{ label: <<car>>, listen: <<car>> }, { label: <<train>>, listen: <<train>> }, { label: <<bike>>, listen: <<bike>> }]
       - category: keine Räder @soccer-ball
-        items: [{ label: <<kite>>, listen: <<kite>> }, { label: <<teddy bear>>, listen: <<teddy bear>> }]
-    help: [Drei Karten nennen Fahrzeuge., <<Bike>> und <<kite>> klingen ähnlich. Nur eines fährt.]
-    solution: ["Auto, Zug und Fahrrad haben **Räder**.", Drachen und Teddy haben **keine Räder**.]
+        items: [{ label: <<balloon>>, listen: <<balloon>> }, { label: <<teddy bear>>, listen: <<teddy bear>> }]
+    help: [Sage das Spielzeug auf Deutsch. Kann es fahren?, Ein <<bike>> hat Pedale. Ein <<train>> rollt auf Schienen.]
+    solution: ["Auto, Zug und Fahrrad haben **Räder**.", Ballon und Teddy haben **keine Räder**.]
     altRoute: word-bike
   - id: ask-for-ball
     difficulty: 3
@@ -206,21 +215,36 @@ exercises:
     figure: (Ball) @soccer-ball
     correct: { label: <<Can I have the ball?>>, listen: "<<Can I have the ball, please?>>" }
     wrong:
-      - { label: <<Can I have the boat?>>, listen: "<<Can I have the boat, please?>>" }
+      - { label: <<Can I have the kite?>>, listen: "<<Can I have the kite, please?>>" }
       - { label: <<Here is your ball.>>, listen: <<Here is your ball.>> }
     help: [Zu einer Bitte gehört <<please>>., Achte bei beiden Bitten auf das Spielzeug.]
     solution: [<<Can I have>> heißt „kann ich haben“., "Du sagst **<<Can I have the ball, please?>>**"]
-    altRoute: word-ball
+    altRoute:
+      format: listenAndChoose
+      prompt: Was tut das Kind, das hier spricht?
+      listen: <<The ball, please!>>
+      figure: (Ball) @soccer-ball
+      correct: Es bittet.
+      wrong: [Es dankt.]
+      help: [Das Kind hat den Ball noch nicht.]
+      solution: [<<Please>> heißt „bitte“. Das Kind bittet um den Ball.]
   - id: toy-chant
     difficulty: 3
     format: sequenceRhythm
     prompt: Tippe den Spielzeugvers nach.
-    listen: <<Car, car, train. Kite and plane.>>
+    listen: <<Car, car, train. Kite and aeroplane.>>
     pads: [(Flugzeug) @airplane, (Auto) @automobile, (Drachen) @kite, (Zug) @locomotive]
     answer: [Auto, Auto, Zug, Drachen, Flugzeug]
-    help: [Erst fährt alles und dann fliegt alles., <<Plane>> reimt sich auf <<train>> und hat Flügel.]
-    solution: [<<Plane>> heißt Flugzeug., "Du tippst **Auto, Auto, Zug, Drachen, Flugzeug**."]
-    altRoute: word-train
+    help: [Erst fährt alles und dann fliegt alles., Ein <<aeroplane>> hat Flügel.]
+    solution: [<<Aeroplane>> oder kurz <<plane>> heißt Flugzeug., "Du tippst **Auto, Auto, Zug, Drachen, Flugzeug**."]
+    altRoute:
+      format: sequenceRhythm
+      prompt: Tippe nur den Anfang des Verses nach.
+      listen: <<Car, car, train.>>
+      pads: [(Zug) @locomotive, (Auto) @automobile]
+      answer: [Auto, Auto, Zug]
+      help: [Das letzte Fahrzeug braucht Schienen.]
+      solution: [<<Car>> ist das Auto und <<train>> der Zug.]
   - id: whose-toy
     difficulty: 3
     format: matchPairs
@@ -229,11 +253,18 @@ exercises:
     pairs: [[Anna @girl-light, (Roboter) @robot], [Tom @boy-medium-dark, (Drachen) @kite], [Lisa @girl-dark, (Boot) @sailboat]]
     help: [Jeder Satz beginnt mit einem Kind., Verbinde nach jedem Anhören ein Paar.]
     solution: [Anna hat den **Roboter** und Tom den **Drachen**., Lisa hat <<a boat>>. Das ist das **Boot**.]
-    altRoute: word-boat
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den ersten Satz. Was hat Anna?
+      listen: <<Anna has got a robot.>>
+      correct: (Roboter) @robot
+      wrong: [(Drachen) @kite]
+      help: [Annas Spielzeug braucht Batterien.]
+      solution: [Anna hat den Roboter.]
   - id: lost-toy
     difficulty: 3
     format: listenAndChoose
-    prompt: Was hörst du, siehst es aber nicht im Regal?
+    prompt: Du hörst drei Spielsachen. Welche fehlt im Regal?
     listen: <<My teddy bear, my car and my train.>>
     figure: { type: scene, backdrop: shelf, rows: [[(Zug) @locomotive, null, (Teddy) @teddy-bear]] }
     correct: (Auto) @automobile
@@ -245,12 +276,20 @@ exercises:
     difficulty: 3
     format: tapImage
     prompt: Was möchte das Kind im Laden? Tippe darauf.
-    listen: <<A robot? No, thank you. A kite? Yes, please! A ball? No, thank you.>>
+    listen: <<A robot? No, thank you. A ball? No, thank you. A kite? Yes, please!>>
     figure: { type: scene, backdrop: shelf, rows: [[(Drachen) @kite, (Ball) @soccer-ball, (Roboter) @robot]] }
     answer: [Drachen]
     help: [Dem Kind werden drei Dinge angeboten., Nur einmal antwortet es mit <<yes>>.]
     solution: [Roboter und Ball lehnt das Kind ab., Es möchte <<a kite>>. Das ist der **Drachen**.]
-    altRoute: word-kite
+    altRoute:
+      format: listenAndChoose
+      prompt: Möchte das Kind dieses Spielzeug?
+      listen: <<A kite? Yes, please!>>
+      figure: (Drachen) @kite
+      correct: Ja @thumbs-up-medium
+      wrong: [Nein @thumbs-down-medium]
+      help: [Bei <<yes>> nickt das Kind.]
+      solution: ["<<Yes, please>> heißt „Ja, bitte“."]
   - id: train-colour
     difficulty: 3
     format: listenAndChoose
@@ -260,60 +299,75 @@ exercises:
     wrong: [(Blau) @#1E66E0, (Rot) @#E53935]
     help: [Wie heißt der Zug auf Englisch?, Merke dir die Farbe nach <<my train is>>.]
     solution: [Das Auto ist blau und das Boot rot., Der Zug ist <<yellow>>. Das heißt **gelb**.]
-    altRoute: word-train
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur diesen Satz. Welche Farbe kommt vor?
+      listen: <<My train is yellow.>>
+      correct: (Gelb) @#FDD835
+      wrong: [(Blau) @#1E66E0]
+      help: [Auch Bananen sind <<yellow>>.]
+      solution: [Der Satz heißt „Mein Zug ist gelb“.]
 altRoutes:
   - id: word-ball
     format: singleChoice
-    prompt: Du schießt einen <<ball>> ins Tor. Was ist das?
+    prompt: Du schießt einen „<<ball>>“ ins Tor. Was ist das?
+    listen: <<Ball.>>
     correct: (Ball) @soccer-ball
     wrong: [(Boot) @sailboat]
     help: [Suche etwas Rundes.]
     solution: [<<Ball>> heißt Ball.]
   - id: word-teddy
     format: singleChoice
-    prompt: Ein <<teddy bear>> ist weich. Was ist das?
+    prompt: Ein „<<teddy bear>>“ ist weich. Was ist das?
+    listen: <<Teddy bear.>>
     correct: (Teddy) @teddy-bear
     wrong: [(Zug) @locomotive]
     help: [Er darf oft mit ins Bett.]
     solution: [<<Teddy bear>> heißt Teddybär.]
   - id: word-car
     format: singleChoice
-    prompt: Ein <<car>> hat vier Räder. Was ist das?
+    prompt: Ein „<<car>>“ hat vier Räder. Was ist das?
+    listen: <<Car.>>
     correct: (Auto) @automobile
     wrong: [(Drachen) @kite]
     help: [Darin schnallst du dich an.]
     solution: [<<Car>> heißt Auto.]
   - id: word-robot
     format: singleChoice
-    prompt: Ein <<robot>> ist eine Maschine. Was ist das?
+    prompt: Ein „<<robot>>“ ist eine Maschine. Was ist das?
+    listen: <<Robot.>>
     correct: (Roboter) @robot
     wrong: [(Teddy) @teddy-bear]
     help: [Wer braucht Strom?]
     solution: [<<Robot>> heißt Roboter.]
   - id: word-train
     format: singleChoice
-    prompt: Ein <<train>> fährt auf Schienen. Was ist das?
+    prompt: Ein „<<train>>“ fährt auf Schienen. Was ist das?
+    listen: <<Train.>>
     correct: (Zug) @locomotive
     wrong: [(Fahrrad) @bicycle]
     help: [Viele Leute können mitfahren.]
     solution: [<<Train>> heißt Zug.]
   - id: word-kite
     format: singleChoice
-    prompt: Ein <<kite>> steigt im Herbstwind. Was ist das?
+    prompt: Ein „<<kite>>“ steigt im Herbstwind. Was ist das?
+    listen: <<Kite.>>
     correct: (Drachen) @kite
     wrong: [(Auto) @automobile]
     help: [Was ist leicht genug zum Fliegen?]
     solution: [<<Kite>> heißt Drachen.]
   - id: word-bike
     format: singleChoice
-    prompt: Ein <<bike>> hat Pedale. Was ist das?
+    prompt: Ein „<<bike>>“ hat Pedale. Was ist das?
+    listen: <<Bike.>>
     correct: (Fahrrad) @bicycle
     wrong: [(Drachen) @kite]
     help: [Dafür setzt du einen Helm auf.]
     solution: [<<Bike>> heißt Fahrrad.]
   - id: word-boat
     format: singleChoice
-    prompt: Ein <<boat>> fährt auf dem See. Was ist das?
+    prompt: Ein „<<boat>>“ fährt auf dem See. Was ist das?
+    listen: <<Boat.>>
     correct: (Boot) @sailboat
     wrong: [(Zug) @locomotive]
     help: [Suche das Segel.]

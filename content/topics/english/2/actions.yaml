@@ -47,12 +47,12 @@ exercises:
   - id: sit-picture
     difficulty: 1
     format: trueFalse
-    prompt: Das Kind hat getan, was du hörst.
-    listen: <<Sit down, please.>>
+    prompt: Der englische Satz passt zum Bild.
+    listen: <<I sit down.>>
     figure: (stehendes Kind) @pose-stand
     answer: false
     help: [<<Down>> heißt „nach unten“., Hänge an <<sit>> ein z an.]
-    solution: [<<Sit down>> heißt „Setz dich hin“., Das Kind im Bild **steht** aber noch.]
+    solution: [<<I sit down>> heißt „Ich setze mich hin“., Das Kind im Bild **steht** aber noch.]
     altRoute: word-sit
   - id: clap
     difficulty: 1
@@ -78,12 +78,12 @@ exercises:
   - id: climb
     difficulty: 1
     format: listenAndChoose
-    prompt: Was kann der Affe gut?
+    prompt: Was kann Samuel gut?
     listen: <<I can climb a tree.>>
     correct: klettern @pose-climb
     wrong: [werfen @pose-throw, liegen @pose-lie]
     help: [<<A tree>> ist ein Baum., Das deutsche Wort beginnt wie <<climb>>.]
-    solution: [Der Affe kommt auf einen Baum hinauf., <<Climb>> heißt **klettern**.]
+    solution: [Samuel kommt auf einen Baum hinauf., <<Climb>> heißt **klettern**.]
     altRoute: word-climb
   - id: warm-up
     difficulty: 2
@@ -128,8 +128,15 @@ exercises:
     correct: { label: <<Stand up!>>, listen: <<Stand up!>> }
     wrong: [{ label: <<Sit down!>>, listen: <<Sit down!>> }, { label: <<Turn around!>>, listen: <<Turn around!>> }]
     help: [Beim Aufstehen geht es nach oben., Ein Wort erinnert an „Handstand“.]
-    solution: [<<Stand>> heißt stehen und <<up>> heißt hinauf., Du sagst **<<Stand up!>>**]
-    altRoute: word-sit
+    solution: [„<<Stand>>“ heißt stehen und <<up>> heißt hinauf., Du sagst **<<Stand up!>>**]
+    altRoute:
+      format: listenAndChoose
+      prompt: Du sitzt und sollst nach oben. Welches Bild passt danach?
+      listen: <<Stand up!>>
+      correct: stehen @pose-stand
+      wrong: [liegen @pose-lie]
+      help: [<<Up>> heißt „hinauf“.]
+      solution: [<<Stand up>> heißt „Steh auf“.]
   - id: ride-a-bike
     difficulty: 2
     format: clozeSelect
@@ -142,10 +149,11 @@ exercises:
     solution: [<<Bike>> heißt Fahrrad., <<Ride my bike>> heißt darum **Rad fahren**.]
     altRoute:
       format: singleChoice
-      prompt: Ein <<bike>> hat zwei Reifen. Was ist das?
+      prompt: Ein „<<bike>>“ hat zwei Reifen. Was ist das?
+      listen: <<Bike.>>
       correct: (Fahrrad) @bicycle
       wrong: [(Pferd) @horse]
-      help: [Denk an das Wort „Mountainbike“.]
+      help: [Vielleicht kennst du ein <<mountain bike>>.]
       solution: [<<Bike>> heißt Fahrrad.]
   - id: clap-and-stamp
     difficulty: 2
@@ -164,7 +172,7 @@ exercises:
     format: tapImage
     prompt: Höre die Frage. Tippe auf das passende Tier.
     listen: <<Who can fly?>>
-    figure: { type: scene, backdrop: meadow, rows: [[(Schwein) @pig, (Vogel) @bird], [(Schnecke) @snail, (Hund) @dog]] }
+    figure: { type: scene, backdrop: plain, rows: [[(Schwein) @pig, (Vogel) @bird], [(Schnecke) @snail, (Hund) @dog]] }
     answer: [Vogel]
     help: [<<Who can>> heißt „wer kann“., Für <<fly>> braucht man Flügel.]
     solution: [<<Fly>> heißt fliegen., Das kann hier nur der **Vogel**.]
@@ -178,28 +186,42 @@ exercises:
     answer: true
     help: [Wonach wird Ella gefragt?, Nickt sie bei <<yes>> oder schüttelt sie den Kopf?]
     solution: [Die Frage heißt „Kannst du schwimmen?“, Ella antwortet mit **Ja**.]
-    altRoute: word-swim
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur Ellas Antwort. Was bedeutet sie?
+      listen: <<Yes, I can.>>
+      correct: Ja @thumbs-up-light
+      wrong: [Nein @thumbs-down-light]
+      help: [Ella nickt bei ihrem ersten Wort.]
+      solution: ["Ella sagt „Ja, das kann ich“."]
   - id: cannot
     difficulty: 3
     format: listenAndChoose
-    prompt: Was kann der Roboter nicht?
-    listen: <<I can run. I can't swim. I can dance.>>
+    prompt: Der Roboter beantwortet drei Fragen. Was kann er nicht?
+    listen: <<Can you run? Yes, I can. Can you dance? Yes, I can. Can you swim? No, I can't.>>
     figure: (Roboter) @robot
     correct: schwimmen @person-swimming
     wrong: [rennen @person-running, tanzen @man-dancing]
-    help: [<<Can't>> heißt „kann nicht“., Du hörst es im mittleren Satz.]
-    solution: [Rennen und tanzen kann der Roboter., <<I can't swim>> heißt „Ich kann nicht **schwimmen**“.]
+    help: [Zweimal antwortet er mit <<yes>> und einmal mit <<no>>., Welche Tätigkeit hörst du direkt vor <<no>>?]
+    solution: [Rennen und tanzen kann der Roboter., "Bei <<swim>> sagt er <<No, I can't.>> Er kann nicht **schwimmen**."]
     altRoute: word-cannot
   - id: frog-riddle
     difficulty: 3
     format: listenAndChoose
     prompt: Löse das Rätsel. Welches Tier spricht?
-    listen: <<I can jump. I can swim. I can't fly.>>
+    listen: <<I can swim. I can jump. I have got four legs.>>
     correct: (Frosch) @frog
-    wrong: [(Ente) @duck, (Schnecke) @snail, (Biene) @honeybee]
-    help: [Das Tier kann zwei Dinge und eines nicht., Wegen <<I can't fly>> fallen die Tiere mit Flügeln weg.]
-    solution: [Das Tier springt und schwimmt. Fliegen kann es nicht., Das ist der **Frosch**.]
-    altRoute: word-cannot
+    wrong: [(Ente) @duck, (Fisch) @fish, (Biene) @honeybee]
+    help: [<<Swim>> und <<jump>> heißen schwimmen und springen., Im letzten Satz nennt das Tier die Zahl seiner Beine.]
+    solution: [Das Tier schwimmt und springt. Es hat vier Beine., Das passt nur zum **Frosch**.]
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den letzten Hinweis. Wie viele Beine hat das Tier?
+      listen: <<I have got four legs.>>
+      correct: 4
+      wrong: [2]
+      help: [Auch ein Hund hat <<four legs>>.]
+      solution: [<<Four legs>> sind 4 Beine.]
   - id: who-says-it
     difficulty: 3
     format: sorting
@@ -208,9 +230,9 @@ exercises:
       - category: Vogel @bird
         items: [{ label: <<I can fly.>>, listen: <<I can fly.>> }, { label: <<I can sing.>>, listen: <<I can sing.>> }]
       - category: Fisch @fish
-        items: [{ label: <<I swim all day.>>, listen: <<I swim all day.>> }, { label: <<I can't walk.>>, listen: <<I can't walk.>> }]
-    help: [Mach jede Tätigkeit kurz vor., <<Walk>> heißt gehen. Wer hat dafür keine Beine?]
-    solution: [Der **Vogel** kann fliegen und singen., Der **Fisch** schwimmt den ganzen Tag und kann nicht gehen.]
+        items: [{ label: <<I swim all day.>>, listen: <<I swim all day.>> }, { label: <<I have got no legs.>>, listen: <<I have got no legs.>> }]
+    help: [Sage den Satz auf Deutsch. Zu welchem Tier passt er?, <<No legs>> heißt „keine Beine“.]
+    solution: [Der **Vogel** kann fliegen und singen., Der **Fisch** schwimmt den ganzen Tag und hat keine Beine.]
     altRoute: word-fly
   - id: simon-says
     difficulty: 3
@@ -221,7 +243,14 @@ exercises:
     wrong: [hinsetzen @pose-sit, klettern @pose-climb]
     help: [Ein Befehl zählt nur nach <<Simon says>>., Der Befehl in der Mitte ist eine Falle.]
     solution: [Vor <<sit down>> fehlt <<Simon says>>., Du sollst nur **springen** und **rennen**.]
-    altRoute: word-jump
+    altRoute:
+      format: listenAndChoose
+      prompt: Dieser Befehl kommt von Simon. Was sollst du tun?
+      listen: <<Simon says, jump!>>
+      correct: springen @pose-jump
+      wrong: [hinsetzen @pose-sit]
+      help: [Mach es wie ein Känguru.]
+      solution: [Du sollst springen. Nur Befehle nach <<Simon says>> gelten.]
   - id: pool-rule
     difficulty: 3
     format: trueFalse
@@ -233,7 +262,8 @@ exercises:
     solution: [<<Don't run>> heißt „Renne **nicht**“., Du sollst gehen. Am Becken ist es rutschig.]
     altRoute:
       format: singleChoice
-      prompt: Die Ärztin warnt <<Don't jump>>. Was meint sie?
+      prompt: "Die Ärztin warnt: „<<Don't jump.>>“ Was meint sie?"
+      listen: <<Don't jump.>>
       figure: (Ärztin) @woman-health-worker-medium
       correct: Spring nicht!
       wrong: [Spring höher!]
@@ -260,7 +290,13 @@ exercises:
     answer: [springen, springen, springen, klatschen, klatschen, hinsetzen]
     help: [Zu den ersten beiden Bewegungen gehört eine Zahl., <<Three times>> heißt dreimal.]
     solution: [Du sollst **dreimal springen** und **zweimal klatschen**., Danach sollst du dich **hinsetzen**.]
-    altRoute: word-sit
+    altRoute:
+      format: numberInput
+      prompt: Höre nur den ersten Auftrag. Wie oft springst du?
+      listen: <<Jump three times.>>
+      answer: 3
+      help: ["Zähle mit den Fingern <<one, two, three>>."]
+      solution: [<<Three>> ist die 3. Du springst zuerst dreimal.]
   - id: cat-story
     difficulty: 3
     format: listenAndChoose
@@ -270,11 +306,19 @@ exercises:
     wrong: [(Stuhl) @chair, (Bett) @bed]
     help: [Ein Hund kommt. Bleibt die Katze sitzen?, Im letzten Satz hörst du <<runs>> und <<climbs>>.]
     solution: [Zuerst sitzt die Katze auf einem Stuhl., Dann rennt sie los und klettert auf einen **Baum**.]
-    altRoute: word-climb
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur das Ende. Wohin klettert die Katze?
+      listen: <<The cat climbs a tree.>>
+      correct: (Baum) @deciduous-tree
+      wrong: [(Stuhl) @chair]
+      help: [Ein <<tree>> hat Äste und Blätter.]
+      solution: [<<Tree>> heißt Baum.]
 altRoutes:
   - id: word-swim
     format: singleChoice
-    prompt: Ein Fisch sagt <<I can swim>>. Was kann er?
+    prompt: "Ein Fisch sagt: „<<I can swim.>>“ Was kann er?"
+    listen: <<I can swim.>>
     figure: (Fisch) @fish
     correct: schwimmen
     wrong: [klettern]
@@ -282,7 +326,8 @@ altRoutes:
     solution: [<<Swim>> heißt schwimmen.]
   - id: word-dance
     format: singleChoice
-    prompt: Die Frau ruft <<I can dance>>. Was tut sie?
+    prompt: "Die Frau ruft: „<<I can dance.>>“ Was tut sie?"
+    listen: <<I can dance.>>
     figure: (Frau im roten Kleid) @woman-dancing-medium
     correct: tanzen
     wrong: [lesen]
@@ -290,7 +335,8 @@ altRoutes:
     solution: [<<Dance>> heißt tanzen.]
   - id: word-jump
     format: singleChoice
-    prompt: Ein Känguru sagt <<I can jump>>. Was kann es?
+    prompt: "Ein Känguru sagt: „<<I can jump.>>“ Was kann es?"
+    listen: <<I can jump.>>
     figure: (Känguru) @kangaroo
     correct: springen
     wrong: [singen]
@@ -298,14 +344,16 @@ altRoutes:
     solution: [<<Jump>> heißt springen.]
   - id: word-run
     format: singleChoice
-    prompt: Beim Wettlauf rufen alle <<run>>. Was sollst du tun?
+    prompt: Beim Wettlauf rufen alle „<<run>>“. Was sollst du tun?
+    listen: <<Run.>>
     correct: rennen @pose-run
     wrong: [liegen @pose-lie]
     help: [Du möchtest schnell ins Ziel.]
     solution: [<<Run>> heißt rennen.]
   - id: word-sit
     format: singleChoice
-    prompt: Jemand bringt dir einen Stuhl und sagt <<sit down>>. Was tust du?
+    prompt: Jemand bringt dir einen Stuhl und sagt „<<sit down>>“. Was tust du?
+    listen: <<Sit down.>>
     figure: (Stuhl) @chair
     correct: hinsetzen
     wrong: [weglaufen]
@@ -313,7 +361,7 @@ altRoutes:
     solution: [<<Sit down>> heißt „Setz dich hin“.]
   - id: word-clap
     format: listenAndChoose
-    prompt: So klingt <<clap>>. Was hörst du?
+    prompt: So klingt „<<clap>>“. Was hörst du?
     listen: { instrument: clap, notes: x x x }
     correct: klatschen @clapping-hands-medium
     wrong: [singen @singer-medium]
@@ -321,7 +369,8 @@ altRoutes:
     solution: [<<Clap>> heißt klatschen.]
   - id: word-climb
     format: singleChoice
-    prompt: Die Frau ruft <<I can climb>>. Was tut sie?
+    prompt: "Die Frau ruft: „<<I can climb.>>“ Was tut sie?"
+    listen: <<I can climb.>>
     figure: (Frau am Felsen) @woman-climbing-medium
     correct: klettern
     wrong: [schlafen]
@@ -329,17 +378,19 @@ altRoutes:
     solution: [<<Climb>> heißt klettern.]
   - id: word-fly
     format: singleChoice
-    prompt: Ein Schmetterling sagt <<I can fly>>. Was kann er?
+    prompt: "Ein Schmetterling sagt: „<<I can fly.>>“ Was kann er?"
+    listen: <<I can fly.>>
     figure: (Schmetterling) @butterfly
     correct: fliegen
     wrong: [tauchen]
     help: [Wie kommt er von Blüte zu Blüte?]
     solution: [<<Fly>> heißt fliegen.]
   - id: word-cannot
-    format: singleChoice
-    prompt: Ein Schwein seufzt <<I can't fly>>. Was meint es?
+    format: listenAndChoose
+    prompt: Das Schwein wird gefragt, ob es fliegen kann. Was antwortet es?
+    listen: <<No, I can't.>>
     figure: (Schwein) @pig
-    correct: Ich kann nicht fliegen.
-    wrong: [Ich kann gut fliegen.]
+    correct: Nein, das kann ich nicht.
+    wrong: ["Ja, das kann ich gut."]
     help: [Hat ein Schwein Flügel?]
-    solution: [<<I can't>> heißt „ich kann nicht“.]
+    solution: ["<<No, I can't>> heißt „Nein, das kann ich nicht“."]

@@ -32,7 +32,7 @@ exercises:
     correct: (Hut) @womans-hat
     wrong: [(Schal) @scarf, (Socken) @socks]
     help: [Im deutschen Wort ist nur der mittlere Laut anders., Oma setzt ihn bei Sonne auf.]
-    solution: [<<New>> heißt neu., <<Hat>> ist hier der **Hut**.]
+    solution: [<<New>> heißt neu., „<<Hat>>“ ist hier der **Hut**.]
     altRoute: word-hat
   - id: dress-picture
     difficulty: 1
@@ -47,7 +47,7 @@ exercises:
   - id: trousers-picture
     difficulty: 1
     format: trueFalse
-    prompt: Du hörst, was auf dem Bild ist.
+    prompt: Der englische Satz passt zum Bild.
     listen: <<This is a T-shirt.>>
     figure: (Hose) @jeans
     answer: false
@@ -62,7 +62,7 @@ exercises:
     correct: (Schal) @scarf
     wrong: [(Hose) @jeans, (Handschuhe) @gloves]
     help: [Ein <<scarf>> ist lang und weich., Ida wickelt ihn um den Hals.]
-    solution: [<<Warm>> bedeutet dasselbe wie bei uns., <<Scarf>> heißt **Schal**.]
+    solution: [„<<Warm>>“ bedeutet dasselbe wie bei uns., <<Scarf>> heißt **Schal**.]
     altRoute: word-scarf
   - id: three-clothes
     difficulty: 1
@@ -73,7 +73,7 @@ exercises:
       - [{ label: <<socks>>, listen: <<socks>> }, (Socken) @socks]
       - [{ label: <<dress>>, listen: <<dress>> }, (Kleid) @dress]
     help: [Zwei Wörter erinnern an die deutschen Namen., Für <<dress>> bleibt dann nur ein Bild.]
-    solution: [<<Hat>> ist der **Hut** und <<socks>> sind **Socken**., <<Dress>> ist das **Kleid**.]
+    solution: [„<<Hat>>“ ist der **Hut** und <<socks>> sind **Socken**., <<Dress>> ist das **Kleid**.]
     altRoute: word-dress
   - id: coat
     difficulty: 1
@@ -107,14 +107,21 @@ exercises:
   - id: take-off
     difficulty: 2
     format: clozeSelect
-    prompt: Was ruft Papa an der Haustür? Ergänze auf Deutsch.
+    prompt: Was ruft Papa? Ergänze auf Deutsch.
     listen: <<Take off your shoes, please.>>
-    figure: (Tür) @door
     text: Zieh bitte deine _ _.
     gaps: [[Schuhe, Socken], [aus, an]]
     help: [<<Take off>> ist das Gegenteil von <<put on>>., Papa möchte keinen Matsch von den Sohlen im Flur.]
     solution: [<<Shoes>> sind **Schuhe**., <<Take off>> heißt „zieh **aus**“.]
-    altRoute: word-shoes
+    altRoute:
+      format: listenAndChoose
+      prompt: Du kommst ins warme Zimmer. Was sollst du mit dem Mantel tun?
+      listen: <<Take off your coat.>>
+      figure: (Mantel) @coat
+      correct: ausziehen
+      wrong: [anziehen]
+      help: [Danach hängt er am Haken.]
+      solution: [<<Take off>> heißt „zieh aus“.]
   - id: yellow-dress
     difficulty: 2
     format: listenAndChoose
@@ -126,7 +133,8 @@ exercises:
     solution: [<<Colour the dress>> heißt „Male das Kleid an“., <<Yellow>> ist **Gelb**.]
     altRoute:
       format: singleChoice
-      prompt: Eine Banane ist <<yellow>>. Was hat dieselbe Farbe?
+      prompt: Eine Banane ist „<<yellow>>“. Was hat dieselbe Farbe?
+      listen: <<Yellow.>>
       correct: (Zitrone) @lemon
       wrong: [(Erdbeere) @strawberry]
       help: [Denk an die Schale der Banane.]
@@ -138,8 +146,8 @@ exercises:
     listen: <<How many hats can you see?>>
     figure: { type: scene, backdrop: shelf, rows: [[(Hut) @womans-hat, (Kleid) @dress, (Schal) @scarf], [(Kleid) @dress, (Hut) @womans-hat, (Kleid) @dress]] }
     answer: 2
-    help: [Nach <<how many>> kommt das Ding zum Zählen., <<Hats>> setzt man auf den Kopf.]
-    solution: [<<Hats>> sind hier die Hüte., Im Regal liegen **2** Hüte.]
+    help: [Nach <<how many>> kommt das Ding zum Zählen., „<<Hats>>“ setzt man auf den Kopf.]
+    solution: [„<<Hats>>“ sind hier die Hüte., Im Regal liegen **2** Hüte.]
     altRoute: word-hat
   - id: say-gloves
     difficulty: 2
@@ -170,7 +178,7 @@ exercises:
     answer: false
     help: [Das Kleidungsstück hörst du nach <<new>>., Socken heißen <<socks>>. Kommt das vor?]
     solution: [Luis sagt <<coat>>., Er freut sich über seinen neuen **Mantel**.]
-    altRoute: word-socks
+    altRoute: word-coat
   - id: cold-hands
     difficulty: 3
     format: listenAndChoose
@@ -191,7 +199,7 @@ exercises:
       - category: Füße @foot-medium
         items: [{ label: <<shoes>>, listen: <<shoes>> }, { label: <<socks>>, listen: <<socks>> }, { label: <<boots>>, listen: <<boots>> }]
     help: [<<Cap>> klingt ähnlich wie „Kappe“., Für die Füße brauchst du immer zwei. Hörst du ein s am Ende?]
-    solution: [<<Hat>> und <<cap>> sind Hut und Kappe für den **Kopf**., "An die **Füße** kommen Schuhe, Socken und Stiefel. Stiefel heißen <<boots>>."]
+    solution: [„<<Hat>>“ und <<cap>> sind Hut und Kappe für den **Kopf**., "An die **Füße** kommen Schuhe, Socken und Stiefel. Stiefel heißen <<boots>>."]
     altRoute: word-shoes
   - id: snow-day
     difficulty: 3
@@ -212,7 +220,14 @@ exercises:
     pairs: [[Hut, (Grün) @#43A047], [Mantel, (Rot) @#E53935], [Schuhe, (Blau) @#1E66E0]]
     help: [Jeder Satz nennt ein Kleidungsstück und eine Farbe., Der Clown beschreibt sich von oben nach unten.]
     solution: [<<My hat is green>> heißt „Mein Hut ist **grün**“., Der Mantel ist **rot** und die Schuhe sind **blau**.]
-    altRoute: word-coat
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den ersten Satz. Welche Farbe hat der Hut?
+      listen: <<My hat is green.>>
+      correct: (Grün) @#43A047
+      wrong: [(Rot) @#E53935]
+      help: [Es ist die Farbe einer Wiese.]
+      solution: [„<<Hat>>“ heißt Hut und <<green>> heißt grün.]
   - id: washing-line
     difficulty: 3
     format: sequenceRhythm
@@ -247,7 +262,8 @@ exercises:
     solution: [Er sollte etwas ausziehen. Das heißt <<take off>>., Du sagst **<<Take off your scarf.>>**]
     altRoute:
       format: singleChoice
-      prompt: Vor dem Baden heißt es <<take off your socks>>. Was tust du?
+      prompt: Vor dem Baden heißt es „<<take off your socks>>“. Was tust du?
+      listen: <<Take off your socks.>>
       figure: (Badewanne) @bathtub
       correct: Socken ausziehen
       wrong: [Socken anziehen]
@@ -262,60 +278,75 @@ exercises:
     answer: [Füße]
     help: [Handschuhe heißen <<gloves>>. Welcher Körperteil folgt darauf?, <<Feet>> ist die Mehrzahl von <<foot>>.]
     solution: [Die Socken landen auf dem Kopf., Die Handschuhe kommen <<on my feet>>. Das heißt an die **Füße**.]
-    altRoute: word-gloves
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur diesen Teil. Welche Körperteile kommen vor?
+      listen: <<On my feet.>>
+      correct: (Füße) @foot-medium
+      wrong: [(Hände) @open-hands-medium]
+      help: [An deinen <<feet>> sind die Zehen.]
+      solution: [<<Feet>> sind die Füße.]
 altRoutes:
   - id: word-socks
     format: singleChoice
-    prompt: <<Socks>> wärmen deine Zehen. Was ist das?
+    prompt: „<<Socks>>“ wärmen deine Zehen. Was ist das?
+    listen: <<Socks.>>
     correct: (Socken) @socks
     wrong: [(Schal) @scarf]
     help: [Was hat die Form eines Fußes?]
     solution: [<<Socks>> sind Socken.]
   - id: word-shoes
     format: singleChoice
-    prompt: Ein <<shoe>> hat eine feste Sohle. Was ist das?
+    prompt: Ein „<<shoe>>“ hat eine feste Sohle. Was ist das?
+    listen: <<Shoe.>>
     correct: (Schuh) @running-shoe
     wrong: [(Hut) @womans-hat]
     help: [Damit läufst du draußen.]
     solution: [<<Shoe>> heißt Schuh. Zwei davon sind <<shoes>>.]
   - id: word-hat
     format: singleChoice
-    prompt: Ein <<hat>> gehört auf den Kopf. Was ist das?
+    prompt: Ein „<<hat>>“ gehört auf den Kopf. Was ist das?
+    listen: <<Hat.>>
     correct: (Hut) @womans-hat
     wrong: [(Hose) @jeans]
     help: [Er macht Schatten für dein Gesicht.]
-    solution: [<<Hat>> heißt Hut. Auch eine Mütze heißt so.]
+    solution: [„<<Hat>>“ heißt Hut. Auch eine Mütze heißt so.]
   - id: word-dress
     format: singleChoice
-    prompt: Ein <<dress>> reicht von den Schultern bis zu den Beinen. Was ist das?
+    prompt: Ein „<<dress>>“ reicht von den Schultern bis zu den Beinen. Was ist das?
+    listen: <<Dress.>>
     correct: (Kleid) @dress
     wrong: [(Socken) @socks]
     help: [Suche das längere Kleidungsstück.]
     solution: [<<Dress>> heißt Kleid.]
   - id: word-trousers
     format: singleChoice
-    prompt: In <<trousers>> steckst du beide Beine. Was ist das?
+    prompt: In „<<trousers>>“ steckst du beide Beine. Was ist das?
+    listen: <<Trousers.>>
     correct: (Hose) @jeans
     wrong: [(T-Shirt) @t-shirt]
     help: [Oft gehört ein Gürtel dazu.]
     solution: [<<Trousers>> heißt Hose.]
   - id: word-scarf
     format: singleChoice
-    prompt: Ein <<scarf>> wärmt deinen Hals. Was ist das?
+    prompt: Ein „<<scarf>>“ wärmt deinen Hals. Was ist das?
+    listen: <<Scarf.>>
     correct: (Schal) @scarf
     wrong: [(Schuh) @running-shoe]
     help: [Auch Schneemänner tragen oft einen.]
     solution: [<<Scarf>> heißt Schal.]
   - id: word-coat
     format: singleChoice
-    prompt: Einen <<coat>> ziehst du über den Pullover. Was ist das?
+    prompt: Einen „<<coat>>“ ziehst du über den Pullover. Was ist das?
+    listen: <<Coat.>>
     correct: (Mantel) @coat
     wrong: [(Socken) @socks]
     help: [Er hängt an der Garderobe.]
     solution: [<<Coat>> heißt Mantel.]
   - id: word-gloves
     format: singleChoice
-    prompt: <<Gloves>> wärmen deine <<hands>>. Was wird warm?
+    prompt: „<<Gloves>>“ wärmen deine „<<hands>>“. Was wird warm?
+    listen: <<Gloves.>>
     correct: (Hände) @open-hands-medium
     wrong: [(Ohren) @ear-medium]
     help: [<<Hands>> klingt fast wie das deutsche Wort.]

@@ -36,7 +36,8 @@ exercises:
     solution: [<<Where is>> heißt „wo ist“., Gesucht ist das **Baby**. Das Wort kommt aus dem Englischen.]
     altRoute:
       format: singleChoice
-      prompt: Was passt zu einem <<baby>>?
+      prompt: Was passt zu einem „<<baby>>“?
+      listen: <<Baby.>>
       correct: (Fläschchen) @baby-bottle
       wrong: [(Fahrrad) @bicycle]
       help: [Es kann noch nicht laufen.]
@@ -79,7 +80,7 @@ exercises:
     listen: <<I play with my sister.>>
     correct: Schwester @girl-medium
     wrong: [Bruder @boy-medium, Opa @old-man-medium]
-    help: [Die Person heißt auf Englisch <<sister>>., Elif spielt mit einem Mädchen.]
+    help: [Das letzte Wort endet genau wie das deutsche Wort., Elif spielt mit einem Mädchen.]
     solution: [<<I play>> heißt „ich spiele“., <<Sister>> heißt **Schwester**.]
     altRoute: word-sister
   - id: grandpa
@@ -154,7 +155,14 @@ exercises:
     wrong: [Tom, Max]
     help: [Zuerst sagt das Kind seinen eigenen Namen., Welcher Name folgt auf <<my brother>>?]
     solution: [Das Kind heißt Tom und sein Papa Max., <<My brother>> ist der Bruder. Er heißt **Ben**.]
-    altRoute: word-brother
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur einen Satz. Wer ist Ben?
+      listen: <<My brother is Ben.>>
+      correct: der Bruder @boy-light
+      wrong: [der Papa @man-light]
+      help: [<<Brother>> beginnt wie das deutsche Wort.]
+      solution: [Der Satz heißt „Mein Bruder ist Ben“.]
   - id: two-mums
     difficulty: 2
     format: trueFalse
@@ -164,7 +172,14 @@ exercises:
     answer: true
     help: [Zwei heißt <<two>>. Welches Wort kommt danach?, <<Mums>> ist die Mehrzahl von <<mum>>.]
     solution: [<<Two mums>> sind **zwei Mamas**. Der Satz stimmt., Jona hat auch eine Schwester.]
-    altRoute: word-mum
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den Anfang. Von wie vielen Mamas spricht Jona?
+      listen: <<I have got two mums.>>
+      correct: 2
+      wrong: [1]
+      help: [Die Zahl kommt beim Zählen nach <<one>>.]
+      solution: [<<Two>> ist die 2.]
   - id: grandpas-pet
     difficulty: 2
     format: listenAndChoose
@@ -174,7 +189,14 @@ exercises:
     wrong: [(Katze) @cat, (Fisch) @fish]
     help: [Ein Satz handelt von Oma und einer von Opa., Merke dir das Tier im Satz mit <<Grandpa>>.]
     solution: [Oma hat eine Katze., <<Grandpa has got a dog>> heißt „Opa hat einen **Hund**“.]
-    altRoute: word-grandpa
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den Satz über Opa. Welches Tier kommt vor?
+      listen: <<Grandpa has got a dog.>>
+      correct: (Hund) @dog
+      wrong: [(Fisch) @fish]
+      help: [Ein <<dog>> bellt.]
+      solution: [<<Grandpa>> heißt Opa und <<dog>> heißt Hund.]
   - id: family-chant
     difficulty: 3
     format: sequenceRhythm
@@ -208,7 +230,14 @@ exercises:
     wrong: [Leas Mama @woman-medium, Leas Schwester @girl-medium]
     help: [Du hörst <<mum>> und <<mother>>. Es geht um zwei Mütter., Gesucht ist die Mutter von Leas Mutter.]
     solution: [<<My mum's mother>> ist die Mutter meiner Mama., Das ist **Leas Oma**. Lea nennt sie <<Grandma>>.]
-    altRoute: word-grandma
+    altRoute:
+      format: listenAndChoose
+      prompt: Du hörst „die Mutter meiner Mama“ auf Englisch. Wer ist das?
+      listen: <<My mum's mother.>>
+      correct: Oma @old-woman-medium
+      wrong: [Schwester @girl-medium]
+      help: [Sie ist älter als Mama.]
+      solution: [Die Mutter von Mama ist die Oma.]
   - id: no-sisters
     difficulty: 3
     format: trueFalse
@@ -218,7 +247,14 @@ exercises:
     answer: false
     help: [Du hörst erst eine Frage und dann Sams Antwort., Beginnt die Antwort mit <<yes>> oder mit <<no>>?]
     solution: [Auf die Frage nach einer Schwester sagt Sam <<no>>., Er hat **einen Bruder**.]
-    altRoute: word-sister
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur Sams Antwort. Wen nennt er?
+      listen: <<I have got a brother.>>
+      correct: Bruder @boy-medium-dark
+      wrong: [Schwester @girl-medium-dark]
+      help: [Das letzte Wort beginnt wie „Brezel“.]
+      solution: [Sam sagt „Ich habe einen Bruder“.]
   - id: who-is-this
     difficulty: 3
     format: listenAndChoose
@@ -247,18 +283,32 @@ exercises:
     pairs: [[Mama @woman-light, (Banane) @banana], [Opa @old-man-light, (Apfel) @red-apple], [Papa @man-dark, (Kirschen) @cherries]]
     help: [<<Likes>> heißt „mag“. Davor steht die Person., Verbinde nach jedem Anhören nur ein Paar.]
     solution: [Mama mag **Bananen** und Opa mag **Äpfel**., <<Dad likes cherries>> heißt „Papa mag **Kirschen**“.]
-    altRoute: word-dad
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den ersten Satz. Was mag Mama?
+      listen: <<Mum likes bananas.>>
+      correct: (Banane) @banana
+      wrong: [(Kirschen) @cherries]
+      help: [Das Obst ist krumm und gelb.]
+      solution: [Mama mag Bananen.]
   - id: sisters-age
     difficulty: 3
     format: numberInput
     prompt: Wie alt ist Omars Schwester?
-    listen: <<I am seven. My sister is four. My brother is ten.>>
+    listen: <<I am seven. My brother is ten. My sister is four.>>
     figure: (Omar) @boy-medium
     equation: _ Jahre
     answer: 4
     help: [Omar nennt drei Zahlen. Du brauchst nur eine., Warte auf die Zahl nach <<my sister is>>.]
     solution: [Omar ist sieben und sein Bruder zehn., <<My sister is four>> heißt „Meine Schwester ist **4**“.]
-    altRoute: count-three
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den Satz über die Schwester. Welche Zahl kommt vor?
+      listen: <<My sister is four.>>
+      correct: 4
+      wrong: [10]
+      help: [Die Zahl kommt beim Zählen nach <<three>>.]
+      solution: [<<Sister>> heißt Schwester und <<four>> ist die 4.]
   - id: who-is-missing
     difficulty: 3
     format: listenAndChoose
@@ -272,43 +322,49 @@ exercises:
     altRoute: word-brother
 altRoutes:
   - id: word-mum
-    format: singleChoice
-    prompt: <<Mum>> und <<mother>> meinen dieselbe Person. Welche?
+    format: listenAndChoose
+    prompt: Beide Wörter meinen dieselbe Person. Welche?
+    listen: <<Mum. Mother.>>
     correct: Mutter @woman-medium
     wrong: [Vater @man-medium]
     help: [Beide Wörter beginnen mit M.]
     solution: [<<Mother>> heißt Mutter und <<mum>> heißt Mama.]
   - id: word-dad
     format: singleChoice
-    prompt: <<Mum and Dad>> sind Amys Eltern. Wer ist <<Dad>>?
+    prompt: „<<Mum and Dad>>“ sind Amys Eltern. Wer ist „<<Dad>>“?
+    listen: <<Mum and Dad.>>
     correct: Papa @man-dark
     wrong: [Baby @baby-dark]
     help: [Eltern sind schon erwachsen.]
     solution: [<<Dad>> heißt Papa.]
   - id: word-grandma
-    format: singleChoice
-    prompt: Welches Wort endet wie <<grandma>>?
+    format: listenAndChoose
+    prompt: Welches deutsche Wort endet genauso?
+    listen: <<Grandma.>>
     correct: Oma @old-woman-light
     wrong: [Opa @old-man-light]
     help: [Sprich nur die letzte Silbe nach.]
     solution: [Beide enden auf „ma“. <<Grandma>> heißt Oma.]
   - id: word-grandpa
-    format: singleChoice
-    prompt: Welches Wort endet wie <<grandpa>>?
+    format: listenAndChoose
+    prompt: Welches deutsche Wort hat dasselbe Ende?
+    listen: <<Grandpa.>>
     correct: Opa @old-man-medium
     wrong: [Oma @old-woman-medium]
     help: [Hörst du ein p oder ein m?]
     solution: [Beide enden auf „pa“. <<Grandpa>> heißt Opa.]
   - id: word-brother
-    format: singleChoice
-    prompt: Welches Wort beginnt wie <<brother>>?
+    format: listenAndChoose
+    prompt: Welches deutsche Wort beginnt genauso?
+    listen: <<Brother.>>
     correct: Bruder @boy-light
     wrong: [Mutter @woman-light]
     help: [Der Anfang klingt wie in „Brot“.]
     solution: [<<Brother>> heißt Bruder.]
   - id: word-sister
     format: singleChoice
-    prompt: <<Brother and sister>> sind Geschwister. Wer ist die <<sister>>?
+    prompt: „<<Brother and sister>>“ sind Geschwister. Wer ist die „<<sister>>“?
+    listen: <<Brother and sister.>>
     correct: Schwester @girl-medium
     wrong: [Oma @old-woman-medium]
     help: [Geschwister sind die Kinder einer Familie.]

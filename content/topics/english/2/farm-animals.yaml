@@ -29,7 +29,7 @@ exercises:
     format: tapImage
     prompt: Welches Tier wird gesucht? Tippe darauf.
     listen: <<Where is the horse?>>
-    figure: { type: scene, backdrop: meadow, rows: [[(Ente) @duck, (Schaf) @ewe], [(Pferd) @horse, (Schwein) @pig]] }
+    figure: { type: scene, backdrop: plain, rows: [[(Ente) @duck, (Schaf) @ewe], [(Pferd) @horse, (Schwein) @pig]] }
     answer: [Pferd]
     help: [Ein <<horse>> hat eine Mähne., Es wiehert und kann galoppieren.]
     solution: [<<Where is>> heißt „wo ist“., <<Horse>> heißt **Pferd**.]
@@ -47,7 +47,7 @@ exercises:
   - id: duck-picture
     difficulty: 1
     format: trueFalse
-    prompt: Du hörst den Namen dieses Tieres.
+    prompt: Der englische Satz passt zum Bild.
     listen: <<It is a duck.>>
     figure: (Kuh) @cow
     answer: false
@@ -80,13 +80,14 @@ exercises:
     format: tapImage
     prompt: Wen sollst du füttern? Tippe darauf.
     listen: <<Feed the goat, please.>>
-    figure: { type: scene, backdrop: meadow, rows: [[(Ziege) @goat, (Hund) @dog, (Katze) @cat]] }
+    figure: { type: scene, backdrop: meadow, rows: [[(Ziege) @goat, (Hund) @dog, (Katze) @black-cat]] }
     answer: [Ziege]
     help: [<<Dog>> und <<cat>> kennst du schon. Hörst du eines davon?, Eine <<goat>> meckert und klettert gern.]
     solution: [<<Feed>> heißt „füttere“., <<Goat>> ist die **Ziege**.]
     altRoute:
       format: singleChoice
-      prompt: Eine <<goat>> hat Hörner. Welches Tier ist das?
+      prompt: Eine „<<goat>>“ hat Hörner. Welches Tier ist das?
+      listen: <<Goat.>>
       correct: (Ziege) @goat
       wrong: [(Katze) @cat]
       help: [Schau den Tieren auf den Kopf.]
@@ -104,12 +105,12 @@ exercises:
   - id: count-ducks
     difficulty: 2
     format: numberInput
-    prompt: Höre die Frage und zähle auf der Wiese.
+    prompt: Höre die Frage und zähle im Bild.
     listen: <<How many ducks can you see?>>
-    figure: { type: scene, backdrop: meadow, rows: [[(Ente) @duck, (Hund) @dog, (Ente) @duck, (Schwein) @pig], [(Hund) @dog, (Ente) @duck, null, (Ente) @duck]] }
+    figure: { type: scene, backdrop: plain, rows: [[(Ente) @duck, (Schaf) @ewe, (Ente) @duck, (Schwein) @pig], [(Schaf) @ewe, (Ente) @duck, null, (Ente) @duck]] }
     answer: 4
-    help: [<<Ducks>> und <<dogs>> klingen ähnlich. Welches Wort hörst du?, Zähle nur die Tiere mit Federn.]
-    solution: [<<Ducks>> sind Enten., Auf der Wiese sind **4** Enten.]
+    help: [Nach <<how many>> hörst du die gesuchten Tiere., Zähle nur die Tiere mit Federn.]
+    solution: [<<Ducks>> sind Enten., Im Bild sind **4** Enten.]
     altRoute: word-duck
   - id: into-the-barn
     difficulty: 2
@@ -162,19 +163,27 @@ exercises:
     wrong: [(Schwein) @pig, (Ziege) @goat]
     help: [<<Favourite animal>> heißt Lieblingstier., Yusuf nennt es erst im zweiten Satz.]
     solution: [Yusuf mag auch Schweine., Sein Lieblingstier ist aber <<the cow>>. Das ist die **Kuh**.]
-    altRoute: word-cow
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den zweiten Satz. Welches Tier kommt vor?
+      listen: <<My favourite animal is the cow.>>
+      correct: (Kuh) @cow
+      wrong: [(Schwein) @pig]
+      help: [Eine <<cow>> wird gemolken.]
+      solution: [Der Satz heißt „Mein Lieblingstier ist die Kuh“.]
   - id: tractor
     difficulty: 2
     format: tapImage
-    prompt: Wo sitzt die Henne? Tippe auf ihren Platz.
+    prompt: Wo hat sich die Henne versteckt? Tippe auf den Platz.
     listen: <<The hen is on the tractor.>>
-    figure: { type: scene, backdrop: meadow, rows: [[(Baum) @deciduous-tree, (Haus) @house], [(Kuh) @cow, (Traktor) @tractor]] }
+    figure: { type: scene, backdrop: plain, rows: [[(Baum) @deciduous-tree, (Haus) @house], [(Kuh) @cow, (Traktor) @tractor]] }
     answer: [Traktor]
     help: [<<On>> heißt „auf“. Danach kommt der Platz., Damit fährt die Bäuerin aufs Feld.]
     solution: [<<Tractor>> klingt fast wie auf Deutsch., Die Henne sitzt auf dem **Traktor**.]
     altRoute:
       format: singleChoice
-      prompt: Ein <<tractor>> hat große Räder. Was ist das?
+      prompt: Ein „<<tractor>>“ hat große Räder. Was ist das?
+      listen: <<Tractor.>>
       correct: (Traktor) @tractor
       wrong: [(Baum) @deciduous-tree]
       help: [Was davon kann fahren?]
@@ -189,8 +198,9 @@ exercises:
     help: [<<Grass>> und <<milk>> klingen fast deutsch., Von diesem Tier kommt ein weißes Getränk.]
     solution: [Das Tier ist groß. Es frisst Gras und gibt Milch., Das ist die **Kuh**.]
     altRoute:
-      format: singleChoice
-      prompt: Was ist <<milk>>?
+      format: listenAndChoose
+      prompt: Höre nur den letzten Hinweis. Was gibt dir das Tier?
+      listen: <<I give you milk.>>
       correct: (Milch) @glass-of-milk
       wrong: [(Ei) @egg]
       help: [Du kannst es trinken.]
@@ -242,7 +252,7 @@ exercises:
     difficulty: 3
     format: numberInput
     prompt: Wie viele Schafe hat der Bauer?
-    listen: <<I have got two horses, nine sheep and five pigs.>>
+    listen: <<I have got nine sheep, two horses and six pigs.>>
     figure: (Bauer) @man-farmer-dark
     answer: 9
     help: [Auch mehrere Schafe heißen <<sheep>>., Die Zahl davor kommt beim Zählen kurz vor <<ten>>.]
@@ -265,7 +275,14 @@ exercises:
     answer: false
     help: [<<Sees>> heißt „sieht“ und <<eats>> heißt „frisst“., Welches Tier hörst du direkt vor <<eats>>?]
     solution: [Das Pferd sieht den Apfel nur., <<The pig eats the apple>> heißt „Das **Schwein** frisst den Apfel“.]
-    altRoute: word-pig
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur das Ende. Wer frisst den Apfel?
+      listen: <<The pig eats the apple!>>
+      correct: (Schwein) @pig
+      wrong: [(Pferd) @horse]
+      help: [Das Tier schmatzt und grunzt dabei.]
+      solution: [<<Pig>> ist das Schwein. Es frisst den Apfel.]
   - id: not-on-the-farm
     difficulty: 3
     format: singleChoice
@@ -275,54 +292,68 @@ exercises:
     wrong: [{ label: <<a goat>>, listen: <<a goat>> }, { label: <<a cow>>, listen: <<a cow>> }, { label: <<a hen>>, listen: <<a hen>> }]
     help: [Drei Tiere kennst du vom Hof. Ein Wort ist neu., Das neue Wort klingt wie ein Tier mit Stoßzähnen.]
     solution: ["Ziege, Kuh und Huhn leben auf dem Bauernhof.", Der Elefant gehört nicht dazu. Er heißt **<<elephant>>**.]
-    altRoute: word-cow
+    altRoute:
+      format: listenAndChoose
+      prompt: Dieser Name klingt fast deutsch. Welches Tier ist es?
+      listen: <<An elephant.>>
+      correct: (Elefant) @elephant
+      wrong: [(Ziege) @goat]
+      help: [Das Tier hat einen langen Rüssel.]
+      solution: [<<Elephant>> heißt Elefant. Bei uns lebt er im Zoo.]
 altRoutes:
   - id: word-cow
     format: singleChoice
-    prompt: Eine <<cow>> steht im Stall und muht. Wer ist das?
+    prompt: Eine „<<cow>>“ steht im Stall und muht. Wer ist das?
+    listen: <<Cow.>>
     correct: (Kuh) @cow
     wrong: [(Ente) @duck]
     help: [Ihr Junges heißt Kalb.]
     solution: [<<Cow>> heißt Kuh.]
   - id: word-pig
     format: singleChoice
-    prompt: Ein <<pig>> grunzt im Schlamm. Wer ist das?
+    prompt: Ein „<<pig>>“ grunzt im Schlamm. Wer ist das?
+    listen: <<Pig.>>
     correct: (Schwein) @pig
     wrong: [(Huhn) @chicken]
     help: [Seine Jungen heißen Ferkel.]
     solution: [<<Pig>> heißt Schwein.]
   - id: word-horse
     format: singleChoice
-    prompt: Auf einem <<horse>> kannst du reiten. Wer ist das?
+    prompt: Auf einem „<<horse>>“ kannst du reiten. Wer ist das?
+    listen: <<Horse.>>
     correct: (Pferd) @horse
     wrong: [(Ente) @duck]
     help: [Wem passt ein Sattel?]
     solution: [<<Horse>> heißt Pferd.]
   - id: word-sheep
     format: singleChoice
-    prompt: Ein <<sheep>> hat dicke Wolle. Wer ist das?
+    prompt: Ein „<<sheep>>“ hat dicke Wolle. Wer ist das?
+    listen: <<Sheep.>>
     correct: (Schaf) @ewe
     wrong: [(Schwein) @pig]
     help: [Sein Junges heißt Lamm.]
     solution: [<<Sheep>> heißt Schaf.]
   - id: word-duck
     format: singleChoice
-    prompt: Eine <<duck>> schnattert auf dem Teich. Wer ist das?
+    prompt: Eine „<<duck>>“ schnattert auf dem Teich. Wer ist das?
+    listen: <<Duck.>>
     correct: (Ente) @duck
     wrong: [(Hund) @dog]
     help: [Suche den breiten Schnabel.]
     solution: [<<Duck>> heißt Ente.]
   - id: word-hen
     format: singleChoice
-    prompt: Eine <<hen>> gackert. Wer ist das?
+    prompt: Eine „<<hen>>“ gackert. Wer ist das?
+    listen: <<Hen.>>
     correct: (Huhn) @chicken
     wrong: [(Pferd) @horse]
     help: [Ihre Jungen heißen Küken.]
     solution: [<<Hen>> heißt Henne oder Huhn.]
   - id: two-legs
-    format: singleChoice
-    prompt: <<Legs>> sind Beine. Wer hat nur <<two legs>>?
+    format: listenAndChoose
+    prompt: Ein Tier zählt seine Beine. Welches ist es?
+    listen: <<One, two. I have got two legs.>>
     correct: (Ente) @duck
     wrong: [(Hund) @dog]
-    help: [<<Two>> kommt gleich nach <<one>>.]
-    solution: [Die Ente hat zwei Beine.]
+    help: [Wie viele Zahlen hörst du am Anfang?]
+    solution: [<<Two legs>> sind zwei Beine. So viele hat die Ente.]

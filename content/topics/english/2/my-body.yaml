@@ -20,7 +20,7 @@ exercises:
     prompt: Was zeigt dir Ben?
     listen: <<Look at my foot.>>
     correct: (Fuß) @foot-light
-    wrong: [(Hand) @raised-hand-light, (Auge) @eye]
+    wrong: [(Hand) @raised-hand-light, (Augen) @eyes]
     help: [Du kennst das letzte Wort aus <<football>>., Damit schießt Ben ein Tor.]
     solution: [<<Look>> heißt „schau“., <<Foot>> ist der **Fuß**.]
     altRoute: word-foot
@@ -47,12 +47,12 @@ exercises:
   - id: eye-picture
     difficulty: 1
     format: trueFalse
-    prompt: Du hörst, was auf dem Bild ist.
+    prompt: Der englische Satz passt zum Bild.
     listen: <<This is my mouth.>>
-    figure: (Auge) @eye
+    figure: (Augen) @eyes
     answer: false
     help: [<<Mouth>> beginnt wie das deutsche Wort., Mit deinem <<mouth>> isst und sprichst du.]
-    solution: [<<Mouth>> heißt **Mund**., Das Bild zeigt aber ein Auge. Das heißt <<eye>>.]
+    solution: [<<Mouth>> heißt **Mund**., Das Bild zeigt aber Augen. Sie heißen <<eyes>>.]
     altRoute: word-mouth
   - id: three-words
     difficulty: 1
@@ -79,20 +79,20 @@ exercises:
     difficulty: 1
     format: listenAndChoose
     prompt: Welches Bild gehört zum Wort?
-    listen: <<Eye. This is my eye.>>
-    correct: (Auge) @eye
+    listen: <<Eyes. These are my eyes.>>
+    correct: (Augen) @eyes
     wrong: [(Mund) @mouth, (Nase) @nose-light]
-    help: [Das Wort klingt wie „Ei“. Es gehört aber ins Gesicht., Damit kannst du zwinkern.]
-    solution: [Mit einem <<eye>> kannst du sehen., <<Eye>> heißt **Auge**.]
+    help: [Das Wort klingt fast wie „Eis“. Es gehört aber ins Gesicht., Damit kannst du zwinkern.]
+    solution: [Mit deinen <<eyes>> kannst du sehen., <<Eyes>> sind die **Augen**.]
     altRoute: word-eyes
   - id: shake-head
     difficulty: 2
     format: tapImage
     prompt: Was sollst du schütteln? Tippe darauf.
     listen: <<Shake your head.>>
-    figure: { type: diagram, picture: body }
+    figure: { type: diagram, picture: body, regions: [Kopf, Arm, Beine, Füße] }
     answer: [Kopf]
-    help: [<<Head>> und <<hand>> sind zwei verschiedene Wörter., So sagst du ohne Worte Nein.]
+    help: [Dein <<head>> sitzt ganz oben., So sagst du ohne Worte Nein.]
     solution: [<<Shake>> heißt „schüttle“., <<Your head>> ist dein **Kopf**.]
     altRoute: word-head
   - id: eyes-and-ears
@@ -100,7 +100,7 @@ exercises:
     format: multipleChoice
     prompt: Welche Körperteile nennt Samira? Wähle alle aus.
     listen: <<I have got two eyes and two ears.>>
-    correct: [(Auge) @eye, (Ohr) @ear-medium]
+    correct: [(Augen) @eyes, (Ohr) @ear-medium]
     wrong: [(Fuß) @foot-medium, (Hand) @raised-hand-medium]
     help: [Nach jedem <<two>> kommt ein Körperteil., Samira braucht sie zum Sehen und zum Hören.]
     solution: [<<Two eyes>> sind zwei **Augen**., <<Two ears>> sind zwei **Ohren**.]
@@ -108,12 +108,12 @@ exercises:
   - id: dentist
     difficulty: 2
     format: clozeSelect
-    prompt: Was sagt die Ärztin? Ergänze auf Deutsch.
+    prompt: Oma hat eine Überraschung. Was sagt sie? Ergänze auf Deutsch.
     listen: <<Open your mouth, please.>>
-    figure: (Ärztin) @woman-health-worker-medium-dark
+    figure: (Oma) @old-woman-medium-dark
     text: Öffne bitte _.
     gaps: [[den Mund, die Hand, die Augen]]
-    help: [Der Körperteil kommt direkt vor <<please>>., Die Ärztin möchte deine Zunge sehen.]
+    help: [Der Körperteil kommt direkt vor <<please>>., Du darfst die Überraschung gleich schmecken.]
     solution: [<<Open>> heißt „öffne“ und <<please>> heißt „bitte“., Du öffnest **den Mund**. Er heißt <<mouth>>.]
     altRoute: word-mouth
   - id: say-leg
@@ -123,8 +123,8 @@ exercises:
     figure: (Bein) @leg-medium
     correct: { label: <<leg>>, listen: <<leg>> }
     wrong: [{ label: <<arm>>, listen: <<arm>> }, { label: <<head>>, listen: <<head>> }]
-    help: [Das Wort klingt ganz anders als auf Deutsch., Die enge Hose „Leggings“ hat daher ihren Namen.]
-    solution: [<<Arm>> ist der Arm und <<head>> der Kopf., Das Bein heißt **<<leg>>**.]
+    help: [Das Wort klingt ganz anders als auf Deutsch., Enge Hosen heißen <<leggings>>. Achte auf den Wortanfang.]
+    solution: [„<<Arm>>“ ist der Arm und <<head>> der Kopf., Das Bein heißt **<<leg>>**.]
     altRoute: word-legs
   - id: face-order
     difficulty: 2
@@ -155,7 +155,8 @@ exercises:
     solution: [<<One nose>> ist eine Nase., <<Five eyes>> sind **5** Augen.]
     altRoute:
       format: numberInput
-      prompt: Die Hand zeigt <<five>>. Welche Zahl ist das?
+      prompt: Die Hand zeigt „<<five>>“. Welche Zahl ist das?
+      listen: <<Five.>>
       figure: (Hand) @hand-with-fingers-splayed-light
       answer: 5
       help: [Zähle vom Daumen bis zum kleinen Finger.]
@@ -169,7 +170,14 @@ exercises:
     answer: false
     help: [Die Frau spricht über ihre Haare., Vergleiche die Haarfarbe mit dem Wort <<blue>>.]
     solution: [Sie sagt „Meine Haare sind blau“., Ihre Haare sind aber **rot**. Das heißt <<red>>.]
-    altRoute: word-hair
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur das letzte Wort. Welche Farbe nennt die Frau?
+      listen: <<Blue.>>
+      correct: (Blau) @#1E66E0
+      wrong: [(Rot) @#E53935]
+      help: [So sieht der Himmel an Sonnentagen aus.]
+      solution: [<<Blue>> heißt blau. Sind ihre Haare so?]
   - id: body-chant
     difficulty: 3
     format: sequenceRhythm
@@ -217,11 +225,11 @@ exercises:
     format: matchPairs
     prompt: Was brauchst du dafür? Höre und verbinde.
     pairs:
-      - [{ label: <<I can see.>>, listen: <<I can see.>> }, (Auge) @eye]
+      - [{ label: <<I can see.>>, listen: <<I can see.>> }, (Augen) @eyes]
       - [{ label: <<I can hear.>>, listen: <<I can hear.>> }, (Ohr) @ear-dark]
       - [{ label: <<I can sing.>>, listen: <<I can sing.>> }, (Mund) @mouth]
-    help: [<<I can>> heißt „ich kann“., <<See>> klingt wie „sieh“ und <<hear>> ein wenig wie „hör“.]
-    solution: [<<See>> heißt sehen. Dafür brauchst du die **Augen**., Zu <<hear>> gehört das **Ohr** und zu <<sing>> der **Mund**.]
+    help: [<<I can>> heißt „ich kann“., „<<See>>“ klingt wie „sieh“ und <<hear>> ein wenig wie „hör“.]
+    solution: [„<<See>>“ heißt sehen. Dafür brauchst du die **Augen**., Zu <<hear>> gehört das **Ohr** und zu <<sing>> der **Mund**.]
     altRoute: word-see
   - id: two-feet
     difficulty: 3
@@ -239,8 +247,8 @@ exercises:
     difficulty: 3
     format: tapImage
     prompt: Es gilt nur, was Simon sagt. Was berührst du?
-    listen: <<Touch your legs! Simon says, touch your head! Touch your arm!>>
-    figure: { type: diagram, picture: body }
+    listen: <<Touch your legs! Touch your arm! Simon says, touch your head!>>
+    figure: { type: diagram, picture: body, regions: [Kopf, Bauch, Arm, Beine] }
     answer: [Kopf]
     help: [Warte auf die Wörter <<Simon says>>., Auf diesem Körperteil sitzt dein Fahrradhelm.]
     solution: [Nur vor <<touch your head>> hörst du <<Simon says>>., Du berührst den **Kopf**. Das Spiel kennen viele Kinder in England.]
@@ -254,47 +262,52 @@ exercises:
     answer: true
     help: [Der Hahn nennt zwei Zahlen und zwei Körperteile., Prüfe erst <<one head>> und dann <<two legs>>.]
     solution: [Er sagt „Ich habe einen Kopf und zwei Beine“., Beides **passt** zu einem Hahn.]
-    altRoute: word-head
+    altRoute: word-legs
 altRoutes:
   - id: word-nose
     format: singleChoice
-    prompt: Ein Clown hat eine rote <<nose>>. Was macht er damit?
-    figure: (Clown) @clown-face
-    correct: riechen
-    wrong: [laufen]
-    help: [Schau mitten in sein Gesicht.]
-    solution: [<<Nose>> ist die Nase. Damit riecht er.]
+    prompt: Mit deiner „<<nose>>“ riechst du den Kuchen. Was ist das?
+    listen: <<Nose.>>
+    correct: (Nase) @nose-medium
+    wrong: [(Ohr) @ear-medium]
+    help: [Sie sitzt mitten im Gesicht.]
+    solution: [<<Nose>> ist die Nase.]
   - id: word-foot
     format: singleChoice
-    prompt: Was ziehst du über deinen <<foot>>?
+    prompt: Was ziehst du über deinen „<<foot>>“?
+    listen: <<Foot.>>
     correct: (Socken) @socks
     wrong: [(Handschuhe) @gloves]
     help: [An deinem <<foot>> sind fünf Zehen.]
     solution: [<<Foot>> ist der Fuß. Darüber ziehst du eine Socke.]
   - id: word-hand
-    format: numberInput
-    prompt: Das ist eine <<hand>>. Wie viele Finger siehst du?
-    figure: (Hand) @hand-with-fingers-splayed-medium
-    answer: 5
-    help: [Zähle auch den Daumen mit.]
-    solution: [<<Hand>> heißt Hand. Diese hat 5 Finger.]
+    format: singleChoice
+    prompt: An deiner „<<hand>>“ ist ein Daumen. Was ist das?
+    listen: <<Hand.>>
+    correct: (Hand) @raised-hand-medium
+    wrong: [(Fuß) @foot-medium]
+    help: [Damit hältst du deinen Stift.]
+    solution: [<<Hand>> heißt Hand. Zwei davon sind <<hands>>.]
   - id: word-ear
     format: singleChoice
-    prompt: Jemand flüstert dir etwas ins <<ear>>. Wohin?
+    prompt: Jemand flüstert dir etwas ins „<<ear>>“. Wohin?
+    listen: <<Ear.>>
     correct: (Ohr) @ear-medium
     wrong: [(Fuß) @foot-medium]
     help: [Womit hörst du das Flüstern?]
     solution: [<<Ear>> ist das Ohr.]
   - id: word-mouth
     format: singleChoice
-    prompt: Du steckst eine Erdbeere in deinen <<mouth>>. Wohin?
+    prompt: Du steckst eine Erdbeere in deinen „<<mouth>>“. Wohin?
+    listen: <<Mouth.>>
     correct: (Mund) @mouth
     wrong: [(Ohr) @ear-light]
     help: [Dort sind auch deine Zähne.]
     solution: [<<Mouth>> ist der Mund.]
   - id: word-hair
     format: singleChoice
-    prompt: Die Friseurin schneidet <<hair>>. Was schneidet sie?
+    prompt: Die Friseurin schneidet „<<hair>>“. Was schneidet sie?
+    listen: <<Hair.>>
     figure: (Beim Friseur) @person-getting-haircut-medium
     correct: Haare
     wrong: [Papier]
@@ -302,14 +315,16 @@ altRoutes:
     solution: [<<Hair>> heißt Haare.]
   - id: word-eyes
     format: singleChoice
-    prompt: Zum Schlafen schließt du deine <<eyes>>. Was ist das?
+    prompt: Zum Schlafen schließt du deine „<<eyes>>“. Was ist das?
+    listen: <<Eyes.>>
     correct: (Augen) @eyes
     wrong: [(Ohren) @ear-medium]
     help: [Danach siehst du nichts mehr.]
     solution: [<<Eyes>> sind die Augen. Eines heißt <<eye>>.]
   - id: word-head
     format: singleChoice
-    prompt: Die Kappe sitzt auf deinem <<head>>. Wo ist das?
+    prompt: Die Kappe sitzt auf deinem „<<head>>“. Wo ist das?
+    listen: <<Head.>>
     figure: (Kappe) @billed-cap
     correct: auf dem Kopf
     wrong: [auf dem Knie]
@@ -317,7 +332,8 @@ altRoutes:
     solution: [<<Head>> heißt Kopf.]
   - id: word-legs
     format: singleChoice
-    prompt: Ein Hund läuft auf vier <<legs>>. Was sind <<legs>>?
+    prompt: Ein Hund läuft auf vier „<<legs>>“. Was sind „<<legs>>“?
+    listen: <<Legs.>>
     figure: (Hund) @dog
     correct: Beine
     wrong: [Ohren]
@@ -331,4 +347,4 @@ altRoutes:
     correct: ihn sehen
     wrong: [ihn hören]
     help: [Macht ein Regenbogen Geräusche?]
-    solution: [<<See>> heißt sehen.]
+    solution: [„<<See>>“ heißt sehen.]

@@ -48,7 +48,7 @@ exercises:
   - id: scissors-picture
     difficulty: 1
     format: trueFalse
-    prompt: Du hörst, was auf dem Bild ist.
+    prompt: Der englische Satz passt zum Bild.
     listen: <<This is a rubber.>>
     figure: (Schere) @scissors
     answer: false
@@ -58,7 +58,7 @@ exercises:
   - id: scissors
     difficulty: 1
     format: listenAndChoose
-    prompt: Was brauchst du zum Basteln?
+    prompt: Was sollst du in die Hand nehmen?
     listen: <<Take your scissors.>>
     correct: (Schere) @scissors
     wrong: [(Bleistift) @pencil, (Radiergummi) @rubber-eraser]
@@ -97,7 +97,8 @@ exercises:
     solution: [<<Give me>> heißt „gib mir“., <<The green book>> ist das **grüne Buch**.]
     altRoute:
       format: singleChoice
-      prompt: Eine Gurke ist <<green>>. Welche Farbe ist das?
+      prompt: Eine Gurke ist „<<green>>“. Welche Farbe ist das?
+      listen: <<Green.>>
       figure: (Gurke) @cucumber
       correct: (Grün) @#43A047
       wrong: [(Rot) @#E53935]
@@ -132,7 +133,14 @@ exercises:
     wrong: [Buch schließen @closed-book, Tasche öffnen @backpack]
     help: [<<Open>> klingt ähnlich wie „offen“., Danach kannst du die Seiten sehen.]
     solution: [<<Open>> heißt „öffne“ und <<book>> heißt Buch., Du sollst das **Buch öffnen**.]
-    altRoute: word-book
+    altRoute:
+      format: listenAndChoose
+      prompt: Gleich sollst du lesen. Wie liegt das Buch dann vor dir?
+      listen: <<The book is open.>>
+      correct: (offenes Buch) @open-book
+      wrong: [(geschlossenes Buch) @closed-book]
+      help: [Zum Lesen musst du hineinschauen.]
+      solution: [<<Open>> heißt „offen“ oder „öffne“.]
   - id: pack-bag
     difficulty: 2
     format: dragOrder
@@ -151,7 +159,14 @@ exercises:
     wrong: [{ label: <<scissors>>, listen: <<scissors>> }, { label: <<school bag>>, listen: <<school bag>> }]
     help: [Zwei Karten nennen die Schere und die Schultasche., <<Sharp>> heißt scharf oder spitz.]
     solution: [Der Spitzer macht Stifte <<sharp>>., Darum heißt er **<<sharpener>>**.]
-    altRoute: word-scissors
+    altRoute:
+      format: listenAndChoose
+      prompt: Damit wird dein stumpfer Stift wie neu. Was ist es?
+      listen: <<A sharpener.>>
+      correct: (Spitzer) @pencil-sharpener
+      wrong: [(Schultasche) @backpack]
+      help: [Du drehst den Stift darin.]
+      solution: [<<Sharpener>> heißt Spitzer.]
   - id: close-door
     difficulty: 2
     format: clozeSelect
@@ -195,22 +210,30 @@ exercises:
     help: [<<Long>> heißt lang., <<Numbers>> klingt wie „Nummern“. Worauf stehen viele davon?]
     solution: [Das Ding ist lang und hat Zahlen., Es ist das **Lineal**. Auf Englisch heißt es <<ruler>>.]
     altRoute:
-      format: singleChoice
-      prompt: Was sind <<numbers>>?
+      format: listenAndChoose
+      prompt: Höre zu. Wovon ist die Rede?
+      listen: <<One, two and three are numbers.>>
       correct: (Zahlen) @input-numbers
       wrong: [(Buchstaben) @input-latin-letters]
-      help: [<<One>> und <<two>> gehören dazu.]
-      solution: [<<Numbers>> sind Zahlen.]
+      help: [Damit kannst du rechnen.]
+      solution: [<<Numbers>> sind Zahlen. Auf welcher Schulsache stehen sie?]
   - id: forgotten
     difficulty: 3
     format: tapImage
     prompt: Was hat Paul vergessen? Tippe darauf.
-    listen: <<I have got my book. Oh no, I haven't got my ruler! But I have got my pencil.>>
+    listen: <<I have got my book. I have got my pencil. Oh no, where is my ruler?>>
     figure: { type: scene, backdrop: shelf, rows: [[(Lineal) @straight-ruler, (Bleistift) @pencil, (Buch) @closed-book]] }
     answer: [Lineal]
-    help: [<<I haven't got>> heißt „ich habe nicht“., Welches Ding nennt Paul nach <<oh no>>?]
+    help: [<<I have got>> heißt „ich habe“. Das sagt Paul zweimal., Welches Ding nennt Paul nach <<oh no>>?]
     solution: [Buch und Bleistift hat Paul dabei., Ihm fehlt <<my ruler>>. Das ist das **Lineal**.]
-    altRoute: word-ruler
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur das Ende. Was sucht Paul?
+      listen: <<Where is my ruler?>>
+      correct: (Lineal) @straight-ruler
+      wrong: [(Buch) @closed-book]
+      help: [Er möchte damit einen Strich messen.]
+      solution: [Paul fragt „Wo ist mein Lineal?“]
   - id: bag-or-chair
     difficulty: 3
     format: sorting
@@ -221,7 +244,14 @@ exercises:
       - { category: Stuhl @chair, items: [(Bleistift) @pencil, (Schere) @scissors] }
     help: [Jeder Satz nennt zwei Dinge und dann den Ort., Sortiere zuerst alles aus dem Satz mit <<bag>>.]
     solution: [Buch und Radiergummi sind in der **Tasche**., Bleistift und Schere liegen <<on the chair>>. Das heißt auf dem **Stuhl**.]
-    altRoute: word-chair
+    altRoute:
+      format: listenAndChoose
+      prompt: Beginne mit einer Sache. Wo ist das Buch?
+      listen: <<The book is in the bag.>>
+      correct: Tasche @backpack
+      wrong: [Stuhl @chair]
+      help: [Du kennst das letzte Wort aus <<school bag>>.]
+      solution: [<<In the bag>> heißt „in der Tasche“.]
   - id: school-chant
     difficulty: 3
     format: sequenceRhythm
@@ -240,12 +270,12 @@ exercises:
       - [{ label: <<Read a story.>>, listen: <<Read a story.>> }, (Buch) @open-book]
       - [{ label: <<Cut the paper.>>, listen: <<Cut the paper.>> }, (Schere) @scissors]
       - [{ label: <<Write your name.>>, listen: <<Write your name.>> }, (Bleistift) @pencil]
-    help: [Achte auf <<story>> und <<paper>> und <<name>>., Was tust du mit einer Geschichte? Was mit deinem Namen?]
+    help: [Achte bei jeder Karte auf das letzte Wort., Was tust du mit einer Geschichte? Was mit deinem Namen?]
     solution: [<<Read>> heißt lesen. Dazu passt das **Buch**., <<Cut>> heißt schneiden und <<write>> schreiben. Dazu passen **Schere** und **Bleistift**.]
     altRoute:
       format: listenAndChoose
       prompt: Was macht das Kind mit dem Buch?
-      listen: <<I read a book.>>
+      listen: <<I ((read|reed)) a book.>>
       figure: (Buch) @open-book
       correct: lesen
       wrong: [schneiden]
@@ -279,7 +309,8 @@ exercises:
     solution: [Das Fenster sollst du öffnen., <<Close the door>> heißt „Schließe die Tür“. Sie ist dann **zu**.]
     altRoute:
       format: singleChoice
-      prompt: Die Lesezeit ist vorbei. Was passt zu <<Close your book>>?
+      prompt: Die Lesezeit ist vorbei. Was passt zu „<<Close your book>>“?
+      listen: <<Close your book.>>
       correct: (geschlossenes Buch) @closed-book
       wrong: [(offenes Buch) @open-book]
       help: [Gleich packst du das Buch ein.]
@@ -287,56 +318,64 @@ exercises:
 altRoutes:
   - id: word-book
     format: singleChoice
-    prompt: Oma liest dir aus einem <<book>> vor. Woraus?
+    prompt: Oma liest dir aus einem „<<book>>“ vor. Woraus?
+    listen: <<Book.>>
     correct: (Buch) @open-book
     wrong: [(Schere) @scissors]
     help: [Wo stehen Geschichten?]
     solution: [<<Book>> heißt Buch.]
   - id: word-pencil
     format: singleChoice
-    prompt: Du spitzt deinen <<pencil>>. Was ist das?
+    prompt: Du spitzt deinen „<<pencil>>“. Was ist das?
+    listen: <<Pencil.>>
     correct: (Bleistift) @pencil
     wrong: [(Pinsel) @paintbrush]
     help: [Was gehört in einen Spitzer?]
     solution: [<<Pencil>> heißt Bleistift.]
   - id: word-bag
     format: singleChoice
-    prompt: Du packst deine Hefte in die <<school bag>>. Wohin?
+    prompt: Du packst deine Hefte in die „<<school bag>>“. Wohin?
+    listen: <<School bag.>>
     correct: (Schultasche) @backpack
     wrong: [(Spitzer) @pencil-sharpener]
     help: [Wo haben Hefte genug Platz?]
     solution: [<<School bag>> heißt Schultasche.]
   - id: word-ruler
     format: singleChoice
-    prompt: Du misst einen Strich mit dem <<ruler>>. Womit?
+    prompt: Du misst einen Strich mit dem „<<ruler>>“. Womit?
+    listen: <<Ruler.>>
     correct: (Lineal) @straight-ruler
     wrong: [(Radiergummi) @rubber-eraser]
     help: [Wo kannst du Zentimeter ablesen?]
     solution: [<<Ruler>> heißt Lineal.]
   - id: word-rubber
     format: singleChoice
-    prompt: Ein <<rubber>> lässt Striche verschwinden. Was ist das?
+    prompt: Ein „<<rubber>>“ lässt Striche verschwinden. Was ist das?
+    listen: <<Rubber.>>
     correct: (Radiergummi) @rubber-eraser
     wrong: [(Lineal) @straight-ruler]
     help: [Du reibst damit über das Papier.]
     solution: [<<Rubber>> heißt Radiergummi.]
   - id: word-scissors
     format: singleChoice
-    prompt: Mit <<scissors>> schneidest du einen Stern aus. Womit?
+    prompt: Mit „<<scissors>>“ schneidest du einen Stern aus. Womit?
+    listen: <<Scissors.>>
     correct: (Schere) @scissors
     wrong: [(Buch) @green-book]
     help: [Das Werkzeug hat zwei Klingen.]
     solution: [<<Scissors>> heißt Schere.]
   - id: word-chair
     format: singleChoice
-    prompt: Am Tisch sitzt du auf einem <<chair>>. Worauf?
+    prompt: Am Tisch sitzt du auf einem „<<chair>>“. Worauf?
+    listen: <<Chair.>>
     correct: (Stuhl) @chair
     wrong: [(Schultasche) @backpack]
     help: [Daran kannst du dich anlehnen.]
     solution: [<<Chair>> heißt Stuhl.]
   - id: word-door
     format: singleChoice
-    prompt: Jemand klopft an die <<door>> und kommt herein. Wo?
+    prompt: Jemand klopft an die „<<door>>“ und kommt herein. Wo?
+    listen: <<Door.>>
     correct: (Tür) @door
     wrong: [(Stuhl) @chair]
     help: [Daran ist eine Klinke.]

@@ -3,17 +3,17 @@ order: 1
 picture: person-raising-hand-medium
 competenceArea: Kommunikative Kompetenz
 prerequisites: [english-1-hello]
-acceptedWords: [Emily, Olivia, Lucy]
+acceptedWords: [Emily, Olivia, Lucy, Lucys]
 exercises:
   - id: hear-name
     difficulty: 1
     format: listenAndChoose
-    prompt: Ein Mädchen stellt sich vor. Was verrät es dir?
+    prompt: Ein Kind stellt sich vor. Was verrät es dir?
     listen: <<Hello! My name is Emily.>>
     correct: seinen Namen
     wrong: [sein Alter, seinen Wohnort]
-    help: [Hörst du eine Zahl oder eine Stadt?, Am Ende des Satzes hörst du „Emily“.]
-    solution: [<<My name is Emily>> heißt „Ich heiße Emily“., Das Mädchen verrät **seinen Namen**.]
+    help: [Hörst du eine Zahl oder eine Stadt?, Das Wort nach <<my>> klingt fast wie auf Deutsch.]
+    solution: [<<My name is Emily>> heißt „Ich heiße Emily“., Das Kind verrät **seinen Namen**.]
     altRoute: phrase-name
   - id: hear-pet
     difficulty: 1
@@ -34,7 +34,13 @@ exercises:
     answer: [traurig]
     help: [Das Gefühl folgt auf <<I am>>., <<Sad>> ist das Gegenteil von <<happy>>.]
     solution: [<<How are you?>> heißt „Wie geht es dir?“, Das Kind ist <<sad>>. Das heißt **traurig**.]
-    altRoute: word-happy
+    altRoute:
+      format: singleChoice
+      prompt: Wer „<<sad>>“ ist, braucht Trost. Welches Gesicht passt?
+      correct: (weinendes Gesicht) @crying-face
+      wrong: [(lachendes Gesicht) @grinning-face]
+      help: [Suche die Träne.]
+      solution: [<<Sad>> heißt traurig.]
   - id: greet-teacher
     difficulty: 1
     format: singleChoice
@@ -56,30 +62,37 @@ exercises:
   - id: favourite-colour
     difficulty: 1
     format: singleChoice
-    prompt: Mia sagt <<My favourite colour is green.>> Welche Farbe mag sie am liebsten?
+    prompt: "Mia sagt: „<<My favourite colour is green.>>“ Welche Farbe mag sie am liebsten?"
     correct: (Grün) @#43A047
     wrong: [(Grau) @#9E9E9E, (Gelb) @#FDD835]
     help: [Die Farbe steht hinter <<is>>., Gras und Gurken sind <<green>>.]
     solution: [<<Favourite colour>> heißt Lieblingsfarbe., <<Green>> ist **Grün**.]
-    altRoute: word-colour
+    altRoute:
+      format: singleChoice
+      prompt: Der Frosch ist „<<green>>“. Welche Farbe ist das?
+      figure: (Frosch) @frog
+      correct: (Grün) @#43A047
+      wrong: [(Grau) @#9E9E9E]
+      help: [Vergleiche seinen Kopf mit den Klecksen.]
+      solution: [<<Green>> heißt grün.]
   - id: age-eight
     difficulty: 1
     format: numberInput
-    prompt: Ali sagt <<I am eight years old.>> Wie alt ist er?
+    prompt: "Ali sagt: „<<I am eight years old.>>“ Wie alt ist er?"
     figure: (Ali) @boy-medium
     equation: _ Jahre
     answer: 8
-    help: [Das Zahlwort steht vor <<years>>., Es endet auf „ht“ wie das deutsche Zahlwort.]
+    help: [Das Zahlwort steht vor <<years>>., Seine letzten zwei Buchstaben sind wie beim deutschen Zahlwort.]
     solution: [<<Years old>> heißt „Jahre alt“., <<Eight>> ist die **8**.]
     altRoute: count-up
   - id: like-football
     difficulty: 1
     format: trueFalse
-    prompt: Mit <<I like football>> sagt Lena, dass sie Fußball mag.
+    prompt: Mit „<<I like football>>“ sagt Lena, dass sie Fußball mag.
     figure: (Fußball) @soccer-ball
     answer: true
     help: [Zerlege <<football>> in zwei Wörter., Zu <<I like>> passt ein Daumen nach oben.]
-    solution: [Der Satz **stimmt**., <<I like>> heißt „ich mag“ und <<football>> heißt Fußball.]
+    solution: [<<I like>> heißt „ich mag“ und <<football>> heißt Fußball., Lena **mag** also Fußball. Die Aussage stimmt.]
     altRoute: phrase-like
   - id: introduce
     difficulty: 2
@@ -116,9 +129,14 @@ exercises:
     groups:
       - { category: Begrüßung, items: [<<Hello!>>, <<Hi!>>, <<Good morning!>>] }
       - { category: Abschied, items: [<<Goodbye!>>, <<See you!>>, <<Good night!>>] }
-    help: [Passt der Gruß beim Kommen oder beim Gehen?, <<See>> heißt sehen. Denk an „Auf Wiedersehen“.]
-    solution: [Zur **Begrüßung** passen <<hello>> und <<hi>> und <<good morning>>., Zum **Abschied** passen <<goodbye>> und <<see you>> und <<good night>>.]
-    altRoute: word-morning
+    help: [Passt der Gruß beim Kommen oder beim Gehen?, „<<See>>“ heißt sehen. Denk an „Auf Wiedersehen“.]
+    solution: ["Zur **Begrüßung** passen <<hello>>, <<hi>> und <<good morning>>.", "Zum **Abschied** passen <<goodbye>>, <<see you>> und <<good night>>."]
+    altRoute:
+      format: matchPairs
+      prompt: Beginne mit zwei Grüßen. Was heißen sie?
+      pairs: [[<<Hello!>>, Hallo!], [<<Goodbye!>>, Auf Wiedersehen!]]
+      help: [Ein Paar unterscheidet sich nur in einem Buchstaben.]
+      solution: [<<Hello>> sagst du beim Kommen und <<goodbye>> beim Gehen.]
   - id: hear-likes
     difficulty: 2
     format: multipleChoice
@@ -128,7 +146,12 @@ exercises:
     wrong: [(Fußball) @soccer-ball, (Pizza) @pizza]
     help: [Nach <<I like>> kommen zwei Dinge., Eines ist zum Lesen und eines zum Hören.]
     solution: [<<Books>> sind **Bücher**., <<Music>> ist **Musik**.]
-    altRoute: phrase-like
+    altRoute:
+      format: matchPairs
+      prompt: Diese Wörter sagt Olivia. Verbinde sie mit den Bildern.
+      pairs: [[<<books>>, (Bücher) @books], [<<music>>, (Musik) @musical-notes]]
+      help: [Beide beginnen wie die deutschen Wörter.]
+      solution: [<<Books>> sind Bücher und <<music>> ist Musik.]
   - id: hear-question
     difficulty: 2
     format: listenAndChoose
@@ -155,9 +178,16 @@ exercises:
     figure: (Katze) @cat
     pads: [<<got>>, <<cat>>, <<I>>, <<dog>>, <<a>>, <<have>>]
     answer: [<<I>>, <<have>>, <<got>>, <<a>>, <<cat>>]
-    help: [Für „habe“ brauchst du zwei Wörter. Das erste klingt fast deutsch., Direkt vor dem Tier steht <<a>>.]
+    help: [Für „habe“ brauchst du zwei Wörter. Das erste klingt fast deutsch., Direkt vor dem Tier steht „<<a>>“.]
     solution: [„Ich habe“ heißt <<I have got>>., Der Satz lautet **<<I have got a cat.>>**]
-    altRoute: word-cat
+    altRoute:
+      format: singleChoice
+      prompt: "Tim zeigt sein Haustier und sagt: „<<I have got a dog.>>“ Welcher Teil heißt „ich habe“?"
+      figure: (Hund) @dog
+      correct: <<I have got>>
+      wrong: [<<got a dog>>]
+      help: [Auch der deutsche Satz beginnt damit.]
+      solution: [Erst kommt <<I have got>> und dann das Tier.]
   - id: interview
     difficulty: 3
     format: matchPairs
@@ -175,7 +205,12 @@ exercises:
     wrong: [Sie ist zehn Jahre alt., Sie mag Spinnen.]
     help: [Suche zu jeder Antwort den passenden Satz im Text., Achte auf das kleine Wort <<don't>>.]
     solution: [Lucy **hat eine Schwester** und **mag Hunde**., Sie ist neun und mag keine Spinnen.]
-    altRoute: word-sister
+    altRoute:
+      format: matchPairs
+      prompt: Was bedeuten diese Satzanfänge aus Lucys Text?
+      pairs: [[<<I like>>, ich mag], [<<I don't like>>, ich mag nicht], [<<I have got>>, ich habe]]
+      help: [<<Don't>> verneint einen Satz.]
+      solution: ["<<I have got>> heißt „ich habe“, <<I like>> „ich mag“ und <<I don't like>> „ich mag nicht“."]
   - id: first-meeting
     difficulty: 3
     format: dragOrder
@@ -183,7 +218,13 @@ exercises:
     order: [<<Hi! What's your name?>>, <<I am Tom. And you?>>, <<Anna. How old are you?>>, <<I am eight.>>]
     help: [Auf jede Frage folgt sofort ihre Antwort., <<And you?>> heißt „Und du?“ und gibt die Frage zurück.]
     solution: [Anna fragt nach dem **Namen**. Tom antwortet und fragt zurück., Anna nennt ihren Namen und fragt nach dem **Alter**. Tom ist acht.]
-    altRoute: phrase-name
+    altRoute:
+      format: singleChoice
+      prompt: Das Gespräch beginnt mit „<<Hi! What's your name?>>“ Welche Antwort folgt?
+      correct: <<I am Tom.>>
+      wrong: [<<I am eight.>>]
+      help: [Das letzte Wort der Frage kennst du aus dem Deutschen.]
+      solution: [Gefragt ist nach dem Namen. Darauf folgt <<I am Tom.>>]
   - id: friends-age
     difficulty: 3
     format: numberInput
@@ -193,7 +234,14 @@ exercises:
     answer: 9
     help: [Das Kind spricht über drei Personen., Über sich selbst spricht es mit <<I am>>.]
     solution: [Die Schwester ist sechs und der Freund zehn., <<I am nine>> heißt „Ich bin **9**“.]
-    altRoute: count-up
+    altRoute:
+      format: listenAndChoose
+      prompt: Hier spricht das Kind nur über sich. Welche Zahl hörst du?
+      listen: <<I am nine.>>
+      correct: 9
+      wrong: [6]
+      help: [Die Zahl kommt beim Zählen vor <<ten>>.]
+      solution: [<<I am>> heißt „ich bin“ und <<nine>> ist die 9.]
   - id: he-or-she
     difficulty: 3
     format: clozeSelect
@@ -205,7 +253,7 @@ exercises:
     solution: [Über Oma sprichst du mit **<<she>>**. Das heißt „sie“., Über Opa sprichst du mit **<<he>>**. Das heißt „er“.]
     altRoute:
       format: singleChoice
-      prompt: <<This is Anna. She is nine.>> Was heißt <<she>>?
+      prompt: „<<This is Anna. She is nine.>>“ Was heißt „<<she>>“?
       figure: (Anna) @girl-light
       correct: sie
       wrong: [er]
@@ -214,7 +262,7 @@ exercises:
   - id: find-question
     difficulty: 3
     format: singleChoice
-    prompt: Leo antwortet <<It's blue.>> Was wurde er gefragt?
+    prompt: "Leo antwortet: „<<It's blue.>>“ Was wurde er gefragt?"
     correct: <<What's your favourite colour?>>
     wrong: [<<What's your favourite number?>>, <<What's your favourite sport?>>]
     help: [Was bedeutet <<blue>>?, Die Fragen unterscheiden sich nur im letzten Wort.]
@@ -231,7 +279,7 @@ exercises:
     solution: [<<Say>> heißt sagen., "Mit **<<Can you say that again, please?>>** darfst du immer nachfragen."]
     altRoute:
       format: singleChoice
-      prompt: Mama flüstert <<Say hello to Grandma.>> Was heißt <<say>>?
+      prompt: "Mama flüstert: „<<Say hello to Grandma.>>“ Was heißt „<<say>>“?"
       correct: sagen
       wrong: [schließen]
       help: [Was machst du mit dem Wort „Hallo“?]
@@ -245,53 +293,60 @@ exercises:
     answer: [Pizza]
     help: [Jedes Kind mag zwei Dinge., Welches Ding hörst du zweimal?]
     solution: [Fußball mag hier nur Tom und Bücher nur Anna., Beide mögen **Pizza**.]
-    altRoute: phrase-like
+    altRoute:
+      format: multipleChoice
+      prompt: Höre zuerst nur den Satz über Tom. Was mag er?
+      listen: <<Tom likes pizza and football.>>
+      correct: [(Pizza) @pizza, (Fußball) @soccer-ball]
+      wrong: [(Bücher) @books]
+      help: [Du hörst ein Essen und einen Sport.]
+      solution: [Tom mag Pizza und Fußball. Eines davon mag auch Anna.]
 altRoutes:
   - id: phrase-name
     format: singleChoice
-    prompt: Ein Junge sagt <<My name is Max.>> Was heißt das?
+    prompt: "Ein Junge sagt: „<<My name is Max.>>“ Was heißt das?"
     figure: (Junge) @boy-light
     correct: Ich heiße Max.
     wrong: [Ich suche Max.]
-    help: [<<Name>> schreibt man wie im Deutschen.]
+    help: [„<<Name>>“ schreibt man wie im Deutschen.]
     solution: [Wörtlich heißt es „Mein Name ist Max“.]
   - id: word-cat
     format: singleChoice
-    prompt: Eine <<cat>> schnurrt. Welches Tier ist das?
+    prompt: Eine „<<cat>>“ schnurrt. Welches Tier ist das?
     correct: (Katze) @cat
     wrong: [(Hund) @dog]
     help: [Es miaut auch.]
     solution: [<<Cat>> heißt Katze.]
   - id: word-happy
     format: singleChoice
-    prompt: Wer <<happy>> ist, freut sich. Welches Gesicht passt?
+    prompt: Wer „<<happy>>“ ist, freut sich. Welches Gesicht passt?
     correct: (lachendes Gesicht) @grinning-face
     wrong: [(weinendes Gesicht) @crying-face]
     help: [Schau auf die Mundwinkel.]
     solution: [<<Happy>> heißt fröhlich. Das Gegenteil ist <<sad>>.]
   - id: word-morning
     format: singleChoice
-    prompt: Am <<morning>> klingelt der Wecker. Welche Tageszeit ist das?
+    prompt: Am „<<morning>>“ klingelt der Wecker. Welche Tageszeit ist das?
     correct: Morgen @sunrise
     wrong: [Nacht @crescent-moon]
     help: [Danach gibt es Frühstück.]
     solution: [<<Morning>> heißt Morgen.]
   - id: word-colour
     format: singleChoice
-    prompt: <<Red, blue and green are colours.>> Was sind <<colours>>?
+    prompt: „<<Red, blue and green are colours.>>“ Was sind „<<colours>>“?
     correct: Farben @artist-palette
     wrong: [Zahlen @input-numbers]
     help: [Ein Regenbogen hat viele davon.]
     solution: ["Rot, Blau und Grün sind Farben."]
   - id: count-up
     format: dragOrder
-    prompt: Zähle mit <<seven, eight, nine>>. Lege die Zahlen in dieser Reihenfolge.
+    prompt: Zähle mit „<<seven, eight, nine>>“. Lege die Zahlen in dieser Reihenfolge.
     order: [7, 8, 9]
     help: [<<Seven>> klingt ähnlich wie „sieben“.]
     solution: [Nach <<seven>> kommen <<eight>> und <<nine>>. Das sind 8 und 9.]
   - id: phrase-like
     format: singleChoice
-    prompt: Tim strahlt und sagt <<I like pizza.>> Was meint er?
+    prompt: "Tim strahlt und sagt: „<<I like pizza.>>“ Was meint er?"
     figure: (genießendes Gesicht) @face-savoring-food
     correct: Ich mag Pizza.
     wrong: [Ich backe Pizza.]
@@ -299,14 +354,14 @@ altRoutes:
     solution: [<<I like>> heißt „ich mag“.]
   - id: phrase-from
     format: singleChoice
-    prompt: Was verrät dir der Satz <<I am from England>>?
+    prompt: Was verrät dir der Satz „<<I am from England>>“?
     correct: woher jemand kommt
     wrong: [wie alt jemand ist]
     help: [England ist ein Land.]
     solution: [<<I am from>> heißt „ich komme aus“.]
   - id: word-old
     format: singleChoice
-    prompt: <<Grandpa is old.>> Was heißt <<old>>?
+    prompt: „<<Grandpa is old.>>“ Was heißt „<<old>>“?
     figure: (Opa) @old-man-dark
     correct: alt
     wrong: [jung]

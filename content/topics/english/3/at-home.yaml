@@ -55,11 +55,11 @@ exercises:
   - id: sofa-and-lamp
     difficulty: 1
     format: trueFalse
-    prompt: Zum Bild passt <<a sofa and a lamp>>.
+    prompt: Zum Bild passt „<<a sofa and a lamp>>“.
     figure: (Sofa und Lampe) @couch-and-lamp
     answer: true
     help: [Welche zwei Dinge siehst du?, Hänge an <<lamp>> ein e an.]
-    solution: [Der Satz **stimmt**., Das Bild zeigt ein Sofa und eine Lampe.]
+    solution: [<<A sofa and a lamp>> heißt „ein Sofa und eine Lampe“., Beides siehst du im Bild. Das **passt**.]
     altRoute: word-sofa
   - id: hear-chair
     difficulty: 1
@@ -74,15 +74,15 @@ exercises:
   - id: hear-key
     difficulty: 1
     format: listenAndChoose
-    prompt: Was sucht Mama an der Haustür?
-    listen: <<I can't open the door. Where is my key?>>
+    prompt: Was sucht Mama?
+    listen: <<Oh no! Where is my key?>>
     correct: (Schlüssel) @key
     wrong: [(Brille) @glasses, (Handy) @mobile-phone]
-    help: [Mama bekommt die Tür nicht auf., Ein <<key>> gehört ins Schloss.]
+    help: [Das gesuchte Ding ist das letzte Wort., Ein <<key>> gehört ins Schloss.]
     solution: [<<Where is>> heißt „wo ist“., <<Key>> ist der **Schlüssel**.]
     altRoute:
       format: singleChoice
-      prompt: Du drehst den <<key>> im Schloss. Was geht dann auf?
+      prompt: Du drehst den „<<key>>“ im Schloss. Was geht dann auf?
       correct: (Tür) @door
       wrong: [(Regenschirm) @umbrella]
       help: [Was davon kann man abschließen?]
@@ -116,13 +116,13 @@ exercises:
     difficulty: 2
     format: numberInput
     prompt: Wie viele Zimmer hat Amirs Wohnung?
-    listen: <<I live in a flat. It has got three rooms and six windows.>>
+    listen: <<I ((live|liv)) in a flat. It has got three rooms and six windows.>>
     answer: 3
     help: [<<Flat>> heißt Wohnung., <<Rooms>> klingt ähnlich wie „Raum“. Welche Zahl steht davor?]
     solution: [Die Wohnung hat sechs Fenster., <<Three rooms>> sind **3** Zimmer.]
     altRoute:
       format: singleChoice
-      prompt: <<Bedroom>> heißt Schlafzimmer. Was sind dann <<rooms>>?
+      prompt: „<<Bedroom>>“ heißt Schlafzimmer. Was sind dann „<<rooms>>“?
       correct: Zimmer
       wrong: [Fenster]
       help: [Vergleiche den zweiten Teil beider Wörter.]
@@ -134,7 +134,7 @@ exercises:
     listen: <<In my room there is a bed, a chair and a big box.>>
     correct: [(Bett) @bed, (Stuhl) @chair, (Karton) @package]
     wrong: [(Fernseher) @television, (Spiegel) @mirror]
-    help: [<<There is>> heißt „es gibt“. Dann folgen drei Dinge., Leo kann dort schlafen und sitzen und etwas verstauen.]
+    help: [<<There is>> heißt „es gibt“. Dann folgen drei Dinge., "Leo kann dort schlafen, sitzen und etwas verstauen."]
     solution: [<<Bed>> ist das **Bett** und <<chair>> der **Stuhl**., <<A big box>> ist ein großer **Karton**.]
     altRoute: word-bed
   - id: build-where
@@ -162,7 +162,7 @@ exercises:
     format: matchPairs
     prompt: Was machst du wo? Verbinde.
     pairs: [[<<I sleep.>>, <<bedroom>>], [<<I cook.>>, <<kitchen>>], [<<I wash my hair.>>, <<bathroom>>], [<<I plant a tree.>>, <<garden>>]]
-    help: [<<Cook>> und <<wash>> und <<plant>> ähneln deutschen Verben., Bei <<sleep>> machst du die Augen zu.]
+    help: ["<<Cook>>, <<wash>> und <<plant>> ähneln deutschen Verben.", Bei <<sleep>> machst du die Augen zu.]
     solution: [Du schläfst im **<<bedroom>>** und kochst in der **<<kitchen>>**., Haare wäschst du im **<<bathroom>>**. Einen Baum pflanzt du im **<<garden>>**.]
     altRoute: bed-or-bath
   - id: on-the-sofa
@@ -172,17 +172,24 @@ exercises:
     listen: <<The dog is on the sofa.>>
     answer: true
     help: [Achte auf das kleine Wort vor <<the sofa>>., Hörst du <<on>> oder <<under>>?]
-    solution: [Der Satz **stimmt**., <<On the sofa>> heißt „auf dem Sofa“.]
+    solution: [<<The dog>> ist der Hund., <<On the sofa>> heißt **auf dem Sofa**. Die Aussage stimmt.]
     altRoute: on-under
   - id: next-to
     difficulty: 3
     format: tapImage
-    prompt: Welche Katze ist gemeint? <<My cat is next to the bed.>>
+    prompt: Welche Katze ist gemeint? „<<My cat is next to the bed.>>“
     figure: { type: scene, backdrop: room, rows: [[(Katze) @cat, (Stuhl) @chair, (Bett) @bed, (Katze) @cat]] }
     answer: ["#4"]
     help: [<<Next to>> heißt „neben“., Suche zuerst das Möbelstück zum Schlafen.]
     solution: [Der Satz heißt „Meine Katze ist neben dem Bett“., Das ist die **Katze ganz rechts**.]
-    altRoute: word-bed
+    altRoute:
+      format: singleChoice
+      prompt: „<<The dog is next to the chair.>>“ Was heißt „<<next to>>“?
+      figure: { type: scene, backdrop: room, rows: [[(Hund) @dog, (Stuhl) @chair]] }
+      correct: neben
+      wrong: [unter]
+      help: [Wo steht der Hund im Bild?]
+      solution: [<<Next to>> heißt „neben“.]
   - id: room-riddle
     difficulty: 3
     format: listenAndChoose
@@ -220,7 +227,13 @@ exercises:
     wrong: [<<The sofa is in the living room.>>, <<The oven is in the kitchen.>>]
     help: [Jeder Satz nennt ein Ding und einen Raum., Male dir jeden Satz als Bild aus.]
     solution: [Eine **Toilette in der Küche** ist Quatsch., Ein **Bett im Badezimmer** ist auch Quatsch.]
-    altRoute: word-kitchen
+    altRoute:
+      format: singleChoice
+      prompt: „<<The bed is in the bathroom.>>“ Wo steht das Bett in diesem Satz?
+      correct: im Badezimmer
+      wrong: [im Schlafzimmer]
+      help: [In diesem Raum steht auch die Wanne.]
+      solution: [<<Bathroom>> heißt Badezimmer. Dorthin gehört kein Bett.]
   - id: count-chairs
     difficulty: 3
     format: numberInput
@@ -229,18 +242,23 @@ exercises:
     answer: 5
     help: [Suche den Satz mit <<kitchen>>., Dort stehen zwei Zahlen. Welche gehört zu <<chairs>>?]
     solution: [Zwei Stühle stehen im Garten., In der Küche stehen <<five chairs>>. Das sind **5** Stühle.]
-    altRoute: word-chair
+    altRoute:
+      format: matchPairs
+      prompt: Diese Wörter brauchst du für den Text. Verbinde.
+      pairs: [[<<kitchen>>, Küche], [<<chairs>>, Stühle], [<<lamps>>, Lampen]]
+      help: [Zwei Paare haben denselben Anfangsbuchstaben.]
+      solution: [Die Küche heißt <<kitchen>>. Suche dort die Zahl vor <<chairs>>.]
   - id: upstairs
     difficulty: 3
     format: trueFalse
     prompt: Das Badezimmer liegt in diesem Haus unten.
     figure: { type: text, picture: house, text: <<The kitchen is downstairs. My bedroom and the bathroom are upstairs.>>, isSpoken: true }
     answer: false
-    help: [<<Stairs>> ist die Treppe., Geht es zum <<bathroom>> <<up>> oder <<down>>?]
+    help: [<<Stairs>> ist die Treppe., Suche den Satz mit <<bathroom>>. Wie beginnt sein letztes Wort?]
     solution: [Der Satz stimmt nicht. Unten liegt die Küche., Das Bad ist <<upstairs>>. Das heißt **oben**.]
     altRoute:
       format: matchPairs
-      prompt: Denk an <<stand up>> und <<sit down>>. Welcher Pfeil passt?
+      prompt: Denk an „<<stand up>>“ und „<<sit down>>“. Welcher Pfeil passt?
       pairs: [[<<up>>, (nach oben) @up-arrow], [<<down>>, (nach unten) @down-arrow]]
       help: [Wohin bewegst du dich beim Aufstehen?]
       solution: [<<Up>> heißt hinauf und <<down>> heißt hinunter.]
@@ -262,28 +280,28 @@ exercises:
 altRoutes:
   - id: word-bed
     format: singleChoice
-    prompt: Nachts liegst du im <<bed>>. Wo ist das?
+    prompt: Nachts liegst du im „<<bed>>“. Wo ist das?
     correct: (Bett) @bed
     wrong: [(Badewanne) @bathtub]
     help: [Dort sind Kissen und Decke.]
     solution: [<<Bed>> heißt Bett.]
   - id: word-window
     format: singleChoice
-    prompt: Durch ein <<window>> fällt Licht ins Zimmer. Was ist das?
+    prompt: Durch ein „<<window>>“ fällt Licht ins Zimmer. Was ist das?
     correct: (Fenster) @window
     wrong: [(Stuhl) @chair]
     help: [Du kannst hindurchschauen.]
     solution: [<<Window>> heißt Fenster.]
   - id: word-kitchen
     format: singleChoice
-    prompt: In der <<kitchen>> steht der Herd. Was tust du dort?
+    prompt: In der „<<kitchen>>“ steht der Herd. Was tust du dort?
     correct: kochen @cooking
     wrong: [duschen @shower]
     help: [Auf den Herd gehören Töpfe und Pfannen.]
     solution: [<<Kitchen>> heißt Küche.]
   - id: word-chair
     format: singleChoice
-    prompt: <<I sit on a chair.>> Worauf sitzt das Kind?
+    prompt: „<<I sit on a chair.>>“ Worauf sitzt das Kind?
     correct: (Stuhl) @chair
     wrong: [(Tür) @door]
     help: [Es hat eine Lehne.]
@@ -296,7 +314,7 @@ altRoutes:
     solution: [<<Bedroom>> heißt Schlafzimmer und <<bathroom>> heißt Badezimmer.]
   - id: word-sofa
     format: singleChoice
-    prompt: Auf einem <<sofa>> sitzt die Familie gemütlich. Was ist das?
+    prompt: Auf einem „<<sofa>>“ sitzt die Familie gemütlich. Was ist das?
     correct: (Sofa) @couch-and-lamp
     wrong: [(Dusche) @shower]
     help: [Es hat weiche Polster.]
@@ -309,7 +327,7 @@ altRoutes:
     solution: [<<Under>> heißt „unter“ und <<on>> heißt „auf“.]
   - id: word-where
     format: singleChoice
-    prompt: <<Where is Tom? In the garden.>> Was heißt <<where>>?
+    prompt: „<<Where is Tom? In the garden.>>“ Was heißt „<<where>>“?
     correct: wo
     wrong: [wer]
     help: [Die Antwort lautet „im Garten“.]

@@ -55,14 +55,14 @@ exercises:
   - id: ice-cream
     difficulty: 1
     format: trueFalse
-    prompt: Zu diesem Bild passt das Wort <<ice cream>>.
-    figure: (Eis) @soft-ice-cream
-    answer: true
+    prompt: Zu diesem Bild passt das Wort „<<ice cream>>“.
+    figure: (Reis) @cooked-rice
+    answer: false
     help: [Sprich <<ice>> laut aus., <<Cream>> erinnert an „Creme“.]
-    solution: [Der Satz **stimmt**., <<Ice cream>> heißt Eiscreme oder kurz Eis.]
+    solution: [<<Ice cream>> heißt **Eis** oder Eiscreme., Das Bild zeigt aber Reis. Er heißt <<rice>>.]
     altRoute:
       format: singleChoice
-      prompt: <<Ice cream>> schmilzt in der Sonne. Wie fühlt es sich an?
+      prompt: „<<Ice cream>>“ schmilzt in der Sonne. Wie fühlt es sich an?
       correct: kalt @snowflake
       wrong: [heiß @fire]
       help: [Es kommt aus dem Gefrierfach.]
@@ -71,12 +71,18 @@ exercises:
     difficulty: 1
     format: trueFalse
     prompt: Der gehörte Satz passt zum Bild.
-    listen: <<This is a cup of tea.>>
+    listen: <<This is a strawberry cake.>>
     figure: (Kuchen) @shortcake
-    answer: false
-    help: [<<Cup>> heißt Tasse., Kannst du das auf dem Bild trinken?]
-    solution: [<<A cup of tea>> ist **eine Tasse Tee**., Das Bild zeigt aber Kuchen. Er heißt <<cake>>.]
-    altRoute: word-tea
+    answer: true
+    help: [Eine <<strawberry>> ist eine rote Frucht. Siehst du eine?, Einen <<cake>> gibt es oft zum Geburtstag.]
+    solution: [<<Strawberry>> heißt Erdbeere und <<cake>> heißt Kuchen., Das Bild zeigt ein Stück **Erdbeerkuchen**. Der Satz passt.]
+    altRoute:
+      format: singleChoice
+      prompt: Papa backt einen „<<cake>>“. Was ist das?
+      correct: (Kuchen) @shortcake
+      wrong: [(Tee) @teapot]
+      help: [Er rührt dafür einen Teig.]
+      solution: [<<Cake>> heißt Kuchen.]
   - id: hear-juice
     difficulty: 1
     format: listenAndChoose
@@ -143,7 +149,14 @@ exercises:
     answer: 4
     help: [Du hörst zwei Zutaten mit zwei Zahlen., Deine Zahl steht vor <<eggs>>.]
     solution: [Du brauchst zwei Bananen., <<Four eggs>> sind **4** Eier.]
-    altRoute: word-egg
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den Teil mit den Eiern. Wie viele sind es?
+      listen: <<Four eggs.>>
+      correct: 4
+      wrong: [2]
+      help: [Die Zahl kommt beim Zählen nach <<three>>.]
+      solution: [<<Four>> ist die 4 und <<eggs>> sind Eier.]
   - id: here-you-are
     difficulty: 2
     format: singleChoice
@@ -155,7 +168,7 @@ exercises:
     solution: [Beim Geben sagt man auf Englisch nicht <<please>>., Du sagst **<<Here you are.>>**]
     altRoute:
       format: singleChoice
-      prompt: <<Here is your bread.>> Was heißt <<here>>?
+      prompt: „<<Here is your bread.>>“ Was heißt „<<here>>“?
       correct: hier
       wrong: [heute]
       help: [Sprich das Wort laut.]
@@ -167,12 +180,12 @@ exercises:
     figure: { type: text, text: <<In my lunch box there is a cheese sandwich and an apple.>>, isSpoken: true }
     answer: true
     help: [Ein <<sandwich>> ist ein belegtes Brot., Der Belag steht direkt davor.]
-    solution: [Der Satz **stimmt**., <<A cheese sandwich>> ist ein Käsebrot.]
+    solution: [<<Lunch box>> ist die Brotdose und <<cheese>> heißt Käse., <<A cheese sandwich>> ist ein **Käsebrot**. Die Aussage stimmt.]
     altRoute: word-cheese
   - id: chips
     difficulty: 3
     format: singleChoice
-    prompt: Du bestellst in England <<fish and chips>>. Was liegt neben dem Fisch?
+    prompt: Du bestellst in England „<<fish and chips>>“. Was liegt neben dem Fisch?
     figure: (Teller) @fork-and-knife-with-plate
     correct: Pommes frites
     wrong: [Kartoffelchips, Kartoffelbrei]
@@ -180,7 +193,7 @@ exercises:
     solution: [In England sind <<chips>> **Pommes frites**., Die dünnen Chips aus der Tüte heißen dort <<crisps>>.]
     altRoute:
       format: singleChoice
-      prompt: Englische <<chips>> werden in Streifen geschnitten und frittiert. Welches Bild passt?
+      prompt: Englische „<<chips>>“ werden in Streifen geschnitten und frittiert. Welches Bild passt?
       correct: (Pommes) @french-fries
       wrong: [(Keks) @cookie]
       help: [Suche die langen Streifen.]
@@ -192,7 +205,13 @@ exercises:
     order: [<<What would you like?>>, "<<Tea, please.>>", <<With milk?>>, "<<Yes, please.>>", <<Here you are.>>]
     help: [<<What would you like?>> heißt „Was möchtest du?“, Nach der Bestellung hat die Kellnerin noch eine Frage.]
     solution: [Die Kellnerin fragt nach dem Wunsch. Der Gast bestellt **Tee**., Sie fragt nach **Milch**. Er sagt Ja und bekommt den Tee., Viele Menschen in England trinken Tee mit Milch.]
-    altRoute: word-tea
+    altRoute:
+      format: singleChoice
+      prompt: "Die Kellnerin fragt: „<<What would you like?>>“ Was antwortet der Gast?"
+      correct: <<Tea, please.>>
+      wrong: [<<Here you are.>>]
+      help: [Sie fragt nach seinem Wunsch.]
+      solution: [Auf diese Frage folgt die Bestellung. Der Gast möchte Tee.]
   - id: food-riddle
     difficulty: 3
     format: listenAndChoose
@@ -245,63 +264,68 @@ exercises:
     wrong: [<<bread>>, <<honey>>]
     help: [Sprich die Wörter laut und suche ähnliche deutsche Wörter., Eine Zutat kommt vom Bäcker und eine von Bienen.]
     solution: ["Gemüse sind **<<carrots, broccoli, beans>>**. Das sind Karotten, Brokkoli und Bohnen.", <<Bread>> ist Brot und <<honey>> ist Honig.]
-    altRoute: word-bread
+    altRoute:
+      format: matchPairs
+      prompt: Übersetze zuerst drei Zutaten. Verbinde.
+      pairs: [[<<beans>>, Bohnen], [<<bread>>, Brot], [<<honey>>, Honig]]
+      help: [Welches Wort beginnt wie „Brot“ und welches wie „Honig“?]
+      solution: [<<Beans>> sind Bohnen. Brot und Honig sind kein Gemüse.]
   - id: likes-potatoes
     difficulty: 3
     format: trueFalse
     prompt: Ella mag Kartoffeln.
-    listen: <<Ella, do you like potatoes? No, I don't. But I love tomatoes.>>
+    listen: <<Ella, do you like potatoes? No, I don't. But I love rice.>>
     answer: false
-    help: [<<Potatoes>> und <<tomatoes>> enden gleich. Achte auf den Anfang., Wie beginnt Ellas Antwort?]
-    solution: [Der Satz stimmt nicht. Bei Kartoffeln sagt Ella <<no>>., Sie liebt aber **Tomaten**.]
-    altRoute: word-potato
+    help: [<<Potatoes>> kommt nur in der Frage vor., Wie beginnt Ellas Antwort?]
+    solution: ["Auf die Frage nach Kartoffeln sagt Ella <<No, I don't.>>", Sie mag also **keine Kartoffeln**. Dafür liebt sie Reis.]
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den Anfang. Was antwortet Ella?
+      listen: <<Do you like potatoes? No, I don't.>>
+      figure: (Kartoffel) @potato
+      correct: Nein @thumbs-down-light
+      wrong: [Ja @thumbs-up-light]
+      help: [Ella schüttelt dabei den Kopf.]
+      solution: ["Ella sagt „Nein, die mag ich nicht“."]
 altRoutes:
   - id: word-milk
     format: singleChoice
-    prompt: Von welchem Tier bekommen wir <<milk>>?
+    prompt: Von welchem Tier bekommen wir „<<milk>>“?
     correct: (Kuh) @cow
     wrong: [(Huhn) @chicken]
     help: [Das Tier wird gemolken.]
     solution: [<<Milk>> heißt Milch. Sie kommt von der Kuh.]
   - id: word-cheese
     format: singleChoice
-    prompt: <<Cheese>> schmilzt auf der Pizza. Was ist das?
+    prompt: „<<Cheese>>“ schmilzt auf der Pizza. Was ist das?
     correct: (Käse) @cheese-wedge
     wrong: [(Apfel) @red-apple]
     help: [Er zieht lange Fäden.]
     solution: [<<Cheese>> heißt Käse.]
   - id: word-bread
     format: singleChoice
-    prompt: Du streichst Butter auf <<bread>>. Worauf?
+    prompt: Du streichst Butter auf „<<bread>>“. Worauf?
     correct: (Brot) @bread
     wrong: [(Tomate) @tomato]
     help: [Es wird aus Mehl gebacken.]
     solution: [<<Bread>> heißt Brot.]
   - id: word-potato
     format: singleChoice
-    prompt: Eine <<potato>> wächst unter der Erde. Was ist das?
+    prompt: Eine „<<potato>>“ wächst unter der Erde. Was ist das?
     correct: (Kartoffel) @potato
     wrong: [(Tomate) @tomato]
     help: [Ihre Schale ist braun.]
     solution: [<<Potato>> heißt Kartoffel.]
   - id: word-egg
     format: singleChoice
-    prompt: Das Huhn legt ein <<egg>>. Was ist das?
+    prompt: Das Huhn legt ein „<<egg>>“. Was ist das?
     correct: (Ei) @egg
     wrong: [(Banane) @banana]
     help: [Es liegt danach im Nest.]
     solution: [<<Egg>> heißt Ei.]
-  - id: word-tea
-    format: singleChoice
-    prompt: Opa gießt heißen <<tea>> ein. Was ist das?
-    figure: (Kanne) @teapot
-    correct: Tee
-    wrong: [Kuchen]
-    help: [Was kommt aus so einer Kanne?]
-    solution: [<<Tea>> heißt Tee.]
   - id: word-drink
     format: singleChoice
-    prompt: <<I drink water.>> Was heißt <<drink>>?
+    prompt: „<<I drink water.>>“ Was heißt „<<drink>>“?
     figure: (Wasser) @drinking-water
     correct: trinken
     wrong: [kauen]
@@ -309,14 +333,14 @@ altRoutes:
     solution: [<<Drink>> heißt trinken. <<Drinks>> sind Getränke.]
   - id: phrase-can-i-have
     format: singleChoice
-    prompt: Ein Gast sagt <<Can I have a salad, please?>> Was tut er?
+    prompt: "Ein Gast sagt: „<<Can I have a salad, please?>>“ Was tut er?"
     correct: Er bittet um Salat.
     wrong: [Er verschenkt Salat.]
     help: [<<Please>> heißt „bitte“.]
     solution: [Mit <<Can I have>> beginnt eine Bitte.]
   - id: phrase-dont-like
     format: singleChoice
-    prompt: Tim schiebt den Teller weg und sagt <<I don't like fish.>> Was passt?
+    prompt: "Tim schiebt den Teller weg und sagt: „<<I don't like fish.>>“ Was passt?"
     correct: mag er nicht @thumbs-down-medium
     wrong: [mag er gern @thumbs-up-medium]
     help: [Warum isst er wohl nichts?]

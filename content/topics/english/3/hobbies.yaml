@@ -13,7 +13,13 @@ exercises:
     wrong: [(Basketball) @basketball, (Tischtennis) @ping-pong]
     help: [Das Wort beginnt mit einem Körperteil., Leyla schießt dabei Tore.]
     solution: [<<I play>> heißt „ich spiele“., <<Football>> ist in England **Fußball**.]
-    altRoute: word-play
+    altRoute:
+      format: singleChoice
+      prompt: Beim „<<football>>“ schießt du mit dem „<<foot>>“. Was ist das?
+      correct: (Fuß) @foot-medium
+      wrong: [(Hand) @raised-hand-medium]
+      help: [Er steckt dabei in einem Schuh.]
+      solution: [<<Foot>> heißt Fuß. <<Football>> ist also Fußball.]
   - id: hear-reading
     difficulty: 1
     format: listenAndChoose
@@ -35,7 +41,7 @@ exercises:
     solution: [<<Guitar>> ist die **Gitarre**., Vor Instrumenten steht meist <<the>>.]
     altRoute:
       format: singleChoice
-      prompt: Eine <<guitar>> hat meist sechs Saiten. Welches Instrument ist das?
+      prompt: Eine „<<guitar>>“ hat meist sechs Saiten. Welches Instrument ist das?
       correct: (Gitarre) @guitar
       wrong: [(Trompete) @trumpet]
       help: [In das andere Instrument bläst man hinein.]
@@ -61,22 +67,34 @@ exercises:
   - id: riding-bike
     difficulty: 1
     format: trueFalse
-    prompt: Zum Bild passt <<I like riding my bike.>>
-    figure: (Kind auf dem Fahrrad) @person-biking-medium-dark
-    answer: true
-    help: [Womit ist das Kind unterwegs?, Ein <<bike>> hat Sattel und Pedale.]
-    solution: [Der Satz **stimmt**., <<Riding my bike>> heißt Fahrrad fahren.]
-    altRoute: word-riding
+    prompt: Zum Bild passt „<<I like riding my bike.>>“
+    figure: (Kind auf einem Pferd) @horse-racing-medium
+    answer: false
+    help: [Womit ist das Kind im Bild unterwegs?, Ein <<bike>> hat Räder und Pedale.]
+    solution: [<<Riding my bike>> heißt **Fahrrad fahren**., Das Kind im Bild reitet aber. Dazu passt <<riding my horse>>.]
+    altRoute:
+      format: singleChoice
+      prompt: Ein „<<bike>>“ hat eine Klingel. Was ist das?
+      correct: (Fahrrad) @bicycle
+      wrong: [(Pferd) @horse]
+      help: [Es hat auch einen Lenker.]
+      solution: [<<Bike>> heißt Fahrrad.]
   - id: hear-singing
     difficulty: 1
     format: trueFalse
     prompt: Der gehörte Satz passt zum Bild.
-    listen: <<My hobby is singing.>>
-    figure: (Schwimmerin) @woman-swimming-light
-    answer: false
-    help: [<<Singing>> und <<swimming>> klingen ähnlich. Welches hörst du?, Für das gehörte Hobby brauchst du deine Stimme.]
-    solution: [Du hörst <<singing>>. Das heißt **singen**., Zum Bild passt <<swimming>>.]
-    altRoute: word-swimming
+    listen: <<I like singing songs.>>
+    figure: (Person mit Mikrofon) @singer-medium
+    answer: true
+    help: [Was hält die Person in der Hand?, <<Songs>> hörst du im Radio.]
+    solution: [Du hörst „Ich **singe** gern Lieder“., Die Person im Bild singt in ein Mikrofon. Der Satz passt.]
+    altRoute:
+      format: singleChoice
+      prompt: Beim „<<singing>>“ klingt deine Stimme. Was passt dazu?
+      correct: (Musik) @musical-notes
+      wrong: [(Fußball) @soccer-ball]
+      help: [Ein Chor macht das gemeinsam.]
+      solution: [<<Singing>> heißt singen.]
   - id: hear-table-tennis
     difficulty: 1
     format: listenAndChoose
@@ -88,7 +106,7 @@ exercises:
     solution: [<<Table>> heißt Tisch., <<Table tennis>> ist **Tischtennis**.]
     altRoute:
       format: singleChoice
-      prompt: Zum Essen sitzen alle am <<table>>. Was ist das?
+      prompt: Zum Essen sitzen alle am „<<table>>“. Was ist das?
       correct: ein Tisch
       wrong: [ein Korb]
       help: [Darauf stehen die Teller.]
@@ -102,7 +120,12 @@ exercises:
       - { category: <<music>> @musical-notes, items: [<<singing>>, <<playing the piano>>, <<playing the drums>>] }
     help: [<<Playing>> passt zu beidem. Schau auf das Wort dahinter., <<Drums>> sind Trommeln.]
     solution: ["Laufen, Schwimmen und Hockey sind **Sport**.", "Singen, Klavier und Schlagzeug gehören zur **Musik**."]
-    altRoute: word-swimming
+    altRoute:
+      format: matchPairs
+      prompt: Was wird hier gespielt? Verbinde.
+      pairs: [[<<piano>>, Klavier @musical-keyboard], [<<drums>>, Trommeln @drum], [<<hockey>>, Hockey @field-hockey]]
+      help: [Ein <<piano>> hat Tasten.]
+      solution: [<<Piano>> und <<drums>> sind Instrumente. <<Hockey>> ist ein Sport.]
   - id: verbs
     difficulty: 2
     format: clozeSelect
@@ -122,7 +145,7 @@ exercises:
     solution: [Das Fragewort <<what>> steht vorne., Die Frage lautet **<<What is your hobby?>>**]
     altRoute:
       format: singleChoice
-      prompt: Du kennst die Frage <<What is your name?>> Welches Wort bedeutet „was“?
+      prompt: Du kennst die Frage „<<What is your name?>>“ Welches Wort bedeutet „was“?
       correct: <<what>>
       wrong: [<<your>>]
       help: [Beide Fragewörter beginnen mit W.]
@@ -146,11 +169,17 @@ exercises:
     wrong: ["<<No, I can't.>>", "<<Yes, I am.>>"]
     help: [Sara bejaht die Frage., Das erste Wort der Frage kehrt in der Antwort wieder.]
     solution: [Die Frage heißt „Kannst du schwimmen?“, "Sara sagt **<<Yes, I can.>>**"]
-    altRoute: can-cannot
+    altRoute:
+      format: singleChoice
+      prompt: "Jemand fragt: „<<Can you swim?>>“ Was möchte er wissen?"
+      correct: Kannst du schwimmen?
+      wrong: [Gehst du schwimmen?]
+      help: [Das erste Wort klingt fast wie auf Deutsch.]
+      solution: [<<Can>> heißt „können“. Es steht auch in der Antwort.]
   - id: team-size
     difficulty: 2
     format: numberInput
-    prompt: Wie viele Kinder sind in Emmas Mannschaft?
+    prompt: In Emmas Mannschaft sind weniger als 20 Kinder. Wie viele genau?
     listen: <<I am nine. There are thirteen children in my football team.>>
     figure: (Tor) @goal-net
     answer: 13
@@ -158,7 +187,7 @@ exercises:
     solution: [Emma sagt <<thirteen children>>., Das sind **13** Kinder.]
     altRoute:
       format: numberInput
-      prompt: Hier liegen <<thirteen>> Plättchen. Wie viele sind das?
+      prompt: Hier liegen „<<thirteen>>“ Plättchen. Wie viele sind das?
       figure: { type: tenFrame, size: 20, counts: [10, 3] }
       answer: 13
       help: [Zähle von zehn aus weiter.]
@@ -166,22 +195,28 @@ exercises:
   - id: cannot-play
     difficulty: 2
     format: trueFalse
-    prompt: Mit <<I can't play the piano>> sagt Ole, dass er Klavier spielen kann.
+    prompt: Mit „<<I can't play the piano>>“ sagt Ole, dass er Klavier spielen kann.
     figure: (Klaviertasten) @musical-keyboard
     answer: false
-    help: [Schau auf das Ende von <<can't>>., Das t ist ein Rest des Wortes <<not>>.]
-    solution: [Der Satz stimmt nicht., <<I can't>> heißt „ich kann **nicht**“.]
+    help: [Schau auf das Ende von <<can't>>., Das t ist ein Rest des Wortes „<<not>>“.]
+    solution: [<<I can't>> heißt „ich kann nicht“., Ole kann also **nicht** Klavier spielen.]
     altRoute: can-cannot
   - id: training-day
     difficulty: 2
     format: listenAndChoose
     prompt: Was macht Mila am Freitag?
-    listen: <<On Monday I go swimming. On Friday I go riding.>>
+    listen: <<On Monday I go swimming. On Friday I ride my horse.>>
     correct: reiten @horse-racing-light
     wrong: [schwimmen @woman-swimming-light, lesen @open-book]
-    help: [Warte auf <<Friday>>., Hörst du danach ein „ei“ oder ein langes „i“?]
-    solution: [Am Montag geht Mila schwimmen., <<I go riding>> heißt „Ich gehe **reiten**“.]
-    altRoute: word-riding
+    help: [Warte auf <<Friday>>., In diesem Satz kommt ein Tier vor.]
+    solution: [Am Montag geht Mila schwimmen., <<Horse>> heißt Pferd. Am Freitag geht sie **reiten**.]
+    altRoute:
+      format: singleChoice
+      prompt: "Mila sagt: „<<On Friday I ride my horse.>>“ Worauf sitzt sie dann?"
+      correct: (Pferd) @horse
+      wrong: [(Fahrrad) @bicycle]
+      help: [Ein <<horse>> frisst Heu.]
+      solution: [Am Freitag reitet Mila auf ihrem Pferd.]
   - id: hobby-riddle
     difficulty: 3
     format: listenAndChoose
@@ -191,7 +226,14 @@ exercises:
     wrong: [<<playing tennis>>, <<playing football>>]
     help: [<<I don't need>> heißt „ich brauche nicht“., Nur das Ding im letzten Satz ist nötig.]
     solution: [Das Kind braucht keinen Ball und keine Schuhe. Es braucht viel Wasser., Sein Hobby ist **<<swimming>>**.]
-    altRoute: word-swimming
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den letzten Satz. Was braucht das Kind?
+      listen: <<I need a lot of water.>>
+      correct: (Wasser) @droplet
+      wrong: [(Ball) @soccer-ball]
+      help: [Dabei wird es nass.]
+      solution: [<<A lot of water>> heißt „viel Wasser“.]
   - id: present
     difficulty: 3
     format: singleChoice
@@ -211,7 +253,7 @@ exercises:
     solution: [Auf den **Vorschlag** folgt die Frage nach dem **Tag**., Dann kommen die **Antwort** und der **Abschied**.]
     altRoute:
       format: singleChoice
-      prompt: Jemand fragt <<When?>> Das heißt „Wann?“ Welche Antwort passt?
+      prompt: "Jemand fragt: „<<When?>>“ Das heißt „Wann?“ Welche Antwort passt?"
       correct: <<On Monday.>>
       wrong: [<<Football.>>]
       help: [Gesucht ist eine Zeit.]
@@ -237,14 +279,21 @@ exercises:
   - id: who-does-what
     difficulty: 3
     format: sorting
-    prompt: Was kann Ben, was kann er noch nicht? Höre und sortiere.
-    listen: <<I can swim and I can cook. I can't ride a horse and I can't dance.>>
+    prompt: Ben beantwortet vier Fragen. Was kann er, was noch nicht?
+    listen: <<Can you swim? Yes, I can. Can you dance? No, I can't. Can you cook? Yes, I can. Can you ride a horse? No, I can't.>>
     groups:
       - { category: kann er, items: [schwimmen @man-swimming-medium, kochen @man-cook-medium] }
       - { category: kann er nicht, items: [reiten @horse-racing-medium, tanzen @man-dancing-medium] }
-    help: [<<Can't>> klingt in England mit einem langen a., Im ersten Satz ist nichts verneint.]
-    solution: [Ben kann **schwimmen** und **kochen**., Vor **reiten** und **tanzen** hörst du <<can't>>.]
-    altRoute: can-cannot
+    help: [Warte beim Hören auf die Tätigkeit von deiner Karte., Folgt danach <<yes>> oder <<no>>?]
+    solution: [Bei **schwimmen** und **kochen** antwortet Ben mit <<yes>>., "Bei **tanzen** und **reiten** sagt er <<No, I can't.>>"]
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur eine Frage. Kann Ben tanzen?
+      listen: <<Can you dance? No, I can't.>>
+      correct: Nein @thumbs-down-medium
+      wrong: [Ja @thumbs-up-medium]
+      help: [Das erste Wort seiner Antwort entscheidet.]
+      solution: ["<<No, I can't>> heißt „Nein, das kann ich nicht“."]
   - id: same-hobby
     difficulty: 3
     format: trueFalse
@@ -252,14 +301,15 @@ exercises:
     listen: <<I like dancing. What about you, Sam? I like dancing, too.>>
     answer: true
     help: [<<What about you?>> heißt „Und du?“, <<Too>> klingt wie die Zahl <<two>>. Es bedeutet aber „auch“.]
-    solution: [Der Satz **stimmt**., Sam antwortet „Ich tanze auch gern“.]
+    solution: [Das erste Kind sagt „Ich tanze gern“., Sam antwortet „Ich tanze **auch** gern“. Die Aussage stimmt.]
     altRoute:
       format: singleChoice
-      prompt: Welches Bild passt zu <<dancing>>?
-      correct: (tanzen) @woman-dancing-dark
-      wrong: [(klettern) @woman-climbing-dark]
-      help: [Dabei läuft Musik.]
-      solution: [<<Dancing>> heißt tanzen.]
+      prompt: "Beide Kinder mögen Pizza. Das zweite sagt: „<<I like pizza, too.>>“ Was heißt „<<too>>“?"
+      figure: (Pizza) @pizza
+      correct: auch
+      wrong: [nicht]
+      help: [Die beiden sind sich einig.]
+      solution: [<<Too>> heißt am Satzende „auch“.]
   - id: cricket
     difficulty: 3
     format: singleChoice
@@ -271,51 +321,44 @@ exercises:
     solution: [Harry spielt im Sommer. Es gibt zwei Mannschaften., <<Small and hard>> heißt **klein und hart**.]
     altRoute:
       format: singleChoice
-      prompt: <<A mouse is small. An elephant is big.>> Was heißt <<small>>?
+      prompt: „<<A mouse is small. An elephant is big.>>“ Was heißt „<<small>>“?
       figure: (Maus) @mouse
       correct: klein
       wrong: [groß]
       help: [Vergleiche die beiden Tiere.]
       solution: [<<Small>> heißt klein.]
 altRoutes:
-  - id: word-play
-    format: singleChoice
-    prompt: Kinder sagen <<I play football>> oder <<I play the guitar>>. Was heißt <<play>>?
-    correct: spielen
-    wrong: [kaufen]
-    help: [Was machst du mit Bällen und Instrumenten?]
-    solution: [<<Play>> heißt spielen. Danach kommt der Sport oder das Instrument.]
   - id: word-reading
     format: singleChoice
-    prompt: Beim <<reading>> blätterst du Seiten um. Was brauchst du dafür?
+    prompt: Beim „<<reading>>“ blätterst du Seiten um. Was brauchst du dafür?
     correct: (Buch) @open-book
     wrong: [(Pferd) @horse]
     help: [Darin stehen Geschichten.]
     solution: [<<Reading>> heißt lesen.]
   - id: word-swimming
     format: singleChoice
-    prompt: Welches Tier ist sehr gut im <<swimming>>?
+    prompt: Welches Tier ist sehr gut im „<<swimming>>“?
     correct: (Delfin) @dolphin
     wrong: [(Schmetterling) @butterfly]
     help: [Das Wort klingt fast wie „schwimmen“.]
     solution: [<<Swimming>> heißt schwimmen. Das kann der Delfin.]
   - id: word-painting
     format: singleChoice
-    prompt: Beim <<painting>> entsteht ein buntes Bild. Was brauchst du dafür?
+    prompt: Beim „<<painting>>“ entsteht ein buntes Bild. Was brauchst du dafür?
     correct: (Pinsel) @paintbrush
     wrong: [(Trommel) @drum]
     help: [Du tauchst es in Farbe.]
     solution: [<<Painting>> heißt malen.]
   - id: word-riding
     format: multipleChoice
-    prompt: Beim <<riding>> sitzt du auf einem Sattel. Welche zwei Bilder passen?
+    prompt: Beim „<<riding>>“ sitzt du auf einem Sattel. Welche zwei Bilder passen?
     correct: [(Pferd) @horse, (Fahrrad) @bicycle]
     wrong: [(Buch) @open-book]
     help: [Mit beiden kommst du vorwärts.]
     solution: [<<Ride>> heißt reiten. Mit <<bike>> heißt es Rad fahren.]
   - id: can-cannot
     format: singleChoice
-    prompt: Ein Pinguin sagt <<I can swim. I can't fly.>> Was heißt <<I can't>>?
+    prompt: "Ein Pinguin sagt: „<<I can swim. I can't fly.>>“ Was heißt „<<I can't>>“?"
     figure: (Pinguin) @penguin
     correct: ich kann nicht
     wrong: [ich kann gut]

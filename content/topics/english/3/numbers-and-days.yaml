@@ -28,7 +28,7 @@ exercises:
   - id: hear-sixteen
     difficulty: 1
     format: numberInput
-    prompt: Welche Nummer hat der Bus? Tippe sie ein.
+    prompt: Hier fahren die Busse 1 bis 20. Welcher kommt gerade?
     listen: <<This is bus number sixteen.>>
     figure: (Bus) @bus
     answer: 16
@@ -56,7 +56,7 @@ exercises:
   - id: sunday
     difficulty: 1
     format: singleChoice
-    prompt: Die Sonne heißt <<sun>>. Wie heißt wohl der Sonntag?
+    prompt: Die Sonne heißt „<<sun>>“. Wie heißt wohl der Sonntag?
     figure: (Sonne) @sun
     correct: <<Sunday>>
     wrong: [<<Saturday>>, <<Monday>>]
@@ -66,23 +66,29 @@ exercises:
   - id: friday
     difficulty: 1
     format: trueFalse
-    prompt: <<Friday>> ist der Freitag.
+    prompt: „<<Friday>>“ ist der Freitag.
     figure: (Kalender) @spiral-calendar
     answer: true
     help: [Sprich die erste Silbe von <<Friday>> laut., Klingt sie wie der Anfang des deutschen Tages?]
-    solution: [Der Satz **stimmt**., <<Friday>> beginnt wie „Freitag“ und <<day>> heißt Tag.]
-    altRoute: word-day
+    solution: [<<Friday>> beginnt wie „Freitag“ und <<day>> heißt Tag., Es ist wirklich der **Freitag**.]
+    altRoute:
+      format: singleChoice
+      prompt: „<<Friday>>“ ist der letzte Schultag der Woche. Welcher Tag ist das?
+      correct: Freitag
+      wrong: [Montag]
+      help: [Danach beginnt das Wochenende.]
+      solution: [<<Friday>> ist der Freitag.]
   - id: tap-eight
     difficulty: 1
     format: tapImage
-    prompt: Im Aufzug sagt jemand <<Number eight, please.>> Welchen Knopf drückst du?
+    prompt: "Im Aufzug sagt jemand: „<<Number eight, please.>>“ Welchen Knopf drückst du?"
     figure: { type: scene, backdrop: plain, rows: [[(1) @keycap-1, (3) @keycap-3], [(8) @keycap-8, (9) @keycap-9]] }
     answer: [8]
     help: [<<Eight>> endet mit denselben Buchstaben wie das deutsche Wort., Die Zahl liegt zwischen <<seven>> und <<nine>>.]
     solution: [<<Eight>> heißt acht., Du drückst die **8**.]
     altRoute:
       format: numberInput
-      prompt: Hier liegen <<eight>> Plättchen. Wie viele sind das?
+      prompt: Hier liegen „<<eight>>“ Plättchen. Wie viele sind das?
       figure: { type: tenFrame, size: 10, counts: [8] }
       answer: 8
       help: [Zähle von fünf aus weiter.]
@@ -94,7 +100,7 @@ exercises:
     order: [<<Monday>>, <<Tuesday>>, <<Wednesday>>, <<Thursday>>, <<Friday>>]
     help: [Der erste und der letzte Schultag klingen fast deutsch., Das längste Wort steht in der Mitte. Danach kommt der Tag mit „Th“.]
     solution: [Die Woche beginnt mit **<<Monday>>** und **<<Tuesday>>**., "Dann folgen **<<Wednesday, Thursday, Friday>>**."]
-    altRoute: word-monday
+    altRoute: first-three-days
   - id: count-on
     difficulty: 2
     format: clozeSelect
@@ -116,12 +122,12 @@ exercises:
   - id: lock-code
     difficulty: 2
     format: sequenceRhythm
-    prompt: Der Code für das Fahrradschloss ist <<four, two, five, two>>. Tippe ihn ein.
+    prompt: Die Geheimzahl für das Fahrradschloss ist „<<four, two, five, two>>“. Tippe sie ein.
     figure: (Schloss) @locked
     pads: [2, 3, 4, 5]
     answer: [4, 2, 5, 2]
     help: [Eine Zahl kommt zweimal vor., <<Four>> ist um eins kleiner als <<five>>.]
-    solution: [<<Four>> ist die 4 und <<five>> die 5. <<Two>> ist die 2., "Der Code ist **4, 2, 5, 2**."]
+    solution: [<<Four>> ist die 4 und <<five>> die 5. <<Two>> ist die 2., "Die Geheimzahl ist **4, 2, 5, 2**."]
     altRoute: count-to-five
   - id: hear-swimming-day
     difficulty: 2
@@ -147,7 +153,7 @@ exercises:
   - id: fourteen-counters
     difficulty: 2
     format: trueFalse
-    prompt: Zu diesem Bild passt das Zahlwort <<fifteen>>.
+    prompt: Zu diesem Bild passt das Zahlwort „<<fifteen>>“.
     figure: { type: tenFrame, size: 20, counts: [10, 4] }
     answer: false
     help: [Zähle die Plättchen beider Farben zusammen., <<Fifteen>> gehört zu <<five>>.]
@@ -160,18 +166,18 @@ exercises:
     pairs: [[<<Tuesday>>, Dienstag], [<<Thursday>>, Donnerstag], [<<Sunday>>, Sonntag], [<<Saturday>>, Samstag]]
     help: [Donner heißt <<thunder>>. Welcher Tag beginnt genauso?, In einem Tag steckt die Sonne. Sie heißt <<sun>>.]
     solution: [<<Tuesday>> ist der **Dienstag** und <<Thursday>> der **Donnerstag**., <<Saturday>> ist der **Samstag** oder Sonnabend. <<Sunday>> ist der **Sonntag**.]
-    altRoute: word-sunday
+    altRoute: first-three-days
   - id: tomorrow
     difficulty: 3
     format: clozeSelect
-    prompt: <<Tomorrow>> heißt „morgen“. Ergänze den Tag.
+    prompt: „<<Tomorrow>>“ heißt „morgen“. Ergänze den Tag.
     text: <<Today is Thursday. Tomorrow is _.>>
     gaps: [[<<Friday>>, <<Wednesday>>, <<Saturday>>]]
     help: [Welcher Tag ist <<Thursday>> auf Deutsch?, Gesucht ist der letzte Schultag der Woche.]
     solution: [Heute ist Donnerstag. Morgen ist also Freitag., Das heißt **<<Friday>>**.]
     altRoute:
       format: singleChoice
-      prompt: <<Thursday>> ist nach dem Donnergott benannt. Welcher Tag ist das?
+      prompt: „<<Thursday>>“ ist nach dem Donnergott benannt. Welcher Tag ist das?
       figure: (Gewitter) @cloud-with-lightning
       correct: Donnerstag
       wrong: [Dienstag]
@@ -180,12 +186,19 @@ exercises:
   - id: days-in-week
     difficulty: 3
     format: singleChoice
-    prompt: Beantworte die Frage. <<How many days are there in a week?>>
+    prompt: Beantworte die Frage. „<<How many days are there in a week?>>“
     correct: <<seven>>
     wrong: [<<eleven>>, <<seventeen>>]
     help: [<<How many>> heißt „wie viele“ und <<week>> heißt Woche., Zähle von <<Monday>> bis <<Sunday>> an den Fingern ab.]
     solution: [Gefragt ist nach den Tagen einer Woche., Es sind sieben. Das heißt **<<seven>>**.]
-    altRoute: word-day
+    altRoute:
+      format: singleChoice
+      prompt: Eine „<<week>>“ dauert von „<<Monday>>“ bis „<<Sunday>>“. Was ist das?
+      figure: (Kalender) @spiral-calendar
+      correct: eine Woche
+      wrong: [ein Monat]
+      help: [Sie geht von Montag bis Sonntag.]
+      solution: [<<Week>> heißt Woche. Zähle nun ihre Tage.]
   - id: more-than-twelve
     difficulty: 3
     format: sorting
@@ -215,12 +228,18 @@ exercises:
     wrong: [<<Sunday>>, <<Thursday>>, <<Tuesday>>]
     help: [Sprich mit und zähle an den Fingern., Die Lücke kommt nach dem fünften Tag.]
     solution: [Nach <<Friday>> hörst du gleich <<Sunday>>., Dazwischen fehlt **<<Saturday>>**.]
-    altRoute: word-sunday
+    altRoute:
+      format: singleChoice
+      prompt: Die Woche endet mit „<<Friday, Saturday, Sunday>>“. Welcher Tag folgt direkt auf den Freitag?
+      correct: <<Saturday>>
+      wrong: [<<Sunday>>]
+      help: [Er steht in der Mitte der drei Tage.]
+      solution: [Auf <<Friday>> folgt <<Saturday>>. Hörst du ihn im Vers?]
   - id: house-number
     difficulty: 3
     format: numberInput
     prompt: Welche Hausnummer hat Sam?
-    listen: <<I am nine years old. My house number is eleven. My bus is number fifteen.>>
+    listen: <<My house number is eleven. I am nine years old. My bus is number fifteen.>>
     figure: (Haus) @house
     answer: 11
     help: [Warte auf die Wörter <<house number>>., Die Zahl danach liegt zwischen <<ten>> und <<twelve>>.]
@@ -246,7 +265,7 @@ exercises:
 altRoutes:
   - id: after-ten
     format: dragOrder
-    prompt: Zähle mit <<ten, eleven, twelve>>. Lege die Zahlen in dieser Reihenfolge.
+    prompt: Zähle mit „<<ten, eleven, twelve>>“. Lege die Zahlen in dieser Reihenfolge.
     order: [10, 11, 12]
     help: [Für <<ten>> reichen deine Finger genau.]
     solution: [<<Eleven>> ist die 11 und <<twelve>> die 12.]
@@ -259,7 +278,7 @@ altRoutes:
     solution: [<<Monday>> ist der Montag.]
   - id: ending-teen
     format: singleChoice
-    prompt: <<Seven>> ist die 7. Welche Zahl ist dann <<seventeen>>?
+    prompt: „<<Seven>>“ ist die 7. Welche Zahl ist dann „<<seventeen>>“?
     figure: { type: tenFrame, size: 20, counts: [10, 7] }
     correct: 17
     wrong: [70]
@@ -267,20 +286,20 @@ altRoutes:
     solution: [<<Seventeen>> ist die 17. Die Endung <<teen>> bedeutet „zehn“.]
   - id: count-to-five
     format: dragOrder
-    prompt: Zähle mit <<one, two, three, four, five>>. Lege die Zahlen dazu.
+    prompt: Zähle mit „<<one, two, three, four, five>>“. Lege die Zahlen dazu.
     order: [1, 2, 3, 4, 5]
     help: [Strecke bei jedem Wort einen Finger aus.]
     solution: ["<<Three>> ist die 3, <<four>> die 4 und <<five>> die 5."]
   - id: word-day
     format: singleChoice
-    prompt: <<Monday>> heißt Montag. Was bedeutet dann <<day>>?
+    prompt: „<<Monday>>“ heißt Montag. Was bedeutet dann „<<day>>“?
     correct: Tag
     wrong: [Jahr]
     help: [Vergleiche das Ende beider Wörter.]
     solution: [<<Day>> heißt Tag.]
   - id: word-sunday
     format: singleChoice
-    prompt: In <<Sunday>> steckt <<sun>>, die Sonne. Welcher Tag ist das?
+    prompt: In „<<Sunday>>“ steckt „<<sun>>“, die Sonne. Welcher Tag ist das?
     figure: (Sonne) @sun
     correct: Sonntag
     wrong: [Freitag]
@@ -288,13 +307,13 @@ altRoutes:
     solution: [<<Sunday>> ist der Sonntag.]
   - id: first-three-days
     format: matchPairs
-    prompt: Die Schulwoche beginnt mit <<Monday, Tuesday, Wednesday>>. Verbinde.
+    prompt: Die Schulwoche beginnt mit „<<Monday, Tuesday, Wednesday>>“. Verbinde.
     pairs: [[<<Tuesday>>, Dienstag], [<<Wednesday>>, Mittwoch]]
     help: [Sage die ersten drei Tage auf Deutsch auf.]
     solution: [<<Tuesday>> ist der Dienstag und <<Wednesday>> der Mittwoch.]
   - id: word-twenty
     format: numberInput
-    prompt: Im vollen Feld liegen <<twenty>> Plättchen. Wie viele sind das?
+    prompt: Im vollen Feld liegen „<<twenty>>“ Plättchen. Wie viele sind das?
     figure: { type: tenFrame, size: 20, counts: [20] }
     answer: 20
     help: [Es sind zwei volle Zehner.]

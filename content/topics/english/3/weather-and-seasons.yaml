@@ -39,7 +39,7 @@ exercises:
     format: matchPairs
     prompt: Verbinde die Wetterwörter mit den Bildern.
     pairs: [[<<wind>>, (Wind) @wind-face], [<<snow>>, (Schnee) @snowflake], [<<rainbow>>, (Regenbogen) @rainbow]]
-    help: [Ein Wort schreibt man wie im Deutschen., Worauf fährt ein Snowboard?]
+    help: [Ein Wort schreibt man wie im Deutschen., Worauf fährt ein <<snowboard>>?]
     solution: [<<Wind>> ist der **Wind** und <<snow>> der **Schnee**., <<Rainbow>> ist der **Regenbogen**.]
     altRoute: word-snow
   - id: cold
@@ -55,11 +55,11 @@ exercises:
   - id: snowman
     difficulty: 1
     format: trueFalse
-    prompt: Zu diesem Bild passt das Wort <<snowman>>.
+    prompt: Zu diesem Bild passt das Wort „<<snowman>>“.
     figure: (Schneemann) @snowman
     answer: true
-    help: [Zerlege das Wort in <<snow>> und <<man>>., Woraus ist die Figur gebaut?]
-    solution: [Der Satz **stimmt**., <<Snowman>> ist genauso gebaut wie „Schneemann“.]
+    help: [Zerlege das Wort in <<snow>> und „<<man>>“., Woraus ist die Figur gebaut?]
+    solution: [<<Snow>> heißt Schnee und „<<man>>“ heißt Mann., Das Bild zeigt einen **Schneemann**. Das Wort passt.]
     altRoute: word-snow
   - id: hear-summer
     difficulty: 1
@@ -98,7 +98,14 @@ exercises:
     gaps: [[<<autumn>>, <<spring>>, <<summer>>]]
     help: [<<Leaves>> sind Blätter., Die Jahreszeit vor dem Winter klingt gar nicht deutsch.]
     solution: [Die Blätter färben sich im Herbst., Der Herbst heißt **<<autumn>>**.]
-    altRoute: word-spring
+    altRoute:
+      format: singleChoice
+      prompt: Im „<<autumn>>“ fallen Kastanien von den Bäumen. Welche Jahreszeit ist das?
+      figure: (Kastanie) @chestnut
+      correct: Herbst
+      wrong: [Frühling]
+      help: [Sie kommt nach dem Sommer.]
+      solution: [<<Autumn>> heißt Herbst.]
   - id: ask-weather
     difficulty: 2
     format: singleChoice
@@ -110,7 +117,7 @@ exercises:
     solution: [<<Weather>> heißt Wetter. <<Water>> heißt Wasser., Du fragst **<<What's the weather like?>>**]
     altRoute:
       format: singleChoice
-      prompt: Sonne, Regen und Wind gehören zum <<weather>>. Was heißt das Wort?
+      prompt: Sonne, Regen und Wind gehören zum „<<weather>>“. Was heißt das Wort?
       figure: (Sonne und Regen) @sun-behind-rain-cloud
       correct: Wetter
       wrong: [Woche]
@@ -120,19 +127,19 @@ exercises:
     difficulty: 2
     format: numberInput
     prompt: Höre den Wetterbericht. Wie warm ist es in London?
-    listen: <<It is cloudy in London. It is fourteen degrees.>>
+    listen: <<It is cloudy in London. It is twelve degrees.>>
     figure: (Thermometer) @thermometer
     equation: _ Grad
-    answer: 14
-    help: [<<Degrees>> heißt Grad. Die Zahl steht davor., Du hörst <<four>> mit der Endung <<teen>>.]
-    solution: [<<Fourteen>> heißt vierzehn., In London sind es **14** Grad.]
+    answer: 12
+    help: [<<Degrees>> heißt Grad. Die Zahl steht davor., Sie kommt beim Zählen gleich nach <<eleven>>.]
+    solution: [<<Twelve>> heißt zwölf., In London sind es **12** Grad.]
     altRoute:
       format: numberInput
-      prompt: <<Fourteen>> beginnt mit <<four>>. So viele Punkte zeigt der Würfel. Wie viele?
-      figure: { type: dice, values: [4] }
-      answer: 4
-      help: [In jeder Ecke ist ein Punkt.]
-      solution: [<<Four>> ist die 4. <<Fourteen>> ist um zehn größer.]
+      prompt: Hier liegen „<<twelve>>“ Plättchen. Wie viele sind das?
+      figure: { type: tenFrame, size: 20, counts: [10, 2] }
+      answer: 12
+      help: [Zähle von zehn aus weiter.]
+      solution: [<<Twelve>> ist die 12.]
   - id: mixed-weather
     difficulty: 2
     format: multipleChoice
@@ -162,11 +169,17 @@ exercises:
     wrong: [<<It is windy.>>, <<It is sunny.>>]
     help: [Decke bei jedem Wetterwort das y ab., Wind und Sonne passen nicht zum Bild.]
     solution: [Nebel heißt <<fog>>., Du sagst **<<It is foggy.>>**]
-    altRoute: word-sun
+    altRoute:
+      format: singleChoice
+      prompt: Bei „<<fog>>“ ist alles grau und du siehst nicht weit. Was ist das?
+      correct: Nebel
+      wrong: [Wind]
+      help: [Es ist wie eine Wolke am Boden.]
+      solution: [<<Fog>> heißt Nebel und <<foggy>> heißt neblig.]
   - id: cloudy-sky
     difficulty: 2
     format: trueFalse
-    prompt: <<It is cloudy>> bedeutet, dass der Himmel ganz blau ist.
+    prompt: „<<It is cloudy>>“ bedeutet, dass der Himmel ganz blau ist.
     answer: false
     help: [In <<cloudy>> steckt <<cloud>>., Eine <<cloud>> kann die Sonne verdecken.]
     solution: [Der Satz stimmt nicht. <<Cloud>> heißt Wolke., <<It is cloudy>> heißt „Es ist **bewölkt**“.]
@@ -219,7 +232,12 @@ exercises:
       - { category: <<autumn>>, items: [<<October>>, <<November>>] }
     help: [Die Monate heißen fast wie auf Deutsch., Wann blühen die Obstbäume? Wann fallen die Blätter?]
     solution: [April und Mai gehören zu **<<spring>>**. Juli und August gehören zu **<<summer>>**., Oktober und November gehören zu **<<autumn>>**.]
-    altRoute: word-spring
+    altRoute:
+      format: matchPairs
+      prompt: Übersetze zuerst die Namen der Körbe.
+      pairs: [[<<spring>>, Frühling @apple-tree-spring], [<<summer>>, Sommer @apple-tree-summer], [<<autumn>>, Herbst @apple-tree-autumn]]
+      help: [Im <<spring>> springen die Knospen auf.]
+      solution: ["<<Spring>> ist der Frühling, <<summer>> der Sommer und <<autumn>> der Herbst."]
   - id: postcard
     difficulty: 3
     format: trueFalse
@@ -232,7 +250,7 @@ exercises:
   - id: rainbow-recipe
     difficulty: 3
     format: multipleChoice
-    prompt: Wähle zwei Antworten. <<What do you need for a rainbow?>>
+    prompt: Wähle zwei Antworten. „<<What do you need for a rainbow?>>“
     figure: (Regenbogen) @rainbow
     correct: [<<sun>>, <<rain>>]
     wrong: [<<wind>>, <<snow>>]
@@ -246,54 +264,54 @@ exercises:
     listen: <<It is not warm today. It is very cold.>>
     correct: <<Put on your winter boots.>>
     wrong: [<<Put on your sandals.>>, <<Put on your summer shorts.>>]
-    help: [Vor <<warm>> steht <<not>>., <<Put on>> heißt „zieh an“. Was schützt vor dem Frieren?]
+    help: [Vor <<warm>> steht „<<not>>“., <<Put on>> heißt „zieh an“. Was schützt vor dem Frieren?]
     solution: [Es ist nicht warm. Es ist sehr kalt., Da helfen Winterstiefel. Der Rat ist **<<Put on your winter boots.>>**]
     altRoute: hot-cold
 altRoutes:
   - id: word-sun
     format: singleChoice
-    prompt: Die <<sun>> scheint und wärmt dich. Was ist das?
+    prompt: Die „<<sun>>“ scheint und wärmt dich. Was ist das?
     correct: (Sonne) @sun
     wrong: [(Wolke) @cloud]
     help: [Sie geht jeden Morgen auf.]
     solution: [<<Sun>> heißt Sonne und <<sunny>> heißt sonnig.]
   - id: word-rain
     format: singleChoice
-    prompt: Bei <<rain>> wirst du nass. Was nimmst du mit?
+    prompt: Bei „<<rain>>“ wirst du nass. Was nimmst du mit?
     correct: (Regenschirm) @umbrella
     wrong: [(Sonnenbrille) @sunglasses]
     help: [Was hält Tropfen ab?]
     solution: [<<Rain>> heißt Regen und <<rainy>> heißt regnerisch.]
   - id: word-cloud
     format: singleChoice
-    prompt: Aus einer grauen <<cloud>> fällt Regen. Was ist das?
+    prompt: Aus einer grauen „<<cloud>>“ fällt Regen. Was ist das?
     correct: (Wolke) @cloud
     wrong: [(Stern) @star]
     help: [Der Wind schiebt sie über den Himmel.]
     solution: [<<Cloud>> heißt Wolke.]
   - id: word-snow
     format: singleChoice
-    prompt: <<Snow>> ist weiß und kalt. Was ist das?
+    prompt: „<<Snow>>“ ist weiß und kalt. Was ist das?
     correct: (Schnee) @snowflake
     wrong: [(Regenbogen) @rainbow]
     help: [Er fällt in Flocken.]
     solution: [<<Snow>> heißt Schnee.]
   - id: hot-cold
     format: matchPairs
-    prompt: Was ist <<hot>> und was ist <<cold>>? Verbinde.
+    prompt: Was ist „<<hot>>“ und was ist „<<cold>>“? Verbinde.
     pairs: [[<<hot>>, (Feuer) @fire], [<<cold>>, (Eiswürfel) @ice]]
     help: [Die Wörter beginnen wie „heiß“ und „kalt“.]
     solution: [<<Hot>> heißt heiß und <<cold>> heißt kalt.]
   - id: summer-winter
     format: singleChoice
-    prompt: Im <<summer>> ist es oft heiß. Was passt dazu?
+    prompt: Im „<<summer>>“ ist es oft heiß. Was passt dazu?
     correct: (Strand) @beach-with-umbrella
     wrong: [(Schneemann) @snowman]
     help: [Was würde in der Hitze schmelzen?]
     solution: [<<Summer>> heißt Sommer. Dazu passt der Strand.]
   - id: word-spring
     format: singleChoice
-    prompt: So sieht der Apfelbaum im <<spring>> aus. Welche Jahreszeit ist das?
+    prompt: So sieht der Apfelbaum im „<<spring>>“ aus. Welche Jahreszeit ist das?
     figure: (blühender Apfelbaum) @apple-tree-spring
     correct: Frühling
     wrong: [Herbst]

@@ -28,7 +28,7 @@ exercises:
   - id: hear-germany
     difficulty: 1
     format: listenAndChoose
-    prompt: Aus welchem Land kommt Paula?
+    prompt: Aus welchem Land kommt das Kind?
     listen: <<I am from Germany.>>
     figure: (Erdkugel) @globe-showing-europe-africa
     correct: Deutschland
@@ -69,16 +69,16 @@ exercises:
     format: trueFalse
     prompt: Der gehörte Satz passt zum Bild.
     listen: <<Look at my Easter eggs!>>
-    figure: (Gespenst) @ghost
-    answer: false
-    help: [<<Eggs>> kommen vom Huhn., Sind auf dem Bild bunt bemalte Dinge zu sehen?]
-    solution: [<<Easter eggs>> sind **Ostereier**., Das Bild zeigt ein Gespenst. Es heißt <<ghost>>.]
+    figure: (Ostereier) @easter-eggs
+    answer: true
+    help: [<<Eggs>> kommen vom Huhn., An <<Easter>> werden sie bemalt und versteckt.]
+    solution: [<<Easter>> heißt Ostern und <<eggs>> sind Eier., Das Bild zeigt **Ostereier**. Der Satz passt.]
     altRoute: word-easter
   - id: hear-australia
     difficulty: 1
     format: listenAndChoose
     prompt: Welches Tier lebt wild in der Heimat dieses Kindes?
-    listen: <<Hello! I live in Australia.>>
+    listen: <<Hello! I ((live|liv)) in Australia.>>
     correct: (Känguru) @kangaroo
     wrong: [(Eisbär) @polar-bear, (Giraffe) @giraffe]
     help: [Das Land klingt fast wie auf Deutsch., Dort tragen viele Tiere ihre Jungen im Beutel.]
@@ -95,7 +95,13 @@ exercises:
       - { label: "Grün, Weiß, Grün", figure: { type: drawing, label: "Grün, Weiß, Grün", width: 120, height: 80, svg: '<rect y="10" width="120" height="60" fill="#FFFFFF" stroke="#9B9B9B"/><path d="M0 10h40v60H0zM80 10h40v60H80z" fill="#008751"/>' } }
     help: [Du hörst die Farben von links nach rechts., Zwei Flaggen beginnen gleich. Die letzte Farbe entscheidet.]
     solution: ["Irlands Flagge ist **grün, weiß und orange**.", Die anderen Flaggen gehören zu Frankreich und Nigeria.]
-    altRoute: flag-colours
+    altRoute:
+      format: dragOrder
+      prompt: Höre nur die Farben. Lege sie in diese Reihenfolge.
+      listen: <<Green, white and orange.>>
+      order: [Grün, Weiß, Orange]
+      help: [Die Farbe von Schnee kommt in die Mitte.]
+      solution: ["Du hörst Grün, Weiß und Orange."]
   - id: country-names
     difficulty: 2
     format: matchPairs
@@ -108,9 +114,9 @@ exercises:
     difficulty: 2
     format: clozeSelect
     prompt: Land oder Sprache? Setze ein.
-    text: <<I live in _. I speak _.>>
+    text: <<I ((live|liv)) in _. I speak _.>>
     gaps: [[<<Germany>>, <<German>>], [<<German>>, <<Germany>>]]
-    help: [<<Live>> heißt wohnen und <<speak>> heißt sprechen., Der Name des Landes ist um einen Buchstaben länger.]
+    help: [<<((Live|Liv))>> heißt wohnen und <<speak>> heißt sprechen., Der Name des Landes ist um einen Buchstaben länger.]
     solution: [Das Land heißt **<<Germany>>**., Die Sprache heißt **<<German>>**.]
     altRoute: word-germany
   - id: festival-things
@@ -134,7 +140,7 @@ exercises:
     solution: [Sie rufen **<<Trick or treat!>>**, Wörtlich heißt das „Streich oder Leckerei“.]
     altRoute:
       format: singleChoice
-      prompt: Du darfst wählen. <<Tea or milk?>> Was heißt <<or>>?
+      prompt: Du darfst wählen. „<<Tea or milk?>>“ Was heißt „<<or>>“?
       correct: oder
       wrong: [und]
       help: [Du bekommst nur eines von beiden.]
@@ -147,7 +153,7 @@ exercises:
     figure: (Weltkarte) @world-map
     correct: [Kanada, Irland, Australien]
     wrong: [Italien, Österreich]
-    help: [Nach jedem <<in>> kommt ein Land., Das zweite Land ist eine grüne Insel neben Großbritannien.]
+    help: [Nach jedem „<<in>>“ kommt ein Land., Das zweite Land ist eine grüne Insel neben Großbritannien.]
     solution: [<<Canada>> ist **Kanada** und <<Ireland>> ist **Irland**., <<Australia>> ist **Australien**.]
     altRoute: word-australia
   - id: pancake-day
@@ -161,7 +167,7 @@ exercises:
     solution: [<<Twelve pancakes>> sind **12** Stück., Der <<Pancake Day>> ist der Dienstag vor Aschermittwoch.]
     altRoute:
       format: numberInput
-      prompt: Hier liegen <<twelve>> Plättchen. Wie viele sind das?
+      prompt: Hier liegen „<<twelve>>“ Plättchen. Wie viele sind das?
       figure: { type: tenFrame, size: 20, counts: [10, 2] }
       answer: 12
       help: [Zähle von zehn aus weiter.]
@@ -184,7 +190,12 @@ exercises:
     wrong: [gleich am Abend, am nächsten Nachmittag]
     help: [Suche den Satz mit <<presents>>., Die Zeit steht am Anfang dieses Satzes.]
     solution: [Abends hängt Ella nur ihren Strumpf auf., Die Geschenke öffnet sie **am nächsten Morgen**. Das ist der 25. Dezember.]
-    altRoute: word-present
+    altRoute:
+      format: matchPairs
+      prompt: Im Text stehen zwei Tageszeiten. Verbinde.
+      pairs: [[<<evening>>, Abend], [<<morning>>, Morgen]]
+      help: [Denk an den Gruß <<Good morning>>.]
+      solution: [<<Evening>> heißt Abend und <<morning>> heißt Morgen. Wo stehen die <<presents>>?]
   - id: thanksgiving
     difficulty: 3
     format: multipleChoice
@@ -196,7 +207,7 @@ exercises:
     solution: [An <<Thanksgiving>> **isst die Familie zusammen** und **dankt** für alles Gute., Das Fest liegt im Herbst. Von Kostümen steht nichts im Text.]
     altRoute:
       format: singleChoice
-      prompt: Was heißt <<We say thank you>>?
+      prompt: Was heißt „<<We say thank you>>“?
       correct: Wir sagen Danke.
       wrong: [Wir sagen Hallo.]
       help: [Das sagst du auch nach einem Geschenk.]
@@ -212,7 +223,7 @@ exercises:
     solution: [Es ist Mitternacht an Silvester. Man sieht Feuerwerk., Alle rufen **<<Happy New Year!>>**]
     altRoute:
       format: singleChoice
-      prompt: <<Fire>> heißt Feuer. Welches Bild zeigt <<fireworks>>?
+      prompt: „<<Fire>>“ heißt Feuer. Welches Bild zeigt „<<fireworks>>“?
       correct: (Feuerwerk) @fireworks
       wrong: [(Ostereier) @easter-eggs]
       help: [Es leuchtet am Nachthimmel.]
@@ -228,7 +239,7 @@ exercises:
   - id: diwali
     difficulty: 3
     format: listenAndChoose
-    prompt: Ein Mädchen aus London erzählt von einem Fest seiner Familie. Welches Bild passt dazu?
+    prompt: Mira aus London erzählt von einem Fest ihrer Familie. Welches Bild passt dazu?
     listen: <<My grandma is from India. We celebrate Diwali. It is a festival of lights. We have lots of little lamps.>>
     correct: (Öllämpchen) @diya-lamp
     wrong: [(Ostereier) @easter-eggs, (Schultüte) @school-cone]
@@ -236,7 +247,7 @@ exercises:
     solution: [<<Diwali>> ist ein Lichterfest aus Indien. Auch in England feiern es viele Familien., Dabei leuchten viele **Öllämpchen**.]
     altRoute:
       format: singleChoice
-      prompt: Was tun <<little lamps>>?
+      prompt: Was tun „<<little lamps>>“?
       correct: Sie leuchten.
       wrong: [Sie klingeln.]
       help: [Hänge an <<lamp>> ein e an.]
@@ -251,7 +262,7 @@ exercises:
     solution: ["Es sind England, Schottland, Wales und Nordirland.", Das sind **4** Landesteile. London ist die Hauptstadt.]
     altRoute:
       format: singleChoice
-      prompt: Was bedeutet <<Northern Ireland>>?
+      prompt: Was bedeutet „<<Northern Ireland>>“?
       correct: Nordirland
       wrong: [Norwegen und Irland]
       help: [<<North>> ist eine Himmelsrichtung.]
@@ -259,14 +270,14 @@ exercises:
   - id: big-ben
     difficulty: 3
     format: trueFalse
-    prompt: <<Big Ben>> ist eigentlich der Name einer Glocke.
+    prompt: „<<Big Ben>>“ ist eigentlich der Name einer Glocke.
     figure: { type: text, text: <<There is a famous clock tower in London. Big Ben is not the tower. It is the big bell in the tower.>>, isSpoken: true }
     answer: true
-    help: [<<Tower>> heißt Turm. Achte im zweiten Satz auf <<not>>., Eine <<bell>> kann läuten.]
+    help: [<<Tower>> heißt Turm. Achte im zweiten Satz auf „<<not>>“., Eine <<bell>> kann läuten.]
     solution: [Der Satz **stimmt**., <<Big Ben>> ist die große Glocke im Uhrturm.]
     altRoute:
       format: singleChoice
-      prompt: Eine <<bell>> läutet im Turm. Was ist das?
+      prompt: Eine „<<bell>>“ läutet im Turm. Was ist das?
       correct: (Glocke) @bell
       wrong: [(Ball) @soccer-ball]
       help: [Sie ist aus Metall.]
@@ -278,13 +289,13 @@ exercises:
     listen: <<I am from Ireland. In March we celebrate Saint Patrick's Day. Many people wear green clothes.>>
     text: Das Fest ist im _. Viele Leute tragen _ Kleidung.
     gaps: [[März, Mai, Juni], [grüne, graue, rote]]
-    help: [Der zweite Satz beginnt mit dem Monat., Die Farbe passt zu Irlands Zeichen. Das ist ein Kleeblatt.]
+    help: [Der zweite Satz beginnt mit dem Monat., Die Farbe hörst du vor <<clothes>>. Auch Klee sieht so aus.]
     solution: [<<March>> ist der **März**., Am <<Saint Patrick's Day>> tragen viele Leute **grüne** Kleidung.]
     altRoute: flag-colours
 altRoutes:
   - id: word-christmas
     format: singleChoice
-    prompt: Das ist ein <<Christmas tree>>. In welchem Monat wird er meist geschmückt?
+    prompt: Das ist ein „<<Christmas tree>>“. In welchem Monat wird er meist geschmückt?
     figure: (geschmückter Baum) @christmas-tree
     correct: Dezember
     wrong: [April]
@@ -292,28 +303,28 @@ altRoutes:
     solution: [<<Christmas>> heißt Weihnachten. Das Fest ist im Dezember.]
   - id: word-halloween
     format: singleChoice
-    prompt: An <<Halloween>> wird es gruselig. Was passt dazu?
+    prompt: An „<<Halloween>>“ wird es gruselig. Was passt dazu?
     correct: (Kürbis) @jack-o-lantern
     wrong: [(Ostereier) @easter-eggs]
     help: [Suche ein schauriges Gesicht.]
     solution: [Zu <<Halloween>> gehört der Kürbis. Er heißt <<pumpkin>>.]
   - id: word-germany
     format: singleChoice
-    prompt: <<Berlin and Hamburg are in Germany.>> Welches Land ist das?
+    prompt: „<<Berlin and Hamburg are in Germany.>>“ Welches Land ist das?
     correct: Deutschland
     wrong: [Frankreich]
     help: [Wo liegen die beiden Städte?]
     solution: [<<Germany>> ist das Land Deutschland.]
   - id: word-easter
     format: singleChoice
-    prompt: An <<Easter>> suchen viele Kinder bunte Eier. Welches Fest ist das?
+    prompt: An „<<Easter>>“ suchen viele Kinder bunte Eier. Welches Fest ist das?
     correct: Ostern
     wrong: [Neujahr]
     help: [Oft gibt es auch Hasen aus Schokolade.]
     solution: [<<Easter>> heißt Ostern.]
   - id: word-present
     format: singleChoice
-    prompt: Ein <<present>> packst du aus. Was ist das?
+    prompt: Ein „<<present>>“ packst du aus. Was ist das?
     correct: (Geschenk) @wrapped-gift
     wrong: [(Bett) @bed]
     help: [Suche die Schleife.]
@@ -326,7 +337,7 @@ altRoutes:
     solution: [<<Red>> heißt rot und <<green>> heißt grün.]
   - id: word-australia
     format: singleChoice
-    prompt: <<Australia>> liegt auf der anderen Seite der Erde. Welches Land ist das?
+    prompt: „<<Australia>>“ liegt auf der anderen Seite der Erde. Welches Land ist das?
     figure: (Erdkugel) @globe-showing-asia-australia
     correct: Australien
     wrong: [Österreich]

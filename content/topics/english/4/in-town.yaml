@@ -55,11 +55,11 @@ exercises:
   - id: traffic-lights
     difficulty: 1
     format: trueFalse
-    prompt: Zu diesem Bild passt <<traffic lights>>.
-    figure: (Ampel) @vertical-traffic-light
-    answer: true
+    prompt: Zu diesem Bild passt „<<traffic lights>>“.
+    figure: (Zebrastreifen) @zebra-crossing
+    answer: false
     help: [<<Traffic>> heißt Verkehr., <<Lights>> sind Lichter. Welche Lichter regeln den Verkehr?]
-    solution: [Der Satz **stimmt**., Die Ampel heißt <<traffic lights>>.]
+    solution: [<<Traffic lights>> ist die **Ampel**., Das Bild zeigt aber einen Zebrastreifen. Er heißt <<zebra crossing>>.]
     altRoute: word-lights
   - id: hear-straight-on
     difficulty: 1
@@ -82,7 +82,7 @@ exercises:
     solution: [<<Play>> heißt spielen., <<Playground>> ist der **Spielplatz**.]
     altRoute:
       format: singleChoice
-      prompt: Auf dem <<playground>> toben Kinder. Was steht dort?
+      prompt: Auf dem „<<playground>>“ toben Kinder. Was steht dort?
       correct: (Rutsche) @playground-slide
       wrong: [(Krankenwagen) @ambulance]
       help: [Was ist zum Spielen da?]
@@ -140,7 +140,7 @@ exercises:
     solution: [<<Thirty>> ist 30 und <<two>> ist 2., Zum Zoo fährt der Bus **32**.]
     altRoute:
       format: singleChoice
-      prompt: Zähle in Zehnerschritten <<ten, twenty, thirty>>. Welche Zahl ist <<thirty>>?
+      prompt: Zähle in Zehnerschritten „<<ten, twenty, thirty>>“. Welche Zahl ist „<<thirty>>“?
       correct: 30
       wrong: [13]
       help: [Was kommt nach 10 und 20?]
@@ -166,7 +166,7 @@ exercises:
     solution: ["Bushaltestelle, Parkplatz und Polizeiwache sind **Orte**.", "Schulbus, Polizeiauto und Taxi sind **Fahrzeuge**."]
     altRoute:
       format: singleChoice
-      prompt: Du wartest am <<bus stop>>. Was ist das?
+      prompt: Du wartest am „<<bus stop>>“. Was ist das?
       correct: Haltestelle @sign-bus-stop
       wrong: [Reisebus @bus]
       help: [Dort stoppt der Bus.]
@@ -178,20 +178,20 @@ exercises:
     listen: <<Stop! Wait at the traffic lights.>>
     answer: true
     help: [Das erste Wort kennst du von einem Verkehrsschild., <<Wait>> tust du bei Rot.]
-    solution: [Der Satz **stimmt**., <<Wait>> heißt warten. <<Traffic lights>> ist die Ampel.]
+    solution: [<<Wait>> heißt warten und <<traffic lights>> ist die Ampel., Du sollst also **an der Ampel warten**. Die Aussage stimmt.]
     altRoute: word-lights
   - id: between-map
     difficulty: 3
     format: tapImage
     prompt: Wo wartet dein Freund? Tippe auf den Ort.
     listen: <<I am between the school and the church.>>
-    figure: { type: diagram, picture: town-map, captionedRegions: [Schule, Kirche, Krankenhaus, Wald] }
+    figure: { type: diagram, picture: town-map, captionedRegions: [Schule, Kirche, See, Wald] }
     answer: [Marktplatz]
     help: [Suche zuerst die beiden genannten Gebäude., <<Between>> heißt „zwischen“.]
     solution: [Dein Freund ist zwischen Schule und Kirche., Dort liegt der **Marktplatz**.]
     altRoute:
       format: singleChoice
-      prompt: <<The tree is between the houses.>> Was heißt <<between>>?
+      prompt: „<<The tree is between the houses.>>“ Was heißt „<<between>>“?
       figure: { type: scene, backdrop: plain, rows: [[(Haus) @house, (Baum) @deciduous-tree, (Haus) @house]] }
       correct: zwischen
       wrong: [unter]
@@ -208,7 +208,7 @@ exercises:
     solution: [Du nimmst Bücher mit und kaufst sie nicht. Du leihst sie also aus., Das geht in der **Bücherei**. Sie heißt <<library>>.]
     altRoute:
       format: singleChoice
-      prompt: <<I buy a book for five pounds.>> Was heißt <<buy>>?
+      prompt: „<<I buy a book for five pounds.>>“ Was heißt „<<buy>>“?
       figure: (Geldscheine) @pound-banknote
       correct: kaufen
       wrong: [lesen]
@@ -222,7 +222,13 @@ exercises:
     order: [Schule @school, Brücke @bridge-arch, Kirche @church, Krankenhaus @hospital]
     help: [Jeder Satz endet mit einem Ort., <<Go over>> heißt „geh über“. Worüber kannst du gehen?]
     solution: [Du startest an der **Schule** und gehst über die **Brücke**., An der **Kirche** biegst du ab und siehst das **Krankenhaus**.]
-    altRoute: word-church
+    altRoute:
+      format: dragOrder
+      prompt: Höre den Weg in Kurzform. Ordne die ersten drei Orte.
+      listen: <<School. Bridge. Church.>>
+      order: [Schule @school, Brücke @bridge-arch, Kirche @church]
+      help: [Der zweite Ort führt über einen Fluss.]
+      solution: ["<<School>> ist die Schule, <<bridge>> die Brücke und <<church>> die Kirche."]
   - id: second-street
     difficulty: 3
     format: tapImage
@@ -242,19 +248,24 @@ exercises:
     answer: [oben rechts]
     help: [<<First>> heißt „erste“ und <<second>> heißt „zweite“., Zähle die Kreuzungen vom Pfeil aus. Das letzte Wort nennt die Seite.]
     solution: [Du gehst geradeaus und nimmst die zweite Straße rechts., Sie führt zum Haus **oben rechts**.]
-    altRoute: left-right
+    altRoute:
+      format: matchPairs
+      prompt: Diese Wörter brauchst du für den Weg. Verbinde.
+      pairs: [[<<second>>, zweite], [<<street>>, Straße], [<<right>>, rechts]]
+      help: [Zwei Paare beginnen mit denselben Buchstaben.]
+      solution: [<<The second street on the right>> ist die zweite Straße rechts.]
   - id: london-tube
     difficulty: 3
     format: singleChoice
-    prompt: Was meinen die Menschen in London mit <<the Tube>>?
-    figure: { type: text, text: <<I live in London. I go to school on the Tube. It is a train under the streets.>>, isSpoken: true }
+    prompt: Was meinen die Menschen in London mit „<<the Tube>>“?
+    figure: { type: text, text: <<I ((live|liv)) in London. I go to school on the Tube. It is a train under the streets.>>, isSpoken: true }
     correct: die U-Bahn
     wrong: [den roten Bus, die Straßenbahn]
     help: [Der letzte Satz erklärt das Wort., Wo fährt dieser Zug? Achte auf <<under>>.]
     solution: [<<A train under the streets>> ist ein Zug unter den Straßen., Das ist **die U-Bahn**. <<Tube>> heißt eigentlich Röhre.]
     altRoute:
       format: singleChoice
-      prompt: Was heißt <<under the streets>>?
+      prompt: Was heißt „<<under the streets>>“?
       correct: unter den Straßen
       wrong: [auf den Straßen]
       help: [Das erste Wort sieht fast deutsch aus.]
@@ -304,14 +315,14 @@ exercises:
 altRoutes:
   - id: word-hospital
     format: singleChoice
-    prompt: Im <<hospital>> werden Kranke versorgt. Wer arbeitet dort?
+    prompt: Im „<<hospital>>“ werden Kranke versorgt. Wer arbeitet dort?
     correct: Ärztin @woman-health-worker-medium
     wrong: [Bäuerin @woman-farmer-light]
     help: [Wer hilft bei einem gebrochenen Arm?]
     solution: [<<Hospital>> heißt Krankenhaus.]
   - id: word-station
     format: singleChoice
-    prompt: Ein <<train>> rollt auf Schienen in die <<station>>. Was ist ein <<train>>?
+    prompt: Ein „<<train>>“ rollt auf Schienen in die „<<station>>“. Was ist ein „<<train>>“?
     correct: (Zug) @locomotive
     wrong: [(Auto) @automobile]
     help: [Wer braucht Gleise?]
@@ -324,21 +335,21 @@ altRoutes:
     solution: [<<Left>> heißt links und <<right>> heißt rechts.]
   - id: word-church
     format: singleChoice
-    prompt: Im Turm der <<church>> läuten Glocken. Welches Gebäude ist das?
+    prompt: Im Turm der „<<church>>“ läuten Glocken. Welches Gebäude ist das?
     correct: Kirche @church
     wrong: [Fabrik @factory]
     help: [Dort feiern Christen Gottesdienst.]
     solution: [<<Church>> heißt Kirche.]
   - id: word-lights
     format: singleChoice
-    prompt: <<Traffic lights>> leuchten rot, gelb oder grün. Was ist das?
+    prompt: „<<Traffic lights>>“ leuchten rot, gelb oder grün. Was ist das?
     correct: (Ampel) @vertical-traffic-light
     wrong: [(Zebrastreifen) @zebra-crossing]
     help: [Suche die drei Farben.]
     solution: [<<Traffic lights>> heißt Ampel.]
   - id: word-straight
     format: singleChoice
-    prompt: Bei <<straight on>> biegst du nicht ab. Welches Schild passt?
+    prompt: Bei „<<straight on>>“ biegst du nicht ab. Welches Schild passt?
     correct: (geradeaus) @sign-straight-ahead
     wrong: [(links) @sign-turn-left]
     help: [Suche den Pfeil ohne Kurve.]

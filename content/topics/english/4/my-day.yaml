@@ -24,7 +24,14 @@ exercises:
     wrong: [{ label: 11 Uhr, figure: { type: clock, hour: 11, minute: 0 } }, { label: 6 Uhr, figure: { type: clock, hour: 6, minute: 0 } }]
     help: [<<O'clock>> heißt „Uhr“. Davor steht die Stunde., Der kurze Zeiger muss auf <<seven>> zeigen.]
     solution: [<<Seven>> heißt sieben., Es ist **7 Uhr**.]
-    altRoute: phrase-oclock
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur die Stunde. Welche Zahl ist das?
+      listen: <<Seven.>>
+      correct: 7
+      wrong: [6]
+      help: [Auch das deutsche Zahlwort hat zwei Silben.]
+      solution: [<<Seven>> ist die 7. Dorthin zeigt der kurze Zeiger.]
   - id: tap-school
     difficulty: 1
     format: tapImage
@@ -52,15 +59,21 @@ exercises:
     wrong: [<<It is twelve o'clock.>>, <<It is nine o'clock.>>]
     help: [Die Stunde liest du am kurzen Zeiger ab., Zähle ab der 1 auf Englisch bis dorthin.]
     solution: [Der kurze Zeiger steht auf der 3., Du sagst **<<It is three o'clock.>>**]
-    altRoute: phrase-oclock
+    altRoute:
+      format: singleChoice
+      prompt: Der kurze Zeiger steht auf der 3. Wie heißt diese Zahl auf Englisch?
+      correct: <<three>>
+      wrong: [<<twelve>>]
+      help: ["Zähle <<one, two>> und noch eins weiter."]
+      solution: [Die 3 heißt <<three>>. Die Stunde steht vor <<o'clock>>.]
   - id: at-night
     difficulty: 1
     format: trueFalse
-    prompt: Zu diesem Bild passt <<at night>>.
-    figure: (Stadt mit Mond und Sternen) @night-with-stars
-    answer: true
+    prompt: Zu diesem Bild passt „<<at night>>“.
+    figure: (Sonne) @sun
+    answer: false
     help: [Was leuchtet im Bild am Himmel?, Denk an den Gruß <<Good night>>.]
-    solution: [Der Satz **stimmt**., <<At night>> heißt „in der Nacht“.]
+    solution: [<<At night>> heißt **in der Nacht**., Dann scheint die Sonne bei uns nicht. Das passt nicht zum Bild.]
     altRoute: morning-night
   - id: get-up
     difficulty: 1
@@ -78,12 +91,12 @@ exercises:
     prompt: Welcher Satz passt zu diesen Sachen?
     figure: { type: scene, backdrop: room, rows: [[(T-Shirt) @t-shirt, (Hose) @jeans, (Socken) @socks]] }
     correct: <<I get dressed.>>
-    wrong: [<<I have breakfast.>>, <<I read a book.>>]
+    wrong: [<<I have breakfast.>>, <<I ((read|reed)) a book.>>]
     help: [Was machst du morgens mit diesen Sachen?, In einem Satz steckt das englische Wort für Kleid.]
     solution: [Die Kleidung liegt zum Anziehen bereit., „Ich ziehe mich an“ heißt **<<I get dressed.>>**]
     altRoute:
       format: singleChoice
-      prompt: Du bist noch im Schlafanzug. Mama ruft <<Get dressed!>> Was holst du?
+      prompt: "Du bist noch im Schlafanzug. Mama ruft: „<<Get dressed!>>“ Was holst du?"
       correct: (Hose) @jeans
       wrong: [(Buch) @closed-book]
       help: [So kannst du noch nicht aus dem Haus.]
@@ -113,9 +126,14 @@ exercises:
     figure: (Teller) @fork-and-knife-with-plate
     correct: [<<breakfast>>, <<lunch>>, <<dinner>>]
     wrong: [<<homework>>, <<bedtime>>]
-    help: [Gesucht ist das Essen am Morgen sowie am Mittag und am Abend., In zwei Wörtern stecken Arbeit und Bett.]
+    help: ["Gesucht ist das Essen am Morgen, am Mittag und am Abend.", In zwei Wörtern stecken Arbeit und Bett.]
     solution: [Frühstück heißt **<<breakfast>>** und Mittagessen **<<lunch>>**., Die Hauptmahlzeit am Abend heißt **<<dinner>>**.]
-    altRoute: word-homework
+    altRoute:
+      format: matchPairs
+      prompt: Du isst erst „<<breakfast>>“, dann „<<lunch>>“ und zuletzt „<<dinner>>“. Verbinde.
+      pairs: [[<<breakfast>>, Frühstück], [<<lunch>>, Mittagessen], [<<dinner>>, Abendessen]]
+      help: [Gehe den Tag vom Morgen an durch.]
+      solution: ["<<Breakfast>> gibt es morgens, <<lunch>> mittags und <<dinner>> abends."]
   - id: hear-school-start
     difficulty: 2
     format: numberInput
@@ -126,7 +144,14 @@ exercises:
     answer: 9
     help: [<<At>> heißt bei Uhrzeiten „um“., Die Zahl klingt wie das deutsche „nein“.]
     solution: [<<At nine o'clock>> heißt „um **9** Uhr“., Viele Schulen in England beginnen später als bei uns.]
-    altRoute: phrase-oclock
+    altRoute:
+      format: numberInput
+      prompt: Diese Uhr zeigt „<<nine o'clock>>“. Wie spät ist es?
+      figure: { type: clock, hour: 9, minute: 0 }
+      equation: _ Uhr morgens
+      answer: 9
+      help: [Wohin zeigt der kurze Zeiger?]
+      solution: [<<Nine o'clock>> ist 9 Uhr.]
   - id: ask-time
     difficulty: 2
     format: sequenceRhythm
@@ -138,7 +163,7 @@ exercises:
     solution: [<<Time>> heißt Zeit., Du fragst **<<What time is it?>>**]
     altRoute:
       format: singleChoice
-      prompt: Die Uhr zeigt dir die <<time>>. Was heißt das Wort?
+      prompt: Die Uhr zeigt dir die „<<time>>“. Was heißt das Wort?
       figure: (Armbanduhr) @watch
       correct: Zeit
       wrong: [Mannschaft]
@@ -155,7 +180,7 @@ exercises:
     solution: [<<Walk>> heißt gehen., Zara kommt **zu Fuß**.]
     altRoute:
       format: singleChoice
-      prompt: Dieses Kind sagt <<I walk>>. Was tut es?
+      prompt: "Dieses Kind sagt: „<<I walk.>>“ Was tut es?"
       figure: (Kind) @pose-walk
       correct: Es geht.
       wrong: [Es fährt.]
@@ -164,7 +189,7 @@ exercises:
   - id: afternoon
     difficulty: 2
     format: trueFalse
-    prompt: <<In the afternoon>> heißt „am frühen Morgen“.
+    prompt: „<<In the afternoon>>“ heißt „am frühen Morgen“.
     answer: false
     help: [Zerlege das lange Wort in <<after>> und <<noon>>., <<Noon>> ist der Mittag.]
     solution: [Der Satz stimmt nicht. <<After>> heißt „nach“., <<In the afternoon>> heißt **am Nachmittag**.]
@@ -182,7 +207,7 @@ exercises:
   - id: half-past
     difficulty: 3
     format: singleChoice
-    prompt: Welche Uhr zeigt <<half past seven>>?
+    prompt: Welche Uhr zeigt „<<half past seven>>“?
     correct: { label: "7:30 Uhr", figure: { type: clock, hour: 7, minute: 30 } }
     wrong: [{ label: "6:30 Uhr", figure: { type: clock, hour: 6, minute: 30 } }, { label: "7:00 Uhr", figure: { type: clock, hour: 7, minute: 0 } }]
     help: [<<Past>> heißt bei Uhrzeiten „nach“., Seit sieben Uhr ist eine halbe Stunde vergangen.]
@@ -202,7 +227,7 @@ exercises:
     difficulty: 3
     format: sorting
     prompt: Was macht Noah vor der Schule, was danach?
-    figure: { type: text, text: <<Before school I have a shower and feed my rabbit. After school I read comics and play football.>>, isSpoken: true }
+    figure: { type: text, text: <<Before school I have a shower and feed my rabbit. After school I ((read|reed)) comics and play football.>>, isSpoken: true }
     groups:
       - { category: vorher, items: [duschen @shower, füttern @rabbit] }
       - { category: nachher, items: [lesen @open-book, Fußball @soccer-ball] }
@@ -218,7 +243,13 @@ exercises:
     answer: 8
     help: [Der Samstag steht nicht im Text. Zu welchem Teil der Woche gehört er?, Suche im zweiten Satz die Zahl nach <<get up>>.]
     solution: [Der Samstag gehört zum <<weekend>>., Da steht Mia <<at eight>> auf. Das ist um **8** Uhr.]
-    altRoute: phrase-get-up
+    altRoute:
+      format: singleChoice
+      prompt: Der Text hat zwei Teile. Welcher gilt für den Samstag?
+      correct: <<at the weekend>>
+      wrong: [<<on school days>>]
+      help: [Gehst du samstags zur Schule?]
+      solution: [<<At the weekend>> heißt „am Wochenende“. Lies dort weiter.]
   - id: too-late
     difficulty: 3
     format: trueFalse
@@ -231,12 +262,19 @@ exercises:
   - id: hear-evening
     difficulty: 3
     format: dragOrder
-    prompt: Höre Ellas Abend. Was macht sie zuerst? Ordne.
-    listen: <<First I have dinner. Then I watch television. After that I brush my teeth. Then I read a book.>>
+    prompt: Ella erzählt von ihrem Abend. Was macht sie zuerst? Ordne.
+    listen: <<First I have dinner. Then I watch television. After that I brush my teeth. Then I ((read|reed)) a book.>>
     order: [essen @fork-and-knife-with-plate, fernsehen @television, Zähne putzen @toothbrush, lesen @open-book]
     help: [<<First>> heißt „zuerst“ und <<after that>> heißt „danach“., Ellas Abend beginnt am Esstisch.]
     solution: [Ella **isst** und **sieht** dann **fern**., Danach **putzt** sie die **Zähne** und **liest**.]
-    altRoute: word-teeth
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den ersten Satz. Womit beginnt der Abend?
+      listen: <<First I have dinner.>>
+      correct: essen @fork-and-knife-with-plate
+      wrong: [lesen @open-book]
+      help: [Für <<dinner>> deckt Ella den Tisch.]
+      solution: [<<Dinner>> ist das Abendessen. Es kommt zuerst.]
   - id: when-question
     difficulty: 3
     format: listenAndChoose
@@ -248,7 +286,7 @@ exercises:
     solution: [Die Frage heißt „Wann frühstückst du?“, Eine Zeit nennt nur **<<At seven o'clock.>>**]
     altRoute:
       format: singleChoice
-      prompt: <<When is your party? On Sunday.>> Was heißt <<when>>?
+      prompt: „<<When is your party? On Sunday.>>“ Was heißt „<<when>>“?
       correct: wann
       wrong: [wo]
       help: [Die Antwort nennt einen Tag.]
@@ -272,29 +310,21 @@ exercises:
 altRoutes:
   - id: word-teeth
     format: singleChoice
-    prompt: Mit deinen <<teeth>> kaust du. Welches Bild passt?
+    prompt: Mit deinen „<<teeth>>“ kaust du. Welches Bild passt?
     correct: (Zahn) @tooth
     wrong: [(Ohr) @ear-medium]
     help: [Du hast viele davon im Mund.]
     solution: [<<Teeth>> sind Zähne. <<Brush my teeth>> heißt Zähne putzen.]
-  - id: phrase-oclock
-    format: numberInput
-    prompt: Diese Uhr zeigt <<six o'clock>>. Wie spät ist es?
-    figure: { type: clock, hour: 6, minute: 0 }
-    equation: _ Uhr morgens
-    answer: 6
-    help: [Wohin zeigt der kurze Zeiger?]
-    solution: [Es ist 6 Uhr. Vor <<o'clock>> steht immer die Stunde.]
   - id: word-school
     format: singleChoice
-    prompt: In der <<school>> lernst du. Was nimmst du mit?
+    prompt: In der „<<school>>“ lernst du. Was nimmst du mit?
     correct: (Schultasche) @backpack
     wrong: [(Badewanne) @bathtub]
     help: [Darin sind deine Hefte.]
     solution: [<<School>> heißt Schule.]
   - id: word-breakfast
     format: singleChoice
-    prompt: <<Breakfast>> ist die erste Mahlzeit des Tages. Wie heißt sie bei uns?
+    prompt: „<<Breakfast>>“ ist die erste Mahlzeit des Tages. Wie heißt sie bei uns?
     correct: Frühstück
     wrong: [Abendessen]
     help: [Was isst du nach dem Aufstehen?]
@@ -307,7 +337,7 @@ altRoutes:
     solution: [<<Morning>> heißt Morgen und <<night>> heißt Nacht.]
   - id: phrase-get-up
     format: singleChoice
-    prompt: Papa weckt dich mit <<Get up!>> Was sollst du tun?
+    prompt: Papa weckt dich mit „<<Get up!>>“ Was sollst du tun?
     figure: (Kind im Bett) @person-in-bed
     correct: aufstehen
     wrong: [einschlafen]
@@ -315,21 +345,21 @@ altRoutes:
     solution: [<<Get up>> heißt aufstehen.]
   - id: word-homework
     format: singleChoice
-    prompt: <<Home>> heißt Zuhause und <<work>> heißt Arbeit. Was ist <<homework>>?
+    prompt: „<<Home>>“ heißt Zuhause und „<<work>>“ heißt Arbeit. Was ist „<<homework>>“?
     correct: Hausaufgaben @memo
     wrong: [Mittagessen @spaghetti]
     help: [Diese Arbeit gibt dir die Schule mit.]
     solution: [<<Homework>> sind die Hausaufgaben.]
   - id: word-after
     format: singleChoice
-    prompt: <<Tuesday comes after Monday.>> Was heißt <<after>>?
+    prompt: „<<Tuesday comes after Monday.>>“ Was heißt „<<after>>“?
     correct: nach
     wrong: [vor]
     help: [Denk an die Reihenfolge von Montag und Dienstag.]
     solution: [<<After>> heißt „nach“.]
   - id: phrase-half-past
     format: singleChoice
-    prompt: Diese Uhr zeigt <<half past two>>. Ist es vor oder nach zwei Uhr?
+    prompt: Diese Uhr zeigt „<<half past two>>“. Ist es vor oder nach zwei Uhr?
     figure: { type: clock, hour: 2, minute: 30 }
     correct: nach zwei Uhr
     wrong: [vor zwei Uhr]

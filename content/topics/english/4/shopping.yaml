@@ -15,7 +15,7 @@ exercises:
     solution: [<<I would like>> heißt „ich möchte“., <<Strawberries>> sind **Erdbeeren**.]
     altRoute:
       format: singleChoice
-      prompt: <<Strawberries are red.>> Welche Beeren sind es?
+      prompt: „<<Strawberries are red.>>“ Welche Beeren sind es?
       correct: (Erdbeeren) @strawberry
       wrong: [(Blaubeeren) @blueberries]
       help: [<<Red>> heißt rot.]
@@ -42,7 +42,7 @@ exercises:
     solution: [<<I am looking for>> heißt „ich suche“., <<Cap>> ist die **Kappe**.]
     altRoute:
       format: singleChoice
-      prompt: Eine <<cap>> gehört auf den Kopf. Was ist das?
+      prompt: Eine „<<cap>>“ gehört auf den Kopf. Was ist das?
       correct: (Kappe) @billed-cap
       wrong: [(Socken) @socks]
       help: [Sie schützt vor der Sonne.]
@@ -66,7 +66,7 @@ exercises:
     solution: [<<Basketball>> heißt wörtlich Korbball., Der Korb heißt **<<basket>>**.]
     altRoute:
       format: singleChoice
-      prompt: Wohin wirfst du beim <<basketball>> den Ball?
+      prompt: Wohin wirfst du beim „<<basketball>>“ den Ball?
       figure: (Basketball) @basketball
       correct: in einen Korb
       wrong: [in ein Tor]
@@ -75,7 +75,7 @@ exercises:
   - id: short-list
     difficulty: 1
     format: multipleChoice
-    prompt: Auf dem Einkaufszettel steht <<milk and bananas>>. Was nimmst du?
+    prompt: Auf dem Einkaufszettel steht „<<milk and bananas>>“. Was nimmst du?
     correct: [(Milch) @glass-of-milk, (Bananen) @banana]
     wrong: [(Melone) @watermelon, (Brot) @bread]
     help: [<<And>> verbindet die beiden Waren., Beide Wörter sehen den deutschen sehr ähnlich.]
@@ -84,14 +84,14 @@ exercises:
   - id: money
     difficulty: 1
     format: trueFalse
-    prompt: Zu diesem Bild passt das Wort <<money>>.
+    prompt: Zu diesem Bild passt das Wort „<<money>>“.
     figure: (Geldscheine) @pound-banknote
     answer: true
     help: [<<Money>> brauchst du an der Kasse., Manche sagen dazu im Spaß „Moneten“.]
     solution: [Der Satz **stimmt**. <<Money>> heißt Geld., Auf dem Schein siehst du das Zeichen für das britische Pfund.]
     altRoute:
       format: singleChoice
-      prompt: Du bezahlst mit <<money>>. Was gibst du der Verkäuferin?
+      prompt: Du bezahlst mit „<<money>>“. Was gibst du der Verkäuferin?
       correct: (Münze) @coin
       wrong: [(Honig) @honey-pot]
       help: [Es steckt im Geldbeutel.]
@@ -128,11 +128,11 @@ exercises:
     prompt: Du möchtest eine Flasche Wasser und eine Tüte Kartoffeln. Setze ein.
     text: <<A _ of water and a _ of potatoes, please.>>
     gaps: [[<<bottle>>, <<box>>, <<cup>>], [<<bag>>, <<glass>>, <<bottle>>]]
-    help: [An der Küste nennt man eine Flasche auch „Buddel“., Tüte und Tasche heißen auf Englisch gleich. Denk an deine Schultasche.]
+    help: [<<Box>> ist eine Schachtel und <<cup>> eine Tasse., Tüte und Tasche heißen auf Englisch gleich. Denk an deine Schultasche.]
     solution: [Die Flasche heißt **<<bottle>>**., Die Tüte heißt **<<bag>>**.]
     altRoute:
       format: singleChoice
-      prompt: Du schraubst eine <<bottle>> auf und trinkst. Was ist das?
+      prompt: Du schraubst eine „<<bottle>>“ auf und trinkst. Was ist das?
       correct: (Flasche) @glass-bottle
       wrong: [(Tüten) @shopping-bags]
       help: [Worin läuft Wasser nicht aus?]
@@ -154,14 +154,20 @@ exercises:
     listen: <<The skateboard is forty pounds.>>
     figure: (Skateboard) @skateboard
     correct: 40 Pfund
-    wrong: [14 Pfund, 4 Pfund]
-    help: [Endet die Zahl mit einem n?, Die Zehnerzahlen enden so wie <<twenty>>.]
-    solution: [<<Fourteen>> wäre die 14., Du hörst <<forty>>. Das Skateboard kostet **40 Pfund**.]
-    altRoute: tens-and-teens
+    wrong: [4 Pfund, 20 Pfund]
+    help: [Welche kleine Zahl hörst du am Anfang des Zahlworts?, Die Zehnerzahlen enden so wie <<sixty>>.]
+    solution: [Aus <<four>> wird die Zehnerzahl <<forty>>., Das Skateboard kostet **40 Pfund**.]
+    altRoute:
+      format: singleChoice
+      prompt: „<<Six>>“ ist 6 und „<<sixty>>“ ist 60. „<<Four>>“ ist 4. Was ist dann „<<forty>>“?
+      correct: 40
+      wrong: [14]
+      help: [Die Endung macht aus der Zahl eine Zehnerzahl.]
+      solution: [<<Forty>> ist 40.]
   - id: twenty-five
     difficulty: 2
     format: numberInput
-    prompt: Die Verkäuferin sagt <<The jeans are twenty-five pounds.>> Was kostet die Hose?
+    prompt: "Die Verkäuferin sagt: „<<The jeans are twenty-five pounds.>>“ Was kostet die Hose?"
     figure: (Hose) @jeans
     equation: _ Pfund
     answer: 25
@@ -171,7 +177,7 @@ exercises:
   - id: too-small
     difficulty: 2
     format: trueFalse
-    prompt: Mit <<These shoes are too small>> sagt Ida, dass die Schuhe zu groß sind.
+    prompt: Mit „<<These shoes are too small>>“ sagt Ida, dass die Schuhe zu groß sind.
     figure: (Schuh) @running-shoe
     answer: false
     help: [<<Too>> heißt hier „zu“., Die Kleidergröße S kommt von <<small>>.]
@@ -184,7 +190,7 @@ exercises:
     listen: <<Please buy some eggs, some carrots and some milk.>>
     correct: [(Eier) @egg, (Karotten) @carrot, (Milch) @glass-of-milk]
     wrong: [(Käse) @cheese-wedge, (Kartoffeln) @potato]
-    help: [<<Buy>> heißt kaufen. Nach jedem <<some>> kommt eine Ware., Die Waren kommen vom Huhn und vom Feld und von der Kuh.]
+    help: [<<Buy>> heißt kaufen. Nach jedem <<some>> kommt eine Ware., "Die Waren kommen vom Huhn, vom Feld und von der Kuh."]
     solution: [<<Eggs>> sind **Eier** und <<carrots>> sind **Karotten**., Dazu kommt **Milch**.]
     altRoute: word-milk
   - id: hear-help
@@ -234,7 +240,7 @@ exercises:
     solution: [Der Hut ist ein einzelnes Ding. Dazu gehört **<<is>>**., Die Socken stehen in der Mehrzahl. Dazu gehört **<<are>>**.]
     altRoute:
       format: singleChoice
-      prompt: <<The apple is red. The bananas are yellow.>> Welches Wort gehört zur Mehrzahl?
+      prompt: „<<The apple is red. The bananas are yellow.>>“ Welches Wort gehört zur Mehrzahl?
       correct: <<are>>
       wrong: [<<is>>]
       help: [Von welchem Obst gibt es mehrere Stücke?]
@@ -242,7 +248,7 @@ exercises:
   - id: forgotten-item
     difficulty: 3
     format: singleChoice
-    prompt: Auf dem Zettel steht <<pears, cheese, grapes, bread>>. Was fehlt noch in deinem Einkauf?
+    prompt: Auf dem Zettel steht „<<pears, cheese, grapes, bread>>“. Was fehlt noch in deinem Einkauf?
     figure: { type: scene, backdrop: plain, rows: [[(Brot) @bread, (Birne) @pear, (Käse) @cheese-wedge, (Birne) @pear]] }
     correct: <<grapes>>
     wrong: [<<pears>>, <<cheese>>, <<bread>>]
@@ -250,7 +256,7 @@ exercises:
     solution: ["Birnen, Käse und Brot hast du schon.", Es fehlen die Trauben. Sie heißen **<<grapes>>**.]
     altRoute:
       format: singleChoice
-      prompt: <<Pears>> sind oben schmal und unten rund. Welches Obst ist das?
+      prompt: „<<Pears>>“ sind oben schmal und unten rund. Welches Obst ist das?
       correct: (Birne) @pear
       wrong: [(Trauben) @grapes]
       help: [Es wächst am Baum.]
@@ -259,7 +265,7 @@ exercises:
     difficulty: 3
     format: listenAndChoose
     prompt: Welche Farbe hat das T-Shirt, das Leo kauft?
-    listen: <<The red T-shirt is too big. The green one is just right. The blue one is too small.>>
+    listen: <<The red T-shirt is too big. The blue one is too small. The green one is just right.>>
     correct: Grün @#43A047
     wrong: [Rot @#E53935, Blau @#1E66E0]
     help: [Zwei T-Shirts passen Leo nicht., <<Just right>> heißt „genau richtig“.]
@@ -294,7 +300,7 @@ exercises:
     solution: [Der Satz stimmt nicht. Es gibt nur noch eine Sorte., Das Kind nimmt <<lemon>>. Das ist **Zitrone**.]
     altRoute:
       format: singleChoice
-      prompt: Der Verkäufer sagt <<We have only got lemon.>> Welche Sorte gibt es?
+      prompt: "Der Verkäufer sagt: „<<We have only got lemon.>>“ Welche Sorte gibt es?"
       correct: (Zitrone) @lemon
       wrong: [(Schokolade) @chocolate-bar]
       help: [Die Sorte schmeckt sauer.]
@@ -302,7 +308,7 @@ exercises:
 altRoutes:
   - id: word-pounds
     format: singleChoice
-    prompt: Welches Wort in <<six pounds>> ist die Zahl?
+    prompt: Welches Wort in „<<six pounds>>“ ist die Zahl?
     figure: { type: dice, values: [6] }
     correct: <<six>>
     wrong: [<<pounds>>]
@@ -310,48 +316,48 @@ altRoutes:
     solution: [<<Six>> ist die 6. <<Pounds>> ist das britische Geld.]
   - id: word-bakery
     format: singleChoice
-    prompt: In der <<bakery>> steht ein großer Backofen. Was gibt es dort?
+    prompt: In der „<<bakery>>“ steht ein großer Backofen. Was gibt es dort?
     correct: (Brot) @bread
     wrong: [(Schuh) @running-shoe]
     help: [Was wird aus Teig gemacht?]
     solution: [<<Bakery>> heißt Bäckerei.]
   - id: word-milk
     format: singleChoice
-    prompt: Du gießt <<milk>> ins Müsli. Was ist das?
+    prompt: Du gießt „<<milk>>“ ins Müsli. Was ist das?
     correct: (Milch) @glass-of-milk
     wrong: [(Karotte) @carrot]
     help: [Was davon ist flüssig?]
     solution: [<<Milk>> heißt Milch.]
   - id: phrase-how-much
     format: singleChoice
-    prompt: <<How much is the pen? It is one pound.>> Wonach wird gefragt?
+    prompt: „<<How much is the pen? It is one pound.>>“ Wonach wird gefragt?
     correct: nach dem Preis
     wrong: [nach der Farbe]
     help: [Die Antwort nennt einen Geldbetrag.]
     solution: [Mit <<how much>> fragst du nach dem Preis.]
   - id: phrase-help
     format: singleChoice
-    prompt: Was bedeutet <<Can I help you?>>
+    prompt: Was bedeutet „<<Can I help you?>>“
     correct: Kann ich dir helfen?
     wrong: [Kann ich jetzt zahlen?]
     help: [Welches Verb beginnt wie <<help>>?]
     solution: [So bietet man im Laden Hilfe an.]
   - id: tens-and-teens
     format: matchPairs
-    prompt: Die Endung <<teen>> bedeutet „zehn“. Verbinde.
+    prompt: Die Endung „<<teen>>“ bedeutet „zehn“. Verbinde.
     pairs: [[<<sixteen>>, 16], [<<sixty>>, 60]]
     help: [Welche deutsche Zahl endet auf „zehn“?]
     solution: [<<Sixteen>> ist 16 und <<sixty>> ist 60.]
   - id: tens-first
     format: singleChoice
-    prompt: <<Twenty>> ist 20. Welche Zahl ist <<twenty-one>>?
+    prompt: „<<Twenty>>“ ist 20. Welche Zahl ist „<<twenty-one>>“?
     correct: 21
     wrong: [12]
     help: [Zu zwanzig kommt eins dazu.]
     solution: [<<Twenty-one>> ist 21. Der Zehner kommt zuerst.]
   - id: small-big
     format: matchPairs
-    prompt: <<The mouse is small. The elephant is big.>> Verbinde.
+    prompt: „<<The mouse is small. The elephant is big.>>“ Verbinde.
     pairs: [[<<small>>, klein], [<<big>>, groß]]
     help: [Welches Wort gehört zur Maus?]
     solution: [<<Small>> heißt klein und <<big>> heißt groß.]

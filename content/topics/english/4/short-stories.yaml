@@ -16,7 +16,7 @@ exercises:
     solution: [Fred ist klein und grün und springt den ganzen Tag., Er ist ein <<frog>>. Das heißt **Frosch**.]
     altRoute:
       format: singleChoice
-      prompt: Ein <<frog>> quakt am Teich. Wer ist das?
+      prompt: Ein „<<frog>>“ quakt am Teich. Wer ist das?
       correct: (Frosch) @frog
       wrong: [(Fuchs) @fox]
       help: [Er war einmal eine Kaulquappe.]
@@ -25,14 +25,14 @@ exercises:
     difficulty: 1
     format: listenAndChoose
     prompt: Wo spielt die Geschichte?
-    listen: <<A king and a queen live in a big castle. It has got three towers.>>
+    listen: <<A king and a queen ((live|liv)) in a big castle. It has got three towers.>>
     correct: (Burg) @castle
     wrong: [(Zelt) @tent, (Schiff) @ship]
     help: [<<King>> und <<queen>> tragen Kronen., <<Towers>> sind Türme.]
     solution: [König und Königin wohnen in einem Gebäude mit Türmen., <<Castle>> heißt **Burg** oder Schloss.]
     altRoute:
       format: singleChoice
-      prompt: Ein <<castle>> hat dicke Mauern. Was ist das?
+      prompt: Ein „<<castle>>“ hat dicke Mauern. Was ist das?
       correct: (Burg) @castle
       wrong: [(Zelt) @tent]
       help: [Was ist aus Stein gebaut?]
@@ -65,7 +65,7 @@ exercises:
     solution: [Der Wind trägt Bens Ballon fort., Ben ist <<sad>>. Das heißt **traurig**.]
     altRoute:
       format: singleChoice
-      prompt: Wer <<sad>> ist, muss manchmal weinen. Welches Gesicht passt?
+      prompt: Wer „<<sad>>“ ist, muss manchmal weinen. Welches Gesicht passt?
       correct: (traurig) @crying-face
       wrong: [(fröhlich) @grinning-face]
       help: [Suche die Träne.]
@@ -79,7 +79,7 @@ exercises:
     solution: [<<Dragon>> ist der **Drache** und <<ghost>> der **Geist**., <<Princess>> ist die **Prinzessin**.]
     altRoute:
       format: singleChoice
-      prompt: Ein <<dragon>> spuckt Feuer. Wer ist das?
+      prompt: Ein „<<dragon>>“ spuckt Feuer. Wer ist das?
       correct: (Drache) @dragon
       wrong: [(Geist) @ghost]
       help: [Er hat Schuppen.]
@@ -95,7 +95,7 @@ exercises:
     solution: [Katze und Maus sind gute Freunde und spielen Ball., Das Bild **passt** dazu.]
     altRoute:
       format: multipleChoice
-      prompt: Wer sind <<a cat and a mouse>>? Wähle beide.
+      prompt: Wer sind „<<a cat and a mouse>>“? Wähle beide.
       correct: [(Katze) @cat, (Maus) @mouse]
       wrong: [(Hund) @dog]
       help: [Beide Namen ähneln den deutschen.]
@@ -111,10 +111,10 @@ exercises:
     solution: [In der Geschichte ist es kalt und es **schneit**., Das Bild vom Strand passt nicht dazu.]
     altRoute:
       format: singleChoice
-      prompt: Anna baut einen <<snowman>>. Was ist das?
+      prompt: Anna baut einen „<<snowman>>“. Was ist das?
       correct: (Schneemann) @snowman
       wrong: [(Burg) @castle]
-      help: [<<Man>> heißt Mann.]
+      help: [„<<Man>>“ heißt Mann.]
       solution: [<<Snowman>> heißt Schneemann.]
   - id: caption
     difficulty: 1
@@ -143,7 +143,7 @@ exercises:
     solution: [Die Maus fährt zuerst **Fahrrad** und dann **Zug**., Mit dem **Boot** kommt sie bei Oma an.]
     altRoute:
       format: singleChoice
-      prompt: <<First she rides her bike.>> Womit beginnt die Reise?
+      prompt: „<<First she rides her bike.>>“ Womit beginnt die Reise?
       correct: (Fahrrad) @bicycle
       wrong: [(Boot) @sailboat]
       help: [Die Maus tritt in die Pedale.]
@@ -159,7 +159,7 @@ exercises:
     solution: [Sie nimmt eine **Karotte** und eine **Spinne**., Dazu kommen zwei alte **Socken**.]
     altRoute:
       format: singleChoice
-      prompt: Eine <<spider>> webt ein Netz. Wer ist das?
+      prompt: Eine „<<spider>>“ webt ein Netz. Wer ist das?
       correct: (Spinne) @spider
       wrong: [(Frosch) @frog]
       help: [Sie seilt sich an einem Faden ab.]
@@ -175,7 +175,7 @@ exercises:
     solution: [Opa sucht unter dem Bett und in der Küche., Die Brille sitzt aber **auf seinem Kopf**.]
     altRoute:
       format: tapImage
-      prompt: Einen Hut trägst du auf dem <<head>>. Tippe darauf.
+      prompt: Einen Hut trägst du auf dem „<<head>>“. Tippe darauf.
       figure: { type: diagram, picture: body, regions: [Kopf, Hand] }
       answer: [Kopf]
       help: [Schau ganz nach oben.]
@@ -184,15 +184,15 @@ exercises:
     difficulty: 2
     format: numberInput
     prompt: Wie alt wird der Drache?
-    listen: <<It is the dragon's birthday. Three friends come to his party. Today he is ninety years old!>>
+    listen: <<It is the dragon's birthday. Three friends come to his party. Today he is ninety-two years old!>>
     figure: (Drache) @dragon
     equation: _ Jahre
-    answer: 90
-    help: [Die erste Zahl nennt die Gäste., Vor <<years old>> hörst du eine Zehnerzahl mit <<nine>>.]
-    solution: [Drei Freunde kommen zur Feier., Der Drache wird <<ninety>>. Das sind **90** Jahre.]
+    answer: 92
+    help: [Die erste Zahl nennt die Gäste., Vor <<years old>> hörst du erst den Zehner und dann den Einer.]
+    solution: [Drei Freunde kommen zur Feier., Der Drache wird <<ninety-two>>. Das sind **92** Jahre.]
     altRoute:
       format: singleChoice
-      prompt: <<Sixty>> ist 60. Welche Zahl ist dann <<ninety>>?
+      prompt: „<<Sixty>>“ ist 60. Welche Zahl ist dann „<<ninety>>“?
       correct: 90
       wrong: [19]
       help: [Beide Wörter haben dieselbe Endung.]
@@ -215,14 +215,14 @@ exercises:
   - id: animal-band
     difficulty: 2
     format: matchPairs
-    prompt: Die Tiere gründen eine Band. Wer spielt was?
+    prompt: Die Tiere machen zusammen Musik. Wer spielt was?
     listen: <<Three animals start a band. The monkey plays the piano. The pig plays the guitar. The duck plays the trumpet.>>
     pairs: [[(Affe) @monkey, (Klavier) @musical-keyboard], [(Schwein) @pig, (Gitarre) @guitar], [(Ente) @duck, (Trompete) @trumpet]]
     help: [Vor <<plays>> steht das Tier und dahinter das Instrument., Achte bei jedem Anhören nur auf ein Tier.]
     solution: [Der Affe spielt **Klavier** und das Schwein **Gitarre**., Die Ente spielt **Trompete**.]
     altRoute:
       format: singleChoice
-      prompt: <<The pig plays the guitar.>> Was spielt das Schwein?
+      prompt: „<<The pig plays the guitar.>>“ Was spielt das Schwein?
       correct: (Gitarre) @guitar
       wrong: [(Trompete) @trumpet]
       help: [Das letzte Wort beginnt mit G.]
@@ -237,7 +237,7 @@ exercises:
     solution: [Der Satz **stimmt**. Das Gespenst mag die Dunkelheit nicht., Darum lässt es beim Schlafen die Lampe an.]
     altRoute:
       format: singleChoice
-      prompt: <<The lamp is on.>> Jetzt kannst du lesen. Wie ist es im Zimmer?
+      prompt: „<<The lamp is on.>>“ Jetzt kannst du lesen. Wie ist es im Zimmer?
       correct: hell
       wrong: [dunkel]
       help: [Was brauchst du zum Lesen?]
@@ -253,7 +253,7 @@ exercises:
     solution: [Ein Mädchen bringt seiner Oma Kuchen und trifft im Wald einen Wolf., Das ist **Rotkäppchen**. Auf Englisch heißt es <<Little Red Riding Hood>>.]
     altRoute:
       format: multipleChoice
-      prompt: Im Märchen kommen <<grandma>> und <<wolf>> vor. Wähle beide.
+      prompt: Im Märchen kommen „<<grandma>>“ und „<<wolf>>“ vor. Wähle beide.
       correct: [(Oma) @old-woman-light, (Wolf) @wolf]
       wrong: [(Prinz) @prince-medium]
       help: [Gesucht sind eine Verwandte und ein Tier.]
@@ -269,7 +269,7 @@ exercises:
     solution: [Der Bananenkuchen ist weg., Der **Hund** hat Banane an der Nase. Das verrät ihn.]
     altRoute:
       format: singleChoice
-      prompt: <<He has got banana on his nose.>> Was klebt an der Nase?
+      prompt: „<<He has got banana on his nose.>>“ Was klebt an der Nase?
       correct: (Banane) @banana
       wrong: [(Honig) @honey-pot]
       help: [Schau auf das längste Wort.]
@@ -279,9 +279,9 @@ exercises:
     format: dragOrder
     prompt: Die Sätze sind durcheinander. Ordne die Geschichte vom Anfang bis zum Ende.
     figure: (Eis) @soft-ice-cream
-    order: [<<Tom buys an ice cream.>>, <<It falls on the street.>>, <<A dog eats it up.>>, <<Now the dog is happy.>>]
+    order: [<<Tom buys an ice cream.>>, <<It falls on the ground.>>, <<A dog eats it up.>>, <<Now the dog is happy.>>]
     help: [Vor einem Satz mit <<it>> muss das Eis schon genannt sein., <<Now>> heißt „jetzt“ und leitet den Schluss ein.]
-    solution: [Tom **kauft** ein Eis. Es **fällt** auf die Straße., Ein Hund **frisst** es auf und ist **glücklich**.]
+    solution: [Tom **kauft** ein Eis. Es **fällt** auf den Boden., Ein Hund **frisst** es auf und ist **glücklich**.]
     altRoute:
       format: singleChoice
       prompt: Mit welchem Satz kann eine Geschichte beginnen?
@@ -300,7 +300,7 @@ exercises:
     solution: [Ali ist neu und allein. Dann spielt er jeden Tag mit Emma., Es geht um eine neue Freundschaft. Dazu passt **<<A new friend>>**.]
     altRoute:
       format: singleChoice
-      prompt: <<They play together every day.>> Was erfährst du über die Kinder?
+      prompt: „<<They play together every day.>>“ Was erfährst du über die Kinder?
       correct: Sie sind Freunde.
       wrong: [Sie streiten oft.]
       help: [<<Together>> heißt zusammen.]
@@ -316,7 +316,7 @@ exercises:
     solution: [Der Frühling kommt und der Schneemann schmilzt., Bald ist er nur noch Wasser. Das heißt **<<Soon he is only water.>>**]
     altRoute:
       format: singleChoice
-      prompt: <<The sun is very warm.>> Was passiert mit dem Schneemann?
+      prompt: „<<The sun is very warm.>>“ Was passiert mit dem Schneemann?
       figure: (Schneemann) @snowman-without-snow
       correct: Er schmilzt.
       wrong: [Er wächst.]
@@ -333,7 +333,7 @@ exercises:
     solution: [Die kleine Maus beißt ein Loch ins Netz und befreit den Löwen., "Die Fabel zeigt: **Auch Kleine können Großen helfen.**"]
     altRoute:
       format: singleChoice
-      prompt: <<A little mouse bites a hole in the net.>> Wer öffnet das Netz?
+      prompt: „<<A little mouse bites a hole in the net.>>“ Wer öffnet das Netz?
       correct: (Maus) @mouse
       wrong: [(Löwe) @lion]
       help: [Das Tier steht am Satzanfang.]
@@ -341,7 +341,7 @@ exercises:
   - id: unknown-word
     difficulty: 3
     format: singleChoice
-    prompt: Finde mit der Geschichte heraus, was ein <<torch>> ist.
+    prompt: Finde mit der Geschichte heraus, was ein „<<torch>>“ ist.
     figure: { type: text, text: <<It is night. It is very dark in the tent. Lisa takes her torch. Click! Now she can read her book.>>, isSpoken: true }
     correct: (Taschenlampe) @flashlight
     wrong: [(Brille) @glasses, (Kamera) @camera]
@@ -349,7 +349,7 @@ exercises:
     solution: [Im Zelt ist es dunkel. Nach einem Klick kann Lisa lesen., <<Torch>> heißt in England **Taschenlampe**.]
     altRoute:
       format: singleChoice
-      prompt: <<It is night. It is very dark.>> Was fehlt Lisa?
+      prompt: „<<It is night. It is very dark.>>“ Was fehlt Lisa?
       correct: Licht
       wrong: [Wasser]
       help: [<<Night>> heißt Nacht.]
@@ -359,13 +359,13 @@ exercises:
     format: trueFalse
     prompt: Der Fuchs gewinnt das Rennen.
     listen: <<A fox and a snail have a race. The fox is fast, but he sleeps under a tree. The snail goes on and on. She is the winner!>>
-    figure: { type: scene, backdrop: meadow, rows: [[(Zielflagge) @chequered-flag, (Fuchs) @fox, (Schnecke) @snail]] }
+    figure: { type: scene, backdrop: meadow, rows: [[(Fuchs) @fox, (Zielflagge) @chequered-flag, (Schnecke) @snail]] }
     answer: false
-    help: [<<Fast>> heißt schnell. Aber was tut der Fuchs nach <<but>>?, <<The winner>> hat gewonnen. Von wem ist direkt davor die Rede?]
+    help: [„<<Fast>>“ heißt schnell. Aber was tut der Fuchs nach <<but>>?, <<The winner>> hat gewonnen. Von wem ist direkt davor die Rede?]
     solution: [Der Satz stimmt nicht. Der Fuchs schläft unter einem Baum., Die **Schnecke** kriecht immer weiter und gewinnt.]
     altRoute:
       format: singleChoice
-      prompt: <<He sleeps under a tree.>> Was tut der Fuchs?
+      prompt: „<<He sleeps under a tree.>>“ Was tut der Fuchs?
       correct: schlafen @sleeping-face
       wrong: [rennen @pose-run]
       help: [<<Sleep>> tust du nachts im Bett.]
@@ -382,7 +382,7 @@ exercises:
     solution: [Max behält den **Ball** und bekommt den **Roboter**., Ida behält das **Buch** und bekommt den **Drachen**.]
     altRoute:
       format: singleChoice
-      prompt: <<Max gives Ida his kite.>> Wer hat den Drachen danach?
+      prompt: „<<Max gives Ida his kite.>>“ Wer hat den Drachen danach?
       correct: Ida @girl-medium
       wrong: [Max @boy-light]
       help: [Max verschenkt etwas.]

@@ -31,7 +31,7 @@ exercises:
     listen: <<Be careful! There is a snake in the grass.>>
     correct: (Schlange) @snake
     wrong: [(Schnecke) @snail, (Krokodil) @crocodile]
-    help: [Der ähnliche Klang führt hier in die Irre., Eine <<snake>> zischt und züngelt.]
+    help: [Das Tier hörst du nach <<there is a>>., Eine <<snake>> zischt und züngelt.]
     solution: [<<Snake>> ist die **Schlange**., Die Schnecke heißt <<snail>>.]
     altRoute: word-snake
   - id: similar-names
@@ -64,7 +64,7 @@ exercises:
     solution: [Das Bild zeigt einen Fuchs., Er heißt **<<fox>>**.]
     altRoute:
       format: singleChoice
-      prompt: Ein <<fox>> hat rotbraunes Fell. Wer ist das?
+      prompt: Ein „<<fox>>“ hat rotbraunes Fell. Wer ist das?
       correct: (Fuchs) @fox
       wrong: [(Frosch) @frog]
       help: [Nur eines der Tiere hat Haare.]
@@ -72,11 +72,11 @@ exercises:
   - id: owl
     difficulty: 1
     format: trueFalse
-    prompt: Dieses Tier heißt auf Englisch <<owl>>.
+    prompt: Dieses Tier heißt auf Englisch „<<owl>>“.
     figure: (Eule) @owl
     answer: true
     help: [Eine <<owl>> jagt meist in der Nacht., Sie hat Federn und große Augen.]
-    solution: [Der Satz **stimmt**., <<Owl>> heißt Eule.]
+    solution: [<<Owl>> heißt **Eule**., Genau dieses Tier zeigt das Bild. Die Aussage stimmt.]
     altRoute: word-owl
   - id: hear-bear
     difficulty: 1
@@ -89,7 +89,7 @@ exercises:
     solution: [<<A brown bear>> ist ein Braunbär., Das Bild zeigt einen **Eisbären**. Er heißt <<polar bear>>.]
     altRoute:
       format: singleChoice
-      prompt: Welcher Bär ist <<brown>>?
+      prompt: Welcher Bär ist „<<brown>>“?
       correct: (Braunbär) @bear
       wrong: [(Eisbär) @polar-bear]
       help: [Die Farbe klingt wie auf Deutsch.]
@@ -105,7 +105,7 @@ exercises:
     solution: [<<Whale>> ist der **Wal**., Der Blauwal ist das größte Tier der Erde.]
     altRoute:
       format: singleChoice
-      prompt: Ein <<whale>> kann länger als ein Bus sein. Wer ist das?
+      prompt: Ein „<<whale>>“ kann länger als ein Bus sein. Wer ist das?
       correct: (Wal) @whale
       wrong: [(Krabbe) @crab]
       help: [Eines der Tiere passt in einen Eimer.]
@@ -147,7 +147,12 @@ exercises:
     pairs: [[<<I eat grass.>>, (Zebra) @zebra], [<<I eat fish.>>, (Pinguin) @penguin], [<<I eat bamboo.>>, (Panda) @panda], [<<I eat nuts.>>, (Eichhörnchen) @red-squirrel]]
     help: [Das Futter klingt jeweils ähnlich wie auf Deutsch., <<Nuts>> haben eine harte Schale.]
     solution: [Das Zebra frisst **Gras** und der Pinguin **Fisch**., Der Panda frisst **Bambus** und das Eichhörnchen **Nüsse**.]
-    altRoute: word-eat
+    altRoute:
+      format: matchPairs
+      prompt: Übersetze zuerst das Futter. Verbinde.
+      pairs: [[<<grass>>, Gras], [<<bamboo>>, Bambus], [<<nuts>>, Nüsse]]
+      help: [Vergleiche die Anfangsbuchstaben.]
+      solution: ["<<Grass>> ist Gras, <<bamboo>> ist Bambus und <<nuts>> sind Nüsse."]
   - id: count-snakes
     difficulty: 2
     format: numberInput
@@ -163,10 +168,17 @@ exercises:
     format: dragOrder
     prompt: Lege den Satz „Löwen leben in Afrika“ auf Englisch.
     figure: (Löwe) @lion
-    order: [<<Lions>>, <<live>>, <<in>>, <<Africa.>>]
+    order: [<<Lions>>, <<((live|liv))>>, <<in>>, <<Africa.>>]
     help: [Beginne mit den Tieren., Das Verb steht wie im Deutschen an zweiter Stelle.]
-    solution: [<<Live>> heißt leben., Der Satz lautet **<<Lions live in Africa.>>**]
-    altRoute: word-lion
+    solution: [<<((Live|Liv))>> heißt leben., Der Satz lautet **<<Lions ((live|liv)) in Africa.>>**]
+    altRoute:
+      format: singleChoice
+      prompt: „<<Tigers ((live|liv)) in Asia.>>“ Welches Wort heißt „leben“?
+      figure: (Tiger) @tiger
+      correct: <<((live|liv))>>
+      wrong: [<<Asia>>]
+      help: [Vergleiche mit „Tiger leben in Asien“.]
+      solution: [Erst kommen die Tiere. Dann folgen <<((live|liv)) in>> und der Erdteil.]
   - id: stripes
     difficulty: 2
     format: listenAndChoose
@@ -184,10 +196,10 @@ exercises:
     figure: (Känguru) @kangaroo
     answer: true
     help: [<<Can>> heißt „können“., Bei <<jump>> stößt du dich vom Boden ab.]
-    solution: [Der Satz **stimmt**., Er heißt „Kängurus können springen“.]
+    solution: [Der Satz heißt „Kängurus können springen“., Das **stimmt**. Sie hüpfen auf ihren starken Hinterbeinen.]
     altRoute:
       format: singleChoice
-      prompt: Dieses Kind ruft <<I can jump!>> Was kann es?
+      prompt: "Dieses Kind ruft: „<<I can jump!>>“ Was kann es?"
       figure: (Kind in der Luft) @pose-jump
       correct: springen
       wrong: [tauchen]
@@ -197,27 +209,39 @@ exercises:
     difficulty: 3
     format: listenAndChoose
     prompt: Zu welchem Tier passen alle Hinweise?
-    listen: <<I live in a river. I have got four short legs. I eat meat and fish.>>
+    listen: <<I ((live|liv)) in a river. I have got four short legs. I eat meat and fish.>>
     correct: <<crocodile>>
     wrong: [<<snake>>, <<lion>>, <<elephant>>]
     help: [<<River>> heißt Fluss. Wer lebt dort?, Das Tier hat Beine und frisst andere Tiere.]
     solution: [Das Tier lebt im Fluss. Es hat vier kurze Beine und frisst Fleisch und Fisch., Es ist das Krokodil. Es heißt **<<crocodile>>**.]
-    altRoute: word-legs
+    altRoute:
+      format: listenAndChoose
+      prompt: Höre nur den ersten Hinweis. Wo lebt das Tier?
+      listen: <<I ((live|liv)) in a river.>>
+      correct: im Fluss
+      wrong: [in der Wüste]
+      help: [In einem <<river>> schwimmen auch Fische.]
+      solution: [<<River>> heißt Fluss. Welches Tier mit Beinen lebt dort?]
   - id: koala-facts
     difficulty: 3
     format: multipleChoice
     prompt: Was erfährst du über Koalas? Wähle alles aus, was stimmt.
-    figure: { type: text, picture: koala, text: <<Koalas live in Australia. They are not bears. They eat leaves and they sleep a lot.>>, isSpoken: true }
+    figure: { type: text, picture: koala, text: <<Koalas ((live|liv)) in Australia. They are not bears. They eat leaves and they sleep a lot.>>, isSpoken: true }
     correct: [Sie fressen Blätter., Sie schlafen viel.]
     wrong: [Sie sind Bären., Sie leben in Afrika.]
-    help: [Ein Satz im Text enthält <<not>>., <<Leaves>> wachsen an Bäumen. <<A lot>> heißt „viel“.]
+    help: [Ein Satz im Text enthält „<<not>>“., <<Leaves>> wachsen an Bäumen. <<A lot>> heißt „viel“.]
     solution: [Koalas **fressen Blätter** und **schlafen viel**., Sie leben in Australien und sind keine Bären.]
-    altRoute: word-eat
+    altRoute:
+      format: matchPairs
+      prompt: Diese Stellen stehen im Text. Was bedeuten sie?
+      pairs: [[<<not bears>>, keine Bären], [<<eat leaves>>, Blätter fressen], [<<sleep a lot>>, viel schlafen]]
+      help: [Bei <<sleep>> sind die Augen zu.]
+      solution: [Koalas sind keine Bären. Sie fressen Blätter und schlafen viel.]
   - id: feeding-time
     difficulty: 3
     format: numberInput
     prompt: Um wie viel Uhr werden die Affen gefüttert?
-    listen: <<We feed the lions at ten, the monkeys at eleven and the penguins at twelve.>>
+    listen: <<We feed the penguins at nine, the lions at ten and the monkeys at eleven.>>
     equation: um _ Uhr
     answer: 11
     help: [Wie heißen Affen auf Englisch?, Die Uhrzeit kommt immer nach dem Tier.]
@@ -230,7 +254,12 @@ exercises:
     order: [<<mouse>>, <<fox>>, <<lion>>, <<elephant>>, <<blue whale>>]
     help: [Übersetze zuerst alle fünf Namen., Das schwerste Tier lebt im Meer.]
     solution: ["Die Reihe ist **Maus, Fuchs, Löwe, Elefant, Blauwal**.", Ein <<blue whale>> wiegt mehr als viele Elefanten zusammen.]
-    altRoute: word-lion
+    altRoute:
+      format: matchPairs
+      prompt: Übersetze zuerst drei der Tiere. Verbinde.
+      pairs: [[<<fox>>, (Fuchs) @fox], [<<lion>>, (Löwe) @lion], [<<blue whale>>, (Blauwal) @whale]]
+      help: [Alle drei Namen beginnen wie im Deutschen.]
+      solution: ["<<Fox>> ist der Fuchs, <<lion>> der Löwe und <<blue whale>> der Blauwal."]
   - id: zoo-sign
     difficulty: 3
     format: singleChoice
@@ -242,7 +271,7 @@ exercises:
     solution: [<<Feed>> heißt füttern und <<animals>> sind Tiere., "Du sagst: **Wir dürfen die Tiere nicht füttern.**"]
     altRoute:
       format: singleChoice
-      prompt: <<I feed my rabbit a carrot.>> Was heißt <<feed>>?
+      prompt: „<<I feed my rabbit a carrot.>>“ Was heißt „<<feed>>“?
       figure: { type: scene, backdrop: meadow, rows: [[(Karotte) @carrot, (Kaninchen) @rabbit]] }
       correct: füttern
       wrong: [bürsten]
@@ -251,8 +280,8 @@ exercises:
   - id: hedgehog
     difficulty: 3
     format: tapImage
-    prompt: Finde heraus, was ein <<hedgehog>> ist. Tippe auf das Tier.
-    listen: <<A hedgehog is small. It has got four legs. It can't fly. It sleeps all winter.>>
+    prompt: Finde heraus, was ein „<<hedgehog>>“ ist. Tippe auf das Tier.
+    listen: <<A hedgehog is small. It has got four legs. It does not fly. It sleeps all winter.>>
     figure: { type: scene, backdrop: forest, rows: [[(Fledermaus) @bat, (Hirsch) @deer], [(Igel) @hedgehog, (Schlange) @snake]] }
     answer: [Igel]
     help: [Jeder der ersten drei Sätze schließt ein Tier aus., Das Tier ist klein und hat Beine. Es bleibt am Boden.]
@@ -267,7 +296,7 @@ exercises:
     solution: [Der Satz stimmt nicht. Er heißt „Ein Fuchs ist größer als ein Elefant“., Ein Fuchs ist **kleiner**. Das heißt <<smaller>>.]
     altRoute:
       format: singleChoice
-      prompt: <<Big>> heißt groß. Was heißt dann <<bigger>>?
+      prompt: „<<Big>>“ heißt groß. Was heißt dann „<<bigger>>“?
       correct: größer
       wrong: [kleiner]
       help: [Die Endung wirkt wie in „schneller“.]
@@ -284,35 +313,35 @@ exercises:
 altRoutes:
   - id: word-lion
     format: singleChoice
-    prompt: Ein <<lion>> ist eine große Katze und brüllt. Wer ist das?
+    prompt: Ein „<<lion>>“ ist eine große Katze und brüllt. Wer ist das?
     correct: (Löwe) @lion
     wrong: [(Bär) @bear]
     help: [Man nennt ihn den König der Tiere.]
     solution: [<<Lion>> heißt Löwe.]
   - id: word-monkey
     format: singleChoice
-    prompt: Ein <<monkey>> schwingt sich von Ast zu Ast. Wer ist das?
+    prompt: Ein „<<monkey>>“ schwingt sich von Ast zu Ast. Wer ist das?
     correct: (Affe) @monkey
     wrong: [(Pinguin) @penguin]
     help: [Wer kann sich gut festhalten?]
     solution: [<<Monkey>> heißt Affe.]
   - id: word-snake
     format: singleChoice
-    prompt: Eine <<snake>> ist lang und hat Schuppen. Wer ist das?
+    prompt: Eine „<<snake>>“ ist lang und hat Schuppen. Wer ist das?
     correct: (Schlange) @snake
     wrong: [(Schnecke) @snail]
     help: [Manche haben Giftzähne.]
     solution: [<<Snake>> heißt Schlange.]
   - id: word-owl
     format: singleChoice
-    prompt: Eine <<owl>> fliegt lautlos durch die Nacht. Wer ist das?
+    prompt: Eine „<<owl>>“ fliegt lautlos durch die Nacht. Wer ist das?
     correct: (Eule) @owl
     wrong: [(Wolf) @wolf]
     help: [Wer hat Flügel?]
     solution: [<<Owl>> heißt Eule.]
   - id: word-legs
     format: singleChoice
-    prompt: <<A flamingo has got two long legs.>> Was sind <<legs>>?
+    prompt: „<<A flamingo has got two long legs.>>“ Was sind „<<legs>>“?
     figure: (Flamingo) @flamingo
     correct: Beine
     wrong: [Ohren]
@@ -320,7 +349,7 @@ altRoutes:
     solution: [<<Legs>> sind Beine.]
   - id: word-eat
     format: singleChoice
-    prompt: <<Cows eat grass.>> Was heißt <<eat>>?
+    prompt: „<<Cows eat grass.>>“ Was heißt „<<eat>>“?
     figure: (Kuh) @cow
     correct: fressen
     wrong: [wohnen]
