@@ -1,3 +1,4 @@
+# The English voice mispronounces "pear", so ((shown|spoken)) respells it.
 title: Fruit
 order: 6
 picture: red-apple
@@ -79,21 +80,21 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Was darfst du dir nehmen? Tippe darauf.
-    listen: <<Pear. Take a pear.>>
+    listen: <<((Pear|Pair)). Take a ((pear|pair)).>>
     figure: { type: scene, backdrop: shelf, rows: [[(Birne) @pear, (Banane) @banana, (Apfel) @red-apple]] }
     answer: [Birne]
     help: [Du hörst weder <<apple>> noch <<banana>>., Die Frucht ist oben schmal und unten rund.]
-    solution: [<<Take>> heißt „nimm“., <<Pear>> ist die **Birne**.]
+    solution: [<<Take>> heißt „nimm“., <<((Pear|Pair))>> ist die **Birne**.]
     altRoute: word-pear
   - id: fruit-salad
     difficulty: 2
     format: multipleChoice
     prompt: Was kommt in den Obstsalat? Wähle alles.
-    listen: <<We need a pear and a banana.>>
+    listen: <<We need a ((pear|pair)) and a banana.>>
     correct: [(Birne) @pear, (Banane) @banana]
     wrong: [(Zitrone) @lemon, (Erdbeere) @strawberry]
     help: [<<We need>> heißt „wir brauchen“., Beide Früchte beginnen auf Deutsch mit B.]
-    solution: [<<A pear>> ist eine **Birne**., <<A banana>> ist eine **Banane**.]
+    solution: [<<A ((pear|pair))>> ist eine **Birne**., <<A banana>> ist eine **Banane**.]
     altRoute: word-pear
   - id: count-lemons
     difficulty: 2
@@ -136,7 +137,7 @@ exercises:
     difficulty: 2
     format: dragOrder
     prompt: Was frisst die Schnecke zuerst? Ordne der Reihe nach.
-    listen: <<First a strawberry. Then a melon. Then a pear.>>
+    listen: <<First a strawberry. Then a melon. Then a ((pear|pair)).>>
     order: [(Erdbeere) @strawberry, (Melone) @watermelon, (Birne) @pear]
     help: [<<First>> heißt „zuerst“., Die Schnecke beginnt mit der kleinsten Frucht.]
     solution: [<<Strawberry>> ist die **Erdbeere**., Dann folgen **Melone** und **Birne**.]
@@ -286,7 +287,7 @@ exercises:
     prompt: Was gehört nicht in den Obstkorb? Höre die Karten.
     figure: (Korb) @basket
     correct: { label: <<a rabbit>>, listen: <<a rabbit>> }
-    wrong: [{ label: <<a pear>>, listen: <<a pear>> }, { label: <<a lemon>>, listen: <<a lemon>> }, { label: <<an orange>>, listen: <<an orange>> }]
+    wrong: [{ label: <<a ((pear|pair))>>, listen: <<a ((pear|pair))>> }, { label: <<a lemon>>, listen: <<a lemon>> }, { label: <<an orange>>, listen: <<an orange>> }]
     help: [Drei Dinge wachsen an Bäumen., Eine Karte nennt ein Haustier.]
     solution: ["Birne, Zitrone und Orange sind Obst.", Ein Kaninchen gehört nicht dazu. Es heißt **<<rabbit>>**.]
     altRoute:
@@ -365,12 +366,12 @@ altRoutes:
     solution: [<<Cherries>> sind Kirschen.]
   - id: word-pear
     format: singleChoice
-    prompt: Eine „<<pear>>“ wächst am Baum. Finde sie.
-    listen: <<Pear.>>
+    prompt: Eine „<<((pear|pair))>>“ wächst am Baum. Finde sie.
+    listen: <<((Pear|Pair)).>>
     correct: (Birne) @pear
     wrong: [(Erdbeere) @strawberry]
     help: [Sie ist oft grün oder gelb.]
-    solution: [<<Pear>> heißt Birne.]
+    solution: [<<((Pear|Pair))>> heißt Birne.]
   - id: word-grapes
     format: singleChoice
     prompt: „<<Grapes>>“ sind viele kleine Kugeln. Finde sie.

@@ -1,3 +1,4 @@
+# The English voice mispronounces "read", so ((shown|spoken)) respells it.
 title: School things
 order: 3
 picture: backpack

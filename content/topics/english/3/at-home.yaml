@@ -1,3 +1,4 @@
+# The English voice mispronounces "live", so ((shown|spoken)) respells it.
 title: At home
 order: 5
 picture: house-with-garden

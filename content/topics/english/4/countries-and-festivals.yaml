@@ -1,3 +1,4 @@
+# The English voice mispronounces "live", so ((shown|spoken)) respells it.
 title: Countries and festivals
 order: 5
 picture: globe-showing-europe-africa

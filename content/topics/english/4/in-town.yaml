@@ -1,3 +1,4 @@
+# The English voice mispronounces "live", so ((shown|spoken)) respells it.
 title: In town
 order: 3
 picture: cityscape

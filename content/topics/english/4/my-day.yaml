@@ -1,3 +1,4 @@
+# The English voice mispronounces "read", so ((shown|spoken)) respells it.
 title: My day
 order: 1
 picture: alarm-clock

@@ -1,3 +1,4 @@
+# The English voice mispronounces "live", so ((shown|spoken)) respells it.
 title: Short stories
 order: 6
 picture: open-book

@@ -1,3 +1,4 @@
+# The English voice mispronounces "live", so ((shown|spoken)) respells it.
 title: Wild animals
 order: 4
 picture: lion
