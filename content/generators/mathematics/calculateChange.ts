@@ -22,7 +22,7 @@ export default defineGenerator({
       ...explanation,
       id: `${product}-${price}-${paid}`,
       format: 'numberInput',
-      prompt: `Du gibst ${paid} ${unit}. Wie viel bekommst du zurück?`,
+      prompt: `Du zahlst mit ${paid} ${unit}. Wie viel bekommst du zurück?`,
       equation: `_ ${unit}`,
       figure: { type: 'text', title: product, text: `${price} ${unit}`, picture, isSpoken: true },
       answer: paid - price,

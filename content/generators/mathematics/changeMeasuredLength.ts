@@ -13,7 +13,7 @@ export default defineGenerator({
   parameters: pencilRangesSchema.extend({ differencesCm: rangeSchema }),
   generateExercise({ differencesCm, ...ranges }, random) {
     const pencil = drawPencil(ranges, random);
-    const { length } = pencil;
+    const { start, length } = pencil;
     const difference = drawUntil(
       () => drawNumber(differencesCm, random),
       (value) => value < length && 2 * value !== length,
@@ -23,7 +23,7 @@ export default defineGenerator({
     return {
       id: `${length}-${length + change}`,
       format: 'singleChoice',
-      prompt: `Ein Pinsel ist ${difference} cm ${change > 0 ? 'länger' : 'kürzer'} als dieser Stift. Wie lang ist der Pinsel?`,
+      prompt: `Ein Faden ist ${difference} cm ${change > 0 ? 'länger' : 'kürzer'} als dieser Stift. Wie lang ist der Faden?`,
       figure: createRulerFigure(pencil),
       correct: `${length + change} cm`,
       wrong: [`${length - change} cm`, `${length} cm`],
@@ -32,7 +32,7 @@ export default defineGenerator({
         change > 0 ? `Rechne dann ${difference} cm dazu.` : `Ziehe dann ${difference} cm ab.`,
       ],
       solution: [
-        `Der Stift ist ${length} cm lang.`,
+        `Der Stift reicht von ${start} bis ${start + length}. Er ist ${length} cm lang.`,
         `${length} cm ${formatChange(change)} cm = **${length + change} cm**`,
       ],
       altRoute,

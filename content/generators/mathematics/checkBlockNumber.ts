@@ -21,7 +21,7 @@ export default defineGenerator({
       answer: isTrue,
       help: [
         'Zähle erst die Zehnerstangen und dann die kleinen Würfel.',
-        `Für die ${claim} brauchst du ${formatTensAndOnes(claim)}.`,
+        `Zur ${claim} gehören ${formatTensAndOnes(claim)}.`,
       ],
       solution: [
         `Im Bild liegen ${formatTensAndOnes(number)}.`,

@@ -2,7 +2,14 @@ import { z } from 'zod';
 
 import { defineGenerator } from '@/content/source/generator';
 
-import { createPurseTask, denominationsSchema, describePurse, formatMoney } from './shared/money';
+import {
+  convertToUnit,
+  createPurseTask,
+  denominationsSchema,
+  describePurse,
+  formatAccusativeMoney,
+  formatMoney,
+} from './shared/money';
 import { sumNumbers } from './shared/numbers';
 
 export default defineGenerator({
@@ -15,22 +22,27 @@ export default defineGenerator({
   }),
   generateExercise({ product, priceCents, cents }) {
     const price = formatMoney(priceCents);
-    const isSufficient = sumNumbers(cents) > priceCents;
+    const total = sumNumbers(cents);
+    const isSufficient = total > priceCents;
+    const isSameUnit = convertToUnit(total).unit === convertToUnit(priceCents).unit;
+    const unitHints = isSameUnit ? [] : ['Ein Euro ist so viel wie 100 Cent.'];
     return {
       id: `${product}-${priceCents}`,
       format: 'trueFalse',
-      prompt: `Dieses Geld reicht für ${product} zu ${price}.`,
+      prompt: `Du möchtest ${product} für ${price}. Dieses Geld reicht.`,
       figure: { type: 'money', cents },
       answer: isSufficient,
       help: [
         `Zähle zuerst das Geld. Beginne mit ${formatMoney(Math.max(...cents))}.`,
-        `Hast du mehr oder weniger als ${price}?`,
+        `Hast du mehr oder weniger als ${formatAccusativeMoney(priceCents)}?`,
+        ...unitHints,
       ],
       solution: [
         ...describePurse(cents),
+        ...unitHints,
         isSufficient
-          ? `Das ist mehr als ${price}. Das Geld **reicht**.`
-          : `Das ist weniger als ${price}. Das Geld **reicht nicht**.`,
+          ? `Dein Geld ist mehr wert als ${price}. Es **reicht**.`
+          : `Dein Geld ist weniger wert als ${price}. Es **reicht nicht**.`,
       ],
       altRoute: createPurseTask(cents, 'Wie viel Geld hast du?'),
     };

@@ -12,7 +12,12 @@ export default defineGenerator({
   parameters: z.strictObject({ ranges: calculationRangesSchema, isTrue: z.boolean() }),
   generateExercise({ ranges, isTrue }, random) {
     const calculation = drawCalculation(ranges, random);
-    const claim = isTrue ? calculation.result : random.pickItem(listIncorrectResults(calculation));
+    const { left, result } = calculation;
+    // A claim such as 11 − 2 = 11 would stand out without any calculation.
+    const plausibleErrors = listIncorrectResults(calculation).filter(
+      (value) => Math.sign(value - left) === Math.sign(result - left),
+    );
+    const claim = isTrue ? result : random.pickItem(plausibleErrors);
     const explanation = explainCalculation(calculation);
     return {
       ...explanation,

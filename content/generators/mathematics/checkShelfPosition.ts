@@ -41,6 +41,7 @@ export default defineGenerator({
         ),
       ],
       solution: [
+        `Zeige auf ${formatAccusative(reference)} und gehe nach ${DIRECTIONS[direction].adverb}.`,
         formatLocation(subject, `**${DIRECTIONS[direction].preposition}**`, reference),
         formatVerdict(claim === direction),
       ],

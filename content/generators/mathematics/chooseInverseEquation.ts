@@ -27,8 +27,11 @@ export default defineGenerator({
     const calculation = drawUnequalOperands(ranges, random);
     const { left, operator, right, result } = calculation;
     const inverse = invertCalculation(calculation);
-    const parts = result > left ? [left, right] : [result, right];
-    const partDifference = createCalculation(Math.max(...parts), '−', Math.min(...parts));
+    // Children confuse the inverse with the equation that swaps the two smaller numbers.
+    const swapped =
+      result > left
+        ? createCalculation(right, operator, left)
+        : createCalculation(left, operator, result);
     const neighbor = createCalculation(
       result - (operator === '·' ? right : 1),
       inverse.operator,
@@ -41,7 +44,7 @@ export default defineGenerator({
       prompt: `Finde die Umkehraufgabe zu ${formatEquation(calculation)}.`,
       figure: isAdditive ? createJumpFigure([calculation]) : createCalculationFigure(calculation),
       correct: formatEquation(inverse),
-      wrong: [...new Set([partDifference, neighbor].map(formatEquation))],
+      wrong: [swapped, neighbor].map(formatEquation),
       help: [`Die Umkehraufgabe führt wieder zurück zur ${left}.`, INVERSE_HINTS[operator]],
       solution: [
         `Beginne beim Ergebnis ${result}.`,

@@ -35,7 +35,7 @@ export default defineGenerator({
       format: 'numberInput',
       prompt: isSum
         ? `Wie viele ${first.label} und ${second.label} sind es zusammen?`
-        : `Wie viele ${first.label} sind es mehr als ${second.label}?`,
+        : `Es sind mehr ${first.label} als ${second.label}. Wie viele mehr?`,
       figure: createChartFigure(chart),
       answer: calculation.result,
       help: [

@@ -9,8 +9,16 @@ import {
   listRelationOptions,
   RELATION_HINT,
 } from './shared/comparisons';
-import { selectDistractors, swapTensAndOnes } from './shared/numbers';
+import { selectDistractors, splitTensAndOnes, swapTensAndOnes } from './shared/numbers';
 import { drawNumber, rangeSchema } from './shared/ranges';
+
+/** Gives the reason why `smaller` is less than `larger`: counting up to 20, place values above. */
+function describeOrder(smaller: number, larger: number): string {
+  if (larger <= 20) return `Beim Zählen kommt die ${smaller} vor der ${larger}.`;
+  return splitTensAndOnes(smaller).tens === splitTensAndOnes(larger).tens
+    ? `Beide Zahlen haben gleich viele Zehner. Die ${larger} hat mehr Einer.`
+    : `Die ${larger} hat mehr Zehner als die ${smaller}.`;
+}
 
 /** Compares a number with a close one or, where `numbers` contains it, with its swapped digits. */
 export default defineGenerator({
@@ -55,7 +63,7 @@ export default defineGenerator({
       gaps: [listRelationOptions(left, right)],
       help: [strategy, RELATION_HINT],
       solution: [
-        `Beim Zählen kommt die ${smaller} vor der ${larger}.`,
+        describeOrder(smaller, larger),
         describeRelation(left, right),
         `${left} **${getRelation(left, right)}** ${right}`,
       ],

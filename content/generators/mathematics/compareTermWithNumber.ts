@@ -38,7 +38,7 @@ export default defineGenerator({
       gaps: [listRelationOptions(result, number)],
       help: [
         `Rechne zuerst ${term} aus.`,
-        `Vergleiche dein Ergebnis mit ${formatNumber(number)}.`,
+        `Vergleiche dein Ergebnis mit ${formatNumber(number)}. Ist es kleiner, größer oder gleich groß?`,
         RELATION_HINT,
       ],
       solution: [

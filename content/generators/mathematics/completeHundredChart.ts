@@ -34,7 +34,7 @@ export default defineGenerator({
     return {
       id: `${visible}-${answer}`,
       format: 'numberInput',
-      prompt: 'Das ist ein Stück der Hundertertafel. Welche Zahl gehört zum Fragezeichen?',
+      prompt: 'Welche Zahl der Hundertertafel steht beim Fragezeichen?',
       figure: { ...chart, visibleNumbers: [visible] },
       answer,
       help: [

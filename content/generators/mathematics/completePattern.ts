@@ -28,7 +28,7 @@ export default defineGenerator({
     return {
       id: `${formatLabels(unit)}-${gapPosition}`,
       format: 'singleChoice',
-      prompt: 'Was gehört im Muster an die Stelle mit dem Fragezeichen?',
+      prompt: 'Welches Bild fehlt im Muster?',
       figure: createRowFigure(
         elements.map((element, index) =>
           index + 1 === gapPosition ? '?' : formatElement(element),

@@ -34,7 +34,7 @@ export default defineGenerator({
     return {
       id: `${missingStone}-${left}-${middle}-${right}`,
       format: 'numberInput',
-      prompt: 'Rechne die Zahlenmauer. Welche Zahl gehört zum Fragezeichen?',
+      prompt: 'Rechne die Zahlenmauer bis zum Fragezeichen.',
       figure: {
         type: 'numberWall',
         rows: isTopMissing

@@ -21,7 +21,7 @@ export default defineGenerator({
       figure: '(Trommel) @drum',
       listen: { instrument: 'drum', notes: beatCounts.map(formatBeats).join(' r/2 '), tempo: 70 },
       correct: total,
-      wrong: selectDistractors(total, [beatCounts[0], total - 1, total + 1]),
+      wrong: selectDistractors(total, [beatCounts[0], total - 1, total + 1], 3),
       help: [
         'Strecke bei jedem Schlag einen Finger aus.',
         beatCounts.length > 1

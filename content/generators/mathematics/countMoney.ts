@@ -7,6 +7,7 @@ import {
   createPurseTask,
   describePurse,
   drawPurse,
+  formatAccusativeMoney,
   formatMoney,
   purseSchema,
 } from './shared/money';
@@ -19,6 +20,9 @@ export default defineGenerator({
   generateExercise({ purse }, random) {
     const cents = drawPurse(purse, random);
     const { amount, unit } = convertToUnit(sumNumbers(cents));
+    const firstPieces = cents.slice(0, Math.ceil(cents.length / 2));
+    const otherPieces = cents.slice(firstPieces.length);
+    const additionHint = `Rechne noch ${formatList(otherPieces.map(formatAccusativeMoney))} dazu.`;
     return {
       id: cents.join('-'),
       format: 'numberInput',
@@ -28,10 +32,10 @@ export default defineGenerator({
       answer: amount,
       help: [
         `Beginne mit dem größten Wert, also mit ${formatMoney(Math.max(...cents))}.`,
-        `Rechne dann ${formatList(cents.slice(1).map(formatMoney))} dazu.`,
+        [...describePurse(firstPieces), additionHint].join('. '),
       ],
       solution: [...describePurse(cents), `Zusammen sind es **${amount} ${unit}**.`],
-      altRoute: createPurseTask(cents.slice(0, -1)),
+      altRoute: createPurseTask(firstPieces),
     };
   },
 });

@@ -12,7 +12,7 @@ export default defineGenerator({
   parameters: shapeSearchSchema,
   generateExercise(search, random) {
     const { target, matches, distractors } = search;
-    const { plural, feature } = SHAPE_WORDS[target];
+    const { plural, definition } = SHAPE_WORDS[target];
     const figure = createShapeSearchFigure(search, random);
     const examples = [...new Set(matches)].map((shape) => ({ shape, color: 'gray' as const }));
     return {
@@ -28,7 +28,7 @@ export default defineGenerator({
         },
         `Gehe Reihe für Reihe durch. Zähle nur die ${plural}.`,
       ],
-      solution: [`Die gesuchte Form ${feature}.`, `Im Bild sind **${matches.length}** ${plural}.`],
+      solution: [definition, `Im Bild sind **${matches.length}** ${plural}.`],
       solutionFigure: filterShapes(figure, matches),
       altRoute: createShapeTask(search, random),
     };

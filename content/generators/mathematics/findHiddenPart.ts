@@ -25,6 +25,10 @@ export default defineGenerator({
       correct: hiddenCount,
       wrong: selectDistractors(hiddenCount, [visibleCount, hiddenCount + 1, total]),
       help: [`Zähle zuerst die ${plural}, die du siehst.`, ...explanation.help],
+      solution: [
+        `Du siehst ${visibleCount} ${plural}. Der Rest bis zur ${total} ist versteckt.`,
+        `${visibleCount} + **${hiddenCount}** = ${total}`,
+      ],
     };
   },
 });

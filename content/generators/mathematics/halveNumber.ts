@@ -12,6 +12,11 @@ export default defineGenerator({
     const half = drawNumber(halves, random);
     const number = 2 * half;
     const figure = createPairedFigure(number);
+    const ones = number - 10;
+    const derivation =
+      ones > 0 && ones < 10
+        ? [`Halbiere die 10 und die ${ones} einzeln. Das ergibt 5 und ${ones / 2}.`]
+        : [];
     return {
       id: String(number),
       format: 'singleChoice',
@@ -23,7 +28,11 @@ export default defineGenerator({
         `Verteile die ${number} Plättchen auf zwei gleich lange Reihen.`,
         { text: 'Eine Reihe ist die Hälfte.', figure },
       ],
-      solution: [`${half} + ${half} = ${number}`, `Die Hälfte von ${number} ist **${half}**.`],
+      solution: [
+        ...derivation,
+        `${half} + ${half} = ${number}`,
+        `Die Hälfte von ${number} ist **${half}**.`,
+      ],
       solutionFigure: figure,
       altRoute: {
         format: 'numberInput',

@@ -32,7 +32,7 @@ export default defineGenerator({
       ]),
       help: [
         {
-          text: `Beginne mit ${formatList(example.map(formatMoney))}. Wie viel ist das zusammen?`,
+          text: `Hier liegen ${formatList(example.map(formatMoney))}. Wie viel ist das zusammen?`,
           figure: { type: 'money', cents: example },
         },
         'Mit Geld rechnest du wie mit Zahlen. Starte beim größten Wert.',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineGenerator } from '@/content/source/generator';
 
-import { createSmallestNumberTask } from './shared/comparisons';
+import { createLargestNumberTask, createSmallestNumberTask } from './shared/comparisons';
 import { sortAscending } from './shared/numbers';
 import { drawDistinct, drawNumber, rangeSchema } from './shared/ranges';
 
@@ -15,6 +15,7 @@ export default defineGenerator({
   generateExercise({ numbers, cardCount, isDescending }, random) {
     const ascending = sortAscending(drawDistinct(cardCount, () => drawNumber(numbers, random)));
     const order = isDescending ? [...ascending].reverse() : ascending;
+    const firstPair = order.slice(0, 2);
     const extreme = isDescending ? 'größte' : 'kleinste';
     const strategy =
       numbers[1] > 20
@@ -36,7 +37,9 @@ export default defineGenerator({
         max: Math.max(...order),
         labeledValues: ascending,
       },
-      altRoute: createSmallestNumberTask(order.slice(0, 2)),
+      altRoute: isDescending
+        ? createLargestNumberTask(firstPair)
+        : createSmallestNumberTask(firstPair),
     };
   },
 });

@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { defineGenerator } from '@/content/source/generator';
 
-import { convertToUnit, denominationsSchema, describePurse, formatMoney } from './shared/money';
+import {
+  convertToUnit,
+  denominationsSchema,
+  describePurse,
+  formatAccusativeMoney,
+  formatMoney,
+} from './shared/money';
 import { sumNumbers } from './shared/numbers';
 import { formatList } from './shared/wording';
 
@@ -31,10 +37,10 @@ export default defineGenerator({
       answer: positions.map((position) => `#${position}`),
       help: [
         `Suche den größten Wert, der in ${price} passt.`,
-        `Nimm zuerst ${formatMoney(highestPiece)}. Wie viel fehlt dann noch?`,
+        `Nimm zuerst ${formatAccusativeMoney(highestPiece)}. Wie viel fehlt dann noch?`,
       ],
       solution: [
-        `Nimm zum Beispiel ${formatList(payment.map(formatMoney))}.`,
+        `Nimm zum Beispiel ${formatList(payment.map(formatAccusativeMoney))}.`,
         ...describePurse(payment),
         `Das sind genau **${price}**.`,
       ],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { TaskSource } from '@/content/source/exerciseSource';
 import { defineGenerator } from '@/content/source/generator';
 
 import { createTensTask } from './shared/explanation';
@@ -10,6 +11,18 @@ const DISPLAY_HINTS = {
   blocks: 'Jede Stange ist ein Zehner. Jeder kleine Würfel ist ein Einer.',
   table: 'Unter Z liegen die Zehner. Unter E liegen die Einer.',
 };
+
+/** Creates an alternative route that asks how many of 11 to 19 `ones` remain after bundling. */
+function createBundlingTask(ones: number): TaskSource {
+  return {
+    format: 'numberInput',
+    prompt: 'Tausche 10 dieser Einer gegen einen Zehner. Wie viele Einer bleiben übrig?',
+    figure: { type: 'baseTenBlocks', tens: 0, ones },
+    answer: ones - 10,
+    help: ['Zwei volle Fünfer ergeben den Zehner. Zähle den Rest.'],
+    solution: [`${ones} = 10 + **${ones - 10}**`],
+  };
+}
 
 /** Asks for the number that tens and ones show. More than 9 `ones` require bundling. */
 export default defineGenerator({
@@ -22,6 +35,7 @@ export default defineGenerator({
     const tens = drawNumber(parameters.tens, random);
     const ones = drawNumber(parameters.ones, random);
     const number = tens * 10 + ones;
+    const requiresBundling = ones > 9;
     return {
       id: `${parameters.display}-${tens}-${ones}`,
       format: 'numberInput',
@@ -33,12 +47,13 @@ export default defineGenerator({
       answer: number,
       help: [
         DISPLAY_HINTS[parameters.display],
-        ones > 9
+        requiresBundling
           ? `Hier liegen ${ones} Einer. Tausche 10 davon gegen einen Zehner.`
           : `Du siehst ${formatAccusativeCount(tens, 'Zehner')}, also ${tens * 10}. Nimm die Einer dazu.`,
       ],
       solution: [
         `Hier liegen ${tens} Zehner und ${ones} Einer.`,
+        ...(requiresBundling ? ['Aus 10 Einern wird ein neuer Zehner.'] : []),
         `${tens * 10} + ${ones} = **${number}**`,
       ],
       solutionFigure: {
@@ -46,7 +61,9 @@ export default defineGenerator({
         values: [...String(number)].map(Number),
         display: 'digits',
       },
-      altRoute: createTensTask(tens * 10 + (ones % 10), 'Wie viele Zehnerstangen siehst du?'),
+      altRoute: requiresBundling
+        ? createBundlingTask(ones)
+        : createTensTask(number, 'Wie viele Zehnerstangen siehst du?'),
     };
   },
 });

@@ -6,7 +6,13 @@ import { calculationRangesSchema, drawCalculation } from './shared/calculationRa
 import { type Calculation, formatEquation, formatTerm } from './shared/calculations';
 import { createResultTask } from './shared/explanation';
 import { createCalculationFigure, createQuantityFigure } from './shared/figures';
+import { sortAscending } from './shared/numbers';
 import { drawDistinct, drawUntil } from './shared/ranges';
+
+/** Gives the same key for 6 + 9 and 9 + 6, which would be one option shown twice. */
+function getOperandKey({ left, right }: Calculation): string {
+  return sortAscending([left, right]).join();
+}
 
 export default defineGenerator({
   parameters: z.strictObject({
@@ -24,8 +30,8 @@ export default defineGenerator({
         () => drawTerm(maxDeviation),
         ({ result }) => result !== target,
       );
-    const matches = drawDistinct(2, () => drawTerm(0), formatTerm);
-    const distractors = drawDistinct(2, drawDistractor, formatTerm);
+    const matches = drawDistinct(2, () => drawTerm(0), getOperandKey);
+    const distractors = drawDistinct(2, drawDistractor, getOperandKey);
     const [example] = distractors;
     return {
       id: String(target),

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { defineGenerator } from '@/content/source/generator';
 
 import { calculationRangesSchema, drawCalculation } from './shared/calculationRanges';
-import { formatCalculationId, formatTerm, splitIntoSteps } from './shared/calculations';
+import {
+  formatCalculationId,
+  formatEquation,
+  formatTerm,
+  splitIntoSteps,
+} from './shared/calculations';
 import { createQuantityFigure } from './shared/figures';
 import { selectDistractors } from './shared/numbers';
 import { explainCalculation } from './shared/strategies';
@@ -13,9 +18,10 @@ export default defineGenerator({
   parameters: z.strictObject({ ranges: calculationRangesSchema }),
   generateExercise({ ranges }, random) {
     const calculation = drawCalculation({ ...ranges, crossesTen: true }, random);
-    const { left, operator, right } = calculation;
+    const { left, operator, right, result } = calculation;
     const [firstStep] = splitIntoSteps(calculation);
-    const parts = [firstStep.right, right - firstStep.right];
+    const remainder = right - firstStep.right;
+    const parts = [firstStep.right, remainder];
     return {
       ...explainCalculation(calculation),
       id: formatCalculationId(calculation),
@@ -30,6 +36,11 @@ export default defineGenerator({
       help: [
         `In die erste Lücke gehört der Schritt von ${left} bis ${firstStep.result}.`,
         `Beide Lücken ergeben zusammen ${right}.`,
+      ],
+      solution: [
+        `Bis zum Zehner: ${formatEquation(firstStep)}`,
+        `Also zerlegst du die ${right} in ${firstStep.right} und ${remainder}.`,
+        `${left} ${operator} **${firstStep.right}** ${operator} **${remainder}** = ${result}`,
       ],
     };
   },

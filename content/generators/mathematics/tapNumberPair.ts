@@ -34,6 +34,10 @@ export default defineGenerator({
           figure: createFrameFigure(part),
         },
       ],
+      solution: [
+        `Die ${total} kannst du in ${part} und ${total - part} zerlegen.`,
+        `**${part}** + **${total - part}** = ${total}`,
+      ],
     };
   },
 });

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { defineGenerator } from '@/content/source/generator';
 
 import { calculationRangesSchema, drawCalculation } from './shared/calculationRanges';
-import { type Calculation, formatCalculationId, formatTerm } from './shared/calculations';
+import {
+  type Calculation,
+  formatCalculationId,
+  formatSolvedEquation,
+  formatTerm,
+} from './shared/calculations';
 import { roundDown } from './shared/numbers';
 import { drawUntil } from './shared/ranges';
 import { explainCalculation } from './shared/strategies';
@@ -21,21 +26,20 @@ function isWithinExcerpt({ left, result }: Calculation): boolean {
   return distance % 10 === 0 && distance < ROW_COUNT * 10;
 }
 
-/** Adds or subtracts by moving through an excerpt of the hundred chart. */
+/** Adds or subtracts by moving through an excerpt of the hundred chart. `ranges.right` holds whole tens. */
 export default defineGenerator({
   parameters: z.strictObject({ ranges: calculationRangesSchema }),
   generateExercise({ ranges }, random) {
     const calculation = drawUntil(() => drawCalculation(ranges, random), isWithinExcerpt);
-    const { left, operator, result } = calculation;
+    const { left, operator, right, result } = calculation;
     const rowStart = getHalfRowStart(Math.min(left, result));
     const lastExcerptStart = 100 - ROW_COUNT * 10 + (rowStart % 10);
-    const explanation = explainCalculation(calculation);
-    const chartRule =
-      operator === '+'
-        ? 'Ein Feld nach unten ist ein Zehner mehr. Ein Feld nach rechts ist ein Einer mehr.'
-        : 'Ein Feld nach oben ist ein Zehner weniger. Ein Feld nach links ist ein Einer weniger.';
+    const [direction, change] = operator === '+' ? ['unten', 'mehr'] : ['oben', 'weniger'];
+    const chartRule = `Ein Feld nach ${direction} ist ein Zehner ${change}.`;
+    const distance = right === 10 ? 'ein Feld' : `${right / 10} Felder`;
+    const move = `Gehe von der ${left} aus ${distance} nach ${direction}.`;
     return {
-      ...explanation,
+      ...explainCalculation(calculation),
       id: formatCalculationId(calculation),
       format: 'tapImage',
       prompt: `Rechne ${formatTerm(calculation)} an der Hundertertafel. Tippe auf das Ergebnis.`,
@@ -47,7 +51,8 @@ export default defineGenerator({
         highlightedNumbers: [left],
       },
       answer: [result],
-      help: [chartRule, ...explanation.help],
+      help: [`Lege deinen Finger auf die markierte ${left}.`, chartRule, move],
+      solution: [chartRule, move, formatSolvedEquation(calculation)],
     };
   },
 });

@@ -12,7 +12,7 @@ export default defineGenerator({
   parameters: shapeSearchSchema,
   generateExercise(search, random) {
     const { target, matches, distractors } = search;
-    const { plural, feature } = SHAPE_WORDS[target];
+    const { plural, definition } = SHAPE_WORDS[target];
     const figure = createShapeSearchFigure(search, random);
     return {
       id: `${target}-${matches.length}-${distractors.length}`,
@@ -20,14 +20,8 @@ export default defineGenerator({
       prompt: `Tippe alle ${plural} an.`,
       figure,
       answer: [...new Set(matches)],
-      help: [
-        `Die gesuchte Form ${feature}.`,
-        `Farbe und Lage sind egal. Du findest ${matches.length} ${plural}.`,
-      ],
-      solution: [
-        `Die gesuchte Form ${feature}.`,
-        `Das passt zu diesen ${matches.length} Formen. Es sind **${plural}**.`,
-      ],
+      help: [definition, `Farbe und Lage sind egal. Du findest ${matches.length} ${plural}.`],
+      solution: [definition, `Im Bild findest du diese ${matches.length} **${plural}**.`],
       solutionFigure: filterShapes(figure, matches),
       altRoute: createShapeTask(search, random),
     };

@@ -24,8 +24,7 @@ export const chartSchema = z.strictObject({
 export type Chart = z.infer<typeof chartSchema>;
 
 export const CHART_READING_HINTS: Record<Chart['display'], string> = {
-  tallyChart:
-    'Jeder Strich zählt mit, auch ein Querstrich. Ein Bündel ist so viel wie die Finger einer Hand.',
+  tallyChart: 'Ein Bündel mit Querstrich ist ein Fünfer. Einzelne Striche zählst du dazu.',
   barChart: 'Gehe vom oberen Ende der Säule gerade hinüber zu den Zahlen.',
   table: 'Die Anzahl steht in derselben Zeile rechts neben dem Wort.',
 };

@@ -4,7 +4,7 @@ import type { TaskSource } from '@/content/source/exerciseSource';
 const RELATION_WORDS = { '<': 'kleiner als', '>': 'größer als', '=': 'gleich' };
 type Relation = keyof typeof RELATION_WORDS;
 
-export const RELATION_HINT = 'Die Spitze des Zeichens zeigt immer zur kleineren Zahl.';
+export const RELATION_HINT = 'Ist eine Zahl kleiner, zeigt die Spitze des Zeichens zu ihr.';
 
 export function getRelation(left: number, right: number): Relation {
   if (left === right) return '=';
@@ -20,17 +20,28 @@ export function describeRelation(left: number, right: number): string {
   return `${formatNumber(left)} ist ${RELATION_WORDS[getRelation(left, right)]} ${formatNumber(right)}.`;
 }
 
-/** Creates an alternative route that asks for the smaller one of two `numbers`. */
-export function createSmallestNumberTask(numbers: number[]): TaskSource {
+function createExtremeNumberTask(numbers: number[], extreme: 'min' | 'max'): TaskSource {
   const min = Math.min(...numbers);
   const max = Math.max(...numbers);
+  const [correct, distractor] = extreme === 'min' ? [min, max] : [max, min];
+  const [comparative, side] = extreme === 'min' ? ['kleiner', 'links'] : ['größer', 'rechts'];
   return {
     format: 'singleChoice',
-    prompt: 'Welche der beiden Zahlen ist kleiner?',
+    prompt: `Welche der beiden Zahlen ist ${comparative}?`,
     figure: { type: 'numberLine', min, max, labeledValues: [min, max] },
-    correct: min,
-    wrong: [max],
-    help: ['Am Rechenstrich werden die Zahlen nach rechts größer.'],
-    solution: [`Die **${formatNumber(min)}** steht weiter links. Sie ist kleiner.`],
+    correct,
+    wrong: [distractor],
+    help: ['Von links nach rechts werden die Zahlen größer.'],
+    solution: [`Die **${formatNumber(correct)}** steht weiter ${side}. Sie ist ${comparative}.`],
   };
+}
+
+/** Creates an alternative route that asks for the smaller one of two `numbers`. */
+export function createSmallestNumberTask(numbers: number[]): TaskSource {
+  return createExtremeNumberTask(numbers, 'min');
+}
+
+/** Creates an alternative route that asks for the larger one of two `numbers`. */
+export function createLargestNumberTask(numbers: number[]): TaskSource {
+  return createExtremeNumberTask(numbers, 'max');
 }

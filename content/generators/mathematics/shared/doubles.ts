@@ -12,13 +12,13 @@ export function createPairedFigure(count: number): FigureSource {
 
 /** Gives the equation that shows whether `number` has two equal halves, and the conclusion. */
 export function describeParity(number: number): string {
-  const equation = `${Math.ceil(number / 2)} + ${Math.floor(number / 2)} = ${number}`;
+  const half = Math.floor(number / 2);
   return number % 2 === 0
-    ? `${equation}. Beide Teile sind gleich. Die ${number} ist **gerade**.`
-    : `${equation}. Ein Teil ist größer. Die ${number} ist **ungerade**.`;
+    ? `${half} + ${half} = ${number}. Nichts bleibt übrig. Die ${number} ist **gerade**.`
+    : `${half} + ${half} + 1 = ${number}. Eins bleibt übrig. Die ${number} ist **ungerade**.`;
 }
 
-export const PARITY_HINT = 'Eine gerade Zahl kannst du in zwei gleiche Teile zerlegen.';
+export const PARITY_HINT = 'Eine gerade Zahl kannst du ohne Rest in zwei gleiche Teile zerlegen.';
 
 /** Creates an alternative route that asks whether `number` counters form two equal rows. */
 export function createPairingTask(number: number): TaskSource {

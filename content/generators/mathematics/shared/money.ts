@@ -35,6 +35,12 @@ export function formatMoney(cents: number): string {
   return cents % 100 === 0 ? `${euros} €` : `${euros} € ${cents % 100} ct`;
 }
 
+/** Formats `cents` as the object of a sentence, where 1 € is spoken "einen Euro". */
+export function formatAccusativeMoney(cents: number): string {
+  if (cents === 1) return '((1 ct|einen Cent))';
+  return cents === 100 ? '((1 €|einen Euro))' : formatMoney(cents);
+}
+
 /** Converts whole euros, or an amount below one euro, to a number and its unit. */
 export function convertToUnit(cents: number): { amount: number; unit: string } {
   return cents < 100 ? { amount: cents, unit: 'ct' } : { amount: cents / 100, unit: '€' };

@@ -49,6 +49,7 @@ function explainBySkipCounting(product: Calculation): Explanation {
       `${countingHint}. Du brauchst ${right} Schritte.`,
     ],
     solution: [
+      `Im Punktefeld stehen ${right}-mal ${left} Punkte untereinander.`,
       `${countingHint}: ${listSequence(left, left, right).join(', ')}.`,
       formatSolvedEquation(product),
     ],

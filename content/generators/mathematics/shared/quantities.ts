@@ -73,7 +73,9 @@ export function explainMissingPart(total: number, part: number): Explanation {
       figure: { ...createFrameFigure(total), crossedOutCount: part },
       answer: total - part,
       help: ['Decke ab, was durchgestrichen ist. Zähle den Rest.'],
-      solution: [`Ohne den Teil ${part} bleibt von der ${total} noch die **${total - part}**.`],
+      solution: [
+        `Ein Teil der ${total} ist durchgestrichen. Der andere Teil ist die **${total - part}**.`,
+      ],
     },
   };
 }

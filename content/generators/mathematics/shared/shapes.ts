@@ -9,8 +9,8 @@ import type { Random } from '@/domain/random';
 interface ShapeWords {
   name: string;
   plural: string;
-  /** Completes "Die Form …". */
-  feature: string;
+  /** A sentence that tells the shape from its distractors. */
+  definition: string;
 }
 
 export const namedShapeSchema = shapeNameSchema.extract([
@@ -26,21 +26,45 @@ export const namedShapeSchema = shapeNameSchema.extract([
 export type NamedShape = z.infer<typeof namedShapeSchema>;
 
 export const SHAPE_WORDS: Record<NamedShape, ShapeWords> = {
-  circle: { name: 'Kreis', plural: 'Kreise', feature: 'ist rund und hat keine Ecken' },
-  triangle: { name: 'Dreieck', plural: 'Dreiecke', feature: 'hat drei Ecken und drei Seiten' },
-  square: { name: 'Quadrat', plural: 'Quadrate', feature: 'hat vier gleich lange Seiten' },
-  rectangle: { name: 'Viereck', plural: 'Vierecke', feature: 'hat vier Ecken und vier Seiten' },
-  cube: { name: 'Würfel', plural: 'Würfel', feature: 'hat sechs gleiche Quadrate als Flächen' },
+  circle: {
+    name: 'Kreis',
+    plural: 'Kreise',
+    definition: 'Ein Kreis ist überall gleich rund, wie ein Rad.',
+  },
+  triangle: {
+    name: 'Dreieck',
+    plural: 'Dreiecke',
+    definition: 'Ein Dreieck hat drei Ecken und drei Seiten.',
+  },
+  square: {
+    name: 'Quadrat',
+    plural: 'Quadrate',
+    definition: 'Ein Quadrat hat vier gleiche Ecken und vier gleich lange Seiten.',
+  },
+  rectangle: {
+    name: 'Viereck',
+    plural: 'Vierecke',
+    definition: 'Ein Viereck hat vier Ecken und vier Seiten.',
+  },
+  cube: {
+    name: 'Würfel',
+    plural: 'Würfel',
+    definition: 'Ein Würfel hat sechs gleiche Quadrate als Flächen.',
+  },
   cuboid: {
     name: 'Quader',
     plural: 'Quader',
-    feature: 'hat sechs Rechtecke als Flächen, wie ein Schuhkarton',
+    definition: 'Ein Quader hat sechs Rechtecke als Flächen, wie ein Schuhkarton.',
   },
-  sphere: { name: 'Kugel', plural: 'Kugeln', feature: 'ist überall rund, wie ein Ball' },
+  sphere: {
+    name: 'Kugel',
+    plural: 'Kugeln',
+    definition: 'Eine Kugel ist überall rund, wie ein Ball.',
+  },
   cylinder: {
     name: 'Zylinder',
     plural: 'Zylinder',
-    feature: 'hat oben und unten einen Kreis, wie eine Dose',
+    definition: 'Ein Zylinder hat oben und unten einen Kreis, wie eine Dose.',
   },
 };
 
@@ -76,16 +100,17 @@ export function filterShapes(figure: FigureOf<'shapes'>, matches: ShapeName[]): 
 
 /** Creates an alternative route that asks for `target` among two shapes. */
 export function createShapeTask({ target, distractors }: ShapeSearch, random: Random): TaskSource {
-  const { name, feature } = SHAPE_WORDS[target];
+  const { name, definition } = SHAPE_WORDS[target];
   const shapes = random.shuffleItems([target, random.pickItem(distractors)]);
   return {
     format: 'tapImage',
-    prompt: `Welche Form heißt ${name}? Tippe sie an.`,
+    prompt: `Was davon heißt ${name}? Tippe es an.`,
     figure: { type: 'shapes', shapes: shapes.map((shape) => ({ shape, color: 'blue' })) },
     answer: [target],
-    help: [`Die gesuchte Form ${feature}.`],
+    help: [definition],
     solution: [
-      `Die Form ${shapes[0] === target ? 'links' : 'rechts'} ${feature}. Sie heißt **${name}**.`,
+      definition,
+      `Das passt zum **${shapes[0] === target ? 'linken' : 'rechten'}** Bild.`,
     ],
   };
 }

@@ -24,7 +24,7 @@ generators:
 
   - { name: countMoney, difficulty: 2, count: 3, parameters: { purse: { denominations: [1, 2, 5, 10], pieceCount: 4, maxCents: 20 } } }
   - { name: countMoney, difficulty: 2, count: 3, parameters: { purse: { denominations: [100, 200, 500, 1000], pieceCount: 3, maxCents: 2000 } } }
-  - { name: matchMoneyTotals, difficulty: 2, count: 2, parameters: { purse: { denominations: [2, 5, 10], pieceCount: 2, maxCents: 20 } } }
+  - { name: matchMoneyTotals, difficulty: 2, count: 2, parameters: { purse: { denominations: [1, 2, 5, 10], pieceCount: 3, maxCents: 20 } } }
   - name: payExactAmount
     difficulty: 2
     rows:
@@ -71,8 +71,8 @@ exercises:
     figure: { type: money, cents: [200] }
     correct: 2 €
     wrong: [2 ct, 1 €]
-    help: [Lies die Zahl auf der Münze., Münzen mit zwei Farben sind Euromünzen.]
-    solution: [Die Münze hat zwei Farben und zeigt eine 2., Sie ist **2 €** wert.]
+    help: [Lies die Zahl auf der Münze., 'Steht bei der Zahl das Wort Cent oder das Zeichen für Euro?']
+    solution: [Auf der Münze stehen eine 2 und das Zeichen für Euro., Sie ist **2 €** wert.]
     altRoute: euromuenze-finden
   - id: fuenf-cent-hoeren
     difficulty: 1
@@ -99,7 +99,7 @@ exercises:
     prompt: Ordne die Münzen. Beginne mit dem kleinsten Wert.
     figure: { type: money, cents: [5, 1, 10, 2] }
     order: [1 ct, 2 ct, 5 ct, 10 ct]
-    help: [Es zählt die Zahl und nicht die Größe der Münze., Ordne die Zahlen wie beim Zählen.]
+    help: [Achte auf die Zahl. Die Größe der Münze ist egal., Ordne die Zahlen wie beim Zählen.]
     solution: [Alle Münzen sind Centmünzen., 'Die Reihenfolge: **1 ct, 2 ct, 5 ct, 10 ct**']
     altRoute: { format: singleChoice, prompt: 'Welche Münze ist weniger wert?', figure: { type: money, cents: [10, 5] }, correct: 5 ct, wrong: [10 ct], help: [Vergleiche die Zahlen.], solution: ['**5 ct** sind weniger als 10 ct.'] }
   - id: wertvollster-schein
@@ -136,7 +136,7 @@ exercises:
     format: clozeSelect
     prompt: Du wechselst den Schein in Münzen. Welche Münze fehlt?
     figure: { type: money, cents: [500] }
-    text: 2 € + 2 € + _
+    text: 5 € = 2 € + 2 € + _
     gaps: [[1 €, 2 €, 1 ct]]
     help: [Die Münzen müssen zusammen 5 € ergeben., 'Rechne die ersten beiden Münzen zusammen. Was fehlt noch?']
     solution: [2 € + 2 € = 4 €, 4 € + **1 €** = 5 €]
@@ -184,19 +184,19 @@ exercises:
     difficulty: 3
     format: trueFalse
     prompt: Diese Münzen sind zusammen mehr wert als 5 €.
-    figure: &coins { type: money, cents: [100, 100, 100, 100] }
+    figure: { type: money, cents: [10, 200, 5, 100, 2] }
     answer: false
-    help: [Viele Münzen sind nicht immer viel Geld., Zähle die Euro und vergleiche mit 5.]
-    solution: [1 € + 1 € + 1 € + 1 € = 4 €, Das ist **weniger** als 5 €.]
-    altRoute: { format: numberInput, prompt: 'Wie viele Euro liegen hier?', equation: _ €, figure: *coins, answer: 4, help: [Jede Münze ist ein Euro.], solution: [Es sind **4 €**.] }
+    help: [Viele Münzen sind nicht immer viel Geld., Zähle Euro und Cent getrennt. Vergleiche dann die Euro mit 5.]
+    solution: [2 € + 1 € = 3 €, Die Centmünzen ergeben 17 ct. Das ist noch kein Euro., Zusammen ist es **weniger** als 5 €.]
+    altRoute: { format: numberInput, prompt: 'Die Cent sind weggeräumt. Wie viele Euro liegen hier?', equation: _ €, figure: { type: money, cents: [200, 100] }, answer: 3, help: [Lies die Zahl auf jeder Münze.], solution: [2 € + 1 € = **3 €**] }
   - id: preise-ordnen
     difficulty: 3
     format: dragOrder
-    prompt: Ordne die Preise. Beginne mit dem kleinsten.
+    prompt: Ordne das Geld. Beginne mit dem kleinsten Wert.
     figure: { type: money, cents: [500, 20, 200, 5] }
     order: [5 ct, 20 ct, 2 €, 5 €]
-    help: [Trenne zuerst Cent und Euro., Hier sind alle Centpreise kleiner als ein Euro.]
-    solution: [Zuerst kommen **5 ct** und **20 ct**., Dann kommen **2 €** und **5 €**.]
+    help: [Trenne zuerst Cent und Euro., Jede Centmünze ist weniger wert als ein Euro.]
+    solution: [Weniger als ein Euro sind **5 ct** und **20 ct**., Dann kommen **2 €** und **5 €**.]
     altRoute: euromuenze-finden
   - id: geld-gerecht-teilen
     difficulty: 3
@@ -212,11 +212,11 @@ exercises:
     difficulty: 3
     format: numberInput
     prompt: Wie viele Kugeln Eis kann Romy kaufen?
-    figure: { type: text, picture: ice-cream, isSpoken: true, text: Eine Kugel Eis kostet 2 €. Romy hat 6 €. }
+    figure: { type: text, picture: purse, isSpoken: true, text: Eine Kugel Eis kostet 2 €. Romy hat 6 €. }
     answer: 3
     help: [Bezahle in Gedanken eine Kugel nach der anderen., 'Wie oft kannst du 2 € wegnehmen?']
     solution: [2 € + 2 € + 2 € = 6 €, Romy kann **3** Kugeln kaufen.]
-    altRoute: { format: numberInput, prompt: 'Jede Münze reicht für eine Kugel. Zähle die Münzen.', figure: { type: money, cents: [200, 200, 200] }, answer: 3, help: [Tippe jede Münze einmal an.], solution: [Es sind **3** Münzen.] }
+    altRoute: { format: numberInput, prompt: 'Eine Kugel kostet 2 €. Was kosten zwei Kugeln?', equation: _ €, figure: { type: money, cents: [200, 200] }, answer: 4, help: [Für jede Kugel liegt hier eine Münze.], solution: [2 € + 2 € = **4 €**] }
 altRoutes:
-  - { id: euromuenze-finden, format: tapImage, prompt: Tippe auf die Euromünze., figure: { type: money, cents: [1, 100] }, answer: ['#2'], help: [Sie hat zwei Farben.], solution: [Die Münze mit zwei Farben ist **ein Euro**. Sie ist mehr wert als jede Centmünze.] }
+  - { id: euromuenze-finden, format: tapImage, prompt: 'Welche Münze ist mehr wert? Tippe sie an.', figure: { type: money, cents: [1, 100] }, answer: ['#2'], help: [Für einen einzigen Euro brauchst du sehr viele Cent.], solution: [Die Münze mit zwei Farben ist **ein Euro**. Sie ist mehr wert als jede Centmünze.] }
   - { id: schein-finden, format: tapImage, prompt: Tippe auf den Geldschein., figure: { type: money, cents: [500, 5] }, answer: ['#1'], help: [Er hat vier Ecken.], solution: [Der **Schein** ist eckig. Die Münze ist rund.] }

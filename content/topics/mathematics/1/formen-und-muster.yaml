@@ -150,7 +150,7 @@ exercises:
     prompt: Diese Form ist ein Viereck.
     figure: { type: shapes, shapes: [{ shape: rightTriangle, color: violet, rotationDegrees: 180 }] }
     answer: false
-    help: [Tippe jede Ecke einmal an und zähle., 'Kommst du beim Zählen bis vier?']
+    help: [Zeige auf jede Ecke und zähle mit., 'Kommst du beim Zählen bis vier?']
     solution: [Die Form hat nur drei Ecken., Sie ist ein **Dreieck**.]
     altRoute: gedrehtes-dreieck
   - id: form-passt-nicht
@@ -246,7 +246,7 @@ exercises:
   - id: staebchen-zaehlen
     difficulty: 3
     format: numberInput
-    prompt: Jede Seite ist ein Stäbchen. Wie viele brauchst du insgesamt?
+    prompt: Jede Seite ist ein Stäbchen. Wie viele sind es zusammen?
     figure: { type: shapes, shapes: [{ shape: triangle, color: red }, { shape: square, color: yellow }] }
     answer: 7
     help: [Zähle zuerst die Seiten des Dreiecks., Zähle beim Quadrat weiter.]
@@ -283,7 +283,7 @@ exercises:
   - id: quadrat-ergaenzen
     difficulty: 3
     format: tapImage
-    prompt: Ergänze zum kleinsten vollen Quadrat. Tippe die fehlenden Kästchen an.
+    prompt: Dem grünen Quadrat fehlen zwei Kästchen. Tippe sie an.
     figure: { type: grid, label: Unfertiges Quadrat, rows: [ggg.., gg..., g.g..] }
     answer: [C2, B3]
     help: [Die oberste Reihe ist schon fertig., Jede Reihe braucht genauso viele Kästchen wie die oberste.]
@@ -291,7 +291,7 @@ exercises:
     solutionFigure: { type: grid, label: Fertiges Quadrat, rows: [ggg.., ggo.., gog..] }
     altRoute: { format: tapImage, prompt: Beide Reihen sollen gleich sein. Tippe das fehlende Kästchen an., figure: { type: grid, label: Zwei Reihen, rows: [ggg., gg..] }, answer: [C2], help: [Schau unter das letzte Kästchen der oberen Reihe.], solution: [Unten fehlt das **dritte** Kästchen.] }
 altRoutes:
-  - { id: ecken-des-dreiecks, format: numberInput, prompt: 'Wie viele Ecken hat diese Form?', figure: { type: shapes, shapes: [{ shape: triangle, color: red }] }, answer: 3, help: [Tippe auf jede Spitze.], solution: [Sie hat **3** Ecken. Sie ist ein Dreieck.] }
+  - { id: ecken-des-dreiecks, format: numberInput, prompt: 'Wie viele Ecken hat diese Form?', figure: { type: shapes, shapes: [{ shape: triangle, color: red }] }, answer: 3, help: [Zeige auf jede Spitze.], solution: [Sie hat **3** Ecken. Sie ist ein Dreieck.] }
   - { id: ecken-des-vierecks, format: numberInput, prompt: Zähle die Ecken dieser Form., figure: { type: shapes, shapes: [{ shape: rectangle, color: blue }] }, answer: 4, help: [Zähle erst oben und dann unten.], solution: [Sie hat **4** Ecken. Sie ist ein Viereck.] }
   - { id: form-ohne-ecken, format: tapImage, prompt: Tippe auf die runde Form., figure: { type: shapes, shapes: [{ shape: square, color: yellow }, { shape: circle, color: yellow }] }, answer: [circle], help: [Sie hat keine Spitze.], solution: [Die runde Form ist der **Kreis**.] }
   - { id: gedrehtes-dreieck, format: numberInput, prompt: 'Wie viele Ecken zählst du hier?', figure: { type: shapes, shapes: [{ shape: triangle, color: violet, rotationDegrees: 180 }] }, answer: 3, help: [Vergiss die Spitze unten nicht.], solution: [Es sind **3** Ecken. Auch gedreht ist es ein Dreieck.] }

@@ -78,6 +78,7 @@ exercises:
     difficulty: 1
     format: singleChoice
     prompt: Welcher Pfeil zeigt nach oben?
+    isReadingTask: true
     correct: (Pfeil B) @up-arrow
     wrong: [(Pfeil A) @down-arrow, (Pfeil C) @right-arrow]
     help: [Schau auf die Spitze von jedem Pfeil., Oben ist der Himmel.]
@@ -89,6 +90,7 @@ exercises:
     format: listenAndChoose
     prompt: Hör zu. Welcher Pfeil passt?
     listen: Gehe nach links.
+    isReadingTask: true
     correct: (Pfeil A) @left-arrow
     wrong: [(Pfeil B) @right-arrow, (Pfeil C) @down-arrow]
     help: [Der Pfeil soll zur Seite zeigen., 'Er zeigt dorthin, wo du beim Schreiben anfängst.']
@@ -184,19 +186,19 @@ exercises:
     difficulty: 2
     format: matchPairs
     prompt: Wohin zeigt die Hand? Verbinde.
-    pairs: [[(Hand A) @backhand-index-pointing-left-medium, links], [(Hand B) @backhand-index-pointing-up-medium, oben], [(Hand C) @backhand-index-pointing-down-medium, unten]]
-    help: [Schau auf den ausgestreckten Finger., Zeige selbst in dieselbe Richtung.]
-    solution: [Zum Himmel ist **oben**. Zum Boden ist **unten**., Die Hand zur Seite zeigt nach **links**.]
+    pairs: [[(Hand A) @backhand-index-pointing-left-medium, nach links], [(Hand B) @backhand-index-pointing-up-medium, nach oben], [(Hand C) @backhand-index-pointing-down-medium, nach unten], [(Hand D) @backhand-index-pointing-right-medium, nach rechts]]
+    help: [Schau auf den ausgestreckten Finger., Zeige selbst in dieselbe Richtung. Beim Lesen wandert dein Finger von links nach rechts.]
+    solution: [Zum Himmel geht es **nach oben** und zum Boden **nach unten**., Zum Anfang einer Zeile geht es **nach links** und zu ihrem Ende **nach rechts**.]
     altRoute: eins-links
   - id: von-oben-nach-unten
     difficulty: 2
     format: dragOrder
     prompt: Ordne wie im Bild. Beginne ganz oben.
-    figure: { type: scene, backdrop: meadow, rows: [[null, (Flugzeug) @airplane, null], [null, null, (Drachen) @kite], [(Hund) @dog, null, null]] }
-    order: [(Flugzeug) @airplane, (Drachen) @kite, (Hund) @dog]
+    figure: { type: scene, backdrop: meadow, rows: [[null, (Luftballon) @balloon, null], [null, null, (Drachen) @kite], [(Schmetterling) @butterfly, null, null]] }
+    order: [(Luftballon) @balloon, (Drachen) @kite, (Schmetterling) @butterfly]
     help: ['Was fliegt am höchsten?', Wandere mit dem Finger langsam zum Boden.]
-    solution: [Ganz oben ist das **Flugzeug**., Dann kommt der **Drachen**. Unten ist der **Hund**.]
-    altRoute: { format: tapImage, prompt: 'Was ist höher? Tippe es an.', figure: { type: scene, backdrop: meadow, rows: [[null, (Drachen) @kite], [(Hund) @dog, null]] }, answer: [Drachen], help: [Schau zum Himmel.], solution: [Der **Drachen** ist höher.] }
+    solution: [Ganz oben ist der **Luftballon**., Dann kommt der **Drachen**. Unten ist der **Schmetterling**.]
+    altRoute: { format: tapImage, prompt: 'Was ist höher? Tippe es an.', figure: { type: scene, backdrop: meadow, rows: [[null, (Drachen) @kite], [(Schmetterling) @butterfly, null]] }, answer: [Drachen], help: ['Was ist weiter vom Boden entfernt?'], solution: [Der **Drachen** ist höher.] }
   - id: zweites-von-rechts
     difficulty: 2
     format: tapImage
@@ -213,7 +215,7 @@ exercises:
     figure: { type: scene, backdrop: meadow, rows: [[(Igel) @hedgehog, (Maus) @mouse, (Baum) @deciduous-tree, (Schnecke) @snail, (Ente) @duck]] }
     correct: [(Igel) @hedgehog, (Maus) @mouse]
     wrong: [(Schnecke) @snail, (Ente) @duck]
-    help: [Lege deinen Finger auf den Baum., { text: Alle Tiere auf dieser Seite zählen., figure: (Pfeil nach links) @left-arrow }]
+    help: [Lege deinen Finger auf den Baum., { text: Suche alle Tiere auf dieser Seite., figure: (Pfeil nach links) @left-arrow }]
     solution: [Schnecke und Ente sind rechts vom Baum., Links vom Baum sind **Igel** und **Maus**.]
     altRoute: links-vom-baum
   - id: rechts-vom-haus-zaehlen
@@ -228,7 +230,7 @@ exercises:
   - id: zwei-hinweise
     difficulty: 3
     format: numberInput
-    prompt: Welche Zahl sucht die Eule? Hör zu.
+    prompt: Hör zu. Welche Zahl sucht die Eule?
     listen: Meine Zahl steht direkt unter der 9 und links neben der 3.
     figure: &numberGrid { type: grid, label: Feld mit neun Zahlen, rows: ['492', '753', '186'] }
     answer: 5
@@ -279,7 +281,7 @@ exercises:
   - id: plaetze-tauschen
     difficulty: 3
     format: singleChoice
-    prompt: Auto und Bus tauschen. Was ist dann ganz links?
+    prompt: Auto und Bus tauschen Plätze. Was steht dann ganz links?
     figure: &vehicles { type: scene, backdrop: street, rows: [[(Auto) @automobile, (Traktor) @tractor, (Bus) @bus]] }
     correct: (Bus) @bus
     wrong: [(Auto) @automobile, (Traktor) @tractor]

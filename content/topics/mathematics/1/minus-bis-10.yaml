@@ -40,7 +40,7 @@ generators:
   - { name: findMissingChange, difficulty: 3, count: 3, parameters: { ranges: *all } }
   - { name: findStartNumber, difficulty: 3, count: 2, parameters: { ranges: *all } }
   - { name: completeNumberWall, difficulty: 3, count: 3, parameters: { ranges: *all } }
-  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { ranges: *all } }
+  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { hasFigure: false, ranges: *all } }
   - { name: findIncorrectEquation, difficulty: 3, count: 2, parameters: { ranges: *all } }
   - { name: orderByResult, difficulty: 3, count: 2, parameters: { ranges: *all } }
   - { name: selectTermsWithResult, difficulty: 3, parameters: { ranges: *all, maxDeviation: 1 }, rows: [{ target: 3 }, { target: 4 }] }
@@ -73,7 +73,7 @@ exercises:
     answer: 5
     help: [Zeige 9 Finger., Klappe 4 Finger für die fliegenden Vögel ein.]
     solution: [9 − 4 = 5, Es sitzen noch **5** Vögel im Baum.]
-    altRoute: { format: singleChoice, prompt: 'Von 9 Vögeln fliegen 4 weg. Welche Aufgabe passt?', correct: 9 − 4, wrong: [9 + 4], help: [Im Baum werden es weniger.], solution: [Wegfliegen heißt minus. Es passt **9 − 4**.] }
+    altRoute: { format: singleChoice, prompt: 'Von 9 Vögeln fliegen 4 weg. Welche Aufgabe passt?', correct: 9 − 4, wrong: [9 + 4], help: [Im Baum werden es weniger.], solution: [Von den 9 Vögeln sind 4 weg. Es passt **9 − 4**.] }
   - id: alle-weg
     difficulty: 2
     format: numberInput
@@ -116,10 +116,10 @@ exercises:
   - id: aufgabenfamilie
     difficulty: 3
     format: multipleChoice
-    prompt: Welche Minusaufgaben benutzen genau diese drei Zahlen?
+    prompt: Welche Minusaufgaben passen zu dieser Zahlenmauer?
     figure: { type: numberWall, rows: [[9], [6, 3]] }
     correct: [9 − 3 = 6, 9 − 6 = 3]
     wrong: [6 − 3 = 3, 9 − 4 = 5]
     help: [Jede Zahl der Mauer muss einmal vorkommen., Die Minusaufgaben beginnen mit dem oberen Stein.]
     solution: [Von der 9 nimmst du einen unteren Stein weg. Der andere bleibt., '**9 − 3 = 6**', '**9 − 6 = 3**']
-    altRoute: { format: numberInput, prompt: 'Welche Zahl der Mauer ist am größten?', figure: { type: numberWall, rows: [[9], [6, 3]] }, answer: 9, help: [Sie ist so groß wie die anderen zusammen.], solution: [Die **9** ist am größten.] }
+    altRoute: { format: numberInput, prompt: 'Nimm die zweite Farbe weg. Wie viele Plättchen bleiben?', equation: 9 − 3 = _, figure: { type: tenFrame, size: 10, counts: [6, 3] }, answer: 6, help: [Zähle nur die blauen Plättchen.], solution: [9 − 3 = **6**] }

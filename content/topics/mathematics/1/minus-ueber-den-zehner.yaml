@@ -33,10 +33,11 @@ generators:
   - { name: sortByResult, difficulty: 2, count: 2, parameters: { threshold: 10, ranges: { operator: −, left: [13, 18], right: [3, 8], result: [7, 13] } } }
   - { name: continueEquationSeries, difficulty: 2, count: 2, parameters: { leftStep: 0, rightStep: 1, ranges: { operator: −, left: [13, 16], right: [2, 5], result: [11, 11] } } }
 
+  - { name: calculateResult, difficulty: 3, count: 4, parameters: { hasFigure: false, ranges: *all } }
   - { name: findMissingChange, difficulty: 3, count: 3, parameters: { ranges: *all } }
   - { name: findStartNumber, difficulty: 3, count: 2, parameters: { ranges: *all } }
   - { name: completeNumberWall, difficulty: 3, count: 3, parameters: { ranges: *all } }
-  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { ranges: *all } }
+  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { hasFigure: false, ranges: *all } }
   - { name: findIncorrectEquation, difficulty: 3, count: 2, parameters: { ranges: *all } }
   - { name: orderByResult, difficulty: 3, count: 2, parameters: { ranges: *all } }
   - { name: selectTermsWithResult, difficulty: 3, parameters: { ranges: *all, maxDeviation: 1 }, rows: [{ target: 6 }, { target: 8 }] }
@@ -73,10 +74,10 @@ exercises:
     difficulty: 2
     format: clozeSelect
     prompt: Wo hält der Aufzug? Ergänze die Rechnung.
-    figure: { type: text, picture: office-building, isSpoken: true, text: Der Aufzug startet im Stockwerk 15 und fährt 6 Stockwerke abwärts. }
+    figure: { type: text, picture: office-building, isSpoken: true, text: Der Aufzug steht im 15. Stock. Er fährt 6 Stockwerke nach unten. }
     text: 15 _ 6 = _
     gaps: [[−, +], [9, 11, 8]]
-    help: ['Werden die Nummern nach unten größer oder kleiner?', Fahre zuerst bis zum Stockwerk 10.]
+    help: ['Werden die Nummern nach unten größer oder kleiner?', Fahre zuerst bis zum 10. Stock.]
     solution: [15 − 5 = 10, 10 − 1 = 9, 15 **−** 6 = **9**]
     altRoute: { format: numberInput, prompt: 'Wie viele Stockwerke sind es von 15 bis 10?', equation: 15 − _ = 10, answer: 5, help: [Schau auf die Einer der 15.], solution: [15 − **5** = 10] }
   - id: altersunterschied
@@ -86,7 +87,7 @@ exercises:
     figure: { type: text, picture: birthday-cake, isSpoken: true, text: Deniz ist 12 Jahre alt. Lotta ist 7. }
     answer: 5
     help: [Gesucht ist der Unterschied zwischen 7 und 12., Ergänze von 7 bis 10 und dann bis 12.]
-    solution: [7 + 3 = 10, 10 + 2 = 12, Deniz ist **5** Jahre älter.]
+    solution: [7 + 3 = 10, 10 + 2 = 12, 'Beide Sprünge: 3 + 2 = 5', Deniz ist **5** Jahre älter.]
     altRoute: { format: numberInput, prompt: 'Lotta ist 7. In wie vielen Jahren ist sie 10?', figure: { type: tenFrame, size: 10, counts: [7] }, answer: 3, help: [Zähle die leeren Felder.], solution: [7 + **3** = 10] }
   - id: trick-minus-neun
     difficulty: 3
@@ -104,6 +105,6 @@ exercises:
     prompt: Zwei Zahlen haben den Unterschied 3. Tippe beide an.
     figure: { type: scene, backdrop: plain, rows: [[4, 9, 12, 16]] }
     answer: [9, 12]
-    help: [Rechne zu jeder Zahl 3 dazu., 'Bei welcher Zahl landest du genau auf einer anderen Karte?']
+    help: [Rechne zu jeder Zahl 3 dazu., 'Bei welcher Zahl landest du genau auf einer anderen Zahl im Bild?']
     solution: [9 + 3 = 12, '**12 − 9** = 3']
     altRoute: { format: numberInput, prompt: Gehe von der 12 drei Schritte zurück., equation: 12 − 3 = _, figure: { type: tenFrame, size: 20, counts: [12], crossedOutCount: 3 }, answer: 9, help: [Zähle die Plättchen ohne Strich.], solution: [12 − 3 = **9**] }

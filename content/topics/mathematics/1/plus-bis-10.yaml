@@ -34,7 +34,7 @@ generators:
   - { name: sortByResult, difficulty: 2, count: 2, parameters: { threshold: 7, ranges: { operator: +, left: [2, 7], right: [2, 4], result: [4, 10] } } }
 
   - { name: findMissingChange, difficulty: 3, count: 4, parameters: { ranges: *all } }
-  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { ranges: &toEight { operator: +, left: [2, 6], right: [2, 6], result: [5, 8] } } }
+  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { hasFigure: false, ranges: &toEight { operator: +, left: [2, 6], right: [2, 6], result: [5, 8] } } }
   - { name: completeTallNumberWall, difficulty: 3, count: 3, parameters: { baseStones: [1, 4], maxTop: 10, missingStone: top } }
   - { name: findIncorrectEquation, difficulty: 3, count: 2, parameters: { ranges: *toEight } }
   - { name: orderByResult, difficulty: 3, count: 2, parameters: { ranges: *all } }
@@ -76,9 +76,9 @@ exercises:
     figure: &cookies { type: pictureGroups, label: Kekse, groups: [{ picture: cookie, count: 6 }] }
     text: 6 + 0 = _
     gaps: [[6, 0, 7]]
-    help: [Null bedeutet nichts., 'Ändert sich die Anzahl, wenn nichts dazukommt?']
+    help: [Zähle zuerst die Kekse im Bild., 'Ändert sich die Anzahl, wenn nichts dazukommt?']
     solution: [Bei plus 0 bleibt die Zahl gleich., 6 + 0 = **6**]
-    altRoute: { format: trueFalse, prompt: 'Wenn kein Keks dazukommt, werden es mehr Kekse.', figure: *cookies, answer: false, help: [Stell dir eine leere Hand vor.], solution: [Es bleiben **gleich viele** Kekse.] }
+    altRoute: { format: trueFalse, prompt: 'Wenn kein Keks dazukommt, bleiben es gleich viele.', figure: *cookies, answer: true, help: [Stell dir eine leere Hand vor.], solution: [Es bleiben **gleich viele** Kekse.] }
   - id: spruenge-am-zahlenstrahl
     difficulty: 2
     format: tapImage
@@ -106,7 +106,7 @@ exercises:
     wrong: [5, 8]
     help: ['Wie viele Muscheln hat Sara?', Rechne Saras Muscheln zu Oles Muscheln dazu.]
     solution: ['Sara: 4 + 1 = 5', 'Beide: 4 + 5 = **9**']
-    altRoute: { format: numberInput, prompt: 'Sara hat eine Muschel mehr. Wie viele hat sie?', figure: { type: pictureGroups, label: Muscheln, groups: [{ picture: spiral-shell, count: 4 }] }, answer: 5, help: [Zähle die Muscheln und dann eins weiter.], solution: [4 + 1 = **5**] }
+    altRoute: { format: numberInput, prompt: 'Sara hat eine mehr als im Bild. Wie viele?', figure: { type: pictureGroups, label: Muscheln, groups: [{ picture: spiral-shell, count: 4 }] }, answer: 5, help: [Zähle die Muscheln und dann eins weiter.], solution: [4 + 1 = **5**] }
   - id: dreierspruenge
     difficulty: 3
     format: sequenceRhythm

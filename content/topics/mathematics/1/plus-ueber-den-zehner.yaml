@@ -30,8 +30,9 @@ generators:
   - { name: sortByResult, difficulty: 2, count: 2, parameters: { threshold: 10, ranges: { operator: +, left: [4, 8], right: [2, 6], result: [8, 13] } } }
   - { name: continueEquationSeries, difficulty: 2, count: 2, parameters: { leftStep: 0, rightStep: 1, ranges: { operator: +, left: [6, 8], right: [2, 4], result: [10, 10] } } }
 
+  - { name: calculateResult, difficulty: 3, count: 4, parameters: { hasFigure: false, ranges: *all } }
   - { name: findMissingChange, difficulty: 3, count: 3, parameters: { ranges: *all } }
-  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { ranges: *all } }
+  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { hasFigure: false, ranges: *all } }
   - { name: completeTallNumberWall, difficulty: 3, count: 3, parameters: { baseStones: [3, 5], maxTop: 19, missingStone: top } }
   - { name: findIncorrectEquation, difficulty: 3, count: 3, parameters: { ranges: *all } }
   - { name: orderByResult, difficulty: 3, count: 2, parameters: { ranges: *all } }
@@ -40,12 +41,12 @@ exercises:
   - id: eierkarton-fuellen
     difficulty: 1
     format: singleChoice
-    prompt: Du packst 10 Eier ein. Wie viele bleiben übrig?
+    prompt: Packe 10 dieser Eier ein. Wie viele bleiben übrig?
     figure: { type: pictureGroups, label: Eier, groups: [{ picture: egg, count: 9 }, { picture: egg, count: 4 }] }
     correct: 3
     wrong: [4, 1]
-    help: [In der großen Gruppe liegen 9 Eier., 'Fülle sie aus der kleinen Gruppe auf. Was bleibt dort?']
-    solution: [9 + 1 = 10. Ein Ei füllt den Karton., 4 − 1 = **3**]
+    help: [In der großen Gruppe liegen 9 Eier., 'Fülle sie aus der kleinen Gruppe bis 10 auf. Was bleibt dort?']
+    solution: [9 + 1 = 10. Ein Ei aus der kleinen Gruppe wird mit eingepackt., 4 − 1 = **3**]
     altRoute: { format: numberInput, prompt: 'Wie viele Plätze sind im Zehnerfeld noch frei?', figure: { type: tenFrame, size: 10, counts: [9] }, answer: 1, help: [Suche die leeren Felder.], solution: [9 + **1** = 10] }
   - id: sechs-und-fuenf-wuerfeln
     difficulty: 1
@@ -62,7 +63,7 @@ exercises:
     prompt: Wie viele Enten sind es zusammen?
     figure: { type: text, picture: duck, isSpoken: true, text: 7 Enten schwimmen im Teich. 5 Enten sitzen am Ufer. }
     answer: 12
-    help: [Zusammen heißt plus. Rechne 7 + 5., { text: Fülle zuerst den Zehner auf., figure: { type: tenFrame, size: 20, counts: [7, 5] } }]
+    help: [Die Enten am Ufer zählen auch mit. Rechne 7 + 5., { text: Fülle zuerst den Zehner auf., figure: { type: tenFrame, size: 20, counts: [7, 5] } }]
     solution: [7 + 3 = 10, 10 + 2 = 12, Es sind **12** Enten.]
     altRoute: { format: numberInput, prompt: 'Wie viele Enten fehlen im Teich bis 10?', figure: { type: pictureGroups, label: Enten, groups: [{ picture: duck, count: 7 }] }, answer: 3, help: [Zähle von 7 aus weiter.], solution: [7 + **3** = 10] }
   - id: tore-im-spiel
@@ -71,7 +72,7 @@ exercises:
     prompt: Nuri hat mehr als 10 Tore geschossen.
     figure: { type: text, picture: soccer-ball, isSpoken: true, text: Nuri schießt erst 6 Tore und dann noch 7. }
     answer: true
-    help: ['Wie viele Tore fehlen von 6 bis 10?', 'Schießt Nuri danach mehr Tore als diese?']
+    help: ['Wie viele Tore fehlen von 6 bis 10?', 'Kommt Nuri mit den 7 neuen Toren über die 10?']
     solution: [6 + 7 = 13, 13 ist **mehr** als 10.]
     altRoute: { format: numberInput, prompt: 'Jedes Plättchen ist ein Tor. Wie viele sind es?', figure: { type: tenFrame, size: 20, counts: [6, 7] }, answer: 13, help: [Die obere Reihe hat 10 Plättchen.], solution: [10 + 3 = **13**] }
   - id: trick-mit-der-neun

@@ -88,8 +88,8 @@ exercises:
     figure: { type: tallyChart, rows: [{ label: Sterne, picture: star, value: 5 }] }
     correct: 5
     wrong: [4, 6]
-    help: [Zähle zuerst die geraden Striche., Der schräge Strich zählt auch mit.]
-    solution: [Es sind 4 gerade Striche und ein Querstrich., Ein Bündel hat **5** Striche.]
+    help: [Zähle zuerst die stehenden Striche., Der schräge Strich zählt auch mit.]
+    solution: [Es sind 4 stehende Striche und ein Querstrich., Ein Bündel hat **5** Striche.]
     altRoute: vier-striche
   - id: strichliste-zum-bild
     difficulty: 1
@@ -136,7 +136,7 @@ exercises:
     format: listenAndChoose
     prompt: Hör zu. Wie viele Kerzen sind es am Ende?
     figure: (Kerze) @candle
-    listen: Auf dem Kuchen stecken 6 Kerzen. Papa steckt noch eine Kerze dazu.
+    listen: Im Kuchen stecken 6 Kerzen. Papa steckt noch eine Kerze dazu.
     correct: 7
     wrong: [5, 6]
     help: [Zeige die ersten Kerzen mit deinen Fingern., Nimm für Papas Kerze einen Finger dazu.]
@@ -169,7 +169,7 @@ exercises:
     answer: 16
     help: [Beim Einsteigen werden es mehr., Die kleine Aufgabe 2 + 4 hilft dir.]
     solution: [12 + 4 = 16, Jetzt sind **16** Kinder im Bus.]
-    altRoute: { format: singleChoice, prompt: 'Zu 12 Kindern steigen 4 ein. Welche Aufgabe passt?', correct: 12 + 4, wrong: [12 − 4], help: [Der Bus wird voller.], solution: [Es passt **12 + 4**.] }
+    altRoute: { format: singleChoice, prompt: 'Zu 12 Kindern kommen 4 dazu. Welche Aufgabe passt?', correct: 12 + 4, wrong: [12 − 4], help: [Der Bus wird voller.], solution: [Es passt **12 + 4**.] }
   - id: stifte-verliehen
     difficulty: 2
     format: clozeSelect
@@ -178,14 +178,14 @@ exercises:
     text: 15 _ 3 = _
     gaps: [[−, +], [12, 13, 11]]
     help: ['Wird das Mäppchen voller oder leerer?', Rechne zuerst nur mit den 5 Einern.]
-    solution: [Herausnehmen heißt minus., 15 **−** 3 = **12**]
+    solution: [Im Mäppchen werden es weniger Stifte. Darum rechnest du minus., 15 **−** 3 = **12**]
     altRoute: { format: numberInput, prompt: 'Von 5 Stiften kommen 3 weg. Wie viele bleiben?', figure: { type: pictureGroups, label: Stifte, groups: [{ picture: pencil, count: 5, crossedOutCount: 3 }] }, answer: 2, help: [Zähle die übrigen Stifte.], solution: [5 − 3 = **2**] }
   - id: mehr-oder-weniger-murmeln
     difficulty: 2
     format: sorting
-    prompt: Werden deine Kastanien mehr oder weniger? Sortiere.
+    prompt: Hast du danach mehr oder weniger Kastanien? Sortiere.
     figure: (Kastanie) @chestnut
-    groups: [{ category: mehr @plus, items: [finden, bekommen] }, { category: weniger @minus, items: [verlieren, verschenken] }]
+    groups: [{ category: mehr @plus, items: [Du findest 2., Du bekommst 3.] }, { category: weniger @minus, items: [Du verlierst 2., Du verschenkst 3.] }]
     help: [Stell dir Kastanien in deiner Tasche vor., 'Kommt etwas in die Tasche hinein oder heraus?']
     solution: [Beim Finden und Bekommen werden es **mehr**., Beim Verlieren und Verschenken werden es **weniger**.]
     altRoute: { format: trueFalse, prompt: Du verschenkst eine Kastanie. Dann hast du weniger., figure: { type: pictureGroups, label: Kastanien, groups: [{ picture: chestnut, count: 3, crossedOutCount: 1 }] }, answer: true, help: [Die Kastanie hat jetzt ein anderes Kind.], solution: [Aus 3 werden 2. Das ist **weniger**.] }
@@ -193,12 +193,12 @@ exercises:
     difficulty: 2
     format: singleChoice
     prompt: Was kannst du hier ausrechnen?
-    figure: { type: text, picture: tropical-fish, isSpoken: true, text: Im Aquarium schwimmen 6 rote und 4 gelbe Fische. }
+    figure: { type: text, picture: tropical-fish, isSpoken: true, text: Im Aquarium schwimmen 6 blaue und 4 gelbe Fische. }
     correct: die Anzahl der Fische
     wrong: [das Alter der Fische, den Preis aller Fische]
     help: ['Was verraten dir die beiden Zahlen?', 'Kommen Jahre oder Euro in der Geschichte vor?']
     solution: [Über Alter und Preis erfährst du nichts., 'Die **Anzahl** kannst du ausrechnen: 6 + 4 = 10']
-    altRoute: { format: trueFalse, prompt: Die Geschichte nennt einen Preis., figure: { type: text, isSpoken: true, text: Im Aquarium schwimmen 6 rote und 4 gelbe Fische. }, answer: false, help: [Achte auf die Wörter Euro und Cent.], solution: [Es geht nur um die Zahl der Fische.] }
+    altRoute: { format: trueFalse, prompt: Die Geschichte nennt einen Preis., figure: { type: text, isSpoken: true, text: Im Aquarium schwimmen 6 blaue und 4 gelbe Fische. }, answer: false, help: [Achte auf die Wörter Euro und Cent.], solution: [Es geht nur um die Zahl der Fische.] }
   - id: ein-strich-mehr
     difficulty: 2
     format: numberInput
@@ -279,7 +279,7 @@ exercises:
   - id: beine-zaehlen
     difficulty: 3
     format: numberInput
-    prompt: Wie viele Beine haben diese Tiere in Wirklichkeit zusammen?
+    prompt: Wie viele Beine haben Pferd, Hahn und Kuh zusammen?
     figure: { type: scene, backdrop: meadow, rows: [[(Pferd) @horse, (Hahn) @rooster, (Kuh) @cow]] }
     answer: 10
     help: [Überlege für jedes Tier einzeln. Denke auch an verdeckte Beine., Der Hahn hat weniger Beine als die anderen.]
@@ -294,16 +294,16 @@ exercises:
     wrong: [15, 8, 16]
     help: [Jeder Strich in der Liste ist ein Kind., Pizza und Salat ergeben zusammen einen Zehner.]
     solution: [7 + 3 = 10, 10 + 8 = **18**]
-    altRoute: zwei-buendel
+    altRoute: { format: numberInput, prompt: 'Wie viele Striche haben Pizza und Salat zusammen?', figure: { type: tallyChart, rows: [{ label: Pizza, picture: pizza, value: 7 }, { label: Salat, picture: green-salad, value: 3 }] }, answer: 10, help: [Die einzelnen Striche ergeben zusammen ein zweites Bündel.], solution: [7 + 3 = **10**] }
   - id: pizza-holt-auf
     difficulty: 3
     format: trueFalse
-    prompt: Mit 2 Stimmen mehr hätte Pizza die meisten Stimmen.
+    prompt: Pizza bekommt noch 2 Striche. Dann hat sie die meisten.
     figure: *meals
     answer: true
     help: [Denke dir bei der Pizza zwei Striche dazu., Vergleiche dann mit den Nudeln.]
-    solution: [7 + 2 = 9, Die Nudeln haben nur 8. **Pizza** hätte die meisten Stimmen.]
-    altRoute: { format: numberInput, prompt: 'Wie viele Stimmen hat Pizza jetzt?', figure: *meals, answer: 7, help: [Schau in die oberste Zeile.], solution: [5 + 2 = **7**] }
+    solution: [7 + 2 = 9, Die Nudeln haben nur 8. **Pizza** hat dann die meisten Striche.]
+    altRoute: { format: numberInput, prompt: 'Wie viele Striche hat Pizza jetzt?', figure: *meals, answer: 7, help: [Schau in die oberste Zeile.], solution: [5 + 2 = **7**] }
   - id: stuehle-reichen
     difficulty: 3
     format: trueFalse
@@ -347,4 +347,4 @@ altRoutes:
   - { id: vier-striche, format: numberInput, prompt: 'Wie viele Striche siehst du hier?', figure: { type: tallyChart, rows: [{ label: Sterne, picture: star, value: 4 }] }, answer: 4, help: [Tippe jeden Strich einmal an.], solution: [Es sind **4** Striche. Der nächste Strich geht quer darüber.] }
   - { id: zwei-buendel, format: numberInput, prompt: 'Wie viele Striche haben zwei Bündel zusammen?', figure: { type: tallyChart, rows: [{ label: Sterne, picture: star, value: 10 }] }, answer: 10, help: [Jedes Bündel hat 5 Striche.], solution: [5 + 5 = **10**] }
   - { id: dazukommen, format: singleChoice, prompt: 'Es kommt etwas dazu. Wie rechnest du?', correct: plus @plus, wrong: [minus @minus], help: [Danach ist es mehr als vorher.], solution: [Beim Dazukommen rechnest du **plus**.] }
-  - { id: wegnehmen, format: singleChoice, prompt: 'Es geht etwas weg. Wie rechnest du?', correct: minus @minus, wrong: [plus @plus], help: [Danach ist es weniger als vorher.], solution: [Beim Weggehen rechnest du **minus**.] }
+  - { id: wegnehmen, format: singleChoice, prompt: 'Es geht etwas weg. Wie rechnest du?', correct: minus @minus, wrong: [plus @plus], help: [Danach ist es weniger als vorher.], solution: [Wird es weniger? Dann rechnest du **minus**.] }

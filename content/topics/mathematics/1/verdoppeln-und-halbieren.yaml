@@ -58,7 +58,7 @@ exercises:
   - id: gerecht-halbiert
     difficulty: 1
     format: trueFalse
-    prompt: Die Bonbons sind in zwei gleiche Hälften geteilt.
+    prompt: In jeder Gruppe liegt genau die Hälfte der Bonbons.
     figure: &sweets { type: pictureGroups, label: Bonbons, groups: [{ picture: candy, count: 4 }, { picture: candy, count: 2 }] }
     answer: false
     help: [Zähle die Bonbons in jeder Gruppe., Zwei Hälften sind immer gleich groß.]
@@ -81,7 +81,7 @@ exercises:
     answer: 12
     help: [Es sind 6 linke und 6 rechte Schuhe., { text: Jedes Plättchen ist ein Schuh., figure: { type: tenFrame, size: 20, counts: [6, 6], isStacked: true } }]
     solution: [6 + 6 = 12, Es sind **12** Schuhe.]
-    altRoute: { format: numberInput, prompt: 'Wie viele sind 5 linke und 5 rechte Schuhe?', figure: { type: tenFrame, size: 20, counts: [5, 5], isStacked: true }, answer: 10, help: [Denke an zwei Hände.], solution: [5 + 5 = **10**] }
+    altRoute: { format: numberInput, prompt: 'Wie viele Schuhe haben 5 Kinder an?', figure: { type: tenFrame, size: 20, counts: [5, 5], isStacked: true }, answer: 10, help: [Oben liegen die linken Schuhe und unten die rechten.], solution: [5 + 5 = **10**] }
   - id: erdbeeren-teilen
     difficulty: 2
     format: singleChoice
@@ -99,7 +99,7 @@ exercises:
     correct: [7 + 7, 9 + 9]
     wrong: [7 + 2, 9 − 9]
     help: [Beim Verdoppeln kommt etwas dazu., Vor und hinter dem Plus steht dieselbe Zahl.]
-    solution: ['**7 + 7** = 14', '**9 + 9** = 18']
+    solution: [Beim Verdoppeln kommt dieselbe Zahl noch einmal dazu., '**7 + 7** = 14', '**9 + 9** = 18']
     altRoute: { format: singleChoice, prompt: 'Die 7 ist verdoppelt. Welche Aufgabe passt?', figure: { type: tenFrame, size: 20, counts: [7, 7], isStacked: true }, correct: 7 + 7, wrong: [7 + 2], help: [Zähle die untere Reihe.], solution: [Oben und unten liegen gleich viele. Es passt **7 + 7**.] }
   - id: gerade-zahlen-tippen
     difficulty: 2
@@ -129,7 +129,7 @@ exercises:
     wrong: [3, 8]
     help: [Die 6 Kekse sind die andere Hälfte., Lege beide Hälften wieder zusammen.]
     solution: [Auch die gegessene Hälfte hatte 6 Kekse., 6 + 6 = **12**]
-    altRoute: { format: numberInput, prompt: 'Das ist eine Hälfte. Wie viele hat die andere?', figure: { type: pictureGroups, label: Kekse, groups: [{ picture: cookie, count: 6 }] }, answer: 6, help: [Beide Hälften sind gleich groß.], solution: [Die andere Hälfte hat auch **6** Kekse.] }
+    altRoute: { format: numberInput, prompt: 'Das ist eine Hälfte. Wie viele Kekse hat die andere?', figure: { type: pictureGroups, label: Kekse, groups: [{ picture: cookie, count: 6 }] }, answer: 6, help: [Beide Hälften sind gleich groß.], solution: [Die andere Hälfte hat auch **6** Kekse.] }
   - id: doppelt-so-alt
     difficulty: 3
     format: numberInput
@@ -184,4 +184,4 @@ exercises:
     answer: 5
     help: [Nimm von der 11 zuerst eins weg., Halbiere dann dein Ergebnis.]
     solution: [11 − 1 = 10, Die Hälfte von 10 ist **5**.]
-    altRoute: { format: numberInput, prompt: 'Nimm eins wieder weg. Wie viele bleiben?', figure: { type: tenFrame, size: 20, counts: [11], crossedOutCount: 1 }, answer: 10, help: [Die obere Reihe bleibt voll.], solution: [11 − 1 = **10**] }
+    altRoute: { format: numberInput, prompt: 'Nimm von 11 eins weg. Wie viele bleiben?', figure: { type: tenFrame, size: 20, counts: [11], crossedOutCount: 1 }, answer: 10, help: [Die obere Reihe bleibt voll.], solution: [11 − 1 = **10**] }

@@ -39,7 +39,7 @@ exercises:
     figure: &animals { type: pictureGroups, label: Tiere, groups: [{ picture: elephant, count: 2 }, { picture: mouse, count: 5 }] }
     correct: (Mäuse) @mouse
     wrong: [(Elefanten) @elephant]
-    help: [Die Größe der Tiere ist egal., 'Zähle beide Gruppen. Wo zählst du weiter?']
+    help: [Die Größe der Tiere ist egal., 'Zähle beide Gruppen. Bei welcher kommst du zur größeren Zahl?']
     solution: [Es sind 2 Elefanten und 5 Mäuse., 5 ist mehr als 2. Es gibt mehr **Mäuse**.]
     altRoute: { format: numberInput, prompt: 'Wie viele Elefanten siehst du?', figure: *animals, answer: 2, help: [Zähle nur die Tiere mit Rüssel.], solution: [Es sind **2** Elefanten.] }
   - id: finger-einer-hand
@@ -115,6 +115,16 @@ exercises:
     help: [Zähle die Kaninchen und dann die Möhren., 'Sind es genauso viele Möhren wie Kaninchen?']
     solution: [Es sind 7 Kaninchen und nur 6 Möhren., Eine Möhre **fehlt**.]
     altRoute: { format: numberInput, prompt: 'Wie viele Möhren siehst du?', figure: *rabbits, answer: 6, help: [Decke die Kaninchen ab.], solution: [Es sind **6** Möhren.] }
+  - id: gleich-viele-vergleichen
+    difficulty: 3
+    format: clozeSelect
+    prompt: Vergleiche die Zahlen. Welches Zeichen passt?
+    figure: { type: pictureGroups, label: Mäuse und Käse, groups: [{ picture: mouse, count: 4 }, { picture: cheese-wedge, count: 4 }] }
+    text: 4 _ 4
+    gaps: [['=', '<', '>']]
+    help: ['Gib jeder Maus ein Stück Käse. Bleibt etwas übrig?', 'Eine Spitze zeigt immer zur kleineren Zahl. Gibt es hier eine kleinere?']
+    solution: [Auf beiden Seiten sind es gleich viele., 4 **=** 4]
+    altRoute: { format: trueFalse, prompt: In beiden Reihen liegen gleich viele Plättchen., figure: { type: tenFrame, size: 20, counts: [4, 4], isStacked: true }, answer: true, help: [Schau auf das Ende der Reihen.], solution: [Jedes Plättchen hat einen Partner. Es sind **gleich viele**.] }
   - id: zahl-zwischen
     difficulty: 3
     format: numberInput

@@ -25,6 +25,7 @@ generators:
     difficulty: 3
     count: 3
     parameters:
+      hasFigure: false
       ranges: &differences { operator: −, left: [15, 20], right: [2, 7], result: [11, 17] }
   - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { ranges: *differences } }
   - { name: findMissingChange, difficulty: 3, count: 3, parameters: { ranges: { operator: +, left: [12, 18], right: [2, 8], result: [20, 20] } } }

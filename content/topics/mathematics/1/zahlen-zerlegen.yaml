@@ -15,7 +15,7 @@ generators:
   - { name: matchNumberPartners, difficulty: 1, rows: [{ total: 5 }, { total: 6 }] }
   - { name: countBeats, difficulty: 1, rows: [{ beatCounts: [2, 2] }, { beatCounts: [3, 2] }] }
 
-  - { name: completeDecomposition, difficulty: 2, count: 4, parameters: { totals: [8, 10] } }
+  - { name: completeDecomposition, difficulty: 2, count: 4, parameters: { totals: [8, 10], hasColoredParts: false } }
   - { name: completeNumberHouse, difficulty: 2, count: 4, parameters: { totals: [7, 8] } }
   - name: findHiddenPart
     difficulty: 2
@@ -52,8 +52,8 @@ exercises:
     prompt: Beide Würfel zeigen zusammen 4 Punkte.
     figure: { type: dice, values: [4, 1] }
     answer: false
-    help: [Zusammen heißt hier alle Punkte auf beiden Würfeln., Zähle nach dem ersten Würfel noch weiter.]
-    solution: [Schon der erste Würfel zeigt 4 Punkte., 4 + 1 = **5**]
+    help: [Die Punkte auf beiden Würfeln zählen mit., Zähle nach dem ersten Würfel noch weiter.]
+    solution: [Schon der erste Würfel zeigt 4 Punkte., 4 + 1 = **5**. Der Satz stimmt nicht.]
     altRoute: { format: numberInput, prompt: 'Wie viele Punkte zeigt dieser Würfel allein?', figure: { type: dice, values: [4] }, answer: 4, help: [In jeder Ecke ist ein Punkt.], solution: [Er zeigt **4** Punkte.] }
   - id: zerlegungen-der-sechs
     difficulty: 2
@@ -129,14 +129,14 @@ exercises:
     figure: { type: tenFrame, size: 10, counts: [10] }
     correct: [10 + 0, 3 + 7]
     wrong: [4 + 5, 8 + 1]
-    help: [Decke so viele Plättchen ab wie die erste Zahl., Ein Teil darf auch leer sein.]
+    help: ['Zeige jede Karte an den Plättchen. Brauchst du genau alle 10?', Ein Teil darf auch leer sein.]
     solution: ['**10 + 0** = 10', '**3 + 7** = 10', Die anderen Karten ergeben nur 9.]
     altRoute: { format: numberInput, prompt: 'Wie viele Plättchen fehlen bis zur 10?', figure: { type: tenFrame, size: 10, counts: [3] }, answer: 7, help: [Zähle die leeren Felder.], solution: [3 + **7** = 10] }
   - id: zwei-mehr-in-einer-hand
     difficulty: 3
     format: singleChoice
     prompt: Wie sind die Nüsse verteilt?
-    figure: { type: text, picture: peanuts, isSpoken: true, text: Mia hat 8 Nüsse. In einer Hand sind 2 mehr als in der anderen. }
+    figure: { type: text, picture: peanuts, isSpoken: true, text: Mia verteilt 8 Nüsse auf ihre Hände. In einer Hand sind 2 mehr als in der anderen. }
     correct: 5 und 3
     wrong: [6 und 2, 4 und 4]
     help: [Alle Karten ergeben zusammen 8., 'Bei welcher Karte ist eine Zahl genau um 2 größer?']

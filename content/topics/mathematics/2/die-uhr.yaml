@@ -62,9 +62,9 @@ exercises:
     prompt: Ordne nach der Dauer. Beginne mit der kürzesten Zeit.
     figure: (Sanduhr) @hourglass-not-done
     order: [eine Minute, eine Stunde, ein Tag, eine Woche]
-    help: ['Was davon dauert ungefähr so lange wie Schuhe anziehen?', 'Überlege bei zwei Karten: Welche Zeit steckt mehrmals in der anderen?']
+    help: ['Was davon dauert ungefähr so lange wie das Anziehen deiner Schuhe?', 'Überlege bei zwei Karten: Welche Zeit steckt mehrmals in der anderen?']
     solution: [60 Minuten sind eine Stunde. 24 Stunden sind ein Tag. 7 Tage sind eine Woche., 'Die Reihenfolge: **Minute, Stunde, Tag, Woche**']
-    altRoute: { format: singleChoice, prompt: 'Wie lange dauert Händewaschen ungefähr?', figure: (Seife) @soap, correct: eine Minute, wrong: [eine Stunde], help: [Es geht viel schneller als die große Pause.], solution: [Händewaschen dauert ungefähr **eine Minute**.] }
+    altRoute: { format: singleChoice, prompt: 'Du ziehst deine Schuhe an. Wie lange dauert das ungefähr?', figure: (Schuh) @running-shoe, correct: eine Minute, wrong: [eine Stunde], help: [Es geht viel schneller als die große Pause.], solution: [Das dauert ungefähr **eine Minute**.] }
   - id: vor-einer-stunde
     difficulty: 1
     format: numberInput
@@ -86,6 +86,39 @@ exercises:
     help: ['Zwischen welchen Zahlen steht der kurze Zeiger?', 'Bei „halb“ nennst du die Stunde, die als Nächstes kommt.']
     solution: ['Es ist 7:30 Uhr.', Der kurze Zeiger ist auf halbem Weg zur 8. Man sagt **halb acht**.]
     altRoute: { format: numberInput, prompt: 'Welche Zahl erreicht der kurze Zeiger als Nächstes?', figure: { type: clock, hour: 7, minute: 30 }, answer: 8, help: [Er wandert zur größeren Zahl.], solution: [Er ist an der 7 vorbei und wandert zur **8**.] }
+  - id: halb-vier-finden
+    difficulty: 2
+    format: singleChoice
+    prompt: Welche Uhr zeigt halb vier?
+    correct: { label: Uhr B, figure: { type: clock, hour: 3, minute: 30 } }
+    wrong: [{ label: Uhr A, figure: { type: clock, hour: 4, minute: 30 } }, { label: Uhr C, figure: { type: clock, hour: 6, minute: 20 } }]
+    help: [Bei „halb“ zeigt der lange Zeiger nach unten., Der kurze Zeiger ist noch auf dem Weg zur 4.]
+    solution: [Um halb vier fehlt noch eine halbe Stunde bis 4 Uhr., 'Es ist **3:30 Uhr**. Der kurze Zeiger steht zwischen der 3 und der 4.']
+    solutionFigure: { type: clock, hour: 3, minute: 30 }
+    altRoute: { format: singleChoice, prompt: 'Diese Uhr zeigt halb zwei. Ist das vor oder nach 2 Uhr?', figure: { type: clock, hour: 1, minute: 30 }, correct: vor 2 Uhr, wrong: [nach 2 Uhr], help: ['Ist der kurze Zeiger schon bei der 2 angekommen?'], solution: [Der kurze Zeiger ist noch auf dem Weg zur 2. Halb zwei ist **vor 2 Uhr**.] }
+  - id: halb-zehn-hoeren
+    difficulty: 3
+    format: listenAndChoose
+    prompt: Hör zu. Wann beginnt die Pause?
+    listen: Die große Pause beginnt um halb zehn.
+    figure: (Schule) @school
+    correct: '9:30 Uhr'
+    wrong: ['10:30 Uhr', '9:50 Uhr']
+    help: [Bei „halb“ ist die genannte Stunde noch nicht voll., { text: Drehe diese Uhr um eine halbe Stunde zurück., figure: { type: clock, hour: 10, minute: 0 } }]
+    solution: [Um halb zehn fehlen noch 30 Minuten bis 10 Uhr., 'Die Pause beginnt um **9:30 Uhr**.']
+    solutionFigure: { type: clock, hour: 9, minute: 30 }
+    altRoute: halbe-runde
+  - id: viertel-vor-fuenf
+    difficulty: 3
+    format: singleChoice
+    prompt: Welche Uhrzeit meinen beide Kinder?
+    figure: { type: text, picture: alarm-clock, isSpoken: true, text: Mats sagt „Viertel vor fünf“. Ela sagt dazu „drei viertel fünf“. }
+    correct: '4:45 Uhr'
+    wrong: ['5:45 Uhr', '5:15 Uhr', '4:15 Uhr']
+    help: [Es ist noch nicht 5 Uhr. Eine Viertelstunde fehlt., { text: Drehe den langen Zeiger um 15 Minuten zurück., figure: { type: clock, hour: 5, minute: 0 } }]
+    solution: [Seit 4 Uhr sind drei Viertelstunden vergangen. Eine fehlt noch bis 5 Uhr., 15 + 15 + 15 = 45, 'Beide meinen **4:45 Uhr**.']
+    solutionFigure: { type: clock, hour: 4, minute: 45 }
+    altRoute: { format: numberInput, prompt: 'Seit 4 Uhr ist eine Viertelstunde vergangen. Wie viele Minuten sind das?', figure: { type: clock, hour: 4, minute: 15 }, answer: 15, help: [Gehe von der 12 bis zur 3. Jeder Schritt dauert 5 Minuten.], solution: [5 + 5 + 5 = **15**] }
   - id: teile-einer-stunde
     difficulty: 2
     format: matchPairs
@@ -145,7 +178,7 @@ exercises:
   - id: naechster-bus
     difficulty: 3
     format: singleChoice
-    prompt: So spät ist es am Vormittag. Welcher Bus fährt als Nächstes?
+    prompt: Du wartest am Vormittag an der Haltestelle. Welcher dieser Busse fährt als Nächstes?
     figure: { type: clock, hour: 10, minute: 25 }
     correct: '10:35 Uhr'
     wrong: ['10:15 Uhr', '10:55 Uhr', '11:15 Uhr']

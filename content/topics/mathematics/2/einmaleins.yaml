@@ -3,6 +3,7 @@ order: 6
 picture: chocolate-bar
 competenceArea: Zahl und Operation
 prerequisites: [mathematics-2-malnehmen-verstehen]
+acceptedWords: [Siebenerreihe]
 generators:
   - name: calculateResult
     difficulty: 1
@@ -31,14 +32,16 @@ generators:
 
   - name: calculateResult
     difficulty: 3
-    count: 3
+    count: 8
     parameters:
+      hasFigure: false
       ranges: &large { operator: ·, left: [6, 9], right: [6, 9], result: [36, 81] }
-  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { ranges: *large } }
-  - { name: findStartNumber, difficulty: 3, count: 2, parameters: { ranges: *derived } }
+  - { name: compareTermWithNumber, difficulty: 3, count: 3, parameters: { hasFigure: false, ranges: *large } }
   - { name: findIncorrectEquation, difficulty: 3, count: 2, parameters: { ranges: *large } }
   - { name: orderByResult, difficulty: 3, count: 2, parameters: { ranges: { operator: ·, left: [3, 9], right: [3, 9], result: [24, 42] } } }
-  - { name: tapMultiples, difficulty: 3, rows: [{ factor: 6, tableName: Sechserreihe }, { factor: 9, tableName: Neunerreihe }] }
+  - name: tapMultiples
+    difficulty: 3
+    rows: [{ factor: 6, tableName: Sechserreihe }, { factor: 7, tableName: Siebenerreihe }, { factor: 8, tableName: Achterreihe }, { factor: 9, tableName: Neunerreihe }]
   - name: selectTermsWithResult
     difficulty: 3
     parameters: { maxDeviation: 5, ranges: { operator: ·, left: [3, 6], right: [4, 10], result: [12, 60] } }
@@ -96,11 +99,11 @@ exercises:
     difficulty: 3
     format: numberInput
     prompt: Welche Zahl fehlt in der Maltabelle?
-    figure: { type: table, rows: [[·, 2, 4, 8], [3, 6, 12, 24], [7, 14, 28, '?']] }
+    figure: &products { type: table, rows: [[·, 2, 4, 8], ['**3**', 6, 12, 24], ['**7**', 14, 28, '?']] }
     answer: 56
     help: [Nimm die Zahl ganz links mit der Zahl ganz oben mal., Von Spalte zu Spalte verdoppelt sich das Ergebnis.]
     solution: [7 · 8 ist das Doppelte von 7 · 4., 28 + 28 = 56, 7 · 8 = **56**]
-    altRoute: { format: singleChoice, prompt: 'Welche Aufgabe gehört zum Fragezeichen?', figure: { type: table, rows: [[·, 2, 4, 8], [3, 6, 12, 24], [7, 14, 28, '?']] }, correct: 7 · 8, wrong: [3 · 8, 7 · 4], help: [Gehe vom Fragezeichen ganz nach links und ganz nach oben.], solution: [Links steht die 7 und oben die 8. Die Aufgabe heißt **7 · 8**.] }
+    altRoute: { format: singleChoice, prompt: 'Welche Aufgabe gehört zum Fragezeichen?', figure: *products, correct: 7 · 8, wrong: [3 · 8, 7 · 4], help: [Gehe vom Fragezeichen ganz nach links und ganz nach oben.], solution: [Links steht die 7 und oben die 8. Die Aufgabe heißt **7 · 8**.] }
   - id: quadratzahlen-finden
     difficulty: 3
     format: multipleChoice

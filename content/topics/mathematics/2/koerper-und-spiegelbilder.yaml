@@ -66,9 +66,9 @@ exercises:
     difficulty: 1
     format: matchPairs
     prompt: Welche Form haben die Dinge? Verbinde.
-    pairs: [[Ball @basketball, Kugel], [Dose @canned-food, Zylinder], [Buch @closed-book, Quader]]
+    pairs: [[Ball @basketball, Kugel], [Dose @tin-can, Zylinder], [Saftpackung @beverage-box, Quader]]
     help: ['Beginne mit dem Ding, das überall rund ist.', { text: 'Von links nach rechts siehst du Quader, Kugel und Zylinder.', figure: { type: shapes, shapes: [{ shape: cuboid }, { shape: sphere }, { shape: cylinder }] } }]
-    solution: [Der Ball ist überall rund wie eine **Kugel**., Die Dose hat zwei Kreise wie ein **Zylinder**., Das Buch hat Rechtecke als Flächen wie ein **Quader**.]
+    solution: [Der Ball ist überall rund wie eine **Kugel**., Die Dose hat zwei Kreise wie ein **Zylinder**., Die Saftpackung hat Rechtecke als Flächen wie ein **Quader**.]
     altRoute: ueberall-rund
   - id: zylinder-benennen
     difficulty: 1
@@ -89,7 +89,7 @@ exercises:
     wrong: [Quadrat, Zylinder]
     help: [Einen Körper kannst du in die Hand nehmen. Er ist nicht flach., Du kennst ihn von Brettspielen. Dort hat er Punkte.]
     solution: [Ein Quadrat ist nur eine flache Form., Der Körper aus sechs Quadraten heißt **Würfel**.]
-    altRoute: { format: singleChoice, prompt: 'Welches Ding hat dieselbe Form?', figure: { type: shapes, shapes: [{ shape: cube, color: red }] }, correct: (Spielwürfel) @game-die, wrong: [(Dose) @canned-food], help: [Achte auf die Ecken.], solution: [Der **Spielwürfel** hat dieselbe Form.] }
+    altRoute: { format: singleChoice, prompt: 'Welches Ding hat dieselbe Form?', figure: { type: shapes, shapes: [{ shape: cube, color: red }] }, correct: (Spielwürfel) @game-die, wrong: [(Dose) @tin-can], help: [Achte auf die Ecken.], solution: [Der **Spielwürfel** hat dieselbe Form.] }
   - id: kugeln-im-alltag
     difficulty: 1
     format: multipleChoice
@@ -116,7 +116,7 @@ exercises:
     answer: [cylinder, sphere]
     help: [Zum Rollen braucht ein Körper eine gewölbte Fläche., Du darfst die Körper in Gedanken auch auf die Seite legen.]
     solution: [Würfel und Quader haben nur ebene Flächen. Sie kippen., Die **Kugel** rollt immer. Der **Zylinder** rollt im Liegen.]
-    altRoute: { format: trueFalse, prompt: Eine liegende Dose kann über den Tisch rollen., figure: (Dose) @canned-food, answer: true, help: [Fühle in Gedanken über die Seite der Dose.], solution: [Ihre Seite ist gewölbt. Darum **rollt** sie.] }
+    altRoute: { format: trueFalse, prompt: Eine liegende Dose kann über den Tisch rollen., figure: (Dose) @tin-can, answer: true, help: [Fühle in Gedanken über die Seite der Dose.], solution: [Ihre Seite ist gewölbt. Darum **rollt** sie.] }
   - id: ecken-des-wuerfels
     difficulty: 2
     format: numberInput
@@ -145,7 +145,7 @@ exercises:
     gaps: [[Kreis, Quadrat, Dreieck]]
     help: [Nur die untere Fläche berührt den Sand., Denke an den Boden einer Dose.]
     solution: [Die untere Fläche ist rund und hat keine Ecken., Der Abdruck ist ein **Kreis**.]
-    altRoute: { format: trueFalse, prompt: Der Deckel dieser Dose hat Ecken., figure: (Dose) @canned-food, answer: false, help: [Fahre mit dem Finger am Rand entlang.], solution: [Der Deckel ist rund. Er hat **keine Ecken**.] }
+    altRoute: { format: trueFalse, prompt: Der Deckel dieser Dose hat Ecken., figure: (Dose) @tin-can, answer: false, help: [Fahre mit dem Finger am Rand entlang.], solution: [Der Deckel ist rund. Er hat **keine Ecken**.] }
   - id: flach-oder-koerper
     difficulty: 2
     format: sorting
@@ -169,16 +169,16 @@ exercises:
   - id: symmetrische-buchstaben
     difficulty: 2
     format: tapImage
-    prompt: Bei welchen Buchstaben sind linke und rechte Hälfte Spiegelbilder? Tippe alle an.
+    prompt: Welche Buchstaben haben eine Spiegelachse? Tippe alle an.
     figure: { type: wordCards, words: [A, F, M, P, T] }
     answer: [A, M, T]
-    help: [Lege in Gedanken einen Stift senkrecht auf jeden Buchstaben., Drei Buchstaben sehen links und rechts vom Stift gleich aus.]
+    help: [Lege in Gedanken einen Stift senkrecht auf jeden Buchstaben., Bei drei Buchstaben ist die rechte Hälfte das Spiegelbild der linken.]
     solution: [Bei F und P steht der lange Strich nur links., '**A, M und T** haben eine Spiegelachse in der Mitte.']
     altRoute: herz-falten
   - id: kantenmodell
     difficulty: 3
     format: numberInput
-    prompt: Du baust einen Würfel. Jede Kante ist ein Stäbchen. Wie viele brauchst du?
+    prompt: Du baust einen Würfel. Jede Kante ist ein Stäbchen. Wie viele Stäbchen brauchst du?
     figure: { type: shapes, shapes: [{ shape: cube, color: yellow }] }
     answer: 12
     help: [Baue in Gedanken erst das Quadrat unten und dann das Quadrat oben., An jeder Ecke verbindet noch ein Stäbchen unten und oben.]
@@ -255,7 +255,7 @@ exercises:
     order: [Kugel, Zylinder, Würfel]
     help: [Auch eine gewölbte Fläche zählt mit., Hinter jeder Kante beginnt eine neue Fläche.]
     solution: [Die **Kugel** hat eine einzige Fläche., Der **Zylinder** hat 3 Flächen. Der **Würfel** hat 6 Flächen.]
-    altRoute: { format: numberInput, prompt: 'Wie viele Flächen hat eine geschlossene Dose?', figure: (Dose) @canned-food, answer: 3, help: ['Denke an oben, unten und ringsherum.'], solution: ['Deckel, Boden und die gewölbte Seite sind **3** Flächen.'] }
+    altRoute: { format: numberInput, prompt: 'Wie viele Flächen hat eine geschlossene Dose?', figure: (Dose) @tin-can, answer: 3, help: ['Denke an oben, unten und ringsherum.'], solution: ['Deckel, Boden und die gewölbte Seite sind **3** Flächen.'] }
   - id: zwei-wuerfel-zusammen
     difficulty: 3
     format: clozeSelect
@@ -279,7 +279,7 @@ altRoutes:
     prompt: So sieht ein Würfel von oben aus. Wie viele Ecken siehst du?
     figure: { type: shapes, shapes: [{ shape: square, color: blue }] }
     answer: 4
-    help: [Tippe jede Spitze einmal an.]
+    help: [Zeige auf jede Spitze einmal.]
     solution: [Die obere Fläche hat **4** Ecken.]
   - id: herz-falten
     format: trueFalse

@@ -126,20 +126,20 @@ exercises:
     answer: false
     help: [Bei einer Malaufgabe sind alle Gruppen gleich groß., Zähle die Punkte auf jedem einzelnen Würfel.]
     solution: [Ein Würfel zeigt eine 4., 3 + 3 + 4 + 3 = 13, 4 · 3 = 12. Die Malaufgabe **passt nicht**.]
-    altRoute: { format: numberInput, prompt: 'Wie viele Punkte zeigt der dritte Würfel von links?', figure: { type: dice, values: [3, 3, 4, 3] }, answer: 4, help: [Tippe beim Zählen auf jeden Punkt.], solution: [Er zeigt **4** Punkte. Die anderen zeigen 3.] }
+    altRoute: { format: numberInput, prompt: 'Wie viele Punkte zeigt der dritte Würfel von links?', figure: { type: dice, values: [3, 3, 4, 3] }, answer: 4, help: [Zeige beim Zählen auf jeden Punkt.], solution: [Er zeigt **4** Punkte. Die anderen zeigen 3.] }
   - id: tueten-tauschen
     difficulty: 3
     format: trueFalse
     prompt: Ida und Can haben gleich viele Nüsse.
     figure: { type: text, picture: peanuts, isSpoken: true, text: Ida hat 3 Tüten mit je 6 Nüssen. Can hat 6 Tüten mit je 3 Nüssen. }
     answer: true
-    help: [Finde für jedes Kind die Malaufgabe., { text: Schau das Punktefeld einmal von vorn und einmal von der Seite an., figure: { type: dotArray, rowCount: 3, columnCount: 6 } }]
+    help: [Finde für jedes Kind die Malaufgabe., { text: Suche im Punktefeld erst die Sechser nebeneinander und dann die Dreier untereinander., figure: { type: dotArray, rowCount: 3, columnCount: 6 } }]
     solution: ['Ida: 3 · 6 = 18', 'Can: 6 · 3 = 18', Das sind Tauschaufgaben. Beide haben **gleich viele** Nüsse.]
     altRoute: { format: numberInput, prompt: 'Wie viele Nüsse hat Ida?', equation: 6 + 6 + 6 = _, figure: { type: dotArray, rowCount: 3, columnCount: 6 }, answer: 18, help: [Verdopple die 6 und rechne noch 6 dazu.], solution: [12 + 6 = **18**] }
   - id: beine-auf-dem-hof
     difficulty: 3
     format: numberInput
-    prompt: Auf dem Hof sind 3 Schweine und 2 Enten. Wie viele Beine haben sie?
+    prompt: Wie viele Beine haben 3 Schweine und 2 Enten zusammen?
     figure: { type: pictureGroups, label: Tiere, groups: [{ picture: pig, count: 3 }, { picture: duck, count: 2 }] }
     answer: 16
     help: [Ein Schwein hat 4 Beine. Eine Ente hat 2 Beine., Rechne für jede Tierart eine Malaufgabe. Zähle die Ergebnisse zusammen.]

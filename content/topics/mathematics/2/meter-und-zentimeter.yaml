@@ -60,12 +60,12 @@ exercises:
     prompt: Ordne die Tiere nach ihrer echten Länge. Beginne mit dem kürzesten.
     order: [Ameise @ant, Maus @mouse, Katze @cat, Pferd @horse]
     help: [Die Bilder sind gleich groß. Stell dir die echten Tiere vor., 'Welches Tier passt auf einen Finger, welches in eine Hand, welches auf den Schoß?']
-    solution: [Die **Ameise** ist kaum 1 cm lang. Die **Maus** misst ohne Schwanz etwa 9 cm., Die **Katze** misst etwa 50 cm. Das **Pferd** ist über 2 m lang.]
+    solution: [Die **Ameise** ist kaum 1 cm lang. Die **Maus** misst ohne Schwanz etwa 9 cm., Die **Katze** misst ohne Schwanz etwa 50 cm. Das **Pferd** ist über 2 m lang.]
     altRoute: { format: singleChoice, prompt: 'Welches Tier ist in Wirklichkeit kürzer?', correct: Ameise @ant, wrong: [Maus @mouse], help: ['Welches Tier kann auf einem Grashalm krabbeln?'], solution: [Die **Ameise** ist viel kürzer als die Maus.] }
   - id: lineal-anlegen
     difficulty: 1
     format: singleChoice
-    prompt: Du willst die Länge direkt ablesen. Wo muss der Stift beginnen?
+    prompt: Du misst einen Stift mit dem Lineal. Wo legst du ihn am besten an?
     figure: (Lineal) @straight-ruler
     correct: bei der 0
     wrong: [bei der 1, bei der 10]
@@ -138,7 +138,7 @@ exercises:
     prompt: Ordne die Kinder nach ihrer Größe. Beginne mit dem kleinsten.
     figure: { type: table, rows: [[Kind, Größe], [Emma, 1 m 30 cm], [Noah, 98 cm], [Leyla, 1 m 3 cm], [Paul, 1 m 23 cm]] }
     order: [Noah, Leyla, Paul, Emma]
-    help: [Ein Kind ist noch keinen ganzen Meter groß., Die anderen haben alle einen Meter. Vergleiche ihre Zentimeter.]
+    help: [Ein Kind ist noch keinen ganzen Meter groß., Die anderen sind alle größer als ein Meter. Vergleiche ihre Zentimeter.]
     solution: ['**Noah** ist mit 98 cm kleiner als ein Meter.', 'Über einem Meter liegen **Leyla** mit 3 cm, **Paul** mit 23 cm und **Emma** mit 30 cm.']
     altRoute: meter-gegen-zentimeter
   - id: band-abschneiden
@@ -183,11 +183,11 @@ exercises:
   - id: leiste-zersaegen
     difficulty: 3
     format: numberInput
-    prompt: Wie viele Stücke bekommt Mama?
+    prompt: Wie viele Stücke entstehen?
     figure: { type: text, picture: carpentry-saw, isSpoken: true, text: Eine Holzleiste ist einen Meter lang. Mama sägt sie in Stücke von je 20 cm. }
     answer: 5
     help: ['Wie viele Zentimeter ist die Leiste lang?', Zähle in Zwanzigerschritten bis zum Ende der Leiste.]
-    solution: [Die Leiste ist 100 cm lang., 20 + 20 + 20 + 20 + 20 = 100, Mama bekommt **5** Stücke.]
+    solution: [Die Leiste ist 100 cm lang., 20 + 20 + 20 + 20 + 20 = 100, Es entstehen **5** Stücke.]
     altRoute: zentimeter-im-meter
   - id: unmoegliche-laenge
     difficulty: 3

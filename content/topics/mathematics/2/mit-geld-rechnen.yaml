@@ -92,7 +92,7 @@ exercises:
     gaps: [[100, 10, 50]]
     help: [Lies die Zahl auf jeder Münze., Rechne 5 Zehner und 5 Zehner zusammen.]
     solution: [50 ct + 50 ct = 100 ct, Ein Euro hat **100** Cent.]
-    altRoute: { format: numberInput, prompt: 'Wie viele Zehner sind 5 Zehner und 5 Zehner?', figure: { type: tenFrame, size: 10, counts: [5, 5] }, answer: 10, help: [Denke an die Finger deiner beiden Hände.], solution: [5 + 5 = **10**] }
+    altRoute: { format: numberInput, prompt: 'Jedes Plättchen ist ein Zehner. Wie viele Zehner sind es?', figure: { type: tenFrame, size: 10, counts: [5, 5] }, answer: 10, help: [Denke an die Finger deiner beiden Hände.], solution: [5 + 5 = **10**, 10 Zehner sind 100.] }
   - id: mehr-oder-weniger-als-ein-euro
     difficulty: 2
     format: sorting
@@ -126,7 +126,7 @@ exercises:
     prompt: Lege 80 Cent mit möglichst wenigen Münzen. Wie viele Münzen brauchst du?
     figure: { type: money, cents: [50, 20, 20, 20, 20, 10, 10, 5] }
     answer: 3
-    help: ['Nimm immer die größte Münze, die noch passt.', 'Nach der Münze zu 50 Cent fehlen noch 30 Cent.']
+    help: ['Nimm immer die wertvollste Münze, die noch passt.', 'Nach der Münze zu 50 Cent fehlen noch 30 Cent.']
     solution: [50 ct + 20 ct + 10 ct = 80 ct, Das sind **3** Münzen. Mit zwei Münzen geht es nicht.]
     solutionFigure: { type: money, cents: [50, 20, 10] }
     altRoute: { format: tapImage, prompt: Tippe genau 30 Cent an., figure: { type: money, cents: [50, 20, 10, 5] }, answer: [20 ct, 10 ct], help: [Du brauchst zwei Münzen.], solution: ['**20 ct + 10 ct** = 30 ct'] }

@@ -33,12 +33,12 @@ exercises:
   - id: muscheln-am-strand
     difficulty: 1
     format: numberInput
-    prompt: Wie viele Muscheln hat Jule zusammen?
+    prompt: Wie viele Muscheln findet Jule insgesamt?
     figure: { type: text, picture: spiral-shell, isSpoken: true, text: Jule findet am Morgen 30 Muscheln. Am Abend findet sie noch 7. }
     answer: 37
     help: [Am Abend kommen Muscheln dazu., { text: Lege zu den 3 Zehnern noch 7 Einer., figure: { type: baseTenBlocks, tens: 3, ones: 7 } }]
     solution: [30 + 7 = 37, Jule hat **37** Muscheln.]
-    altRoute: { format: singleChoice, prompt: 'Zu 30 Muscheln kommen 7 dazu. Welche Aufgabe passt?', correct: 30 + 7, wrong: [30 − 7], help: [Es werden mehr Muscheln.], solution: [Dazukommen heißt plus. Es passt **30 + 7**.] }
+    altRoute: { format: singleChoice, prompt: 'Zu 30 Muscheln kommen 7 dazu. Welche Aufgabe passt?', correct: 30 + 7, wrong: [30 − 7], help: [Es werden mehr Muscheln.], solution: [Die 7 Muscheln kommen dazu. Es passt **30 + 7**.] }
   - id: pinguine-springen
     difficulty: 1
     format: clozeSelect
@@ -75,7 +75,7 @@ exercises:
     figure: { type: text, picture: ewe, isSpoken: true, text: Auf der Weide stehen 20 weiße und 6 schwarze Schafe. }
     correct: Wie viele Schafe sind es?
     wrong: ['Wie alt ist der Schäfer?', 'Wie lang ist der Weidezaun?']
-    help: ['Was wird in der Geschichte gezählt?', Für die Antwort darfst du nur diese Zahlen brauchen.]
+    help: ['Was wird in der Geschichte gezählt?', 'Bei welcher Frage helfen dir die 20 und die 6?']
     solution: [Über den Schäfer und den Zaun steht nichts im Text., 'Die Zahl der **Schafe** kannst du ausrechnen: 20 + 6 = 26']
     altRoute: { format: singleChoice, prompt: 'Wofür steht die 20 in der Geschichte?', figure: { type: text, isSpoken: true, text: Auf der Weide stehen 20 weiße Schafe. }, correct: für Tiere, wrong: [für Jahre], help: [Lies die Wörter nach der Zahl.], solution: ['Die 20 steht **für Tiere**, nämlich für Schafe.'] }
   - id: preistabelle-eis
@@ -98,7 +98,7 @@ exercises:
     wrong: [70, 59]
     help: ['Wie viele Autos sind es am Anfang? Was passiert dann?', Von 6 Zehnern fährt ein Zehner weg.]
     solution: [60 − 10 = 50, Es bleiben **50** Autos.]
-    altRoute: { format: singleChoice, prompt: 'Von 60 Autos fahren 10 weg. Welche Aufgabe passt?', correct: 60 − 10, wrong: [60 + 10], help: [Der Parkplatz wird leerer.], solution: [Wegfahren heißt minus. Es passt **60 − 10**.] }
+    altRoute: { format: singleChoice, prompt: 'Von 60 Autos fahren 10 weg. Welche Aufgabe passt?', correct: 60 − 10, wrong: [60 + 10], help: [Der Parkplatz wird leerer.], solution: [Es werden 10 Autos weniger. Es passt **60 − 10**.] }
   - id: freie-plaetze-im-zirkus
     difficulty: 2
     format: numberInput
@@ -111,7 +111,7 @@ exercises:
   - id: unwichtige-zahl
     difficulty: 2
     format: multipleChoice
-    prompt: Wie viele Fische hat Kian jetzt? Welche Zahlen brauchst du zum Rechnen?
+    prompt: Du willst ausrechnen, wie viele Fische Kian jetzt hat. Welche Zahlen brauchst du?
     figure: { type: text, picture: tropical-fish, isSpoken: true, text: Kian ist 8 Jahre alt. Er hat 14 Fische. Um 16 Uhr bekommt er 5 neue Fische. }
     correct: [14, 5]
     wrong: [8, 16]
@@ -134,9 +134,9 @@ exercises:
     equation: _ Jahre
     figure: { type: text, picture: birthday-cake, isSpoken: true, text: Sofia ist 8 Jahre alt. Ihre Tante ist 26 Jahre älter. }
     answer: 34
-    help: [Die Tante hat so viele Jahre wie Sofia und noch 26 dazu., Rechne die Tauschaufgabe 26 + 8 über die 30.]
+    help: [Zu Sofias Alter kommen noch 26 Jahre dazu., Die Tauschaufgabe 26 + 8 ist leichter. Rechne zuerst bis zur 30.]
     solution: [26 + 4 = 30, 30 + 4 = 34, Die Tante ist **34** Jahre alt.]
-    altRoute: { format: singleChoice, prompt: 'Die Tante ist 26 Jahre älter als Sofia. Welche Aufgabe passt?', correct: 8 + 26, wrong: [26 − 8], help: [Älter sein heißt mehr Jahre haben.], solution: [Zu Sofias 8 Jahren kommen 26 dazu. Es passt **8 + 26**.] }
+    altRoute: { format: singleChoice, prompt: 'Sofia ist 8. Ihre Tante ist 26 Jahre älter. Welche Aufgabe passt?', correct: 8 + 26, wrong: [26 − 8], help: [Bei Sofias Geburt war die Tante schon 26.], solution: [Zu Sofias 8 Jahren kommen 26 dazu. Es passt **8 + 26**.] }
   - id: treppe-waechst
     difficulty: 2
     format: singleChoice
@@ -151,7 +151,7 @@ exercises:
   - id: stoerzahl-in-der-folge
     difficulty: 2
     format: tapImage
-    prompt: Die Regel heißt immer + 5. Welche Zahl passt nicht? Tippe sie an.
+    prompt: Die Regel heißt „immer + 5“. Welche Zahl passt nicht? Tippe sie an.
     figure: { type: wordCards, words: ['12', '17', '22', '28', '32', '37'] }
     answer: ['28']
     help: [Starte vorn und rechne jeden Sprung nach., Schau auf die Einer. Zwei Ziffern wechseln sich ab.]
@@ -216,13 +216,13 @@ exercises:
   - id: obst-und-getraenk
     difficulty: 3
     format: singleChoice
-    prompt: Du wählst ein Obst und ein Getränk. Wie viele Möglichkeiten gibt es?
+    prompt: Du wählst eine Frucht und ein Getränk. Wie viele Möglichkeiten gibt es?
     figure: { type: scene, backdrop: shelf, rows: [[(Apfel) @red-apple, (Banane) @banana, (Birne) @pear], [(Milch) @glass-of-milk, null, (Saft) @beverage-box]] }
     correct: 6
     wrong: [5, 3, 9]
-    help: ['Nimm zuerst die Milch. Welches Obst kann dazukommen?', Zum Saft gibt es noch einmal genauso viele Möglichkeiten.]
+    help: ['Nimm zuerst die Milch. Welche Früchte kannst du dazu wählen?', Zum Saft gibt es noch einmal genauso viele Möglichkeiten.]
     solution: [Zur Milch passen 3 Obstsorten. Zum Saft passen auch 3., 3 + 3 = **6**]
-    altRoute: { format: numberInput, prompt: 'Du nimmst Milch und ein Obst. Wie viele Möglichkeiten hast du?', figure: { type: scene, backdrop: shelf, rows: [[(Apfel) @red-apple, (Banane) @banana, (Birne) @pear], [null, (Milch) @glass-of-milk, null]] }, answer: 3, help: [Verbinde die Milch mit jedem Obst.], solution: ['Milch mit Apfel, Banane oder Birne sind **3** Möglichkeiten.'] }
+    altRoute: { format: numberInput, prompt: 'Du nimmst Milch und eine Frucht. Wie viele Möglichkeiten hast du?', figure: { type: scene, backdrop: shelf, rows: [[(Apfel) @red-apple, (Banane) @banana, (Birne) @pear], [null, (Milch) @glass-of-milk, null]] }, answer: 3, help: [Verbinde die Milch mit jeder Frucht.], solution: ['Milch mit Apfel, Banane oder Birne sind **3** Möglichkeiten.'] }
   - id: verdoppelnde-folge
     difficulty: 3
     format: sequenceRhythm
@@ -265,7 +265,7 @@ exercises:
   - id: huehner-und-kaninchen
     difficulty: 3
     format: singleChoice
-    prompt: Welche Tiere sind im Stall?
+    prompt: Wie viele Hühner und wie viele Kaninchen sind es?
     figure: { type: text, picture: rabbit, isSpoken: true, text: Im Stall sind Hühner und Kaninchen. Es sind 5 Köpfe und 14 Beine. }
     correct: 3 Hühner und 2 Kaninchen
     wrong: [2 Hühner und 3 Kaninchen, 4 Hühner und 1 Kaninchen]
@@ -275,13 +275,13 @@ exercises:
   - id: baeume-am-weg
     difficulty: 3
     format: singleChoice
-    prompt: Zwischen zwei Bäumen liegen immer 10 m. Wie weit stehen die äußeren auseinander?
+    prompt: Von Baum zu Baum sind es 10 m. Wie lang ist die Baumreihe?
     figure: &trees { type: scene, backdrop: meadow, rows: [[(Baum) @deciduous-tree, (Baum) @deciduous-tree, (Baum) @deciduous-tree, (Baum) @deciduous-tree, (Baum) @deciduous-tree]] }
     correct: 40 m
     wrong: [50 m, 15 m, 30 m]
     help: [Gehe mit dem Finger vom ersten bis zum letzten Baum., Zähle die Lücken und nicht die Bäume.]
     solution: [Zwischen 5 Bäumen liegen 4 Lücken., 4 · 10 m = **40 m**]
-    altRoute: { format: numberInput, prompt: 'Wie viele Lücken liegen zwischen den Bäumen?', figure: *trees, answer: 4, help: [Tippe immer zwischen zwei Nachbarn.], solution: [Es sind **4** Lücken.] }
+    altRoute: { format: numberInput, prompt: 'Wie viele Lücken liegen zwischen den Bäumen?', figure: *trees, answer: 4, help: [Zeige immer zwischen zwei Nachbarn.], solution: [Es sind **4** Lücken.] }
   - id: wer-wirft-am-weitesten
     difficulty: 3
     format: dragOrder
@@ -290,4 +290,4 @@ exercises:
     order: [Omar, Nele, Pia]
     help: [Rechne für jedes Kind die Weite aus., Für Pias Weite brauchst du zuerst Omars Weite.]
     solution: ['Omar: 15 m + 4 m = 19 m', 'Pia: 19 m − 6 m = 13 m', 'Die Reihenfolge: **Omar, Nele, Pia**']
-    altRoute: { format: numberInput, prompt: 'Nele wirft 15 m. Omar wirft 4 m weiter. Wie weit wirft er?', equation: _ m, answer: 19, help: [Weiter heißt hier plus.], solution: [15 m + 4 m = **19 m**] }
+    altRoute: { format: numberInput, prompt: 'Nele wirft 15 m. Omar wirft 4 m weiter. Wie weit wirft er?', equation: _ m, answer: 19, help: [Omars Ball fliegt über Neles Weite hinaus.], solution: [15 m + 4 m = **19 m**] }

@@ -149,7 +149,7 @@ exercises:
   - id: mehr-als-sechs-stimmen
     difficulty: 2
     format: multipleChoice
-    prompt: Welche Ziele haben mehr als 6 Stimmen?
+    prompt: Welche Ausflugsziele haben mehr als 6 Stimmen?
     figure: *trips
     correct: [Zoo, See]
     wrong: [Wald, Burg]
@@ -179,10 +179,10 @@ exercises:
     difficulty: 2
     format: sorting
     prompt: Hat Aylin an dem Tag weniger oder mehr als 15 Seiten gelesen?
-    figure: &pages { type: table, rows: [[Tag, Seiten], [Montag, 12], [Dienstag, 21], [Mittwoch, 9], [Freitag, 18]] }
-    groups: [{ category: weniger, items: [Montag, Mittwoch] }, { category: mehr, items: [Dienstag, Freitag] }]
+    figure: &pages { type: table, rows: [[Tag, Seiten], [Montag, 12], [Dienstag, 21], [Mittwoch, 9], [Donnerstag, 18]] }
+    groups: [{ category: weniger, items: [Montag, Mittwoch] }, { category: mehr, items: [Dienstag, Donnerstag] }]
     help: [Suche jeden Tag in der Tabelle., Vergleiche die Zahl daneben mit 15.]
-    solution: [Am Montag sind es 12 und am Mittwoch 9 Seiten. Das ist **weniger**., Am Dienstag sind es 21 und am Freitag 18 Seiten. Das ist **mehr**.]
+    solution: [Am Montag sind es 12 und am Mittwoch 9 Seiten. Das ist **weniger**., Am Dienstag sind es 21 und am Donnerstag 18 Seiten. Das ist **mehr**.]
     altRoute: { format: numberInput, prompt: 'Wie viele Seiten hat Aylin am Montag gelesen?', figure: *pages, answer: 12, help: [Bleibe in der Zeile für den Montag.], solution: [Neben Montag steht die **12**.] }
   - id: alle-kinder-der-igelklasse
     difficulty: 3
@@ -215,7 +215,7 @@ exercises:
   - id: zwei-kinder-wechseln
     difficulty: 3
     format: trueFalse
-    prompt: Wechseln 2 Kinder vom Zoo zum See, hat der See die meisten Stimmen.
+    prompt: 2 Kinder wechseln vom Zoo zum See. Dann hat der See die meisten Stimmen.
     figure: *trips
     answer: true
     help: [Eine Säule wird kleiner und eine andere größer., Rechne beide neuen Zahlen aus und vergleiche.]
@@ -224,7 +224,7 @@ exercises:
   - id: ein-bild-fuer-fuenf
     difficulty: 3
     format: singleChoice
-    prompt: Jedes Bild steht für 5 ausgeliehene Bücher. Wie viele wurden ausgeliehen?
+    prompt: Jedes Bild steht für 5 Bücher. Wie viele Bücher zeigt das Schaubild?
     figure: { type: pictureGroups, label: Buchbilder, groups: [{ picture: blue-book, count: 6 }] }
     correct: 30
     wrong: [6, 11, 35]
@@ -239,7 +239,7 @@ exercises:
     answer: 6
     help: [Rechne Wasser und Milch zusammen., Alle übrigen Kinder bis 25 wählen Tee.]
     solution: [11 + 8 = 19, 19 + **6** = 25]
-    altRoute: { format: numberInput, prompt: 'Wie viele Kinder wählen Wasser oder Milch?', figure: *drinks, answer: 19, help: [Rechne die beiden Zahlen zusammen.], solution: [11 + 8 = **19**] }
+    altRoute: { format: numberInput, prompt: 'Wie viele Kinder sind es bei Wasser und Milch zusammen?', figure: *drinks, answer: 19, help: [Rechne die beiden Zahlen zusammen.], solution: [11 + 8 = **19**] }
   - id: fehler-im-schaubild
     difficulty: 3
     format: tapImage

@@ -78,13 +78,13 @@ exercises:
     prompt: Wie viele Tulpen kommen in jede Vase?
     figure: { type: text, picture: tulip, isSpoken: true, text: Papa hat 35 Tulpen. Er verteilt sie gleichmäßig auf 5 Vasen. }
     answer: 7
-    help: ['Verteilen heißt teilen. Rechne 35 : 5.', Zähle in Fünferschritten bis 35. Merke dir die Anzahl der Schritte.]
+    help: ['In jede Vase kommen gleich viele. Rechne 35 : 5.', Zähle in Fünferschritten bis 35. Merke dir die Anzahl der Schritte.]
     solution: ['35 : 5 = 7', 'Die Probe: 5 · 7 = 35', In jede Vase kommen **7** Tulpen.]
     altRoute: { format: numberInput, prompt: 'Verteile erst 10 Tulpen auf 5 Vasen. Wie viele kommen in jede?', figure: { type: pictureGroups, label: Tulpen, groups: [{ picture: tulip, count: 10 }] }, answer: 2, help: [Stelle reihum in jede Vase eine Tulpe.], solution: ['10 : 5 = **2**'] }
   - id: frosch-springt-zurueck
     difficulty: 2
     format: clozeSelect
-    prompt: Der Frosch springt von 12 bis 0 zurück. Welche Geteiltaufgabe passt?
+    prompt: Wie viele Dreiersprünge sind es von 12 bis 0? Ergänze die Geteiltaufgabe.
     figure: { type: numberLine, min: 0, max: 12, tickStep: 1, labeledValues: [0, 12], jumps: [{ from: 12, to: 9, label: − 3 }, { from: 9, to: 6, label: − 3 }, { from: 6, to: 3, label: − 3 }, { from: 3, to: 0, label: − 3 }] }
     text: '12 : 3 = _'
     gaps: [[4, 9, 5]]
@@ -123,7 +123,7 @@ exercises:
   - id: aufgabenfamilie
     difficulty: 3
     format: tapImage
-    prompt: Drei Zahlen bilden zusammen eine Geteiltaufgabe mit Ergebnis. Tippe sie an.
+    prompt: Aus drei dieser Zahlen kannst du eine Geteiltaufgabe bilden. Tippe sie an.
     figure: { type: scene, backdrop: plain, rows: [[4, 28, 6, 7]] }
     answer: [4, 28, 7]
     help: [Eine Geteiltaufgabe beginnt mit ihrer größten Zahl., 'Welche zwei kleinen Zahlen ergeben malgenommen die größte?']
