@@ -3,7 +3,6 @@ order: 4
 picture: soccer-ball
 competenceArea: Spielen und Fairness
 prerequisites: [physicalEducation-1-so-bewege-ich-mich]
-acceptedWords: [hinkrabbeln]
 exercises:
   - id: fussball-finden
     difficulty: 1
@@ -103,7 +102,7 @@ exercises:
     text: Es _ den Ball.
     gaps: [[wirft, rollt, prellt]]
     help: [Folge dem Pfeil., Gleich fliegt der Ball aus der Hand.]
-    solution: [Das Kind **wirft** den Ball., Mache die Bewegung ohne Ball nach!]
+    solution: [Das Kind **wirft** den Ball., Sind deine Hände frei? Dann wirf einen unsichtbaren Ball!]
     altRoute:
       format: trueFalse
       prompt: Beim Rollen bleibt der Ball am Boden.
@@ -169,7 +168,7 @@ exercises:
     solution: [Der Ball prellt **sechsmal**., Wippe mit deiner Hand im selben Takt.]
     altRoute:
       format: numberInput
-      prompt: Das ist die Hälfte. Wie oft prellt er?
+      prompt: So fängt es an. Wie oft prellt der Ball?
       listen: { instrument: drum, notes: x x x, tempo: 60 }
       answer: 3
       help: [Nimm deine Finger zu Hilfe.]
@@ -195,7 +194,7 @@ exercises:
     pads: [(werfen) @pose-throw, (fangen) @pose-catch, (prellen) @pose-bounce]
     answer: [prellen, prellen, werfen, fangen]
     help: [Am Anfang geht der Ball zum Boden., Das erste Bild tippst du doppelt.]
-    solution: ["Die Reihe ist: **prellen, prellen, werfen, fangen**.", Spiele sie ohne Ball nach!]
+    solution: ["Die Reihe ist: **prellen, prellen, werfen, fangen**.", Spiele sie mit leeren Händen nach!]
     altRoute:
       format: singleChoice
       prompt: Welches Kind prellt?
@@ -232,7 +231,7 @@ exercises:
     format: singleChoice
     prompt: Dein Ball rollt auf die Straße. Was tust du?
     correct: stehen bleiben @pose-stand
-    wrong: [schnell hinrennen @pose-run, hinkrabbeln @pose-crawl]
+    wrong: [schnell hinrennen @pose-run, gleich hingehen @pose-walk]
     help: [Dort kann ein Auto kommen., Du bist wichtiger als jeder Ball.]
     solution: [Du **bleibst stehen**., Bitte einen Erwachsenen um Hilfe.]
     altRoute: autos-bremsen
@@ -268,24 +267,24 @@ exercises:
     figure: { type: scene, backdrop: meadow, rows: [[(Volleyball) @volleyball, (Basketball) @basketball, (Rugbyball) @rugby-football]] }
     answer: [Rugbyball]
     help: [Fahre jeden Rand mit dem Finger nach., Einer ist keine Kugel.]
-    solution: [Der **Rugbyball** hat die Form von einem Ei., Darum eiert er über die Wiese.]
+    solution: [Der **Rugbyball** ist geformt wie ein Ei., Darum eiert er über die Wiese.]
     altRoute: rund-rollt
   - id: richtung-zum-tor
     difficulty: 3
     format: singleChoice
-    prompt: Wohin muss der Ball rollen, um ins Tor zu kommen?
-    figure: { type: scene, backdrop: meadow, rows: [[(Tor) @goal-net, null, (Ball) @soccer-ball, (Hütchen) @gym-cone]] }
+    prompt: Nur ein Tor ist frei. Wohin schießt du?
+    figure: { type: scene, backdrop: meadow, rows: [[(Tor) @goal-net, (Ball) @soccer-ball, (Torwart) @pose-jumping-jack, (Tor) @goal-net]] }
     correct: (nach links) @left-arrow
     wrong: [(nach rechts) @right-arrow, (nach oben) @up-arrow]
-    help: [Lege den Finger auf den Ball., Schiebe den Finger zum Netz.]
-    solution: [Der Ball muss **nach links** rollen., Schau vor dem Schuss immer zum Ziel.]
+    help: [Lege den Finger auf den Ball., Auf welchem Weg kann ihn niemand aufhalten?]
+    solution: [Rechts steht ein Kind im Weg. Darum schießt du **nach links**., Schau vor dem Schuss immer zum Ziel.]
     altRoute:
-      format: tapImage
-      prompt: Wo ist das Tor? Tippe darauf.
-      figure: { type: scene, backdrop: meadow, rows: [[(Tor) @goal-net, (Hütchen) @gym-cone]] }
-      answer: [Tor]
-      help: [Es hat ein Netz.]
-      solution: [Das Tor steht links.]
+      format: trueFalse
+      prompt: Das Kind kann den Ball vor dem Tor aufhalten.
+      figure: { type: scene, backdrop: meadow, rows: [[(Ball) @soccer-ball, (Torwart) @pose-jumping-jack, (Tor) @goal-net]] }
+      answer: true
+      help: [Es steht zwischen Ball und Tor.]
+      solution: [Der Satz stimmt. Dieses Tor ist nicht frei.]
   - id: ein-ball-zwei-kinder
     difficulty: 3
     format: multipleChoice
@@ -305,16 +304,16 @@ exercises:
     difficulty: 3
     format: listenAndChoose
     prompt: Höre das Rätsel. Welcher Ball spricht?
-    listen: Ich bin klein und habe ein weiches Fell. Ein Schläger schickt mich über das Netz.
+    listen: Ich bin klein und außen flauschig. Ein Schläger schickt mich über das Netz.
     correct: (Tennisball) @tennis-ball
     wrong: [(Volleyball) @volleyball, (Medizinball) @medicine-ball]
     help: [Wie groß ist der Ball im Rätsel?, Er passt in eine Hand.]
-    solution: [Es ist der **Tennisball**., Sein weiches Fell heißt Filz.]
+    solution: [Es ist der **Tennisball**., Seine flauschige Hülle ist aus Filz.]
     altRoute: kleiner-ball
   - id: medizinball-rollen
     difficulty: 3
     format: trueFalse
-    prompt: Einen schweren Medizinball zu schießen kann wehtun.
+    prompt: Ein Tritt gegen einen Medizinball kann wehtun.
     figure: (Medizinball) @medicine-ball
     answer: true
     help: [Er wiegt so viel wie mehrere Fußbälle., Denke an deine Zehen.]

@@ -14,11 +14,12 @@ exercises:
     solution: [Das Kind **rechts** balanciert., Es hält auf dem Balken sein Gleichgewicht.]
     altRoute:
       format: singleChoice
-      prompt: Worauf kannst du im Wald balancieren?
-      correct: (Baumstamm) @fallen-log
-      wrong: [(Pilz) @mushroom]
-      help: [Es muss dich tragen.]
-      solution: [Du gehst vorsichtig über einen fest liegenden Stamm.]
+      prompt: Was tust du beim Balancieren auf dem Balken?
+      figure: (Schwebebalken) @gym-beam
+      correct: vorsichtig gehen @pose-walk
+      wrong: [daran hängen @pose-hang]
+      help: [Du setzt einen Fuß vor den anderen.]
+      solution: [Beim Balancieren gehst du vorsichtig über den Balken.]
   - id: tier-auf-einem-bein
     difficulty: 1
     format: singleChoice
@@ -90,7 +91,7 @@ exercises:
     text: Es steht auf _.
     gaps: [[einem Bein, beiden Beinen, den Händen]]
     help: [Was berührt den Boden?, Ein Knie ist angehoben.]
-    solution: [Das Kind steht auf **einem Bein**., Probiere es und zähle dabei bis drei.]
+    solution: [Das Kind steht auf **einem Bein**., Probiere es neben einer Wand. Dort kannst du dich abstützen.]
     altRoute: ein-bein
   - id: schubsen
     difficulty: 1
@@ -243,8 +244,8 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Du willst ruhig auf einem Bein stehen. Wohin schaust du?
-    correct: (Haus) @house
-    wrong: [(Schmetterling) @butterfly, (Rennauto) @racing-car]
+    correct: zum Haus @house
+    wrong: [zum Schmetterling @butterfly, zum Rennauto @racing-car]
     help: [Dein Kopf soll ganz still bleiben., Was bewegt sich nicht?]
     solution: [Das **Haus** steht still. Ein fester Punkt macht dich ruhig., Suche dir einen Punkt an der Wand und probiere es.]
     altRoute:
@@ -285,7 +286,7 @@ exercises:
       listen: Das Ohr spürt das Kippen.
       correct: (Ohr) @ear-medium-dark
       wrong: [(Zunge) @tongue]
-      help: [Achte auf den Anfang vom Satz.]
+      help: [Achte auf die ersten Wörter.]
       solution: [Das Ohr spürt es.]
   - id: schwerer-machen
     difficulty: 3
@@ -296,7 +297,14 @@ exercises:
       - { category: schwerer, items: [Ball prellen @pose-bounce, Augen zu @see-no-evil-monkey] }
     help: [Was gibt dir Halt und Ruhe?, Was lenkt ab oder nimmt dir die Sicht?]
     solution: [Eine Hand und langsames Gehen machen es **leichter**., Prellen und geschlossene Augen machen es **schwerer**.]
-    altRoute: arme-zur-seite
+    altRoute:
+      format: singleChoice
+      prompt: Wann wackelst du auf dem Balken weniger?
+      figure: (Kind auf dem Balken) @pose-balance
+      correct: Augen auf @eyes
+      wrong: [Augen zu @see-no-evil-monkey]
+      help: [Deine Füße müssen den Balken treffen.]
+      solution: [Mit offenen Augen ist es leichter. Du siehst deinen Weg.]
   - id: vom-balken-springen
     difficulty: 3
     format: singleChoice
@@ -305,11 +313,17 @@ exercises:
     wrong: [Beine steif @pose-stand, auf einem Bein @pose-one-leg]
     help: [Die Landung soll leise sein., Deine Beine arbeiten wie zwei Federn.]
     solution: [Du landest auf beiden Füßen. Die **Knie sind gebeugt**., Übe es mit einem kleinen Hüpfer am Boden.]
-    altRoute: weniger-wackeln
+    altRoute:
+      format: singleChoice
+      prompt: Welche Beine können bei der Landung federn?
+      correct: gebeugte Beine @pose-squat
+      wrong: [steife Beine @pose-stand]
+      help: [Wippe im Stehen auf und ab. Was tun deine Knie?]
+      solution: [Gebeugte Beine federn. So landest du weich.]
   - id: bruecke-stuetzen
     difficulty: 3
     format: numberInput
-    prompt: Hände und Füße stützen die Brücke. Wie viele sind das?
+    prompt: Wie viele Hände und Füße stützen das Kind insgesamt?
     figure: (Kind in der Brücke) @pose-bridge
     answer: 4
     help: [Von der Seite siehst du nicht alle., Zähle erst die Hände und dann die Füße dazu.]

@@ -162,7 +162,7 @@ exercises:
     listen: { instrument: drum, notes: x x, tempo: 70 }
     correct: sitzen @pose-sit
     wrong: [stehen @pose-stand]
-    help: [Zähle die Schläge der Trommel., Höre dann die Regel noch einmal an.]
+    help: [Zähle die Schläge der Trommel., Welche Bewegung gehört im Spiel zu dieser Zahl?]
     solution: [Die Trommel schlägt zweimal., Das heißt in diesem Spiel **sitzen**.]
     altRoute:
       format: numberInput
@@ -174,7 +174,7 @@ exercises:
   - id: aufraeumen
     difficulty: 2
     format: sorting
-    prompt: Räume auf. Was kommt in den Ballwagen?
+    prompt: Räume auf. In den Ballwagen oder an den Haken?
     groups:
       - { category: Ballwagen @volleyball, items: [(Fußball) @soccer-ball, (Basketball) @basketball, (Medizinball) @medicine-ball] }
       - { category: Haken @hook, items: [(Seil) @gym-rope, (Reifen) @gym-hoop] }
@@ -313,10 +313,10 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Womit rutschst du auf dem Hallenboden am leichtesten aus?
-    correct: glatte Socken @socks
+    correct: dünne Socken @socks
     wrong: [Turnschuhe @running-shoe, nackte Füße @foot-medium]
     help: [Gummi und Haut bremsen gut., Womit kannst du zu Hause über den Boden schlittern?]
-    solution: ["**Glatte Socken** finden keinen Halt.", Darum rennst du damit nicht durch die Halle.]
+    solution: ["**Dünne Socken** sind glatt. Sie finden keinen Halt.", Darum rennst du damit nicht durch die Halle.]
     altRoute:
       format: trueFalse
       prompt: Eine Sohle aus Gummi hilft beim Bremsen.

@@ -50,7 +50,7 @@ exercises:
     figure: { type: diagram, picture: body, regions: [Kopf, Brust, Bauch, Beine] }
     answer: [Brust]
     help: [Suche das Klopfen mit deiner Hand., Es liegt ein Stück unter dem Hals.]
-    solution: [Dein Herz schlägt in der **Brust**., Hüpfe zehnmal und fühle dort nach!]
+    solution: [Dein Herz schlägt in der **Brust**., Laufe kurz auf der Stelle und fühle dort nach!]
     altRoute:
       format: singleChoice
       prompt: Wo hört die Ärztin dein Herz ab?
@@ -133,8 +133,8 @@ exercises:
     format: listenAndChoose
     prompt: So klopft Leos Herz. Was hat er gerade gemacht?
     listen: { instrument: drum, notes: x x x x x x x x x x x x, tempo: 180 }
-    correct: gerannt @pose-run
-    wrong: [geschlafen @person-in-bed]
+    correct: Er ist gerannt. @pose-run
+    wrong: [Er hat geschlafen. @person-in-bed]
     help: [Klopfe mit. Geht das gemütlich?, Bei Anstrengung muss sich das Herz beeilen.]
     solution: [Das Herz klopft sehr schnell., Leo ist **gerannt**.]
     altRoute:
@@ -313,7 +313,7 @@ exercises:
     format: singleChoice
     prompt: Deine Muskeln sollen ganz locker sein. Was spielst du?
     correct: gekochte Nudel @spaghetti
-    wrong: [steifer Roboter @robot, harter Felsen @rock]
+    wrong: [alter Roboter @robot, großer Felsen @rock]
     help: [Lockere Arme baumeln., Was ist weich und biegsam?]
     solution: [Eine **gekochte Nudel** ist weich und locker., Sei erst ein Roboter und dann eine Nudel!]
     altRoute: fest-oder-locker
@@ -358,7 +358,7 @@ altRoutes:
   - id: fest-oder-locker
     format: singleChoice
     prompt: Welche Hand ist fest angespannt?
-    correct: (Faust) @raised-fist-medium
-    wrong: [(hängende Hand) @palm-down-hand-medium]
+    correct: Faust @raised-fist-medium
+    wrong: [offene Hand @palm-up-hand-medium]
     help: [Mache beides nach.]
-    solution: [Die Faust ist fest. Die hängende Hand ist locker.]
+    solution: [Die Faust ist fest wie ein Stein. Die offene Hand ist locker und weich.]

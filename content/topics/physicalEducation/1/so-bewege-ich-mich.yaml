@@ -36,14 +36,14 @@ exercises:
     figure: (Springendes Kind) @pose-jump
     answer: true
     help: [Schau auf die roten Schuhe., Berührt ein Schuh den Boden?]
-    solution: [Der Satz **stimmt**. Beim Springen fliegst du kurz., Hüpfe einmal hoch und lande leise.]
+    solution: [Der Satz **stimmt**. Beim Springen fliegst du kurz., Hast du Platz? Dann hüpfe einmal und lande leise.]
     altRoute:
-      format: singleChoice
-      prompt: Wohin drückst du dich beim Hüpfen ab?
-      correct: nach oben @up-arrow
-      wrong: [nach unten @down-arrow]
-      help: [Du willst einen Apfel am Baum erreichen.]
-      solution: [Du hüpfst nach oben. Die Füße heben ab.]
+      format: trueFalse
+      prompt: Die Füße dieses Kindes stehen auf dem Boden.
+      figure: (Springendes Kind) @pose-jump
+      answer: false
+      help: [Schau unter die Schuhe.]
+      solution: [Der Satz stimmt nicht. Unter beiden Füßen ist Luft.]
   - id: wie-die-tiere
     difficulty: 1
     format: matchPairs
@@ -152,7 +152,7 @@ exercises:
     listen: { instrument: stomp, notes: x x x x, tempo: 66 }
     answer: 4
     help: [Jede Landung macht ein Geräusch., Zähle mit den Fingern mit.]
-    solution: [Du hörst **4** Landungen., Hüpfe genauso oft!]
+    solution: [Du hörst **4** Landungen., Stampfe genauso oft!]
     altRoute:
       format: numberInput
       prompt: So fängt Mia an. Wie oft landet sie?
@@ -167,7 +167,7 @@ exercises:
     pads: [(springen) @pose-jump, (sitzen) @pose-sit, (gehen) @pose-walk]
     answer: [gehen, springen, springen, sitzen]
     help: [Sprich die Wörter langsam mit., Ein Bild brauchst du zweimal.]
-    solution: ["Die Reihe heißt: **gehen, springen, springen, sitzen**.", Mache sie selbst nach!]
+    solution: ["Die Reihe heißt: **gehen, springen, springen, sitzen**.", Suche dir einen freien Platz und mache sie nach!]
     altRoute:
       format: sequenceRhythm
       prompt: "Tippe nur den Anfang: gehen, springen."
@@ -236,8 +236,14 @@ exercises:
     correct: springen @pose-jump
     wrong: [krabbeln @pose-crawl, rollen @pose-roll]
     help: [Das Wasser ist am Boden., Wobei fliegst du ein Stück?]
-    solution: [Beim **Springen** berührst du das Wasser nicht., Springe über eine ausgedachte Pfütze!]
-    altRoute: haende-am-boden
+    solution: [Beim **Springen** berührst du das Wasser nicht., Ist der Boden frei? Dann hüpfe über eine ausgedachte Pfütze!]
+    altRoute:
+      format: singleChoice
+      prompt: Welches Kind berührt den Boden gerade nicht?
+      correct: (Kind in Lila) @pose-jump
+      wrong: [(Kind in Blau) @pose-crawl]
+      help: ["Schau auf Hände, Knie und Füße."]
+      solution: [Das Kind in Lila ist in der Luft. Dort wird es nicht nass.]
   - id: muster-fortsetzen
     difficulty: 3
     format: sequenceRhythm
@@ -317,7 +323,7 @@ exercises:
     pads: [(liegen) @pose-lie, (rennen) @pose-run, (springen) @pose-jump, (klettern) @pose-climb]
     answer: [rennen, klettern, liegen]
     help: [In jedem Satz steckt eine Bewegung., Ein Bild bleibt übrig.]
-    solution: [Der Affe **rennt** und **klettert**. Dann **liegt** er., Spiele die Geschichte an deinem Platz nach!]
+    solution: [Der Affe **rennt** und **klettert**. Dann **liegt** er., Spiele die Geschichte mit zwei Fingern nach!]
     altRoute:
       format: listenAndChoose
       prompt: Was tut der Affe zuerst?
@@ -329,11 +335,11 @@ exercises:
   - id: fuesse-heben-ab
     difficulty: 3
     format: multipleChoice
-    prompt: Wobei musst du hüpfen?
-    correct: [Seil @pose-skip-rope, Hampelmann @pose-jumping-jack]
+    prompt: Wobei heben beide Füße vom Boden ab?
+    correct: [Seilspringen @pose-skip-rope, Hampelmann @pose-jumping-jack]
     wrong: [Schneidersitz @pose-sit, Spaziergang @pose-walk]
-    help: [Stelle dir jede Bewegung vor., Wann heben beide Füße zugleich ab?]
-    solution: [Mit dem **Seil** und beim **Hampelmann** hüpfst du., Schwinge ein unsichtbares Seil und hüpfe mit!]
+    help: [Stelle dir jede Bewegung vor., Wobei musst du hüpfen?]
+    solution: [Beim **Seilspringen** und beim **Hampelmann** hüpfst du., Hast du Platz und freie Hände? Dann probiere einen Hampelmann!]
     altRoute:
       format: trueFalse
       prompt: Das Seil muss unter beiden Füßen hindurch.

@@ -20,7 +20,7 @@ exercises:
     figure: { type: scene, backdrop: gym, rows: [[(Hocke) @pose-squat, (Hampelmann) @pose-jumping-jack, (Krabbeln) @pose-crawl]] }
     answer: [Hampelmann]
     help: [Kennst du die Spielzeugfigur mit der Schnur?, Bei ihr fliegen Arme und Beine nach außen.]
-    solution: [Das Kind **in der Mitte** öffnet im Sprung Arme und Beine., Hast du Platz? Dann probiere fünf Hampelmänner.]
+    solution: [Das Kind **in der Mitte** öffnet im Sprung Arme und Beine., Hast du Platz und freie Hände? Dann probiere fünf Hampelmänner.]
     altRoute: hampelmann-beine
   - id: uebungen-benennen
     difficulty: 1
@@ -59,7 +59,7 @@ exercises:
       correct: am Bein @leg-medium
       wrong: [am Arm @flexed-biceps-medium]
       help: [Eine lange Hose bedeckt es.]
-      solution: [Das Knie ist in der Mitte vom Bein.]
+      solution: [Das Knie ist in der Mitte des Beins.]
   - id: trommel-tempo
     difficulty: 1
     format: listenAndChoose
@@ -85,7 +85,7 @@ exercises:
     listen: { instrument: clap, notes: x x x x x, tempo: 70 }
     answer: 5
     help: [Höre dir das Klatschen noch einmal an., Strecke bei jedem Klatschen einen Finger aus.]
-    solution: [Es klatscht fünfmal. Das sind **5** Sprünge., Hüpfe mit und lande ganz leise.]
+    solution: [Es klatscht fünfmal. Das sind **5** Sprünge., Ist um dich herum Platz? Dann hüpfe ganz leise mit.]
     altRoute:
       format: numberInput
       prompt: Das ist der Anfang. Wie oft klatscht es?
@@ -135,7 +135,7 @@ exercises:
     pads: [Stand @pose-stand, Hocke @pose-squat, Sprung @pose-jump]
     answer: [Hocke, Sprung, Stand, Hocke, Sprung, Stand]
     help: [Sprich die drei Wörter beim Tippen mit., Nach dem dritten Bild geht es von vorn los.]
-    solution: ["**Hocke, Sprung, Stand** und noch einmal **Hocke, Sprung, Stand**.", Aus der Hocke holst du Schwung. Probiere es aus!]
+    solution: ["**Hocke, Sprung, Stand** und noch einmal **Hocke, Sprung, Stand**.", Aus der Hocke holst du Schwung. Probiere es an einer freien Stelle aus!]
     altRoute:
       format: singleChoice
       prompt: Hocke, Sprung, Stand. Womit beginnt die Übung?
@@ -161,7 +161,7 @@ exercises:
     correct: auf genug Abstand
     wrong: [auf einen Platz ganz vorn, auf einen Platz an der Wand]
     help: [Deine Arme reichen weit nach allen Seiten., Was könnte deine Hand aus Versehen treffen?]
-    solution: [Mit **genug Abstand** triffst du niemanden., Strecke die Arme aus und drehe dich langsam. Ist alles frei?]
+    solution: [Mit **genug Abstand** triffst du niemanden., Schau dich erst um. Strecke dann langsam die Arme aus.]
     altRoute:
       format: singleChoice
       prompt: Welches Kind braucht mehr Platz?
@@ -238,7 +238,7 @@ exercises:
     difficulty: 3
     format: matchPairs
     prompt: Welche Übung bereitet am besten worauf vor? Verbinde.
-    pairs: [[Werfen @pose-throw, Wurfarm kreisen], [Seilspringen @pose-skip-rope, auf der Stelle federn], [Schießen @pose-kick, ein Bein schwingen]]
+    pairs: [[Werfen @pose-throw, einen Arm kreisen], [Seilspringen @pose-skip-rope, auf der Stelle federn], [Schießen @pose-kick, ein Bein schwingen]]
     help: [Welcher Körperteil arbeitet auf jedem Bild?, Die Übung sieht der Bewegung auf dem Bild ähnlich.]
     solution: [Vor dem Werfen **kreist der Arm**. Vor dem Schießen **schwingt das Bein**., Das **Federn** macht die Füße bereit zum Seilspringen.]
     altRoute:
@@ -276,13 +276,20 @@ exercises:
   - id: zu-spaet
     difficulty: 3
     format: singleChoice
-    prompt: Lina kommt später. Die anderen springen schon weit. Was macht sie zuerst?
+    prompt: Lina kommt später. Die anderen üben schon Weitsprung. Was macht sie zuerst?
     figure: (Lina) @girl-medium-dark
     correct: Sie läuft sich locker warm.
     wrong: [Sie springt sofort mit., Sie ruht sich auf der Bank aus.]
     help: [Was haben die anderen vor dem Springen gemacht?, Linas Muskeln haben heute noch kaum gearbeitet.]
     solution: [Jeder Körper braucht sein eigenes Aufwärmen., Lina **läuft sich locker warm** und springt dann mit.]
-    altRoute: vorbereiten
+    altRoute:
+      format: singleChoice
+      prompt: Lina hat lange gesessen. Wie sind ihre Muskeln?
+      figure: (Sitzendes Kind) @pose-sit
+      correct: noch nicht aufgewärmt
+      wrong: [schon bereit zum Springen]
+      help: [Muskeln werden durch Bewegung warm.]
+      solution: [Ihre Muskeln sind noch nicht aufgewärmt. Sie brauchen erst lockere Bewegung.]
   - id: hampelmann-muster
     difficulty: 3
     format: sequenceRhythm
@@ -290,7 +297,7 @@ exercises:
     pads: [zu @pose-stand, auf @pose-jumping-jack]
     answer: [auf, zu, auf, zu, auf, zu]
     help: [Ein Hampelmann besteht aus zwei Sprüngen., Beim ersten Sprung öffnest du die Beine.]
-    solution: [Jeder Hampelmann geht einmal auf und einmal zu., "Springe und sprich mit: **auf, zu, auf, zu, auf, zu**."]
+    solution: [Jeder Hampelmann geht einmal auf und einmal zu., "Drei Hampelmänner gehen so: **auf, zu, auf, zu, auf, zu**."]
     altRoute: hampelmann-beine
   - id: genug-oder-zu-viel
     difficulty: 3

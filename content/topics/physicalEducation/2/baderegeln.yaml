@@ -29,7 +29,7 @@ exercises:
     prompt: Ole kann noch nicht schwimmen. Wo darf er mit Papa ins Wasser?
     figure: { type: diagram, picture: pool-section }
     answer: [linker Teil]
-    help: [Schau auf den Boden vom Becken., Ole muss sicher stehen können.]
+    help: [Schau auf den Boden des Beckens., Ole muss sicher stehen können.]
     solution: ["**Links** ist das Wasser flach.", Nur dort kann Ole sicher stehen.]
     altRoute: stehen-koennen
   - id: rennen-am-becken
@@ -59,11 +59,11 @@ exercises:
   - id: bescheid-sagen
     difficulty: 1
     format: trueFalse
-    prompt: Bevor du ins Wasser gehst, sagst du deinen Erwachsenen Bescheid.
+    prompt: Bevor du ins Wasser gehst, sagst du einem Erwachsenen Bescheid.
     figure: (Strand) @beach-with-umbrella
     answer: true
-    help: [Wer passt beim Baden auf dich auf?, "Sie müssen wissen, wo du bist."]
-    solution: [Der Satz **stimmt**., Dann können sie auf dich achten und schnell helfen.]
+    help: [Wer passt beim Baden auf dich auf?, "Dieser Mensch muss wissen, wo du bist."]
+    solution: [Der Satz **stimmt**., Dann kann der Erwachsene auf dich achten und schnell helfen.]
     altRoute: nie-allein
   - id: frieren
     difficulty: 1
@@ -158,7 +158,14 @@ exercises:
     order: [Badesachen anziehen @one-piece-swimsuit, duschen @shower, schwimmen @person-swimming-medium, warm anziehen @coat]
     help: [Dein Weg beginnt in der Umkleide., Ins Becken gehst du schon nass.]
     solution: [Du **ziehst Badesachen an** und **duschst**. Dann **schwimmst** du., Danach trocknest du dich ab und **ziehst dich warm an**.]
-    altRoute: abkuehlen
+    altRoute:
+      format: singleChoice
+      prompt: Das Becken soll sauber bleiben. Wann duschst du dafür?
+      figure: (Dusche) @shower
+      correct: vor dem Schwimmen
+      wrong: [erst nach dem Schwimmen]
+      help: [Schweiß und Schmutz sollen nicht ins Wasser.]
+      solution: [Du duschst vor dem Schwimmen. Dabei kühlst du dich auch ab.]
   - id: essen
     difficulty: 2
     format: clozeSelect
@@ -188,9 +195,9 @@ exercises:
     difficulty: 3
     format: matchPairs
     prompt: Was bedeuten die Flaggen am Strand? Verbinde.
-    pairs: [[(Rot-gelbe Flagge) @beach-flag-red-yellow, Retter passen auf], [(Gelbe Flagge) @beach-flag-yellow, nur für sehr Geübte], [(Rote Flagge) @beach-flag-red, Badeverbot für alle]]
+    pairs: [[(Rot-gelbe Flagge) @beach-flag-red-yellow, Retter passen auf], [(Gelbe Flagge) @beach-flag-yellow, "Vorsicht, gefährlich"], [(Rote Flagge) @beach-flag-red, Badeverbot für alle]]
     help: [Die einfarbigen Flaggen ähneln einer Ampel., Rettungsschwimmer tragen oft zwei Farben.]
-    solution: ["Rot-Gelb heißt: **Retter passen auf**. Rot heißt **Badeverbot für alle**.", Gelb warnt vor Gefahr. Baden ist **nur für sehr Geübte**. Kinder bleiben draußen.]
+    solution: ["Rot-Gelb heißt: **Retter passen auf**. Rot heißt: **Badeverbot für alle**.", "Gelb heißt: **Vorsicht, gefährlich**. Kinder und Ungeübte bleiben dann draußen."]
     altRoute: ampel
   - id: luftmatratze
     difficulty: 3
@@ -217,7 +224,7 @@ exercises:
     format: singleChoice
     prompt: Warum springst du nie in einen unbekannten, trüben See?
     correct: Ich sehe Steine und Grund nicht.
-    wrong: [Meine Badesachen werden schmutzig., Ich erschrecke dabei die Enten.]
+    wrong: [Trübes Wasser trägt mich nicht., Trübes Wasser ist immer zu tief.]
     help: [Trüb heißt undurchsichtig., Was könnte dich beim Eintauchen verletzen?]
     solution: [Du **siehst Steine und Grund nicht**., Das Wasser kann viel flacher sein als gedacht.]
     altRoute: sprung-flach
@@ -243,7 +250,7 @@ exercises:
   - id: erhitzt
     difficulty: 3
     format: singleChoice
-    prompt: Jona ist vom Fußball ganz heiß. Am See fehlt eine Dusche. Was nun?
+    prompt: Jona schwitzt vom Fußball und will im See baden. Was ist sicher?
     figure: (Erhitztes Gesicht) @hot-face
     correct: erst Arme und Beine nass machen
     wrong: [mit viel Anlauf hineinspringen, sofort ganz tief untertauchen]
@@ -256,7 +263,7 @@ exercises:
     prompt: Erwachsene passen auf. Wer darf ins Wasser, wer bleibt draußen?
     groups:
       - { category: darf baden @person-swimming-light, items: [Ava fühlt sich fit., Can ist ausgeruht.] }
-      - { category: bleibt draußen @umbrella-on-ground, items: [Leo hat Fieber., Mia ist schwindelig., Jan ist erschöpft.] }
+      - { category: bleibt draußen @umbrella-on-ground, items: [Leo hat Fieber., Mia fühlt sich schwindelig., Jan ist erschöpft.] }
     help: [Im Wasser brauchst du deine ganze Kraft., Wem geht es gerade nicht gut?]
     solution: [Ava und Can geht es gut. Sie **dürfen baden**., "Mit Fieber, Schwindel oder ohne Kraft **bleibst du draußen**."]
     altRoute: wohlfuehlen

@@ -24,11 +24,11 @@ exercises:
     solution: [Die **Pfeife** ist lauter als alle Rufe., Beim Pfiff halten alle an und hören zu.]
     altRoute:
       format: singleChoice
-      prompt: Womit bemerkst du einen Pfiff?
-      correct: Ohr @ear-medium
-      wrong: [Nase @nose-medium]
-      help: [Ein Pfiff ist ein Ton.]
-      solution: [Du hörst ihn. Suche also ein Ding für laute Töne.]
+      prompt: Was bemerken alle, auch wenn sie gerade wegschauen?
+      correct: einen lauten Ton @loudspeaker
+      wrong: [ein stilles Winken @waving-hand-medium]
+      help: [Beim Spielen schauen alle auf den Ball.]
+      solution: [Einen lauten Ton hören alle. Suche ein Ding für laute Töne.]
   - id: regeln-fuer-alle
     difficulty: 1
     format: trueFalse
@@ -205,11 +205,11 @@ exercises:
   - id: ehrlich-getroffen
     difficulty: 3
     format: singleChoice
-    prompt: Getroffene müssen zur Bank. Dich trifft der Ball unbemerkt. Was ist fair?
+    prompt: Du wirst abgeworfen und müsstest zur Bank. Niemand sieht es. Was ist fair?
     figure: (Bank) @gym-bench
     correct: Ich gehe von selbst zur Bank.
     wrong: [Ich spiele unauffällig weiter., Ich gehe beim nächsten Treffer.]
-    help: ["Gilt eine Regel nur, wenn jemand hinschaut?", Was erwartest du nach deinem eigenen Treffer?]
+    help: ["Gilt eine Regel nur, wenn jemand hinschaut?", "Was erwartest du von einem Kind, das du abwirfst?"]
     solution: [Regeln gelten auch ohne Zuschauer., Du **gehst von selbst zur Bank**. So können dir alle vertrauen.]
     altRoute: schummeln
   - id: streit-loesen
@@ -232,10 +232,10 @@ exercises:
     format: singleChoice
     prompt: Juri bekommt nie den Ball. Welche neue Regel hilft?
     figure: (Juri) @boy-medium-light
-    correct: Vor dem Tor sind alle mal am Ball.
-    wrong: [Nur die Schnellsten dürfen werfen., Jedes Tor zählt ab jetzt doppelt.]
+    correct: Tore zählen erst, wenn alle am Ball waren.
+    wrong: ["Tore zählen nur, wenn die Schnellsten werfen.", "Tore zählen doppelt, wenn sie früh fallen."]
     help: [Spiele jede Regel im Kopf durch., Bei welcher Regel braucht das Team Juri?]
-    solution: ["Die Regel **Vor dem Tor sind alle mal am Ball** hilft.", Nun muss das Team auch Juri anspielen.]
+    solution: ["Die Regel heißt: **Tore zählen erst, wenn alle am Ball waren.**", Nun muss das Team auch Juri anspielen.]
     altRoute: alle-dabei
   - id: wut-im-bauch
     difficulty: 3

@@ -75,7 +75,7 @@ exercises:
       prompt: Welches Seil hängt fest an der Decke?
       correct: Tau @gym-climbing-rope
       wrong: [Springseil @gym-rope]
-      help: [Suche den Haken.]
+      help: [Welches Seil ist oben festgemacht?]
       solution: [Das Tau hängt fest. Es trägt dich.]
   - id: haengen
     difficulty: 1
@@ -130,7 +130,7 @@ exercises:
     text: Ich lande auf _. Die Knie sind _.
     gaps: [[beiden Füßen, einem Fuß, den Händen], [gebeugt, steif]]
     help: [Wie stehst du am sichersten?, Deine Beine sollen wie eine Feder nachgeben.]
-    solution: [Du landest auf **beiden Füßen**. Die Knie sind **gebeugt** und federn., Hüpfe am Boden und lande leise wie eine Katze.]
+    solution: [Du landest auf **beiden Füßen**. Die Knie sind **gebeugt** und federn., Übe es mit einem kleinen Hüpfer auf freiem Boden.]
     altRoute:
       format: singleChoice
       prompt: Welches Kind federt gerade eine Landung ab?
@@ -274,7 +274,7 @@ exercises:
   - id: geraet-wackelt
     difficulty: 3
     format: multipleChoice
-    prompt: Der Deckel vom Kasten sitzt schief und wackelt. Was tust du?
+    prompt: Der Deckel des Kastens sitzt schief und wackelt. Was tust du?
     figure: (Achtung) @warning
     correct: [die anderen warnen, die Lehrkraft holen]
     wrong: [vorsichtig springen, mehr Anlauf nehmen]

@@ -12,7 +12,7 @@ exercises:
     figure: { type: scene, backdrop: gym, rows: [[(Prellen) @pose-bounce, (Fangen) @pose-catch, (Ausholen) @pose-throw]] }
     answer: [Ausholen]
     help: [Suche auf jedem Bild den Ball., Vor dem Wurf ist die Hand weit hinten.]
-    solution: [Das Kind **rechts** hält den Ball hinter dem Kopf., So holt es Schwung. Mache es ohne Ball nach!]
+    solution: [Das Kind **rechts** hält den Ball hinter dem Kopf., So holt es Schwung. Mache es mit leerer Hand nach!]
     altRoute: ausholen
   - id: blick-beim-fangen
     difficulty: 1
@@ -95,7 +95,7 @@ exercises:
     prompt: Wie geht ein weiter Wurf? Ordne von Anfang an.
     figure: (Tennisball) @tennis-ball
     order: [Ball greifen, weit ausholen, Arm nach vorn ziehen, Ball loslassen]
-    help: [Wirf einmal ohne Ball in Zeitlupe., Der Arm geht erst zurück.]
+    help: [Wirf einmal mit leerer Hand in Zeitlupe., Der Arm geht erst zurück.]
     solution: [Du **greifst** den Ball und **holst aus**., Dann **ziehst du den Arm nach vorn** und **lässt los**.]
     altRoute: ausholen
   - id: gegenbein
@@ -105,7 +105,7 @@ exercises:
     figure: (Füße) @footprints
     text: Vorn steht der _ Fuß.
     gaps: [[linke, rechte]]
-    help: [Probiere beides ohne Ball aus., Wurfarm und vorderes Bein arbeiten über Kreuz.]
+    help: [Probiere beides langsam mit leeren Händen aus., Wurfarm und vorderes Bein arbeiten über Kreuz.]
     solution: [Der **linke** Fuß steht vorn. So kannst du weit ausholen., Wirfst du mit links? Dann ist es umgekehrt.]
     altRoute: ueber-kreuz
   - id: fangen-ordnen
@@ -200,7 +200,7 @@ exercises:
   - id: zu-spaet-losgelassen
     difficulty: 3
     format: singleChoice
-    prompt: Finn wirft von oben. Sein Ball knallt vor ihm auf. Was hilft?
+    prompt: Finn wirft von oben. Der Ball landet direkt vor seinen Füßen. Was hilft?
     figure: (Tennisball) @tennis-ball
     correct: früher loslassen
     wrong: [später loslassen, zum Boden schauen]
@@ -237,11 +237,11 @@ exercises:
   - id: linkshaender
     difficulty: 3
     format: trueFalse
-    prompt: Mats wirft mit links weit. Dafür stellt er den linken Fuß vor.
-    figure: (Mats) @boy-light
+    prompt: Wer mit links weit werfen will, stellt am besten den linken Fuß vor.
+    figure: (Füße) @footprints
     answer: false
-    help: [Die Schulter vom Wurfarm muss weit nach hinten., Mit welchem Fuß vorn kannst du dich besser aufdrehen?]
-    solution: [Der Satz **stimmt nicht**. Arm und Bein arbeiten über Kreuz., Mats stellt den rechten Fuß vor. Probiere beide Seiten ohne Ball.]
+    help: [Die Schulter des Wurfarms muss weit nach hinten., Mit welchem Fuß vorn kannst du weiter ausholen?]
+    solution: [Der Satz **stimmt nicht**. Arm und Bein arbeiten über Kreuz., "Wer mit links wirft, stellt den rechten Fuß vor."]
     altRoute: ueber-kreuz
   - id: fangen-ueben
     difficulty: 3
@@ -304,7 +304,7 @@ altRoutes:
     solution: [Zwei offene Hände halten sie. So ist es auch beim Ball.]
   - id: ballon-schwebt
     format: trueFalse
-    prompt: Ein geworfener Luftballon wird schnell langsam.
+    prompt: Die Luft bremst einen geworfenen Luftballon stark.
     figure: (Luftballon) @balloon
     answer: true
     help: [Denke an ein Spiel beim Geburtstag.]

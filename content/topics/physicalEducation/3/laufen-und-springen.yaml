@@ -118,7 +118,7 @@ exercises:
     figure: (Springendes Kind) @pose-jump
     answer: false
     help: [Irgendetwas muss deinen Schwung abfangen., Wie landet eine Katze?]
-    solution: [Der Satz **stimmt nicht**. Gebeugte Knie federn den Sprung ab., Hüpfe einmal und lande so leise wie möglich.]
+    solution: [Der Satz **stimmt nicht**. Gebeugte Knie federn den Sprung ab., Hast du Platz? Dann hüpfe einmal und lande ganz leise.]
     altRoute:
       format: singleChoice
       prompt: Welche Haltung federt besser?
@@ -191,8 +191,8 @@ exercises:
     figure: (Rennendes Kind) @pose-run
     correct: [Arme kräftig mitschwingen, auf den Fußballen laufen]
     wrong: [oft nach hinten schauen, mit den Fersen stampfen]
-    help: [Alle Kraft soll nach vorn gehen., Mit welchem Teil vom Fuß kannst du gut federn?]
-    solution: [Die **Arme** geben Schwung. Die **Fußballen** drücken dich schnell ab., Schwinge im Stehen die gebeugten Arme immer schneller.]
+    help: [Alle Kraft soll nach vorn gehen., Mit welchem Teil des Fußes kannst du gut federn?]
+    solution: [Die **Arme** geben Schwung. Die **Fußballen** drücken dich schnell ab., Sind deine Hände frei? Dann schwinge im Stehen die gebeugten Arme.]
     altRoute:
       format: singleChoice
       prompt: Worauf federst du beim Seilspringen?
@@ -291,11 +291,11 @@ exercises:
   - id: anlauf-verschieben
     difficulty: 3
     format: singleChoice
-    prompt: Yusuf springt jedes Mal einen Fuß zu nah an der Grube ab. Wie ändert er seine Startmarke?
-    correct: einen Fuß weiter weg von der Grube
-    wrong: [einen Fuß näher an die Grube, einen Fuß weiter nach rechts]
+    prompt: Yusuf tritt beim Absprung jedes Mal eine Fußlänge über den Balken. Wohin verschiebt er seinen Start?
+    correct: etwas weiter weg von der Grube
+    wrong: [etwas näher an die Grube heran, etwas weiter an den Rand der Bahn]
     help: [Seine Schritte bleiben gleich lang., Der Absprung wandert in dieselbe Richtung wie der Start.]
-    solution: [Yusuf startet **einen Fuß weiter weg von der Grube**., Dann liegt auch sein letzter Schritt einen Fuß weiter hinten.]
+    solution: ["Yusuf startet **etwas weiter weg von der Grube**, genau eine Fußlänge.", Dann liegt auch sein letzter Schritt eine Fußlänge weiter hinten.]
     altRoute:
       format: singleChoice
       prompt: Du machst fünf gleiche Schritte, startest aber weiter hinten. Wo kommst du an?

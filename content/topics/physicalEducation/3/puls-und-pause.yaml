@@ -26,7 +26,7 @@ exercises:
     figure: { type: diagram, picture: body }
     correct: [am Handgelenk, seitlich am Hals]
     wrong: [an den Haaren, auf der Kniescheibe]
-    help: [Dort muss eine Ader dicht unter der Haut liegen., Taste die Stellen sanft mit zwei Fingern ab.]
+    help: [Dort muss eine Ader dicht unter der Haut liegen., Taste immer nur eine Stelle und drücke nicht fest.]
     solution: [Du fühlst ihn **am Handgelenk** und **seitlich am Hals**., Lege zwei Finger sanft innen ans Handgelenk unter den Daumen.]
     altRoute:
       format: trueFalse

@@ -8,9 +8,9 @@ exercises:
   - id: schwimmtasche
     difficulty: 1
     format: multipleChoice
-    prompt: Was kann man zum Schwimmunterricht im Becken anziehen?
+    prompt: Worin kannst du im Unterricht gut schwimmen?
     correct: [Badeanzug @one-piece-swimsuit, Badehose @briefs]
-    wrong: [Jeans @jeans, Wollsocken @socks]
+    wrong: [Jeans @jeans, T-Shirt aus Baumwolle @t-shirt]
     help: [Manche Stoffe saugen sich voll., Schwere Kleidung bremst dich im Wasser.]
     solution: ["**Badeanzug** und **Badehose** bleiben im Wasser leicht.", Das gilt auch für lange Badekleidung aus demselben Stoff.]
     altRoute:
@@ -55,10 +55,10 @@ exercises:
   - id: atmen
     difficulty: 1
     format: clozeSelect
-    prompt: Wie atmest du beim Schwimmen?
+    prompt: Wie atmest du beim Brustschwimmen am besten?
     figure: (Luftblasen) @bubbles
     text: Über Wasser atme ich _. Unter Wasser atme ich _.
-    gaps: [[ein, nie], [aus, ein]]
+    gaps: [[ein, aus], [aus, ein]]
     help: [Wo gibt es frische Luft?, Wie entstehen die Blasen im Bild?]
     solution: [Über Wasser atmest du **ein**. Ins Wasser atmest du **aus**., "Übe es im Trockenen: kurz einatmen und lange pusten."]
     altRoute:
@@ -144,7 +144,7 @@ exercises:
     prompt: Was passt zusammen?
     pairs: [[Brustschwimmen, Arme ziehen gleichzeitig], [Kraulen, Arme ziehen abwechselnd], [Gleiten, Arme bleiben gestreckt]]
     help: [Bei einer Art nutzt du nur den Schwung vom Abstoßen., Eine andere erinnert an eine Windmühle.]
-    solution: [Beim Brustschwimmen ziehen die Arme **gleichzeitig** und beim Kraulen **abwechselnd**., Beim Gleiten bleiben sie **gestreckt**. Probiere alle drei in der Luft.]
+    solution: [Beim Brustschwimmen ziehen die Arme **gleichzeitig** und beim Kraulen **abwechselnd**., Beim Gleiten bleiben sie **gestreckt**. Probiere alle drei langsam mit leeren Händen.]
     altRoute: kraul-arme
   - id: gleiten
     difficulty: 2
@@ -175,7 +175,7 @@ exercises:
     format: sorting
     prompt: Viele Kinder üben auf einer Bahn. Was ist sicher, was ist gefährlich?
     groups:
-      - { category: sicher, items: [Abstand halten, auf das Zeichen warten, müde zum Rand schwimmen] }
+      - { category: sicher, items: [Abstand halten, auf das Zeichen warten, am Rand Pause machen] }
       - { category: gefährlich, items: [andere am Fuß ziehen, zwischen Kinder springen] }
     help: [Wobei kann jemand unter Wasser geraten?, Eine Pause am Rand ist immer erlaubt.]
     solution: ["Abstand, Warten und Pausen sind **sicher**.", Ziehen und Hineinspringen sind **gefährlich**. Andere können Wasser einatmen.]
@@ -209,12 +209,12 @@ exercises:
     solution: [Du **atmest ruhig ein** und tauchst mit **offenen Augen**., Hecheln vor dem Tauchen ist gefährlich. Man kann ohnmächtig werden.]
     altRoute:
       format: singleChoice
-      prompt: Wohin zieht dich ein Schwimmbrett unter Wasser?
+      prompt: Du drückst ein Schwimmbrett unter Wasser. Wohin drängt es?
       figure: (Schwimmbrett) @swim-kickboard
       correct: nach oben
       wrong: [nach unten]
       help: [Es geht nie unter.]
-      solution: [Es zieht nach oben. Beim Tauchen stört es.]
+      solution: [Es drängt nach oben. Beim Tauchen stört es.]
   - id: kraul-beine
     difficulty: 2
     format: clozeSelect

@@ -120,7 +120,7 @@ exercises:
     figure: (Tänzerin) @woman-dancing-medium-dark
     answer: false
     help: [Deine Hände ziehen dabei einen großen Kreis., Wer steht in diesem Kreis?]
-    solution: [Der Satz **stimmt nicht**. Ihr würdet euch treffen., Prüfe deinen Platz vorher mit ausgestreckten Armen.]
+    solution: [Der Satz **stimmt nicht**. Ihr würdet euch treffen., Schau dich vorher um und halte zwei Armlängen Abstand.]
     altRoute:
       format: singleChoice
       prompt: Wer braucht beim Drehen mehr Platz?
@@ -146,10 +146,10 @@ exercises:
   - id: nachstellschritt
     difficulty: 2
     format: sequenceRhythm
-    prompt: Der rechte Fuß geht zur Seite, der andere tippt daneben. Dann geht es genauso nach links. Tippe die Füße.
+    prompt: Der rechte Fuß macht einen Schritt zur Seite, der linke tippt daneben. Dann geht es genauso nach links. Welcher Fuß ist jeweils dran?
     pads: [linker Fuß, rechter Fuß]
     answer: [rechter Fuß, linker Fuß, linker Fuß, rechter Fuß]
-    help: [Stehe auf und probiere es langsam., Der Rückweg beginnt mit dem Fuß vom Tippen.]
+    help: [Stehe auf und probiere es langsam., "Der Fuß, der gerade getippt hat, beginnt den Rückweg."]
     solution: ["Hin geht es mit **rechts, links**. Zurück geht es mit **links, rechts**.", "Sprich dazu: Seit, tipp, seit, tipp."]
     altRoute:
       format: singleChoice

@@ -81,7 +81,7 @@ exercises:
     correct: (lang und gerade) @pose-stretch
     wrong: [(klein und gebeugt) @pose-squat, (weit geöffnet) @pose-jumping-jack]
     help: [Der Name des Sprungs verrät es., Du siehst aus wie ein Bleistift.]
-    solution: [Beim Strecksprung bist du **lang und gerade**., Ist über dir Platz? Dann probiere einen kleinen Strecksprung.]
+    solution: [Beim Strecksprung bist du **lang und gerade**., Ist über und neben dir Platz? Dann probiere einen kleinen Strecksprung.]
     altRoute:
       format: singleChoice
       prompt: Wie ist ein gestrecktes Bein?
@@ -292,7 +292,7 @@ exercises:
     prompt: Nora turnt die Rolle direkt nach der Standwaage. Sie endet mit dem Sprung, davor zeigt sie die Kerze. Ordne.
     order: [Standwaage @pose-scale, Rolle @pose-roll, Kerze @pose-candle, Sprung @pose-jump]
     help: [Lege zuerst das Ende fest., Für die ersten beiden Plätze bleibt ein festes Paar.]
-    solution: ["Nora turnt **Standwaage, Rolle, Kerze, Sprung**.", Eine selbst ausgedachte Folge heißt Kür.]
+    solution: ["Nora turnt **Standwaage, Rolle, Kerze, Sprung**.", Eine selbst ausgedachte Folge heißt Kür. Du übst sie mit der Lehrkraft.]
     altRoute:
       format: singleChoice
       prompt: Die Rolle kommt nach der Standwaage. Was ist früher dran?

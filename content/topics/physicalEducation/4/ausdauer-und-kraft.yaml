@@ -42,7 +42,7 @@ exercises:
     prompt: Wofür brauchst du die meiste Kraft in den Armen?
     correct: klettern @pose-climb
     wrong: [balancieren @pose-balance, gehen @pose-walk]
-    help: [Schau auf die Hände der Kinder., Wo halten die Arme einen Teil vom Körpergewicht?]
+    help: [Schau auf die Hände der Kinder., Wo halten die Arme einen Teil des Körpergewichts?]
     solution: [Beim **Klettern** halten und ziehen dich die Arme., Hake die Finger ineinander und ziehe. Spürst du die Muskeln?]
     altRoute:
       format: trueFalse
@@ -115,7 +115,7 @@ exercises:
     correct: Banane @banana
     wrong: [Wasser @drinking-water, Salz @salt]
     help: [Energie steckt zum Beispiel in Stärke und Fruchtzucker., Was davon macht satt?]
-    solution: [Die **Banane** liefert Energie., Wasser brauchst du auch. Es löscht den Durst und hat keine Energie für die Muskeln.]
+    solution: [Die **Banane** liefert Energie., Wasser brauchst du auch. Es löscht den Durst. Energie liefert es aber nicht.]
     altRoute:
       format: singleChoice
       prompt: Wogegen hilft Wasser?
@@ -192,7 +192,7 @@ exercises:
     listen: { instrument: stomp, notes: x x x x x x r/2 x x x x, tempo: 108 }
     answer: 10
     help: [Jede Landung ist ein Sprung., Zähle nach der kurzen Pause weiter.]
-    solution: [Erst sind es sechs Sprünge und dann vier. Zusammen sind es **10**., Schaffst du so viele mit einem unsichtbaren Seil?]
+    solution: [Erst sind es sechs Sprünge und dann vier. Zusammen sind es **10**., Hast du Platz und freie Hände? Dann probiere es ohne Seil.]
     altRoute:
       format: numberInput
       prompt: Wie viele Sprünge sind es vor der Pause?
@@ -323,7 +323,7 @@ exercises:
     prompt: Beim Liegestütz bleiben die Füße am Boden. Ordne von leicht nach schwer.
     order: [Hände an der Wand, Hände auf der Bank, Hände auf dem Boden]
     help: [Wie schräg ist dein Körper jeweils?, "Je flacher du liegst, desto mehr tragen die Arme."]
-    solution: [An der **Wand** tragen die Füße fast alles. An der **Bank** wird es schwerer., Am **Boden** tragen die Arme am meisten. Probiere fünf an der Wand!]
+    solution: [An der **Wand** tragen die Füße fast alles. An der **Bank** wird es schwerer., Am **Boden** tragen die Arme am meisten. Stehst du rutschfest? Dann probiere fünf an der Wand.]
     altRoute:
       format: singleChoice
       prompt: Du stehst fast aufrecht und stützt dich an die Wand. Was trägt das meiste Gewicht?

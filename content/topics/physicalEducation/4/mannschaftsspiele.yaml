@@ -3,7 +3,7 @@ order: 1
 picture: basketball
 competenceArea: Spielen und Fairness
 prerequisites: [physicalEducation-2-fair-spielen, physicalEducation-2-werfen-und-fangen]
-acceptedWords: [Nico]
+acceptedWords: [Nico, Seitenaus]
 exercises:
   - id: spielziele
     difficulty: 1
@@ -163,7 +163,7 @@ exercises:
   - id: volleyball-kontakte
     difficulty: 2
     format: listenAndChoose
-    prompt: Beim Volleyball darf ein Team den Ball höchstens dreimal spielen. Du hörst jede Berührung. War das erlaubt?
+    prompt: Beim Volleyball darf ein Team den Ball höchstens dreimal hintereinander spielen. Du hörst jede Berührung. War das erlaubt?
     listen: { instrument: pat, notes: x x x x, tempo: 56 }
     correct: Nein, es war eine zu viel.
     wrong: ["Ja, es waren genau drei.", "Ja, es waren nur zwei."]
@@ -253,7 +253,7 @@ exercises:
   - id: schrittregel
     difficulty: 3
     format: multipleChoice
-    prompt: Beim Handball darfst du den Ball höchstens drei Schritte tragen. Du hast gefangen und drei gemacht. Was ist jetzt erlaubt?
+    prompt: Beim Handball darfst du den Ball höchstens drei Schritte tragen. Du hast ihn gefangen und drei Schritte gemacht. Was ist jetzt erlaubt?
     correct: [abspielen, prellen, aufs Tor werfen]
     wrong: [ihn zwei Schritte weiter tragen, ihn mit dem Fuß schießen]
     help: [Der Ball muss nun deine Hand verlassen., Denke dabei auch an den Namen des Spiels.]
@@ -327,7 +327,7 @@ exercises:
   - id: wer-hat-einwurf
     difficulty: 3
     format: singleChoice
-    prompt: Rot schießt. Der Ball prallt von Blau über die Seitenlinie. Das Team mit der letzten Berührung verliert ihn. Wer wirft ein?
+    prompt: Einwurf hat das Team, das den Ball nicht zuletzt berührt hat. Rot schießt, und der Ball prallt von Blau ins Seitenaus. Wer wirft ein?
     correct: Team Rot @#E5312B
     wrong: [Team Blau @#1F6FD0]
     help: [Auch ein Abprallen ist eine Berührung., Wer war ganz zuletzt am Ball? Das andere Team bekommt ihn.]

@@ -90,7 +90,7 @@ exercises:
     correct: auf einem leeren Schulhof
     wrong: [auf einem steilen Weg, auf einer Straße mit Autos]
     help: [Du kannst noch nicht bremsen., Wo rollst du nicht von allein los und niemand kreuzt deinen Weg?]
-    solution: [Ein **leerer Schulhof** ist eben und ohne Verkehr., Übe dort zuerst das Fallen und Bremsen.]
+    solution: [Ein **leerer Schulhof** ist eben und ohne Verkehr., Trage Helm und Schoner. Lass dir zuerst das Bremsen und Fallen zeigen.]
     altRoute: bergab
   - id: handschuhe-eis
     difficulty: 1
@@ -178,7 +178,7 @@ exercises:
     correct: (Rundes Schild mit zwei Menschen) @sign-footpath
     wrong: [(Rundes Schild mit Fahrrad) @sign-bike-path, (Schild mit rotem Rand) @sign-no-pedestrians]
     help: [Ein roter Rand bedeutet ein Verbot., Wo dürftest du zu Fuß gehen?]
-    solution: [Du fährst auf dem **Gehweg**. Sein Schild ist blau und zeigt zwei Menschen., Passe dein Tempo den Fußgängern an.]
+    solution: [Du fährst auf dem **Gehweg**. Sein Schild ist blau und zeigt zwei Menschen., Nimm Rücksicht und fahre bei Fußgängern nur im Schritttempo.]
     altRoute:
       format: singleChoice
       prompt: Für wen ist dieser Weg?
@@ -207,9 +207,9 @@ exercises:
     difficulty: 2
     format: dragOrder
     prompt: Dein Bremsklotz sitzt hinten an einem Skate. Ordne das Bremsen.
-    order: [nebeneinander rollen, Bremsfuß vorschieben, Klotz auf den Boden drücken, stehen bleiben]
+    order: [Füße nebeneinander halten, Bremsfuß vorschieben, Klotz auf den Boden drücken, zum Stehen kommen]
     help: [Am Anfang sind beide Füße auf gleicher Höhe., Die Fußspitze lässt sich erst vor dem Körper gut anheben.]
-    solution: [Die Skates **rollen nebeneinander**. Du **schiebst den Bremsfuß vor**., Dann **drückst du den Klotz** auf den Boden und **bleibst stehen**., Übe die Bewegung ohne Skates.]
+    solution: ["Du rollst mit gebeugten Knien, die **Füße nebeneinander**. Dann **schiebst du den Bremsfuß vor**.", Du **drückst den Klotz** auf den Boden und **kommst zum Stehen**., Übe die Bewegung zuerst ohne Skates.]
     altRoute:
       format: singleChoice
       prompt: Du stellst einen Fuß vor und hebst die Spitze. Was bleibt am Boden?
@@ -225,7 +225,14 @@ exercises:
     answer: true
     help: [Von oben kommen weitere Schlitten., Wo fahren sie entlang?]
     solution: [Der Satz **stimmt**., Schlitten können schlecht ausweichen. Die Mitte bleibt darum frei.]
-    altRoute: bergab
+    altRoute:
+      format: singleChoice
+      prompt: Wo sausen die meisten Schlitten den Hang hinunter?
+      figure: (Schlitten) @sled
+      correct: in der Mitte der Bahn
+      wrong: [ganz außen am Rand]
+      help: [Wo ist der Schnee glatt gefahren?]
+      solution: [Sie fahren in der Mitte. Dort ist es zu Fuß gefährlich.]
   - id: bremsweg
     difficulty: 3
     format: multipleChoice
@@ -239,7 +246,7 @@ exercises:
   - id: helm-nach-sturz
     difficulty: 3
     format: singleChoice
-    prompt: Toms Helm ist hart aufgeschlagen. Außen sieht man nur einen Kratzer. Was passiert mit dem Helm?
+    prompt: Toms Helm ist hart aufgeschlagen. Außen sieht man nur einen Kratzer. Was soll mit dem Helm geschehen?
     correct: Er wird ersetzt.
     wrong: [Er wird überklebt., Er wird verschenkt.]
     help: [Der Schaum im Inneren hat den Stoß geschluckt., Kann man Risse unter der Schale sehen?]
@@ -274,7 +281,7 @@ exercises:
     correct: Ina, denn sie sieht ihn.
     wrong: ["Malik, denn er ist langsam.", "Malik, denn er fährt Bögen."]
     help: [Wohin schauen beide beim Fahren?, Niemand hat Augen im Hinterkopf.]
-    solution: ["**Ina** muss Abstand halten. Nur sie sieht beide Spuren.", "Die Pistenregel heißt: Wer von hinten kommt, darf niemanden gefährden."]
+    solution: ["**Ina** muss Abstand halten. Malik kann sie nicht sehen.", "Die Pistenregel heißt: Wer von hinten kommt, darf niemanden gefährden."]
     altRoute:
       format: singleChoice
       prompt: Wen siehst du beim Fahren gut?

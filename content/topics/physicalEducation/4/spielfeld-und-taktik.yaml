@@ -27,7 +27,7 @@ exercises:
     figure: { type: diagram, picture: sports-field, regions: [Tor, Mittelkreis, Seitenlinie] }
     answer: [Seitenlinie]
     help: [Vorher ist der Ball ins Aus gerollt., Suche den langen Rand des Feldes.]
-    solution: [Eingeworfen wird an der **Seitenlinie**., Beide Hände führen den Ball über den Kopf. Probiere es ohne Ball.]
+    solution: [Eingeworfen wird an der **Seitenlinie**., Beide Hände führen den Ball über den Kopf. Probiere es mit leeren Händen.]
     altRoute:
       format: singleChoice
       prompt: Wo verlässt ein Ball das Spielfeld?
@@ -272,7 +272,7 @@ exercises:
     prompt: Links antäuschen und dann rechts vorbeidribbeln ist ein Foul.
     answer: false
     help: [Wird dabei jemand gehalten oder gestoßen?, Profis bekommen für solche Tricks Applaus.]
-    solution: [Der Satz **stimmt nicht**. So eine Finte ist erlaubt., Neige dich nach links und mache dann einen schnellen Schritt nach rechts.]
+    solution: [Der Satz **stimmt nicht**. So eine Finte ist erlaubt., Probiere es in Zeitlupe. Neige dich nach links und gehe dann nach rechts.]
     altRoute:
       format: singleChoice
       prompt: Was ist ein Foul?

@@ -8,12 +8,12 @@ exercises:
   - id: rasselball
     difficulty: 1
     format: singleChoice
-    prompt: Beim Blindenfußball rasselt der Ball. Womit finden ihn die Spieler?
+    prompt: Was ist beim Blindenfußball am Ball besonders?
     figure: (Fußball) @soccer-ball
-    correct: Ohren @ear-medium
-    wrong: [Nase @nose-medium, Augen @eyes]
-    help: [Die Feldspieler tragen dunkle Masken., Was macht eine Rassel beim Rollen?]
-    solution: [Die Spieler finden den Ball mit den **Ohren**., Schließe im Sitzen die Augen. Zeige auf ein Geräusch im Raum.]
+    correct: Er rasselt beim Rollen.
+    wrong: [Er leuchtet im Dunkeln., Er ist doppelt so groß.]
+    help: [Die Feldspieler tragen dunkle Masken., Mit welchem Sinn können sie den Ball aus der Ferne finden?]
+    solution: ["Der Ball **rasselt beim Rollen**. So hören die Spieler, wo er ist.", Schließe im Sitzen die Augen. Zeige auf ein Geräusch im Raum.]
     altRoute: hoeren-statt-sehen
   - id: rollstuhlbasketball
     difficulty: 1
@@ -32,9 +32,9 @@ exercises:
   - id: olympische-spiele
     difficulty: 1
     format: numberInput
-    prompt: Die Tabelle zeigt Olympische Sommerspiele. Alle wie viele Jahre finden sie normalerweise statt?
+    prompt: Wie viele Jahre liegen normalerweise zwischen zwei Olympischen Sommerspielen?
     figure: { type: table, rows: [[Jahr, Stadt], ["2008", Peking], ["2012", London], ["2016", Rio]] }
-    equation: alle _ Jahre
+    equation: _ Jahre
     answer: 4
     help: [Vergleiche zwei Jahreszahlen untereinander., Zähle von London bis Rio weiter.]
     solution: [Die Sommerspiele finden alle **4** Jahre statt., Dort treffen sich Menschen aus rund 200 Ländern.]
@@ -146,8 +146,8 @@ exercises:
     format: sorting
     prompt: Mio ist blind, Lena ist gehörlos. Wem hilft das?
     groups:
-      - { category: Mio (blind), items: [am Ziel klatschen, den Weg ansagen, Ball mit Glöckchen] }
-      - { category: Lena (gehörlos), items: [Handzeichen geben, Regeln aufmalen, mit einem Tuch winken] }
+      - { category: Mio, items: [am Ziel klatschen, den Weg ansagen, Ball mit Glöckchen] }
+      - { category: Lena, items: [Handzeichen geben, Regeln aufmalen, mit einem Tuch winken] }
     help: [Ist das Zeichen zum Hören oder zum Sehen?, Welchen dieser Sinne nutzt jedes Kind?]
     solution: ["**Mio** hört Klatschen, Ansagen und Glöckchen.", "**Lena** sieht Handzeichen, Bilder und das Tuch."]
     altRoute: sehen-statt-hoeren
@@ -158,7 +158,7 @@ exercises:
     figure: { type: scene, backdrop: plain, rows: [[(Läuferin) @woman-running-facing-right-medium-dark, (Begleiter) @man-running-facing-right-medium-light]] }
     correct: [Kurven ansagen, im selben Takt laufen]
     wrong: [sie ins Ziel ziehen, weit vorauslaufen]
-    help: [Er ersetzt nur die Augen., Die Leistung soll ihre eigene bleiben.]
+    help: [Er übernimmt nur das Sehen., Die Leistung soll ihre eigene bleiben.]
     solution: [Er **sagt Kurven an** und **läuft im selben Takt**., Ziehen ist verboten. Die Läuferin läuft aus eigener Kraft.]
     altRoute: hoeren-statt-sehen
   - id: leises-publikum
@@ -253,7 +253,13 @@ exercises:
     order: [das Hindernis erkennen, Ideen dazu sammeln, eine Idee ausprobieren, das Ergebnis besprechen]
     help: [Vor jeder Lösung steht das Problem., Beurteilen könnt ihr eine Regel erst nach dem Spielen.]
     solution: [Ihr **erkennt das Hindernis** und **sammelt Ideen**., Dann **probiert** ihr eine aus und **besprecht das Ergebnis**.]
-    altRoute: selbst-fragen
+    altRoute:
+      format: singleChoice
+      prompt: Ihr wollt euer Spiel verbessern. Was müsst ihr zuerst wissen?
+      correct: was beim Mitmachen stört
+      wrong: [ob die neue Regel klappt]
+      help: [Eine neue Regel gibt es noch gar nicht.]
+      solution: ["Zuerst findet ihr heraus, was stört. Dann sucht ihr Ideen."]
   - id: hindernis-und-loesung
     difficulty: 3
     format: matchPairs
