@@ -36,7 +36,13 @@ exercises:
     solution:
       - Mit **Winken** sagt Nele Hallo.
       - Ein Gruß zeigt „Schön, dass du da bist“.
-    altRoute: freundlich
+    altRoute:
+      format: trueFalse
+      prompt: Wer winkt, bewegt die offene Hand hin und her.
+      figure: (winkende Hand) @waving-hand-medium
+      answer: true
+      help: [Winke selbst einmal.]
+      solution: [Der Satz stimmt. So grüßt man schon von Weitem.]
   - id: zu-zweit
     difficulty: 1
     format: multipleChoice
@@ -49,7 +55,13 @@ exercises:
     solution:
       - Lesen und malen kannst du auch allein.
       - Die **Hand geben** und **einander umarmen** geht nur zu zweit.
-    altRoute: zusammen
+    altRoute:
+      format: trueFalse
+      prompt: Ein Kind kann ganz allein ein Bild malen.
+      figure: (Wachsstift) @crayon
+      answer: true
+      help: [Wie viele Kinder halten den Stift?]
+      solution: [Der Satz stimmt. Zum Malen braucht es kein zweites Kind.]
   - id: freunde-gleich
     difficulty: 1
     format: trueFalse
@@ -75,7 +87,13 @@ exercises:
     solution:
       - Das **betrübte Kind** steht am Rand.
       - Die Frage „Spielst du mit?“ kann eine Freundschaft beginnen.
-    altRoute: freundlich
+    altRoute:
+      format: singleChoice
+      prompt: Welches Gesicht sieht traurig aus?
+      correct: (betrübtes Gesicht) @disappointed-face
+      wrong: [(lächelndes Gesicht) @smiling-face-with-smiling-eyes]
+      help: [Achte auf die Mundwinkel.]
+      solution: [Beim **betrübten Gesicht** hängen die Mundwinkel.]
   - id: geschenk-fuer-ole
     difficulty: 1
     format: singleChoice
@@ -115,7 +133,14 @@ exercises:
     solution:
       - Can möchte zur **Rutsche**.
       - Wer bis zum Ende zuhört, versteht den anderen.
-    altRoute: freude-machen
+    altRoute:
+      format: listenAndChoose
+      prompt: Hör nur die Frage. Welchen Ort nennt Can?
+      listen: Kommst du mit zur Rutsche?
+      correct: (Rutsche) @playground-slide
+      wrong: [(Baum) @deciduous-tree]
+      help: [Achte auf das letzte Wort.]
+      solution: [Can nennt die **Rutsche**.]
   - id: freunde-helfen
     difficulty: 2
     format: matchPairs
@@ -130,7 +155,14 @@ exercises:
     solution:
       - Bei Regen hilft der **Schirm**, bei einer Wunde das **Pflaster**.
       - Bei Durst hilft ein **Getränk**. Freunde achten aufeinander.
-    altRoute: freund-friert
+    altRoute:
+      format: singleChoice
+      prompt: Dein Freund steht im Regen. Was hilft ihm?
+      figure: (Regen) @cloud-with-rain
+      correct: Schirm @umbrella
+      wrong: [Pflaster @adhesive-bandage]
+      help: [Er möchte nicht nass werden.]
+      solution: [Unter dem **Schirm** bleibt er trocken.]
   - id: tut-gut
     difficulty: 2
     format: sorting
@@ -144,7 +176,13 @@ exercises:
     solution:
       - Zuhören, trösten und loben sind **freundlich**.
       - Auslachen und Anlügen **verletzen**.
-    altRoute: freundlich
+    altRoute:
+      format: singleChoice
+      prompt: Ben ist hingefallen. Was ist jetzt freundlich?
+      correct: trösten @people-hugging
+      wrong: [auslachen @rolling-on-the-floor-laughing]
+      help: [Was würdest du dir wünschen?]
+      solution: ["**Trösten** ist freundlich. Auslachen verletzt."]
   - id: freund-finden
     difficulty: 2
     format: dragOrder
@@ -170,7 +208,13 @@ exercises:
     solution:
       - Beide mögen das **Puzzle**.
       - Damit haben sie zusammen Spaß.
-    altRoute: freude-machen
+    altRoute:
+      format: trueFalse
+      prompt: Bei beiden Kindern liegt ein Ball.
+      figure: { type: scene, backdrop: plain, rows: [[Lea @girl-light, (Ball) @soccer-ball], [Ayla @girl-medium, (Drachen) @kite]] }
+      answer: false
+      help: [Suche den Ball in Aylas Reihe.]
+      solution: [Der Satz stimmt nicht. Der Ball liegt nur bei Lea.]
   - id: ferner-freund
     difficulty: 2
     format: multipleChoice
@@ -203,7 +247,14 @@ exercises:
     solution:
       - Der Gruß geht **winken, klatschen, klatschen, Hand geben**.
       - Erfinde doch mit jemandem einen eigenen Gruß.
-    altRoute: erstes-wort
+    altRoute:
+      format: singleChoice
+      prompt: Womit beginnt dieser Gruß?
+      figure: { type: text, text: "Erst winken sie. Dann klatschen sie.", isSpoken: true }
+      correct: winken @waving-hand
+      wrong: [klatschen @clapping-hands]
+      help: [Achte auf das Wort „erst“.]
+      solution: [Der Gruß beginnt mit dem **Winken**.]
   - id: nur-ein-freund
     difficulty: 2
     format: trueFalse
@@ -216,7 +267,13 @@ exercises:
     solution:
       - Der Satz stimmt. Ein neuer Freund nimmt keinem den Platz weg.
       - Ob einer oder viele, beides ist gut.
-    altRoute: wer-befreundet
+    altRoute:
+      format: numberInput
+      prompt: Zoe mag Ben und Sam. Wie viele Freunde sind das?
+      figure: { type: scene, backdrop: meadow, rows: [[Ben @boy-light, Sam @child-medium]] }
+      answer: 2
+      help: [Zähle die Kinder im Bild.]
+      solution: [Zoe hat **2** Freunde. Sie mag beide.]
   - id: kompliment
     difficulty: 2
     format: clozeSelect
@@ -228,7 +285,7 @@ exercises:
       - Beim Loben sagt man, was einem gefällt.
       - Über welches Wort freut sich der Maler?
     solution:
-      - Emma sagt „Dein Bild ist **toll**“.
+      - "Emma sagt: „Dein Bild ist **toll**.“"
       - Ein ehrliches Lob ist wie ein kleines Geschenk.
     altRoute:
       format: singleChoice
@@ -316,11 +373,18 @@ exercises:
     solution:
       - Sie **streiten**, **vertragen** sich und **spielen wieder**.
       - Ein Streit muss keine Freundschaft beenden.
-    altRoute: verschieden-wollen
+    altRoute:
+      format: singleChoice
+      prompt: Zwei Kinder vertragen sich. Was war davor?
+      figure: (Handschlag) @handshake
+      correct: ein Streit @angry-face
+      wrong: [ein Lob @thumbs-up]
+      help: [Beim Vertragen wird etwas wieder gut.]
+      solution: [Vor dem Vertragen gab es **einen Streit**.]
   - id: mitfreuen
     difficulty: 3
     format: singleChoice
-    prompt: Zoe gewinnt. Leo freut sich mit ihr. Was zeigt das?
+    prompt: Zoe gewinnt. Wie zeigt Leo, dass er sich mitfreut?
     figure: (Medaille) @sports-medal
     correct: klatschen @clapping-hands-medium
     wrong: [gähnen @yawning-face, schmollen @person-pouting-medium]
@@ -330,20 +394,33 @@ exercises:
     solution:
       - Leo **klatscht** für Zoe.
       - Freude kann man teilen. Dann wird sie größer.
-    altRoute: freundlich
+    altRoute:
+      format: trueFalse
+      prompt: Mit Beifall zeigt man „Toll gemacht“.
+      figure: (klatschende Hände) @clapping-hands-medium
+      answer: true
+      help: [Denk an das Ende einer Aufführung.]
+      solution: ["Der Satz stimmt. Wer Beifall gibt, freut sich mit."]
   - id: allein-spielen
     difficulty: 3
     format: trueFalse
     prompt: Sam mag seine Freundin immer noch.
-    figure: { type: text, picture: child-medium-dark, text: "Sam sagt zu ihr: „Heute möchte ich allein malen. Auf morgen mit dir freue ich mich!“", isSpoken: true }
+    figure: { type: text, picture: child-medium-dark, text: "Sam sagt zu ihr: „Heute möchte ich allein malen. Morgen spiele ich gern wieder mit dir!“", isSpoken: true }
     answer: true
     help:
       - Hör auf Sams zweiten Satz.
       - Will Sam sie wiedersehen?
     solution:
-      - Der Satz stimmt. Sam freut sich auf morgen.
+      - Der Satz stimmt. Sam möchte morgen wieder mit ihr spielen.
       - Auch Freunde brauchen manchmal Zeit für sich.
-    altRoute: verschieden-wollen
+    altRoute:
+      format: singleChoice
+      prompt: Was möchte Sam morgen tun?
+      figure: { type: text, text: "Sam sagt: „Morgen spiele ich gern wieder mit dir!“", isSpoken: true }
+      correct: zusammen spielen @game-die
+      wrong: [allein malen @crayon]
+      help: [Achte auf die Wörter „mit dir“.]
+      solution: [Morgen möchte Sam **zusammen spielen**.]
   - id: zusammen-stark
     difficulty: 3
     format: matchPairs
@@ -358,22 +435,15 @@ exercises:
     solution:
       - Der Vogel sucht oben, der Fisch im Wasser, die Maus im Loch.
       - Zusammen schaffen Freunde mehr als allein.
-    altRoute: zusammen
+    altRoute:
+      format: singleChoice
+      prompt: Welcher Freund kann hoch oben suchen?
+      figure: (Baum) @evergreen-tree
+      correct: Vogel @bird
+      wrong: [Fisch @fish]
+      help: [Wer hat Flügel?]
+      solution: [Der **Vogel** fliegt bis zur Baumspitze.]
 altRoutes:
-  - id: freundlich
-    format: singleChoice
-    prompt: Welches Gesicht schaut froh und freundlich?
-    correct: (lächelndes Gesicht) @smiling-face-with-smiling-eyes
-    wrong: [(mürrisches Gesicht) @unamused-face]
-    help: [Achte auf die Mundwinkel.]
-    solution: [Das **lächelnde Gesicht**. Es zeigt „Ich freue mich über dich“.]
-  - id: zusammen
-    format: trueFalse
-    prompt: Zu zweit trägt man eine schwere Kiste leichter.
-    figure: { type: scene, backdrop: room, rows: [[(Mädchen) @girl-light, (Kiste) @package, (Junge) @boy-medium-dark]] }
-    answer: true
-    help: [Vier Hände packen an.]
-    solution: [Der Satz stimmt. Manches geht nur gemeinsam.]
   - id: wer-befreundet
     format: singleChoice
     prompt: Was braucht man, um Freunde zu sein?
@@ -383,7 +453,7 @@ altRoutes:
     solution: [Freunde **mögen sich**. Darauf kommt es an.]
   - id: freude-machen
     format: singleChoice
-    prompt: Deine Freundin sagt „Ich mag Blumen“. Was freut sie?
+    prompt: "Deine Freundin sagt: „Ich mag Blumen.“ Was freut sie?"
     correct: (Tulpe) @tulip
     wrong: [(Auto) @automobile]
     help: [Was davon blüht?]

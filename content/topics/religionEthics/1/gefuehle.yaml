@@ -70,7 +70,14 @@ exercises:
     solution:
       - Toms Wut klingt **laut und wild**.
       - Beim Trommeln kann sie heraus und tut niemandem weh.
-    altRoute: wut-darf-sein
+    altRoute:
+      format: listenAndChoose
+      prompt: Hör diesen Schlag. Wie klingt er?
+      listen: { instrument: drum, notes: x/2!ff }
+      correct: laut @loudspeaker
+      wrong: [leise @shushing-face]
+      help: [Könnte ein Baby dabei schlafen?]
+      solution: [Der Schlag klingt **laut**.]
   - id: frohe-zaehlen
     difficulty: 1
     format: numberInput
@@ -139,7 +146,13 @@ exercises:
     solution:
       - Ali zittert und fürchtet sich. Er hat **Angst**.
       - Oft hilft es, jemandem davon zu erzählen.
-    altRoute: augen-auf
+    altRoute:
+      format: singleChoice
+      prompt: Ein Kind fürchtet sich. Welches Gesicht passt?
+      correct: Angst @fearful-face
+      wrong: [Freude @grinning-face]
+      help: [Es möchte sich am liebsten verstecken.]
+      solution: [Sich fürchten heißt **Angst** haben.]
   - id: ballon-atem
     difficulty: 2
     format: sequenceRhythm
@@ -162,7 +175,7 @@ exercises:
   - id: ausrufe
     difficulty: 2
     format: matchPairs
-    prompt: Was ruft welches Gesicht? Hör die Karten an.
+    prompt: Was ruft welches Gesicht? Verbinde.
     pairs:
       - [(jubelndes Gesicht) @partying-face, Hurra!]
       - [(grünes Gesicht) @nauseated-face, Igitt!]
@@ -192,7 +205,14 @@ exercises:
     solution:
       - Der Satz stimmt. Alle Menschen haben Gefühle.
       - Große und Kleine dürfen weinen.
-    altRoute: traene
+    altRoute:
+      format: singleChoice
+      prompt: Opa vermisst seinen Freund und weint. Welches Gesicht passt?
+      figure: (Opa) @old-man-medium
+      correct: traurig @crying-face
+      wrong: [müde @yawning-face]
+      help: [Suche die Träne.]
+      solution: [Opa ist **traurig**. Er ist ein Erwachsener.]
   - id: wut-ohne-wehtun
     difficulty: 2
     format: multipleChoice
@@ -237,7 +257,7 @@ exercises:
       - Was ist weich?
     solution:
       - Mit dem **Teddy** kann Nuri kuscheln.
-      - Jedes Kind tröstet etwas anderes.
+      - Jedem Kind hilft etwas anderes.
     altRoute:
       format: singleChoice
       prompt: Womit kann man gut kuscheln?
@@ -257,7 +277,14 @@ exercises:
     solution:
       - Ida ist erst **froh**, dann **erschrocken** und dann **traurig**.
       - Gefühle können schnell wechseln.
-    altRoute: vorher-nachher
+    altRoute:
+      format: singleChoice
+      prompt: Am Anfang lacht Ida. Welches Gesicht passt dazu?
+      figure: (Luftballon) @balloon
+      correct: froh @grinning-face
+      wrong: [traurig @crying-face]
+      help: [Suche den lachenden Mund.]
+      solution: [Am Anfang ist Ida **froh**.]
   - id: stolz
     difficulty: 3
     format: clozeSelect
@@ -290,7 +317,14 @@ exercises:
     solution:
       - Der Satz stimmt nicht. Ein Kind freut sich, das andere hat Angst.
       - Beide Gefühle sind in Ordnung.
-    altRoute: augen-auf
+    altRoute:
+      format: singleChoice
+      prompt: Welches Kind freut sich über den Hund?
+      figure: (Hund) @dog
+      correct: (Kind lacht) @grinning-face
+      wrong: [(Kind erschrickt) @fearful-face]
+      help: [Schau auf die Mundwinkel.]
+      solution: [Das **lachende Kind** freut sich. Das andere hat Angst.]
   - id: zwei-gefuehle
     difficulty: 3
     format: multipleChoice
@@ -304,7 +338,13 @@ exercises:
     solution:
       - Can spürt **Freude** und **Angst**.
       - Man kann zwei Gefühle auf einmal haben.
-    altRoute: mund-oben
+    altRoute:
+      format: singleChoice
+      prompt: „Ich fürchte mich ein bisschen.“ Welches Gefühl ist das?
+      correct: Angst @fearful-face
+      wrong: [Wut @angry-face]
+      help: ["Wer sich fürchtet, reißt oft die Augen auf."]
+      solution: [Can hat ein bisschen **Angst**. Das ist eines seiner Gefühle.]
   - id: wut-waechst
     difficulty: 3
     format: dragOrder
@@ -331,7 +371,7 @@ exercises:
       - Dieses Gefühl kennen auch viele Große.
     altRoute:
       format: singleChoice
-      prompt: Juri sagt „Ich will heim“. Wohin will er?
+      prompt: "Juri sagt: „Ich will heim.“ Wohin will er?"
       correct: nach Hause @house
       wrong: [in den Zirkus @circus-tent]
       help: [Dort steht sein eigenes Bett.]
@@ -349,7 +389,13 @@ exercises:
     solution:
       - Die Katze ist wieder da. Die Sorge ist vorbei.
       - Zoe ist **erleichtert**.
-    altRoute: vorher-nachher
+    altRoute:
+      format: singleChoice
+      prompt: „Puh, zum Glück!“ Welches Gesicht sagt das?
+      correct: (entspanntes Gesicht) @relieved-face
+      wrong: [(besorgtes Gesicht) @worried-face]
+      help: [Alles ist gut ausgegangen.]
+      solution: [Das **entspannte Gesicht** hat keine Sorge mehr. Es ist erleichtert.]
   - id: wie-geht-es-dir
     difficulty: 3
     format: singleChoice
@@ -406,10 +452,3 @@ altRoutes:
     wrong: [Fenster @window]
     help: [Was geht dabei nicht kaputt?]
     solution: [Die **Trommel** klingt dann laut. Das tut niemandem weh.]
-  - id: vorher-nachher
-    format: trueFalse
-    prompt: Erst weint Lina, später lacht sie. Ihr Gefühl bleibt gleich.
-    figure: { type: scene, backdrop: plain, rows: [[(weint) @crying-face, (später) @right-arrow, (lacht) @grinning-face]] }
-    answer: false
-    help: [Sehen beide Gesichter gleich aus?]
-    solution: [Der Satz stimmt nicht. Gefühle kommen und gehen.]

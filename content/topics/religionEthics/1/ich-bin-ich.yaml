@@ -51,7 +51,7 @@ exercises:
   - id: lieblingsdinge
     difficulty: 1
     format: tapImage
-    prompt: Noah sagt „Ich mag Musik“. Tippe seine zwei Sachen an.
+    prompt: "Noah sagt: „Ich mag Musik.“ Tippe seine zwei Sachen an."
     figure: { type: scene, backdrop: shelf, rows: [[(Gitarre) @guitar, (Ball) @basketball], [(Pinsel) @paintbrush, (Trommel) @drum]] }
     answer: [Gitarre, Trommel]
     help:
@@ -74,7 +74,14 @@ exercises:
     solution:
       - Lina mag am liebsten das **Pferd**.
       - Ihr Bruder mag etwas anderes. Das ist in Ordnung.
-    altRoute: verschieden-moegen
+    altRoute:
+      format: listenAndChoose
+      prompt: Hör nur Linas letzten Satz. Welches Tier nennt sie?
+      listen: Ich mag am liebsten Pferde.
+      correct: (Pferd) @horse
+      wrong: [(Katze) @cat]
+      help: [Das Tier kommt ganz am Schluss.]
+      solution: [Lina nennt das **Pferd**.]
   - id: alter-kerzen
     difficulty: 1
     format: numberInput
@@ -106,7 +113,14 @@ exercises:
     solution:
       - Der Satz stimmt nicht. Jedes Kind hat eigene **Stärken**.
       - Niemand muss alles können.
-    altRoute: zwei-kinder
+    altRoute:
+      format: singleChoice
+      prompt: Was kann Ben besonders gut?
+      figure: { type: text, text: "Mia schwimmt besonders gut. Ben turnt besonders gut.", isSpoken: true }
+      correct: turnen @person-cartwheeling-medium-dark
+      wrong: [schwimmen @person-swimming-light]
+      help: [Um Ben geht es im zweiten Satz.]
+      solution: [Ben kann gut **turnen**. Mia kann etwas anderes gut.]
   - id: das-kann-ich
     difficulty: 1
     format: matchPairs
@@ -121,7 +135,14 @@ exercises:
     solution:
       - Ayla singt mit dem **Mund** und bastelt mit der **Hand**.
       - Sie kickt mit dem **Fuß**. Was kannst du schon?
-    altRoute: hobby
+    altRoute:
+      format: singleChoice
+      prompt: Womit singst du?
+      figure: (Noten) @musical-notes
+      correct: Mund @mouth
+      wrong: [Fuß @foot-medium]
+      help: [Sing leise „la la la“.]
+      solution: [Du singst mit dem **Mund**.]
   - id: gelernt
     difficulty: 2
     format: sorting
@@ -135,7 +156,14 @@ exercises:
     solution:
       - Schon ein Baby schläft, trinkt und weint.
       - Lesen und Radfahren lernt man später. Auch du hast schon viel gelernt.
-    altRoute: wer-ist-juenger
+    altRoute:
+      format: singleChoice
+      prompt: Was kann ein Baby schon am ersten Tag?
+      figure: (Baby) @baby-light
+      correct: schlafen @sleeping-face
+      wrong: [Rad fahren @bicycle]
+      help: [Das Baby kann noch nicht einmal sitzen.]
+      solution: [Ein Baby kann **schlafen**. Das muss es nicht üben.]
   - id: name-klatschen
     difficulty: 2
     format: sequenceRhythm
@@ -188,7 +216,13 @@ exercises:
     solution:
       - Mats kann **klettern** und **Rad fahren**.
       - Schwimmen kann er noch nicht. Das darf er ruhig sagen.
-    altRoute: noch-nicht
+    altRoute:
+      format: trueFalse
+      prompt: Mats kann schon schwimmen.
+      figure: { type: text, text: "Mats sagt: „Schwimmen lerne ich noch.“", isSpoken: true }
+      answer: false
+      help: [Achte auf die Wörter „lerne ich noch“.]
+      solution: [Der Satz stimmt nicht. Das Schwimmen übt Mats noch.]
   - id: koerper-meldet
     difficulty: 2
     format: matchPairs
@@ -256,7 +290,14 @@ exercises:
     solution:
       - Elif mag **Grün**.
       - Sie muss nicht dasselbe mögen wie die anderen.
-    altRoute: verschieden-moegen
+    altRoute:
+      format: listenAndChoose
+      prompt: Hör zu. Wer mag Blau?
+      listen: Mein Papa mag Blau.
+      correct: Elifs Papa @man-medium
+      wrong: [Elif selbst @girl-medium]
+      help: [Sagt Elif hier „ich“?]
+      solution: ["**Elifs Papa** mag Blau. Ihre eigene Farbe nennt sie danach."]
   - id: innen-und-aussen
     difficulty: 3
     format: sorting
@@ -315,7 +356,13 @@ exercises:
     solution:
       - Mit **bald** sagt Finn, dass er es schaffen wird.
       - Du darfst freundlich mit dir selbst sprechen.
-    altRoute: noch-nicht
+    altRoute:
+      format: singleChoice
+      prompt: Welcher Satz macht Mut?
+      correct: Das lerne ich noch.
+      wrong: [Das schaffe ich nie.]
+      help: [Nach welchem Satz übt man gern weiter?]
+      solution: ["**„Das lerne ich noch“** macht Mut."]
   - id: zwillinge-denken
     difficulty: 3
     format: trueFalse
@@ -328,7 +375,14 @@ exercises:
     solution:
       - Der Satz stimmt nicht. Einer mag Fußball, der andere die Geige.
       - Auch Zwillinge sind zwei eigene Menschen.
-    altRoute: verschieden-moegen
+    altRoute:
+      format: singleChoice
+      prompt: Was mag dieser Zwilling?
+      figure: { type: scene, backdrop: plain, rows: [[(Zwilling Tim) @boy-dark, (mag) @red-heart, (Geige) @violin]] }
+      correct: Geige @violin
+      wrong: [Fußball @soccer-ball]
+      help: [Schau neben das Herz.]
+      solution: [Er mag die **Geige**. Sein Bruder mag Fußball.]
   - id: mein-koerper
     difficulty: 3
     format: singleChoice
@@ -343,7 +397,7 @@ exercises:
       - Auch du darfst Nein sagen, sogar zu lieben Menschen.
     altRoute:
       format: trueFalse
-      prompt: Ein Kind darf sagen „Ich mag jetzt nicht kuscheln“.
+      prompt: "Ein Kind darf sagen: „Ich mag jetzt nicht kuscheln.“"
       figure: (Stopp-Hand) @raised-hand-light
       answer: true
       help: [Kuscheln sollen beide wollen.]
@@ -367,13 +421,13 @@ exercises:
     format: multipleChoice
     prompt: Was verrät dir dieses Bild über Sam?
     figure: (Sam) @child-medium-dark
-    correct: [Haarfarbe, Hautfarbe]
+    correct: [Haarfarbe, Frisur]
     wrong: [Lieblingslied, größter Wunsch]
     help:
       - Worauf kannst du mit dem Finger zeigen?
       - Für zwei Dinge müsstest du Sam fragen.
     solution:
-      - Du siehst nur die **Haarfarbe** und die **Hautfarbe**.
+      - Du siehst nur die **Haarfarbe** und die **Frisur**.
       - In jedem Menschen steckt viel mehr, als man sieht.
     altRoute: foto
 altRoutes:
@@ -397,7 +451,7 @@ altRoutes:
     correct: Geige @violin
     wrong: [Schere @scissors]
     help: [Was macht schöne Töne?]
-    solution: [Es braucht die **Geige** und seine Hände.]
+    solution: [Es braucht ein Instrument wie die **Geige**.]
   - id: verschieden-moegen
     format: singleChoice
     prompt: Ida mag Bananen. Ali mag Äpfel. Was mag Ali?

@@ -42,7 +42,14 @@ exercises:
     solution:
       - Ali braucht einen **Stift**.
       - Wer zwei hat, kann einen verleihen.
-    altRoute: passende-hilfe
+    altRoute:
+      format: singleChoice
+      prompt: Womit schreibst du deinen Namen?
+      figure: (schreibende Hand) @writing-hand-medium
+      correct: Stift @pencil
+      wrong: [Löffel @spoon]
+      help: ["Schau, was die Hand hält."]
+      solution: [Du schreibst mit einem **Stift**.]
   - id: kinder-helfen
     difficulty: 1
     format: trueFalse
@@ -103,7 +110,13 @@ exercises:
     solution:
       - Der Satz stimmt nicht. Jeder Mensch braucht manchmal Hilfe.
       - Du darfst immer darum bitten.
-    altRoute: wem-geht-es-schlecht
+    altRoute:
+      format: trueFalse
+      prompt: Einer kranken Mama kann Hilfe guttun.
+      figure: (krankes Gesicht) @face-with-thermometer
+      answer: true
+      help: [Sie liegt mit Fieber im Bett.]
+      solution: [Der Satz stimmt. Auch Erwachsene brauchen manchmal Hilfe.]
   - id: papa-bittet
     difficulty: 1
     format: listenAndChoose
@@ -117,7 +130,14 @@ exercises:
     solution:
       - Papa braucht noch einen **Löffel**.
       - Wer zuhört, kann gut helfen.
-    altRoute: tisch-decken
+    altRoute:
+      format: listenAndChoose
+      prompt: Hör nur Papas Frage. Was sollst du bringen?
+      listen: Bringst du mir bitte einen Löffel?
+      correct: (Löffel) @spoon
+      wrong: [(Kanne) @teapot]
+      help: [Damit isst man Suppe.]
+      solution: [Du sollst einen **Löffel** bringen.]
   - id: zu-hause-helfen
     difficulty: 2
     format: matchPairs
@@ -132,7 +152,14 @@ exercises:
     solution:
       - Die Blume bekommt **Wasser**, das Kaninchen die **Möhre**.
       - Für das Laub nimmt Nuri den **Besen**.
-    altRoute: passende-hilfe
+    altRoute:
+      format: singleChoice
+      prompt: Das Kaninchen hat Hunger. Was bringt Nuri ihm?
+      figure: (Kaninchen) @rabbit
+      correct: Möhre @carrot
+      wrong: [Besen @broom]
+      help: [Was kann es fressen?]
+      solution: [Nuri bringt ihm die **Möhre**.]
   - id: gleich-geteilt
     difficulty: 2
     format: trueFalse
@@ -145,7 +172,13 @@ exercises:
     solution:
       - Der Satz stimmt nicht. Mia hat drei Kekse und Can einen.
       - Gibt Mia einen ab, haben beide gleich viel.
-    altRoute: halber-apfel
+    altRoute:
+      format: numberInput
+      prompt: Wie viele Kekse hat Mia?
+      figure: { type: pictureGroups, label: Kekse, groups: [{ picture: cookie, count: 3 }] }
+      answer: 3
+      help: [Zeige beim Zählen auf jeden Keks.]
+      solution: [Mia hat **3** Kekse. Zähle nun bei Can.]
   - id: martin-geschichte
     difficulty: 2
     format: dragOrder
@@ -157,7 +190,13 @@ exercises:
     solution:
       - Martin reitet los und sieht den armen Mann.
       - Er teilt den Mantel. Der Mann dankt ihm.
-    altRoute: was-waermt
+    altRoute:
+      format: singleChoice
+      prompt: Was tut Martin zuerst?
+      correct: die Not sehen @eyes
+      wrong: [den Mantel teilen @red-cloak]
+      help: ["Woher weiß er, dass jemand friert?"]
+      solution: [Martin **sieht die Not**. Erst danach kann er helfen.]
   - id: abwechseln
     difficulty: 2
     format: sorting
@@ -183,7 +222,7 @@ exercises:
       - Ida will nicht drängeln.
       - Manche nennen es das Zauberwort.
     solution:
-      - Ida fragt „Hilfst du mir **bitte**?“
+      - "Ida fragt: „Hilfst du mir **bitte**?“"
       - Nach Hilfe zu fragen ist klug.
     altRoute:
       format: trueFalse
@@ -196,7 +235,7 @@ exercises:
     difficulty: 2
     format: tapImage
     prompt: Leo hat sein Frühstück vergessen. Was kann Zoe ihm abgeben?
-    figure: { type: scene, backdrop: shelf, rows: [[(Heft) @notebook, (Trauben) @grapes], [(Pausenbrot) @sandwich, (Wachsstift) @crayon]] }
+    figure: { type: scene, backdrop: shelf, rows: [[(Heft) @exercise-book, (Trauben) @grapes], [(Pausenbrot) @sandwich, (Wachsstift) @crayon]] }
     answer: [Trauben, Pausenbrot]
     help:
       - Leos Bauch knurrt.
@@ -217,7 +256,13 @@ exercises:
     solution:
       - Ben und Ali helfen. Das sind **2** Kinder.
       - Zusammen geht es schnell.
-    altRoute: tisch-decken
+    altRoute:
+      format: singleChoice
+      prompt: Ben hebt Stifte auf. Lina geht vorbei. Wer hilft?
+      correct: Ben @boy-medium
+      wrong: [Lina @girl-light]
+      help: [Wer tut etwas für Emma?]
+      solution: ["**Ben** hilft. Lina zählst du nicht mit."]
   - id: nikolaus
     difficulty: 2
     format: singleChoice
@@ -231,7 +276,14 @@ exercises:
     solution:
       - Nikolaus besorgt **Korn**. Daraus wird Brot.
       - Am Nikolaustag erinnern Christen an seine Hilfe.
-    altRoute: passende-hilfe
+    altRoute:
+      format: singleChoice
+      prompt: Woraus macht man Mehl für Brot?
+      figure: (Brot) @bread
+      correct: Korn @grain-wheat
+      wrong: [Wolle @yarn]
+      help: [Es wächst auf dem Feld.]
+      solution: [Mehl macht man aus **Korn**.]
   - id: hilfe-holen
     difficulty: 3
     format: sorting
@@ -340,7 +392,7 @@ exercises:
   - id: wer-braucht-mehr
     difficulty: 3
     format: singleChoice
-    prompt: Wer noch nichts hat, bekommt die letzte Banane. Wer?
+    prompt: Eine Banane ist übrig. Wer hat noch gar nichts?
     figure: { type: scene, backdrop: plain, rows: [[Ole @boy-light, (Apfel) @red-apple, (Brezel) @pretzel], [Lina @girl-medium, null, null], [Sam @child-dark, (Brot) @sandwich, null]] }
     correct: Lina @girl-medium
     wrong: [Ole @boy-light, Sam @child-dark]
@@ -350,7 +402,13 @@ exercises:
     solution:
       - Ole und Sam haben schon etwas. **Lina** bekommt die Banane.
       - Beim Teilen kann man schauen, wer es am meisten braucht.
-    altRoute: wem-geht-es-schlecht
+    altRoute:
+      format: trueFalse
+      prompt: Ole hat schon etwas zu essen.
+      figure: { type: scene, backdrop: plain, rows: [[Ole @boy-light, (Apfel) @red-apple, (Brezel) @pretzel]] }
+      answer: true
+      help: [Was liegt neben Ole?]
+      solution: [Der Satz stimmt. Ole hat einen Apfel und eine Brezel.]
   - id: selbst-schaffen
     difficulty: 3
     format: singleChoice
@@ -364,7 +422,14 @@ exercises:
     solution:
       - Du kannst Tim **Zeit lassen**.
       - Manchmal ist Geduld die beste Hilfe.
-    altRoute: selbst-machen
+    altRoute:
+      format: singleChoice
+      prompt: Tim will es allein schaffen. Wer legt die Teile?
+      figure: (Puzzleteil) @puzzle-piece
+      correct: Tim selbst @boy-light
+      wrong: [seine Schwester @girl-light]
+      help: [Allein heißt ohne die anderen.]
+      solution: ["**Tim selbst** legt sie. Die anderen warten."]
 altRoutes:
   - id: was-waermt
     format: singleChoice

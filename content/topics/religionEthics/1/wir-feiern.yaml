@@ -48,7 +48,13 @@ exercises:
     solution:
       - Man schmückt mit **Ballons** und **Blumen**.
       - So sieht jeder, dass heute ein besonderer Tag ist.
-    altRoute: fest-oder-alltag
+    altRoute:
+      format: singleChoice
+      prompt: Schmücken heißt schön machen. Was schmückt einen Tisch?
+      correct: Blumen @bouquet
+      wrong: [Schwamm @sponge]
+      help: [Was stellt man in eine Vase?]
+      solution: ["**Blumen** schmücken den Tisch."]
   - id: ostereier
     difficulty: 1
     format: trueFalse
@@ -155,12 +161,18 @@ exercises:
     solution:
       - Zahnbürste und Seife brauchst du jeden Tag.
       - Feuerwerk, Geschenk und Torte machen einen Tag **besonders**.
-    altRoute: fest-oder-alltag
+    altRoute:
+      format: singleChoice
+      prompt: Was benutzt du jeden Tag?
+      correct: Zahnbürste @toothbrush
+      wrong: [Schultüte @school-cone]
+      help: [Denk an den Morgen im Bad.]
+      solution: [Die **Zahnbürste** gehört zu jedem Tag.]
   - id: krippe
     difficulty: 2
     format: singleChoice
     prompt: Worin liegt das Jesuskind in der Weihnachtsgeschichte?
-    figure: { type: text, text: "Die Bibel erzählt: Maria und Josef finden kein Zimmer. Sie legen ihr Kind dorthin, wo sonst Tiere fressen.", isSpoken: true, picture: donkey }
+    figure: { type: text, text: "Die Bibel erzählt: Maria und Josef finden kein Zimmer. Sie legen ihr Kind dorthin, wo sonst Tiere fressen.", isSpoken: true, picture: bible }
     correct: Krippe
     wrong: [Wiege, Kinderwagen]
     help:
@@ -168,7 +180,7 @@ exercises:
       - Gesucht ist ein Trog für Heu.
     solution:
       - Das Kind liegt in einer **Krippe**.
-      - Darum stellen Christen an Weihnachten Krippen auf.
+      - Darum stellen viele Christen an Weihnachten Krippen auf.
     altRoute:
       format: trueFalse
       prompt: In dieser Krippe liegt ein Baby auf Stroh.
@@ -209,7 +221,13 @@ exercises:
     solution:
       - Levi braucht den **Leuchter**.
       - Juden feiern Chanukka acht Tage lang.
-    altRoute: licht-im-dunkeln
+    altRoute:
+      format: singleChoice
+      prompt: Ein Leuchter trägt Kerzen auf vielen Armen. Finde ihn.
+      correct: (Ständer mit neun Kerzen) @hanukkiah
+      wrong: [(Licht am Stab) @stick-lantern]
+      help: [Wo siehst du viele Flammen?]
+      solution: [Der **Ständer mit neun Kerzen** ist der Leuchter für Chanukka.]
   - id: hochzeit
     difficulty: 2
     format: tapImage
@@ -261,7 +279,13 @@ exercises:
     solution:
       - Der Satz stimmt nicht. Sie feiern Weihnachten, Chanukka und das Ramadanfest.
       - Familien feiern verschiedene Feste. Manche feiern keines davon.
-    altRoute: winterfest
+    altRoute:
+      format: singleChoice
+      prompt: Anna feiert Weihnachten. Welches Zeichen gehört zu ihrem Fest?
+      correct: Tannenbaum @christmas-tree
+      wrong: [Chanukka-Leuchter @hanukkiah]
+      help: [Daran hängen Kugeln.]
+      solution: [Zu Weihnachten gehört der **Tannenbaum**. Der Leuchter gehört zu einem anderen Fest.]
   - id: was-ist-gleich
     difficulty: 3
     format: singleChoice
@@ -287,7 +311,14 @@ exercises:
     solution:
       - Im Frühling ist **Ostern**, im Herbst **Sankt Martin**.
       - Im Winter kommt **Weihnachten**.
-    altRoute: winterfest
+    altRoute:
+      format: singleChoice
+      prompt: Welches Fest ist bei uns im Frühling?
+      figure: (Tulpe) @tulip
+      correct: Ostern @easter-eggs
+      wrong: [Weihnachten @christmas-tree]
+      help: [Viele Kinder suchen dann etwas im Garten.]
+      solution: [Im Frühling ist **Ostern**.]
   - id: jedes-jahr
     difficulty: 3
     format: multipleChoice
@@ -346,11 +377,18 @@ exercises:
     solution:
       - Der Satz stimmt. Auch das Sommerfest ist ein Fest.
       - Feiern heißt, sich gemeinsam zu freuen.
-    altRoute: fest-oder-alltag
+    altRoute:
+      format: singleChoice
+      prompt: Was tun die Menschen bei diesem Fest?
+      figure: { type: text, text: "Beim Sommerfest singen alle zusammen.", isSpoken: true }
+      correct: singen @musical-notes
+      wrong: [Geschenke auspacken @wrapped-gift]
+      help: [Sie machen Musik.]
+      solution: [Sie **singen**. Auch so kann man feiern.]
   - id: gute-wuensche
     difficulty: 3
     format: matchPairs
-    prompt: Was wünscht man wann? Hör die Karten an.
+    prompt: Was wünscht man wann? Verbinde.
     pairs:
       - [(bunte Eier) @easter-eggs, Frohe Ostern!]
       - [(Feuerwerk) @fireworks, Gutes neues Jahr!]
@@ -370,13 +408,6 @@ altRoutes:
     wrong: [Hochzeit @ring]
     help: [An diesem Tag wurde er geboren.]
     solution: [Ben feiert **Geburtstag**. Die Gäste singen für ihn.]
-  - id: fest-oder-alltag
-    format: singleChoice
-    prompt: Welches Gesicht feiert gerade?
-    correct: (Gesicht mit Hut und Tröte) @partying-face
-    wrong: [(Gesicht mit geschlossenen Augen) @sleeping-face]
-    help: [Suche etwas Buntes.]
-    solution: [Das Gesicht mit dem Hut feiert. Feste sind fröhlich und bunt.]
   - id: ei-und-kueken
     format: singleChoice
     prompt: Was suchen viele Kinder im Osternest?

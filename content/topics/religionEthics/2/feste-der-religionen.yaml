@@ -71,7 +71,7 @@ exercises:
       - Glauben alle Menschen bei uns dasselbe?
     solution:
       - Der Satz stimmt nicht. Jede Religion hat eigene Feste.
-      - Viele Familien haben keine Religion und feiern auf ihre Weise.
+      - Viele Familien gehören keiner Religion an und feiern auf ihre Weise.
     altRoute: wer-feiert-was
   - id: datteln
     difficulty: 1
@@ -103,7 +103,7 @@ exercises:
       - Stell dir das Haus am dunklen Abend vor.
     solution:
       - Der Satz stimmt. An Diwali leuchten überall Lampen.
-      - Hindus feiern, dass das Gute stärker ist als das Böse.
+      - Viele Hindus feiern damit den Sieg des Guten über das Böse.
     altRoute: chanukka-licht
   - id: fest-und-zeichen
     difficulty: 1
@@ -129,7 +129,7 @@ exercises:
       - { category: Christentum @latin-cross, items: [Ostern, Weihnachten] }
       - { category: Islam @star-and-crescent, items: [Ramadanfest] }
     help:
-      - Bei welchen Festen geht es um Jesus Christus?
+      - Bei welchen Festen geht es um Jesus?
       - Muslime feiern das Ende ihres Fastenmonats.
     solution:
       - Juden feiern Chanukka und Pessach. Christen feiern Ostern und Weihnachten.
@@ -158,15 +158,21 @@ exercises:
     difficulty: 2
     format: singleChoice
     prompt: Yusufs Eltern fasten im Ramadan. Wann essen sie wieder?
-    correct: wenn die Sonne weg ist @night-with-stars
-    wrong: [wenn die Sonne hoch steht @sun, wenn es zu regnen beginnt @cloud-with-rain]
+    correct: nach Sonnenuntergang @night-with-stars
+    wrong: [genau am Mittag @sun, nach Sonnenaufgang @sunrise-over-mountains]
     help:
       - Gefastet wird den ganzen hellen Tag.
       - Woran merkt man, dass der Tag zu Ende ist?
     solution:
-      - Sie essen nach Sonnenuntergang, also **wenn die Sonne weg ist**.
+      - Sie essen **nach Sonnenuntergang** und noch einmal vor der Morgendämmerung.
       - Jüngere Kinder und Kranke müssen nicht fasten.
-    altRoute: fasten-heisst
+    altRoute:
+      format: singleChoice
+      prompt: Gefastet wird, bis der Tag endet. Wann ist das?
+      correct: wenn die Sonne untergeht
+      wrong: [wenn die Sonne aufgeht]
+      help: [Danach wird es dunkel.]
+      solution: ["Der Tag endet, **wenn die Sonne untergeht**."]
   - id: elif-erzaehlt
     difficulty: 2
     format: listenAndChoose
@@ -254,7 +260,8 @@ exercises:
     difficulty: 3
     format: dragOrder
     prompt: Daran denken Christen rund um Ostern. Ordne, wie die Bibel es erzählt.
-    order: [Jesus reitet in die Stadt. @donkey, Er feiert das letzte Mahl. @flatbread, Er stirbt am Kreuz. @latin-cross, Sein Grab ist leer. @sunrise-over-mountains]
+    figure: (Bibel) @bible
+    order: [Jesus reitet in die Stadt., Er feiert das letzte Mahl., Er stirbt am Kreuz., Sein Grab ist leer.]
     help:
       - Zuerst muss Jesus in Jerusalem ankommen.
       - Die frohe Nachricht steht ganz am Schluss.
@@ -295,7 +302,13 @@ exercises:
     solution:
       - Bei beiden gibt es **Lichter** und **Lieder**.
       - Die Feste erinnern an Verschiedenes und haben doch ähnliche Bräuche.
-    altRoute: chanukka-licht
+    altRoute:
+      format: trueFalse
+      prompt: Beide Kinder erzählen von Licht.
+      figure: { type: text, text: "Anna sagt: „Die Kerzen brennen.“ Levi sagt: „Wir zünden Lichter an.“", isSpoken: true }
+      answer: true
+      help: [Was macht eine brennende Kerze?]
+      solution: [Der Satz stimmt. Kerzen sind **Lichter**.]
   - id: opferfest
     difficulty: 3
     format: singleChoice
@@ -329,14 +342,21 @@ exercises:
       - Denk an Krippe, Leuchter, Datteln und flaches Brot.
       - Das flache Brot erinnert an einen schnellen Aufbruch.
     solution:
-      - Pessach erinnert an den Auszug aus Ägypten, Chanukka an das Lichtwunder.
-      - Das Ramadanfest beendet den Fastenmonat. Weihnachten feiert die Geburt von Jesus.
-    altRoute: wer-feiert-was
+      - Pessach erinnert an den Auszug aus Ägypten, Chanukka an die Erzählung vom Lichtwunder.
+      - Das Ramadanfest beendet den Fastenmonat. An Weihnachten feiern Christen die Geburt von Jesus.
+    altRoute:
+      format: singleChoice
+      prompt: Woran erinnert Pessach?
+      figure: { type: text, text: "An Pessach essen Juden flaches Brot. Sie erzählen, wie ihr Volk eilig Ägypten verließ.", isSpoken: true }
+      correct: an den Auszug aus Ägypten
+      wrong: [an die Geburt von Jesus]
+      help: [Ausziehen heißt einen Ort verlassen.]
+      solution: [Pessach erinnert **an den Auszug aus Ägypten**.]
   - id: gast-beim-fest
     difficulty: 3
     format: trueFalse
     prompt: Man kann bei einem Fest Gast sein, ohne zu der Religion zu gehören.
-    figure: { type: text, picture: date-fruits, text: "Toms Familie hat keine Religion. Die Nachbarn laden sie im Ramadan zum Abendessen ein. Alle essen zusammen.", isSpoken: true }
+    figure: { type: text, picture: date-fruits, text: "Toms Familie gehört keiner Religion an. Die Nachbarn laden sie im Ramadan zum Abendessen ein. Alle essen zusammen.", isSpoken: true }
     answer: true
     help:
       - Gehört Tom zum Islam?
@@ -348,7 +368,7 @@ exercises:
       format: singleChoice
       prompt: Wer ist ein Gast?
       correct: wer eingeladen ist
-      wrong: [wer das Fest ausrichtet]
+      wrong: [wer andere einlädt]
       help: [Denk an den Besuch bei einem Geburtstag.]
       solution: [Ein Gast ist **eingeladen**. Mehr braucht es nicht.]
   - id: pfingsten
@@ -416,7 +436,7 @@ altRoutes:
   - id: ostern-freude
     format: singleChoice
     prompt: Wie endet die Ostergeschichte der Bibel?
-    figure: { type: text, text: "Jesus ist gestorben. Am Sonntag finden Frauen sein Grab leer. Ein Engel sagt ihnen: „Jesus lebt.“", isSpoken: true }
+    figure: { type: text, text: "Die Bibel erzählt: Jesus ist gestorben. Am Sonntag finden Frauen sein Grab leer. Ein Engel sagt ihnen: „Jesus lebt.“", isSpoken: true }
     correct: mit neuem Leben
     wrong: [mit einem Streit]
     help: [Achte auf die Worte des Engels.]

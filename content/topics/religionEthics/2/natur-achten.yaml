@@ -99,7 +99,13 @@ exercises:
     solution:
       - Mit der **Lupe** sieht Nuri sogar die winzigen Augen.
       - Im Schatten kann die Schnecke dabei ungestört weiterkriechen.
-    altRoute: nest-entdeckt
+    altRoute:
+      format: singleChoice
+      prompt: Wobei berührst du ein Tier nicht?
+      correct: anschauen @eyes
+      wrong: [anfassen @backhand-index-pointing-right-medium]
+      help: [Was geht auch mit Abstand?]
+      solution: [Beim **Anschauen** berührst du es nicht. Suche ein Werkzeug zum Schauen.]
   - id: plastik-verschwindet
     difficulty: 1
     format: trueFalse
@@ -112,7 +118,13 @@ exercises:
     solution:
       - Der Satz stimmt nicht. Plastik bleibt sehr viele Jahre liegen.
       - Darum nehmen wir unseren Müll wieder mit.
-    altRoute: wohin-muell
+    altRoute:
+      format: singleChoice
+      prompt: Was machen Würmer und Pilze wieder zu Erde?
+      correct: Laub @fallen-leaf
+      wrong: [Plastikbecher @cup-with-straw]
+      help: [Was ist an einem Baum gewachsen?]
+      solution: ["**Laub** wird zu Erde. Plastik bleibt liegen."]
   - id: gast-im-wald
     difficulty: 2
     format: sorting
@@ -127,7 +139,13 @@ exercises:
     solution:
       - Lärm, Stochern und Nachlaufen machen Tieren Angst.
       - Wer auf dem Weg bleibt, lauscht und schaut, lässt sie in Ruhe.
-    altRoute: nest-entdeckt
+    altRoute:
+      format: singleChoice
+      prompt: Wann läuft ein Reh erschrocken weg?
+      correct: bei Lärm @loudspeaker
+      wrong: [bei Stille @shushing-face]
+      help: [Rehe hören sehr gut.]
+      solution: ["**Lärm** stört das Reh."]
   - id: wasser-sparen
     difficulty: 2
     format: singleChoice
@@ -141,7 +159,14 @@ exercises:
     solution:
       - Lotta kann **den Hahn zudrehen**, solange sie putzt.
       - So geht kein sauberes Wasser verloren.
-    altRoute: sparen-heisst
+    altRoute:
+      format: singleChoice
+      prompt: Wann fließt kein Wasser aus dem Hahn?
+      figure: (Wassertropfen) @droplet
+      correct: wenn er zu ist
+      wrong: [wenn er offen ist]
+      help: [Was tust du nach dem Händewaschen?]
+      solution: ["**Wenn er zu ist**, wird kein Wasser verbraucht."]
   - id: kaefer-retten
     difficulty: 2
     format: dragOrder
@@ -209,7 +234,14 @@ exercises:
     solution:
       - Fauchen und Verstecken heißen **„Lass mich in Ruhe“**.
       - Wer Tiere achtet, hört auf solche Zeichen.
-    altRoute: tier-oder-teddy
+    altRoute:
+      format: singleChoice
+      prompt: Eine Katze versteckt sich unter dem Bett. Was sucht sie dort?
+      figure: (Bett) @bed
+      correct: einen ruhigen Platz
+      wrong: [ein Kind zum Kuscheln]
+      help: [Dort kommt niemand an sie heran.]
+      solution: [Sie sucht **einen ruhigen Platz**.]
   - id: natur-schenkt
     difficulty: 2
     format: matchPairs
@@ -225,7 +257,14 @@ exercises:
     solution:
       - Bienen machen Honig. Schafe geben Wolle.
       - Aus Bäumen wird Papier und aus Weizen Brot.
-    altRoute: vom-baum
+    altRoute:
+      format: singleChoice
+      prompt: Von welchem Tier bekommen wir Wolle?
+      figure: (Wolle) @yarn
+      correct: Schaf @ewe
+      wrong: [Biene @honeybee]
+      help: [Das Tier hat ein dickes Fell.]
+      solution: [Die Wolle verdanken wir dem **Schaf**.]
   - id: rehkitz
     difficulty: 2
     format: trueFalse
@@ -237,7 +276,13 @@ exercises:
     solution:
       - Der Satz stimmt nicht. Streicheln macht dem Kitz Angst.
       - Geh leise weiter. Dann kommt die Mutter zurück.
-    altRoute: nest-entdeckt
+    altRoute:
+      format: singleChoice
+      prompt: Wer ist an streichelnde Hände gewöhnt?
+      correct: ein Hund in der Familie @dog
+      wrong: [ein Hirsch im Wald @deer]
+      help: [Wer lebt jeden Tag mit Menschen?]
+      solution: [Der **Hund** kennt das. Wilde Tiere haben Angst vor Menschen.]
   - id: bluete-bis-ernte
     difficulty: 3
     format: dragOrder
@@ -263,7 +308,13 @@ exercises:
     solution:
       - Die **Brotdose** und die **Trinkflasche** benutzt du immer wieder.
       - Päckchen und Tütchen sind nach einem Mal Müll.
-    altRoute: sparen-heisst
+    altRoute:
+      format: singleChoice
+      prompt: Was kannst du morgen noch einmal füllen?
+      correct: eine Brotdose
+      wrong: [ein Trinkpäckchen]
+      help: [Was lässt sich öffnen und spülen?]
+      solution: [Die **Brotdose** wird nicht zu Müll.]
   - id: wenn-alle-pfluecken
     difficulty: 3
     format: singleChoice
@@ -296,7 +347,13 @@ exercises:
     solution:
       - Der Satz stimmt. Mara darf sich gruseln.
       - Trotzdem sorgt sie dafür, dass der Spinne nichts passiert.
-    altRoute: tier-oder-teddy
+    altRoute:
+      format: trueFalse
+      prompt: Wer eine Spinne vorsichtig hinausträgt, lässt sie am Leben.
+      figure: (Spinne) @spider
+      answer: true
+      help: [Kann sie draußen weiterkrabbeln?]
+      solution: [Der Satz stimmt. Dafür muss man Spinnen nicht mögen.]
   - id: bewahren
     difficulty: 3
     format: clozeSelect
@@ -353,7 +410,13 @@ exercises:
     solution:
       - Die Rückseite spart ein neues Blatt. Wer zu Fuß geht, macht keine Abgase.
       - Regenwasser ersetzt Trinkwasser. Aufgewärmte Reste landen nicht im Müll.
-    altRoute: sparen-heisst
+    altRoute:
+      format: singleChoice
+      prompt: Du malst auch auf die Rückseite. Was sparst du?
+      correct: Papier @page-facing-up
+      wrong: [Wasser @droplet]
+      help: [Brauchst du ein neues Blatt?]
+      solution: [Du sparst **Papier**.]
   - id: franziskus
     difficulty: 3
     format: singleChoice
@@ -403,7 +466,7 @@ altRoutes:
     correct: von Weitem schauen
     wrong: [die Eier herausnehmen]
     help: [Wilde Tiere brauchen Abstand.]
-    solution: [Du kannst **von Weitem schauen**. So bleibt alles heil.]
+    solution: [Du kannst **von Weitem schauen**. So bleibt sein Nest heil.]
   - id: vom-baum
     format: singleChoice
     prompt: Was davon wächst an einem Baum?
@@ -411,13 +474,6 @@ altRoutes:
     wrong: [Bonbon @candy]
     help: [Was kann man pflücken?]
     solution: [Den **Apfel** verdanken wir der Natur.]
-  - id: sparen-heisst
-    format: singleChoice
-    prompt: Was heißt sparsam sein?
-    correct: wenig verbrauchen
-    wrong: [schnell verbrauchen]
-    help: [Beim Sparen soll etwas übrig bleiben.]
-    solution: [Sparsam sein heißt **wenig verbrauchen** und wenig wegwerfen.]
   - id: biene-besucht
     format: singleChoice
     prompt: Wohin fliegt eine hungrige Biene?

@@ -98,7 +98,7 @@ exercises:
     format: clozeSelect
     prompt: Samira leiht sich eine Schere. Welche höflichen Wörter passen?
     figure: (Schere) @scissors
-    text: Sie fragt „Gibst du mir _ die Schere?“ Danach sagt sie _.
+    text: "Sie fragt: „Gibst du mir _ die Schere?“ Danach sagt sie _."
     gaps: [[bitte, sofort], [danke, endlich]]
     help:
       - Höflich heißt, freundlich und ohne Drängeln zu sprechen.
@@ -119,7 +119,14 @@ exercises:
     solution:
       - Der Satz stimmt. Es zählt die Zahl, die wirklich gefallen ist.
       - Heimlich gegen die Regel zu spielen heißt **schummeln**.
-    altRoute: gleiche-regel
+    altRoute:
+      format: singleChoice
+      prompt: Welche Zahl gilt beim Würfeln?
+      figure: (Würfel) @game-die
+      correct: die gewürfelte Zahl
+      wrong: [die gewünschte Zahl]
+      help: [Wozu lässt man den Würfel rollen?]
+      solution: [Es gilt **die gewürfelte Zahl**. So heißt die Spielregel.]
   - id: erlaubt-im-park
     difficulty: 2
     format: sorting
@@ -149,7 +156,14 @@ exercises:
     solution:
       - Waschen entfernt Keime. Freie Wege schützen vor dem Stolpern.
       - Eine ausgeschaltete Lampe braucht keinen Strom.
-    altRoute: wozu-helm
+    altRoute:
+      format: singleChoice
+      prompt: Ein Ranzen liegt mitten im Weg. Was kann passieren?
+      figure: (Ranzen) @backpack
+      correct: Jemand stolpert.
+      wrong: [Das Licht geht aus.]
+      help: [Viele Kinder laufen dort entlang.]
+      solution: [Jemand kann **stolpern**. Davor schützt die Regel.]
   - id: melden-ablauf
     difficulty: 2
     format: sequenceRhythm
@@ -162,7 +176,13 @@ exercises:
     solution:
       - Die Schritte sind **melden, warten, sprechen**.
       - So kommen auch leise Kinder zu Wort.
-    altRoute: durcheinander
+    altRoute:
+      format: singleChoice
+      prompt: Du möchtest im Unterricht etwas sagen. Was kommt zuerst?
+      correct: melden @person-raising-hand-light
+      wrong: [sprechen @speaking-head]
+      help: [Noch hat dich niemand aufgerufen.]
+      solution: [Zuerst kommt das **Melden**.]
   - id: erzaehlstein
     difficulty: 2
     format: singleChoice
@@ -176,7 +196,14 @@ exercises:
     solution:
       - Der Stein ist jetzt bei **Mats**. Er darf sprechen.
       - Luis wartet, bis er den Stein wieder bekommt.
-    altRoute: durcheinander
+    altRoute:
+      format: singleChoice
+      prompt: Luis gibt den Stein an Ayla. Wer hat ihn jetzt?
+      figure: (Stein) @rock
+      correct: Ayla
+      wrong: [Luis]
+      help: ["Wer etwas weitergibt, hat es nicht mehr."]
+      solution: [Jetzt hat **Ayla** den Stein. In der Geschichte wandert er noch weiter.]
   - id: regel-vergessen
     difficulty: 2
     format: listenAndChoose
@@ -235,7 +262,14 @@ exercises:
     solution:
       - Der Satz stimmt nicht. Kim steht vor Kindern, die schon länger warten.
       - Die Regel sorgt dafür, dass alle der Reihe nach drankommen.
-    altRoute: gleiche-regel
+    altRoute:
+      format: singleChoice
+      prompt: Fünf Kinder warten in einer Schlange. Wo ist hinten?
+      figure: (Rutsche) @playground-slide
+      correct: nach dem fünften Kind
+      wrong: [neben dem zweiten Kind]
+      help: ["Wer hinten steht, ist zuletzt dran."]
+      solution: [Hinten ist **nach dem fünften Kind**.]
   - id: regel-entsteht
     difficulty: 3
     format: dragOrder
@@ -247,11 +281,17 @@ exercises:
     solution:
       - Die Klasse bemerkt ein Problem und sammelt Vorschläge.
       - Dann stimmt sie ab und hängt die fertige Regel auf.
-    altRoute: abstimmen
+    altRoute:
+      format: singleChoice
+      prompt: Was braucht die Klasse, bevor sie abstimmen kann?
+      correct: Vorschläge @light-bulb
+      wrong: [ein fertiges Plakat @pushpin]
+      help: [Beim Abstimmen wählt man etwas aus.]
+      solution: [Zuerst braucht sie **Vorschläge**.]
   - id: abstimmung-lesen
     difficulty: 3
     format: tapImage
-    prompt: Wie wird der Pausenball vergeben? Die Mehrheit entscheidet. Tippe auf das Ergebnis.
+    prompt: Die Klasse stimmt über den Pausenball ab. Welcher Vorschlag hat die Mehrheit?
     figure: { type: tallyChart, rows: [{ label: auslosen, value: 6 }, { label: abwechseln, value: 13 }, { label: würfeln, value: 4 }] }
     answer: [abwechseln]
     help:
@@ -292,7 +332,13 @@ exercises:
     solution:
       - Der Satz stimmt. Klassenregeln sind Abmachungen.
       - Passt eine nicht mehr, kann der Klassenrat eine neue beschließen.
-    altRoute: abstimmen
+    altRoute:
+      format: singleChoice
+      prompt: Die Klasse hat eine Regel beschlossen. Sie klappt nicht. Was hilft?
+      correct: eine bessere beschließen
+      wrong: [sie heimlich brechen]
+      help: [Was gilt danach wieder für alle?]
+      solution: [Die Klasse kann **eine bessere beschließen**.]
   - id: gebot-und-verbot
     difficulty: 3
     format: sorting

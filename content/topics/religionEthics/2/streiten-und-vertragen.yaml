@@ -127,7 +127,7 @@ exercises:
     prompt: Ist der Satz ein Vorwurf oder ein Vorschlag? Sortiere.
     groups:
       - { category: Vorwurf @cloud-with-lightning, items: [Nie gibst du ab!, Du bist schuld!, Immer drängelst du!] }
-      - { category: Vorschlag @light-bulb, items: [Lass uns tauschen!, Wir können losen., Fang du doch an!] }
+      - { category: Vorschlag @light-bulb, items: [Lass uns tauschen!, Wir können losen., Du darfst anfangen.] }
     help:
       - Ein Vorwurf sagt, was am anderen stört.
       - Prüfe bei jedem Satz, ob eine Idee darin steckt.
@@ -181,7 +181,7 @@ exercises:
     difficulty: 2
     format: sequenceRhythm
     prompt: Atme ein, aus, ein, aus. Tippe dazu die passenden Bilder.
-    figure: { type: text, text: "Ein Trick bei Wut: Rieche an einer Blume. Puste dann langsam eine Kerze aus.", isSpoken: true }
+    figure: { type: text, text: "Ein Trick bei Wut: Rieche an einer ausgedachten Blume. Puste dann langsam eine ausgedachte Kerze aus.", isSpoken: true }
     pads: [Kerze @candle, Blume @tulip]
     answer: [Blume, Kerze, Blume, Kerze]
     help:
@@ -243,7 +243,7 @@ exercises:
   - id: kompromiss
     difficulty: 3
     format: singleChoice
-    prompt: Beim Kompromiss bekommt jeder einen Teil seines Wunsches. Was ist ein Kompromiss?
+    prompt: Beim Kompromiss bekommt jeder einen Teil seines Wunsches. Welche Lösung ist einer?
     figure: { type: scene, backdrop: room, rows: [[Emma will malen. @artist-palette, Can will puzzeln. @puzzle-piece]] }
     correct: erst malen, dann puzzeln
     wrong: [den ganzen Tag nur malen, den ganzen Tag nur puzzeln]
@@ -284,7 +284,7 @@ exercises:
   - id: vorschlaege-zaehlen
     difficulty: 3
     format: numberInput
-    prompt: Wer darf anfangen? Wie viele Kinder schlagen eine Lösung vor?
+    prompt: Vier Kinder streiten, wer anfangen darf. Wie viele schlagen eine Lösung vor?
     figure: { type: text, picture: game-die, text: "Ole: „Wir können würfeln.“\nSara: „Du schummelst immer!“\nJuri: „Lasst uns abzählen.“\nPia: „Ihr seid gemein!“", isSpoken: true }
     answer: 2
     help:
@@ -324,7 +324,7 @@ exercises:
     format: clozeSelect
     prompt: Welches Wort passt? Setze ein.
     figure: (Herz mit Verband) @mending-heart
-    text: Noah sagt „Ich bin dir nicht mehr böse“. Er _ seiner Schwester.
+    text: "Noah sagt: „Ich bin dir nicht mehr böse.“ Er _ seiner Schwester."
     gaps: [[verzeiht, widerspricht, gratuliert]]
     help:
       - Ist der Streit für Noah vorbei oder geht er weiter?

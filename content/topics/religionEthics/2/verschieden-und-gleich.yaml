@@ -32,7 +32,14 @@ exercises:
     solution:
       - Die Brille hilft beim **Sehen**, das Hörgerät beim **Hören**.
       - Der Rollstuhl hilft beim **Fortbewegen**.
-    altRoute: brille-hilft
+    altRoute:
+      format: singleChoice
+      prompt: Welchem Körperteil hilft eine Brille?
+      figure: (Brille) @glasses
+      correct: den Augen @eyes
+      wrong: [den Ohren @ear]
+      help: [Man schaut durch die Gläser.]
+      solution: [Die Brille hilft **den Augen** beim Sehen.]
   - id: ballspiel-fuer-alle
     difficulty: 1
     format: trueFalse
@@ -118,7 +125,13 @@ exercises:
     solution:
       - Das **lachende** Gesicht zeigt Freude.
       - Menschen lachen in allen Ländern der Erde.
-    altRoute: winken
+    altRoute:
+      format: singleChoice
+      prompt: Bei welchem Gesicht zeigen die Mundwinkel nach oben?
+      correct: (lächelndes Gesicht) @slightly-smiling-face
+      wrong: [(besorgtes Gesicht) @worried-face]
+      help: [Der Mund sieht aus wie eine Schale.]
+      solution: [Das **lächelnde Gesicht** zeigt Freude.]
   - id: alle-oder-manche
     difficulty: 2
     format: sorting
@@ -146,7 +159,13 @@ exercises:
     solution:
       - Mika benutzt die **Gebärdensprache**.
       - Damit kann man alles sagen, auch Witze erzählen.
-    altRoute: winken
+    altRoute:
+      format: singleChoice
+      prompt: Eine Gebärde ist ein Zeichen, das man sieht. Was ist eine Gebärde?
+      correct: winken @waving-hand-medium
+      wrong: [rufen @speaking-head]
+      help: [Was geht ganz ohne Stimme?]
+      solution: ["**Winken** ist eine Gebärde. Mikas Sprache hat Tausende von Gebärden."]
   - id: rampe
     difficulty: 2
     format: multipleChoice
@@ -181,7 +200,13 @@ exercises:
     solution:
       - Wenn ihr es **vormacht**, kann Danylo zuschauen und mitspielen.
       - Die Wörter lernt er dabei nach und nach.
-    altRoute: winken
+    altRoute:
+      format: singleChoice
+      prompt: Was verstehst du auch in einem Land mit fremder Sprache?
+      correct: was jemand zeigt @eyes
+      wrong: [was jemand schreibt @memo]
+      help: [Wofür brauchst du keine Wörter?]
+      solution: ["Du verstehst, **was jemand zeigt**."]
   - id: essen-fuer-alle
     difficulty: 2
     format: singleChoice
@@ -230,7 +255,14 @@ exercises:
     solution:
       - Mia klettert und Lia malt. Sie unterscheiden sich **im Hobby**.
       - Auch wer gleich aussieht, ist ein eigener Mensch.
-    altRoute: gemeinsam-heisst
+    altRoute:
+      format: listenAndChoose
+      prompt: Hör zu. Was tun die beiden gern?
+      listen: Mia klettert gern. Lia malt lieber.
+      correct: verschiedene Dinge
+      wrong: [genau dasselbe]
+      help: [Vergleiche Mia mit Lia.]
+      solution: ["Sie tun **verschiedene Dinge**. Was man gern tut, heißt Hobby."]
   - id: sprache-ansehen
     difficulty: 2
     format: trueFalse
@@ -247,7 +279,7 @@ exercises:
   - id: vorurteil-wort
     difficulty: 3
     format: clozeSelect
-    prompt: Pia kennt den Neuen noch nicht. Sie sagt „Der ist bestimmt langweilig“. Setze ein.
+    prompt: "Pia kennt den Neuen noch nicht. Sie sagt: „Der ist bestimmt langweilig.“ Setze ein."
     text: Das ist ein _.
     gaps: [[Vorurteil, Vorschlag, Vorbild]]
     help:
@@ -256,7 +288,12 @@ exercises:
     solution:
       - Wer urteilt, ohne jemanden zu kennen, hat ein **Vorurteil**.
       - Dagegen hilft, sich kennenzulernen.
-    altRoute: fragen-statt-raten
+    altRoute:
+      format: trueFalse
+      prompt: Pia kann sicher wissen, wie ein ganz fremdes Kind ist.
+      answer: false
+      help: [Sie hat noch nie mit ihm gesprochen.]
+      solution: [Der Satz stimmt nicht. Ihr Urteil kommt vor dem Kennenlernen.]
   - id: vorurteile-finden
     difficulty: 3
     format: multipleChoice
@@ -282,7 +319,14 @@ exercises:
     solution:
       - Der Satz stimmt. Die Kinderrechte gelten für jedes Kind.
       - Aussehen, Sprache oder Religion ändern daran nichts.
-    altRoute: jeder-durst
+    altRoute:
+      format: singleChoice
+      prompt: Wer darf in Deutschland zur Schule gehen?
+      figure: (Schule) @school
+      correct: jedes Kind
+      wrong: [nur manche Kinder]
+      help: [Denk an die verschiedenen Kinder in deiner Schule.]
+      solution: ["**Jedes Kind** hat das Recht zu lernen."]
   - id: vorne-sitzen
     difficulty: 3
     format: singleChoice
@@ -337,7 +381,7 @@ exercises:
   - id: meinung-geaendert
     difficulty: 3
     format: dragOrder
-    prompt: Tim verliert ein Vorurteil. Ordne die Geschichte vom Anfang bis zum Ende.
+    prompt: Tim legt ein Vorurteil ab. Ordne die Geschichte vom Anfang bis zum Ende.
     order: [Tim traut Ela nichts zu., Ela spielt trotzdem mit., Dabei schießt sie ein Tor., Tim merkt seinen Irrtum.]
     help:
       - Am Anfang kennt Tim Ela noch nicht.
@@ -345,7 +389,14 @@ exercises:
     solution:
       - Tim traut Ela nichts zu. Sie spielt trotzdem mit und trifft.
       - Da merkt er seinen Irrtum. Mitspielen dürfte Ela auch ohne Tor.
-    altRoute: fragen-statt-raten
+    altRoute:
+      format: singleChoice
+      prompt: Tim meint, Ela trifft nie. Wann merkt er seinen Irrtum?
+      figure: (Tor) @goal-net
+      correct: nach Elas Tor
+      wrong: [vor dem Spiel]
+      help: [Er muss es erst selbst sehen.]
+      solution: [Er merkt es **nach Elas Tor**. Das ist das Ende der Geschichte.]
   - id: respekt
     difficulty: 3
     format: singleChoice
@@ -368,7 +419,7 @@ altRoutes:
     correct: jedes Kind
     wrong: [nur manche Kinder]
     help: [Kennst du jemanden ganz ohne Durst?]
-    solution: [Trinken muss **jedes Kind**. Darum hat auch jedes ein Recht darauf.]
+    solution: [Trinken muss **jedes Kind**. Das gilt für alle Menschen.]
   - id: brille-hilft
     format: singleChoice
     prompt: Warum trägt nur Ida eine Brille und Max nicht?
@@ -404,7 +455,7 @@ altRoutes:
     correct: einen Gruß
     wrong: [eine Warnung]
     help: [Wann winkst du selbst?]
-    solution: [Es zeigt **einen Gruß**. Gesicht und Gebärden können viel sagen.]
+    solution: [Es zeigt **einen Gruß**. Dazu passt ein Wort zur Begrüßung.]
   - id: dabei-sein
     format: singleChoice
     prompt: Welcher Satz sagt „Du bist willkommen, so wie du bist“?

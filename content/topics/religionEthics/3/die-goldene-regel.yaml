@@ -29,9 +29,15 @@ exercises:
       - In der ersten Hälfte geht es um dich, in der zweiten um die Mitmenschen.
       - Die Reimwörter stehen in der Mitte und ganz am Ende.
     solution:
-      - Der Reim heißt „Was du nicht willst, dass man dir tu, das füg auch keinem andern zu“.
+      - "Der Reim heißt: „Was du nicht willst, dass man dir tu, das füg auch keinem andern zu.“"
       - Jemandem etwas zufügen bedeutet, ihm etwas anzutun.
-    altRoute: nicht-wollen
+    altRoute:
+      format: singleChoice
+      prompt: Die erste Hälfte des Reims endet mit „tu“. Womit endet wohl die zweite?
+      correct: zu
+      wrong: [keinem]
+      help: [Reimwörter klingen am Ende gleich.]
+      solution: [Auf „tu“ reimt sich **zu**. Diese Karte kommt ans Ende.]
   - id: wunsch-und-tat
     difficulty: 1
     format: matchPairs
@@ -93,7 +99,13 @@ exercises:
     solution:
       - Ein Kind **senkt den Blick** und lacht nicht mit.
       - Ein Spaß ist nur dann einer, wenn alle lachen können.
-    altRoute: nicht-wollen
+    altRoute:
+      format: singleChoice
+      prompt: Welches Gesicht lacht nicht mit?
+      correct: (betrübtes Gesicht) @disappointed-face
+      wrong: [(lachendes Gesicht) @grinning-squinting-face]
+      help: [Vergleiche die beiden Münder.]
+      solution: [Das **betrübte Gesicht** findet es nicht lustig.]
   - id: echo
     difficulty: 1
     format: listenAndChoose
@@ -128,7 +140,13 @@ exercises:
     solution:
       - Die Aussage stimmt. Juden, Christen, Muslime, Hindus und Buddhisten kennen sie.
       - Auch viele Menschen ohne Religion richten sich nach ihr.
-    altRoute: alle-wuenschen
+    altRoute:
+      format: trueFalse
+      prompt: Beide Lehrer geben einen ähnlichen Rat.
+      figure: { type: text, text: "Von Rabbi Hillel wird überliefert: Tu keinem an, was du selbst nicht magst. Von Buddha wird überliefert: Verletze andere nicht mit dem, was dir selbst wehtut.", isSpoken: true }
+      answer: true
+      help: ["Wovor warnt der eine, wovor der andere?"]
+      solution: [Die Aussage stimmt. Judentum und Buddhismus kennen denselben Gedanken.]
   - id: neu-in-der-klasse
     difficulty: 2
     format: singleChoice
@@ -198,7 +216,13 @@ exercises:
     solution:
       - Lina wünscht sich nach einem Fehler Mut.
       - Also sagt sie **„Den nächsten hältst du!“**.
-    altRoute: wunsch-umdrehen
+    altRoute:
+      format: singleChoice
+      prompt: Welcher Satz macht nach einem Fehler Mut?
+      correct: Das wird schon noch!
+      wrong: [Stell dich anders hin!]
+      help: [Der andere Satz ist ein Ratschlag.]
+      solution: ["**„Das wird schon noch!“** macht Mut. Das wünscht sich Lina."]
   - id: hineinversetzen
     difficulty: 2
     format: singleChoice
@@ -226,7 +250,13 @@ exercises:
     solution:
       - Juri **setzt Kopfhörer auf** und **schließt die Tür sacht**.
       - Er schenkt seinem Vater die Ruhe, die er selbst möchte.
-    altRoute: rollen-tauschen
+    altRoute:
+      format: singleChoice
+      prompt: Wobei könnte Juri selbst gut weiterschlafen?
+      correct: Jemand liest nebenan. @open-book
+      wrong: [Jemand übt nebenan Flöte. @flute]
+      help: [Was hört man durch die Wand?]
+      solution: [Das **Lesen** stört ihn nicht. Auch sein Vater braucht es leise.]
   - id: foto-zeigen
     difficulty: 2
     format: trueFalse
@@ -239,7 +269,14 @@ exercises:
     solution:
       - Die Aussage stimmt. Emma will gefragt werden und fragt selbst.
       - Für sie und für Zoe gilt derselbe Maßstab.
-    altRoute: rollen-tauschen
+    altRoute:
+      format: singleChoice
+      prompt: Emma will bei ihren Fotos gefragt werden. Was folgt daraus für Fotos von Zoe?
+      figure: (Kamera) @camera
+      correct: Emma fragt Zoe vorher.
+      wrong: [Emma zeigt sie ungefragt.]
+      help: [Für beide soll dasselbe gelten.]
+      solution: [Nach der Goldenen Regel **fragt Emma vorher**.]
   - id: keine-rache
     difficulty: 3
     format: trueFalse
@@ -305,7 +342,14 @@ exercises:
     solution:
       - Alle drei messen sich und andere mit demselben Maß.
       - Sie sagen damit **„Andere zählen so viel wie ich“**.
-    altRoute: alle-wuenschen
+    altRoute:
+      format: singleChoice
+      prompt: „Wünsche deinem Bruder, was du dir wünschst.“ Wie viel Gutes soll er bekommen?
+      figure: (Waage) @balance-scale
+      correct: genauso viel wie ich
+      wrong: [viel weniger als ich]
+      help: [Es ist zweimal derselbe Wunsch.]
+      solution: [Er soll **genauso viel** Gutes bekommen.]
   - id: grund-erkennen
     difficulty: 3
     format: singleChoice
@@ -353,7 +397,12 @@ exercises:
     solution:
       - Bei **„weil du es brauchst“** und **„ich trage das mit dir“** wird nichts verlangt.
       - Wer der Goldenen Regel folgt, macht selbst den Anfang.
-    altRoute: heimzahlen
+    altRoute:
+      format: trueFalse
+      prompt: „Ich helfe dir nur, wenn du mir Sticker gibst.“ Dieses Kind verlangt etwas für seine Hilfe.
+      answer: true
+      help: [Was passiert ohne die Sticker?]
+      solution: [Die Aussage stimmt. Das Kind stellt eine **Bedingung**.]
   - id: drei-haltungen
     difficulty: 3
     format: matchPairs
@@ -368,7 +417,13 @@ exercises:
     solution:
       - Heimzahlen ist **Rache**. Nur an den eigenen Sieg zu denken ist **Eigennutz**.
       - Nachfragen zeigt **Mitgefühl**. Darauf baut die Goldene Regel.
-    altRoute: heimzahlen
+    altRoute:
+      format: singleChoice
+      prompt: Ein Kind ärgert ein anderes, um ihm etwas heimzuzahlen. Wie nennt man das?
+      correct: Rache
+      wrong: [Mitgefühl]
+      help: [Will es dem anderen helfen oder schaden?]
+      solution: [Heimzahlen ist **Rache**.]
 altRoutes:
   - id: wunsch-umdrehen
     format: clozeSelect

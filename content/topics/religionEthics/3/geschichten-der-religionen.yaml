@@ -155,7 +155,7 @@ exercises:
       - Du kannst sie genau an den Fingern beider Hände abzählen.
     solution:
       - Auf den Tafeln stehen die **10** Gebote.
-      - Eines davon heißt „Du sollst nicht stehlen“.
+      - "Eines davon heißt: „Du sollst nicht stehlen.“"
     altRoute: mose-kurz
   - id: samariter
     difficulty: 2
@@ -174,7 +174,7 @@ exercises:
   - id: hund-am-brunnen
     difficulty: 2
     format: singleChoice
-    prompt: Muslime überliefern diese Geschichte von Mohammed. Was lehrt sie?
+    prompt: Muslime überliefern, dass Mohammed diese Geschichte erzählt hat. Was lehrt sie?
     figure: { type: text, picture: dog, text: "Ein Mann sieht einen durstigen Hund. Er steigt in einen Brunnen, füllt seinen Schuh mit Wasser und lässt ihn trinken. Dafür vergibt ihm Gott seine Fehler.", isSpoken: true }
     correct: Sei gut zu Tieren.
     wrong: [Geh sparsam mit Wasser um., Reise nie ohne Vorrat.]
@@ -184,7 +184,14 @@ exercises:
     solution:
       - Der Mann hat Mitleid mit dem Hund. Die Lehre heißt **„Sei gut zu Tieren“**.
       - Im Islam zählt jede gute Tat an einem Lebewesen.
-    altRoute: mitgefuehl
+    altRoute:
+      format: singleChoice
+      prompt: Ein Mann holt Wasser für einen durstigen Hund. Wem tut er etwas Gutes?
+      figure: (Hund) @dog
+      correct: einem Tier
+      wrong: [einem Nachbarn]
+      help: [Wer trinkt das Wasser?]
+      solution: [Er hilft **einem Tier**. Dafür wird er in der Geschichte belohnt.]
   - id: personen-und-dinge
     difficulty: 2
     format: matchPairs
@@ -288,7 +295,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Warum beendet Mohammeds Idee den Streit?
-    figure: { type: text, picture: kaaba, text: "Muslime erzählen: In Mekka streiten die Stämme, wer den heiligen Stein zur Kaaba tragen darf. Mohammed legt ihn auf ein Tuch. Jeder Anführer fasst am Rand an.", isSpoken: true }
+    figure: { type: text, picture: kaaba, text: "Muslime erzählen: In Mekka streiten die Stämme, wer den Schwarzen Stein an seinen Platz in der Kaaba tragen darf. Mohammed legt ihn auf ein Tuch. Jeder Anführer fasst am Rand an.", isSpoken: true }
     correct: Alle teilen sich die Ehre.
     wrong: [Der Stärkste setzt sich durch., Das Los trifft die Entscheidung.]
     help:
@@ -336,7 +343,13 @@ exercises:
     solution:
       - Ein **Gleichnis** erklärt etwas mit einem Bild aus dem Alltag.
       - Das Senfkorn zeigt, dass Großes oft **klein** beginnt.
-    altRoute: gleichnis-kurz
+    altRoute:
+      format: singleChoice
+      prompt: Ein Gleichnis vergleicht etwas mit einem Bild. Welcher Satz vergleicht?
+      correct: Freundschaft ist wie ein Baum.
+      wrong: [Du sollst nicht stehlen.]
+      help: [Suche das Wörtchen „wie“.]
+      solution: ["**„Freundschaft ist wie ein Baum“** vergleicht. Der andere Satz ist ein Gebot."]
   - id: siddhartha-weg
     difficulty: 3
     format: dragOrder
@@ -361,7 +374,14 @@ exercises:
     solution:
       - Die Aussage stimmt nicht. Josef verzeiht seinen Brüdern.
       - Die Geschichte endet mit **Versöhnung**. Auch der Koran erzählt sie.
-    altRoute: mitgefuehl
+    altRoute:
+      format: singleChoice
+      prompt: Josef umarmt die Brüder, die ihm Unrecht getan haben. Was zeigt er damit?
+      figure: (Umarmung) @people-hugging
+      correct: Er verzeiht ihnen.
+      wrong: [Er zahlt es ihnen heim.]
+      help: [Wen nimmt man in den Arm?]
+      solution: [Josef **verzeiht**. Das ist das Gegenteil von Rache.]
   - id: rut
     difficulty: 3
     format: multipleChoice
@@ -375,7 +395,13 @@ exercises:
     solution:
       - Rut bleibt bei Noomi. Das ist **Treue**.
       - Sie sorgt für beide. Das ist **Hilfsbereitschaft**.
-    altRoute: mitgefuehl
+    altRoute:
+      format: singleChoice
+      prompt: Jemand hält auch in schweren Zeiten zu dir. Wie nennt man ihn?
+      correct: treu
+      wrong: [eifersüchtig]
+      help: [Auf diesen Menschen ist Verlass.]
+      solution: [So ein Mensch ist **treu**.]
 altRoutes:
   - id: noah-kurz
     format: singleChoice
@@ -416,7 +442,7 @@ altRoutes:
     correct: wer in der Not hilft
     wrong: [wer schnell weitergeht]
     help: [In dem Wort steckt „Herz“.]
-    solution: ["Barmherzig ist, **wer in der Not hilft** oder verzeiht."]
+    solution: ["Barmherzig ist, **wer in der Not hilft**. In der Geschichte heißt dieser Mensch der Nächste."]
   - id: gleichnis-kurz
     format: singleChoice
     prompt: Ein Gleichnis vergleicht. Was meint der Satz „Sie ist wie ein guter Hirte“?

@@ -15,7 +15,7 @@ exercises:
       - [Moschee @mosque, Muslime]
     help:
       - Suche an den Gebäuden nach Zeichen.
-      - Das Kreuz erinnert an Jesus Christus. Der Stern ist nach König David benannt.
+      - Das Kreuz erinnert an Jesus. Der Stern ist nach König David benannt.
     solution:
       - Christen beten in der **Kirche**, Juden in der **Synagoge**, Muslime in der **Moschee**.
       - In allen drei Häusern wird auch gelernt und gefeiert.
@@ -31,7 +31,7 @@ exercises:
       - Darauf stehen Kerzen, und oft liegt dort eine Bibel.
     solution:
       - Der **Altar** ist der Tisch in der Mitte.
-      - Dort feiern Christen mit Brot und Wein das Abendmahl. Katholiken nennen es Eucharistie.
+      - Dort feiern Christen ein Mahl mit Brot und Wein. Es heißt Abendmahl oder Eucharistie.
     altRoute: tisch-der-kirche
   - id: synagoge-erkennen
     difficulty: 1
@@ -165,7 +165,14 @@ exercises:
     solution:
       - Die Rollen stehen im **Toraschrein**.
       - Er steht an der Wand, die nach Jerusalem zeigt.
-    altRoute: tora-bild
+    altRoute:
+      format: singleChoice
+      prompt: Wo ist etwas Kostbares gut geschützt?
+      figure: (Torarolle) @torah-scroll
+      correct: in einem Schrank
+      wrong: [offen auf einem Pult]
+      help: [Kein Staub soll darauf fallen.]
+      solution: [Geschützt ist es **in einem Schrank**. Ein Schrank für Heiliges heißt Schrein.]
   - id: dinge-zuordnen
     difficulty: 2
     format: sorting
@@ -287,7 +294,7 @@ exercises:
   - id: wochentage
     difficulty: 3
     format: dragOrder
-    prompt: Wo ist der wichtigste Gottesdienst der Woche? Ordne nach Freitagmittag, Samstagmorgen und Sonntagmorgen.
+    prompt: Wo trifft sich die Gemeinde vor allem am Freitagmittag, wo am Samstagmorgen, wo am Sonntagmorgen? Beginne mit dem Freitag.
     order: [Moschee @mosque, Synagoge @synagogue, Kirche @church]
     help:
       - Der jüdische Schabbat dauert von Freitagabend bis Samstagabend.
@@ -337,16 +344,22 @@ exercises:
     solution:
       - "**Kein Finger soll die Schrift berühren.** Das zeigt Achtung und schützt die Tinte."
       - Der Stab heißt Jad. Das bedeutet Hand.
-    altRoute: tora-bild
+    altRoute:
+      format: singleChoice
+      prompt: Viele Finger streichen jahrelang über eine Schrift aus Tinte. Was geschieht?
+      correct: Die Schrift nutzt sich ab.
+      wrong: [Die Schrift wird deutlicher.]
+      help: [Finger sind immer ein wenig feucht.]
+      solution: [Die Schrift **nutzt sich ab**. Darum fasst man sie nicht an.]
   - id: bilder-moschee
     difficulty: 3
     format: multipleChoice
     prompt: In Moscheen gibt es keine Bilder von Gott, Menschen oder Tieren. Welcher Schmuck passt dorthin?
     correct: [kunstvolle Schrift, Fliesen mit Mustern]
-    wrong: [ein Gemälde des Propheten, eine Löwenfigur]
+    wrong: [ein Gemälde eines Königs, eine Löwenfigur]
     help:
       - Prüfe, ob ein Lebewesen mit Gesicht dargestellt wird.
-      - Auch ein Prophet ist ein Mensch.
+      - Buchstaben und Formen sind keine Lebewesen.
     solution:
       - Moscheen sind mit **Schrift** und **Mustern** geschmückt.
       - Muslime glauben, dass kein Bild Gott zeigen kann.
@@ -387,7 +400,14 @@ exercises:
     solution:
       - Die Aussage stimmt. Eine Moschee ist ein Ort, an dem Muslime gemeinsam beten.
       - Viele Moscheen in Deutschland sehen von außen wie gewöhnliche Häuser aus.
-    altRoute: teppich
+    altRoute:
+      format: singleChoice
+      prompt: Was macht ein Haus zu einer Schule?
+      figure: (Schule) @school
+      correct: Dort wird unterrichtet.
+      wrong: [Es hat einen Turm mit Uhr.]
+      help: [Sehen alle Schulen gleich aus?]
+      solution: ["Es kommt darauf an, **was dort geschieht**. So ist es auch bei einer Moschee."]
   - id: kirche-bedeutung
     difficulty: 3
     format: matchPairs
@@ -421,18 +441,18 @@ altRoutes:
     solution: [Der Altar ähnelt **einem Tisch**.]
   - id: teppich
     format: singleChoice
-    prompt: Muslime knien beim Beten auf dem Boden. Was liegt darum in der Moschee?
+    prompt: Muslime knien beim Beten auf dem Boden. Was gehört darum in den Gebetsraum?
     correct: sauberer Teppich @prayer-rug
-    wrong: [grobe Steine @rock]
+    wrong: [viele Stühle @chair]
     help: [Auch die Stirn berührt den Boden.]
-    solution: [Dort liegt **sauberer Teppich**. Man betritt ihn ohne Schuhe.]
+    solution: [Dort liegt **sauberer Teppich**. In der Moschee betritt man ihn ohne Schuhe.]
   - id: tora-bild
     format: singleChoice
     prompt: Die Tora ist auf zwei Stäbe gewickelt. Welches Bild zeigt sie?
     correct: (Rolle) @torah-scroll
     wrong: [(Buch) @bible]
     help: [Suche die Griffe aus Holz.]
-    solution: [Die Tora ist eine kostbare **Rolle**. Ein Schrank schützt sie.]
+    solution: [Die Tora ist eine **Rolle**. Aus ihr wird vorgelesen.]
   - id: drei-kinder
     format: singleChoice
     prompt: Wer erzählt von der Synagoge?

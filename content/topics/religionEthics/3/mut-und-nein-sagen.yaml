@@ -92,7 +92,7 @@ exercises:
     format: clozeSelect
     prompt: Wie nennt man so einen Menschen? Setze ein.
     figure: { type: scene, backdrop: plain, rows: [[(Lehrerin) @woman-teacher-medium, (Opa) @old-man-dark, (Nachbarin) @woman-with-headscarf-medium-light]] }
-    text: Wem ich meine Sorgen erzählen kann, der ist meine _.
+    text: Ein Mensch, dem ich meine Sorgen erzählen kann, ist eine _.
     gaps: [[Vertrauensperson, Hauptperson, Begleitperson]]
     help:
       - Bei diesem Menschen fühlst du dich sicher.
@@ -114,7 +114,14 @@ exercises:
     solution:
       - Can möchte **winken**.
       - Jeder bestimmt selbst, wie viel Nähe er mag.
-    altRoute: wer-bestimmt
+    altRoute:
+      format: listenAndChoose
+      prompt: Hör nur den letzten Satz. Was schlägt Can vor?
+      listen: Lass uns lieber winken.
+      correct: winken @waving-hand-medium
+      wrong: [umarmen @people-hugging]
+      help: [Achte auf das letzte Wort.]
+      solution: [Can schlägt das **Winken** vor.]
   - id: mut-oder-leichtsinn
     difficulty: 2
     format: sorting
@@ -161,11 +168,18 @@ exercises:
     solution:
       - Ben will ein Kind schützen. Das heißt **Hilfe holen**.
       - Wenn jemand Angst hat oder in Gefahr ist, ist Bescheid sagen nie Petzen.
-    altRoute: hilfe-erlaubt
+    altRoute:
+      format: singleChoice
+      prompt: Wer petzt, will einem anderen nur Ärger machen. Was will Ben erreichen?
+      figure: { type: text, text: "Ben sagt Bescheid, weil ein Kind jeden Tag Angst hat.", isSpoken: true }
+      correct: Das Kind soll sicher sein.
+      wrong: [Alle sollen Ben bewundern.]
+      help: [An wen denkt Ben?]
+      solution: [Das Kind soll **sicher sein**. Das ist kein Petzen.]
   - id: geheimnis-drueckt
     difficulty: 2
     format: trueFalse
-    prompt: Lea darf davon erzählen, obwohl sie es versprochen hat.
+    prompt: Lea darf davon erzählen, obwohl sie versprochen hat zu schweigen.
     figure: { type: text, picture: locked, text: "Jemand sagt zu Lea: „Das bleibt unser Geheimnis. Versprich es!“ Lea verspricht es. Doch das Geheimnis macht ihr Bauchweh.", isSpoken: true }
     answer: true
     help:
@@ -174,11 +188,18 @@ exercises:
     solution:
       - Die Aussage stimmt. Geheimnisse, die bedrücken, darfst du **immer** erzählen.
       - Lea hat nichts falsch gemacht, auch nicht mit ihrem Versprechen.
-    altRoute: hilfe-erlaubt
+    altRoute:
+      format: singleChoice
+      prompt: Ein Geheimnis macht Bauchweh. Was für ein Geheimnis ist das?
+      figure: (besorgtes Gesicht) @worried-face
+      correct: ein bedrückendes Geheimnis
+      wrong: [eine schöne Überraschung]
+      help: [Ein gutes Geheimnis macht Freude.]
+      solution: [Es ist ein **bedrückendes Geheimnis**. So eines darfst du immer erzählen.]
   - id: mutprobe
     difficulty: 2
     format: singleChoice
-    prompt: Die anderen rufen „Spring vom Dach, du Feigling!“. Juri will nicht. Mit welchem Satz bleibt er dabei?
+    prompt: "Die anderen rufen: „Spring vom Dach, du Feigling!“ Juri will nicht. Mit welchem Satz bleibt er dabei?"
     correct: Nein, da mache ich nicht mit.
     wrong: ["Na gut, aber nur ein einziges Mal.", "Nur, wenn ihr vor mir springt."]
     help:
@@ -187,7 +208,13 @@ exercises:
     solution:
       - Mit **„Nein, da mache ich nicht mit“** bleibt Juri bei seiner Entscheidung.
       - Vor einer Gruppe Nein zu sagen ist mutig.
-    altRoute: stoppschild
+    altRoute:
+      format: singleChoice
+      prompt: "Juri antwortet: „Na gut.“ Was verstehen die anderen?"
+      correct: Er macht mit.
+      wrong: [Er lehnt ab.]
+      help: [Ist das eher ein Ja oder ein Nein?]
+      solution: ["Sie verstehen, dass er **mitmacht**. Zum Ablehnen passt ein klares Nein."]
   - id: gezielt-ansprechen
     difficulty: 2
     format: singleChoice
@@ -234,7 +261,7 @@ exercises:
       - Die Nummer der Polizei endet mit einer Null.
     solution:
       - Bei Gefahr helfen sofort die Polizei unter ((110|eins eins null)) und die Feuerwehr unter ((112|eins eins zwei)).
-      - Über Sorgen kannst du unter **((116 111|eins eins sechs, eins eins eins))** reden, montags bis samstags von 14 bis 20 Uhr.
+      - Über Sorgen kannst du unter **((116 111|eins eins sechs, eins eins eins))** reden. Wenn niemand abnimmt, versuche es später noch einmal.
     altRoute: kummer-telefon
   - id: nie-schuld
     difficulty: 3
@@ -249,7 +276,13 @@ exercises:
     solution:
       - "**Noah hat keine Schuld.** Schuld hat, wer die Grenze verletzt."
       - Das gilt für jedes Kind, auch wenn es nicht Nein sagen konnte.
-    altRoute: leises-nein
+    altRoute:
+      format: singleChoice
+      prompt: Jemand hält ein Kind gegen dessen Willen fest. Wer hat sich dazu entschieden?
+      correct: wer festhält
+      wrong: [wer vorbeikommt]
+      help: [Wessen Hände greifen zu?]
+      solution: ["Entschieden hat, **wer festhält**. Das Kind kann nichts dafür."]
   - id: weiter-erzaehlen
     difficulty: 3
     format: multipleChoice
@@ -262,7 +295,14 @@ exercises:
     solution:
       - Ein Tagebuch kann guttun. Hilfe bringen **eine andere Person**, **der Zettel** oder **der Anruf** bei ((116 111|eins eins sechs, eins eins eins)).
       - Es liegt nicht an Zoe, wenn jemand nicht zuhört. Sie darf es erzählen, bis ihr jemand hilft.
-    altRoute: kummer-telefon
+    altRoute:
+      format: singleChoice
+      prompt: Wer liest ein geheimes Tagebuch?
+      figure: (Tagebuch) @notebook
+      correct: nur das Kind selbst
+      wrong: [auch die Lehrerin]
+      help: ["Geheim heißt, dass es niemand zu sehen bekommt."]
+      solution: [Das liest **nur das Kind selbst**. Für Hilfe muss jemand davon erfahren.]
   - id: meinung-aendern
     difficulty: 3
     format: trueFalse
@@ -302,7 +342,13 @@ exercises:
     solution:
       - Lina kann **die Aufsicht holen** und **andere rufen**.
       - Sich für andere einzusetzen heißt Zivilcourage. Die eigene Sicherheit geht dabei vor.
-    altRoute: hilfe-erlaubt
+    altRoute:
+      format: singleChoice
+      prompt: Wer kann ältere Kinder auf dem Schulhof sicher stoppen?
+      correct: die Aufsicht @woman-teacher-medium
+      wrong: [ein jüngeres Kind allein @girl-light]
+      help: [Wessen Aufgabe ist das?]
+      solution: [Das kann **die Aufsicht**. Lina muss nicht selbst eingreifen.]
   - id: geschenk-verpflichtet
     difficulty: 3
     format: trueFalse
@@ -320,7 +366,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Wogegen richtete sich das Nein von Rosa Parks?
-    figure: { type: text, picture: bus, text: "In Teilen der USA mussten schwarze Menschen früher im Bus für weiße aufstehen. 1955 blieb Rosa Parks sitzen. Viele schlossen sich ihrem Protest an, bis die Vorschrift fiel.", isSpoken: true }
+    figure: { type: text, picture: bus, text: "In Teilen der USA mussten schwarze Menschen früher im Bus für weiße aufstehen. Im Jahr 1955 blieb Rosa Parks sitzen. Viele schlossen sich ihrem Protest an, bis die Vorschrift fiel.", isSpoken: true }
     correct: gegen eine ungerechte Regel
     wrong: [gegen zu teure Fahrkarten, gegen die vielen Verspätungen]
     help:

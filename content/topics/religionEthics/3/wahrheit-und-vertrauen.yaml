@@ -117,7 +117,13 @@ exercises:
     solution:
       - „Vielleicht“ und „mal sehen“ sind keine Versprechen.
       - Fest versprochen hat Ben das **Füttern**.
-    altRoute: verlassen
+    altRoute:
+      format: singleChoice
+      prompt: Welcher Satz ist ein festes Versprechen?
+      correct: Ich komme ganz bestimmt.
+      wrong: [Ich komme vielleicht.]
+      help: [Wann kannst du dich darauf verlassen?]
+      solution: [Mit **„ganz bestimmt“** legt sich jemand fest.]
   - id: irrtum
     difficulty: 2
     format: singleChoice
@@ -161,7 +167,7 @@ exercises:
       - Das heißt, **Lügen kommen oft bald heraus**.
     altRoute:
       format: trueFalse
-      prompt: Max hat Schokolade am Mund und sagt „Ich habe nicht genascht“. Das bleibt lange unentdeckt.
+      prompt: "Max hat Schokolade am Mund und sagt: „Ich habe nicht genascht.“ Das bleibt lange unentdeckt."
       figure: (Schokolade) @chocolate-bar
       answer: false
       help: [Was sieht man in seinem Gesicht?]
@@ -179,7 +185,14 @@ exercises:
     solution:
       - Beine kann man zählen und das Schmelzen beobachten. Das sind **Tatsachen**.
       - Was eklig oder lecker ist, ist **Meinung**.
-    altRoute: nachpruefen
+    altRoute:
+      format: singleChoice
+      prompt: Welchen Satz kannst du durch Zählen prüfen?
+      figure: (Katze) @cat
+      correct: Die Katze hat vier Beine.
+      wrong: [Die Katze ist niedlich.]
+      help: [Worüber kann man verschieden denken?]
+      solution: ["Die **Beine** kannst du zählen. Ob die Katze niedlich ist, ist eine Meinung."]
   - id: gruende-fuer-luegen
     difficulty: 2
     format: matchPairs
@@ -196,11 +209,11 @@ exercises:
       - Das Lob für die Suppe soll niemanden kränken. Lügen haben verschiedene Gründe.
     altRoute:
       format: singleChoice
-      prompt: Ein Kind prahlt „Ich bin stärker als ein Bär“. Was wünscht es sich wohl?
+      prompt: "Ein Kind prahlt: „Ich bin stärker als ein Bär.“ Was wünscht es sich wohl?"
       figure: (Bär) @bear
       correct: dass alle staunen
       wrong: [dass keiner hinhört]
-      help: [Es macht sich größer als es ist.]
+      help: ["Es macht sich größer, als es ist."]
       solution: [Es wünscht sich **staunende** Zuhörer.]
   - id: wechselgeld
     difficulty: 2
@@ -214,7 +227,14 @@ exercises:
     solution:
       - Die Aussage stimmt. Zoe klärt den Irrtum auf.
       - Sie ist ehrlich, obwohl es niemand gemerkt hätte.
-    altRoute: zugeben
+    altRoute:
+      format: singleChoice
+      prompt: Der Bäcker gibt aus Versehen einen Euro zu viel heraus. Wem steht der Euro zu?
+      figure: (Münze) @coin
+      correct: dem Bäcker
+      wrong: [der Kundin]
+      help: [Wollte er ihn verschenken?]
+      solution: [Der Euro steht **dem Bäcker** zu.]
   - id: ueberraschung
     difficulty: 2
     format: multipleChoice
@@ -275,12 +295,18 @@ exercises:
     solution:
       - Am sichersten ist es, **Pia selbst zu fragen**.
       - Ein Gerücht wird nicht wahrer, wenn viele es erzählen.
-    altRoute: nachpruefen
+    altRoute:
+      format: singleChoice
+      prompt: Wer weiß am sichersten, was du heute gefrühstückt hast?
+      correct: ich selbst
+      wrong: [ein Kind aus der Nachbarklasse]
+      help: [Wer war dabei?]
+      solution: [Das weißt **du selbst** am besten. So ist es auch bei Pia.]
   - id: halbe-wahrheit
     difficulty: 3
     format: trueFalse
     prompt: Tom täuscht seinen Vater, obwohl sein Satz stimmt.
-    figure: { type: text, picture: notebook, text: "Papa fragt: „Sind die Hausaufgaben fertig?“ Tom will spielen und ruft: „Ich habe alles gerechnet!“ Dass der Aufsatz noch fehlt, lässt er mit Absicht weg.", isSpoken: true }
+    figure: { type: text, picture: exercise-book, text: "Papa fragt: „Sind die Hausaufgaben fertig?“ Tom will spielen und ruft: „Ich habe alles gerechnet!“ Dass der Aufsatz noch fehlt, lässt er mit Absicht weg.", isSpoken: true }
     answer: true
     help:
       - Was glaubt Papa nach dieser Antwort?
@@ -288,7 +314,13 @@ exercises:
     solution:
       - Die Aussage stimmt. Papa soll denken, alles sei fertig.
       - Wer Wichtiges absichtlich weglässt, sagt nur die **halbe Wahrheit**.
-    altRoute: absicht
+    altRoute:
+      format: trueFalse
+      prompt: Tom hat alles gerechnet, aber der Aufsatz fehlt. Seine Hausaufgaben sind fertig.
+      figure: (Heft) @exercise-book
+      answer: false
+      help: [Gehört der Aufsatz auch dazu?]
+      solution: [Die Aussage stimmt nicht. Genau das soll Papa aber glauben.]
   - id: schlechtes-versprechen
     difficulty: 3
     format: trueFalse
@@ -297,10 +329,10 @@ exercises:
     answer: false
     help:
       - Was kann Finn passieren?
-      - Wiege ab, was schwerer zählt, das Versprechen oder sein Leben.
+      - Was wiegt schwerer, das Versprechen oder sein Leben?
     solution:
       - Die Aussage stimmt nicht. Bei Gefahr gilt so ein Versprechen nicht.
-      - Mia darf es sofort Erwachsenen sagen. Damit schützt sie Finn.
+      - Gleise sind lebensgefährlich. Mia schützt Finn, wenn sie es sofort Erwachsenen sagt.
     altRoute: geheimnis-bauchweh
   - id: drei-siebe
     difficulty: 3
@@ -325,14 +357,20 @@ exercises:
     difficulty: 3
     format: dragOrder
     prompt: Juri verliert Emmas Vertrauen und gewinnt es zurück. Ordne vom Anfang bis zum Ende.
-    order: [Juri belügt Emma., Emma entdeckt die Lüge., Er entschuldigt sich dafür., Von da an bleibt er ehrlich., Emma glaubt ihm wieder.]
+    order: [Juri belügt Emma., Emma entdeckt die Lüge., Da entschuldigt er sich., Von da an bleibt er ehrlich., Emma glaubt ihm wieder.]
     help:
       - Juri sagt erst etwas, nachdem alles herausgekommen ist.
       - Worte allein reichen Emma nicht. Sie wartet auf Taten.
     solution:
       - Juri lügt, Emma entdeckt es, und er entschuldigt sich.
       - Weil er ehrlich bleibt, glaubt sie ihm wieder. Vertrauen wächst langsam nach.
-    altRoute: oft-gelogen
+    altRoute:
+      format: singleChoice
+      prompt: Wann kann Emma Juri wieder vertrauen?
+      correct: wenn er lange ehrlich war
+      wrong: [wenn sie die Lüge entdeckt]
+      help: [Vertrauen braucht gute Erfahrungen.]
+      solution: ["Das geht erst, **wenn er lange ehrlich war**. Es steht also am Ende."]
   - id: luege-merkmale
     difficulty: 3
     format: multipleChoice
@@ -397,7 +435,7 @@ altRoutes:
     correct: Es wird kleiner.
     wrong: [Es wird größer.]
     help: [Fällt das Glauben beim nächsten Mal leicht?]
-    solution: [Es **wird kleiner**. Durch Ehrlichkeit kann es wieder wachsen.]
+    solution: [Es **wird kleiner**. Beim nächsten Mal glaubt man ihm kaum noch.]
   - id: geheimnis-bauchweh
     format: trueFalse
     prompt: Ein Geheimnis, das Angst macht, darf man einem Erwachsenen erzählen.

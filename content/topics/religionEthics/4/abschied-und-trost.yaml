@@ -210,8 +210,8 @@ exercises:
       - Zwei dieser Nummern sind Notrufe bei Gefahr.
       - Die gesuchte Nummer hat sechs Ziffern.
     solution:
-      - Unter **((116 111|eins eins sechs, eins eins eins))** hört jemand zu, montags bis samstags von 14 bis 20 Uhr.
-      - Das kostet nichts. Emre kann auch mit seiner Lehrerin sprechen.
+      - Die Nummer gegen Kummer ist **((116 111|eins eins sechs, eins eins eins))**. Der Anruf kostet nichts.
+      - Wenn niemand abnimmt, kann Emre es später wieder versuchen oder mit seiner Lehrerin sprechen.
     altRoute:
       format: singleChoice
       prompt: Wofür sind die Notrufe ((110|eins eins null)) und ((112|eins eins zwei)) da?
@@ -234,7 +234,13 @@ exercises:
     solution:
       - Zum Erzählen passt Zuhören, zum Bewegen das Rennen, zu den Fotos das Album.
       - Wer allein sein will, freut sich vielleicht später über Besuch.
-    altRoute: verschieden-trauern
+    altRoute:
+      format: singleChoice
+      prompt: Ein Kind möchte von seinem Opa erzählen. Was braucht es dafür?
+      correct: jemanden, der zuhört @ear-medium
+      wrong: ["jemanden, der mitrennt @person-running-medium"]
+      help: [Was hat sich das Kind gewünscht?]
+      solution: ["Es braucht **jemanden, der zuhört**."]
   - id: umschreibungen
     difficulty: 2
     format: multipleChoice
@@ -279,7 +285,7 @@ exercises:
     difficulty: 3
     format: singleChoice
     prompt: Was erklärt der Vater Lina?
-    figure: { type: text, text: "Lina grübelt, weil sie beim letzten Besuch wütend auf Opa war. Ihr Vater sagt: „Opa ist gestorben, weil er sehr krank war. Gedanken und Worte können so etwas nicht machen.“", isSpoken: true }
+    figure: { type: text, text: "Lina grübelt, weil sie beim letzten Besuch wütend auf Opa war. Ihr Vater sagt: „Opa ist gestorben, weil er sehr krank war. Gedanken und Worte können so etwas nicht bewirken.“", isSpoken: true }
     correct: Lina hat keine Schuld.
     wrong: [Niemand kennt den Grund., Opa hatte einen Unfall.]
     help:
@@ -298,7 +304,7 @@ exercises:
   - id: trauer-wellen
     difficulty: 3
     format: singleChoice
-    prompt: Eine Trauerbegleiterin sagt „Trauer kommt in Wellen“. Was meint sie mit diesem Bild?
+    prompt: "Eine Trauerbegleiterin sagt: „Trauer kommt in Wellen.“ Was meint sie mit diesem Bild?"
     figure: (Welle) @water-wave
     correct: Sie ist mal stärker, mal schwächer.
     wrong: [Sie bleibt jeden Tag gleich stark., Sie ist nach einem Mal für immer weg.]
@@ -341,7 +347,14 @@ exercises:
     solution:
       - Überall **sind die Trauernden nicht allein**, und **es gibt etwas zu essen**.
       - Bräuche geben Halt, wenn die Worte fehlen.
-    altRoute: nicht-allein
+    altRoute:
+      format: singleChoice
+      prompt: Gäste bringen Essen. Nachbarn kommen und kochen. Was geschieht beide Male?
+      figure: (Topf mit Essen) @pot-of-food
+      correct: Jemand kommt zu Besuch.
+      wrong: [Alle gehen ins Gotteshaus.]
+      help: [Wohin gehen die Gäste und die Nachbarn?]
+      solution: [Beide Male **kommt jemand zu Besuch** und sorgt für Essen.]
   - id: spuren
     difficulty: 3
     format: clozeSelect
@@ -355,21 +368,35 @@ exercises:
     solution:
       - Was Noah von Oma **gelernt** hat, bleibt bei ihm.
       - Dieser Gedanke tröstet viele Menschen, mit und ohne Religion.
-    altRoute: erinnern
+    altRoute:
+      format: singleChoice
+      prompt: Oma hat Noah oft ihr Lied vorgesungen. Nun kann er es auswendig. Wie kam das?
+      figure: (Noten) @musical-notes
+      correct: Sie hat es ihm beigebracht.
+      wrong: [Sie hat es ihm verkauft.]
+      help: [Hat Noah dafür bezahlt?]
+      solution: [Oma hat es ihm **beigebracht**. Das bleibt ihm.]
   - id: lachendes-auge
     difficulty: 3
     format: multipleChoice
     prompt: Zoe verlässt die Grundschule „mit einem lachenden und einem weinenden Auge“. Welche Gefühle meint die Redewendung?
     figure: (Schule) @school
-    correct: [Freude auf das Neue, Traurigkeit über das Ende]
+    correct: [Vorfreude auf das Neue, Traurigkeit über das Ende]
     wrong: [Ärger über die Noten, Neid auf die Jüngeren]
     help:
       - Jedes Auge steht für ein Gefühl.
       - Zoe schaut nach vorn und zugleich zurück.
     solution:
-      - Gemeint sind **Freude auf das Neue** und **Traurigkeit über das Ende**.
+      - Gemeint sind **Vorfreude auf das Neue** und **Traurigkeit über das Ende**.
       - Bei einem Abschied haben oft beide Gefühle Platz.
-    altRoute: abschied-wort
+    altRoute:
+      format: singleChoice
+      prompt: Wofür steht in der Redewendung das weinende Auge?
+      figure: (Gesicht mit Träne) @crying-face
+      correct: für Traurigkeit
+      wrong: [für Neid]
+      help: [Zoe wird ihre Klasse vermissen.]
+      solution: [Es steht **für Traurigkeit**. Das lachende Auge meint das Gegenteil.]
   - id: psalm
     difficulty: 3
     format: matchPairs
@@ -387,7 +414,7 @@ exercises:
       - Wer so betet, vertraut darauf, nicht allein zu sein.
     altRoute:
       format: singleChoice
-      prompt: Jemand sagt „Das waren dunkle Tage für mich“. Was meint er?
+      prompt: "Jemand sagt: „Das waren dunkle Tage für mich.“ Was meint er?"
       correct: Die Zeit war schwer.
       wrong: [Die Lampe war kaputt.]
       help: [Das Dunkel ist ein Bild für ein Gefühl.]

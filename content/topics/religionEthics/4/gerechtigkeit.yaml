@@ -73,7 +73,13 @@ exercises:
     solution:
       - Die Bücher stehen für Bildung, das Stethoskop für Gesundheit.
       - Die Rutsche steht für Spiel und Freizeit, die Sprechblase für die eigene Meinung.
-    altRoute: recht-fuer-alle
+    altRoute:
+      format: singleChoice
+      prompt: Jedes Kind hat ein Recht auf Bildung. Wo wird es erfüllt?
+      correct: in der Schule @school
+      wrong: [beim Arzt @stethoscope]
+      help: [Bildung hat mit Lernen zu tun.]
+      solution: [Bildung gibt es **in der Schule**. Beim Arzt geht es um Gesundheit.]
   - id: vor-dem-gesetz
     difficulty: 1
     format: trueFalse
@@ -85,7 +91,7 @@ exercises:
       - Wäre ein Urteil fair, das vom Geldbeutel abhängt?
     solution:
       - Die Aussage stimmt nicht. Geld darf vor Gericht keinen Unterschied machen.
-      - Im Grundgesetz steht „Alle Menschen sind vor dem Gesetz gleich“.
+      - "Im Grundgesetz steht: „Alle Menschen sind vor dem Gesetz gleich.“"
     altRoute: recht-fuer-alle
   - id: redezeit
     difficulty: 1
@@ -175,7 +181,14 @@ exercises:
     solution:
       - Justitia sieht weder Kleidung noch Hautfarbe. **Es soll egal sein, wer vor ihr steht.**
       - Für das Urteil soll zählen, was geschehen ist.
-    altRoute: recht-fuer-alle
+    altRoute:
+      format: singleChoice
+      prompt: Was kann eine Richterin auch mit verbundenen Augen?
+      figure: (Richterin) @woman-judge-light
+      correct: die Gründe anhören
+      wrong: [teure Kleidung erkennen]
+      help: [Welcher Sinn ist nicht verdeckt?]
+      solution: ["Sie kann **die Gründe anhören**. Ob jemand reich aussieht, merkt sie nicht."]
   - id: fair-urteilen
     difficulty: 2
     format: dragOrder
@@ -219,11 +232,18 @@ exercises:
     solution:
       - "**Lea** und **Amir** werden wegen Geschlecht und Religion benachteiligt."
       - Foulregel und Los gelten dagegen für alle gleich.
-    altRoute: gleiche-chance
+    altRoute:
+      format: singleChoice
+      prompt: Tom muss nach einem Foul aussetzen. Was ist der Grund?
+      figure: (Pfeife) @referee-whistle
+      correct: was er getan hat
+      wrong: [woher er kommt]
+      help: [Die Regel gilt für jedes Kind.]
+      solution: ["Der Grund ist, **was er getan hat**. Das ist keine Diskriminierung."]
   - id: bedarf-zaehlen
     difficulty: 2
     format: numberInput
-    prompt: Wer bekommt die letzte Flasche Wasser? Wie viele Kinder begründen ihren Vorschlag mit dem Bedarf?
+    prompt: Vier Kinder überlegen, wer die letzte Flasche Wasser bekommt. Wie viele gehen nach dem Bedarf?
     figure: { type: text, text: "Ela: „Wer den größten Durst hat.“\nJan: „Wer am schnellsten war.“\nNuri: „Wer nichts zu trinken dabeihat.“\nKim: „Wer das Los zieht.“", isSpoken: true }
     answer: 2
     help:
@@ -245,7 +265,13 @@ exercises:
     solution:
       - Die Aussage stimmt. Beide haben dasselbe getan und werden verschieden behandelt.
       - Gerechtigkeit verlangt, gleiche Fälle gleich zu behandeln.
-    altRoute: gleiche-chance
+    altRoute:
+      format: trueFalse
+      prompt: Zwei Kinder tun genau dasselbe. Nur eines wird bestraft. Für beide gilt dasselbe Maß.
+      figure: (Waage) @balance-scale
+      answer: false
+      help: [Vergleiche die Folgen für die beiden.]
+      solution: [Die Aussage stimmt nicht. Hier gibt es zwei verschiedene Maße.]
   - id: kisten-am-zaun
     difficulty: 3
     format: tapImage
@@ -285,7 +311,13 @@ exercises:
     solution:
       - Das **große Kind** sieht auch ohne Kiste hinüber. Das kleine braucht zwei.
       - Für gleiche Chancen brauchen Menschen manchmal ungleiche Hilfe.
-    altRoute: gleiche-schuhe
+    altRoute:
+      format: singleChoice
+      prompt: Wer kann am ehesten ohne Kiste über einen Zaun sehen?
+      correct: ein großes Kind
+      wrong: [ein kleines Kind]
+      help: [Wessen Augen sind weiter oben?]
+      solution: [Ein **großes Kind** braucht die Kiste am wenigsten.]
   - id: nachteil-ausgleichen
     difficulty: 3
     format: singleChoice
@@ -311,7 +343,13 @@ exercises:
     solution:
       - Die Aussage stimmt nicht. Die Aufgabe passt nur zum Affen.
       - Gleiche Behandlung bedeutet nicht immer gleiche Chancen.
-    altRoute: gleiche-schuhe
+    altRoute:
+      format: singleChoice
+      prompt: Welches Tier kann auf einen Baum klettern?
+      correct: Affe @monkey
+      wrong: [Robbe @seal]
+      help: [Wer kann einen Ast greifen?]
+      solution: [Das kann nur der **Affe**. Der Robbe hilft auch kein Üben.]
   - id: weinberg
     difficulty: 3
     format: clozeSelect
@@ -339,7 +377,14 @@ exercises:
     solution:
       - "**Jeder könnte jede Rolle bekommen.** Darum achten alle auf jede Rolle."
       - So kannst du Regeln prüfen. Wärst du auf jedem Platz einverstanden?
-    altRoute: alle-plaetze
+    altRoute:
+      format: singleChoice
+      prompt: Ein Kind soll ganz allein aufräumen. Wer es ist, wird erst später ausgelost. Wen kann es treffen?
+      figure: (Besen) @broom
+      correct: jeden, auch mich
+      wrong: [nur die anderen]
+      help: [Auch dein Name ist im Lostopf.]
+      solution: [Es kann **jeden** treffen. Darum will kaum jemand so eine Regel.]
   - id: mehrheit
     difficulty: 3
     format: trueFalse
@@ -365,7 +410,14 @@ exercises:
     solution:
       - "**Schwerverletzte** können nicht warten. **Wer schlecht sieht**, muss nah an die Tafel."
       - Schuhe und Haarfarbe haben mit der Sache nichts zu tun.
-    altRoute: gleiche-schuhe
+    altRoute:
+      format: singleChoice
+      prompt: Was hat mit einem Platz nah an der Tafel zu tun?
+      figure: (Brille) @glasses
+      correct: wie gut ein Kind sieht
+      wrong: [welche Haarfarbe es hat]
+      help: ["Alle sollen lesen können, was dort steht."]
+      solution: ["Zur Sache passt nur, **wie gut ein Kind sieht**."]
   - id: folge-passt
     difficulty: 3
     format: matchPairs
@@ -432,7 +484,7 @@ altRoutes:
     solution: [Jedes braucht **seine Größe**. Erst dann haben alle dieselbe Chance.]
   - id: alle-plaetze
     format: singleChoice
-    prompt: Eine Regel heißt „Einer räumt immer auf, alle anderen spielen“. Wer hat den Nachteil?
+    prompt: "Eine Regel heißt: „Einer räumt immer auf, alle anderen spielen.“ Wer hat den Nachteil?"
     correct: der eine
     wrong: [die anderen]
     help: [Stell dich im Kopf auf jeden Platz.]

@@ -34,7 +34,7 @@ exercises:
       - Philosophie bedeutet „Liebe zur Weisheit“. Auch Kinder können philosophieren.
     altRoute:
       format: singleChoice
-      prompt: Eine Philosophin fragt „Was ist Glück?“. Was braucht sie dafür vor allem?
+      prompt: "Eine Philosophin fragt: „Was ist Glück?“ Was braucht sie dafür vor allem?"
       correct: Gedanken @thought-balloon
       wrong: [Mikroskop @microscope]
       help: [Kann man Glück vergrößern und ansehen?]
@@ -88,15 +88,16 @@ exercises:
   - id: staunen
     difficulty: 1
     format: singleChoice
-    prompt: Die alten Griechen sagten, das Nachdenken beginne mit dem Staunen. Welches Gesicht staunt?
-    correct: (Gesicht mit großen Augen) @astonished-face
-    wrong: [(gähnendes Gesicht) @yawning-face, (mürrisches Gesicht) @unamused-face]
+    prompt: Griechische Philosophen sagten, das Nachdenken beginne mit dem Staunen. Welches Kind staunt?
+    figure: (Baum) @deciduous-tree
+    correct: Wie wird aus einem Kern bloß ein Baum?
+    wrong: [Bäume gibt es doch an jeder Ecke., Wann ist der Ausflug endlich vorbei?]
     help:
       - Wer staunt, findet etwas gar nicht selbstverständlich.
-      - Stell dir vor, du siehst zum ersten Mal Schnee.
+      - Welches Kind wundert sich und möchte mehr wissen?
     solution:
-      - Das **Gesicht mit den großen Augen** staunt.
-      - Aus dem Staunen wird schnell die Frage „Warum ist das so?“.
+      - Wer fragt, **wie aus einem Kern ein Baum wird**, staunt über etwas Alltägliches.
+      - Mit solchen Fragen beginnt das Nachdenken.
     altRoute:
       format: singleChoice
       prompt: Was ruft jemand, der über einen Regenbogen staunt?
@@ -104,7 +105,7 @@ exercises:
       correct: Oh, wie geht das?
       wrong: ["Ach, kenne ich schon."]
       help: [Staunen macht neugierig.]
-      solution: ["Wer staunt, ruft **„Oh“** und macht große Augen."]
+      solution: ["Wer staunt, wundert sich und fragt: **„Wie geht das?“**"]
   - id: glueck-hoeren
     difficulty: 1
     format: listenAndChoose
@@ -135,7 +136,7 @@ exercises:
   - id: begruendung
     difficulty: 2
     format: multipleChoice
-    prompt: Können Tiere denken? Welche Kinder nennen einen Grund für ihre Meinung?
+    prompt: Kinder überlegen, ob Tiere denken können. Welche Antworten nennen einen Grund?
     figure: (Vogel) @blackbird
     correct: ["Ja, denn Krähen bauen Werkzeug.", "Nein, denn ihnen fehlen Wörter."]
     wrong: ["Ja, das ist doch wohl völlig klar.", "Nein, und dabei bleibe ich auch."]
@@ -149,10 +150,10 @@ exercises:
   - id: gibt-es-gott
     difficulty: 2
     format: matchPairs
-    prompt: Gibt es Gott? Menschen antworten verschieden. Wie nennt man ihre Haltung?
+    prompt: Auf die Frage nach Gott antworten Menschen verschieden. Wie nennt man ihre Haltung?
     pairs:
       - [Ich vertraue auf Gott., gläubig]
-      - [Es gibt keinen Gott., atheistisch]
+      - [Ich glaube an keinen Gott., atheistisch]
       - [Ich bin mir nicht sicher., zweifelnd]
     help:
       - Ordne zuerst die beiden Wörter zu, die du kennst.
@@ -200,7 +201,14 @@ exercises:
     solution:
       - Die Aussage stimmt. Die Uhr misst beide Male dasselbe.
       - Gemessene Zeit und erlebte Zeit sind nicht das Gleiche.
-    altRoute: messen-oder-denken
+    altRoute:
+      format: singleChoice
+      prompt: Ben wartet zehn Minuten und spielt zehn Minuten. Was zeigt die Stoppuhr?
+      figure: (Stoppuhr) @stopwatch
+      correct: zweimal dieselbe Zeit
+      wrong: [beim Warten mehr Zeit]
+      help: [Vergleiche nur die Minuten.]
+      solution: [Sie zeigt **zweimal dieselbe Zeit**. Nur für Ben fühlt es sich verschieden an.]
   - id: gedankenexperiment
     difficulty: 2
     format: singleChoice
@@ -214,7 +222,14 @@ exercises:
     solution:
       - Mit **„Was wäre, wenn …“** stellt man sich eine andere Welt vor.
       - Dabei merkt man oft, was in unserer Welt wichtig ist.
-    altRoute: nur-im-kopf
+    altRoute:
+      format: singleChoice
+      prompt: Was kannst du nur im Kopf ausprobieren?
+      figure: (Gedankenblase) @thought-balloon
+      correct: unsichtbar zu sein
+      wrong: [ein Wort zu schreiben]
+      help: [Was geht in Wirklichkeit nicht?]
+      solution: ["**Unsichtbar sein** geht nur in Gedanken. Du fragst dich, was dann wäre."]
   - id: sokrates
     difficulty: 2
     format: clozeSelect
@@ -258,7 +273,7 @@ exercises:
   - id: gegenbeispiel
     difficulty: 3
     format: tapImage
-    prompt: Jemand behauptet „Alles, was sich bewegt, lebt“. Tippe auf das Gegenbeispiel.
+    prompt: "Jemand behauptet: „Alles, was sich bewegt, lebt.“ Tippe auf das Gegenbeispiel."
     figure: { type: scene, backdrop: plain, rows: [[laufender Hund @dog, ziehende Wolke @cloud], [liegender Stein @rock, kriechende Schnecke @snail]] }
     answer: [ziehende Wolke]
     help:
@@ -340,7 +355,7 @@ exercises:
       - Halte den Rand eines Zettels an beide Linien.
     solution:
       - Die Aussage stimmt. Die untere Linie wirkt nur länger.
-      - Sinne können täuschen. Darum fragen Philosophen „Was können wir sicher wissen?“.
+      - "Sinne können täuschen. Darum fragen Philosophen: „Was können wir sicher wissen?“"
     altRoute:
       format: singleChoice
       prompt: Womit findest du sicherer heraus, wie lang eine Linie ist?
@@ -365,7 +380,7 @@ exercises:
   - id: anfang-der-welt
     difficulty: 3
     format: multipleChoice
-    prompt: Woher kommt die Welt? Worin sind sich die beiden einig?
+    prompt: Zwei Menschen sprechen über den Anfang der Welt. Worin sind sie sich einig?
     figure: { type: text, picture: milky-way, text: "Frau Roth: „Das Weltall begann mit dem Urknall. Ich staune darüber und glaube, dass Gott es gewollt hat.“\nHerr Demir: „Ich staune auch über den Urknall. An einen Gott glaube ich nicht.“", isSpoken: true }
     correct: [Es gab einen Urknall., Das Weltall ist zum Staunen.]
     wrong: [Gott hat die Welt gewollt., Hinter der Welt steht kein Gott.]
@@ -375,7 +390,12 @@ exercises:
     solution:
       - Beide gehen vom **Urknall** aus, und beide **staunen**.
       - Über Gott denken sie verschieden. Diese Frage entscheidet keine Messung.
-    altRoute: mehrere-antworten
+    altRoute:
+      format: trueFalse
+      prompt: Frau Roth glaubt an Gott, Herr Demir nicht. In dieser Frage sind sie sich einig.
+      answer: false
+      help: [Einig sein heißt dasselbe denken.]
+      solution: ["Die Aussage stimmt nicht. Suche also Sätze, in denen es nicht um Gott geht."]
   - id: widerspruch
     difficulty: 3
     format: numberInput
@@ -414,7 +434,7 @@ altRoutes:
     solution: ["Neues findet, **wer noch Fragen hat**."]
   - id: mehrere-antworten
     format: singleChoice
-    prompt: Ida macht Musik glücklich, Ali der Wald. Was gilt für beide?
+    prompt: Ida ist beim Singen glücklich, Ali im Wald. Was weißt du über beide?
     correct: Sie kennen Glück.
     wrong: [Sie lieben den Wald.]
     help: [Es muss zu Ida und zu Ali passen.]
@@ -435,7 +455,7 @@ altRoutes:
     solution: [Die Aussage stimmt. Das hast du mit einem Gedankenexperiment herausgefunden.]
   - id: alle-voegel
     format: singleChoice
-    prompt: Viele denken „Alle Vögel können fliegen“. Welches Tier zeigt, dass sie sich irren?
+    prompt: "Viele denken: „Alle Vögel können fliegen.“ Welches Tier zeigt, dass sie sich irren?"
     correct: Pinguin @penguin
     wrong: [Adler @eagle]
     help: ["Suche einen Vogel, der nie abhebt."]

@@ -33,7 +33,14 @@ exercises:
     solution:
       - Die Pilotin sorgt für die Fluggäste, der Arzt für die Kranken.
       - Die Bäuerin sorgt für ihre Tiere, der Lehrer für seine Klasse.
-    altRoute: kuemmern
+    altRoute:
+      format: singleChoice
+      prompt: Wer verlässt sich auf eine Pilotin?
+      figure: (Flugzeug) @airplane
+      correct: die Fluggäste
+      wrong: [die Tiere im Stall]
+      help: [Wer sitzt hinter ihr?]
+      solution: [Sie trägt Verantwortung für **die Fluggäste**.]
   - id: hund-taeglich
     difficulty: 1
     format: multipleChoice
@@ -47,7 +54,13 @@ exercises:
     solution:
       - Ein Hund braucht täglich **Wasser, Auslauf und Zuwendung**, dazu sein Futter.
       - Das gilt auch bei Regen und in den Ferien.
-    altRoute: tier-angewiesen
+    altRoute:
+      format: singleChoice
+      prompt: Worauf kann ein Hund keinen Tag verzichten?
+      correct: Wasser @droplet
+      wrong: [Seife @soap]
+      help: [Was braucht jedes Lebewesen?]
+      solution: [Ohne **Wasser** wird er krank.]
   - id: fuer-mich-sorgen
     difficulty: 1
     format: tapImage
@@ -115,7 +128,14 @@ exercises:
     solution:
       - Die Aussage stimmt. Ein Flicken braucht viel weniger Material.
       - Dinge lange zu nutzen ist Verantwortung für die Umwelt.
-    altRoute: nachwachsen
+    altRoute:
+      format: singleChoice
+      prompt: Wofür braucht man mehr Stoff?
+      figure: (Hose) @jeans
+      correct: für eine neue Hose
+      wrong: [für einen Flicken]
+      help: [Ein Flicken bedeckt nur das Loch.]
+      solution: [Mehr Stoff braucht man **für eine neue Hose**. Stoff wird aus Rohstoffen gemacht.]
   - id: bereiche
     difficulty: 2
     format: sorting
@@ -219,7 +239,14 @@ exercises:
     solution:
       - Die Aussage stimmt. Jeder ist für sein eigenes Weiterleiten verantwortlich.
       - Du kannst die Kette stoppen und einem Erwachsenen Bescheid sagen.
-    altRoute: folge
+    altRoute:
+      format: singleChoice
+      prompt: Ein Kind schickt ein Foto an fünf andere weiter. Wie viele Menschen kennen es danach?
+      figure: (Handy) @mobile-phone
+      correct: mehr als vorher
+      wrong: [genauso viele wie vorher]
+      help: [Die fünf sehen es zum ersten Mal.]
+      solution: [Nun kennen es **mehr als vorher**. Das Foto hat sich verbreitet.]
   - id: kleine-hilfe
     difficulty: 2
     format: singleChoice
@@ -287,7 +314,7 @@ exercises:
       - Sobald einer anfängt, helfen meist weitere mit.
     altRoute:
       format: singleChoice
-      prompt: Mia denkt „Ben gießt die Blume“. Ben denkt „Mia gießt sie“. Wer gießt?
+      prompt: "Mia denkt: „Ben gießt die Blume.“ Ben denkt: „Mia gießt sie.“ Wer gießt?"
       figure: (welke Blume) @wilted-flower
       correct: niemand
       wrong: [alle beide]
@@ -309,7 +336,7 @@ exercises:
   - id: gewissen
     difficulty: 3
     format: clozeSelect
-    prompt: Niemand hat gesehen, dass Pia geschummelt hat. Trotzdem sagt eine innere Stimme „Das war nicht in Ordnung“. Setze ein.
+    prompt: "Niemand hat gesehen, dass Pia geschummelt hat. Trotzdem sagt eine innere Stimme: „Das war nicht in Ordnung.“ Setze ein."
     figure: (nachdenkliches Gesicht) @pensive-face
     text: Diese innere Stimme nennt man _.
     gaps: [[Gewissen, Gedächtnis, Gewohnheit]]
@@ -321,7 +348,7 @@ exercises:
       - Es meldet sich auch dann, wenn niemand zuschaut.
     altRoute:
       format: singleChoice
-      prompt: Tom sagt „Ich habe ein schlechtes Gewissen“. Was meint er?
+      prompt: "Tom sagt: „Ich habe ein schlechtes Gewissen.“ Was meint er?"
       correct: Eine Tat tut ihm leid.
       wrong: [Er kann sich nichts merken.]
       help: [Das sagt man oft vor einer Entschuldigung.]
@@ -377,7 +404,14 @@ exercises:
     solution:
       - Die Familie informiert sich und prüft dann Zeit, Platz und Geld.
       - Erst danach entscheidet sie sich. Das Versorgen dauert ein Tierleben lang.
-    altRoute: tier-angewiesen
+    altRoute:
+      format: singleChoice
+      prompt: Wann sollte eine Familie herausfinden, was eine Katze braucht?
+      figure: (Katze) @cat
+      correct: vor der Entscheidung
+      wrong: [nach dem Einzug der Katze]
+      help: [Vielleicht reicht die Zeit gar nicht für ein Tier.]
+      solution: [Sie informiert sich **vor der Entscheidung**.]
 altRoutes:
   - id: kuemmern
     format: singleChoice
@@ -393,7 +427,7 @@ altRoutes:
     figure: (Kaninchen) @rabbit
     answer: true
     help: [Kann es seinen Napf selbst füllen?]
-    solution: [Die Aussage stimmt. Das sollte man vorher wissen und einplanen.]
+    solution: [Die Aussage stimmt. Auch in den Ferien muss täglich jemand nach ihm sehen.]
   - id: fuer-wen
     format: singleChoice
     prompt: Ida putzt sich die Zähne. Für wen sorgt sie damit?
@@ -416,8 +450,8 @@ altRoutes:
     figure: (Baum) @evergreen-tree
     correct: Er wird kleiner.
     wrong: [Er bleibt gleich.]
-    help: [Es geht mehr weg als dazukommt.]
-    solution: [Er **wird kleiner**. Rohstoffe reichen nur bei sparsamem Verbrauch.]
+    help: ["Es geht mehr weg, als dazukommt."]
+    solution: ["Er **wird kleiner**. Nachhaltig ist es, nur so viel zu nehmen, wie nachwächst."]
   - id: folge
     format: singleChoice
     prompt: Jemand lässt Scherben liegen. Später verletzt sich ein Hund. Was ist die Ursache?

@@ -58,7 +58,7 @@ exercises:
   - id: christen-name
     difficulty: 1
     format: clozeSelect
-    prompt: Auf wen gehen diese Religionen zurück? Setze ein.
+    prompt: Was glauben Christen, was glauben Muslime? Setze ein.
     figure: { type: scene, backdrop: plain, rows: [[(Kreuz) @latin-cross, (Halbmond) @star-and-crescent]] }
     text: Christen glauben, dass _ Gottes Sohn ist. Für Muslime ist _ der letzte Prophet.
     gaps: [[Jesus, Petrus, Noah], [Mohammed, Abraham, Buddha]]
@@ -151,7 +151,7 @@ exercises:
     difficulty: 2
     format: multipleChoice
     prompt: Der Islam kennt fünf Grundpflichten, die „fünf Säulen“. Was gehört dazu?
-    figure: (Säulen) @classical-building
+    figure: (Moschee) @mosque
     correct: [täglich beten, im Ramadan fasten, Armen etwas abgeben]
     wrong: [sich taufen lassen, am Schabbat ruhen]
     help:
@@ -223,7 +223,14 @@ exercises:
     solution:
       - Die Aussage stimmt nicht. Buddha war ein Mensch und lebte vor etwa 2500 Jahren.
       - Buddhisten verehren ihn als **Lehrer**.
-    altRoute: aus-indien
+    altRoute:
+      format: singleChoice
+      prompt: Buddhisten erzählen, dass Buddha als Prinz Siddhartha geboren wurde und mit 80 Jahren starb. Wer war er demnach?
+      figure: (Lotosblüte) @lotus
+      correct: ein Mensch
+      wrong: [der Schöpfer der Welt]
+      help: [Er hatte Eltern und wurde alt.]
+      solution: ["Buddha war **ein Mensch**, der andere lehrte."]
   - id: speiseregeln
     difficulty: 2
     format: clozeSelect
@@ -287,13 +294,13 @@ exercises:
       - Siddhartha wanderte durch das Land am Ganges.
     solution:
       - Judentum, Christentum und Islam entstanden im **Nahen Osten**.
-      - Hinduismus und Buddhismus entstanden in **Indien**. Heute gibt es alle fünf auch bei uns.
+      - Hinduismus und Buddhismus entstanden im alten **Indien**. Heute gibt es alle fünf auch bei uns.
     altRoute: aus-indien
   - id: jerusalem
     difficulty: 3
     format: singleChoice
     prompt: Von welcher Stadt ist die Rede?
-    figure: { type: text, text: "Juden beten hier an der Klagemauer. Christen besuchen die Grabeskirche. Muslime kommen zum Felsendom.", isSpoken: true }
+    figure: { type: text, text: "Juden beten hier an der Westmauer, die auch Klagemauer heißt. Christen besuchen die Grabeskirche. Muslime kommen zum Felsendom.", isSpoken: true }
     correct: Jerusalem
     wrong: [Mekka, Rom, Bethlehem]
     help:
@@ -312,7 +319,7 @@ exercises:
   - id: karma
     difficulty: 3
     format: singleChoice
-    prompt: Karma bedeutet, dass jede Tat Folgen für den hat, der sie tut. Welches Sprichwort passt dazu?
+    prompt: Nach der Lehre vom Karma hat jede Tat Folgen für den, der sie tut. Welches Sprichwort passt dazu?
     correct: Man erntet, was man sät.
     wrong: [Aller Anfang ist schwer., Viele Köche verderben den Brei.]
     help:
@@ -339,7 +346,13 @@ exercises:
     solution:
       - Die Aussage stimmt. Christen glauben an Jesus als Gottes Sohn.
       - Muslime achten ihn als einen großen Propheten.
-    altRoute: drei-schriften
+    altRoute:
+      format: trueFalse
+      prompt: Beide Kinder sagen dasselbe über Jesus.
+      figure: { type: text, text: "Anna ist Christin. Sie sagt: „Für mich ist Jesus Gottes Sohn.“ Elif ist Muslimin. Sie sagt: „Für mich ist Jesus ein großer Prophet.“", isSpoken: true }
+      answer: false
+      help: [Vergleiche das Ende der beiden Sätze.]
+      solution: [Die Aussage stimmt nicht. Wichtig ist Jesus aber für beide.]
   - id: religionsfreiheit
     difficulty: 3
     format: multipleChoice
@@ -367,7 +380,13 @@ exercises:
     solution:
       - Auch innerhalb einer Religion **wird Glaube verschieden gelebt**.
       - Was einem Menschen wichtig ist, erfährst du von ihm selbst.
-    altRoute: frei-entscheiden
+    altRoute:
+      format: trueFalse
+      prompt: Ein Christ geht jede Woche zur Kirche, ein anderer selten. Beide leben ihren Glauben gleich.
+      figure: (Kirche) @church
+      answer: false
+      help: ["Vergleiche, wie oft sie hingehen."]
+      solution: [Die Aussage stimmt nicht. Trotzdem sind beide Christen.]
   - id: konfessionen
     difficulty: 3
     format: sorting
@@ -390,7 +409,7 @@ altRoutes:
     figure: (Kirche) @church
     correct: Christentum
     wrong: [Buddhismus]
-    help: [Das Kreuz erinnert an Jesus Christus.]
+    help: [Das Kreuz erinnert an Jesus.]
     solution: [Kreuz und Taufe gehören zum **Christentum**.]
   - id: fuenf-saeulen-text
     format: singleChoice
