@@ -12,7 +12,13 @@ exercises:
     answer: [Ente]
     help: [Wandere mit den Augen über das ganze Bild., Das Tier schwimmt gern.]
     solution: [Unten im Bild liegt ein Teich., Darauf schwimmt eine **Ente**.]
-    altRoute: wer-schwimmt
+    altRoute:
+      format: singleChoice
+      prompt: Was davon ist ein Tier?
+      correct: (Ente) @duck
+      wrong: [(Baum) @deciduous-tree]
+      help: [Suche einen Schnabel.]
+      solution: [Die **Ente** ist ein Tier. Im Bild findest du sie auf dem Wasser.]
   - id: was-siehst-du
     difficulty: 1
     format: multipleChoice
@@ -22,7 +28,14 @@ exercises:
     wrong: [(Auto) @automobile, (Baum) @deciduous-tree]
     help: [Suche jedes kleine Bild im großen., Schau auf das Wasser und in den Himmel.]
     solution: [Auf dem Wasser fährt ein **Boot**., Am Himmel steht der **Mond**.]
-    altRoute: am-himmel
+    altRoute:
+      format: singleChoice
+      prompt: Schau nur auf das Wasser. Was fährt dort?
+      figure: { type: diagram, picture: art-harbor }
+      correct: (Boot) @sailboat
+      wrong: [(Auto) @automobile]
+      help: [Es hat weiße Segel.]
+      solution: [Dort fährt ein **Boot**. Suche nun am Himmel weiter.]
   - id: blumen-zaehlen
     difficulty: 1
     format: numberInput
@@ -65,7 +78,14 @@ exercises:
     answer: true
     help: [Schau nur auf das Tier., Es muss nicht wie ein echtes Pferd aussehen.]
     solution: [Der Satz stimmt. Das Pferd ist **blau**., Beim Malen darfst du Farben frei wählen.]
-    altRoute: echtes-pferd
+    altRoute:
+      format: singleChoice
+      prompt: Welcher Klecks passt zum Fell von diesem Pferd?
+      figure: (Pferd) @art-blue-horse
+      correct: Blau @#2369C0
+      wrong: [Braun @#8D5A34]
+      help: [Vergleiche jeden Klecks mit dem Bauch.]
+      solution: [Dieses Fell ist mit **Blau** gemalt.]
   - id: regen
     difficulty: 1
     format: trueFalse
@@ -74,7 +94,13 @@ exercises:
     answer: false
     help: [Schau unter die Wolke., Siehst du dort Tropfen?]
     solution: [Der Satz stimmt nicht. Es fallen keine Tropfen., Im Bild scheint die **Sonne**.]
-    altRoute: oben-finden
+    altRoute:
+      format: tapImage
+      prompt: Regen fällt aus Wolken. Tippe auf die Wolke.
+      figure: { type: diagram, picture: art-garden, regions: [Sonne, Wolke, Ente] }
+      answer: [Wolke]
+      help: [Sie ist weiß wie Watte.]
+      solution: [Das ist die **Wolke**. Unter ihr sind keine Tropfen gemalt.]
   - id: wer-malt
     difficulty: 1
     format: singleChoice
@@ -109,7 +135,14 @@ exercises:
       - { category: unten, items: [(Ente) @duck, (Blume) @blossom] }
     help: [Suche jedes Ding im großen Bild., Ist es am Himmel oder auf dem Boden?]
     solution: [Sonne und Wolke sind **oben**., Ente und Blumen sind **unten**.]
-    altRoute: oben-finden
+    altRoute:
+      format: singleChoice
+      prompt: Wo ist in diesem Bild der Himmel?
+      figure: { type: diagram, picture: art-garden }
+      correct: oben @up-arrow
+      wrong: [unten @down-arrow]
+      help: [Suche die große hellblaue Fläche.]
+      solution: [Der Himmel ist **oben**. Wiese und Teich sind unten.]
   - id: tageszeit
     difficulty: 2
     format: clozeSelect
@@ -189,11 +222,11 @@ exercises:
   - id: koenigin
     difficulty: 3
     format: tapImage
-    prompt: Woran erkennst du sicher eine Königin? Tippe darauf.
+    prompt: Woran erkennst du den König? Tippe darauf.
     figure: { type: diagram, picture: art-portrait-study, regions: [Krone, Mund, Fenster] }
     answer: [Krone]
     help: [Was haben andere Menschen nicht?, Es ist aus Gold und hat Zacken.]
-    solution: [Dinge im Bild erzählen etwas über den Menschen., Die **Krone** zeigt eine Königin.]
+    solution: [Dinge im Bild erzählen etwas über den Menschen., Die **Krone** zeigt einen König.]
     altRoute: gesicht
   - id: unterschied
     difficulty: 3
@@ -204,7 +237,13 @@ exercises:
     wrong: [(Sonne) @sun, (Mond) @crescent-moon]
     help: [Schau zwischen den Bildern hin und her., Der Himmel ändert sich. Was bleibt stehen?]
     solution: [Sonne und Mond gibt es nur in je einem Bild., Das **Haus** steht in beiden.]
-    altRoute: am-himmel
+    altRoute:
+      format: trueFalse
+      prompt: In diesem Bild scheint die Sonne.
+      figure: (Ein Haus) @art-night
+      answer: false
+      help: [Ist der Himmel hell?]
+      solution: [Hier scheint der **Mond**. Die Sonne ist also nicht in beiden Bildern.]
   - id: fantasie
     difficulty: 3
     format: sorting
@@ -224,15 +263,28 @@ exercises:
     wrong: [(Apfel) @red-apple, (Trauben) @grapes]
     help: [Die Nase sitzt mitten im Gesicht., Sie ist oben schmal und unten dick.]
     solution: [Die Äpfel sind die Wangen und die Trauben die Haare., Die Nase ist eine grüne **Birne**.]
-    altRoute: birne-finden
+    altRoute:
+      format: singleChoice
+      prompt: Woraus bestehen die roten Wangen?
+      figure: (Gesicht aus Obst) @art-fruit-face
+      correct: (Apfel) @red-apple
+      wrong: [(Trauben) @grapes]
+      help: [Vergleiche die Farben.]
+      solution: [Jede Wange ist ein **Apfel**. Dazwischen sitzt eine grüne Frucht.]
   - id: geschichte
     difficulty: 3
     format: dragOrder
-    prompt: Die Bilder erzählen vom Sonnenuntergang. Beginne am Tag.
+    prompt: Die Sonne geht unter. Ordne. Beginne am Tag.
     order: [{ label: Sonne oben, figure: (Sonne oben) @art-day }, { label: Sonne unten, figure: (Sonne unten) @art-dusk }, { label: Mond, figure: (Mond) @art-night }]
     help: [Suche in jedem Bild die Sonne., Sie sinkt immer tiefer und verschwindet.]
     solution: [Erst steht die **Sonne oben** und dann **unten**., Zuletzt scheint der **Mond**.]
-    altRoute: oben-finden
+    altRoute:
+      format: singleChoice
+      prompt: In welchem Bild steht die Sonne höher?
+      correct: (Mittag) @art-day
+      wrong: [(Abend) @art-dusk]
+      help: [Eine Sonne berührt schon die Wiese.]
+      solution: [Am **Mittag** steht sie hoch. So beginnt die Geschichte.]
   - id: lichtquelle
     difficulty: 3
     format: tapImage
@@ -282,13 +334,6 @@ exercises:
       help: [Schau unten links nach.]
       solution: [Du findest einen **Kreis**. Ein Tier ist nicht zu sehen.]
 altRoutes:
-  - id: wer-schwimmt
-    format: multipleChoice
-    prompt: Was passt in ein Bild mit Wasser?
-    correct: [(Ente) @duck, (Boot) @sailboat]
-    wrong: [(Bett) @bed]
-    help: [Was kann schwimmen?]
-    solution: ['**Ente und Boot** suchst du im Bild auf dem Wasser.']
   - id: am-himmel
     format: singleChoice
     prompt: Was steht hier am Himmel?
@@ -304,13 +349,6 @@ altRoutes:
     answer: [Blumen]
     help: [Sie wachsen im Gras.]
     solution: [Die **Blumen** sind unten links.]
-  - id: oben-finden
-    format: tapImage
-    prompt: Tippe auf die Sonne.
-    figure: { type: diagram, picture: art-garden, regions: [Sonne, Ente, Haus] }
-    answer: [Sonne]
-    help: [Sie hat gelbe Strahlen.]
-    solution: [Die **Sonne** steht oben am Himmel. Es ist ein heller Tag.]
   - id: krug-finden
     format: tapImage
     prompt: Woraus kannst du Wasser gießen? Tippe darauf.

@@ -68,7 +68,13 @@ exercises:
     answer: 3
     help: [Nenne jede Farbe laut., Strecke für jede Farbe einen Finger aus.]
     solution: ['Die Grundfarben heißen Gelb, Rot und Blau.', Es sind **3** Farben.]
-    altRoute: zwei-farben
+    altRoute:
+      format: numberInput
+      prompt: Gelb und Rot sind Grundfarben. Wie viele Kleckse siehst du?
+      figure: { type: swatches, swatches: [{ label: Gelb, hex: '#FDE021' }, { label: Rot, hex: '#E02127' }] }
+      answer: 2
+      help: [Zeige auf jeden Klecks einmal.]
+      solution: [Das sind **2** Grundfarben. Blau kommt noch dazu.]
   - id: dach-rot
     difficulty: 1
     format: trueFalse
@@ -114,7 +120,13 @@ exercises:
     answer: 4
     help: [Achte nur auf die Farbe., Zähle erst oben und dann unten weiter.]
     solution: [Oben sind Stern und Herz blau. Unten sind es Kreis und Quadrat., Das sind **4** blaue Formen.]
-    altRoute: wie-meer
+    altRoute:
+      format: tapImage
+      prompt: Tippe auf beide blauen Formen.
+      figure: { type: shapes, shapes: [{ shape: star, color: blue }, { shape: circle, color: red }, { shape: heart, color: blue }, { shape: square, color: yellow }] }
+      answer: [star, heart]
+      help: [Sie haben die Farbe von tiefem Wasser.]
+      solution: ['**Stern und Herz** sind blau. Prüfe so auch die zweite Reihe.']
   - id: haus-farben
     difficulty: 2
     format: sequenceRhythm
@@ -124,7 +136,14 @@ exercises:
     answer: [Gelb, Rot, Blau]
     help: [Beginne mit der Farbe der runden Sonne., Danach kommt das Haus von oben nach unten.]
     solution: [Die Sonne ist **gelb**., Das Dach ist **rot** und die Wand **blau**.]
-    altRoute: wie-zitrone
+    altRoute:
+      format: singleChoice
+      prompt: Welche Farbe hat die Sonne in diesem Bild?
+      figure: { type: diagram, picture: art-shape-house }
+      correct: Gelb @#FDE021
+      wrong: [Rot @#E02127]
+      help: [Die Sonne ist der Kreis oben.]
+      solution: [Die Sonne ist **gelb**. Mit dieser Farbe beginnst du.]
   - id: orange-grundfarbe
     difficulty: 2
     format: trueFalse
@@ -149,7 +168,14 @@ exercises:
     gaps: [[Rot, Blau, Grün]]
     help: [Schau auf das leuchtende Männchen., Diese Farbe hat auch ein Stoppschild.]
     solution: [Die Farbe oben an der Ampel fällt stark auf., Bei **Rot** bleibst du stehen.]
-    altRoute: wie-tomate
+    altRoute:
+      format: singleChoice
+      prompt: In welcher Farbe leuchtet das stehende Männchen?
+      figure: (Ampel) @sign-pedestrian-light-red
+      correct: Rot @#E02127
+      wrong: [Grün @#1B9E4F]
+      help: [Vergleiche die Kleckse mit dem oberen Licht.]
+      solution: [Das stehende Männchen leuchtet **rot**.]
   - id: obst-grundfarben
     difficulty: 2
     format: multipleChoice
@@ -158,7 +184,14 @@ exercises:
     wrong: [(Gurke) @cucumber, (Kartoffel) @potato]
     help: [Nenne die Farbe von jedem Ding., Grün und Braun sind gemischte Farben.]
     solution: [Die **Zitrone** ist gelb. Die **Kirschen** sind rot., Gelb und Rot sind Grundfarben.]
-    altRoute: im-bild-gruen
+    altRoute:
+      format: singleChoice
+      prompt: Welche Grundfarbe haben die Kirschen?
+      figure: (Kirschen) @cherries
+      correct: Rot @#E02127
+      wrong: [Gelb @#FDE021, Blau @#2369C0]
+      help: [Stiel und Blatt zählen nicht.]
+      solution: [Die Kirschen sind **rot**. Auch Gelb und Blau sind Grundfarben.]
   - id: fehlt-im-bild
     difficulty: 3
     format: singleChoice
@@ -168,7 +201,14 @@ exercises:
     wrong: [Gelb @#FDE021, Rot @#E02127]
     help: [Suche jede der drei Farben im Bild., Der Himmel sieht hier anders aus als sonst.]
     solution: [Der Himmel ist gelb und ein Baum ist rot., '**Blau** fehlt in diesem Bild.']
-    altRoute: im-bild-blau
+    altRoute:
+      format: singleChoice
+      prompt: Welche Farbe hat der Himmel in diesem Bild?
+      figure: (Herbstbäume) @art-autumn
+      correct: Gelb @#FDE021
+      wrong: [Blau @#2369C0]
+      help: [Schau über die beiden Bäume.]
+      solution: [Der Himmel ist **gelb**. Diese Grundfarbe kommt also vor.]
   - id: nur-grundfarben
     difficulty: 3
     format: singleChoice
@@ -177,7 +217,13 @@ exercises:
     wrong: [(Wüste) @art-desert, (Fische) @art-underwater]
     help: [Suche zuerst alle Bilder mit Rot., Welches davon hat auch Blau?]
     solution: [Der Wüste fehlt Blau. Den Fischen fehlen Rot und Gelb., 'Die **Vierecke** zeigen Gelb, Rot und Blau.']
-    altRoute: im-bild-blau
+    altRoute:
+      format: trueFalse
+      prompt: In diesem Bild gibt es Blau.
+      figure: (Wüste) @art-desert
+      answer: false
+      help: [Prüfe den Himmel und den Sand.]
+      solution: [Hier **fehlt Blau**. Das Bild hat also nicht alle Grundfarben.]
   - id: blau-familie
     difficulty: 3
     format: tapImage
@@ -213,7 +259,7 @@ exercises:
   - id: muss-mischen
     difficulty: 3
     format: singleChoice
-    prompt: Du hast nur Grundfarben. Wofür musst du mischen?
+    prompt: Du hast nur Grundfarben. Für welches Bild musst du mischen?
     correct: (Frosch) @frog
     wrong: [(Herz) @red-heart, (Stern) @star]
     help: [Welche Farbe braucht jedes Bild?, Eine davon hast du nicht fertig im Kasten.]

@@ -39,7 +39,13 @@ exercises:
     wrong: [(Lineal) @straight-ruler, (Radiergummi) @rubber-eraser]
     help: [Was hinterlässt eine farbige Spur?, Suche zwei Dinge mit bunter Spitze.]
     solution: ['**Wachsmalstift und Filzstift** geben Farbe ab.', Lineal und Radiergummi malen nicht.]
-    altRoute: bunt
+    altRoute:
+      format: singleChoice
+      prompt: Was macht einen grünen Strich aufs Papier?
+      correct: (Wachsmalstift) @crayon
+      wrong: [(Radiergummi) @rubber-eraser]
+      help: [Eines der Dinge nimmt Striche weg.]
+      solution: [Der **Wachsmalstift** gibt seine Farbe an das Papier ab.]
   - id: radieren
     difficulty: 1
     format: singleChoice
@@ -76,7 +82,13 @@ exercises:
     wrong: [(Kappe) @billed-cap, (Socken) @socks]
     help: [Kleckse landen oft auf Bauch und Armen., Was ziehst du darüber?]
     solution: [Der **Malkittel** bedeckt Bauch und Arme., Die Kleckse landen auf ihm.]
-    altRoute: kleckse
+    altRoute:
+      format: singleChoice
+      prompt: Was bedeckt deinen Bauch und deine Arme?
+      correct: (Malkittel) @art-smock
+      wrong: [(Kappe) @billed-cap]
+      help: [Suche zwei lange Ärmel.]
+      solution: [Der **Malkittel** passt über deinen Pullover.]
   - id: was-gehoert-zusammen
     difficulty: 2
     format: matchPairs
@@ -84,11 +96,17 @@ exercises:
     pairs: [[(Pinsel) @art-brush-round, (Farbkasten) @art-paint-box], [(Bleistift) @pencil, (Spitzer) @pencil-sharpener]]
     help: [Wo holt der Pinsel seine Farbe?, Ein Werkzeug wird beim Zeichnen stumpf.]
     solution: [Der Pinsel holt Farbe aus dem **Farbkasten**., Der Bleistift braucht den **Spitzer**.]
-    altRoute: haare
+    altRoute:
+      format: singleChoice
+      prompt: Was kannst du anspitzen?
+      correct: (Bleistift) @pencil
+      wrong: [(Pinsel) @art-brush-round]
+      help: [Weiche Haare gehören nicht in den Spitzer.]
+      solution: [Den **Bleistift** drehst du im Spitzer.]
   - id: malen-schritte
     difficulty: 2
     format: dragOrder
-    prompt: Wohin kommt der trockene Pinsel zuerst? Ordne.
+    prompt: Du malst mit Wasserfarben. Ordne den Weg des trockenen Pinsels.
     order: [ins Wasser @art-water-cup, in die Farbe @art-paint-box, aufs Papier @art-line-wavy]
     help: [Ein trockener Pinsel nimmt keine Farbe auf., Gemalt wird erst am Schluss.]
     solution: [Du tauchst den Pinsel **ins Wasser**., Dann kommt er **in die Farbe** und danach **aufs Papier**.]
@@ -110,7 +128,13 @@ exercises:
     wrong: [(Klebestift) @art-glue-stick, (Spitzer) @pencil-sharpener]
     help: [Du musst die Farbe anrühren und auftragen., Etwas zum Abtupfen brauchst du auch.]
     solution: [Mit **Pinsel und Wasserbecher** rührst du die Farbe an., Am **Mallappen** tupfst du den Pinsel ab.]
-    altRoute: nass
+    altRoute:
+      format: singleChoice
+      prompt: Dein Pinsel tropft. Woran tupfst du ihn ab?
+      correct: (Mallappen) @art-rag
+      wrong: [(Klebestift) @art-glue-stick]
+      help: [Es muss Wasser aufsaugen.]
+      solution: [Der **Mallappen** liegt darum neben Pinsel und Wasserbecher.]
   - id: farbe-wechseln
     difficulty: 2
     format: trueFalse
@@ -119,7 +143,14 @@ exercises:
     answer: true
     help: [In den Haaren steckt noch die alte Farbe., Was macht ein schwarzer Pinsel mit dem Gelb?]
     solution: [Der Satz stimmt., Mit einem **sauberen Pinsel** bleiben die Näpfchen sauber.]
-    altRoute: schmutzig
+    altRoute:
+      format: singleChoice
+      prompt: Dein Pinsel ist voll Schwarz. Wie wird das gelbe Näpfchen?
+      figure: (Farbkasten) @art-paint-box
+      correct: schmutzig
+      wrong: [sauber]
+      help: [Beim Rühren mischen sich beide Farben.]
+      solution: [Es wird **schmutzig**. Das Schwarz muss vorher aus dem Pinsel.]
   - id: stift-oder-pinsel
     difficulty: 2
     format: sorting
@@ -180,7 +211,14 @@ exercises:
     pairs: [[(Bleistift) @pencil, (dünne Schleifen) @art-line-loops], [(Borstenpinsel) @art-brush-flat, (breite Streifen) @art-stripes], [(Korken) @art-cork, (runde Tupfen) @art-print-circles]]
     help: [Welcher Teil berührt das Papier?, Eine feine Spitze macht eine feine Spur.]
     solution: [Der Bleistift zeichnet **dünne Schleifen**., Der Pinsel malt **breite Streifen**. Der Korken druckt **runde Tupfen**.]
-    altRoute: breite-spur
+    altRoute:
+      format: singleChoice
+      prompt: Was ist unten rund wie dieser Abdruck?
+      figure: (runde Tupfen) @art-print-circles
+      correct: (Korken) @art-cork
+      wrong: [(Borstenpinsel) @art-brush-flat]
+      help: [Es passt genau in einen Flaschenhals.]
+      solution: [Der **Korken** ist unten rund. Seine Spur hat dieselbe Form.]
   - id: kraeftige-farbe
     difficulty: 3
     format: tapImage
@@ -222,7 +260,13 @@ exercises:
     answer: true
     help: [Denke an zwei Pfützen dicht nebeneinander., Das Wasser nimmt die Farbe mit.]
     solution: [Der Satz stimmt. Nasse Farben fließen zusammen., Für klare Ränder lässt du die erste Farbe **trocknen**.]
-    altRoute: schmutzig
+    altRoute:
+      format: trueFalse
+      prompt: Wenn sich zwei Tropfen berühren, fließen sie zusammen.
+      figure: (Tropfen) @sweat-droplets
+      answer: true
+      help: [Denke an Regen auf der Fensterscheibe.]
+      solution: [Der Satz stimmt. Auch in nasser Farbe ist viel Wasser.]
   - id: aufraeumen
     difficulty: 3
     format: dragOrder

@@ -12,7 +12,14 @@ exercises:
     answer: [Streifen]
     help: [Denke an das Fell eines Zebras., Suche lange gerade Bahnen.]
     solution: [Auf dem roten Stoff liegen lange Bahnen nebeneinander., Das sind **Streifen**.]
-    altRoute: zebra
+    altRoute:
+      format: singleChoice
+      prompt: Das Zebra ist gestreift. Woraus besteht sein Muster?
+      figure: (Zebra) @zebra
+      correct: Linien @art-line-straight
+      wrong: [Punkte @art-line-dotted]
+      help: [Fahre mit dem Finger über sein Fell.]
+      solution: [Streifen sind breite **Linien** nebeneinander.]
   - id: tiermuster
     difficulty: 1
     format: matchPairs
@@ -39,7 +46,14 @@ exercises:
     wrong: [Blau @#2369C0, Gelb @#FDE021]
     help: [Sprich die Farben der Perlen laut., Was kam nach der ersten blauen Perle?]
     solution: [Rot und Blau wechseln sich ab., Nach Blau kommt wieder **Rot**.]
-    altRoute: abwechselnd
+    altRoute:
+      format: singleChoice
+      prompt: Welche Farbe kommt hier nach der blauen Perle?
+      figure: { type: shapes, shapes: [{ shape: circle, color: red }, { shape: circle, color: blue }, { shape: circle, color: red }] }
+      correct: Rot @#E02127
+      wrong: [Gelb @#FDE021]
+      help: [Schau auf die letzte Perle.]
+      solution: [Nach Blau kommt **Rot**. So geht die Kette immer weiter.]
   - id: stern-herz
     difficulty: 1
     format: sequenceRhythm
@@ -49,7 +63,14 @@ exercises:
     answer: [Stern, Herz, Stern, Herz]
     help: [Beginne mit der gelben Form., Die beiden Formen wechseln sich ab.]
     solution: [Auf jeden Stern folgt ein Herz., 'Du tippst **Stern, Herz, Stern, Herz**.']
-    altRoute: anfang
+    altRoute:
+      format: singleChoice
+      prompt: Mit welchem Bild beginnt dieses Band links?
+      figure: { type: scene, backdrop: plain, rows: [[(Stern) @star, (Herz) @red-heart, (Stern) @star, (Herz) @red-heart]] }
+      correct: (Stern) @star
+      wrong: [(Herz) @red-heart]
+      help: [Beginne wie beim Lesen.]
+      solution: [Es beginnt mit dem **Stern**. Dann gehst du Bild für Bild weiter.]
   - id: wellenmuster
     difficulty: 1
     format: trueFalse
@@ -67,7 +88,14 @@ exercises:
     answer: 3
     help: [Nenne die Farben von links., Höre bei der ersten Wiederholung auf.]
     solution: ['Rot, Gelb und Blau wiederholen sich.', Das sind **3** Farben.]
-    altRoute: zwei-farben
+    altRoute:
+      format: multipleChoice
+      prompt: So beginnt der Schal. Welche Farben siehst du?
+      figure: { type: grid, label: Der Anfang des Schals, rows: [ryb] }
+      correct: [Rot @#E02127, Gelb @#FDE021, Blau @#2369C0]
+      wrong: [Grün @#1B9E4F]
+      help: [Suche zu jedem Kästchen einen Klecks.]
+      solution: ['Du siehst **Rot, Gelb und Blau**. Danach kommt keine neue Farbe.']
   - id: zackenmuster
     difficulty: 1
     format: singleChoice
@@ -87,7 +115,14 @@ exercises:
     wrong: [Rot @#E02127, Grün @#1B9E4F]
     help: [Drei Farben kehren immer wieder., Schau am Anfang nach. Was folgt auf Grün?]
     solution: ['Das Muster heißt Grün, Gelb, Rot.', Nach Grün kommt **Gelb**.]
-    altRoute: nachbar
+    altRoute:
+      format: singleChoice
+      prompt: So beginnt das Band. Welche Farbe kommt direkt nach Grün?
+      figure: { type: grid, label: Der Anfang des Bandes, rows: [gyr] }
+      correct: Gelb @#FDE021
+      wrong: [Rot @#E02127]
+      help: [Gehe vom ersten Kästchen eins weiter.]
+      solution: [Nach Grün kommt in diesem Muster immer **Gelb**.]
   - id: luecke
     difficulty: 2
     format: singleChoice
@@ -97,7 +132,13 @@ exercises:
     wrong: [{ label: Dreieck, figure: { type: shapes, shapes: [{ shape: triangle, color: green }] } }, { label: Quadrat, figure: { type: shapes, shapes: [{ shape: square, color: green }] } }]
     help: [Schau auf die Form vor der Lücke., Was folgt sonst auf diese Form?]
     solution: [Dreieck und Kreis wechseln sich ab., In die Lücke gehört ein **Kreis**.]
-    altRoute: abwechselnd
+    altRoute:
+      format: tapImage
+      prompt: Tippe auf die Form zwischen den beiden Dreiecken.
+      figure: { type: shapes, shapes: [{ shape: triangle, color: green }, { shape: circle, color: green }, { shape: triangle, color: green }] }
+      answer: [circle]
+      help: [Sie steht in der Mitte.]
+      solution: [Zwischen zwei Dreiecken steht hier immer ein **Kreis**.]
   - id: doppelt-weiter
     difficulty: 2
     format: sequenceRhythm
@@ -116,7 +157,13 @@ exercises:
     wrong: [{ label: viele Farben, figure: { type: grid, label: Band aus vielen Farben, rows: [rbygvo] } }, { label: vier Farben, figure: { type: grid, label: Band aus vier Farben, rows: [gbbbyr] } }]
     help: [Sprich bei jedem Band die Farben mit., Wo klingt es immer wieder gleich?]
     solution: [In einem Muster kehrt etwas immer wieder., Das siehst du im Band aus **Rot und Gelb**.]
-    altRoute: abwechselnd
+    altRoute:
+      format: trueFalse
+      prompt: Hier wechseln sich zwei Farben immer ab.
+      figure: { type: grid, label: Ein Band, rows: [ryry] }
+      answer: true
+      help: [Sprich die vier Farben laut.]
+      solution: [Der Satz stimmt. So eine Wiederholung ist ein **Muster**.]
   - id: rund-eckig-muster
     difficulty: 2
     format: sorting
@@ -135,7 +182,14 @@ exercises:
     answer: true
     help: [Hier ändert sich nur die Größe., Wie groß ist der letzte Stern?]
     solution: [Der Satz stimmt. Groß und klein wechseln sich ab., Auf den großen Stern folgt ein **kleiner**.]
-    altRoute: abwechselnd
+    altRoute:
+      format: singleChoice
+      prompt: Der erste Stern ist groß. Wie ist der zweite?
+      figure: { type: shapes, shapes: [{ shape: star, color: orange }, { shape: star, color: orange, isSmall: true }] }
+      correct: kleiner
+      wrong: [genauso groß]
+      help: [Welcher Stern braucht weniger Platz?]
+      solution: [Er ist **kleiner**. Dieses Paar wiederholt sich im Muster.]
   - id: blumenband
     difficulty: 2
     format: multipleChoice
@@ -145,7 +199,14 @@ exercises:
     wrong: [(Sonnenblume) @sunflower, (Biene) @honeybee]
     help: [Suche jeden Stempel oben im Band., Jeden Stempel darfst du oft benutzen.]
     solution: [Im Band wiederholen sich zwei Bilder., Du brauchst **Tulpe und Käfer**.]
-    altRoute: anfang
+    altRoute:
+      format: singleChoice
+      prompt: So beginnt das Band. Welches Tier wurde gestempelt?
+      figure: { type: scene, backdrop: plain, rows: [[(Blume) @tulip, (Tier) @lady-beetle]] }
+      correct: (Käfer) @lady-beetle
+      wrong: [(Biene) @honeybee]
+      help: [Hat es Punkte oder Streifen?]
+      solution: [Du brauchst den Stempel mit dem **Käfer**. Suche nun die passende Blume.]
   - id: tischdecke
     difficulty: 2
     format: singleChoice
@@ -155,7 +216,14 @@ exercises:
     wrong: [Gelb @#FDE021, Blau @#2369C0]
     help: [Schau auf die Reihe mit dem Loch., Zwei gleiche Farben liegen nie Seite an Seite.]
     solution: [Neben dem Loch liegen gelbe Karos., Dazwischen gehört **Rot**.]
-    altRoute: nachbar
+    altRoute:
+      format: singleChoice
+      prompt: Welche Farbe liegt zwischen den gelben Karos?
+      figure: { type: grid, label: Ein Stück der Decke, rows: [yry] }
+      correct: Rot @#E02127
+      wrong: [Blau @#2369C0]
+      help: [Schau auf das mittlere Karo.]
+      solution: [Zwischen zwei gelben Karos liegt auf der Decke immer **Rot**.]
   - id: fehler-finden
     difficulty: 3
     format: tapImage
@@ -165,18 +233,24 @@ exercises:
     help: [Fahre jeden Streifen von oben nach unten., Ein Streifen ist unterbrochen.]
     solution: [Jeder Streifen soll nur eine Farbe haben., Im zweiten gelben Streifen sitzt ein **blaues Kästchen**.]
     solutionFigure: { type: grid, label: Das Muster ohne Fehler, rows: [bybyb, bybyb, bybyb, bybyb] }
-    altRoute: anders
+    altRoute:
+      format: tapImage
+      prompt: Der Streifen soll ganz gelb sein. Welches Kästchen stört?
+      figure: { type: grid, label: Ein Streifen, rows: [yyby] }
+      answer: [C1]
+      help: [Ein Kästchen ist dunkler.]
+      solution: [Das **blaue Kästchen** unterbricht den Streifen.]
   - id: wachsendes-muster
     difficulty: 3
     format: numberInput
-    prompt: Das Muster wächst. Wie viele Kästchen bekommt Reihe fünf?
+    prompt: Wie viele bunte Kästchen bekommt die nächste Reihe?
     figure: { type: grid, label: Eine Treppe aus vier Reihen, rows: [r...., oo..., yyy.., gggg., .....] }
     answer: 5
     help: [Zähle die bunten Kästchen in jeder Reihe., Wie viele kommen jedes Mal dazu?]
     solution: [Jede Reihe hat ein Kästchen mehr., Nach vier Kästchen kommen **5**.]
     altRoute:
       format: numberInput
-      prompt: Wie viele Kästchen hat die untere Reihe mehr?
+      prompt: Wie viele bunte Kästchen kommen in der zweiten Reihe dazu?
       figure: { type: grid, label: Zwei Reihen, rows: [r., oo] }
       answer: 1
       help: [Vergleiche die rote mit der orangen Reihe.]
@@ -190,7 +264,14 @@ exercises:
     wrong: [{ label: Rot Rot Grün, figure: { type: grid, label: Rot Rot Grün, rows: [rrg] } }, { label: Rot Grün Rot, figure: { type: grid, label: Rot Grün Rot, rows: [rgr] } }]
     help: [Decke alles bis auf drei Kästchen am Anfang ab., Welche Farbe kommt doppelt?]
     solution: [Auf ein rotes Kästchen folgen immer zwei grüne., 'Das Stück heißt **Rot, Grün, Grün**.']
-    altRoute: doppelt
+    altRoute:
+      format: singleChoice
+      prompt: Welche Farbe kommt hier zweimal hintereinander?
+      figure: { type: grid, label: Der Anfang des Bandes, rows: [rggr] }
+      correct: Grün @#1B9E4F
+      wrong: [Rot @#E02127]
+      help: [Welche gleichen Kästchen berühren sich?]
+      solution: ['**Grün** kommt doppelt. Das muss auch im gesuchten Stück so sein.']
   - id: form-und-farbe
     difficulty: 3
     format: singleChoice
@@ -200,7 +281,13 @@ exercises:
     wrong: [{ label: rotes Herz, figure: { type: shapes, shapes: [{ shape: heart, color: red }] } }, { label: gelber Stern, figure: { type: shapes, shapes: [{ shape: star, color: yellow }] } }]
     help: [Suche den ersten blauen Stern., Was steht direkt hinter ihm?]
     solution: [Drei Teile wiederholen sich., Nach dem blauen Stern kommt ein **gelbes Herz**.]
-    altRoute: nachbar
+    altRoute:
+      format: tapImage
+      prompt: Tippe auf die Form direkt nach dem Stern.
+      figure: { type: shapes, shapes: [{ shape: heart, color: red }, { shape: star, color: blue }, { shape: heart, color: yellow }] }
+      answer: ['#3']
+      help: [Gehe vom Stern eins nach rechts.]
+      solution: [Nach dem Stern kommt immer das **gelbe Herz**.]
   - id: gleiche-regel
     difficulty: 3
     format: trueFalse
@@ -209,7 +296,13 @@ exercises:
     answer: false
     help: [Sprich erst das obere Band und dann das untere., Sagst du irgendwo eine Farbe zweimal hintereinander?]
     solution: [Der Satz stimmt nicht., Unten wechselt die Farbe erst nach **zwei** Kästchen.]
-    altRoute: doppelt
+    altRoute:
+      format: numberInput
+      prompt: Wie viele grüne Kästchen kommen hier hintereinander?
+      figure: { type: grid, label: Der Anfang des unteren Bandes, rows: [ggyy] }
+      answer: 2
+      help: [Zähle bis zum ersten gelben Kästchen.]
+      solution: [Es sind **2**. Erst danach wechselt die Farbe.]
   - id: naechste-reihe
     difficulty: 3
     format: sequenceRhythm
@@ -229,7 +322,13 @@ exercises:
     gaps: [[unten, oben]]
     help: [Zeige mit dem Daumen bei jedem Dreieck mit., Jedes zweite Dreieck steht auf dem Kopf.]
     solution: [Die Dreiecke zeigen abwechselnd hinauf und hinab., Das nächste zeigt nach **unten**.]
-    altRoute: anders
+    altRoute:
+      format: tapImage
+      prompt: Tippe auf das Dreieck mit der Spitze nach unten.
+      figure: { type: shapes, shapes: [{ shape: triangle, color: violet }, { shape: triangle, color: violet, rotationDegrees: 180 }] }
+      answer: ['#2']
+      help: [Es sieht aus wie eine Eistüte.]
+      solution: [Das **zweite** Dreieck zeigt nach unten. Dieses Paar wiederholt sich.]
   - id: kette-fortsetzen
     difficulty: 3
     format: dragOrder
@@ -238,7 +337,14 @@ exercises:
     order: [Orange @#F78B1F, Grün @#1B9E4F, Violett @#74389B]
     help: [Die Kette hört mitten im Muster auf., Suche ihre letzte Farbe am Anfang und lies dort weiter.]
     solution: [Die Kette endet mit Violett., 'Danach kommen **Orange, Grün, Violett**.']
-    altRoute: nachbar
+    altRoute:
+      format: singleChoice
+      prompt: So beginnt die Kette. Welche Farbe kommt direkt nach Violett?
+      figure: { type: grid, label: Der Anfang der Kette, rows: [vog] }
+      correct: Orange @#F78B1F
+      wrong: [Grün @#1B9E4F]
+      help: [Violett ist das erste Kästchen.]
+      solution: [Nach Violett kommt immer **Orange**.]
 altRoutes:
   - id: zebra
     format: singleChoice
@@ -254,21 +360,6 @@ altRoutes:
     answer: [square]
     help: [Eine Form hat gar keine Ecken.]
     solution: [Das **Viereck** ist ein Karo.]
-  - id: abwechselnd
-    format: trueFalse
-    prompt: Sonne und Wolke wechseln sich hier immer ab.
-    figure: { type: scene, backdrop: plain, rows: [[(Sonne) @sun, (Wolke) @cloud, (Sonne) @sun, (Wolke) @cloud]] }
-    answer: true
-    help: [Sprich die vier Bilder laut.]
-    solution: [Der Satz stimmt. So eine Wiederholung ist ein **Muster**.]
-  - id: anfang
-    format: singleChoice
-    prompt: Mit welchem Bild beginnt dieses Band links?
-    figure: { type: scene, backdrop: plain, rows: [[(Stern) @star, (Tulpe) @tulip, (Stern) @star, (Tulpe) @tulip]] }
-    correct: (Stern) @star
-    wrong: [(Tulpe) @tulip]
-    help: [Beginne wie beim Lesen.]
-    solution: [Es beginnt mit dem **Stern**. Dann gehst du Bild für Bild weiter.]
   - id: zwei-farben
     format: multipleChoice
     prompt: Welche Farben wechseln sich hier ab?
@@ -284,14 +375,6 @@ altRoutes:
     wrong: [(Wellen) @art-waves]
     help: [Denke an die Zähne eines Krokodils.]
     solution: [Der **Zickzack** ist spitz. Wellen sind rund.]
-  - id: nachbar
-    format: singleChoice
-    prompt: Welche Farbe kommt hier immer direkt nach Gelb?
-    figure: { type: grid, label: Ein Band, rows: [yrbyrb] }
-    correct: Rot @#E02127
-    wrong: [Blau @#2369C0]
-    help: [Gehe vom gelben Kästchen eins nach rechts.]
-    solution: [Nach Gelb kommt immer **Rot**. Der Nachbar verrät dir das Muster.]
   - id: doppelt
     format: singleChoice
     prompt: Welche Farbe kommt zweimal hintereinander?
@@ -300,10 +383,3 @@ altRoutes:
     wrong: [Gelb @#FDE021]
     help: [Suche zwei gleiche Nachbarn.]
     solution: ['**Blau** kommt doppelt. Das gehört zum Muster dazu.']
-  - id: anders
-    format: tapImage
-    prompt: Ein Dreieck ist anders. Tippe es an.
-    figure: { type: shapes, shapes: [{ shape: triangle, color: yellow }, { shape: triangle, color: blue, rotationDegrees: 180 }, { shape: triangle, color: yellow }] }
-    answer: ['#2']
-    help: [Zwei Dreiecke sehen gleich aus.]
-    solution: [Das **mittlere** Dreieck ist blau und zeigt nach unten.]

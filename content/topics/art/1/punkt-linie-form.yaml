@@ -160,7 +160,13 @@ exercises:
     wrong: [Punkte @art-line-dotted, Schleifen @art-line-loops]
     help: [Schau dir einen einzelnen Stachel an., Ist er rund oder lang und gerade?]
     solution: [Jeder Stachel ist kurz und gerade., Du zeichnest sie als **Striche**.]
-    altRoute: lineal
+    altRoute:
+      format: singleChoice
+      prompt: Welche Linie sieht aus wie ein Stachel?
+      correct: (gerade Linie) @art-line-straight
+      wrong: [(Schleifen) @art-line-loops]
+      help: [Ein Stachel ähnelt einer Nadel.]
+      solution: [Ein Stachel ist eine **gerade Linie**. Der Igel hat viele kurze davon.]
   - id: boot-dreiecke
     difficulty: 2
     format: numberInput
@@ -173,12 +179,19 @@ exercises:
   - id: punktebild
     difficulty: 3
     format: trueFalse
-    prompt: Ein ganzes Bild kann nur aus Punkten bestehen.
+    prompt: Aus lauter Punkten kann ein ganzes Bild entstehen.
     figure: (Baum) @art-dotted-tree
     answer: true
     help: [Schau den Baum ganz aus der Nähe an., Findest du darin einen Strich?]
     solution: [Der Satz stimmt. Dieser Baum ist nur getupft., Viele **Punkte** dicht zusammen ergeben eine Fläche.]
-    altRoute: kaefer
+    altRoute:
+      format: singleChoice
+      prompt: Was erkennst du in den vielen Punkten?
+      figure: (Ein getupftes Bild) @art-dotted-tree
+      correct: (Baum) @deciduous-tree
+      wrong: [(Haus) @house]
+      help: [Halte das Bild weiter weg.]
+      solution: [Die grünen und braunen Punkte ergeben einen **Baum**.]
   - id: geschlossene-linie
     difficulty: 3
     format: singleChoice
@@ -201,7 +214,7 @@ exercises:
     format: singleChoice
     prompt: Du zeichnest lockige Haare. Welche Linie passt?
     correct: (Schleifen) @art-line-loops
-    wrong: [(Strich) @art-line-straight, (Striche) @art-line-dashed]
+    wrong: [(gerade Linie) @art-line-straight, (kurze Striche) @art-line-dashed]
     help: [Locken kringeln sich., Bei welcher Linie dreht sich dein Stift?]
     solution: [Gerade Striche sehen aus wie glatte Haare., Für Locken zeichnest du **Schleifen**.]
     altRoute:
@@ -220,7 +233,13 @@ exercises:
     wrong: [(Spirale) @art-line-spiral, (Zickzack) @art-line-zigzag]
     help: [Suche jede Linie im großen Bild., Schau auf die Sonne und auf die Berge.]
     solution: [Die Sonne ist eine Spirale. Die Berge sind ein Zickzack., '**Schleifen** gibt es im Bild nicht.']
-    altRoute: schneckenhaus
+    altRoute:
+      format: tapImage
+      prompt: Tippe im Bild auf die Spirale.
+      figure: { type: diagram, picture: art-line-picture }
+      answer: [Sonne]
+      help: [Sie ist eingerollt.]
+      solution: [Die **Sonne** ist eine Spirale. Diese Linie kommt also vor.]
   - id: vogel-formen
     difficulty: 3
     format: multipleChoice
@@ -255,7 +274,14 @@ exercises:
     answer: false
     help: [Lege in Gedanken drei Stifte zu einer Form., Hat diese Form Ecken?]
     solution: [Der Satz stimmt nicht. Drei gerade Striche ergeben ein Dreieck., Ein Kreis braucht eine **gebogene** Linie.]
-    altRoute: ball-rund
+    altRoute:
+      format: singleChoice
+      prompt: Diese Form hat drei gerade Striche. Wie heißt sie?
+      figure: { type: shapes, shapes: [{ shape: triangle, color: green }] }
+      correct: Dreieck
+      wrong: [Kreis]
+      help: [Zähle ihre Ecken.]
+      solution: [Drei gerade Striche ergeben ein **Dreieck**. Rund wird es nicht.]
   - id: striche-haus
     difficulty: 3
     format: numberInput
@@ -264,7 +290,13 @@ exercises:
     answer: 5
     help: [An jeder Ecke beginnt ein neuer Strich., Vergiss den Boden nicht.]
     solution: ['Du zeichnest den Boden, zwei Wände und zwei Dachseiten.', Das sind **5** Striche.]
-    altRoute: ecken
+    altRoute:
+      format: numberInput
+      prompt: Wie viele gerade Striche hat dieses Dach?
+      figure: { type: drawing, label: Ein Dach, width: 300, height: 80, svg: '<path d="M100 66l50-52 50 52" fill="none" stroke="#23272B" stroke-width="4" stroke-linejoin="round"/>' }
+      answer: 2
+      help: [An der Spitze beginnt ein neuer Strich.]
+      solution: [Das Dach hat **2** Striche. Wände und Boden kommen noch dazu.]
 altRoutes:
   - id: kaefer
     format: singleChoice

@@ -14,7 +14,13 @@ exercises:
     wrong: [(Kreise) @art-print-circles, (Blatt) @art-print-leaf]
     help: [Schau auf den Teil mit der Farbe., Ist diese Form rund oder hat sie Zacken?]
     solution: [Nur die hohe Form berührt das Papier., Der Stempel druckt einen **Stern**.]
-    altRoute: spur
+    altRoute:
+      format: trueFalse
+      prompt: Die blaue Form auf diesem Stempel hat Zacken.
+      figure: (Kartoffelstempel) @art-potato-stamp
+      answer: true
+      help: [Fahre um das Blau herum.]
+      solution: [Der Satz stimmt. Dieselben Zacken hat auch der Abdruck.]
   - id: abdruecke
     difficulty: 1
     format: matchPairs
@@ -49,7 +55,14 @@ exercises:
     answer: true
     help: [Verändert sich der Stempel beim Drucken?, Du kannst ihn wieder mit Farbe bestreichen.]
     solution: [Der Satz stimmt. Der Stempel behält seine Form., So entstehen **viele gleiche Abdrücke**.]
-    altRoute: spur
+    altRoute:
+      format: singleChoice
+      prompt: Alle Abdrücke stammen von einem einzigen Korken. Wie sind ihre Formen?
+      figure: (Korkendruck) @art-print-circles
+      correct: alle rund
+      wrong: [alle verschieden]
+      help: [Findest du irgendwo eine Ecke?]
+      solution: [Sie sind **alle rund**. Ein Stempel druckt seine Form immer wieder.]
   - id: gerissen
     difficulty: 1
     format: singleChoice
@@ -67,7 +80,14 @@ exercises:
     answer: 3
     help: [Jedes Aufdrücken hinterlässt einen Kreis., Tippe beim Zählen auf jeden Abdruck.]
     solution: [Du siehst drei Kreise., Der Korken wurde also **3** Mal aufgedrückt.]
-    altRoute: spur
+    altRoute:
+      format: singleChoice
+      prompt: Du drückst diesen Korken einmal aufs Papier. Was entsteht?
+      figure: (Korken) @art-cork
+      correct: ein Kreis
+      wrong: [zwei Kreise]
+      help: [Nur seine Unterseite berührt das Blatt.]
+      solution: [Es entsteht **ein Kreis**. Du kannst also die Kreise zählen.]
   - id: walze
     difficulty: 1
     format: singleChoice
@@ -122,12 +142,18 @@ exercises:
   - id: erst-legen
     difficulty: 2
     format: trueFalse
-    prompt: Festgeklebte Teile einer Collage kannst du noch gut verschieben.
+    prompt: Bei einer Collage klebst du alles fest und probierst danach die Anordnung aus.
     figure: (Collage) @art-collage
     answer: false
-    help: [Was passiert mit Kleber nach kurzer Zeit?, Denke an einen Aufkleber auf Papier.]
-    solution: [Der Satz stimmt nicht. Beim Ablösen reißt das Papier., 'Darum gilt: **erst legen, dann kleben**.']
-    altRoute: kleben
+    help: [Beim Ausprobieren schiebst du die Teile hin und her., Geht das noch mit trockenem Kleber darunter?]
+    solution: [Der Satz stimmt nicht. Festgeklebte Teile lassen sich nicht mehr verschieben., 'Darum gilt: **erst legen, dann kleben**.']
+    altRoute:
+      format: singleChoice
+      prompt: Welches Papierstück kannst du noch verschieben?
+      correct: ein lose aufgelegtes
+      wrong: [ein festgeklebtes]
+      help: [Eines würde beim Ablösen zerreißen.]
+      solution: [Nur ein **lose aufgelegtes** Stück lässt sich verschieben.]
   - id: material-sortieren
     difficulty: 2
     format: sorting
@@ -214,7 +240,14 @@ exercises:
     wrong: [Dort ist das Blatt heller., Dort ist das Blatt ganz glatt.]
     help: [Streiche in Gedanken über beide Seiten., Bei einem Stempel drucken die hohen Stellen.]
     solution: [Auf der Unterseite **stehen die Adern hervor**., Sie wirken wie die hohen Stellen eines Stempels.]
-    altRoute: rau
+    altRoute:
+      format: singleChoice
+      prompt: Welche Stellen eines Stempels berühren das Papier?
+      figure: (Kartoffelstempel) @art-potato-stamp
+      correct: die hohen
+      wrong: [die tiefen]
+      help: [Der Stern ragt aus der Kartoffel heraus.]
+      solution: [Es drucken **die hohen** Stellen. Das gilt auch für ein Laubblatt.]
   - id: collage-schichten
     difficulty: 3
     format: dragOrder
@@ -323,4 +356,4 @@ altRoutes:
     correct: im Loch
     wrong: [unter der Pappe]
     help: [Die Pappe deckt das Papier zu.]
-    solution: [Nur **im Loch** berührt die Farbe das Papier. Der Rest ist verdeckt.]
+    solution: [Nur **im Loch** berührt die Farbe das Papier. Den Rest verdeckt die Schablone.]

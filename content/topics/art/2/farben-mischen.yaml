@@ -84,7 +84,7 @@ exercises:
   - id: frosch
     difficulty: 2
     format: multipleChoice
-    prompt: Dein Grün ist leer. Welche zwei Farben mischst du für den Frosch?
+    prompt: Dein Grün ist aufgebraucht. Welche zwei Farben mischst du für den Frosch?
     figure: (Frosch) @frog
     correct: [Gelb @#FDE021, Blau @#2369C0]
     wrong: [Rot @#E02127, Weiß @#FFFFFF]
@@ -136,7 +136,13 @@ exercises:
     order: [Gelb ins Mischfeld geben, Pinsel auswaschen, Etwas Blau holen, Beide Farben verrühren]
     help: [Das blaue Näpfchen soll sauber bleiben., Verrühren kannst du erst ganz am Ende.]
     solution: [Du gibst Gelb ins Mischfeld und wäschst den Pinsel aus., Mit dem sauberen Pinsel holst du Blau. Dann verrührst du beides.]
-    altRoute: pinsel-schmutzig
+    altRoute:
+      format: singleChoice
+      prompt: Dein Pinsel ist gelb. Du willst Blau holen. Was tust du vorher?
+      correct: auswaschen @art-water-cup
+      wrong: [mehr Gelb holen @yellow-circle]
+      help: [Im blauen Näpfchen soll kein Grün entstehen.]
+      solution: [Du musst den Pinsel **auswaschen**. Dann holst du das Blau.]
   - id: im-naepfchen
     difficulty: 2
     format: trueFalse
@@ -181,7 +187,14 @@ exercises:
     answer: [Rotorange]
     help: [Alle drei sind aus Gelb und Rot gemischt., Welcher Klecks ähnelt einer Tomate am meisten?]
     solution: [Viel Rot macht die Mischung dunkler und röter., Am meisten Rot steckt im **Rotorange** ganz rechts.]
-    altRoute: mehr-gelb
+    altRoute:
+      format: singleChoice
+      prompt: Welcher Klecks sieht diesem Rot ähnlicher?
+      figure: (Rot) @#E02127
+      correct: (Rotorange) @#EF5B24
+      wrong: [(Gelborange) @#FDB913]
+      help: [Einer der Kleckse ist fast gelb.]
+      solution: [Das **Rotorange** ist ähnlicher. In ihm steckt mehr Rot.]
   - id: blau-steckt-drin
     difficulty: 3
     format: multipleChoice

@@ -76,7 +76,13 @@ exercises:
     answer: [Gelb]
     help: [Welches Feld strahlt am meisten?, Mit dieser Farbe malst du Licht.]
     solution: [Auch reine Farben sind verschieden hell., '**Gelb** ist die hellste von ihnen.']
-    altRoute: schwarz-weiss
+    altRoute:
+      format: singleChoice
+      prompt: Welche dieser Farben ist heller?
+      correct: Gelb @#FDE021
+      wrong: [Violett @#74389B]
+      help: [Welche siehst du auf weißem Papier kaum?]
+      solution: ['**Gelb** ist viel heller. Vergleiche es nun mit den anderen Feldern.']
   - id: graustufen
     difficulty: 2
     format: dragOrder
@@ -179,7 +185,14 @@ exercises:
     gaps: [[Weiß, Schwarz], [Schwarz, Weiß, Gelb]]
     help: [Liegt der Klecks näher am Schnee oder an der Kohle?, Die dunkle Farbe ist beim Mischen sehr stark.]
     solution: [Das Grau ist sehr hell. Du brauchst viel **Weiß**., Ein Tupfer **Schwarz** genügt.]
-    altRoute: was-kam-dazu
+    altRoute:
+      format: singleChoice
+      prompt: Welcher Farbe sieht dieses Grau ähnlicher?
+      figure: (Hellgrau) @#CDD0D3
+      correct: Weiß @#FFFFFF
+      wrong: [Schwarz @#23272B]
+      help: [Ist der Klecks eher hell oder eher dunkel?]
+      solution: [Es ähnelt dem **Weiß**. Davon steckt also am meisten darin.]
   - id: kreis-wird-kugel
     difficulty: 3
     format: singleChoice
@@ -207,7 +220,14 @@ exercises:
     answer: true
     help: [Der Umriss ist der äußere Rand einer Form., Siehst du grüne Nadeln oder nur eine Form?]
     solution: [Der Satz stimmt. Der Baum ist ganz schwarz., Vor dem hellen Grund siehst du seinen **Umriss** deutlich.]
-    altRoute: kreide
+    altRoute:
+      format: singleChoice
+      prompt: Fahre außen um die große schwarze Form links. Was ist es?
+      figure: (Schattenbild) @art-silhouette
+      correct: Tanne @evergreen-tree
+      wrong: [Tulpe @tulip]
+      help: [Die Form hat Zacken und einen Stamm.]
+      solution: [Es ist eine **Tanne**. Dein Finger ist an ihrem Umriss entlanggefahren.]
   - id: lichtschein
     difficulty: 3
     format: sequenceRhythm

@@ -94,7 +94,14 @@ exercises:
     order: [Kugel formen, Daumen hineindrücken, Wand dünner drücken, Trocknen lassen]
     help: [Eine Wand gibt es erst nach dem Loch., Formen kannst du nur feuchten Ton.]
     solution: [Du formst eine Kugel und drückst den Daumen hinein., Dann drückst du die Wand dünner. Zuletzt trocknet die Schale.]
-    altRoute: kugel-finden
+    altRoute:
+      format: singleChoice
+      prompt: Du drückst den Daumen tief in diese Tonkugel. Was entsteht?
+      figure: (Tonkugel) @art-clay-ball
+      correct: Schale @art-clay-bowl
+      wrong: [Rolle @art-clay-coil]
+      help: [Der Daumen hinterlässt eine Mulde.]
+      solution: [Aus der Kugel wird eine **Schale**. Ihre Wand ist zuerst noch dick.]
   - id: papier-verben
     difficulty: 2
     format: matchPairs
@@ -126,18 +133,18 @@ exercises:
   - id: muster-eindruecken
     difficulty: 2
     format: multipleChoice
-    prompt: Womit kannst du ein Muster in feuchten Ton drücken?
+    prompt: Du rollst diese Dinge über feuchten Ton. Welche hinterlassen ein Muster?
     correct: [Zapfen @cone-pine, Schraube @wood-screw]
-    wrong: [Seifenblase @bubbles, Wassertropfen @droplet]
-    help: [Das Ding muss fester sein als der Ton., Rillen hinterlassen schöne Spuren.]
-    solution: ['**Zapfen und Schraube** sind hart und haben Rillen.', Ihr Muster bleibt im weichen Ton zurück.]
+    wrong: [Nudelholz @art-rolling-pin, glatte Flasche @glass-bottle]
+    help: [Streiche in Gedanken über jedes Ding., Glatte Dinge machen den Ton nur flach.]
+    solution: ['**Zapfen und Schraube** haben hohe und tiefe Stellen.', Diese drücken sich als Muster in den weichen Ton.]
     altRoute:
       format: singleChoice
-      prompt: Was ist hart?
+      prompt: Woran fühlst du viele Rillen?
       correct: Schraube @wood-screw
-      wrong: [Seifenblase @bubbles]
-      help: [Eines zerplatzt beim Anfassen.]
-      solution: [Die **Schraube** ist hart. Weicher Ton gibt unter ihr nach.]
+      wrong: [Nudelholz @art-rolling-pin]
+      help: [Wo bleibt dein Fingernagel hängen?]
+      solution: [Die **Schraube** hat Rillen. Im Ton bleibt ihr Abdruck zurück.]
   - id: zweimal-falten
     difficulty: 2
     format: numberInput
@@ -212,11 +219,18 @@ exercises:
     wrong: [einen Halbkreis, zwei Kreise]
     help: [Du schneidest durch zwei Lagen zugleich., Spiegle das Loch an der gestrichelten Linie.]
     solution: [In jeder Lage fehlt ein Halbkreis., Am Knick treffen sie sich und bilden **einen Kreis**.]
-    altRoute: einmal-falten
+    altRoute:
+      format: singleChoice
+      prompt: Du schiebst diese beiden Hälften zusammen. Welche Form entsteht?
+      figure: { type: drawing, label: Zwei Halbkreise, width: 300, height: 100, svg: '<path d="M142 10a40 40 0 0 0 0 80zM158 10a40 40 0 0 1 0 80z" fill="#F4A95B"/>' }
+      correct: ein Kreis
+      wrong: [ein Viereck]
+      help: [Die geraden Seiten treffen sich in der Mitte.]
+      solution: [Zwei Halbkreise ergeben **einen Kreis**.]
   - id: loecher
     difficulty: 3
     format: numberInput
-    prompt: Du faltest Papier zweimal zur Hälfte und lochst mittendrin. Wie viele Löcher entstehen?
+    prompt: Du faltest Papier zweimal zur Hälfte und stichst einmal hindurch. Wie viele Löcher entstehen?
     answer: 4
     help: [Wie viele Lagen liegen übereinander?, Jedes Falten verdoppelt die Lagen.]
     solution: [Nach zweimal Falten liegen vier Lagen übereinander., Jede bekommt ein Loch. Das sind **4** Löcher.]

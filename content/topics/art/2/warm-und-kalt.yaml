@@ -182,7 +182,7 @@ exercises:
   - id: fisch-faellt-auf
     difficulty: 3
     format: singleChoice
-    prompt: Warum leuchtet der Fisch in der Mitte so hervor?
+    prompt: Warum fällt der Fisch in der Mitte so stark auf?
     figure: (Fische im Wasser) @art-contrast
     correct: Warme Farbe liegt auf kalter.
     wrong: [Kalte Farbe liegt auf warmer., Kalte Farbe liegt auf kalter.]

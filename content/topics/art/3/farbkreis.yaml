@@ -13,7 +13,13 @@ exercises:
     answer: [Gelb, Rot, Blau]
     help: [Aus diesen drei Farben mischst du alle anderen im Kreis., Beginne ganz oben und überspringe immer ein Feld.]
     solution: ['Die Grundfarben sind **Gelb, Rot und Blau**.', Zwischen ihnen liegt jeweils eine Mischfarbe., In vielen Farbkästen heißen das Rot und das Blau zum Mischen Magenta und Cyan.]
-    altRoute: gruen-gemischt
+    altRoute:
+      format: singleChoice
+      prompt: Eine Grundfarbe kannst du nicht aus anderen Farben mischen. Welche ist eine?
+      correct: Gelb @#FDE021
+      wrong: [Orange @#F78B1F]
+      help: [In einer der beiden Farben steckt etwas Rot.]
+      solution: ['**Gelb** ist eine Grundfarbe. Im Kreis wechseln sich Grundfarben und Mischfarben ab.']
   - id: luecke-orange
     difficulty: 1
     format: singleChoice
@@ -77,7 +83,13 @@ exercises:
     wrong: [Gelb @#FDE021, Blau @#2369C0]
     help: [Suche die beiden genannten Farben im Kreis., Welches Feld berührt beide?]
     solution: [Zwischen Orange und Violett liegt nur ein Feld., Es ist **Rot**. Rot steckt in beiden Nachbarn.]
-    altRoute: rot-plus-blau
+    altRoute:
+      format: tapImage
+      prompt: Orange und Violett sind markiert. Tippe auf das Feld, das beide berührt.
+      figure: { type: colorWheel, segmentCount: 6, markedSegments: [Orange, Violett] }
+      answer: [Rot]
+      help: [Suche auf der rechten Seite des Kreises.]
+      solution: ['**Rot** ist der Nachbar von beiden.']
   - id: gegenueber-rot
     difficulty: 1
     format: tapImage
@@ -113,7 +125,14 @@ exercises:
     order: [(Gelb) @#FDE021, (Gelborange) @#FDB913, (Orange) @#F78B1F, (Rotorange) @#EF5B24, (Rot) @#E02127]
     help: [Nachbarn im Kreis sehen sich sehr ähnlich., Von Feld zu Feld kommt etwas mehr Rot dazu.]
     solution: [Die Farben werden Schritt für Schritt röter., 'Die Reihe heißt **Gelb, Gelborange, Orange, Rotorange, Rot**.']
-    altRoute: gelb-plus-rot
+    altRoute:
+      format: singleChoice
+      prompt: Welcher Klecks ist dem Gelb ähnlicher?
+      figure: (Gelb) @#FDE021
+      correct: (Gelborange) @#FDB913
+      wrong: [(Rotorange) @#EF5B24]
+      help: [Suche den helleren Klecks.]
+      solution: [Das **Gelborange** ist ähnlicher. Es kommt direkt nach Gelb.]
   - id: ordnungen
     difficulty: 2
     format: sorting
@@ -144,7 +163,14 @@ exercises:
     wrong: [Blauviolett @#4A479F, Rotorange @#EF5B24]
     help: [Welche zwei Farben grenzen an die Lücke?, Der gesuchte Klecks ähnelt beiden.]
     solution: [Die Lücke liegt zwischen Rot und Violett., Gemischt ergeben sie **Rotviolett**.]
-    altRoute: name-bauen
+    altRoute:
+      format: multipleChoice
+      prompt: Welche beiden Farben berühren die Lücke?
+      figure: { type: colorWheel, segmentCount: 12, hiddenSegments: [Rotviolett] }
+      correct: [Rot @#E02127, Violett @#74389B]
+      wrong: [Orange @#F78B1F, Blau @#2369C0]
+      help: [Gehe vom Fragezeichen ein Feld in jede Richtung.]
+      solution: [Es sind **Rot und Violett**. In die Lücke gehört ihre Mischung.]
   - id: gelbgruen-mischen
     difficulty: 2
     format: multipleChoice
@@ -154,7 +180,14 @@ exercises:
     wrong: [Violett @#74389B, Rot @#E02127]
     help: [Die Farbe erinnert an junge Blätter im Frühling., Suche die zwei ähnlichsten Kleckse.]
     solution: [Der Klecks zeigt Gelbgrün., Es entsteht aus seinen Nachbarn **Gelb und Grün**.]
-    altRoute: name-bauen
+    altRoute:
+      format: singleChoice
+      prompt: Wie heißt diese Zwischenfarbe?
+      figure: (Zwischenfarbe) @#96C62B
+      correct: Gelbgrün
+      wrong: [Rotviolett]
+      help: [Erinnert sie eher an Gras oder an Beeren?]
+      solution: [Sie heißt **Gelbgrün**. Der Name verrät die beiden Farben darin.]
   - id: regenbogen
     difficulty: 2
     format: trueFalse
@@ -179,7 +212,13 @@ exercises:
     wrong: [Blauviolett @#4A479F, Rotorange @#EF5B24, Blaugrün @#0C97A6]
     help: [Die Gegenfarbe liegt sechs Felder weiter., Suche die Gegenfarben von Gelb und von Grün. Sie liegt dazwischen.]
     solution: [Gegenüber von Gelb liegt Violett und gegenüber von Grün liegt Rot., Die Gegenfarbe von Gelbgrün ist darum **Rotviolett**.]
-    altRoute: gegenueber-gelb
+    altRoute:
+      format: matchPairs
+      prompt: In Gelbgrün stecken Gelb und Grün. Verbinde beide mit ihrer Gegenfarbe.
+      figure: { type: colorWheel, segmentCount: 6 }
+      pairs: [[Gelb, Violett], [Grün, Rot]]
+      help: [Fahre von jeder Farbe durch die Mitte.]
+      solution: [Gegenüber liegen **Violett und Rot**. Die gesuchte Farbe liegt zwischen ihnen.]
   - id: gegenfarben-mischen
     difficulty: 3
     format: singleChoice
@@ -198,7 +237,13 @@ exercises:
     gaps: [[Rot, Blau, Weiß], [Orange, Grün, Violett]]
     help: [Eine Grundfarbe steckt nie in ihrer eigenen Gegenfarbe., Mische die beiden übrigen Grundfarben.]
     solution: [Ohne Blau bleiben die Grundfarben Gelb und **Rot**., Sie ergeben **Orange**. Das ist die Gegenfarbe von Blau.]
-    altRoute: gegenueber-gelb
+    altRoute:
+      format: singleChoice
+      prompt: Blau und Gelb sind Grundfarben. Welche ist die dritte?
+      correct: Rot @#E02127
+      wrong: [Grün @#1B9E4F]
+      help: [Eine der beiden lässt sich aus Blau und Gelb mischen.]
+      solution: [Die dritte ist **Rot**. Ohne Blau bleiben also Gelb und Rot übrig.]
   - id: gelb-steckt-drin
     difficulty: 3
     format: numberInput
@@ -211,7 +256,7 @@ exercises:
   - id: farbfamilie
     difficulty: 3
     format: tapImage
-    prompt: Drei dieser Farben sind im großen Farbkreis Nachbarn. Tippe auf die vierte.
+    prompt: Drei dieser Farben liegen im großen Farbkreis nebeneinander. Tippe auf die Farbe, die nicht dazugehört.
     figure: { type: swatches, swatches: [{ label: Blau, hex: '#2369C0' }, { label: Violett, hex: '#74389B' }, { label: Gelbgrün, hex: '#96C62B' }, { label: Blauviolett, hex: '#4A479F' }] }
     answer: [Gelbgrün]
     help: [Nachbarfarben gehen sanft ineinander über., Welcher Klecks springt aus der Reihe heraus?]
@@ -226,7 +271,14 @@ exercises:
     wrong: [viel Gelb und wenig Rot, viel Rot und wenig Blau]
     help: [Aus welchen Grundfarben besteht Orange?, Der Anfang des Namens verrät die stärkere Farbe.]
     solution: [Rotorange liegt näher am Rot als am Gelb., Du brauchst **viel Rot und wenig Gelb**.]
-    altRoute: name-bauen
+    altRoute:
+      format: singleChoice
+      prompt: Welcher Grundfarbe sieht dieser Klecks ähnlicher?
+      figure: (Rotorange) @#EF5B24
+      correct: Rot @#E02127
+      wrong: [Gelb @#FDE021]
+      help: [Passt er eher zur Tomate oder zur Zitrone?]
+      solution: [Er ähnelt dem **Rot**. Davon brauchst du beim Mischen mehr.]
   - id: grundfarben-gegenueber
     difficulty: 3
     format: trueFalse
@@ -235,7 +287,7 @@ exercises:
     answer: false
     help: [Prüfe jede der drei Grundfarben., Was für eine Farbe findest du jeweils auf der anderen Seite?]
     solution: [Der Satz stimmt nicht. Die Grundfarben bilden ein Dreieck., Jeder Grundfarbe liegt eine **Mischfarbe** gegenüber.]
-    altRoute: rot-plus-blau
+    altRoute: gegenueber-gelb
   - id: sanfter-uebergang
     difficulty: 3
     format: dragOrder

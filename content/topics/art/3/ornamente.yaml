@@ -29,7 +29,13 @@ exercises:
     answer: 6
     help: [Beginne beim Blatt ganz oben., Zähle einmal im Kreis herum.]
     solution: [Die Blätter stehen in gleichem Abstand um die Mitte., Es sind **6** gleiche Blätter.]
-    altRoute: wiederholung
+    altRoute:
+      format: numberInput
+      prompt: Wie viele Blütenblätter hat diese kleine Rosette?
+      figure: { type: drawing, label: Eine kleine Rosette, width: 300, height: 130, svg: '<circle cx="150" cy="65" r="60" fill="#153F73"/><path d="M150 65q-24-28 0-54 24 26 0 54q28-24 54 0-26 24-54 0q24 28 0 54-24-26 0-54q-28 24-54 0 26-24 54 0z" fill="#FDE021"/><circle cx="150" cy="65" r="10" fill="#E02127"/>' }
+      answer: 4
+      help: [Lass einen Finger auf dem ersten Blatt liegen.]
+      solution: [Es sind **4** Blätter. Mit dem Finger am Start zählst du keines doppelt.]
   - id: ranke
     difficulty: 1
     format: trueFalse
@@ -125,10 +131,10 @@ exercises:
   - id: werkzeug
     difficulty: 2
     format: multipleChoice
-    prompt: Dein Motiv soll zwanzigmal genau gleich aussehen. Was hilft dir dabei?
+    prompt: Dein Motiv soll zwanzigmal genau gleich aussehen. Welche Werkzeuge geben die Form vor?
     correct: [Stempel @art-potato-stamp, Schablone @art-stencil]
-    wrong: [Mallappen @art-rag, Wasserbecher @art-water-cup]
-    help: [Aus freier Hand wird jede Form etwas anders., In welchen Dingen ist die Form schon festgelegt?]
+    wrong: [Pinsel @art-brush-round, Wachsmalstift @crayon]
+    help: [Aus freier Hand wird jede Form etwas anders., In welchen Dingen ist das Motiv schon zu sehen?]
     solution: ['**Stempel und Schablone** geben die Form vor.', So wiederholst du ein Motiv ganz genau.]
     altRoute:
       format: singleChoice
@@ -174,7 +180,13 @@ exercises:
     help: [Das Mosaik soll links und rechts gleich sein., Vergleiche auch die zweite Reihe mit der vierten.]
     solution: [Die gelben Steine sollen eine geschlossene Raute bilden., In der vierten Reihe liegt **rechts ein roter Stein** statt eines gelben.]
     solutionFigure: { type: grid, label: Das Mosaik ohne Fehler, rows: [bbybb, byryb, yrgry, byryb, bbybb] }
-    altRoute: spiegel-farbe
+    altRoute:
+      format: trueFalse
+      prompt: Diese Reihe aus dem Mosaik sieht von links und von rechts gleich aus.
+      figure: { type: grid, label: Eine Reihe des Mosaiks, rows: [byrrb] }
+      answer: false
+      help: [Vergleiche den zweiten Stein mit dem vorletzten.]
+      solution: [Der Satz stimmt nicht. Links liegt **Gelb** und rechts an derselben Stelle **Rot**.]
   - id: drehung
     difficulty: 3
     format: singleChoice
@@ -225,7 +237,14 @@ exercises:
     wrong: [Kreis, Herz]
     help: [Sechs Formen siehst du schon., Nach der neunten Form beginnt das Muster neu.]
     solution: [Die dritte Dreiergruppe endet an der neunten Stelle., An der zehnten steht wieder ein **Stern**.]
-    altRoute: motiv-laenge
+    altRoute:
+      format: singleChoice
+      prompt: Welche Form steht in diesem Band an der vierten Stelle?
+      figure: { type: shapes, shapes: [{ shape: star, color: yellow }, { shape: circle, color: blue }, { shape: heart, color: red }, { shape: star, color: yellow }, { shape: circle, color: blue }, { shape: heart, color: red }] }
+      correct: Stern
+      wrong: [Herz]
+      help: [Zähle von links bis vier.]
+      solution: [Dort steht der **Stern**. Immer drei Stellen weiter kommt er wieder.]
   - id: band-planen
     difficulty: 3
     format: dragOrder

@@ -86,7 +86,13 @@ exercises:
       - { category: Stillleben, items: [Brot und Käse, Drei Flaschen] }
     help: [Stell dir zu jedem Titel das Bild vor., Was davon steht auf einem Tisch?]
     solution: [Großmutter und Junge sind **Porträts**. Tal und Felder sind **Landschaften**., 'Brot, Käse und Flaschen gehören zum **Stillleben**.']
-    altRoute: draussen
+    altRoute:
+      format: singleChoice
+      prompt: Was siehst du wohl auf einem Bild mit dem Titel „Junge mit Hut“?
+      correct: einen Menschen
+      wrong: [eine weite Gegend]
+      help: [Wer trägt den Hut?]
+      solution: [Du siehst **einen Menschen**. So ein Bild ist ein Porträt.]
   - id: selbstportraet
     difficulty: 2
     format: singleChoice
@@ -173,7 +179,13 @@ exercises:
     answer: true
     help: [Wie kommen Krug und Obst auf den Tisch?, Lassen sie sich verschieben?]
     solution: [Der Satz stimmt. Er wählt die Dinge aus und rückt sie zurecht., Diese Anordnung heißt **Komposition**.]
-    altRoute: haelt-still
+    altRoute:
+      format: singleChoice
+      prompt: Was kann ein Maler vor dem Malen an einen anderen Platz legen?
+      correct: Birne @pear
+      wrong: [Berg @mountain]
+      help: [Es muss in seine Hand passen.]
+      solution: [Die **Birne** kann er verschieben wie alle Dinge in einem Stillleben.]
   - id: frau-vor-bergen
     difficulty: 3
     format: singleChoice
@@ -211,7 +223,12 @@ exercises:
     wrong: [Landschaft, Stadtansicht]
     help: [Was siehst du von Weitem?, Woraus bestehen Nase und Haare aus der Nähe?]
     solution: [Von Weitem siehst du einen Kopf wie im **Porträt**., Aus der Nähe ist es angeordnetes Obst wie im **Stillleben**.]
-    altRoute: passfoto
+    altRoute:
+      format: matchPairs
+      prompt: Zu welcher Bildart gehört das? Verbinde.
+      pairs: [[(Gesicht) @art-portrait, Porträt], [(Obst) @art-fruit, Stillleben]]
+      help: [Eine Bildart zeigt Menschen und die andere Dinge.]
+      solution: [Ein Gesicht gehört zum **Porträt** und Obst zum **Stillleben**.]
   - id: zeit-vergeht
     difficulty: 3
     format: multipleChoice

@@ -150,13 +150,19 @@ exercises:
   - id: boot-hoehe
     difficulty: 2
     format: singleChoice
-    prompt: Wo liegt das fernste Boot auf dem Wasser?
+    prompt: Vergleiche die drei Boote. Wo im Bild ist das fernste gemalt?
     figure: { type: diagram, picture: art-boats }
     correct: am weitesten oben
     wrong: [am weitesten unten, am weitesten links]
     help: [Das fernste Boot ist das kleinste., Vergleiche die braunen Rümpfe.]
     solution: [Fernes rückt im Bild näher an den Himmel heran., Das fernste Boot liegt **am weitesten oben**.]
-    altRoute: flugzeug
+    altRoute:
+      format: tapImage
+      prompt: Fernes sieht klein aus. Tippe auf das fernste Boot.
+      figure: { type: diagram, picture: art-boats }
+      answer: [mittleres Boot]
+      help: [Vergleiche die Größe der Segel.]
+      solution: [Das **mittlere Boot** ist am weitesten weg. Es liegt dicht unter dem Himmel.]
   - id: schaf-groesser
     difficulty: 3
     format: singleChoice
@@ -174,7 +180,14 @@ exercises:
     order: [Himmel, Berge, Wald, Reh]
     help: [Jedes neue Teil verdeckt die früheren., Arbeite von der Ferne in die Nähe.]
     solution: [Du beginnst ganz hinten mit **Himmel** und **Bergen**., Darauf kommt der **Wald** und zuletzt das **Reh**.]
-    altRoute: sonne-wolke
+    altRoute:
+      format: singleChoice
+      prompt: Die Wolke soll ein Stück der Sonne verdecken. Was klebst du zuerst auf?
+      figure: (Sonne und Wolke) @sun-behind-cloud
+      correct: die Sonne
+      wrong: [die Wolke]
+      help: [Das zuletzt geklebte Teil liegt obenauf.]
+      solution: [Du klebst zuerst **die Sonne**. Hinteres kommt vor dem Vorderen an die Reihe.]
   - id: fehler-im-bild
     difficulty: 3
     format: tapImage
@@ -189,7 +202,14 @@ exercises:
     answer: [Tanne vorne rechts]
     help: [Zwei Tannen sind winzig. Bei einer ist das richtig., Am unteren Rand ist alles ganz nah.]
     solution: [Die **Tanne vorne rechts** steht so nah wie die große links., Sie müsste darum genauso groß sein.]
-    altRoute: daumen
+    altRoute:
+      format: singleChoice
+      prompt: Zwei gleich hohe Tannen stehen ganz vorne nebeneinander. Wie malst du sie?
+      figure: (Tanne) @evergreen-tree
+      correct: beide gleich groß
+      wrong: [eine davon winzig]
+      help: [Keine von beiden ist weiter weg.]
+      solution: [Du malst **beide gleich groß**. Winzig wird eine Tanne erst in der Ferne.]
   - id: weiter-weg-malen
     difficulty: 3
     format: multipleChoice
@@ -199,7 +219,14 @@ exercises:
     wrong: [ihn an den unteren Rand setzen, jedes Haar genau zeichnen]
     help: [Lass den Hund in Gedanken weglaufen., Zwei Vorschläge holen ihn näher heran.]
     solution: [Ferne Dinge sind **kleiner** und oft **zum Teil verdeckt**., Der untere Rand und viele Einzelheiten wirken dagegen nah.]
-    altRoute: einzelheiten
+    altRoute:
+      format: singleChoice
+      prompt: Das hintere Schaf ist weiter weg als das vordere. Wie ist es gemalt?
+      figure: { type: diagram, picture: art-landscape }
+      correct: kleiner
+      wrong: [größer]
+      help: [Du findest es neben den beiden Tannen.]
+      solution: [Es ist **kleiner** gemalt. Außerdem steht es weit weg vom unteren Rand.]
   - id: klein-immer-hinten
     difficulty: 3
     format: trueFalse
@@ -233,7 +260,14 @@ exercises:
     gaps: [[größer, kleiner], [unten, oben]]
     help: [Das Boot kommt in den Vordergrund., Vergleiche es mit dem nahen Boot links.]
     solution: [Beim Näherkommen wirkt das Boot **größer**., Zugleich rückt es im Bild nach **unten**.]
-    altRoute: flugzeug
+    altRoute:
+      format: singleChoice
+      prompt: Das größte Boot ist dir ganz nah. Wo im Bild liegt sein Rumpf?
+      figure: { type: diagram, picture: art-boats }
+      correct: nah am unteren Rand
+      wrong: [nah am Himmel]
+      help: [Der Rumpf ist der braune Teil.]
+      solution: [Nahe Boote sind groß und liegen **nah am unteren Rand**.]
   - id: papier-flach
     difficulty: 3
     format: trueFalse

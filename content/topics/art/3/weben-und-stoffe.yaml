@@ -22,7 +22,13 @@ exercises:
     wrong: [Kuh @cow, Schwein @pig]
     help: [Das Tier hat ein dichtes und krauses Fell., Im Frühling wird es geschoren.]
     solution: [Das **Schaf** wird geschoren., Aus seinen Haaren spinnt man Wolle.]
-    altRoute: fell
+    altRoute:
+      format: singleChoice
+      prompt: Welches Tier hat ein dickes, lockiges Fell?
+      correct: Schaf @ewe
+      wrong: [Schwein @pig]
+      help: [Eines der Tiere hat nur kurze Borsten.]
+      solution: [Das **Schaf** hat lange und weiche Haare. Daraus lassen sich Fäden spinnen.]
   - id: schiffchen
     difficulty: 1
     format: tapImage

@@ -47,7 +47,13 @@ exercises:
     answer: 6
     help: [Die Säulen sind hell und haben feine Rillen., Die dunklen Streifen sind nur Zwischenräume.]
     solution: [Die Säulen stehen in gleichem Abstand., Es sind **6** Säulen. So viele hat auch die Vorderseite des Brandenburger Tors.]
-    altRoute: tischbeine
+    altRoute:
+      format: numberInput
+      prompt: Decke die rechte Hälfte des Tempels ab. Wie viele helle Säulen stehen links?
+      figure: { type: diagram, picture: art-temple }
+      answer: 3
+      help: [Die Mitte liegt unter der Dachspitze.]
+      solution: [Links stehen **3** Säulen. Rechts sind es genauso viele.]
   - id: zinnen
     difficulty: 1
     format: tapImage
@@ -56,7 +62,14 @@ exercises:
     answer: [Zinnen]
     help: [Die Wachen standen oben auf der Mauer., Suche etwas wie eine Reihe Zähne mit Lücken.]
     solution: [Die **Zinnen** sind die Zacken auf der Mauer., Durch die Lücken konnten die Wachen hinausschauen.]
-    altRoute: burg-zweck
+    altRoute:
+      format: singleChoice
+      prompt: Wie sieht der obere Rand dieser Burgmauer aus?
+      figure: { type: diagram, picture: art-castle }
+      correct: Er hat Zacken.
+      wrong: [Er ist glatt.]
+      help: [Fahre über dem Tor an der Mauer entlang.]
+      solution: ['**Er hat Zacken.** Dahinter konnten sich die Wachen ducken.']
   - id: fachwerk-material
     difficulty: 1
     format: trueFalse
@@ -75,7 +88,13 @@ exercises:
       - { category: Skulptur, items: [Büste @art-bust, Steinfigur @moai] }
     help: [Wo gibt es Eingänge und Räume?, Was stellt einen Menschen dar?]
     solution: ['Schloss, Moschee und Stadion sind **Bauwerke** mit Räumen.', Büste und Steinfigur sind **Skulpturen**.]
-    altRoute: flach-koerper
+    altRoute:
+      format: singleChoice
+      prompt: Wo kannst du hineingehen?
+      correct: Schloss @castle
+      wrong: [Büste @art-bust]
+      help: [Suche ein Tor.]
+      solution: [Das **Schloss** hat Räume. Daran erkennst du ein Gebäude.]
   - id: gotik
     difficulty: 2
     format: singleChoice
@@ -131,7 +150,13 @@ exercises:
     order: [Stufen, Säulen, Querbalken, Giebel]
     help: [Jedes Teil braucht etwas zum Aufliegen., Der Giebel ist das Dreieck.]
     solution: [Auf den **Stufen** stehen die **Säulen**., Sie tragen den **Querbalken**. Darauf sitzt der **Giebel**.]
-    altRoute: tischbeine
+    altRoute:
+      format: tapImage
+      prompt: Tippe auf den Teil, auf dem der ganze Tempel steht.
+      figure: { type: diagram, picture: art-temple }
+      answer: [Stufen]
+      help: [Er berührt den Erdboden.]
+      solution: [Die **Stufen** tragen alles andere. Sie wurden zuerst gebaut.]
   - id: burg-schutz
     difficulty: 2
     format: multipleChoice
@@ -238,7 +263,14 @@ exercises:
     order: [Entwurf zeichnen, Grobe Form herausschlagen, Einzelheiten meißeln, Oberfläche polieren]
     help: [Abgeschlagener Stein lässt sich nicht zurückholen., Die Werkzeuge werden mit jedem Schritt feiner.]
     solution: [Nach dem **Entwurf** schlägt sie die **grobe Form** heraus., Dann meißelt sie **Einzelheiten** und **poliert** zuletzt.]
-    altRoute: spitzen
+    altRoute:
+      format: singleChoice
+      prompt: Aus einem Steinblock soll dieser Kopf werden. Was entsteht zuerst?
+      figure: (Büste) @art-bust
+      correct: die Form des Kopfes
+      wrong: [die feinen Locken]
+      help: [Am Anfang fallen große Stücke ab.]
+      solution: [Zuerst entsteht **die Form des Kopfes**. Man arbeitet vom Groben zum Feinen.]
   - id: standfest
     difficulty: 3
     format: clozeSelect

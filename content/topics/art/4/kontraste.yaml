@@ -58,7 +58,7 @@ exercises:
     answer: false
     help: [Heben sich die Tannen deutlich ab?, Suche eine richtig dunkle oder bunte Stelle.]
     solution: [Der Satz stimmt nicht. Alle Grautöne sind sich ähnlich., Das Bild hat nur **schwache Kontraste**.]
-    altRoute: hellster
+    altRoute: eisbaer
   - id: formkontrast
     difficulty: 1
     format: tapImage
@@ -153,7 +153,12 @@ exercises:
     answer: true
     help: [Beide Kleckse sind blau., Worin unterscheiden sie sich trotzdem?]
     solution: [Der Satz stimmt. Ein Blau ist sehr hell und eines sehr dunkel., Das ist ein **Hell-Dunkel-Kontrast**.]
-    altRoute: hellster
+    altRoute:
+      format: matchPairs
+      prompt: Beide Kleckse sind blau. Welches Wort passt? Verbinde.
+      pairs: [[(Zartblau) @#CFDFF2, hell], [(Nachtblau) @#153F73, dunkel]]
+      help: [In einem Klecks steckt viel Weiß.]
+      solution: ['**Hell und dunkel** sind Gegensätze. Ein Gegensatz heißt auch Kontrast.']
   - id: rettungsboot
     difficulty: 3
     format: singleChoice
@@ -183,7 +188,13 @@ exercises:
     wrong: [Rot auf Grün, Blau auf Violett]
     help: [In der Kopie wird aus jeder Farbe ein Grau., Bei welchem Paar ist eine Farbe viel heller als die andere?]
     solution: [In der Kopie bleibt nur der Hell-Dunkel-Kontrast übrig., '**Gelb auf Violett** wird zu hellem auf dunklem Grau.']
-    altRoute: hellster
+    altRoute:
+      format: singleChoice
+      prompt: Welche Farbe wird in einer schwarz-weißen Kopie zum helleren Grau?
+      correct: Gelb @#FDE021
+      wrong: [Blau @#2369C0]
+      help: [Helle Farben bleiben auch in der Kopie hell.]
+      solution: ['**Gelb** wird fast weiß. Blau und Violett werden beide dunkelgrau.']
   - id: mehrere-kontraste
     difficulty: 3
     format: multipleChoice
@@ -202,7 +213,13 @@ exercises:
     answer: false
     help: [Zähle die Grundfarben in dieser Mischung., Wie sieht dein Pinselwasser nach vielen Farben aus?]
     solution: [Der Satz stimmt nicht. Verrührt ergeben sie ein trübes Graubraun., Sie leuchten nur **nebeneinander** besonders stark.]
-    altRoute: uebrige-mischen
+    altRoute:
+      format: singleChoice
+      prompt: In Blau und Orange stecken zusammen alle drei Grundfarben. Was entsteht, wenn du Gelb, Rot und Blau verrührst?
+      correct: trübes Braun @#6F5A3C
+      wrong: [klares Grün @#1B9E4F]
+      help: [Was wird aus vielen bunten Resten von Knete?]
+      solution: [Es entsteht ein **trübes Braun**. Das Leuchten geht verloren.]
   - id: kontrast-ordnen
     difficulty: 3
     format: dragOrder
@@ -210,7 +227,14 @@ exercises:
     order: [Weiß @#FFFFFF, Orange @#F78B1F, Dunkelblau @#153F73]
     help: [Vergleiche jeden Stift mit dem Papier., Der Stift am Ende ist auf Schwarz kaum zu sehen.]
     solution: [Auf Schwarz ist der hellste Stift am deutlichsten., 'Die Reihe heißt **Weiß, Orange, Dunkelblau**.']
-    altRoute: eisbaer
+    altRoute:
+      format: singleChoice
+      prompt: Welchen Stift siehst du auf diesem Schwarz besser?
+      figure: (Schwarz) @#23272B
+      correct: Weiß @#FFFFFF
+      wrong: [Dunkelblau @#153F73]
+      help: [Denke an Kreide auf der Tafel.]
+      solution: ['**Weiß** hebt sich am stärksten ab. Dunkelblau ist fast so dunkel wie das Papier.']
   - id: gleiches-grau
     difficulty: 3
     format: singleChoice

@@ -8,16 +8,16 @@ exercises:
   - id: marc
     difficulty: 1
     format: singleChoice
-    prompt: Franz Marc malte Tiere in Farben, die sie in der Natur nicht haben. Welches Bild ist nach seiner Art gezeichnet?
+    prompt: Franz Marc malte Tiere in Farben, die sie in der Natur nicht haben. Welches Bild ist nach seiner Art gemalt?
     correct: (Pferd) @art-blue-horse
     wrong: [(Teich) @art-pond, (Küste) @art-coast]
     help: [Suche zuerst ein Tier., Gibt es diese Fellfarbe wirklich?]
-    solution: [Das blaue **Pferd** ist nach Art von Franz Marc gezeichnet., Sein berühmtes blaues Pferd aus dem Jahr 1911 hängt in München.]
+    solution: [Das blaue **Pferd** ist nach Art von Franz Marc gemalt., Sein berühmtes blaues Pferd aus dem Jahr 1911 hängt in München.]
     altRoute: fantasiefarbe
   - id: van-gogh
     difficulty: 1
     format: singleChoice
-    prompt: Vincent van Gogh malte einen Himmel aus wirbelnden Pinselstrichen. Welches Bild ist nach seiner Art gezeichnet?
+    prompt: Vincent van Gogh malte einen Himmel aus wirbelnden Pinselstrichen. Welches Bild ist nach seiner Art gemalt?
     correct: (Sterne) @art-swirls
     wrong: [(Haus) @art-night, (Wüste) @art-desert]
     help: [Vergleiche nur die Himmel., Wo scheint sich alles zu drehen?]
@@ -26,7 +26,7 @@ exercises:
   - id: mondrian-farben
     difficulty: 1
     format: multipleChoice
-    prompt: Dieses Bild ist nach Art von Piet Mondrian gezeichnet. Was ist typisch für ihn?
+    prompt: Dieses Bild ist nach Art von Piet Mondrian gemalt. Was ist typisch für ihn?
     figure: (Bild nach Art von Mondrian) @art-rectangles
     correct: [gerade schwarze Linien, die drei Grundfarben]
     wrong: [geschwungene Linien, viele Mischfarben]
@@ -36,7 +36,7 @@ exercises:
   - id: seurat
     difficulty: 1
     format: clozeSelect
-    prompt: Dieses Bild ist nach Art von ((Georges Seurat|Schorsch Söra)) gezeichnet. Ergänze.
+    prompt: Dieses Bild ist nach Art von ((Georges Seurat|Schorsch Söra)) gemalt. Ergänze.
     figure: (Baum) @art-dotted-tree
     text: Er setzte seine Bilder aus _ zusammen.
     gaps: [[Punkten, Streifen, Dreiecken]]
@@ -82,11 +82,18 @@ exercises:
     answer: false
     help: [Erkennst du einen Menschen oder einen Gegenstand?, Beschreibe das Bild mit drei Wörtern.]
     solution: ['Der Satz stimmt nicht. Du siehst nur Farben, Linien und Formen.', Solche Bilder heißen **abstrakt**.]
-    altRoute: nur-formen
+    altRoute:
+      format: singleChoice
+      prompt: Was findest du in diesem Bild?
+      figure: (Bild nach Art von Kandinsky) @art-abstract
+      correct: Kreise und Linien
+      wrong: [Häuser und Bäume]
+      help: [Fahre einige Formen mit dem Finger nach.]
+      solution: [Du findest nur **Kreise und Linien** und ein Dreieck. Ein Foto sähe anders aus.]
   - id: klee
     difficulty: 1
     format: singleChoice
-    prompt: Diese Stadt ist nach Art von Paul Klee gezeichnet. Woraus sind ihre Häuser gebaut?
+    prompt: Diese Stadt ist nach Art von Paul Klee gemalt. Woraus sind ihre Häuser gebaut?
     figure: (Bild nach Art von Klee) @art-block-town
     correct: aus Vierecken und Dreiecken
     wrong: [aus Kreisen und Spiralen, aus Punkten und Wellen]
@@ -102,7 +109,7 @@ exercises:
   - id: malweisen
     difficulty: 2
     format: matchPairs
-    prompt: Diese Bilder sind nach Art berühmter Maler gezeichnet. Verbinde sie mit der Malweise.
+    prompt: Diese Bilder sind nach Art berühmter Maler gemalt. Verbinde sie mit der Malweise.
     pairs: [[(Sterne) @art-swirls, 'van Gogh: Wirbel'], [(Felder) @art-rectangles, 'Mondrian: Gitter'], [(Baum) @art-dotted-tree, '((Seurat|Söra)): Punkte']]
     help: [Stell dir die Bewegung des Pinsels vor., Wo hat er gekreist und wo getupft?]
     solution: [Der Sternenhimmel hat **Wirbel** und der Baum besteht aus **Punkten**., Die bunten Felder liegen in einem **Gitter**. So eine eigene Malweise heißt Stil.]
@@ -125,7 +132,13 @@ exercises:
     wrong: [Vincent van Gogh, Albrecht Dürer]
     help: [Der Maler lebte vor etwa 500 Jahren., Er stammte aus Italien. Das hörst du an seinem Namen.]
     solution: ['**((Leonardo da Vinci|Leonardo da Wintschi))** begann das Bild um das Jahr 1503.', Heute hängt es in einem Museum in Paris.]
-    altRoute: italien
+    altRoute:
+      format: singleChoice
+      prompt: Früher hießen viele Maler nach ihrem Heimatort. Der gesuchte Maler kam aus ((Vinci|Wintschi)) in Italien. Welcher Name passt dazu?
+      correct: ((da Vinci|da Wintschi))
+      wrong: [van Gogh]
+      help: [Das italienische Wort „da“ bedeutet „aus“.]
+      solution: ['**((Da Vinci|Da Wintschi))** bedeutet „aus ((Vinci|Wintschi))“.']
   - id: merian
     difficulty: 2
     format: dragOrder
@@ -253,7 +266,14 @@ exercises:
     answer: true
     help: [Vor 300 Jahren gab es noch keine Fotos., Wie konnte man damals Tiere aus fernen Ländern kennenlernen?]
     solution: [Der Satz stimmt. Merian reiste im Jahr 1699 bis nach Südamerika und malte dort Insekten., Sie war **Künstlerin und Forscherin** zugleich.]
-    altRoute: raupe
+    altRoute:
+      format: singleChoice
+      prompt: Ein Forscher will einen fremden Falter kennenlernen. Fotos gibt es noch nicht. Was hilft ihm mehr?
+      figure: (Falter) @butterfly
+      correct: ein ganz genaues Bild
+      wrong: [ein ausgedachtes Bild]
+      help: [Er will das echte Muster der Flügel sehen.]
+      solution: [Ihm hilft **ein ganz genaues Bild**. Solche Bilder malte Merian.]
   - id: wie-marc
     difficulty: 3
     format: singleChoice
@@ -266,7 +286,7 @@ exercises:
   - id: kuenstlerinnen-frueher
     difficulty: 3
     format: singleChoice
-    prompt: In Museen hängen viel weniger alte Bilder von Frauen als von Männern. Was ist ein Grund dafür?
+    prompt: In Museen hängen viel weniger alte Bilder von Malerinnen als von Malern. Was ist ein Grund dafür?
     correct: Viele Kunstschulen nahmen keine Frauen auf.
     wrong: [Frauen hatten damals keine Freude am Malen., Damals gab es noch keine einzige Malerin.]
     help: [Maria Sibylla Merian malte schon vor 300 Jahren mit Begeisterung., Durften Mädchen früher jeden Beruf lernen?]
@@ -323,13 +343,6 @@ altRoutes:
     wrong: [(Schleifen) @art-line-loops]
     help: [Der Pinsel wird dabei nicht gezogen.]
     solution: [Beim Tupfen entstehen **Punkte**. Aus der Ferne verschmelzen sie.]
-  - id: italien
-    format: singleChoice
-    prompt: Die Mona Lisa wurde in Florenz begonnen. In welchem Land liegt diese Stadt?
-    correct: Italien
-    wrong: [Deutschland]
-    help: [Im selben Land liegen Rom und Venedig.]
-    solution: [Florenz liegt in **Italien**. Von dort stammte auch der Maler.]
   - id: raupe
     format: singleChoice
     prompt: Merian beobachtete Raupen ganz genau. Was sah sie aus ihnen werden?

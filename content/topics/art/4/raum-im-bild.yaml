@@ -21,7 +21,7 @@ exercises:
     text: Die Linie heißt _.
     gaps: [[Horizont, Diagonale, Spiegelachse]]
     help: [Weiter als bis zu dieser Linie kannst du nicht sehen., Abends versinkt die Sonne dahinter.]
-    solution: [Die waagerechte Linie trennt Himmel und Erde., Sie heißt **Horizont**.]
+    solution: [Die waagerechte Linie trennt den Himmel vom Meer oder vom Land., Sie heißt **Horizont**.]
     altRoute: waagerecht
   - id: tiefes-bild
     difficulty: 1
@@ -31,7 +31,7 @@ exercises:
     wrong: [{ label: Rechtecke, figure: (Rechtecke) @art-rectangles }, { label: Fliesen, figure: (Fliesen) @art-tiles }]
     help: [Zwei Bilder wirken flach wie eine Wand., Wo wird etwas nach hinten kleiner?]
     solution: [Die **Straße** wird zum Horizont hin schmaler., So entsteht auf dem flachen Papier Tiefe.]
-    altRoute: fern-klein
+    altRoute: strasse-schmal
   - id: baeume-kleiner
     difficulty: 1
     format: trueFalse
@@ -122,7 +122,13 @@ exercises:
     answer: 4
     help: [Waagerechte und senkrechte Linien zählen nicht., Schau an jeder Ecke der gelben Rückwand nach.]
     solution: [Zwei Kanten laufen an der Decke entlang und zwei am Boden., Diese **4** Linien heißen Fluchtlinien. Sie zielen auf den Fluchtpunkt.]
-    altRoute: strasse-schmal
+    altRoute:
+      format: numberInput
+      prompt: Das ist nur der Boden des Flurs. Wie viele seiner Kanten sind schräg?
+      figure: { type: drawing, label: Der Boden eines Flurs, width: 300, height: 80, svg: '<path d="M20 70h260l-90-60h-80z" fill="#C98F55" stroke="#23272B" stroke-width="2" stroke-linejoin="round"/>' }
+      answer: 2
+      help: [Die vordere und die hintere Kante liegen waagerecht.]
+      solution: [Am Boden führen **2** Kanten in die Tiefe. Die Decke kommt noch dazu.]
   - id: haeuser-folge
     difficulty: 2
     format: sequenceRhythm
@@ -132,7 +138,14 @@ exercises:
     answer: [Blau, Gelb, Rot]
     help: [Er startet am Fluchtpunkt., Das kleinste Haus erreicht er zuerst.]
     solution: [Das **blaue** Haus ist am kleinsten und am weitesten weg., Danach kommt das **gelbe** und ganz vorne das **rote**.]
-    altRoute: fern-klein
+    altRoute:
+      format: singleChoice
+      prompt: Welches Haus steht am weitesten hinten?
+      figure: { type: diagram, picture: art-street }
+      correct: das blaue
+      wrong: [das rote]
+      help: [Vergleiche die Größe der Fenster.]
+      solution: ['**Das blaue** Haus ist am kleinsten. Es steht dem Horizont am nächsten.']
   - id: schlagschatten
     difficulty: 2
     format: tapImage
@@ -178,7 +191,13 @@ exercises:
     wrong: [der rote, keiner von beiden]
     help: [Vergleiche jeden Pfosten mit der Straßenbreite neben ihm., Gleich hohe Dinge müssten hinten kleiner aussehen.]
     solution: [Der blaue Pfosten steht weit weg und wirkt trotzdem nicht kleiner., In Wirklichkeit wäre **der blaue** also viel höher.]
-    altRoute: fern-klein
+    altRoute:
+      format: singleChoice
+      prompt: Auf einem Foto sehen dein naher Daumen und ein ferner Turm gleich hoch aus. Was ist in Wirklichkeit höher?
+      correct: der ferne Turm
+      wrong: [der nahe Daumen]
+      help: [Stell dich in Gedanken direkt neben den Turm.]
+      solution: ['**Der ferne Turm** ist höher. Nur die Entfernung lässt ihn so klein aussehen.']
   - id: viel-himmel
     difficulty: 3
     format: clozeSelect
@@ -267,7 +286,7 @@ altRoutes:
   - id: wer-schaut
     format: matchPairs
     prompt: Wie sehen diese Tiere ein Haus? Verbinde.
-    pairs: [[Vogel im Flug @dove, von oben], [Frosch im Gras @frog, von unten]]
+    pairs: [[Vogel im Flug @barn-swallow, von oben], [Frosch im Gras @frog, von unten]]
     help: [Wer ist höher als das Dach?]
     solution: [Der Vogel sieht es **von oben** und der Frosch **von unten**.]
   - id: wuerfel-seiten
