@@ -361,9 +361,9 @@ exercises:
   - id: geschwister-raetsel
     difficulty: 3
     format: numberInput
-    prompt: Mia hat zwei Geschwister. Wie viele sind sie zusammen?
+    prompt: Mia hat zwei Geschwister. Wie viele Kinder hat die Familie?
     figure: Mia @girl-medium-dark
-    equation: zusammen _ Kinder
+    equation: _ Kinder
     answer: 3
     help:
       - Stell dir alle Kinder auf einem Foto vor.

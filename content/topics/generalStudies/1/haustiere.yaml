@@ -315,8 +315,8 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Womit kratzt du dich, wenn es juckt?
-      correct: Fingernägel
-      wrong: [Zähne]
+      correct: mit den Nägeln
+      wrong: [mit den Zähnen]
       help: [Probiere es an deinem Arm aus.]
       solution: [Du nimmst die **Fingernägel**. Bei der Katze heißen sie Krallen.]
   - id: hund-knurrt
@@ -365,14 +365,12 @@ exercises:
     prompt: Hör zu. Was brauchen die Kaninchen?
     figure: { type: pictureGroups, label: Kaninchen, groups: [{ picture: rabbit, count: 2 }] }
     listen: Eine Familie verreist für zwei Wochen. Die beiden Kaninchen bleiben zu Hause.
-    correct: jeden Tag einen Helfer
-    wrong: [nur einen Berg Futter, nur ein neues Spielzeug]
+    correct: jeden Tag Pflege
+    wrong: [einen Berg Futter, ein neues Spielzeug]
     help:
       - Achte darauf, wie lange die Familie weg ist.
       - Grünes Futter welkt schnell, und das Gehege wird schmutzig.
-    solution:
-      - Die Kaninchen brauchen **jeden Tag einen Helfer**.
-      - Er bringt Futter und Wasser und macht sauber.
+    solution: [Die Kaninchen brauchen **jeden Tag Pflege**., Jemand muss Futter und Wasser bringen und sauber machen.]
     altRoute:
       format: trueFalse
       prompt: Salat bleibt im Napf zwei Wochen lang frisch.
@@ -475,8 +473,9 @@ exercises:
       - Dabei reiben die Zähne aneinander und nutzen sich ab.
     altRoute:
       format: singleChoice
-      prompt: Wofür brauchst du deine Zähne?
-      correct: Karotte essen @carrot
-      wrong: [Wasser trinken @drinking-water]
-      help: [Wobei knackt es?]
-      solution: [Du brauchst sie für die **Karotte**. Festes Essen muss man kauen.]
+      prompt: Wobei wird ein Radiergummi kleiner?
+      figure: (Radiergummi) @rubber-eraser
+      correct: beim Reiben
+      wrong: [beim Liegen]
+      help: [Wann entstehen die Krümel?]
+      solution: [Er nutzt sich **beim Reiben** ab. So ist es auch bei Kaninchenzähnen.]

@@ -204,7 +204,7 @@ exercises:
   - id: treppe-schubsen
     difficulty: 2
     format: trueFalse
-    prompt: Auf der Treppe ist Schubsen erlaubt.
+    prompt: Wer es eilig hat, darf auf der Treppe drängeln.
     figure: (Schule) @school
     answer: false
     help:
@@ -342,14 +342,12 @@ exercises:
     difficulty: 3
     format: sequenceRhythm
     prompt: Feueralarm! Tippe der Reihe nach, was die Klasse tut.
-    pads: [draußen sammeln @sign-assembly-point, alles liegen lassen @backpack, ruhig hinausgehen @sign-emergency-exit]
-    answer: [alles liegen lassen, ruhig hinausgehen, draußen sammeln]
+    pads: [draußen sammeln @sign-assembly-point, an der Tür aufstellen @door, ruhig hinausgehen @sign-emergency-exit]
+    answer: [an der Tür aufstellen, ruhig hinausgehen, draußen sammeln]
     help:
       - Am Anfang sitzt ihr noch an den Tischen.
       - Zum Schluss zählt die Lehrerin alle Kinder.
-    solution:
-      - Ihr **lasst alles liegen** und **geht ruhig zusammen hinaus**.
-      - Dann **sammelt ihr euch draußen** am Sammelplatz. Verstecke dich nie.
+    solution: [Jacken und Taschen bleiben liegen. Ihr **stellt euch auf** und **geht ruhig hinaus**., Dann **sammelt ihr euch draußen** am Sammelplatz. Verstecke dich nie.]
     altRoute:
       format: singleChoice
       prompt: Wo ist der Sammelplatz bei Feueralarm?

@@ -315,12 +315,11 @@ exercises:
       - Auch Schatten, Hut und T-Shirt schützen dich.
     altRoute:
       format: singleChoice
-      prompt: Wogegen hilft Seife?
-      figure: (Seife) @soap
-      correct: gegen Schmutz
-      wrong: [gegen Sonne]
-      help: [Wann nimmst du sie am Waschbecken?]
-      solution: [Seife hilft **gegen Schmutz**. Gegen Sonne brauchst du etwas anderes.]
+      prompt: Wovon bekommt die Haut einen Sonnenbrand?
+      correct: Sonne @sun
+      wrong: [Regen @cloud-with-rain]
+      help: [Hör auf den Anfang des Wortes.]
+      solution: [Die Strahlen der **Sonne** verbrennen die Haut. Eine Creme kann sie schützen.]
   - id: jahreskreis
     difficulty: 3
     format: sequenceRhythm

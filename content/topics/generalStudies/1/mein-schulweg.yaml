@@ -164,23 +164,21 @@ exercises:
   - id: links-rechts-links
     difficulty: 2
     format: sequenceRhythm
-    prompt: Wohin schaust du am Bordstein? Tippe der Reihe nach.
+    prompt: Du willst über die Straße. Wohin schaust du nacheinander?
     pads: [links @left-arrow, rechts @right-arrow]
     answer: [links, rechts, links]
     help:
       - Du schaust dreimal und wechselst jedes Mal die Seite.
       - Beginne dort, woher die Autos auf deiner Straßenseite kommen.
-    solution:
-      - Du schaust nach **links**, nach **rechts** und wieder nach **links**.
-      - Denn die Autos auf deiner Straßenseite kommen von links.
+    solution: ['Du schaust nach **links**, nach **rechts** und wieder nach **links**.', Denn die Autos auf deiner Straßenseite kommen von links., 'Du gehst erst los, wenn alles frei ist.']
     altRoute:
       format: singleChoice
-      prompt: Auf welcher Seite im Bild ist das Auto?
-      figure: { type: scene, backdrop: plain, rows: [[(Auto) @oncoming-automobile, (Kind) @pose-stand, (Haus) @house]] }
-      correct: links @left-arrow
-      wrong: [rechts @right-arrow]
-      help: [Welcher Pfeil zeigt vom Kind zum Auto?]
-      solution: [Das Auto ist **links**. Nach links schaust du zuerst und zuletzt.]
+      prompt: Welcher Pfeil zeigt nach links?
+      correct: { label: Pfeil nach links, figure: (Pfeil nach links) @left-arrow }
+      wrong: [{ label: Pfeil nach rechts, figure: (Pfeil nach rechts) @right-arrow }]
+      help: [Links fängst du beim Schreiben an.]
+      solution: [Dieser Pfeil zeigt nach **links**. Dorthin schaust du zuerst und zuletzt.]
+      solutionFigure: (Pfeil nach links) @left-arrow
   - id: ampel-ueberqueren
     difficulty: 2
     format: dragOrder
@@ -296,7 +294,7 @@ exercises:
       format: singleChoice
       prompt: Welches Tier siehst du nachts besser?
       correct: weißer Hase @rabbit
-      wrong: [schwarze Katze @black-cat]
+      wrong: [dunkle Katze @black-cat]
       help: [Welches Fell ist hell?]
       solution: [Den **weißen Hasen** siehst du besser. Helles fällt im Dunkeln auf.]
   - id: martinshorn
@@ -348,7 +346,7 @@ exercises:
     correct: Man sieht mich kaum.
     wrong: [Dort ist es zu laut., Dort ist es zu glatt.]
     help:
-      - Wer ist höher, du oder ein Auto?
+      - Kannst du über ein Auto schauen?
       - Denk an die Fahrer, die auf der Straße kommen.
     solution:
       - Die Autos verdecken dich. **Man sieht dich kaum.**
@@ -375,17 +373,17 @@ exercises:
     altRoute:
       format: singleChoice
       prompt: Wann gehst du am Zebrastreifen los?
-      correct: Das Auto steht.
-      wrong: [Das Auto rollt noch.]
-      help: [Wann kann es dich nicht mehr anfahren?]
-      solution: ['Du gehst erst, wenn **das Auto steht**.']
+      correct: wenn alle Autos stehen
+      wrong: [wenn ein Auto bremst]
+      help: [Auch von der anderen Seite kann ein Auto kommen.]
+      solution: ['Du gehst erst, **wenn alle Autos stehen**.']
   - id: nach-dem-aussteigen
     difficulty: 3
     format: clozeSelect
     prompt: Du steigst aus. Wann gehst du über die Straße?
     figure: { type: scene, backdrop: plain, rows: [[(Haltestelle) @sign-bus-stop, (Bus) @bus]] }
     text: Ich warte, bis der Bus _.
-    gaps: [[weg ist, blinkt, hupt]]
+    gaps: [[weg ist, still steht, blinkt]]
     help:
       - Der Bus ist groß. Was kann dahinter versteckt sein?
       - Du brauchst freie Sicht nach beiden Seiten.
@@ -428,7 +426,7 @@ exercises:
     wrong: [Danke sagen und einsteigen, näher ans Auto gehen]
     help:
       - Ist die Fahrt mit den Eltern abgesprochen?
-      - Emma muss zu niemandem höflich sein, der sie mitnehmen will.
+      - Auch bei netten Leuten hält Emma Abstand zum Auto.
     solution:
       - Emma **sagt Nein und geht weg**, am besten zu anderen Leuten.
       - Sie erzählt es gleich zu Hause oder in der Schule.
@@ -477,3 +475,24 @@ exercises:
       wrong: [Blau @#1E63D6]
       help: [Denk an die Ampel.]
       solution: ['**Rot** sagt „Halt“. Auch Verbotsschilder haben einen roten Rand.']
+  - id: rot-auf-der-strasse
+    difficulty: 3
+    format: singleChoice
+    prompt: Beim Hinübergehen wird die Ampel rot. Was tust du?
+    figure: (rote Ampel) @sign-pedestrian-light-red
+    correct: zügig weitergehen @pose-walk
+    wrong: [stehen bleiben @pose-stand, schnell zurückrennen @pose-run]
+    help:
+      - Du bist bei Grün losgegangen und schon mitten auf der Straße.
+      - Auf der Fahrbahn darfst du nicht bleiben. Mit Umkehren rechnet niemand.
+    solution:
+      - Du **gehst zügig weiter** bis zur anderen Seite.
+      - Die Ampel lässt dir dafür noch Zeit.
+    altRoute:
+      format: singleChoice
+      prompt: Wo stehst du sicher?
+      figure: { type: diagram, picture: street-crossing }
+      correct: auf dem Gehweg
+      wrong: [auf der Fahrbahn]
+      help: [Wo fahren gleich wieder Autos?]
+      solution: [Sicher stehst du nur **auf dem Gehweg**. Geh also bis dorthin weiter.]

@@ -49,7 +49,7 @@ exercises:
     prompt: Wie heißt das Gemüse? Verbinde.
     pairs:
       - [(kleine rote Knolle) @radish, Radieschen]
-      - [(lange grüne Frucht) @cucumber, Gurke]
+      - [(langes grünes Gemüse) @cucumber, Gurke]
       - [(grüne Röschen) @broccoli, Brokkoli]
     help:
       - Beginne mit dem Gemüse, das du gut kennst.
@@ -214,12 +214,13 @@ exercises:
       - In der **Pflaume** steckt ein Stein. Sie gehört zum Steinobst.
       - Die Birne hat kleine Kerne. Die Banane ist innen weich.
     altRoute:
-      format: trueFalse
-      prompt: In der Banane beißt du auf etwas Hartes.
-      figure: (Banane) @banana
-      answer: false
-      help: [Du kannst sie mit der Gabel zerdrücken.]
-      solution: [Der Satz stimmt nicht. Die Banane hat keinen Stein.]
+      format: singleChoice
+      prompt: Was spuckst du bei einer Kirsche aus?
+      figure: (Kirschen) @cherries
+      correct: einen harten Kern
+      wrong: [viele Körnchen]
+      help: [Worauf beißt du in der Mitte?]
+      solution: [So ein **harter Kern** heißt Stein. Auch die Pflaume hat einen.]
   - id: was-daraus-wird
     difficulty: 2
     format: matchPairs
@@ -377,7 +378,7 @@ exercises:
       prompt: Eine gewaschene Karotte kann man ungekocht knabbern.
       figure: (Karotte) @carrot
       answer: true
-      help: [Denk an knackige Stifte in der Brotdose.]
+      help: [Denk an das Gemüse in deiner Brotdose.]
       solution: [Der Satz stimmt. Viel Gemüse schmeckt auch roh.]
   - id: kirschen-im-winter
     difficulty: 3

@@ -70,7 +70,7 @@ exercises:
     prompt: Welche Tage sind das Wochenende?
     figure: *week
     correct: [Samstag, Sonntag]
-    wrong: [Montag, Mittwoch]
+    wrong: [Montag, Donnerstag]
     help:
       - An diesen Tagen ist keine Schule.
       - Es sind die letzten beiden Karten.

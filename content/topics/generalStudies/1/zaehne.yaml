@@ -107,13 +107,11 @@ exercises:
     format: multipleChoice
     prompt: Wann sollst du jeden Tag Zähne putzen?
     correct: [am Morgen @sunrise-over-mountains, vor dem Schlafen @bed]
-    wrong: [beim Essen @fork-and-knife-with-plate, beim Spielen @soccer-ball]
+    wrong: [vor dem Abendessen @fork-and-knife-with-plate, mitten in der Nacht @night-with-stars]
     help:
       - Du putzt mindestens zweimal am Tag.
       - Denk an den Anfang und an das Ende des Tages.
-    solution:
-      - Du putzt **am Morgen** und abends **vor dem Schlafen**.
-      - So bleibt der Belag nie lange auf den Zähnen.
+    solution: [Du putzt **am Morgen** und abends **vor dem Schlafen**., Abends putzt du erst nach dem Essen. So bleiben die Zähne nachts sauber.]
     altRoute:
       format: trueFalse
       prompt: Einmal in der Woche Zähne putzen reicht.
@@ -146,7 +144,7 @@ exercises:
     format: singleChoice
     prompt: Welcher Zahn ist ein Backenzahn?
     correct: (breiter Zahn) @tooth-molar
-    wrong: [(spitzer Zahn) @tooth-canine, (flacher Zahn) @tooth-incisor]
+    wrong: [(spitzer Zahn) @tooth-canine, (schmaler Zahn) @tooth-incisor]
     help:
       - Fühle mit der Zunge ganz hinten im Mund.
       - Er hat oben mehrere kleine Hügel.
@@ -199,26 +197,26 @@ exercises:
       prompt: Zähle nur die großen Backenzähne auf beiden Seiten.
       figure: { type: diagram, picture: milk-teeth }
       answer: 4
-      help: [Sie haben Rillen wie ein Stern.]
+      help: [Sie haben oben feine Rillen.]
       solution: [Es sind **4** Backenzähne. Dazu kommen die kleineren Zähne vorn.]
   - id: kai-regel
     difficulty: 2
     format: sequenceRhythm
     prompt: Putze nach der Regel ((K-A-I|K, A, I)). Tippe die Reihenfolge.
     figure: (Zahnbürste) @toothbrush
-    pads: [Außenseiten, Innenseiten, Kauflächen]
-    answer: [Kauflächen, Außenseiten, Innenseiten]
+    pads: [Außenflächen, Innenflächen, Kauflächen]
+    answer: [Kauflächen, Außenflächen, Innenflächen]
     help:
       - Jeder Buchstabe steht für einen Teil der Zähne.
       - Hör auf den ersten Laut von jedem Wort.
     solution:
-      - K steht für **Kauflächen**, A für **Außenseiten**, I für **Innenseiten**.
-      - So vergisst du keine Seite.
+      - K steht für **Kauflächen**, A für **Außenflächen**, I für **Innenflächen**.
+      - So vergisst du keine Seite. Abends putzt ein Erwachsener nach.
     altRoute:
       format: singleChoice
       prompt: Welches Wort beginnt mit K?
       correct: Kauflächen
-      wrong: [Innenseiten]
+      wrong: [Innenflächen]
       help: [Es beginnt wie „Kamel“.]
       solution: ['**Kauflächen** beginnt mit K. Dort fängst du an zu putzen.']
   - id: karies
@@ -264,7 +262,7 @@ exercises:
   - id: krone-finden
     difficulty: 2
     format: tapImage
-    prompt: Welchen Teil siehst du im Spiegel? Tippe darauf.
+    prompt: Welchen Teil vom Zahn siehst du im Spiegel? Tippe darauf.
     figure: { type: diagram, picture: tooth-outside }
     answer: [Zahnkrone]
     help:
@@ -382,7 +380,7 @@ exercises:
     format: dragOrder
     prompt: Wie läuft der Zahnwechsel ab? Beginne mit dem Wackeln.
     figure: (Zahn) @tooth-incisor
-    order: [Der Milchzahn wackelt., Er fällt aus., Die Lücke ist leer., Ein neuer Zahn füllt sie.]
+    order: [Der Milchzahn wackelt., Er fällt aus., Du hast eine Lücke., Ein neuer Zahn füllt sie.]
     help:
       - Wodurch entsteht eine Lücke?
       - Am Ende ist die Reihe wieder geschlossen.
@@ -423,7 +421,7 @@ exercises:
     prompt: Warum gehst du auch ohne Schmerzen zum Zahnarzt?
     figure: (Zahnarzt) @man-health-worker-medium
     correct: Er findet Löcher früh.
-    wrong: [Dann muss ich nie putzen., Er zieht alle Milchzähne.]
+    wrong: [Er ersetzt das Putzen., Er zieht alle Milchzähne.]
     help:
       - Ein winziger Schaden tut noch nicht weh.
       - Was kann der Zahnarzt mit Lampe und Spiegel sehen?

@@ -194,7 +194,7 @@ exercises:
     format: dragOrder
     prompt: Was tut die Post mit deinem Brief? Beginne mit dem ersten Schritt.
     figure: (Brief) @envelope
-    order: [am Postkasten abholen, nach Städten sortieren, in die Zielstadt fahren, zum Haus bringen]
+    order: [am Briefkasten abholen, nach Städten sortieren, in die Zielstadt fahren, zum Haus bringen]
     help:
       - Du hast den Brief gerade eingeworfen.
       - Vor der langen Fahrt muss er in den passenden Lastwagen.

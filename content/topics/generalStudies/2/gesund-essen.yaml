@@ -76,9 +76,9 @@ exercises:
       - '**Wasser und Seife** spülen sie weg. So kommen sie nicht in den Mund.'
     altRoute:
       format: singleChoice
-      prompt: Du isst Brot mit schmutzigen Fingern. Wohin kommt der Schmutz?
-      correct: mit in den Mund
-      wrong: [Er verschwindet.]
+      prompt: Du isst Brot mit schmutzigen Fingern. Was passiert mit dem Schmutz?
+      correct: Er kommt in den Mund.
+      wrong: [Er verschwindet von selbst.]
       help: [Der Schmutz bleibt am Brot kleben.]
       solution: [Der Schmutz kommt **mit in den Mund**. Das kann krank machen.]
   - id: aus-getreide
@@ -152,7 +152,7 @@ exercises:
       - Das Messer kommt erst an den sauberen Apfel.
     solution:
       - Erst **waschen**, damit kein Schmutz an die Stücke kommt.
-      - Dann **schneiden** und zum Schluss **essen**.
+      - Dann **schneiden** und zum Schluss **essen**. Lass dir beim Schneiden helfen.
     altRoute:
       format: trueFalse
       prompt: Einen Apfel aus dem Laden haben vielleicht schon viele angefasst.

@@ -88,7 +88,7 @@ exercises:
     difficulty: 1
     format: tapImage
     prompt: Du angelst mit einem Magneten. Tippe auf beide Dinge, die hängen bleiben.
-    figure: { type: scene, backdrop: plain, rows: [[(Büroklammer) @paperclip, (Muschel) @spiral-shell], [(Blatt) @leaf-oak, (Sicherheitsnadel) @safety-pin]] }
+    figure: { type: scene, backdrop: plain, rows: [[(Büroklammer) @paperclip, (Schneckenhaus) @spiral-shell], [(Blatt) @leaf-oak, (Sicherheitsnadel) @safety-pin]] }
     answer: [Büroklammer, Sicherheitsnadel]
     help:
       - Was von Pflanzen oder Tieren stammt, bleibt liegen.
@@ -279,7 +279,7 @@ exercises:
       - Ordne nach der Zahl der Klammern.
     solution:
       - Der **kleine** Magnet hält 9 Klammern, der **große** 4 und der **mittlere** 2.
-      - Auch ein kleiner Magnet kann also sehr stark sein.
+      - Auch ein kleiner Magnet kann also sehr stark sein. Nimm Magnete nie in den Mund.
     altRoute:
       format: singleChoice
       prompt: Welcher Magnet ist stärker?
@@ -515,7 +515,7 @@ exercises:
       - Gold, Aluminium und Glas haften nicht.
     altRoute:
       format: singleChoice
-      prompt: Welches Metall zieht ein Magnet an?
+      prompt: Welches Metall haftet an einem Magneten?
       correct: Eisen
       wrong: [Gold]
       help: [Was hebt der Magnetkran auf dem Schrottplatz?]

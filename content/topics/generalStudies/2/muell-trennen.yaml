@@ -170,12 +170,12 @@ exercises:
     groups:
       - { category: Papier, items: [Karton @package, Umschlag @envelope] }
       - { category: 'Plastik, Metall', items: [Joghurtbecher @yogurt-cup, Dose @canned-food] }
-      - { category: Glas, items: [Ölflasche @glass-bottle] }
+      - { category: Glas, items: [Gurkenglas @jar] }
     help:
       - Was lässt sich zerreißen, was kann zerspringen?
       - Becher und Blech kommen hier in denselben Korb.
     solution:
-      - Karton und Umschlag sind aus **Papier**. Diese Flasche ist aus **Glas**.
+      - Karton und Umschlag sind aus **Papier**. Das Gurkenglas ist aus **Glas**.
       - Der Becher ist aus **Plastik**, die Dose ist aus **Metall**.
     altRoute:
       format: trueFalse

@@ -3,7 +3,7 @@ order: 1
 picture: hedgehog
 competenceArea: Naturwissenschaftliche Perspektive
 prerequisites: [generalStudies-1-jahreszeiten]
-acceptedWords: [Igelin, Kobel]
+acceptedWords: [Kobel]
 exercises:
   - id: winterschlaefer
     difficulty: 1
@@ -19,7 +19,7 @@ exercises:
       - Darum halten **Igel** und **Fledermaus** Winterschlaf.
     altRoute:
       format: trueFalse
-      prompt: Igel fressen Käfer. Im Schnee finden sie viele davon.
+      prompt: Im Schnee findet der Igel viele Käfer zum Fressen.
       figure: (Käfer) @beetle
       answer: false
       help: [Wann hast du zuletzt einen Käfer gesehen? War es warm?]
@@ -113,7 +113,7 @@ exercises:
       - Was davon wächst an einem Baum oder Strauch?
     solution:
       - Gehackte **Haselnüsse** und ein **Apfel** sind gutes Vogelfutter.
-      - Salziges Essen vertragen Vögel nicht.
+      - Salziges Essen und Brot vertragen Vögel schlecht.
     altRoute:
       format: singleChoice
       prompt: Was wächst im Garten und schmeckt der Amsel?
@@ -172,9 +172,7 @@ exercises:
     help:
       - Welche Vögel hast du schon im Schnee gesehen?
       - Wer Frösche oder Mücken jagt, wird von Körnern und Obst nicht satt.
-    solution:
-      - '**Storch** und **Schwalbe** sind Zugvögel. Im Süden finden sie genug Futter.'
-      - '**Meise** und **Amsel** fressen im Winter Kerne oder Obst am Futterhaus.'
+    solution: ['**Storch** und **Schwalbe** sind Zugvögel. Im Süden finden sie genug Futter. Nur wenige Störche bleiben hier.', '**Meise** und **Amsel** fressen im Winter Kerne oder Obst am Futterhaus.']
     altRoute:
       format: singleChoice
       prompt: Wer pickt im Winter an einem Knödel aus Fett und Körnern?
@@ -209,19 +207,17 @@ exercises:
     format: dragOrder
     prompt: Was tut der Igel nacheinander? Beginne im Herbst.
     figure: (Igel) @hedgehog
-    order: [Winternest bauen, monatelang schlafen, mager aufwachen, Junge großziehen]
-    help:
-      - Was muss fertig sein, bevor der Frost kommt?
-      - Igelkinder werden im Sommer geboren.
-    solution:
-      - Im Herbst **baut** der Igel sein Nest. Im Winter **schläft** er darin.
-      - Im Frühling **wacht** er mager auf. Im Sommer zieht die Igelin **Junge** groß.
+    order: [sich Fett anfressen, sich im Nest einrollen, monatelang schlafen, mager aufwachen]
+    help: [Woher hat der Igel seinen Vorrat für den Winter?, Am Ende ist dieser Vorrat aufgebraucht.]
+    solution: [Im Herbst **frisst** sich der Igel Fett an. Dann **rollt** er sich im Nest ein., Im Winter **schläft** er. Im Frühling **wacht** er mager auf.]
     altRoute:
-      format: dragOrder
-      prompt: Ordne die Jahreszeiten. Beginne mit dem Herbst.
-      order: [Herbst @fallen-leaf, Winter @snowman, Frühling @tulip, Sommer @sun]
-      help: [Nach den bunten Blättern kommt die Kälte.]
-      solution: ['Auf den Herbst folgen **Winter, Frühling und Sommer**.']
+      format: singleChoice
+      prompt: Wann ist ein Igel am dicksten?
+      figure: (Igel) @hedgehog
+      correct: vor dem Winterschlaf
+      wrong: [nach dem Winterschlaf]
+      help: [Im Schlaf frisst er nichts.]
+      solution: ['**Vor dem Winterschlaf** ist er am dicksten. Danach ist sein Fett verbraucht.']
   - id: starre-tiere
     difficulty: 2
     format: tapImage
@@ -480,7 +476,7 @@ exercises:
       - Diese **Luft hält warm**, genau wie in einer Daunenjacke.
     altRoute:
       format: singleChoice
-      prompt: Worunter ist dir nachts wärmer?
+      prompt: Was hält dich nachts wärmer?
       figure: (Bett) @bed
       correct: dickes Federbett
       wrong: [flaches Bettlaken]

@@ -250,8 +250,8 @@ exercises:
     format: clozeSelect
     prompt: Tom ist sieben und fährt Rad. Es gibt keinen Radweg. Ergänze.
     figure: (Fahrrad) @bicycle
-    text: Tom fährt auf _. Über die Straße muss er das Rad _.
-    gaps: [[dem Gehweg, der Fahrbahn], [schieben, fahren]]
+    text: Tom fährt auf _. Beim Überqueren der Straße muss er _.
+    gaps: [[dem Gehweg, der Fahrbahn], [schieben, langsam fahren, schnell fahren]]
     help:
       - Junge Kinder sollen nicht zwischen Autos fahren.
       - Am Bordstein wird Tom zum Fußgänger.
@@ -272,12 +272,8 @@ exercises:
     figure: (rot-weißes Kreuz) @sign-railway-crossing
     correct: der Zug @high-speed-train
     wrong: [das Auto @automobile, das Fahrrad @bicycle]
-    help:
-      - Das Schild steht oft neben einer Schranke.
-      - Wer kann nicht ausweichen und nur sehr langsam bremsen?
-    solution:
-      - Das Andreaskreuz steht am Bahnübergang. Hier hat **der Zug** Vorrang.
-      - Bei rotem Licht oder geschlossener Schranke wartest du davor.
+    help: [Das Schild steht oft neben einer Schranke., Wer kann nicht ausweichen und braucht zum Bremsen sehr lange?]
+    solution: [Das Andreaskreuz steht am Bahnübergang. Hier hat **der Zug** Vorrang., 'Du wartest vor dem Kreuz, wenn ein Zug kommt, ein Licht leuchtet oder die Schranke sich senkt.']
     altRoute:
       format: trueFalse
       prompt: Ein Zug kann einem Hindernis zur Seite ausweichen.
@@ -288,7 +284,7 @@ exercises:
   - id: verkehrsberuhigt
     difficulty: 2
     format: trueFalse
-    prompt: Hinter diesem Schild fahren nie Autos.
+    prompt: Wo dieses Schild steht, dürfen keine Autos fahren.
     figure: (verkehrsberuhigter Bereich) @sign-play-street
     answer: false
     help:

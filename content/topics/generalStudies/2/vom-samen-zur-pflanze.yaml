@@ -123,7 +123,7 @@ exercises:
   - id: aussaat
     difficulty: 1
     format: dragOrder
-    prompt: Du ziehst Kresse in einem leeren Topf. Beginne mit dem ersten Schritt.
+    prompt: Du möchtest Kresse anbauen. Dein Topf ist noch leer. Ordne die Schritte.
     figure: (junge Pflanze) @seedling
     order: [Erde einfüllen, säen und gießen, ernten]
     help:
@@ -209,9 +209,7 @@ exercises:
     help:
       - Die Bohne saugt sich voll wie ein Schwamm.
       - Bald muss die zarte Wurzel durch die Schale kommen.
-    solution:
-      - Die Bohne nimmt Wasser auf und wird **größer**. Das heißt Quellen.
-      - Die Schale wird **weicher** und platzt später auf.
+    solution: [Die Bohne nimmt Wasser auf und wird **größer**. Das heißt Quellen., Die Schale wird **weicher** und platzt später auf., Iss die Bohne nicht. Rohe Bohnen sind giftig.]
     altRoute:
       format: singleChoice
       prompt: Du legst einen harten, trockenen Schwamm ins Wasser. Was passiert?
@@ -376,12 +374,13 @@ exercises:
       - Tarek gießt beide Töpfe gleich. Einen stellt er ins Dunkle.
       - So ist **nur das Licht** verschieden. Jeder Unterschied muss daran liegen.
     altRoute:
-      format: trueFalse
-      prompt: Eine Blume welkt ohne Wasser im dunklen Schrank. Es lag sicher am Licht.
+      format: singleChoice
+      prompt: Eine Blume hat kein Wasser und kein Licht. Sie welkt. Woran liegt es?
       figure: (welke Blume) @wilted-flower
-      answer: false
+      correct: Beides ist möglich.
+      wrong: [Sicher nur am Licht.]
       help: [Wie viele Dinge haben der Blume gefehlt?]
-      solution: [Der Satz stimmt nicht. Es kann auch am Wasser gelegen haben. Ändere darum immer nur eine Sache.]
+      solution: ['**Beides ist möglich.** Ändere im Versuch darum immer nur eine Sache.']
   - id: samen-reisen
     difficulty: 3
     format: sorting

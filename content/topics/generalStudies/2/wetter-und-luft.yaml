@@ -337,7 +337,7 @@ exercises:
   - id: taucherglocke
     difficulty: 3
     format: singleChoice
-    prompt: Du drückst das Glas gerade unter Wasser. Was passiert mit dem gelben Papier?
+    prompt: Du drückst das Glas senkrecht unter Wasser. Was passiert mit dem gelben Papier?
     figure:
       type: drawing
       label: Ein umgedrehtes Glas über Wasser. Oben im Glas klemmt Papier.
