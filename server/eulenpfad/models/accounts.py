@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import TYPE_CHECKING
 
 from sqlalchemy import CheckConstraint, ForeignKey, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -6,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from eulenpfad.clock import get_now
 from eulenpfad.enums import Role
 from eulenpfad.models.base import ID_TYPE, Base, build_enum_type, generate_id
+
+if TYPE_CHECKING:
+    from eulenpfad.models.families import Family
 
 
 class Account(Base, kw_only=True):
@@ -21,6 +25,9 @@ class Account(Base, kw_only=True):
     password_hash: Mapped[str] = mapped_column(String(60), repr=False)
     created_at: Mapped[datetime] = mapped_column(default_factory=get_now)
 
+    # None for a teacher.
+    family: Mapped["Family | None"] = relationship(init=False, repr=False)
+
 
 class AuthSession(Base, kw_only=True):
     """One sign-in. Its token is valid while this row exists and has not expired."""
@@ -31,7 +38,7 @@ class AuthSession(Base, kw_only=True):
     account_id: Mapped[str] = mapped_column(ForeignKey(Account.id, ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
 
-    account: Mapped[Account] = relationship(init=False, repr=False, lazy="joined", innerjoin=True)
+    account: Mapped[Account] = relationship(init=False, repr=False, innerjoin=True)
 
 
 class ResetCode(Base, kw_only=True):

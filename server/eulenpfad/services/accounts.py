@@ -26,13 +26,12 @@ def register_account(email: str, role: Role, password: str) -> Account:
     account = Account(
         role=role, provider_subject=hash_email(email), password_hash=hash_password(password)
     )
+    account.family = Family(account_id=account.id) if role is Role.PARENT else None
     db.session.add(account)
     try:
         db.session.flush()
     except IntegrityError:
         raise ApiError(ErrorCode.EMAIL_TAKEN) from None
-    if role is Role.PARENT:
-        db.session.add(Family(account_id=account.id))
     return account
 
 
@@ -47,7 +46,7 @@ def verify_credentials(email: str, role: Role, password: str) -> Account:
 
 
 def describe_account(account: Account) -> AccountSchema:
-    family_id = db.session.scalar(select(Family.id).where(Family.account_id == account.id))
+    family_id = account.family.id if account.family else None
     return AccountSchema(
         id=account.id, role=account.role, family_id=family_id, created_at=account.created_at
     )

@@ -1,4 +1,4 @@
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from eulenpfad.database import db
 from eulenpfad.enums import AssignmentState, MembershipState
@@ -13,6 +13,24 @@ from eulenpfad.services import classes, results
 from eulenpfad.sockets import events
 
 MAX_OPEN_ASSIGNMENTS = 10
+
+SELECT_FAMILY_ASSIGNMENTS = (
+    select(Assignment, Membership, AssignmentResult.completed_at)
+    .select_from(Assignment)
+    .join(Membership, Membership.class_id == Assignment.class_id)
+    .join(Profile, Profile.id == Membership.profile_id)
+    .outerjoin(
+        AssignmentResult,
+        (AssignmentResult.assignment_id == Assignment.id)
+        & (AssignmentResult.profile_id == Profile.id),
+    )
+    .where(
+        Profile.family_id == bindparam("family_id"),
+        Membership.state == MembershipState.ACTIVE,
+        Assignment.state == AssignmentState.OPEN,
+    )
+    .order_by(Assignment.due_date, Assignment.created_at, Profile.slot)
+)
 
 
 def create_assignment(teacher: Account, request: CreateAssignmentRequest) -> Assignment:
@@ -48,23 +66,7 @@ def close_assignment(teacher: Account, assignment_id: str) -> Assignment:
 
 def list_family_assignments(family: Family) -> list[FamilyAssignment]:
     """Return the open assignments of the family's active memberships, earliest due date first."""
-    rows = db.session.execute(
-        select(Assignment, Membership, AssignmentResult.completed_at)
-        .select_from(Assignment)
-        .join(Membership, Membership.class_id == Assignment.class_id)
-        .join(Profile, Profile.id == Membership.profile_id)
-        .outerjoin(
-            AssignmentResult,
-            (AssignmentResult.assignment_id == Assignment.id)
-            & (AssignmentResult.profile_id == Profile.id),
-        )
-        .where(
-            Profile.family_id == family.id,
-            Membership.state == MembershipState.ACTIVE,
-            Assignment.state == AssignmentState.OPEN,
-        )
-        .order_by(Assignment.due_date, Assignment.created_at, Profile.slot)
-    )
+    rows = db.session.execute(SELECT_FAMILY_ASSIGNMENTS, {"family_id": family.id})
     return [
         FamilyAssignment(
             **dict(AssignmentFields.model_validate(assignment)),

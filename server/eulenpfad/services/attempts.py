@@ -28,6 +28,13 @@ UPLOADED_ROWS = (
 INSERT_ATTEMPTS = (
     insert(Attempt).from_select(ATTEMPT_COLUMNS, select(UPLOADED_ROWS)).on_conflict_do_nothing()
 )
+SELECT_ATTEMPTS = (
+    select(Attempt.sequence_number, *ATTEMPT_COLUMNS)
+    .where(Attempt.profile_id == bindparam("profile_id"))
+    .where(Attempt.sequence_number > bindparam("cursor"))
+    .order_by(Attempt.sequence_number)
+    .limit(bindparam("limit"))
+)
 
 
 def store_attempts(
@@ -70,12 +77,8 @@ def describe_rejection(
 
 def get_attempt_page(profile_id: str, cursor: int, limit: int) -> AttemptPage:
     """Return up to `limit` attempts that were stored after `cursor`, in upload order."""
-    rows = db.session.execute(
-        select(Attempt.sequence_number, *ATTEMPT_COLUMNS)
-        .where(Attempt.profile_id == profile_id, Attempt.sequence_number > cursor)
-        .order_by(Attempt.sequence_number)
-        .limit(limit + 1)
-    ).all()
+    parameters = {"profile_id": profile_id, "cursor": cursor, "limit": limit + 1}
+    rows = db.session.execute(SELECT_ATTEMPTS, parameters).all()
     page_rows = rows[:limit]
     return AttemptPage(
         attempts=ATTEMPT_LIST.validate_python(page_rows, by_alias=False, by_name=True),

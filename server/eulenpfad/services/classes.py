@@ -1,6 +1,6 @@
 import secrets
 
-from sqlalchemy import ColumnElement, exists, func, select, update
+from sqlalchemy import bindparam, exists, func, select, update
 
 from eulenpfad.database import db
 from eulenpfad.enums import AssignmentState, MembershipState
@@ -10,6 +10,23 @@ from eulenpfad.models.classes import INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH
 from eulenpfad.schemas.classes import ClassDetail, SchoolClassSchema, UpdateClassRequest
 from eulenpfad.services import progress, sessions
 from eulenpfad.sockets import events
+
+MEMBER_COUNT = select(func.count()).where(
+    Membership.class_id == SchoolClass.id, Membership.state == MembershipState.ACTIVE
+)
+OPEN_ASSIGNMENT_COUNT = select(func.count()).where(
+    Assignment.class_id == SchoolClass.id, Assignment.state == AssignmentState.OPEN
+)
+SELECT_SUMMARIES = (
+    select(
+        SchoolClass.__table__,
+        MEMBER_COUNT.label("member_count"),
+        OPEN_ASSIGNMENT_COUNT.label("open_assignment_count"),
+    )
+    .where(SchoolClass.teacher_id == bindparam("teacher_id"))
+    .order_by(SchoolClass.created_at, SchoolClass.id)
+)
+SELECT_SUMMARY = SELECT_SUMMARIES.where(SchoolClass.id == bindparam("class_id"))
 
 
 def get_class(teacher: Account, class_id: str, *, for_update: bool = False) -> SchoolClass:
@@ -66,34 +83,14 @@ def delete_class(school_class: SchoolClass) -> None:
     db.session.delete(school_class)
 
 
-def summarize_classes(condition: ColumnElement[bool]) -> list[SchoolClassSchema]:
-    member_count = select(func.count()).where(
-        Membership.class_id == SchoolClass.id, Membership.state == MembershipState.ACTIVE
-    )
-    open_assignment_count = select(func.count()).where(
-        Assignment.class_id == SchoolClass.id, Assignment.state == AssignmentState.OPEN
-    )
-    rows = db.session.execute(
-        select(
-            SchoolClass.__table__,
-            member_count.label("member_count"),
-            open_assignment_count.label("open_assignment_count"),
-        )
-        .where(condition)
-        .order_by(SchoolClass.created_at, SchoolClass.id)
-    )
+def list_classes(teacher: Account) -> list[SchoolClassSchema]:
+    rows = db.session.execute(SELECT_SUMMARIES, {"teacher_id": teacher.id})
     return [SchoolClassSchema.model_validate(row) for row in rows]
 
 
-def list_classes(teacher: Account) -> list[SchoolClassSchema]:
-    return summarize_classes(SchoolClass.teacher_id == teacher.id)
-
-
 def describe_class(teacher: Account, class_id: str) -> ClassDetail:
-    summaries = summarize_classes(
-        (SchoolClass.id == class_id) & (SchoolClass.teacher_id == teacher.id)
-    )
-    if not summaries:
+    parameters = {"teacher_id": teacher.id, "class_id": class_id}
+    summary = db.session.execute(SELECT_SUMMARY, parameters).mappings().first()
+    if summary is None:
         raise ApiError(ErrorCode.NOT_FOUND)
-    assignments = progress.get_class_progress(class_id).assignments
-    return ClassDetail(**dict(summaries[0]), assignments=assignments)
+    return ClassDetail(**summary, assignments=progress.get_class_progress(class_id).assignments)

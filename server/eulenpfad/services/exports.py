@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from eulenpfad.clock import get_now
 from eulenpfad.database import db
-from eulenpfad.enums import MembershipState, Role
+from eulenpfad.enums import MembershipState
 from eulenpfad.models import Account, AssignmentResult, Family, Profile
 from eulenpfad.schemas.attempts import MAX_PAGE_SIZE, AttemptSchema
 from eulenpfad.schemas.exports import AccountExport, AssignmentResultSchema
@@ -23,7 +23,7 @@ def list_results(family: Family) -> list[AssignmentResultSchema]:
 
 def build_export(account: Account) -> AccountExport:
     """Collect everything except the attempts, which `stream_export` adds."""
-    family = families.get_family(account) if account.role is Role.PARENT else None
+    family = account.family
     return AccountExport(
         exported_at=get_now(),
         account=accounts.describe_account(account),

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from eulenpfad.clock import get_now
 from eulenpfad.database import db
@@ -10,18 +10,31 @@ from eulenpfad.errors import ApiError, ErrorCode
 from eulenpfad.models import Account, DeletedProfile, Family, Profile
 from eulenpfad.schemas.families import FamilySchema, ProfileSchema
 
+LOCK_FAMILY = select(Family).where(Family.account_id == bindparam("account_id")).with_for_update()
+SELECT_PROFILES = (
+    select(Profile)
+    .where(Profile.family_id == bindparam("family_id"))
+    .order_by(Profile.created_at, Profile.id)
+)
+SELECT_DELETED_PROFILE_IDS = (
+    select(DeletedProfile.profile_id)
+    .where(DeletedProfile.family_id == bindparam("family_id"))
+    .order_by(DeletedProfile.profile_id)
+)
 
-def get_family(parent: Account, *, for_update: bool = False) -> Family:
-    query = select(Family).where(Family.account_id == parent.id)
-    family = db.session.scalar(query.with_for_update() if for_update else query)
-    if family is None:
-        raise ApiError(ErrorCode.ACCOUNT_DELETED)
-    return family
+
+def get_family(parent: Account) -> Family:
+    if parent.family is None:
+        raise ApiError(ErrorCode.FORBIDDEN)
+    return parent.family
 
 
 def lock_family(parent: Account) -> Family:
     """Load the family for a write to its profiles, attempts or memberships."""
-    return get_family(parent, for_update=True)
+    family = db.session.scalar(LOCK_FAMILY, {"account_id": parent.id})
+    if family is None:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED)
+    return family
 
 
 def has_full_tier(family: Family) -> bool:
@@ -35,13 +48,11 @@ def set_entitlement(family: Family, tier: Tier, expires_at: datetime | None = No
 
 
 def list_profiles(family: Family) -> Sequence[Profile]:
-    query = select(Profile).where(Profile.family_id == family.id)
-    return db.session.scalars(query.order_by(Profile.created_at, Profile.id)).all()
+    return db.session.scalars(SELECT_PROFILES, {"family_id": family.id}).all()
 
 
 def list_deleted_profile_ids(family: Family) -> list[str]:
-    query = select(DeletedProfile.profile_id).where(DeletedProfile.family_id == family.id)
-    return list(db.session.scalars(query.order_by(DeletedProfile.profile_id)))
+    return list(db.session.scalars(SELECT_DELETED_PROFILE_IDS, {"family_id": family.id}))
 
 
 def describe_family(family: Family) -> FamilySchema:

@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 
 from eulenpfad.clock import get_now
 from eulenpfad.database import db
@@ -9,6 +9,14 @@ from eulenpfad.errors import ApiError, ErrorCode
 from eulenpfad.models import Account, Family, Membership, Profile, SchoolClass
 from eulenpfad.schemas.memberships import MembershipSchema
 from eulenpfad.sockets import events
+
+SELECT_MEMBERSHIPS = (
+    select(Membership, SchoolClass)
+    .join_from(Membership, SchoolClass)
+    .join_from(Membership, Profile)
+    .where(Profile.family_id == bindparam("family_id"), Membership.state.in_(bindparam("states")))
+    .order_by(Membership.joined_at, Membership.id)
+)
 
 
 def describe_membership(membership: Membership, school_class: SchoolClass) -> MembershipSchema:
@@ -26,13 +34,7 @@ def describe_membership(membership: Membership, school_class: SchoolClass) -> Me
 
 
 def list_memberships(family: Family, states: Sequence[MembershipState]) -> list[MembershipSchema]:
-    rows = db.session.execute(
-        select(Membership, SchoolClass)
-        .join_from(Membership, SchoolClass)
-        .join_from(Membership, Profile)
-        .where(Profile.family_id == family.id, Membership.state.in_(states))
-        .order_by(Membership.joined_at, Membership.id)
-    )
+    rows = db.session.execute(SELECT_MEMBERSHIPS, {"family_id": family.id, "states": states})
     return [describe_membership(membership, school_class) for membership, school_class in rows]
 
 

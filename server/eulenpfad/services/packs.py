@@ -50,7 +50,7 @@ def get_topic_version(account: Account, topic_id: str, version: int | None = Non
 
 
 def is_entitled(account: Account) -> bool:
-    return account.role is Role.PARENT and families.has_full_tier(families.get_family(account))
+    return account.family is not None and families.has_full_tier(account.family)
 
 
 def get_file_path(pack_version: PackVersion) -> Path:

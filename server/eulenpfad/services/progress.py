@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from eulenpfad.database import db
 from eulenpfad.enums import MembershipState
@@ -15,6 +15,18 @@ from eulenpfad.schemas.progress import (
     ClassTopicProgress,
 )
 
+SELECT_ACTIVE_MEMBERS = select(Membership).where(
+    Membership.class_id == bindparam("class_id"), Membership.state == MembershipState.ACTIVE
+)
+COMPLETED_PROFILE_IDS = select(func.array_agg(AssignmentResult.profile_id)).where(
+    AssignmentResult.assignment_id == Assignment.id
+)
+SELECT_ASSIGNMENTS = (
+    select(Assignment, COMPLETED_PROFILE_IDS.scalar_subquery())
+    .where(Assignment.class_id == bindparam("class_id"))
+    .order_by(Assignment.created_at.desc(), Assignment.id)
+)
+
 
 def compute_percent(count: int, total: int) -> int | None:
     """Return `count` of `total` in whole percent, rounded half up, or None when `total` is 0."""
@@ -22,23 +34,24 @@ def compute_percent(count: int, total: int) -> int | None:
 
 
 def list_active_members(class_id: str) -> list[Membership]:
-    members = db.session.scalars(
-        select(Membership).where(
-            Membership.class_id == class_id, Membership.state == MembershipState.ACTIVE
-        )
-    )
+    members = db.session.scalars(SELECT_ACTIVE_MEMBERS, {"class_id": class_id})
     return sorted(members, key=lambda member: (member.pseudonym, member.pseudonym_number))
 
 
 def summarize_assignment(
-    assignment: Assignment, completed_profile_ids: set[str], members: list[Membership]
+    assignment: Assignment, completed_profile_ids: set[str], membership_ids: dict[str, str]
 ) -> AssignmentProgress:
-    membership_ids = [member.id for member in members if member.profile_id in completed_profile_ids]
+    """`membership_ids` is keyed by profile id and holds the active members in display order."""
+    completed_ids = [
+        membership_id
+        for profile_id, membership_id in membership_ids.items()
+        if profile_id in completed_profile_ids
+    ]
     return AssignmentProgress(
         **dict(AssignmentSchema.model_validate(assignment)),
-        completed_count=len(membership_ids),
-        completion_percent=compute_percent(len(membership_ids), len(members)),
-        completed_membership_ids=membership_ids,
+        completed_count=len(completed_ids),
+        completion_percent=compute_percent(len(completed_ids), len(membership_ids)),
+        completed_membership_ids=completed_ids,
     )
 
 
@@ -61,16 +74,10 @@ def summarize_topics(
 
 def get_class_progress(class_id: str) -> ClassProgress:
     members = list_active_members(class_id)
-    completed_profile_ids = select(func.array_agg(AssignmentResult.profile_id)).where(
-        AssignmentResult.assignment_id == Assignment.id
-    )
-    rows = db.session.execute(
-        select(Assignment, completed_profile_ids.scalar_subquery())
-        .where(Assignment.class_id == class_id)
-        .order_by(Assignment.created_at.desc(), Assignment.id)
-    )
+    membership_ids = {member.profile_id: member.id for member in members}
+    rows = db.session.execute(SELECT_ASSIGNMENTS, {"class_id": class_id})
     assignments = [
-        summarize_assignment(assignment, set(profile_ids or []), members)
+        summarize_assignment(assignment, set(profile_ids or []), membership_ids)
         for assignment, profile_ids in rows
     ]
     return ClassProgress(

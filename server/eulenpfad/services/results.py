@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Sequence
 
-from sqlalchemy import Integer, func, select
+from sqlalchemy import Integer, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from eulenpfad.database import db
@@ -19,54 +19,59 @@ MIN_RESULT_COUNT = 5
 MIN_EXERCISE_HELP_COUNT = 2
 MAX_LISTED_EXERCISES = 5
 
+# Selects the assignments that exist, and blocks their deletion until the commit.
+LOCK_ASSIGNMENTS = (
+    select(Assignment.id)
+    .where(Assignment.id.in_(bindparam("assignment_ids")))
+    .with_for_update(read=True, key_share=True)
+)
+FINISHED_SETS = (
+    select(
+        Attempt.assignment_id,
+        Attempt.profile_id,
+        Attempt.set_id,
+        func.max(Attempt.at).label("completed_at"),
+        func.avg(Attempt.correct.cast(Integer)).label("correct_ratio"),
+    )
+    .join(Assignment, Assignment.id == Attempt.assignment_id)
+    .join(Membership, Membership.class_id == Assignment.class_id)
+    .where(
+        Attempt.assignment_id.in_(bindparam("assignment_ids")),
+        Attempt.profile_id.in_(bindparam("profile_ids")),
+        Attempt.profile_id == Membership.profile_id,
+        Attempt.topic_id == Assignment.topic_id,
+    )
+    .group_by(Attempt.assignment_id, Attempt.profile_id, Attempt.set_id)
+    .having(func.count(Attempt.set_index.distinct()) == SET_SIZE)
+    .order_by("completed_at")
+)
+NEW_RESULTS = (
+    insert(AssignmentResult)
+    .from_select(FINISHED_SETS.selected_columns.keys(), FINISHED_SETS)
+    .on_conflict_do_nothing()
+    .returning(AssignmentResult.assignment_id, AssignmentResult.profile_id)
+    .cte()
+)
+# Inserts NEW_RESULTS and selects the classes in which an active member has one.
+INSERT_RESULTS = (
+    select(Assignment.class_id)
+    .join(NEW_RESULTS, NEW_RESULTS.c.assignment_id == Assignment.id)
+    .join(Membership, Membership.profile_id == NEW_RESULTS.c.profile_id)
+    .where(Membership.class_id == Assignment.class_id, Membership.state == MembershipState.ACTIVE)
+)
+
 
 def record_results(attempts: Sequence[AttemptSchema]) -> None:
     """Record a result for each assignment set that `attempts` finish. The first result stands."""
-    assignment_ids = {attempt.assignment_id for attempt in attempts if attempt.assignment_id}
+    assignment_ids = list({attempt.assignment_id for attempt in attempts if attempt.assignment_id})
     if not assignment_ids:
         return
-    profile_ids = {attempt.profile_id for attempt in attempts}
-
-    completed_at = func.max(Attempt.at).label("completed_at")
-    correct_ratio = func.avg(Attempt.correct.cast(Integer)).label("correct_ratio")
-    finished_sets = (
-        select(
-            Attempt.assignment_id, Attempt.profile_id, Attempt.set_id, completed_at, correct_ratio
-        )
-        .join(Assignment, Assignment.id == Attempt.assignment_id)
-        .join(Membership, Membership.class_id == Assignment.class_id)
-        .where(
-            Attempt.assignment_id.in_(lock_assignments(assignment_ids)),
-            Attempt.profile_id.in_(profile_ids),
-            Attempt.profile_id == Membership.profile_id,
-            Attempt.topic_id == Assignment.topic_id,
-        )
-        .group_by(Attempt.assignment_id, Attempt.profile_id, Attempt.set_id)
-        .having(func.count(Attempt.set_index.distinct()) == SET_SIZE)
-        .order_by(completed_at)
-    )
-    new_results = (
-        insert(AssignmentResult)
-        .from_select(finished_sets.selected_columns.keys(), finished_sets)
-        .on_conflict_do_nothing()
-        .returning(AssignmentResult.assignment_id, AssignmentResult.profile_id)
-        .cte()
-    )
+    existing_ids = db.session.scalars(LOCK_ASSIGNMENTS, {"assignment_ids": assignment_ids}).all()
+    profile_ids = list({attempt.profile_id for attempt in attempts})
     changed_class_ids = db.session.scalars(
-        select(Assignment.class_id)
-        .join(new_results, new_results.c.assignment_id == Assignment.id)
-        .join(Membership, Membership.profile_id == new_results.c.profile_id)
-        .where(
-            Membership.class_id == Assignment.class_id, Membership.state == MembershipState.ACTIVE
-        )
+        INSERT_RESULTS, {"assignment_ids": existing_ids, "profile_ids": profile_ids}
     ).all()
     events.notify_teachers(changed_class_ids)
-
-
-def lock_assignments(assignment_ids: set[str]) -> Sequence[str]:
-    """Return the ids that exist, and block their deletion until the commit."""
-    query = select(Assignment.id).where(Assignment.id.in_(assignment_ids))
-    return db.session.scalars(query.with_for_update(read=True, key_share=True)).all()
 
 
 def list_result_attempts(assignment: Assignment) -> Sequence[Attempt]:

@@ -3,7 +3,8 @@
 from datetime import timedelta
 
 import jwt
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.orm import joinedload
 
 from eulenpfad.clock import get_now
 from eulenpfad.config import get_settings
@@ -14,6 +15,12 @@ from eulenpfad.models import Account, AuthSession
 SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
+
+SELECT_SESSION = (
+    select(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"))
+    .options(joinedload(AuthSession.account).joinedload(Account.family))
+)
 
 
 def load_token_key() -> jwt.Key:
@@ -38,7 +45,7 @@ def decode_token(token: str) -> dict[str, str]:
 
 def authenticate_token(token: str) -> AuthSession:
     claims = decode_token(token)
-    auth_session = db.session.get(AuthSession, claims["sid"])
+    auth_session = db.session.scalar(SELECT_SESSION, {"session_id": claims["sid"]})
     if auth_session is not None and auth_session.expires_at > get_now():
         return auth_session
     # The signature proves that the account existed, so its deletion needs no tombstone.

@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from flask import current_app
-from sqlalchemy import ColumnElement, event, func, select
+from sqlalchemy import ColumnElement, bindparam, event, func, select
 from sqlalchemy.orm import Session
 
 from eulenpfad.clock import get_now
@@ -19,6 +19,13 @@ from eulenpfad.models import AuthSession, Family, Membership, Profile, SchoolCla
 CLASS_CHANGED = "class:changed"
 ASSIGNMENTS_CHANGED = "assignments:changed"
 PENDING_EVENTS_KEY = "pending_events"
+
+SELECT_TEACHER_SESSIONS = (
+    select(SchoolClass.id, func.array_agg(AuthSession.id))
+    .join(AuthSession, AuthSession.account_id == SchoolClass.teacher_id)
+    .where(SchoolClass.id.in_(bindparam("class_ids")), AuthSession.expires_at > bindparam("now"))
+    .group_by(SchoolClass.id)
+)
 
 
 @dataclass(frozen=True)
@@ -44,12 +51,7 @@ def emit_pending_events(session: Session) -> None:
 
 
 def notify_teachers(class_ids: Sequence[str]) -> None:
-    rows = db.session.execute(
-        select(SchoolClass.id, func.array_agg(AuthSession.id))
-        .join(AuthSession, AuthSession.account_id == SchoolClass.teacher_id)
-        .where(SchoolClass.id.in_(class_ids), AuthSession.expires_at > get_now())
-        .group_by(SchoolClass.id)
-    )
+    rows = db.session.execute(SELECT_TEACHER_SESSIONS, {"class_ids": class_ids, "now": get_now()})
     for class_id, session_ids in rows:
         queue_event(CLASS_CHANGED, class_id, session_ids)
 
