@@ -1,7 +1,10 @@
+import './preview.css';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { DevApp } from './DevApp';
+import { exposeDisplayControls } from './displayControls';
 import { Gallery } from './gallery/Gallery';
 import { isGalleryRequested } from './gallery/galleryLocation';
 import { createDevServices } from './services/devServices';
@@ -9,4 +12,5 @@ import { createDevServices } from './services/devServices';
 const services = createDevServices();
 const Root = isGalleryRequested() ? Gallery : DevApp;
 
+exposeDisplayControls();
 registerRootComponent(() => createElement(Root, { services }));

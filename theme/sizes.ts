@@ -5,4 +5,6 @@ export const SIZES = {
   control: 56,
   /** Maximum width of a screen's content on tablets. */
   contentMaxWidth: 640,
+  /** The same for an overview screen, which has several columns there. */
+  wideContentMaxWidth: 1080,
 } as const;

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
 
+import { ToastHost } from '@/components/common/Toast';
 import { ChildProfileContext } from '@/context/ChildProfileContext';
 import { OutfitContext } from '@/context/OutfitContext';
 import { ThemeProvider } from '@/context/ThemeContext';
@@ -50,6 +51,8 @@ export function ChildNavigator({
       <OutfitContext value={profile.outfitId}>
         <ThemeProvider isCalm={profile.calmMode}>
           <ChildStack />
+          {/* The host mounted last shows the toasts, here in the child's theme. */}
+          {isFocused && <ToastHost />}
         </ThemeProvider>
       </OutfitContext>
     </ChildProfileContext>

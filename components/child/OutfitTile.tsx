@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Owl } from '@/components/owl/Owl';
 import { OUTFIT_THRESHOLDS, type OutfitId } from '@/domain/outfits';
+import { useIsWide } from '@/hooks/useIsWide';
 
 import { InlineStars } from './InlineStars';
 
@@ -23,6 +24,7 @@ export function OutfitTile({
   onPress,
 }: OutfitTileProps): ReactElement {
   const { t } = useTranslation('child');
+  const owlSize = useIsWide() ? 120 : 84;
   const name = t(`outfits.${outfitId}`);
   const threshold = OUTFIT_THRESHOLDS[outfitId];
   return (
@@ -35,7 +37,7 @@ export function OutfitTile({
       onPress={onPress}
       style={styles.tile}
     >
-      <Owl pose="idle" size={84} outfitId={outfitId} isSilhouette={!isUnlocked} isStatic />
+      <Owl pose="idle" size={owlSize} outfitId={outfitId} isSilhouette={!isUnlocked} isStatic />
       {isUnlocked ? (
         <AppText variant="captionBold" align="center">
           {name}

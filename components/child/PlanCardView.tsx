@@ -8,14 +8,17 @@ import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconCircle } from '@/components/common/IconCircle';
 import { SubjectIcon } from '@/components/pictures/SubjectIcon';
+import { WorldScene } from '@/components/worlds/WorldScene';
 import type { Topic } from '@/domain/content/pack';
 import type { PlanCard } from '@/domain/plan/planCard';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme, Tone } from '@/theme';
 
 import { InlineStars } from './InlineStars';
+import { TopicCardContent } from './TopicCardContent';
 
 export type PlanCardStatus = 'next' | 'open' | 'finished';
 
@@ -47,6 +50,7 @@ export function PlanCardView({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
   const sourceName = t(`sources.${source}`);
   const subjectName = t(`common:subjectsShort.${topic.subject}`);
   const labelParts = [
@@ -56,6 +60,16 @@ export function PlanCardView({
     t('rewards:starCount', { count: stars }),
   ];
 
+  const statusIcon = (
+    <>
+      {status === 'finished' && <IconCircle icon="checkmark" tone="success" size={40} />}
+      {status === 'open' && <Icon name="chevron-forward" size={22} color={colors.textSecondary} />}
+      {status === 'next' && (
+        <Icon name="play-circle" size={isNarrow ? 40 : 58} color={colors.primary} />
+      )}
+    </>
+  );
+
   return (
     <Card
       aria-label={labelParts.concat(status === 'finished' ? t('finished') : []).join(', ')}
@@ -64,36 +78,36 @@ export function PlanCardView({
       onPress={onPress}
       style={[styles.card, status === 'next' && styles.nextCard]}
     >
-      <SubjectIcon subject={topic.subject} size={isNarrow ? 48 : 68} />
-      <View style={styles.text}>
-        <Badge label={sourceName} {...SOURCE_BADGES[source]} />
-        <AppText variant="exerciseBold">{topic.title}</AppText>
-        <View style={styles.details}>
-          <AppText variant="childDetail" color="textSecondary">
-            {subjectName}
-          </AppText>
-          <InlineStars count={stars} />
-        </View>
+      {isWide && <WorldScene subject={topic.subject} style={styles.scene} />}
+      <View style={styles.body}>
+        <TopicCardContent
+          picture={<SubjectIcon subject={topic.subject} size={isNarrow ? 48 : 68} />}
+          icon={statusIcon}
+        >
+          <Badge label={sourceName} {...SOURCE_BADGES[source]} />
+          <AppText variant="exerciseBold">{topic.title}</AppText>
+          <View style={styles.details}>
+            <AppText variant="childDetail" color="textSecondary">
+              {subjectName}
+            </AppText>
+            <InlineStars count={stars} />
+          </View>
+        </TopicCardContent>
       </View>
-      {status === 'finished' && <IconCircle icon="checkmark" tone="success" size={40} />}
-      {status === 'open' && <Icon name="chevron-forward" size={22} color={colors.textSecondary} />}
-      {status === 'next' && (
-        <Icon name="play-circle" size={isNarrow ? 40 : 58} color={colors.primary} />
-      )}
     </Card>
   );
 }
 
-const createStyles = ({ colors, spacing }: Theme) =>
+const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    card: {
-      flexGrow: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 12,
-      padding: spacing.gap,
-    },
+    card: { flexGrow: 1, padding: 0 },
     nextCard: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-    text: { flex: 1, gap: 2 },
+    scene: {
+      height: 110,
+      overflow: 'hidden',
+      borderTopLeftRadius: radii.lg - 1,
+      borderTopRightRadius: radii.lg - 1,
+    },
+    body: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.gap },
     details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   });

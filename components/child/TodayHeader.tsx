@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
@@ -13,9 +12,10 @@ import { StarCount } from '@/components/rewards/StarCount';
 import { MeadowScene } from '@/components/worlds/MeadowScene';
 import { getTotalStars } from '@/domain/progress/progress';
 import { useChildProfile } from '@/hooks/useChildProfile';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useOwlSpeech } from '@/hooks/useOwlSpeech';
 import { useProgress } from '@/hooks/useProgress';
+import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
@@ -36,14 +36,14 @@ export function TodayHeader({
 }: TodayHeaderProps): ReactElement {
   const { t } = useTranslation('child');
   const styles = useStyles(createStyles);
-  const { top } = useSafeAreaInsets();
-  const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
+  const owlSize = useSizeByWidth({ narrow: 96, regular: 140, wide: 200 });
   const profile = useChildProfile();
   const progress = useProgress(profile.id);
   useOwlSpeech(`${title} ${message}`);
 
   return (
-    <MeadowScene style={{ paddingTop: top }}>
+    <MeadowScene>
       <WideColumn style={styles.topBar}>
         <Touchable
           aria-label={t('today.switchProfile')}
@@ -54,10 +54,10 @@ export function TodayHeader({
         </Touchable>
         <StarCount count={getTotalStars(progress)} />
       </WideColumn>
-      <WideColumn style={styles.greeting}>
-        <Owl pose={pose} size={isNarrow ? 96 : 140} />
-        <SpeechBubble style={styles.bubble}>
-          <AppText variant="subtitle">{title}</AppText>
+      <WideColumn style={[styles.greeting, isWide && styles.wideGreeting]}>
+        <Owl pose={pose} size={owlSize} />
+        <SpeechBubble style={[styles.bubble, isWide && styles.wideBubble]}>
+          <AppText variant={isWide ? 'heading' : 'subtitle'}>{title}</AppText>
           <AppText>{message}</AppText>
         </SpeechBubble>
       </WideColumn>
@@ -75,5 +75,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     },
     avatar: { padding: 3, borderRadius: radii.round, backgroundColor: colors.card },
     greeting: { flexDirection: 'row', alignItems: 'flex-end', marginLeft: -8, marginBottom: 14 },
+    wideGreeting: { justifyContent: 'center' },
     bubble: { marginTop: spacing.sm, marginBottom: 28 },
+    wideBubble: { marginBottom: 80 },
   });

@@ -10,13 +10,14 @@ import type { Topic } from '@/domain/content/pack';
 import type { TopicAccess } from '@/domain/content/topicAccess';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { InlineStars } from './InlineStars';
+import { TopicCardContent } from './TopicCardContent';
 import { TrailMarker, type TrailStatus } from './TrailMarker';
-import { WideColumn } from './WideColumn';
 
 export interface TopicRowData {
   topic: Topic;
@@ -44,13 +45,15 @@ export function TopicRow({
   const { colors, subjectColors } = useTheme();
   const styles = useStyles(createStyles);
   const isNarrow = useIsNarrow();
+  const pictureSize = useSizeByWidth({ narrow: 32, regular: 42, wide: 60 });
   const picture = useCatalog().pictures[topic.picture];
   const { color } = subjectColors[topic.subject];
   const detail =
     access === 'playable' ? t('rewards:starCount', { count: stars }) : t(`world.${access}`);
+  const accessIcon = <Icon name={ACCESS_ICONS[access]} size={20} color={colors.textSecondary} />;
 
   return (
-    <WideColumn style={styles.row}>
+    <View style={styles.row}>
       <TrailMarker number={topic.order} status={status} color={color} isLast={isLast} />
       <Card
         aria-label={[topic.title, detail]
@@ -62,34 +65,36 @@ export function TopicRow({
           status === 'next' && { borderColor: color, boxShadow: `0 0 0 1px ${color}` },
         ]}
       >
-        {picture && <SvgPicture xml={picture} size={isNarrow ? 28 : 42} isDecorative />}
-        <View style={styles.text}>
+        <TopicCardContent
+          picture={picture && <SvgPicture xml={picture} size={pictureSize} isDecorative />}
+          icon={!isNarrow && accessIcon}
+        >
           <AppText variant="exerciseBold">{topic.title}</AppText>
-          {access === 'playable' ? (
-            <InlineStars count={stars} />
-          ) : (
-            <AppText variant="childDetail" color="textSecondary">
-              {detail}
-            </AppText>
-          )}
-        </View>
-        <Icon name={ACCESS_ICONS[access]} size={20} color={colors.textSecondary} />
+          <View style={styles.details}>
+            {access === 'playable' ? (
+              <InlineStars count={stars} />
+            ) : (
+              <AppText variant="childDetail" color="textSecondary" style={styles.detail}>
+                {detail}
+              </AppText>
+            )}
+            {isNarrow && accessIcon}
+          </View>
+        </TopicCardContent>
       </Card>
-    </WideColumn>
+    </View>
   );
 }
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', gap: 10 },
+    row: { flexDirection: 'row', gap: 10, paddingHorizontal: spacing.gutter },
     card: {
       flex: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 10,
       marginVertical: spacing.gap / 2,
       paddingHorizontal: 12,
       paddingVertical: spacing.gap,
     },
-    text: { flex: 1 },
+    details: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    detail: { flexShrink: 1 },
   });

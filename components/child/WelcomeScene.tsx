@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { Owl } from '@/components/owl/Owl';
@@ -17,10 +16,9 @@ const OWL_HEIGHT_RATIO = 0.27;
 export function WelcomeScene({ action }: { action?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
-    <MeadowScene style={[styles.scene, { paddingTop: top }]}>
+    <MeadowScene hasOpenSky style={styles.scene}>
       <WideColumn style={styles.header}>
         <AppText role="heading" variant="display" color="primaryDark" maxFontSizeMultiplier={1.2}>
           {t('appName')}

@@ -12,10 +12,11 @@ import type { Theme } from '@/theme';
 
 interface WorldCardProps {
   subject: Subject;
+  sceneAspectRatio: number;
   onPress: () => void;
 }
 
-export function WorldCard({ subject, onPress }: WorldCardProps): ReactElement {
+export function WorldCard({ subject, sceneAspectRatio, onPress }: WorldCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { color } = useTheme().subjectColors[subject];
@@ -23,7 +24,7 @@ export function WorldCard({ subject, onPress }: WorldCardProps): ReactElement {
   const worldName = t(`worlds.${subject}`);
   return (
     <Card aria-label={`${subjectName}, ${worldName}`} onPress={onPress} style={styles.card}>
-      <WorldScene subject={subject} style={styles.scene} />
+      <WorldScene subject={subject} style={[styles.scene, { aspectRatio: sceneAspectRatio }]} />
       <View style={styles.caption}>
         <AppText variant="bodyBold" style={{ color }}>
           {subjectName}
@@ -40,7 +41,6 @@ const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     card: { flexGrow: 1, padding: 0 },
     scene: {
-      aspectRatio: 1.65,
       overflow: 'hidden',
       borderTopLeftRadius: radii.lg - 1,
       borderTopRightRadius: radii.lg - 1,

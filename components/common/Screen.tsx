@@ -22,6 +22,8 @@ export interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Pass false when the content is a list that scrolls itself. */
   isScrollable?: boolean;
+  /** Uses most of a tablet's width, for content in `Columns` or a `CardGrid`. */
+  isWide?: boolean;
   /** The system bars to stay clear of. Omit "bottom" above a tab bar, "top" under a banner. */
   edges?: readonly ('top' | 'bottom')[];
   contentStyle?: StyleProp<ViewStyle>;
@@ -36,6 +38,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  isWide = false,
   edges = ['top', 'bottom'],
   contentStyle,
   scrollRef,
@@ -49,6 +52,7 @@ export function Screen({
     paddingRight: insets.right,
   };
   const hasHeader = [header, title, onBack, headerRight].some(Boolean);
+  const columnStyle = [styles.column, isWide && styles.wideColumn];
 
   return (
     // The keyboard covers the bottom inset, so the offset removes that padding while it is open.
@@ -59,7 +63,7 @@ export function Screen({
     >
       <View style={[styles.fill, safeAreaPadding]}>
         {hasHeader && (
-          <View style={[styles.column, styles.header]}>
+          <View style={[columnStyle, styles.header]}>
             {header ?? <ScreenHeader title={title} onBack={onBack} headerRight={headerRight} />}
           </View>
         )}
@@ -70,10 +74,10 @@ export function Screen({
             style={styles.fill}
             contentContainerStyle={styles.scrollContent}
           >
-            <View style={[styles.column, styles.content, contentStyle]}>{children}</View>
+            <View style={[columnStyle, styles.content, contentStyle]}>{children}</View>
           </ScrollView>
         ) : (
-          <View style={[styles.column, styles.fixedContent, contentStyle]}>{children}</View>
+          <View style={[columnStyle, styles.fixedContent, contentStyle]}>{children}</View>
         )}
         {Boolean(footer) && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
@@ -93,6 +97,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
       paddingTop: spacing.sm,
       gap: spacing.gap,
     },
+    wideColumn: { maxWidth: SIZES.wideContentMaxWidth },
     header: { paddingTop: spacing.gap, paddingBottom: spacing.xs },
     scrollContent: { flexGrow: 1 },
     content: { flexGrow: 1, paddingBottom: spacing.md },

@@ -46,7 +46,12 @@ export function PackRow(props: PackActionsProps): ReactElement {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    card: { paddingHorizontal: spacing.gap, paddingVertical: spacing.sm },
+    card: {
+      flexGrow: 1,
+      justifyContent: 'center',
+      paddingHorizontal: spacing.gap,
+      paddingVertical: spacing.sm,
+    },
     row: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -9,13 +9,14 @@ import type { Theme } from '@/theme';
 interface SectionCardProps {
   title: string;
   detail?: string;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function SectionCard({ title, detail, children }: SectionCardProps): ReactElement {
+export function SectionCard({ title, detail, style, children }: SectionCardProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <View style={styles.header}>
         <AppText role="heading" variant="subtitle" style={styles.title}>
           {title}

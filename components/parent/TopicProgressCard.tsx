@@ -34,6 +34,7 @@ export function TopicProgressCard({
   return (
     <SectionCard
       title={topic.title}
+      style={{ flexGrow: 1 }}
       detail={isPracticed ? t('common:percent', { value: mastery }) : undefined}
     >
       {isPracticed && <ProgressBar label={topic.title} progress={mastery / 100} color={color} />}

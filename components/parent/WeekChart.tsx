@@ -14,13 +14,13 @@ import { SectionCard } from './SectionCard';
 
 const MAX_BAR_HEIGHT = 68;
 
-export function WeekChart({
-  progress,
-  today,
-}: {
+interface WeekChartProps {
+  title: string;
   progress: Progress;
   today: LocalDate;
-}): ReactElement {
+}
+
+export function WeekChart({ title, progress, today }: WeekChartProps): ReactElement {
   const { t } = useTranslation('progress');
   const styles = useStyles(createStyles);
   const days = listWeekCounts(progress, today);
@@ -29,7 +29,11 @@ export function WeekChart({
   const totalCount = counts.reduce((sum, count) => sum + count, 0);
 
   return (
-    <SectionCard title={t('week')} detail={t('exerciseCount', { count: totalCount })}>
+    <SectionCard
+      title={title}
+      detail={t('exerciseCount', { count: totalCount })}
+      style={styles.card}
+    >
       <View style={styles.chart}>
         {days.map(({ date, attemptCount: count }) => (
           <View
@@ -67,7 +71,14 @@ export function WeekChart({
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, minHeight: 48 },
+    card: { flexGrow: 1 },
+    chart: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'flex-end',
+      gap: spacing.sm,
+      minHeight: 48,
+    },
     day: { flex: 1, alignItems: 'center', gap: 2 },
     bar: {
       width: '100%',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { Column, Columns } from '@/components/common/Columns';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import type { ProfileSettings } from '@/domain/profile';
 import { splitPseudonym } from '@/domain/pseudonyms';
@@ -18,34 +19,38 @@ interface ProfileFormProps {
 export function ProfileForm({ settings, onChange }: ProfileFormProps): ReactElement {
   const { t } = useTranslation('profiles');
   return (
-    <>
-      <PseudonymPicker
-        value={settings.pseudonym}
-        onChange={(pseudonym) =>
-          onChange({ pseudonym, avatarId: splitPseudonym(pseudonym).animalId })
-        }
-      />
-      <AppText variant="subtitle">{t('grade')}</AppText>
-      <GradeSelector value={settings.grade} onChange={(grade) => onChange({ grade })} />
-      <AppText variant="subtitle">{t('defaultDifficulty')}</AppText>
-      <DifficultySelector
-        value={settings.defaultDifficulty}
-        onChange={(defaultDifficulty) => onChange({ defaultDifficulty })}
-      />
-      <SwitchRow
-        icon="volume-high-outline"
-        title={t('readAloud.title')}
-        description={t('readAloud.description')}
-        value={settings.readAloud}
-        onChange={(readAloud) => onChange({ readAloud })}
-      />
-      <SwitchRow
-        icon="leaf-outline"
-        title={t('calmMode.title')}
-        description={t('calmMode.description')}
-        value={settings.calmMode}
-        onChange={(calmMode) => onChange({ calmMode })}
-      />
-    </>
+    <Columns>
+      <Column>
+        <PseudonymPicker
+          value={settings.pseudonym}
+          onChange={(pseudonym) =>
+            onChange({ pseudonym, avatarId: splitPseudonym(pseudonym).animalId })
+          }
+        />
+      </Column>
+      <Column>
+        <AppText variant="subtitle">{t('grade')}</AppText>
+        <GradeSelector value={settings.grade} onChange={(grade) => onChange({ grade })} />
+        <AppText variant="subtitle">{t('defaultDifficulty')}</AppText>
+        <DifficultySelector
+          value={settings.defaultDifficulty}
+          onChange={(defaultDifficulty) => onChange({ defaultDifficulty })}
+        />
+        <SwitchRow
+          icon="volume-high-outline"
+          title={t('readAloud.title')}
+          description={t('readAloud.description')}
+          value={settings.readAloud}
+          onChange={(readAloud) => onChange({ readAloud })}
+        />
+        <SwitchRow
+          icon="leaf-outline"
+          title={t('calmMode.title')}
+          description={t('calmMode.description')}
+          value={settings.calmMode}
+          onChange={(calmMode) => onChange({ calmMode })}
+        />
+      </Column>
+    </Columns>
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Avatar } from '@/components/pictures/Avatar';
 import type { ChildProfile } from '@/domain/profile';
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
@@ -19,11 +20,12 @@ export function ProfileTile({ profile, onPress }: ProfileTileProps): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const formatPseudonym = usePseudonymFormatter();
+  const avatarSize = useIsWide() ? 128 : 84;
   const name = formatPseudonym(profile.pseudonym);
   const grade = t('grade', { grade: profile.grade });
   return (
     <Card aria-label={`${name}, ${grade}`} onPress={onPress} style={styles.tile}>
-      <Avatar avatarId={profile.avatarId} size={84} />
+      <Avatar avatarId={profile.avatarId} size={avatarSize} />
       <AppText variant="subtitle" align="center" style={styles.name}>
         {name}
       </AppText>

@@ -7,21 +7,13 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { RowContent } from '@/components/common/RowContent';
-import { WorldScene } from '@/components/worlds/WorldScene';
-import type { Grade, Subject } from '@/domain/subjects';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { BadgeRow } from './BadgeRow';
-
-/** Each grade uses one world's landscape as its banner. */
-const BANNER_SUBJECTS: Record<Grade, Subject> = {
-  1: 'generalStudies',
-  2: 'german',
-  3: 'mathematics',
-  4: 'english',
-};
+import { ClassBanner } from './ClassBanner';
 
 interface ClassCardProps {
   schoolClass: Schemas['SchoolClass'];
@@ -32,6 +24,7 @@ export function ClassCard({ schoolClass, onPress }: ClassCardProps): ReactElemen
   const { t } = useTranslation('teacher');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isWide = useIsWide();
   const { name, grade, memberCount, openAssignmentCount } = schoolClass;
   const gradeLabel = t('classes.grade', { grade });
   const memberLabel = t('childCount', { count: memberCount });
@@ -43,7 +36,7 @@ export function ClassCard({ schoolClass, onPress }: ClassCardProps): ReactElemen
       onPress={onPress}
       style={styles.card}
     >
-      <WorldScene subject={BANNER_SUBJECTS[grade]} style={styles.banner} />
+      <ClassBanner grade={grade} height={isWide ? 180 : 110} />
       <View style={styles.body}>
         <RowContent
           title={name}
@@ -63,9 +56,8 @@ export function ClassCard({ schoolClass, onPress }: ClassCardProps): ReactElemen
   );
 }
 
-const createStyles = ({ radii, spacing }: Theme) =>
+const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    card: { padding: 6 },
-    banner: { height: 110, overflow: 'hidden', borderRadius: radii.md },
+    card: { flexGrow: 1, padding: 6 },
     body: { gap: spacing.sm, padding: 10 },
   });

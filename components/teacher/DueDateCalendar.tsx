@@ -1,9 +1,11 @@
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 
-import { Icon } from '@/components/common/Icon';
+import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
 import { MAX_DAYS_UNTIL_DUE } from '@/domain/classes/dueDates';
 import { addDays, formatLocalDate, type LocalDate } from '@/domain/dates';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
@@ -11,49 +13,66 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
-const NAVIGATION_ICONS = {
-  IconPrev: <Icon name="chevron-back" />,
-  IconNext: <Icon name="chevron-forward" />,
-};
-
 export interface DueDateProps {
   today: LocalDate;
   value: LocalDate;
   onChange: (date: LocalDate) => void;
 }
 
+/** Has its own header, because the picker's month arrows have fixed English labels. */
 export function DueDateCalendar({ today, value, onChange }: DueDateProps): ReactElement {
-  const styles = useStyles(createStyles);
+  const { t } = useTranslation('teacher');
+  const { monthHeader, ...pickerStyles } = useStyles(createStyles);
   const { colors, typography } = useTheme();
   const isTextLarge = useIsTextLarge();
+  const [monthStart, setMonthStart] = useState(() => dayjs(value).startOf('month'));
+  const maxDate = addDays(today, MAX_DAYS_UNTIL_DUE);
+  const isFirstMonth = !monthStart.isAfter(today);
   // Seven columns of scaled digits fit only with a smaller base size.
   const dayFont = isTextLarge ? typography.caption : typography.body;
 
   return (
-    <DateTimePicker
-      mode="single"
-      // The picker sets dayjs's global locale to this value.
-      locale={dayjs.locale()}
-      firstDayOfWeek={1}
-      date={value}
-      minDate={today}
-      maxDate={addDays(today, MAX_DAYS_UNTIL_DUE)}
-      onChange={({ date }) => onChange(formatLocalDate(dayjs(date).toDate()))}
-      disableMonthPicker
-      disableYearPicker
-      components={NAVIGATION_ICONS}
-      monthCaptionFormat={isTextLarge ? 'short' : 'full'}
-      styles={{ ...styles, day_label: { ...dayFont, color: colors.text } }}
-    />
+    <>
+      <View style={monthHeader}>
+        <IconButton
+          variant="ghost"
+          icon="chevron-back"
+          label={t('dates.previousMonth')}
+          isDisabled={isFirstMonth}
+          onPress={() => setMonthStart(monthStart.subtract(1, 'month'))}
+        />
+        <AppText variant="bodyBold" aria-live="polite">
+          {monthStart.format(isTextLarge ? 'MMM YYYY' : 'MMMM YYYY')}
+        </AppText>
+        <IconButton
+          variant="ghost"
+          icon="chevron-forward"
+          label={t('dates.nextMonth')}
+          isDisabled={monthStart.isSame(maxDate, 'month')}
+          onPress={() => setMonthStart(monthStart.add(1, 'month'))}
+        />
+      </View>
+      <DateTimePicker
+        // The picker mounts on the month of `date` or, without one, of `minDate`.
+        key={monthStart.valueOf()}
+        hideHeader
+        mode="single"
+        // The picker sets dayjs's global locale to this value.
+        locale={dayjs.locale()}
+        firstDayOfWeek={1}
+        date={monthStart.isSame(value, 'month') ? value : undefined}
+        minDate={isFirstMonth ? today : monthStart}
+        maxDate={maxDate}
+        onChange={({ date }) => onChange(formatLocalDate(dayjs(date).toDate()))}
+        styles={{ ...pickerStyles, day_label: { ...dayFont, color: colors.text } }}
+      />
+    </>
   );
 }
 
-const createStyles = ({ colors, radii, spacing, typography }: Theme) =>
+const createStyles = ({ colors, radii, typography }: Theme) =>
   StyleSheet.create({
-    button_prev: { padding: spacing.gap },
-    button_next: { padding: spacing.gap },
-    month_selector_label: { ...typography.bodyBold, color: colors.text },
-    year_selector_label: { ...typography.bodyBold, color: colors.text },
+    monthHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     weekday_label: { ...typography.caption, color: colors.textSecondary },
     day: { borderRadius: radii.md },
     today: { backgroundColor: colors.primaryTint },

@@ -3,8 +3,10 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useIllustrationPalette } from '@/hooks/useIllustrationPalette';
+import { useIsWide } from '@/hooks/useIsWide';
 
 import { CurvedEdge } from './CurvedEdge';
+import { OpenSky } from './OpenSky';
 import { SceneBackground } from './SceneBackground';
 import { Bush, FirTree, Flower, GrassTuft } from './scenery/plants';
 import { Cloud } from './scenery/sky';
@@ -12,20 +14,29 @@ import { WaveBand } from './scenery/terrain';
 
 interface MeadowSceneProps {
   style?: StyleProp<ViewStyle>;
+  /** Adds the sun, birds and higher clouds, for a scene with room above the hills. */
+  hasOpenSky?: boolean;
   children?: ReactNode;
 }
 
 const LANDSCAPE_HEIGHT = 200;
+const TABLET_SCALE = 1.5;
+const LOW_CLOUDS = [
+  { x: -260, y: 14 },
+  { x: -90, y: 14 },
+  { x: 76, y: 8, scale: 0.8 },
+  { x: 226, y: 8, scale: 0.6 },
+  { x: 480, y: 34 },
+];
+
+export function useMeadowSkyColor(): string {
+  return useIllustrationPalette('sky').cyan100;
+}
 
 function MeadowLandscape(): ReactElement {
   const palette = useIllustrationPalette('scenery');
   return (
     <>
-      <Cloud x={76} y={4} scale={0.8} />
-      <Cloud x={246} y={4} scale={0.6} />
-      {[-260, -90, 480].map((x) => (
-        <Cloud key={x} x={x} y={14} />
-      ))}
       <WaveBand color={palette.green200} y={120} amplitude={-26} halfWavelength={162} />
       {[-310, -170, -60, 364, 470, 610, 720].map((x) => (
         <FirTree key={x} x={x} y={132} color={palette.green400} />
@@ -46,17 +57,25 @@ function MeadowLandscape(): ReactElement {
 }
 
 /** A header background whose height follows `children`. The ground is 24 above its bottom edge. */
-export function MeadowScene({ style, children }: MeadowSceneProps): ReactElement {
+export function MeadowScene({
+  style,
+  hasOpenSky = false,
+  children,
+}: MeadowSceneProps): ReactElement {
   const palette = useIllustrationPalette('sky');
+  const skyColor = useMeadowSkyColor();
+  const scale = useIsWide() ? TABLET_SCALE : 1;
   return (
     <View style={style}>
-      <SceneBackground colors={[palette.cyan100, palette.green50]}>
+      <SceneBackground colors={[skyColor, palette.green50]}>
+        {hasOpenSky && <OpenSky scale={scale} />}
         <Svg
           width="100%"
-          height={LANDSCAPE_HEIGHT}
+          height={LANDSCAPE_HEIGHT * scale}
           viewBox="0 0 390 200"
           preserveAspectRatio="xMidYMax meet"
         >
+          {!hasOpenSky && LOW_CLOUDS.map((cloud) => <Cloud key={cloud.x} {...cloud} />)}
           <MeadowLandscape />
         </Svg>
       </SceneBackground>

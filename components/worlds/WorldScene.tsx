@@ -15,6 +15,11 @@ interface WorldSceneProps {
   children?: ReactNode;
 }
 
+export function useWorldSkyColor(subject: Subject): string {
+  const [topColor] = WORLDS[subject].skyColors;
+  return useIllustrationPalette('sky')[topColor];
+}
+
 /** A subject's world. A wide container shows more terrain, and a tall one more sky. */
 export function WorldScene({ subject, style, children }: WorldSceneProps): ReactElement {
   const {

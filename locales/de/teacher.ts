@@ -14,6 +14,8 @@ export const teacher = {
     fullFormat: 'dddd, D. MMMM',
     today: 'heute',
     tomorrow: 'morgen',
+    previousMonth: 'Voriger Monat',
+    nextMonth: 'Nächster Monat',
     due: 'bis {{day}}',
     inWeeks_one: 'In {{count}} Woche',
     inWeeks_other: 'In {{count}} Wochen',

@@ -15,6 +15,8 @@ export const teacher: typeof german = {
     fullFormat: 'dddd, D MMMM',
     today: 'today',
     tomorrow: 'tomorrow',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
     due: 'due {{day}}',
     inWeeks_one: 'In {{count}} week',
     inWeeks_other: 'In {{count}} weeks',

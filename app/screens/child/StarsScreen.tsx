@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OutfitTile } from '@/components/child/OutfitTile';
 import { SceneScreen } from '@/components/child/SceneScreen';
@@ -20,9 +19,10 @@ import { findNextOutfit, isOutfitUnlocked, OUTFIT_IDS, OUTFIT_THRESHOLDS } from 
 import { getTotalStars } from '@/domain/progress/progress';
 import { useChildProfile } from '@/hooks/useChildProfile';
 import { useColumnCount } from '@/hooks/useColumnCount';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useOwlSpeech } from '@/hooks/useOwlSpeech';
 import { useProgress } from '@/hooks/useProgress';
+import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStores } from '@/hooks/useStores';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
@@ -32,10 +32,9 @@ export function StarsScreen(): ReactElement {
   const { t } = useTranslation(['child', 'rewards']);
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isNarrow = useIsNarrow();
-  const columnCount = useColumnCount(105, [2, 3, 5, 7]);
+  const owlSize = useSizeByWidth({ narrow: 130, regular: 176, wide: 240 });
+  const columnCount = useColumnCount(useIsWide() ? 140 : 105, [2, 3, 5, 7]);
   const { profiles } = useStores();
   const profile = useChildProfile();
   const stars = getTotalStars(useProgress(profile.id));
@@ -46,7 +45,7 @@ export function StarsScreen(): ReactElement {
   useOwlSpeech(t('stars.spoken', { count: stars }));
 
   const scene = (
-    <NightScene owl={<Owl pose="idle" size={isNarrow ? 130 : 176} />} style={{ paddingTop: top }}>
+    <NightScene owl={<Owl pose="idle" size={owlSize} />} style={{ minHeight: owlSize + 70 }}>
       <WideColumn style={styles.summary}>
         <AppText role="heading" variant="title" color="onNightSky">
           {t('stars.title')}
@@ -67,7 +66,7 @@ export function StarsScreen(): ReactElement {
   );
 
   return (
-    <SceneScreen scene={scene}>
+    <SceneScreen scene={scene} skyColor={colors.nightSky}>
       {isFocused && <StatusBar style="light" />}
       <AppText role="heading" variant="title">
         {t('stars.wardrobe')}

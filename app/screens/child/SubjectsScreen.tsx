@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SceneScreen } from '@/components/child/SceneScreen';
 import { WideColumn } from '@/components/child/WideColumn';
@@ -14,6 +13,7 @@ import { SUBJECTS } from '@/domain/subjects';
 import { useBackgroundSound } from '@/hooks/useBackgroundSound';
 import { useChildProfile } from '@/hooks/useChildProfile';
 import { useColumnCount } from '@/hooks/useColumnCount';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useOwlSpeech } from '@/hooks/useOwlSpeech';
 import { useProgress } from '@/hooks/useProgress';
 import { useStyles } from '@/hooks/useStyles';
@@ -21,17 +21,27 @@ import type { Theme } from '@/theme';
 
 import type { ChildTabScreenProps } from '../../navigation/routes';
 
+/** On a tablet, the eight worlds fill the screen in either orientation. */
+function useGridLayout(): { columnCount: number; sceneAspectRatio: number } {
+  const { width, height } = useWindowDimensions();
+  const isWide = useIsWide();
+  const columnCount = useColumnCount(160, [2]);
+  if (!isWide) return { columnCount, sceneAspectRatio: 1.65 };
+  return width > height
+    ? { columnCount: 4, sceneAspectRatio: 1.1 }
+    : { columnCount: 2, sceneAspectRatio: 2.2 };
+}
+
 export function SubjectsScreen({ navigation }: ChildTabScreenProps<'Subjects'>): ReactElement {
   const { t } = useTranslation('child');
   const styles = useStyles(createStyles);
-  const { top } = useSafeAreaInsets();
-  const columnCount = useColumnCount(160, [2, 4]);
+  const { columnCount, sceneAspectRatio } = useGridLayout();
   const progress = useProgress(useChildProfile().id);
   useOwlSpeech(t('subjects.spoken'));
   useBackgroundSound();
 
   const header = (
-    <WideColumn style={[styles.header, { marginTop: top }]}>
+    <WideColumn style={styles.header}>
       <AppText role="heading" variant="heading" style={styles.title}>
         {t('subjects.title')}
       </AppText>
@@ -46,6 +56,7 @@ export function SubjectsScreen({ navigation }: ChildTabScreenProps<'Subjects'>):
           <WorldCard
             key={subject}
             subject={subject}
+            sceneAspectRatio={sceneAspectRatio}
             onPress={() => navigation.navigate('World', { subject })}
           />
         ))}

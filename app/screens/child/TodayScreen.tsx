@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type PlanCardStatus, PlanCardView } from '@/components/child/PlanCardView';
+import { StatusBarBackdrop } from '@/components/child/StatusBarBackdrop';
 import { TodayHeader } from '@/components/child/TodayHeader';
 import { WideColumn } from '@/components/child/WideColumn';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { useMeadowSkyColor } from '@/components/worlds/MeadowScene';
 import { getCardKey } from '@/domain/plan/planCard';
 import { getTopicProgress } from '@/domain/progress/progress';
 import { useChildProfile } from '@/hooks/useChildProfile';
@@ -32,7 +34,8 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
   const { t } = useTranslation('child');
   const styles = useStyles(createStyles);
   const formatPseudonym = usePseudonymFormatter();
-  const columnCount = useColumnCount(370, [1, 2]);
+  const columnCount = useColumnCount(350, [1, 2, 3]);
+  const skyColor = useMeadowSkyColor();
   const listPadding = useWideGutter() - useTheme().spacing.gap / 2;
   const profile = useChildProfile();
   const progress = useProgress(profile.id);
@@ -100,27 +103,30 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
   );
 
   return (
-    <FlashList
-      data={entries}
-      numColumns={columnCount}
-      bounces={false}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyExtractor={({ card }) => getCardKey(card)}
-      contentContainerStyle={{ ...styles.list, paddingHorizontal: listPadding }}
-      ListHeaderComponent={header}
-      renderItem={({ item: entry }) => (
-        <View style={styles.cell}>
-          <PlanCardView
-            topic={entry.topic}
-            source={entry.card.source}
-            stars={entry.stars}
-            status={getCardStatus(entry)}
-            isDisabled={!entry.isPlayable}
-            onPress={() => openEntry(entry)}
-          />
-        </View>
-      )}
-    />
+    <>
+      <StatusBarBackdrop color={skyColor} />
+      <FlashList
+        data={entries}
+        numColumns={columnCount}
+        bounces={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={({ card }) => getCardKey(card)}
+        contentContainerStyle={{ ...styles.list, paddingHorizontal: listPadding }}
+        ListHeaderComponent={header}
+        renderItem={({ item: entry }) => (
+          <View style={styles.cell}>
+            <PlanCardView
+              topic={entry.topic}
+              source={entry.card.source}
+              stars={entry.stars}
+              status={getCardStatus(entry)}
+              isDisabled={!entry.isPlayable}
+              onPress={() => openEntry(entry)}
+            />
+          </View>
+        )}
+      />
+    </>
   );
 }
 

@@ -10,6 +10,7 @@ import { Button } from '@/components/common/Button';
 import { Grid } from '@/components/common/Grid';
 import { IconButton } from '@/components/common/IconButton';
 import { ProfileTile } from '@/components/profiles/ProfileTile';
+import { useMeadowSkyColor } from '@/components/worlds/MeadowScene';
 import { useColumnCount } from '@/hooks/useColumnCount';
 import { useProfiles } from '@/hooks/useProfiles';
 
@@ -21,6 +22,7 @@ export function ProfilePickerScreen({
   const { t } = useTranslation(['onboarding', 'profiles']);
   const profiles = useProfiles();
   const { bottom } = useSafeAreaInsets();
+  const skyColor = useMeadowSkyColor();
   const columnCount = useColumnCount(150, [2, 4]);
 
   const lockButton = (
@@ -32,7 +34,11 @@ export function ProfilePickerScreen({
   );
 
   return (
-    <SceneScreen scene={<WelcomeScene action={lockButton} />} bottomInset={bottom}>
+    <SceneScreen
+      scene={<WelcomeScene action={lockButton} />}
+      skyColor={skyColor}
+      bottomInset={bottom}
+    >
       {profiles.length === 0 ? (
         <Button
           icon="person-add"

@@ -9,6 +9,7 @@ import { Grid } from '@/components/common/Grid';
 import { ListRow } from '@/components/common/ListRow';
 import { showSaveError } from '@/components/common/showSaveError';
 import { PictureTile } from '@/components/pictures/PictureTile';
+import { useMeadowSkyColor } from '@/components/worlds/MeadowScene';
 import { useColumnCount } from '@/hooks/useColumnCount';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
@@ -25,6 +26,7 @@ export function RoleChoiceScreen({ navigation }: RootScreenProps<'RoleChoice'>):
   const { colors, radii } = useTheme();
   const { settings } = useStores();
   const { bottom } = useSafeAreaInsets();
+  const skyColor = useMeadowSkyColor();
   const columnCount = useColumnCount(360, [1, 2]);
 
   function chooseRole({ role, routeName }: (typeof ROLE_OPTIONS)[number]): void {
@@ -33,7 +35,7 @@ export function RoleChoiceScreen({ navigation }: RootScreenProps<'RoleChoice'>):
   }
 
   return (
-    <SceneScreen scene={<WelcomeScene />} bottomInset={bottom}>
+    <SceneScreen scene={<WelcomeScene />} skyColor={skyColor} bottomInset={bottom}>
       <AppText role="heading" variant="heading" align="center">
         {t('welcome.title')}
       </AppText>

@@ -7,6 +7,7 @@ import { ExportDataRow } from '@/components/auth/ExportDataRow';
 import { LanguageSetting } from '@/components/auth/LanguageSetting';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Column, Columns } from '@/components/common/Columns';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { showSaveError } from '@/components/common/showSaveError';
@@ -58,46 +59,52 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
     );
   }
   return (
-    <Screen title={t('title')} onBack={navigation.goBack}>
-      {isSignedIn ? (
-        <>
-          <SyncStatusRow />
-          <ChangePasswordRow sessionStore={stores.familySession} />
-          <ExportDataRow sessionStore={stores.familySession} />
-          <SignOutRow />
-        </>
-      ) : (
-        <SectionCard title={t('signIn.title')}>
-          <AppText color="textSecondary">{t('signIn.description')}</AppText>
-          <Button
-            icon="log-in-outline"
-            label={t('signIn.action')}
-            onPress={() => navigation.navigate('FamilySignIn')}
+    <Screen isWide title={t('title')} onBack={navigation.goBack}>
+      <Columns>
+        <Column>
+          {isSignedIn ? (
+            <>
+              <SyncStatusRow />
+              <ChangePasswordRow sessionStore={stores.familySession} />
+              <ExportDataRow sessionStore={stores.familySession} />
+              <SignOutRow />
+            </>
+          ) : (
+            <SectionCard title={t('signIn.title')}>
+              <AppText color="textSecondary">{t('signIn.description')}</AppText>
+              <Button
+                icon="log-in-outline"
+                label={t('signIn.action')}
+                onPress={() => navigation.navigate('FamilySignIn')}
+              />
+            </SectionCard>
+          )}
+        </Column>
+        <Column>
+          <LanguageSetting />
+          <ListRow
+            icon="easel-outline"
+            title={t('teacherMode.title')}
+            description={t('teacherMode.description')}
+            onPress={openTeacherMode}
           />
-        </SectionCard>
-      )}
-      <LanguageSetting />
-      <ListRow
-        icon="easel-outline"
-        title={t('teacherMode.title')}
-        description={t('teacherMode.description')}
-        onPress={openTeacherMode}
-      />
-      <ListRow
-        icon="shield-checkmark-outline"
-        title={t('about:privacy.title')}
-        onPress={() => navigation.navigate('Privacy')}
-      />
-      <ListRow
-        icon="heart-outline"
-        title={t('about:credits.title')}
-        onPress={() => navigation.navigate('Credits')}
-      />
-      <DeleteAccountRow
-        message={t(isSignedIn ? 'delete.withAccount' : 'delete.withoutAccount')}
-        requiresConnection={isSignedIn}
-        onDelete={deleteAllData}
-      />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('about:privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon="heart-outline"
+            title={t('about:credits.title')}
+            onPress={() => navigation.navigate('Credits')}
+          />
+          <DeleteAccountRow
+            message={t(isSignedIn ? 'delete.withAccount' : 'delete.withoutAccount')}
+            requiresConnection={isSignedIn}
+            onDelete={deleteAllData}
+          />
+        </Column>
+      </Columns>
     </Screen>
   );
 }

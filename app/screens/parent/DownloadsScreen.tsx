@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { CardGrid } from '@/components/common/CardGrid';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { Spinner } from '@/components/common/Spinner';
@@ -33,6 +34,7 @@ export function DownloadsScreen({
 
   return (
     <Screen
+      isWide
       title={t('title')}
       onBack={navigation.goBack}
       headerRight={listQuery.isFetching && <Spinner size="small" />}
@@ -55,14 +57,16 @@ export function DownloadsScreen({
         {t('gradeHeading', { grade })}
       </AppText>
       <GradeSelector value={grade} onChange={setGrade} />
-      {subjectPacks.map((pack) => (
-        <PackRow
-          key={pack.subject}
-          pack={pack}
-          canDownload={canDownload}
-          onRemove={() => setPackToRemove(pack)}
-        />
-      ))}
+      <CardGrid>
+        {subjectPacks.map((pack) => (
+          <PackRow
+            key={pack.subject}
+            pack={pack}
+            canDownload={canDownload}
+            onRemove={() => setPackToRemove(pack)}
+          />
+        ))}
+      </CardGrid>
       {packToRemove && (
         <RemovePackDialog pack={packToRemove} onClose={() => setPackToRemove(null)} />
       )}

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardGrid } from '@/components/common/CardGrid';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { DownloadsRow } from '@/components/packs/DownloadsRow';
+import { FamilyWeek } from '@/components/parent/FamilyWeek';
 import { AccountRow, ClassLinksRow, ProgressRow } from '@/components/parent/homeRows';
 import { PrivacyCard } from '@/components/parent/PrivacyCard';
 import { SessionNotice } from '@/components/parent/SessionNotice';
 import { SubscriptionRow } from '@/components/subscription/SubscriptionRow';
 import { MAX_PROFILE_COUNT } from '@/domain/profile';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useProfiles } from '@/hooks/useProfiles';
 
 import type { ParentScreenProps } from '../../navigation/routes';
@@ -16,22 +19,26 @@ import type { ParentScreenProps } from '../../navigation/routes';
 export function ParentHomeScreen({ navigation }: ParentScreenProps<'ParentHome'>): ReactElement {
   const { t } = useTranslation('profiles');
   const profiles = useProfiles();
+  const isWide = useIsWide();
 
   return (
-    <Screen title={t('parentArea')} onBack={navigation.goBack}>
+    <Screen isWide title={t('parentArea')} onBack={navigation.goBack}>
       <SessionNotice onOpenAccount={() => navigation.navigate('Account')} />
-      <ListRow
-        icon="people-outline"
-        title={t('title')}
-        description={t('profileCount', { current: profiles.length, max: MAX_PROFILE_COUNT })}
-        onPress={() => navigation.navigate('Profiles')}
-      />
-      <ProgressRow onPress={() => navigation.navigate('Progress')} />
-      <DownloadsRow onPress={() => navigation.navigate('Downloads')} />
-      <ClassLinksRow onPress={() => navigation.navigate('ClassLinks')} />
-      <SubscriptionRow onPress={() => navigation.navigate('Subscription')} />
-      <AccountRow onPress={() => navigation.navigate('Account')} />
+      <CardGrid>
+        <ListRow
+          icon="people-outline"
+          title={t('title')}
+          description={t('profileCount', { current: profiles.length, max: MAX_PROFILE_COUNT })}
+          onPress={() => navigation.navigate('Profiles')}
+        />
+        <ProgressRow onPress={() => navigation.navigate('Progress')} />
+        <DownloadsRow onPress={() => navigation.navigate('Downloads')} />
+        <ClassLinksRow onPress={() => navigation.navigate('ClassLinks')} />
+        <SubscriptionRow onPress={() => navigation.navigate('Subscription')} />
+        <AccountRow onPress={() => navigation.navigate('Account')} />
+      </CardGrid>
       <PrivacyCard onPress={() => navigation.navigate('Privacy')} />
+      {isWide && <FamilyWeek />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { CardGrid } from '@/components/common/CardGrid';
 import { RowContent } from '@/components/common/RowContent';
 import { Screen } from '@/components/common/Screen';
 import { useTheme } from '@/hooks/useTheme';
@@ -22,13 +23,15 @@ export function PrivacyScreen({ navigation }: ParentScreenProps<'Privacy'>): Rea
   const { t } = useTranslation('about');
   const { spacing } = useTheme();
   return (
-    <Screen title={t('privacy.title')} onBack={navigation.goBack}>
-      {SECTIONS.map(({ name, icon }) => (
-        <Card key={name} style={{ gap: spacing.sm }}>
-          <RowContent icon={icon} title={t(`privacy.${name}.title`)} />
-          <AppText color="textSecondary">{t(`privacy.${name}.text`)}</AppText>
-        </Card>
-      ))}
+    <Screen isWide title={t('privacy.title')} onBack={navigation.goBack}>
+      <CardGrid>
+        {SECTIONS.map(({ name, icon }) => (
+          <Card key={name} style={{ flexGrow: 1, gap: spacing.sm }}>
+            <RowContent icon={icon} title={t(`privacy.${name}.title`)} />
+            <AppText color="textSecondary">{t(`privacy.${name}.text`)}</AppText>
+          </Card>
+        ))}
+      </CardGrid>
     </Screen>
   );
 }

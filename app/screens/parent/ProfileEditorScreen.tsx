@@ -81,7 +81,7 @@ export function ProfileEditorScreen({
   );
 
   return (
-    <Screen title={t(profileId ? 'edit' : 'new')} onBack={navigation.goBack} footer={footer}>
+    <Screen isWide title={t(profileId ? 'edit' : 'new')} onBack={navigation.goBack} footer={footer}>
       <ProfileForm
         settings={settings}
         onChange={(change) => setChanges({ ...changes, ...change })}

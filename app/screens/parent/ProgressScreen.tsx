@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Columns } from '@/components/common/Columns';
 import { Screen } from '@/components/common/Screen';
 import { OwlMessage } from '@/components/owl/OwlMessage';
 import { DueReviews } from '@/components/parent/DueReviews';
@@ -37,24 +38,28 @@ function ProfileProgress({ profileId, onOpenSubject }: ProfileProgressProps): Re
     );
   }
   return (
-    <>
-      <WeekChart progress={progress} today={today} />
-      <SectionCard title={t('bySubject')}>
-        {SUBJECTS.map((subject) => (
-          <SubjectMasteryRow
-            key={subject}
-            subject={subject}
-            mastery={getAverageMastery(
-              progress,
-              topics.filter((topic) => topic.subject === subject),
-            )}
-            onPress={() => onOpenSubject(subject)}
-          />
-        ))}
-      </SectionCard>
-      <DueReviews progress={progress} today={today} />
-      <HelpAdvice progress={progress} />
-    </>
+    <Columns>
+      <Column>
+        <WeekChart title={t('week')} progress={progress} today={today} />
+        <SectionCard title={t('bySubject')}>
+          {SUBJECTS.map((subject) => (
+            <SubjectMasteryRow
+              key={subject}
+              subject={subject}
+              mastery={getAverageMastery(
+                progress,
+                topics.filter((topic) => topic.subject === subject),
+              )}
+              onPress={() => onOpenSubject(subject)}
+            />
+          ))}
+        </SectionCard>
+      </Column>
+      <Column>
+        <DueReviews progress={progress} today={today} />
+        <HelpAdvice progress={progress} />
+      </Column>
+    </Columns>
   );
 }
 
@@ -65,7 +70,7 @@ export function ProgressScreen({ navigation }: ParentScreenProps<'Progress'>): R
   const profileId = (profiles.find(({ id }) => id === selectedId) ?? profiles[0])?.id;
 
   return (
-    <Screen title={t('title')} onBack={navigation.goBack}>
+    <Screen isWide title={t('title')} onBack={navigation.goBack}>
       {profileId === undefined ? (
         <NoProfileMessage onAdd={() => navigation.navigate('ProfileEditor')} />
       ) : (

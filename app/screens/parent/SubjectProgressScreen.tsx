@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { CardGrid } from '@/components/common/CardGrid';
 import { Screen } from '@/components/common/Screen';
 import { TopicProgressCard } from '@/components/parent/TopicProgressCard';
 import { formatLocalDate } from '@/domain/dates';
@@ -27,18 +28,20 @@ export function SubjectProgressScreen({
   );
 
   return (
-    <Screen title={t(`common:subjects.${subject}`)} onBack={navigation.goBack}>
+    <Screen isWide title={t(`common:subjects.${subject}`)} onBack={navigation.goBack}>
       <AppText variant="detail" color="textSecondary">
         {t('masteryExplanation')}
       </AppText>
-      {topics.map((topic) => (
-        <TopicProgressCard
-          key={topic.id}
-          topic={topic}
-          progress={getTopicProgress(progress, topic.id)}
-          today={today}
-        />
-      ))}
+      <CardGrid>
+        {topics.map((topic) => (
+          <TopicProgressCard
+            key={topic.id}
+            topic={topic}
+            progress={getTopicProgress(progress, topic.id)}
+            today={today}
+          />
+        ))}
+      </CardGrid>
     </Screen>
   );
 }

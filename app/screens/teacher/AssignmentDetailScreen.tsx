@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
+import { Column, Columns } from '@/components/common/Columns';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { AssignmentSummary } from '@/components/teacher/AssignmentSummary';
@@ -32,6 +33,7 @@ export function AssignmentDetailScreen({
 
   return (
     <Screen
+      isWide
       title={t('assignment.title')}
       onBack={navigation.goBack}
       headerRight={
@@ -44,29 +46,37 @@ export function AssignmentDetailScreen({
       <ClassQueryView query={query}>
         {({ members, memberCount }) =>
           assignment && (
-            <>
-              <AssignmentSummary assignment={assignment} memberCount={memberCount} />
-              <ClassStatistics assignment={assignment} onOpenExercise={openPreview} />
-              {memberCount === 0 ? (
-                <EmptySection
-                  title={t('members.emptyTitle')}
-                  message={t('progress.needsMembers')}
-                />
-              ) : (
-                <Section title={t('assignment.members')}>
-                  <MemberList
-                    members={members}
-                    renderTrailing={({ membershipId }) =>
-                      assignment.completedMembershipIds.includes(membershipId) ? (
-                        <Badge icon="checkmark" tone="success" label={t('assignment.completed')} />
-                      ) : (
-                        <Badge tone="neutral" label={t('assignment.incomplete')} />
-                      )
-                    }
+            <Columns>
+              <Column>
+                <AssignmentSummary assignment={assignment} memberCount={memberCount} />
+                <ClassStatistics assignment={assignment} onOpenExercise={openPreview} />
+              </Column>
+              <Column>
+                {memberCount === 0 ? (
+                  <EmptySection
+                    title={t('members.emptyTitle')}
+                    message={t('progress.needsMembers')}
                   />
-                </Section>
-              )}
-            </>
+                ) : (
+                  <Section title={t('assignment.members')}>
+                    <MemberList
+                      members={members}
+                      renderTrailing={({ membershipId }) =>
+                        assignment.completedMembershipIds.includes(membershipId) ? (
+                          <Badge
+                            icon="checkmark"
+                            tone="success"
+                            label={t('assignment.completed')}
+                          />
+                        ) : (
+                          <Badge tone="neutral" label={t('assignment.incomplete')} />
+                        )
+                      }
+                    />
+                  </Section>
+                )}
+              </Column>
+            </Columns>
           )
         }
       </ClassQueryView>

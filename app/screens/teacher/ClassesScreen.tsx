@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { CardGrid } from '@/components/common/CardGrid';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
@@ -32,6 +33,7 @@ export function ClassesScreen({ navigation }: TeacherScreenProps<'Classes'>): Re
 
   return (
     <Screen
+      isWide
       title={t('classes.title')}
       headerRight={accountButton}
       footer={query.data && createButton}
@@ -45,13 +47,15 @@ export function ClassesScreen({ navigation }: TeacherScreenProps<'Classes'>): Re
               description={t('classes.emptyMessage')}
             />
           ) : (
-            classes.map((schoolClass) => (
-              <ClassCard
-                key={schoolClass.id}
-                schoolClass={schoolClass}
-                onPress={() => navigation.navigate('ClassDetail', { classId: schoolClass.id })}
-              />
-            ))
+            <CardGrid>
+              {classes.map((schoolClass) => (
+                <ClassCard
+                  key={schoolClass.id}
+                  schoolClass={schoolClass}
+                  onPress={() => navigation.navigate('ClassDetail', { classId: schoolClass.id })}
+                />
+              ))}
+            </CardGrid>
           )
         }
       </QueryView>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardGrid } from '@/components/common/CardGrid';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { InterfacePicture } from '@/components/pictures/InterfacePicture';
@@ -41,7 +42,7 @@ export function TopicPickerScreen({
   }
 
   return (
-    <Screen title={t('newAssignment.topicTitle')} onBack={navigation.goBack}>
+    <Screen isWide title={t('newAssignment.topicTitle')} onBack={navigation.goBack}>
       <ChoiceTiles
         label={t('newAssignment.subject')}
         options={subjectOptions}
@@ -58,15 +59,17 @@ export function TopicPickerScreen({
         />
       ) : (
         <Section title={t('newAssignment.topic')}>
-          {topics.map((topic) => (
-            <ListRow
-              key={topic.id}
-              leading={<TopicTile topicId={topic.id} size={48} />}
-              title={topic.title}
-              description={describeTopic(topic)}
-              onPress={() => navigation.navigate('NewAssignment', { classId, topic })}
-            />
-          ))}
+          <CardGrid>
+            {topics.map((topic) => (
+              <ListRow
+                key={topic.id}
+                leading={<TopicTile topicId={topic.id} size={48} />}
+                title={topic.title}
+                description={describeTopic(topic)}
+                onPress={() => navigation.navigate('NewAssignment', { classId, topic })}
+              />
+            ))}
+          </CardGrid>
         </Section>
       )}
     </Screen>

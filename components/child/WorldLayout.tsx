@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Owl } from '@/components/owl/Owl';
+import { useWorldSkyColor, WorldScene } from '@/components/worlds/WorldScene';
+import type { Subject } from '@/domain/subjects';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/theme';
+
+import { StatusBarBackdrop } from './StatusBarBackdrop';
+import { TopicRow, type TopicRowData } from './TopicRow';
+
+interface WorldLayoutProps {
+  subject: Subject;
+  /** Shown below the scene. */
+  introduction: ReactNode;
+  rows: TopicRowData[];
+  onOpenTopic: (row: TopicRowData) => void;
+  onBack: () => void;
+}
+
+const SCENE_HEIGHT_RATIOS = { stacked: 0.26, split: 0.48 };
+const OWL_HEIGHT_RATIO = 0.24;
+
+/** The scene scrolls above the topics. On a tablet in landscape it stays beside them. */
+export function WorldLayout({
+  subject,
+  introduction,
+  rows,
+  onOpenTopic,
+  onBack,
+}: WorldLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const skyColor = useWorldSkyColor(subject);
+  const { width, height } = useWindowDimensions();
+  const isSplit = useIsWide() && width > height;
+  const sceneHeight = height * SCENE_HEIGHT_RATIOS[isSplit ? 'split' : 'stacked'];
+
+  const header = (
+    <>
+      <WorldScene subject={subject} style={{ height: sceneHeight }} />
+      <View style={styles.sheet}>{introduction}</View>
+    </>
+  );
+
+  return (
+    <>
+      <StatusBarBackdrop color={skyColor} />
+      <View style={styles.panes}>
+        <View style={styles.backButton}>
+          <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />
+        </View>
+        {isSplit && (
+          <View style={[styles.pane, styles.scenePane]}>
+            {header}
+            <View style={styles.owl}>
+              <Owl pose="waving" size={Math.round(height * OWL_HEIGHT_RATIO)} />
+            </View>
+          </View>
+        )}
+        <View style={styles.pane}>
+          <FlashList
+            data={rows}
+            bounces={false}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyExtractor={({ topic }) => topic.id}
+            contentContainerStyle={{
+              paddingTop: isSplit ? 16 : 0,
+              paddingBottom: insets.bottom + 16,
+            }}
+            ListHeaderComponent={isSplit ? null : header}
+            renderItem={({ item: row }) => <TopicRow {...row} onPress={() => onOpenTopic(row)} />}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    panes: { flex: 1, flexDirection: 'row' },
+    pane: { flex: 1 },
+    scenePane: { borderRightWidth: 1, borderColor: colors.border },
+    backButton: { position: 'absolute', zIndex: 1, top: spacing.gap, left: spacing.gutter },
+    sheet: {
+      marginTop: -radii.md,
+      paddingHorizontal: spacing.gutter,
+      paddingTop: spacing.md,
+      paddingBottom: spacing.sm,
+      borderTopLeftRadius: radii.lg,
+      borderTopRightRadius: radii.lg,
+      backgroundColor: colors.background,
+    },
+    owl: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  });
