@@ -221,7 +221,7 @@ exercises:
   - id: von-oben-nach-unten
     difficulty: 2
     format: dragOrder
-    prompt: Klopfe deinen Körper wach. Ordne von oben nach unten.
+    prompt: Klopfe dich wach. Beginne am Körper ganz oben. Ordne.
     order: [Kopf @child-medium, Arm @flexed-biceps-medium, Knie @leg-medium, Fuß @foot-medium]
     help: [Stelle dir ein stehendes Kind vor., Beginne bei den Haaren.]
     solution: ["Die Reihe ist: **Kopf, Arm, Knie, Fuß**.", Klopfe dich ganz sanft so ab.]

@@ -125,7 +125,6 @@ exercises:
     difficulty: 2
     format: multipleChoice
     prompt: Du kannst schwimmen und willst ins Wasser springen. Was muss stimmen?
-    figure: { type: diagram, picture: pool-section }
     correct: [Das Wasser ist tief genug., Unter mir ist alles frei., Springen ist hier erlaubt.]
     wrong: [Meine Freunde schauen zu., Es spritzt besonders hoch.]
     help: [Woran könntest du dich stoßen?, Denke auch an Schilder und an andere Badegäste.]

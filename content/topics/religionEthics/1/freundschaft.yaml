@@ -166,16 +166,16 @@ exercises:
   - id: tut-gut
     difficulty: 2
     format: sorting
-    prompt: Was ist freundlich? Was verletzt? Sortiere.
+    prompt: Was ist freundlich? Was tut anderen weh? Sortiere.
     groups:
       - { category: freundlich @red-heart, items: [zuhören @ear, trösten @people-hugging, loben @thumbs-up] }
-      - { category: verletzt @broken-heart, items: [auslachen @rolling-on-the-floor-laughing, anlügen @lying-face] }
+      - { category: tut weh @broken-heart, items: [auslachen @rolling-on-the-floor-laughing, anlügen @lying-face] }
     help:
       - Stell dir vor, jemand macht das mit einem Kind.
       - Miteinander lachen ist anders als über jemanden lachen.
     solution:
       - Zuhören, trösten und loben sind **freundlich**.
-      - Auslachen und Anlügen **verletzen**.
+      - Auslachen und Anlügen **tun weh**.
     altRoute:
       format: singleChoice
       prompt: Ben ist hingefallen. Was ist jetzt freundlich?

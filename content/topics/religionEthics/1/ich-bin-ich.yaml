@@ -281,23 +281,23 @@ exercises:
     difficulty: 2
     format: tapImage
     prompt: Was ist Elifs eigene Lieblingsfarbe? Hör zu und tippe.
-    listen: Meine Freundinnen mögen alle Rot. Mein Papa mag Blau. Ich mag Grün.
+    listen: Meine Freundinnen mögen alle Rot. Mein Papa mag Grün. Ich mag Blau.
     figure: { type: swatches, swatches: [{ label: Rot, hex: "#E53935" }, { label: Grün, hex: "#43A047" }, { label: Blau, hex: "#1E88E5" }] }
-    answer: [Grün]
+    answer: [Blau]
     help:
       - Elif erzählt erst von den anderen.
       - Achte auf den Satz mit „Ich“.
     solution:
-      - Elif mag **Grün**.
+      - Elif mag **Blau**.
       - Sie muss nicht dasselbe mögen wie die anderen.
     altRoute:
       format: listenAndChoose
-      prompt: Hör zu. Wer mag Blau?
-      listen: Mein Papa mag Blau.
+      prompt: Hör zu. Wer mag Grün?
+      listen: Mein Papa mag Grün.
       correct: Elifs Papa @man-medium
       wrong: [Elif selbst @girl-medium]
       help: [Sagt Elif hier „ich“?]
-      solution: ["**Elifs Papa** mag Blau. Ihre eigene Farbe nennt sie danach."]
+      solution: ["**Elifs Papa** mag Grün. Ihre eigene Farbe nennt sie danach."]
   - id: innen-und-aussen
     difficulty: 3
     format: sorting

@@ -183,7 +183,7 @@ exercises:
     difficulty: 2
     format: dragOrder
     prompt: Ordne die Geschichte von Sankt Martin. Was kommt zuerst?
-    order: [Martin reitet los. @horse, Er sieht den Armen. @cold-face, Er teilt den Mantel. @red-cloak, Der Mann dankt. @smiling-face-with-smiling-eyes]
+    order: [Martin reitet los. @horse, Er sieht einen Mann frieren. @cold-face, Er teilt den Mantel. @red-cloak, Der Mann dankt. @smiling-face-with-smiling-eyes]
     help:
       - Martin ist zuerst allein unterwegs.
       - Helfen kann er erst, wenn er die Not bemerkt.

@@ -375,7 +375,7 @@ exercises:
     difficulty: 3
     format: clozeSelect
     prompt: Wie nennen Christen das Pfingstfest auch?
-    figure: { type: text, picture: dove, text: "Die Bibel erzählt: An Pfingsten machte Gottes Geist den Freunden von Jesus Mut. An diesem Tag entstand die erste Gemeinde.", isSpoken: true }
+    figure: { type: text, text: "Die Bibel erzählt: An Pfingsten machte Gottes Geist den Freunden von Jesus Mut. An diesem Tag entstand die erste Gemeinde.", isSpoken: true }
     text: Pfingsten gilt als _ der Kirche.
     gaps: [[Geburtstag, Ruhetag, Abschiedstag]]
     help:

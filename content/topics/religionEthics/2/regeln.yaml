@@ -76,7 +76,7 @@ exercises:
     difficulty: 1
     format: listenAndChoose
     prompt: Hör das Zeichen. Was soll die Klasse jetzt tun?
-    figure: { type: text, picture: instrument-triangle, text: "Ein Schlag heißt zuhören.\nZwei Schläge heißen aufräumen.\nDrei Schläge heißen frühstücken.", isSpoken: true }
+    figure: { type: text, text: "Ein Schlag heißt zuhören.\nZwei Schläge heißen aufräumen.\nDrei Schläge heißen frühstücken.", isSpoken: true }
     listen: { instrument: triangle, notes: x/2 x/2 }
     correct: aufräumen @broom
     wrong: [zuhören @ear, frühstücken @sandwich]

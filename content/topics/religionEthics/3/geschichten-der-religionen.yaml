@@ -212,7 +212,7 @@ exercises:
     difficulty: 2
     format: multipleChoice
     prompt: Was ändert Zachäus nach dem Besuch von Jesus?
-    figure: { type: text, picture: deciduous-tree, text: "Die Bibel erzählt: Der Zöllner Zachäus nimmt zu viel Geld, und keiner mag ihn. Jesus kehrt trotzdem bei ihm ein. Da sagt Zachäus: „Die Hälfte gebe ich den Armen. Wen ich betrogen habe, der bekommt es vierfach wieder.“", isSpoken: true }
+    figure: { type: text, text: "Die Bibel erzählt: Der Zöllner Zachäus nimmt zu viel Geld, und keiner mag ihn. Jesus kehrt trotzdem bei ihm ein. Da sagt Zachäus: „Die Hälfte gebe ich den Armen. Wen ich betrogen habe, der bekommt es vierfach wieder.“", isSpoken: true }
     correct: [Er teilt seinen Besitz., Er macht Unrecht wieder gut.]
     wrong: [Er zieht in eine andere Stadt., Er schenkt Jesus sein Haus.]
     help:

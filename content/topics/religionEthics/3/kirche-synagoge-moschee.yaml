@@ -227,7 +227,7 @@ exercises:
   - id: menora-arme
     difficulty: 2
     format: numberInput
-    prompt: Der Leuchter im Bild heißt Menora und ist ein Zeichen des Judentums. Wie viele Lichter trägt er?
+    prompt: Der goldene Leuchter heißt Menora. Wie viele Lichter trägt er?
     figure: { type: diagram, picture: synagogue-interior }
     answer: 7
     help:
@@ -235,7 +235,7 @@ exercises:
       - Zähle beide Seiten und auch die Mitte.
     solution:
       - Die Menora trägt **7** Lichter. Der Chanukka-Leuchter hat zwei mehr.
-      - Sie erinnert an den Leuchter im alten Tempel von Jerusalem.
+      - Sie ist ein Zeichen des Judentums und erinnert an den Leuchter im alten Tempel von Jerusalem.
     altRoute:
       format: tapImage
       prompt: Tippe auf den goldenen Leuchter mit den vielen Armen.

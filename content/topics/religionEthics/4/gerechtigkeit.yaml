@@ -354,7 +354,7 @@ exercises:
     difficulty: 3
     format: clozeSelect
     prompt: Jesus erzählt dieses Gleichnis. Worauf schauen die beiden Seiten?
-    figure: { type: text, picture: grapes, text: "Manche arbeiten den ganzen Tag im Weinberg, andere nur eine Stunde. Der Besitzer gibt jedem so viel, wie man für einen Tag zum Leben braucht. Die Ersten murren: „Wir haben viel mehr getan!“", isSpoken: true }
+    figure: { type: text, text: "Manche arbeiten den ganzen Tag im Weinberg, andere nur eine Stunde. Der Besitzer gibt jedem so viel, wie man für einen Tag zum Leben braucht. Die Ersten murren: „Wir haben viel mehr getan!“", isSpoken: true }
     text: Die Murrenden schauen auf _. Der Besitzer schaut auf _.
     gaps: [[die Leistung, den Bedarf, das Alter], [den Bedarf, die Leistung, das Alter]]
     help:
