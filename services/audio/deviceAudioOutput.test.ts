@@ -112,3 +112,16 @@ test('keeps the background sound when clips stop', () => {
   audio.stopPlayback();
   expect(listPlayingSources()).toEqual([BACKGROUND_SOUND]);
 });
+
+test('releases the stopped background sound, so that the system cannot resume it', () => {
+  audio.setBackgroundSound(true);
+  audio.setBackgroundSound(false);
+  expect(players[0].release).toHaveBeenCalledTimes(1);
+});
+
+test('plays the background sound again after it was stopped', () => {
+  audio.setBackgroundSound(true);
+  audio.setBackgroundSound(false);
+  audio.setBackgroundSound(true);
+  expect(players.map(({ isPlaying }) => isPlaying)).toEqual([false, true]);
+});

@@ -19,25 +19,29 @@ function startPlayer(player: AudioPlayer): boolean {
   }
 }
 
+function releasePlayer(player: AudioPlayer): void {
+  // `remove` only unregisters the player, which would keep playing.
+  player.pause();
+  player.remove();
+  player.release();
+}
+
 function playSource(source: AudioSource, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
     const player = createAudioPlayer(source, PLAYER_OPTIONS);
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
-      if (status.didJustFinish || status.error) releasePlayer();
+      if (status.didJustFinish || status.error) finishClip();
     });
 
-    function releasePlayer(): void {
-      signal.removeEventListener('abort', releasePlayer);
+    function finishClip(): void {
+      signal.removeEventListener('abort', finishClip);
       subscription.remove();
-      // `remove` only unregisters the player, which would keep playing.
-      player.pause();
-      player.remove();
-      player.release();
+      releasePlayer(player);
       resolve();
     }
 
-    signal.addEventListener('abort', releasePlayer);
-    if (!startPlayer(player)) releasePlayer();
+    signal.addEventListener('abort', finishClip);
+    if (!startPlayer(player)) finishClip();
   });
 }
 
@@ -96,7 +100,12 @@ export function createDeviceAudioOutput(backgroundSound: AudioSource): AudioOutp
     stopPlayback: () => playback?.abort(),
     stopSpeech: () => speechPlayback?.abort(),
     setBackgroundSound(isPlaying) {
-      if (!isPlaying) return backgroundPlayer?.pause();
+      if (!isPlaying) {
+        // expo-audio resumes a player that the system once interrupted, even after `pause`.
+        if (backgroundPlayer) releasePlayer(backgroundPlayer);
+        backgroundPlayer = null;
+        return;
+      }
       backgroundPlayer ??= createAudioPlayer(backgroundSound, PLAYER_OPTIONS);
       backgroundPlayer.loop = true;
       backgroundPlayer.volume = BACKGROUND_VOLUME;
