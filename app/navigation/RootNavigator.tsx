@@ -40,7 +40,12 @@ export function RootNavigator(): ReactElement {
           options={{ animation: 'none', gestureEnabled: false }}
         />
         <Stack.Screen name="Parent" component={ParentNavigator} />
-        <Stack.Screen name="Teacher" component={TeacherNavigator} />
+        {/* Dragging a card in the topic preview must not close teacher mode. */}
+        <Stack.Screen
+          name="Teacher"
+          component={TeacherNavigator}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );
