@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '@/hooks/useStyles';
@@ -20,6 +21,15 @@ export interface DialogProps extends MessageProps {
   closeLabel?: string;
   children?: ReactNode;
 }
+
+/**
+ * Replaces Modal's `animationType`. iOS drops a dismissal during that animation, which leaves an
+ * invisible modal that blocks all touches.
+ */
+const FADE_IN_ANIMATION: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 150,
+};
 
 export function Dialog({
   isVisible,
@@ -48,40 +58,42 @@ export function Dialog({
       navigationBarTranslucent
       aria-label={messageProps.title}
       visible={isVisible}
-      animationType={isMotionEnabled ? 'fade' : 'none'}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-          contentContainerStyle={styles.scrollContent}
-        >
-          <View onAccessibilityEscape={requestClose} style={styles.dialog}>
-            <Message
-              tone={action?.variant === 'destructive' ? 'danger' : 'primary'}
-              {...messageProps}
-            />
-            {children}
-            <View style={styles.buttons}>
-              {action && <Button {...action} />}
-              <Button
-                variant={action ? 'ghost' : 'outline'}
-                label={closeLabel ?? t(action ? 'actions.cancel' : 'actions.close')}
-                isDisabled={isBusy}
-                onPress={onClose}
+      <Animated.View style={[styles.fill, isMotionEnabled && FADE_IN_ANIMATION]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+            contentContainerStyle={styles.scrollContent}
+          >
+            <View onAccessibilityEscape={requestClose} style={styles.dialog}>
+              <Message
+                tone={action?.variant === 'destructive' ? 'danger' : 'primary'}
+                {...messageProps}
               />
+              {children}
+              <View style={styles.buttons}>
+                {action && <Button {...action} />}
+                <Button
+                  variant={action ? 'ghost' : 'outline'}
+                  label={closeLabel ?? t(action ? 'actions.cancel' : 'actions.close')}
+                  isDisabled={isBusy}
+                  onPress={onClose}
+                />
+              </View>
             </View>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Modal>
   );
 }
 
 const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
   StyleSheet.create({
+    fill: { flex: 1 },
     scrim: { flex: 1, backgroundColor: colors.scrim },
     scrollContent: {
       flexGrow: 1,
