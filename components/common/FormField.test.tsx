@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { z } from 'zod';
 
 import { renderWithTheme } from '@/test/renderWithTheme';
@@ -39,4 +40,16 @@ test('shows the validation error of its field', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Speichern' }));
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Name fehlt');
+});
+
+test('announces the validation error on iOS only, which has no live regions', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  renderWithTheme(<NameForm onSubmit={jest.fn()} />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Speichern' }));
+  await screen.findByRole('alert');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+    Platform.select({ ios: [['Name fehlt']], android: [] }),
+  );
 });

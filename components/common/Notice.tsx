@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { getAccent, type Theme, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
@@ -30,6 +31,7 @@ export function Notice({ message, title, variant = 'info', action }: NoticeProps
   const styles = useStyles(createStyles);
   const { icon, tone } = VARIANTS[variant];
   const { color, tint } = getAccent(useTheme(), tone);
+  useVoiceOverAnnouncement(variant === 'error' || variant === 'offline' ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: tint }]}>

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { getMaxFontScale, SIZES, type Theme } from '@/theme';
 
 import { AppText } from './AppText';
@@ -35,6 +36,7 @@ export function TextField({
   const hasError = error !== undefined;
   const accentColor = hasError ? colors.danger : colors.primary;
   const outline = { borderColor: accentColor, boxShadow: `0 0 0 1px ${accentColor}` };
+  useVoiceOverAnnouncement(error);
 
   return (
     <View style={styles.field}>

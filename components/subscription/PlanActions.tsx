@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePlanChange } from '@/hooks/usePlanChange';
 import { useTier } from '@/hooks/useTier';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { PlanAction } from '@/stores/subscription';
 
 /** The purchase and restore buttons, below the outcome of the last one pressed. */
@@ -15,6 +16,7 @@ export function PlanActions({ onOpenDownloads }: { onOpenDownloads: () => void }
   const tier = useTier();
   const isOnline = useIsOnline();
   const { pendingAction, outcome, startAction } = usePlanChange();
+  useVoiceOverAnnouncement(outcome ? t(`outcomes.${outcome}`) : undefined);
 
   function getButtonProps(action: PlanAction): ButtonProps {
     const isLoading = pendingAction === action;

@@ -13,12 +13,14 @@ import { Message } from '@/components/common/Message';
 import { NumberDisplay } from '@/components/common/NumberDisplay';
 import { Screen } from '@/components/common/Screen';
 import { showSaveError } from '@/components/common/showSaveError';
+import { WholeWordText } from '@/components/common/WholeWordText';
 import { createAdultQuestion, getRemainingLockSeconds } from '@/domain/adultCheck';
 import { createRandom } from '@/domain/random';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { useStyles } from '@/hooks/useStyles';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { Theme } from '@/theme';
 
 /** Below this window height the introduction moves into the header, so the keypad stays visible. */
@@ -36,6 +38,8 @@ export function AdultCheckScreen({ onBack }: { onBack: () => void }): ReactEleme
   const [answer, setAnswer] = useState('');
   const toWords = i18n.language === 'de' ? toGermanWords : toEnglishWords;
   const isLocked = lockSeconds > 0;
+  useVoiceOverAnnouncement(gate.failCount > 0 ? t('wrongAnswer') : undefined);
+  useVoiceOverAnnouncement(isLocked ? t('locked') : undefined);
 
   function submitAnswer(): void {
     adultGate.submitAnswer(Number(answer) === question.result).catch(showSaveError);
@@ -52,10 +56,16 @@ export function AdultCheckScreen({ onBack }: { onBack: () => void }): ReactEleme
       }
     >
       <View style={styles.task}>
-        {!isCompact && <Message icon="lock-closed" title={t('title')} message={t('instruction')} />}
+        {!isCompact && (
+          <Message
+            icon="lock-closed"
+            title={t('title')}
+            message={gate.failCount > 0 || isLocked ? undefined : t('instruction')}
+          />
+        )}
         {isLocked ? (
           <Card style={styles.question}>
-            <AppText role="alert" variant="title" align="center">
+            <AppText role="alert" accessibilityLiveRegion="polite" variant="title" align="center">
               {t('locked')}
             </AppText>
             <AppText color="textSecondary" align="center">
@@ -65,17 +75,23 @@ export function AdultCheckScreen({ onBack }: { onBack: () => void }): ReactEleme
         ) : (
           <Card style={styles.question}>
             {gate.failCount > 0 && (
-              <AppText role="alert" variant="detail" color="danger" align="center">
+              <AppText
+                role="alert"
+                accessibilityLiveRegion="polite"
+                variant="detail"
+                color="danger"
+                align="center"
+              >
                 {t('wrongAnswer')}
               </AppText>
             )}
-            <AppText
+            <WholeWordText
               variant={isCompact ? 'subtitle' : 'title'}
               align="center"
               testID="adult-question"
             >
               {`${toWords(question.left)} ${question.operator} ${toWords(question.right)}`}
-            </AppText>
+            </WholeWordText>
             <NumberDisplay value={answer} label={t('result')} />
           </Card>
         )}
