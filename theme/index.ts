@@ -3,4 +3,4 @@ export type { ColorName, Colors } from './colors';
 export { SIZES } from './sizes';
 export type { Accent } from './subjectColors';
 export { createTheme, type Theme } from './theme';
-export { FONT_FAMILIES, getMaxFontScale, type TextVariant } from './typography';
+export { FONT_FAMILIES, getMaxFontScale, getMinLineHeight, type TextVariant } from './typography';

@@ -13,6 +13,14 @@ export interface TextToken {
 
 const { atkinson, andika } = FONT_FAMILIES;
 
+/** Andika Bold's descent plus the height of its Ä, in em. */
+const ANDIKA_MIN_LINE_HEIGHT = 1.363;
+
+/** Returns the smallest line height of Andika at which iOS does not clip the dots of Ä, Ö and Ü. */
+export function getMinLineHeight(fontSize: number): number {
+  return Math.ceil(fontSize * ANDIKA_MIN_LINE_HEIGHT);
+}
+
 export const TYPOGRAPHY = {
   display: { fontFamily: atkinson.bold, fontSize: 34, lineHeight: 42 },
   heading: { fontFamily: atkinson.bold, fontSize: 28, lineHeight: 36 },

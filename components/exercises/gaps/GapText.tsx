@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { getMinLineHeight } from '@/theme';
 
 import { splitGapWords } from './gapWords';
 
@@ -14,7 +15,7 @@ interface GapTextProps {
 
 /** Text that wraps between words, with a view in each gap. */
 export function GapText({ markup, fontSize, renderGap }: GapTextProps): ReactElement {
-  const textStyle = { fontSize, lineHeight: Math.round(fontSize * 1.35) };
+  const textStyle = { fontSize, lineHeight: getMinLineHeight(fontSize) };
   return (
     <View style={styles.lines}>
       {splitGapWords(markup).map((words, lineIndex) => (

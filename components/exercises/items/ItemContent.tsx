@@ -8,7 +8,7 @@ import { PackPicture } from '@/components/figures/PackPicture';
 import type { Item } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
-import type { Theme } from '@/theme';
+import { getMinLineHeight, type Theme } from '@/theme';
 import { FIGURE_COLORS } from '@/theme/figureColors';
 
 import { RichText } from '../RichText';
@@ -49,7 +49,7 @@ export function ItemContent({ item, itemIndex, layout }: ItemContentProps): Reac
       {isSoundCard(item) && (
         <>
           <View style={[styles.soundSymbol, { width: symbolSize, height: symbolSize }]}>
-            <Icon name="musical-notes" size={symbolSize * 0.55} color={colors.onPrimary} />
+            <Icon name="ear-outline" size={symbolSize * 0.62} color={colors.onPrimary} />
           </View>
           <AppText variant="exerciseBold">{getSoundLetter(itemIndex)}</AppText>
         </>
@@ -59,7 +59,7 @@ export function ItemContent({ item, itemIndex, layout }: ItemContentProps): Reac
           markup={item.text}
           variant={textVariant}
           align={isRow ? 'left' : 'center'}
-          style={[styles.text, { fontSize, lineHeight: Math.round(fontSize * 1.35) }]}
+          style={[styles.text, { fontSize, lineHeight: getMinLineHeight(fontSize) }]}
         />
       )}
     </View>

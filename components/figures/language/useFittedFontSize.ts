@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
+import { getMinLineHeight } from '@/theme';
+
 import { STANDARD_WIDTH } from '../canvas/layout';
 import { fitFontSize } from '../canvas/textMetrics';
 
@@ -24,7 +26,7 @@ export function useFittedFontSize(words: readonly string[], maxFontSize: number)
     Math.floor(fitFontSize(words, width / fontScale, upperLimit)),
   );
   return {
-    textStyle: { fontSize, lineHeight: fontSize + 10 },
+    textStyle: { fontSize, lineHeight: Math.max(fontSize + 10, getMinLineHeight(fontSize)) },
     onLayout: (event) => setWidth(event.nativeEvent.layout.width),
   };
 }

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Icon } from '@/components/common/Icon';
 import { RichText } from '@/components/exercises/RichText';
 import { describeMarkup, getDisplayedText } from '@/components/exercises/richTextSpans';
+import { getMinLineHeight } from '@/theme';
 import { FIGURE_COLORS } from '@/theme/figureColors';
 
 import { STANDARD_WIDTH } from '../canvas/layout';
@@ -66,7 +67,7 @@ export function Table({ figure }: FigureProps<'table'>): ReactElement {
                       variant={rowIndex === 0 || isAsked ? 'exerciseBold' : 'exercise'}
                       align="center"
                       style={[
-                        { fontSize, lineHeight: fontSize * 1.35 },
+                        { fontSize, lineHeight: getMinLineHeight(fontSize) },
                         isAsked && styles.askedText,
                       ]}
                     />
