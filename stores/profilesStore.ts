@@ -87,7 +87,8 @@ export function createProfilesStore(
     getPracticeStore,
     async load() {
       await store.load();
-      await purgePracticeData();
+      // A full disk must not prevent the start. The next start or deletion repeats the purge.
+      await purgePracticeData().catch(() => undefined);
       await Promise.all(store.getState().profiles.map(({ id }) => getPracticeStore(id).load()));
     },
     async addProfile(settings) {

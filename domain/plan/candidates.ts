@@ -1,4 +1,5 @@
 import type { Topic } from '../content/pack';
+import { addDays } from '../dates';
 import { getTopicProgress } from '../progress/progress';
 import { getNextReviewDate, isReviewDue } from '../progress/review';
 import { getMastery } from '../progress/topicProgress';
@@ -54,10 +55,13 @@ export function listMissingFoundationIds(
 }
 
 /** Returns an empty string for a subject that was never practised, which sorts first. */
-function getLastPracticeTime(subject: Subject, { topics, progress }: PlanInput): string {
+function getLastPracticeTime(subject: Subject, { topics, progress, today }: PlanInput): string {
+  // A later time comes from a wrong clock and would keep the subject in last position.
+  const timeLimit = addDays(today, 2);
   return topics
     .filter((topic) => topic.subject === subject)
     .map((topic) => getTopicProgress(progress, topic.id).lastAttempt?.at ?? '')
+    .filter((at) => at < timeLimit)
     .reduce((latest, at) => (at > latest ? at : latest), '');
 }
 

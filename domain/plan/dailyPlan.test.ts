@@ -95,6 +95,14 @@ test('starts new topics with the least recently practised subject', () => {
   expect(listCards({ sets })[0]).toBe('new religionEthics-2-a');
 });
 
+test('does not postpone a subject whose last set is dated a year ahead', () => {
+  const sets = [createSetAttempts({ topicId: 'mathematics-1-base', localDate: '2028-01-11' })];
+  expect(updatePlan(null, createInput({ sets })).cards).toContainEqual({
+    source: 'new',
+    topicId: 'mathematics-2-a',
+  });
+});
+
 test('skips practice topics that are not playable', () => {
   expect(listCards({ sets: DUE_SETS, playableTopicIds: new Set(['art-2-a']) })).toEqual([
     'new art-2-a',

@@ -31,6 +31,8 @@ export const exerciseSetSchema = z.object({
   flow: exerciseFlowSchema,
   /** One per finished exercise. */
   attempts: z.array(attemptSchema),
+  /** The `at` of the topic's latest attempt when the set was created. */
+  previousAttemptAt: z.string().optional(),
 });
 export type ExerciseSet = z.infer<typeof exerciseSetSchema>;
 
@@ -61,6 +63,13 @@ export function getSetStars(set: ExerciseSet): number {
   return set.attempts.reduce((sum, attempt) => sum + getEarnedStars(attempt), 0);
 }
 
+/** Progress is reduced in `at` order, so `at` must ascend even after the clock is set back. */
+function getAttemptTime(set: ExerciseSet, now: Date): string {
+  const previousAt = set.attempts.at(-1)?.at ?? set.previousAttemptAt;
+  if (previousAt === undefined) return now.toISOString();
+  return new Date(Math.max(now.getTime(), Date.parse(previousAt) + 1)).toISOString();
+}
+
 /** Applies `event` to the current exercise and adds its attempt when the event finishes it. */
 export function applySetEvent(
   set: ExerciseSet,
@@ -81,7 +90,7 @@ export function applySetEvent(
     assignmentId: set.assignmentId,
     isReview: set.isReview,
     ...getAttemptResult(flow),
-    at: now.toISOString(),
+    at: getAttemptTime(set, now),
     localDate: formatLocalDate(now),
   };
   return { ...set, flow, attempts: [...set.attempts, attempt] };
@@ -91,4 +100,23 @@ export function applySetEvent(
 export function advanceSet(set: ExerciseSet, attemptId: string): ExerciseSet {
   if (!isFlowFinished(set.flow) || isSetFinished(set)) return set;
   return { ...set, exerciseIndex: set.exerciseIndex + 1, attemptId, flow: INITIAL_FLOW };
+}
+
+/**
+ * Replaces the remaining exercises that are not in `playableIds`, which must hold at least 5 ids.
+ * `attemptId` is used when the solution path of a missing exercise is skipped.
+ */
+export function replaceMissingExercises(
+  storedSet: ExerciseSet,
+  playableIds: string[],
+  attemptId: string,
+): ExerciseSet {
+  const set = playableIds.includes(getCurrentExerciseId(storedSet))
+    ? storedSet
+    : { ...advanceSet(storedSet, attemptId), flow: INITIAL_FLOW };
+  const unusedIds = playableIds.filter((id) => !set.exerciseIds.includes(id));
+  const exerciseIds = set.exerciseIds.map((id, index) =>
+    index < set.exerciseIndex || playableIds.includes(id) ? id : (unusedIds.shift() as string),
+  );
+  return { ...set, exerciseIds };
 }

@@ -1,4 +1,5 @@
 import { formatLocalDate } from '@/domain/dates';
+import { SET_SIZE } from '@/domain/progress/attempt';
 import { getTopicProgress } from '@/domain/progress/progress';
 import { isReviewDue } from '@/domain/progress/review';
 import { createRandom } from '@/domain/random';
@@ -7,6 +8,7 @@ import {
   type ExerciseSet,
   isSetFinished,
   isSetStarted,
+  replaceMissingExercises,
 } from '@/domain/sets/exerciseSet';
 import { listPlayableExercises, selectExercises } from '@/domain/sets/selectExercises';
 import type { Services } from '@/services/services';
@@ -43,14 +45,14 @@ export function openSet(
     request.difficulty,
     (audioFile) => content.getAudioSource(audioFile) !== null,
   );
-  const candidateIds = candidates.map(({ id }) => id);
-  // Removing or updating a pack can take away exercises that a stored set still needs.
   const resumableSet = listResumableSets(sets, request.topicId, request.assignmentId).find(
-    (set) =>
-      set.difficulty === request.difficulty &&
-      set.exerciseIds.slice(set.exerciseIndex).every((id) => candidateIds.includes(id)),
+    (set) => set.difficulty === request.difficulty,
   );
-  if (resumableSet) return resumableSet;
+  if (resumableSet && candidates.length >= SET_SIZE) {
+    // Removing or updating a pack can take away exercises that a stored set still needs.
+    const candidateIds = candidates.map(({ id }) => id);
+    return replaceMissingExercises(resumableSet, candidateIds, createId());
+  }
 
   const id = createId();
   const topicProgress = getTopicProgress(progress, request.topicId);
@@ -58,6 +60,7 @@ export function openSet(
     ...request,
     id,
     attemptId: createId(),
+    previousAttemptAt: topicProgress.lastAttempt?.at,
     isReview: isReviewDue(topicProgress, formatLocalDate(getCurrentTime())),
     exerciseIds: selectExercises(candidates, topicProgress, createRandom(id)).map(
       (exercise) => exercise.id,

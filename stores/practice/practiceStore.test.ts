@@ -1,4 +1,5 @@
 import { getTotalStars } from '@/domain/progress/progress';
+import { getMastery } from '@/domain/progress/topicProgress';
 import { createProfileSettings, TOPIC_ID } from '@/test/factories';
 import { openTestSet, playEvents } from '@/test/playSet';
 import { createTestServices, startStores } from '@/test/testServices';
@@ -74,4 +75,49 @@ test('removes every key of a deleted profile', async () => {
   await play(['correct']);
   await stores.profiles.deleteProfile(profileId);
   expect(JSON.stringify([...services.keyValueStorage.values])).not.toContain(profileId);
+});
+
+test("resumes a profile's set after a sibling practised the same topic", async () => {
+  const sibling = await stores.profiles.addProfile(createProfileSettings());
+  await play(['correct', 'correct', 'helpRequested']);
+  await play(['correct'], { profileId: sibling.id });
+  expect(await reopenSet()).toMatchObject({ exerciseIndex: 2 });
+});
+
+test('starts on a full disk after a deletion was interrupted', async () => {
+  const { keyValueStorage } = services;
+  jest.spyOn(keyValueStorage, 'multiRemove').mockRejectedValueOnce(new Error('terminated'));
+  await expect(stores.profiles.deleteProfile(profileId)).rejects.toThrow('terminated');
+  jest.spyOn(keyValueStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+  expect((await startStores(services)).profiles.getState().profiles).toEqual([]);
+});
+
+describe('after two sets on a clock that was a year ahead', () => {
+  const SOLVED_SET = Array(5).fill('correct');
+  const HELPED_SET = Array(5).fill(['helpRequested', 'correct']).flat();
+
+  function getPlayedTopicProgress() {
+    return stores.profiles.getPracticeStore(profileId).getState().progress.topics[TOPIC_ID];
+  }
+
+  beforeEach(async () => {
+    for (const time of ['2028-01-11T10:00:00Z', '2028-01-12T10:00:00Z']) {
+      services.clock.now = new Date(time);
+      await play(HELPED_SET);
+    }
+    services.clock.now = new Date('2027-01-13T10:00:00Z');
+  });
+
+  test("a new set counts as today's review", async () => {
+    await play(SOLVED_SET);
+    expect(getPlayedTopicProgress()).toMatchObject({
+      lastFinishedDate: '2027-01-13',
+      reviewedDate: '2027-01-13',
+    });
+  });
+
+  test('a new set changes the mastery', async () => {
+    await play(SOLVED_SET);
+    expect(getMastery(getPlayedTopicProgress())).toBe(75);
+  });
 });
