@@ -43,3 +43,7 @@ export function listPacksWithTopic(activePacks: ActivePacks, topicId: string): A
     .filter(({ topicIds }) => topicIds.includes(topicId))
     .sort((first, second) => Number(second.hasSpeech) - Number(first.hasSpeech));
 }
+
+export function hasTopicSpeech(activePacks: ActivePacks, topicId: string): boolean {
+  return listPacksWithTopic(activePacks, topicId).some(({ hasSpeech }) => hasSpeech);
+}

@@ -1,4 +1,4 @@
-import { listDownloadablePacks, listSubjectPacks } from './subjectPacks';
+import { isSpeechDownloadNeeded, listDownloadablePacks, listSubjectPacks } from './subjectPacks';
 
 function createPack(tier, version, subject = 'mathematics') {
   return { id: `${subject}-2-${tier}`, subject, grade: 2, tier, version };
@@ -44,4 +44,17 @@ test('offers missing and failed packs, but not active or running ones', () => {
     'music',
     'art',
   ]);
+});
+
+test.each([
+  [['notDownloaded', 'notDownloaded'], true],
+  [['downloading', 'notDownloaded'], false],
+  [['active', 'notDownloaded'], false],
+  [['active', 'failed'], true],
+])('with subjects in the states %j, a speech download is needed: %s', (states, expected) => {
+  const subjectPacks = states.map((state) => ({
+    state,
+    activePack: state === 'active' ? { hasSpeech: true } : undefined,
+  }));
+  expect(isSpeechDownloadNeeded(subjectPacks)).toBe(expected);
 });

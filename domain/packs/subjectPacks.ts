@@ -72,3 +72,13 @@ export function listDownloadablePacks(subjectPacks: SubjectPack[]): PublishedPac
 export function sumSizeBytes(packs: PublishedPack[]): number {
   return sumBy(packs, ({ sizeBytes }) => sizeBytes);
 }
+
+/** True when no subject can be read aloud, or a first download failed, and no download runs. */
+export function isSpeechDownloadNeeded(subjectPacks: SubjectPack[]): boolean {
+  if (subjectPacks.some(isDownloadRunning)) return false;
+  const silentPacks = subjectPacks.filter(({ activePack }) => !activePack?.hasSpeech);
+  return (
+    silentPacks.length === subjectPacks.length ||
+    silentPacks.some(({ state }) => state === 'failed')
+  );
+}

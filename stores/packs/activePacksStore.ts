@@ -1,4 +1,4 @@
-import { difference, omit } from 'es-toolkit';
+import { difference, omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import {
@@ -61,8 +61,18 @@ export function createActivePacksStore({
       await deleteUnusedEntries(await packStorage.listEntries().catch(() => []));
     },
     activatePack: (pack) => updatePacks((packs) => addActivePack(packs, pack)),
-    removePacks: (packIds) =>
-      updatePacks((packs) => (packIds.some((id) => id in packs) ? omit(packs, packIds) : packs)),
+    async removePacks(packIds) {
+      const omitPacks = (packs: ActivePacks): ActivePacks =>
+        packIds.some((id) => id in packs) ? omit(packs, packIds) : packs;
+      try {
+        await updatePacks(omitPacks);
+      } catch (error) {
+        if (retainCount > 0) throw error;
+        // On a full disk, only deleting the files makes room for the write.
+        await packStorage.deleteEntries(listDirectoryNames(pick(store.getState(), packIds)));
+        await updatePacks(omitPacks);
+      }
+    },
     retainFiles() {
       retainCount += 1;
       return () => {

@@ -145,3 +145,12 @@ test("deleting the family's data removes active packs and running downloads", as
   expect(device.stores.activePacks.getState()).toEqual({});
   expect(device.storage.entries.size).toBe(0);
 });
+
+test('removes a pack while the disk is too full for a write', async () => {
+  const { services, storage, stores } = await createDeviceWithPack(FREE_PACK_ID);
+  const { setItem } = services.keyValueStorage;
+  services.keyValueStorage.setItem = (key, value) =>
+    storage.entries.size > 0 ? Promise.reject(new Error('ENOSPC')) : setItem(key, value);
+  await stores.downloads.removePacks([FREE_PACK_ID]);
+  expect((await startStores(services)).activePacks.getState()).toEqual({});
+});

@@ -1,4 +1,4 @@
-import { TOPIC_ID } from '@/test/factories';
+import { createProfileSettings, TOPIC_ID } from '@/test/factories';
 import { assignTopics, createPackDevice, FREE_PACK_ID, FULL_TOPIC_ID } from '@/test/packDevice';
 
 import { DownloadNeededError } from '../contentStore';
@@ -17,6 +17,17 @@ test('downloads only the assigned topics that are not on the device', async () =
   await assignTopics(stores, [...TOPIC_IDS, 'music-2-unknown']);
   await downloadAssignedTopics(stores);
   expect(Object.keys(stores.activePacks.getState())).toEqual([FULL_TOPIC_ID, LISTENING_TOPIC_ID]);
+});
+
+test.each([
+  [true, [TOPIC_ID]],
+  [false, []],
+])('with readAloud %s, a bundled assigned topic downloads %j', async (readAloud, expected) => {
+  const { stores } = await createPackDevice(TOPIC_IDS);
+  const profile = await stores.profiles.addProfile(createProfileSettings({ readAloud }));
+  await assignTopics(stores, [TOPIC_ID], profile.id);
+  await downloadAssignedTopics(stores);
+  expect(Object.keys(stores.activePacks.getState())).toEqual(expected);
 });
 
 test('removes only the topics that are no longer assigned', async () => {

@@ -1,6 +1,6 @@
 import type { ClassLink } from '@/domain/classLinks';
 import { isTopicOnDevice } from '@/domain/content/topicAccess';
-import { isSingleTopicPack, listPacksWithTopic } from '@/domain/packs/activePacks';
+import { hasTopicSpeech, isSingleTopicPack } from '@/domain/packs/activePacks';
 
 import type { TopicContent } from '../contentStore';
 import type { Stores } from '../stores';
@@ -9,17 +9,27 @@ function listAssignedTopicIds(links: ClassLink[]): string[] {
   return links.flatMap(({ assignments }) => assignments.map(({ topicId }) => topicId));
 }
 
-async function downloadMissingTopic(stores: Stores, topicId: string): Promise<void> {
+async function downloadMissingTopic(
+  stores: Stores,
+  topicId: string,
+  needsSpeech = false,
+): Promise<void> {
   const topic = stores.content.getState().topics.find(({ id }) => id === topicId);
-  if (topic && !isTopicOnDevice(topic, stores.activePacks.getState())) {
+  const activePacks = stores.activePacks.getState();
+  const isSpeechMissing = needsSpeech && !hasTopicSpeech(activePacks, topicId);
+  if (topic && (isSpeechMissing || !isTopicOnDevice(topic, activePacks))) {
     await stores.downloads.downloadTopic(topicId, stores.familySession);
   }
 }
 
-/** Downloads the assigned topics that are not on the device, so that homework works offline. */
+/** Downloads the assigned topics, so that homework works offline and can be read aloud. */
 export async function downloadAssignedTopics(stores: Stores): Promise<void> {
-  const topicIds = listAssignedTopicIds(stores.classLinks.getState().links);
-  await Promise.all(topicIds.map((topicId) => downloadMissingTopic(stores, topicId)));
+  const { profiles } = stores.profiles.getState();
+  const downloads = stores.classLinks.getState().links.flatMap(({ assignments, profileId }) => {
+    const needsSpeech = profiles.some(({ id, readAloud }) => id === profileId && readAloud);
+    return assignments.map(({ topicId }) => downloadMissingTopic(stores, topicId, needsSpeech));
+  });
+  await Promise.all(downloads);
 }
 
 /** Removes the single-topic packs of former assignments and of previews. */
@@ -39,8 +49,7 @@ export async function loadAssignedTopic(stores: Stores, topicId: string): Promis
 
 /** Like `loadTopic`, but first downloads the topic as the teacher if its speech is missing. */
 export async function loadPreviewTopic(stores: Stores, topicId: string): Promise<TopicContent> {
-  const packs = listPacksWithTopic(stores.activePacks.getState(), topicId);
-  if (!packs.some(({ hasSpeech }) => hasSpeech)) {
+  if (!hasTopicSpeech(stores.activePacks.getState(), topicId)) {
     await stores.downloads.downloadTopic(topicId, stores.teacherSession);
   }
   return stores.content.loadTopic(topicId);
