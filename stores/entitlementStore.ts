@@ -20,6 +20,8 @@ export interface EntitlementStore extends PersistedStore<Entitlement> {
   refreshPlan(): Promise<Tier>;
   purchasePlan(): Promise<Tier>;
   restorePlan(): Promise<Tier>;
+  /** Drops a plan that came from the account. A purchase, which has a receipt, needs no sign-in. */
+  dropAccountPlan(): Promise<Tier>;
 }
 
 export function createEntitlementStore({
@@ -48,5 +50,9 @@ export function createEntitlementStore({
     refreshPlan: () => saveEntitlement(() => billing.getPlan()),
     purchasePlan: () => saveEntitlement(() => billing.purchase(FULL_PLAN_ID)),
     restorePlan: () => saveEntitlement(() => billing.restore()),
+    dropAccountPlan: () =>
+      saveEntitlement(async () =>
+        store.getState().receipt === undefined ? FREE_ENTITLEMENT : store.getState(),
+      ),
   };
 }

@@ -70,6 +70,22 @@ test("leaves nothing of the account's profiles after signing out", async () => {
   expect(JSON.stringify([...phone.services.keyValueStorage.values])).not.toContain(profileId);
 });
 
+test('keeps a purchase after signing out', async () => {
+  await phone.stores.entitlement.purchasePlan();
+  await signOutFamily(phone.stores, { discardsQueue: false });
+  expect(phone.stores.entitlement.getState().tier).toBe('full');
+});
+
+test("drops the account's entitlement although a refresh ends after the sign-out", async () => {
+  let resolvePlan;
+  phone.services.billing.getPlan.mockReturnValue(new Promise((resolve) => (resolvePlan = resolve)));
+  const refresh = phone.stores.entitlement.refreshPlan();
+  const signOut = signOutFamily(phone.stores, { discardsQueue: true });
+  setTimeout(resolvePlan, 50, { tier: 'full', expiresAt: null });
+  await Promise.all([refresh, signOut]);
+  expect(phone.stores.entitlement.getState().tier).toBe('free');
+});
+
 describe('offline', () => {
   beforeEach(() => {
     phone.network.getFault = () => 'offline';

@@ -29,7 +29,7 @@ async function removeFamilyData(stores: Stores, profileIds: string[]): Promise<v
   await stores.profiles.removeProfiles(profileIds);
   await stores.profiles.update((state) => ({ ...state, deletedProfiles: [] }));
   await stores.classLinks.update(stores.classLinks.getInitialState);
-  await stores.entitlement.update(() => FREE_ENTITLEMENT);
+  await stores.entitlement.dropAccountPlan();
   await stores.familySession.clearSession();
 }
 
@@ -58,6 +58,7 @@ export function deleteFamilyData(stores: Stores): Promise<void> {
     }
     await stores.downloads.removeAllPacks();
     await stores.ads.update(stores.ads.getInitialState);
+    await stores.entitlement.update(() => FREE_ENTITLEMENT);
     const profileIds = stores.profiles.getState().profiles.map(({ id }) => id);
     await removeFamilyData(stores, profileIds);
   });
