@@ -44,7 +44,13 @@ exercises:
     solution:
       - Kuh und Löwe haben tiefe Stimmen.
       - Das **Küken** piepst ganz hoch.
-    altRoute: wer-piepst
+    altRoute:
+      format: singleChoice
+      prompt: Piepsen klingt hoch. Welches Tier piepst?
+      correct: Küken @baby-chick
+      wrong: [Kuh @cow]
+      help: [Das andere Tier macht „muh“.]
+      solution: [Das Küken piepst. Seine Stimme ist hoch.]
   - id: hohen-ton-antippen
     difficulty: 1
     format: tapImage
@@ -58,7 +64,14 @@ exercises:
     solution:
       - Zwei Striche liegen unten. Sie klingen tief.
       - Der **Strich in der Mitte** liegt oben. Er klingt hoch.
-    altRoute: unten-ist-tief
+    altRoute:
+      format: tapImage
+      prompt: Hier sind nur zwei Striche. Welcher liegt oben?
+      figure: { type: toneShapes, notes: C4/2 C6/2 }
+      listen: { instrument: piano, notes: C4/2 C6/2 }
+      answer: ["#2"]
+      help: [Welcher Strich ist näher am Himmel?]
+      solution: [Der zweite Strich liegt oben. Er zeigt den hohen Ton.]
   - id: tiefe-karte
     difficulty: 1
     format: singleChoice
@@ -114,7 +127,14 @@ exercises:
     solution:
       - Die **hohen Töne** piepsen wie eine Maus.
       - Die **tiefen Töne** muhen wie eine Kuh.
-    altRoute: wer-piepst
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist eine der Karten. Wer klingt so?
+      listen: { instrument: violin, notes: E6/8 r/8 E6/8 r/8 E6/8 }
+      correct: Maus @mouse
+      wrong: [Kuh @cow]
+      help: [Hörst du ein Piepsen oder ein Muhen?]
+      solution: [Die hohen Töne piepsen wie eine Maus.]
   - id: zweiter-ton-hoeher
     difficulty: 2
     format: listenAndChoose
@@ -179,7 +199,7 @@ exercises:
     format: trueFalse
     prompt: Beide Töne sind gleich hoch.
     figure: (Gitarre) @instrument-guitar
-    listen: { instrument: guitar, notes: G4/2 G3/2 }
+    listen: { instrument: guitar, notes: E5/2 G3/2 }
     answer: false
     help:
       - Singe beide Töne auf „la“ nach.
@@ -187,7 +207,15 @@ exercises:
     solution:
       - Die Gitarre springt nach unten.
       - Der Satz stimmt nicht. Der zweite Ton ist **tiefer**.
-    altRoute: zweiter-tief
+    altRoute:
+      format: listenAndChoose
+      prompt: Der erste Gitarrenton ist hoch. Wie ist der zweite?
+      figure: { type: toneShapes, notes: E5/2 G3/2 }
+      listen: { instrument: guitar, notes: E5/2 G3/2 }
+      correct: tief @bear
+      wrong: [hoch @bird]
+      help: ["Schau, wo der zweite Strich liegt."]
+      solution: [Der zweite Ton ist tief. Er klingt anders als der erste.]
   - id: drache-spricht
     difficulty: 2
     format: clozeSelect
@@ -202,7 +230,14 @@ exercises:
     solution:
       - Der Drache brummt dunkel.
       - Seine Stimme ist **tief**.
-    altRoute: zweiter-tief
+    altRoute:
+      format: listenAndChoose
+      prompt: Welches Tier klingt so ähnlich wie der Drache?
+      listen: { instrument: cello, notes: G2/2!f, tempo: 80 }
+      correct: Bär @bear
+      wrong: [Vogel @bird]
+      help: [Brummt der Drache oder zwitschert er?]
+      solution: [Der Drache brummt wie ein Bär. Brummen klingt tief.]
   - id: hohe-karten
     difficulty: 2
     format: multipleChoice
@@ -220,7 +255,13 @@ exercises:
     solution:
       - Zwei Karten brummen dunkel.
       - Die **Flöte** und das **helle Klavier** klingen hoch.
-    altRoute: zweiter-hoch
+    altRoute:
+      format: singleChoice
+      prompt: Hör nur diese zwei Karten an. Welche klingt hoch?
+      correct: { label: hohes Klavier, listen: { instrument: piano, notes: G6 G6 } }
+      wrong: [{ label: tiefes Klavier, listen: { instrument: piano, notes: C3 C3 } }]
+      help: [Welche Karte klingt hell wie ein Glöckchen?]
+      solution: [Das helle Klavier klingt hoch.]
   - id: stimmen-ordnen
     difficulty: 2
     format: dragOrder
@@ -281,15 +322,21 @@ exercises:
     solution:
       - Die Töne steigen wie auf einer Leiter.
       - Die Reihe heißt **tief, mittel, hoch**.
-    altRoute: zweiter-hoch
+    altRoute:
+      format: singleChoice
+      prompt: Vergleiche erst zwei Karten. Welche klingt tiefer?
+      correct: { label: tiefer Ton, listen: { instrument: piano, notes: C3/2 } }
+      wrong: [{ label: mittlerer Ton, listen: { instrument: piano, notes: G4/2 } }]
+      help: [Bei welcher Karte musst du mehr brummen?]
+      solution: [Der dunkle Ton ist tiefer. Mit ihm beginnt die Reihe.]
   - id: vier-toene-spielen
     difficulty: 3
     format: sequenceRhythm
     prompt: Merke dir die vier Töne. Spiele sie nach.
-    listen: { instrument: clarinet, notes: G5 G4 G4 G5, tempo: 70 }
+    listen: { instrument: clarinet, notes: C6 G4 G4 C6, tempo: 70 }
     pads:
       - { text: tief, picture: down-arrow, listen: { instrument: clarinet, notes: G4, tempo: 70 } }
-      - { text: hoch, picture: up-arrow, listen: { instrument: clarinet, notes: G5, tempo: 70 } }
+      - { text: hoch, picture: up-arrow, listen: { instrument: clarinet, notes: C6, tempo: 70 } }
     answer: [hoch, tief, tief, hoch]
     help:
       - Tippe bei hellen Tönen an den Kopf, bei dunklen ans Knie.
@@ -297,7 +344,7 @@ exercises:
     solution:
       - Die zwei dunklen Töne sind in der Mitte.
       - Du spielst **hoch, tief, tief, hoch**.
-    solutionFigure: { type: toneShapes, notes: G5 G4 G4 G5 }
+    solutionFigure: { type: toneShapes, notes: C6 G4 G4 C6 }
     altRoute: zweiter-tief
   - id: hoch-und-leise
     difficulty: 3
@@ -324,7 +371,7 @@ exercises:
     difficulty: 3
     format: listenAndChoose
     prompt: Welches Bild passt zu den drei Tönen?
-    listen: { instrument: flute, notes: C6 C5 C6, tempo: 70 }
+    listen: { instrument: flute, notes: E6 C5 E6, tempo: 70 }
     correct: { label: hoch – tief – hoch, figure: { type: toneShapes, notes: C5 C4 C5 } }
     wrong:
       - { label: tief – hoch – tief, figure: { type: toneShapes, notes: C4 C5 C4 } }
@@ -335,7 +382,14 @@ exercises:
     solution:
       - Der mittlere Ton ist dunkler und liegt unten.
       - Du hörst **hoch – tief – hoch**.
-    altRoute: unten-ist-tief
+    altRoute:
+      format: listenAndChoose
+      prompt: Das sind die ersten zwei Töne. Welches Bild passt?
+      listen: { instrument: flute, notes: E6 C5, tempo: 70 }
+      correct: { label: hoch – tief, figure: { type: toneShapes, notes: C5 C4 } }
+      wrong: [{ label: tief – hoch, figure: { type: toneShapes, notes: C4 C5 } }]
+      help: [Einen hellen Ton malen wir oben.]
+      solution: [Die Flöte beginnt hoch. Dann springt sie nach unten.]
   - id: kurzer-stab-hoch
     difficulty: 3
     format: trueFalse

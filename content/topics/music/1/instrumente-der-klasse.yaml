@@ -42,7 +42,7 @@ exercises:
     difficulty: 1
     format: listenAndChoose
     prompt: Was klingt hier so hell?
-    listen: { instrument: triangle, notes: x/2 x/1 }
+    listen: { instrument: triangle, notes: x/2!ff x/1 }
     correct: Triangel @instrument-triangle
     wrong: [Trommel @instrument-hand-drum, Klanghölzer @instrument-claves]
     help:
@@ -139,9 +139,17 @@ exercises:
       - Was glänzt silbern oder golden?
       - Was ist braun wie ein Ast?
     solution:
-      - Klanghölzer und die Stäbe vom Xylofon sind aus **Holz**.
+      - Klanghölzer und die Stäbe des Xylofons sind aus **Holz**.
       - Triangel und Becken sind aus **Metall**.
-    altRoute: was-macht-kling
+    altRoute:
+      format: singleChoice
+      prompt: Becken glänzen wie Topfdeckel. Woraus sind sie?
+      figure: (Becken) @instrument-cymbals
+      listen: { instrument: cymbals, notes: x/1 }
+      correct: Metall @nut-and-bolt
+      wrong: [Holz @wood]
+      help: [Kann ein Ast so scheppern?]
+      solution: [Becken sind aus Metall. Metall glänzt.]
   - id: mit-klangstaeben
     difficulty: 2
     format: multipleChoice
@@ -198,7 +206,7 @@ exercises:
       - Suche kleine Scheiben aus Metall.
     solution:
       - Die kleinen Metallscheiben heißen Schellen.
-      - Sie klirren am Rand vom **Tamburin**.
+      - Sie klirren am Rand des **Tamburins**.
     altRoute:
       format: listenAndChoose
       prompt: Klingt das nach Holz oder nach Metall?
@@ -267,11 +275,18 @@ exercises:
     solution:
       - Es raschelt, dann macht es kling und zuletzt bumm.
       - Das sind **Rasseln, Triangel, Trommel**.
-    altRoute: was-raschelt
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist nur der Anfang. Wer spielt?
+      listen: { instrument: shaker, notes: x/8 x/8 x/8 x/8 }
+      correct: Rasseln @maracas
+      wrong: [Trommel @instrument-hand-drum]
+      help: [Hörst du Körner rascheln oder ein Fell dröhnen?]
+      solution: [Die Rasseln spielen zuerst.]
   - id: wer-fehlt
     difficulty: 3
     format: listenAndChoose
-    prompt: Zwei Instrumente spielen. Welches spielt **nicht** mit?
+    prompt: Du hörst zwei Instrumente. Welches hörst du **nicht**?
     listen: [{ instrument: claves, notes: x x x r }, { instrument: cymbals, notes: x/1 }]
     correct: Glockenspiel @instrument-glockenspiel
     wrong: [Klanghölzer @instrument-claves, Becken @instrument-cymbals]
@@ -309,7 +324,13 @@ exercises:
     solution:
       - Zum Funkeln passen hohe Töne, die nachklingen.
       - Die spielt das **Glockenspiel**.
-    altRoute: was-macht-kling
+    altRoute:
+      format: singleChoice
+      prompt: Hör beide an. Was klingt hell und zart?
+      correct: { text: Glockenspiel, picture: instrument-glockenspiel, listen: { instrument: glockenspiel, notes: G6 E6 G6/2 } }
+      wrong: [{ text: Trommel, picture: instrument-hand-drum, listen: { instrument: drum, notes: x x x } }]
+      help: [Was klingt wie viele kleine Glöckchen?]
+      solution: [Das Glockenspiel klingt hell und zart.]
   - id: triangel-halten
     difficulty: 3
     format: singleChoice
@@ -399,7 +420,7 @@ altRoutes:
   - id: was-macht-kling
     format: singleChoice
     prompt: Hör beide an. Was klingt hell und lange nach?
-    correct: { text: Metall, picture: instrument-triangle, listen: { instrument: triangle, notes: x/1 } }
+    correct: { text: Metall, picture: instrument-triangle, listen: { instrument: triangle, notes: x/1!ff } }
     wrong: [{ text: Holz, picture: instrument-claves, listen: { instrument: claves, notes: x } }]
     help: [Was erinnert dich an ein Glöckchen?]
     solution: [Metall klingt hell und lange nach.]
@@ -424,4 +445,4 @@ altRoutes:
     listen: { instrument: xylophone, notes: C5 E5 G5 C6 }
     answer: true
     help: [Singe die Töne nach.]
-    solution: [Jeder Stab vom Xylofon hat einen anderen Ton.]
+    solution: [Jeder Stab des Xylofons hat einen anderen Ton.]

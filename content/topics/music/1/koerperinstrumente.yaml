@@ -22,7 +22,7 @@ exercises:
   - id: stampfen-hoeren
     difficulty: 1
     format: listenAndChoose
-    prompt: Welches Körperinstrument klingt so?
+    prompt: Welcher Körperklang ist das?
     listen: { instrument: stomp, notes: x!f x x, tempo: 70 }
     correct: stampfen @foot-dark
     wrong: [schnipsen @hand-with-index-finger-and-thumb-crossed-dark]
@@ -166,7 +166,14 @@ exercises:
     solution:
       - Zuerst stampft jemand dreimal.
       - Das helle Knacken am Ende ist **Schnipsen**.
-    altRoute: heller-klang
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist nur der letzte Klang. Was macht ihn?
+      listen: { instrument: snap, notes: x!f }
+      correct: Finger @hand-with-index-finger-and-thumb-crossed-light
+      wrong: [Fuß @foot-light]
+      help: [Ein Fuß klingt dumpf. Klingt das hier dumpf?]
+      solution: [Das helle Knacken machen die Finger.]
   - id: muster-weiter
     difficulty: 2
     format: singleChoice
@@ -180,7 +187,14 @@ exercises:
     solution:
       - Nach dem Klatschen geht es von vorn los.
       - Jetzt musst du wieder **patschen**.
-    altRoute: erstes-bild
+    altRoute:
+      format: singleChoice
+      prompt: Was kommt hier gleich nach dem Klatschen?
+      figure: { type: scene, backdrop: plain, rows: [[(patschen) @pose-pat-thighs, (klatschen) @clapping-hands-medium, (patschen) @pose-pat-thighs]] }
+      correct: patschen @pose-pat-thighs
+      wrong: [stampfen @foot-medium]
+      help: [Zeige auf die Hände. Gehe ein Bild weiter.]
+      solution: [Nach dem Klatschen wird gepatscht.]
   - id: stampfer-zaehlen
     difficulty: 2
     format: numberInput
@@ -193,7 +207,13 @@ exercises:
     solution:
       - Jeder Fuß heißt einmal stampfen.
       - In der Reihe sind **3** Füße.
-    altRoute: schuhe
+    altRoute:
+      format: tapImage
+      prompt: Welches Bild heißt „stampfen“? Tippe es an.
+      figure: { type: scene, backdrop: plain, rows: [[(stampfen) @foot-medium, (klatschen) @clapping-hands-medium]] }
+      answer: ["#1"]
+      help: [Womit trittst du auf den Boden?]
+      solution: [Der Fuß heißt „stampfen“. Zähle also die Füße.]
   - id: nur-klatschen
     difficulty: 2
     format: trueFalse
@@ -212,19 +232,19 @@ exercises:
     difficulty: 2
     format: multipleChoice
     prompt: Welche Klänge sind ganz leise?
-    correct: [Hände reiben @palms-up-together-medium, sanft pusten @face-exhaling]
+    correct: [zart tippen @index-pointing-up-medium, sanft pusten @face-exhaling]
     wrong: [fest stampfen @foot-medium, fest klatschen @clapping-hands-medium]
     help:
       - Teste alle vier Klänge nacheinander.
       - Bei welchen würde eine Katze weiterschlafen?
     solution:
       - Festes Stampfen und Klatschen hört die ganze Klasse.
-      - Ganz leise sind **Hände reiben** und **sanft pusten**.
+      - Ganz leise ist es, wenn du **zart tippst** oder **sanft pustest**.
     altRoute: wenig-kraft
   - id: banane-klatschen
     difficulty: 2
     format: listenAndChoose
-    prompt: Jede Silbe ist ein Klatscher. Welches Wort hörst du?
+    prompt: Jede Silbe ist ein Klatscher. Welches Wort passt?
     listen: { instrument: clap, notes: x x x }
     correct: Banane @banana
     wrong: [Apfel @red-apple, Brot @bread]
@@ -234,7 +254,14 @@ exercises:
     solution:
       - Du hörst drei Klatscher.
       - Das Wort **Banane** hat drei Silben.
-    altRoute: zwei-klatscher
+    altRoute:
+      format: numberInput
+      prompt: Zähle zuerst nur die Klatscher.
+      figure: { type: toneShapes, notes: x/8 r x/8 r x/8 }
+      listen: { instrument: clap, notes: x x x, tempo: 60 }
+      answer: 3
+      help: [Zeige bei jedem Klatscher auf einen Tupfen.]
+      solution: [Es sind 3 Klatscher. Das Wort hat also drei Silben.]
   - id: fuenf-klaenge-nachspielen
     difficulty: 3
     format: sequenceRhythm
@@ -318,15 +345,22 @@ exercises:
       - { text: schnipsen, picture: hand-with-index-finger-and-thumb-crossed-medium, listen: { instrument: snap, notes: x x } }
     help:
       - Jeder Klang kommt zweimal. Dann ist eine Pause.
-      - Hör dir die Karten an und vergleiche mit dem Anfang.
+      - Wann kommt der dumpfe Klang? Was hörst du davor?
     solution:
       - Zuerst hörst du **Klatschen**, dann dumpfes **Stampfen**.
       - Das feine **Schnipsen** kommt zuletzt.
-    altRoute: heller-klang
+    altRoute:
+      format: listenAndChoose
+      prompt: Das sind die ersten zwei Klänge. Was hörst du?
+      listen: { instrument: clap, notes: x x }
+      correct: klatschen @clapping-hands-medium
+      wrong: [stampfen @foot-medium]
+      help: [Klingt das nach Applaus oder nach Schritten?]
+      solution: [Zuerst wird geklatscht.]
   - id: anderes-bild
     difficulty: 3
     format: tapImage
-    prompt: Ein Bild wird anders gespielt. Tippe es an.
+    prompt: Hör zu. Welches Bild passt nicht zu seinem Klang?
     figure: { type: scene, backdrop: plain, rows: [[(klatschen) @clapping-hands-medium, (klatschen) @clapping-hands-medium, (klatschen) @clapping-hands-medium, (stampfen) @foot-medium]] }
     listen: [{ instrument: clap, notes: x, tempo: 60 }, { instrument: stomp, notes: x, tempo: 60 }, { instrument: clap, notes: x, tempo: 60 }, { instrument: stomp, notes: x, tempo: 60 }]
     answer: ["#2"]
@@ -336,7 +370,14 @@ exercises:
     solution:
       - Du hörst klatschen, stampfen, klatschen, stampfen.
       - Beim **zweiten Bild** wird gestampft statt geklatscht.
-    altRoute: erstes-bild
+    altRoute:
+      format: trueFalse
+      prompt: Dieser Klang passt zum Bild.
+      figure: (klatschende Hände) @clapping-hands-medium
+      listen: { instrument: stomp, notes: x!f }
+      answer: false
+      help: [Klatsche selbst. Klingt das auch so dumpf?]
+      solution: ["Du siehst Hände, aber du hörst einen Fuß stampfen."]
   - id: leiser-klatschen
     difficulty: 3
     format: clozeSelect
@@ -364,7 +405,14 @@ exercises:
     solution:
       - Dreimal wird gestampft und dreimal geklatscht.
       - Der Satz stimmt. Es sind **gleich viele**.
-    altRoute: zwei-klatscher
+    altRoute:
+      format: numberInput
+      prompt: Zähle zuerst nur die Stampfer.
+      figure: (stampfender Fuß) @foot-light
+      listen: { instrument: stomp, notes: x!f x x, tempo: 70 }
+      answer: 3
+      help: [Stampfe mit und zähle laut.]
+      solution: [Es sind 3 Stampfer. Zähle danach die Klatscher.]
 altRoutes:
   - id: heller-klang
     format: singleChoice

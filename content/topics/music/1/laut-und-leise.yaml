@@ -17,7 +17,13 @@ exercises:
     solution:
       - Eine Feder und eine Flocke fallen ganz still.
       - Der **Donner** kracht laut.
-    altRoute: loewe-oder-maus
+    altRoute:
+      format: trueFalse
+      prompt: Eine Feder fällt ganz leise zu Boden.
+      figure: (Feder) @feather
+      answer: true
+      help: [Kann dich eine fallende Feder wecken?]
+      solution: [Eine Feder hörst du kaum. Laut ist etwas anderes.]
   - id: leises-tier
     difficulty: 1
     format: tapImage
@@ -30,7 +36,13 @@ exercises:
     solution:
       - Der Hahn kräht und der Hund bellt.
       - Die **Schnecke** hörst du fast gar nicht.
-    altRoute: loewe-oder-maus
+    altRoute:
+      format: singleChoice
+      prompt: Welches Tier macht keinen Lärm?
+      correct: Schnecke @snail
+      wrong: [Hund @dog]
+      help: [Eines der Tiere kann bellen.]
+      solution: [Der Hund bellt laut. Die Schnecke kriecht ganz leise.]
   - id: zweiter-schlag-laut
     difficulty: 1
     format: listenAndChoose
@@ -44,7 +56,14 @@ exercises:
     solution:
       - Der erste Schlag ist ganz sanft.
       - Der zweite ist kräftig. Er ist **lauter**.
-    altRoute: gleich-laut
+    altRoute:
+      format: tapImage
+      prompt: Dick heißt laut. Tippe den lauten Schlag an.
+      figure: { type: toneShapes, notes: x/2!p x/2!ff }
+      listen: { instrument: drum, notes: x/2!p x/2!ff }
+      answer: ["#2"]
+      help: [Bei welchem Strich knallt die Trommel?]
+      solution: [Der zweite Schlag ist laut.]
   - id: leise-floete
     difficulty: 1
     format: singleChoice
@@ -156,7 +175,13 @@ exercises:
     solution:
       - Der **Schmetterling** fliegt fast lautlos. Die **Katze** miaut.
       - Der **Löwe** brüllt am lautesten.
-    altRoute: loewe-oder-maus
+    altRoute:
+      format: singleChoice
+      prompt: Vergleiche erst zwei Tiere. Welches ist leiser?
+      correct: Schmetterling @butterfly
+      wrong: [Katze @cat]
+      help: ["Was hörst du schlechter, Flattern oder Miauen?"]
+      solution: [Der Schmetterling ist leiser. Er kommt vor der Katze.]
   - id: laute-schlaege-zaehlen
     difficulty: 2
     format: numberInput

@@ -73,7 +73,14 @@ exercises:
     solution:
       - Rakete und Rennauto sausen. Du trommelst **schnell**.
       - Schnecke und Faultier lassen sich Zeit. Du trommelst **langsam**.
-    altRoute: wer-flitzt
+    altRoute:
+      format: listenAndChoose
+      prompt: Die Trommel spielt schnell. Wozu passt das?
+      listen: { instrument: drum, notes: x/8 x/8 x/8 x/8 x/8 x/8 x/8 x/8, tempo: 150 }
+      correct: Rakete @rocket
+      wrong: [Faultier @sloth]
+      help: [Was ist im Nu verschwunden?]
+      solution: [Die Rakete saust. Zu ihr trommelst du schnell.]
   - id: geige-schnell
     difficulty: 1
     format: trueFalse
@@ -181,7 +188,13 @@ exercises:
     solution:
       - Bei schneller Musik folgen die Töne dicht aufeinander.
       - So spielen einmal die **Flöte** und einmal die **Rassel**.
-    altRoute: zweiter-teil-schnell
+    altRoute:
+      format: singleChoice
+      prompt: Hör nur die Flöte. Wo spielt sie schnell?
+      correct: { label: schnelle Flöte, listen: { instrument: flute, notes: C5/8 E5/8 G5/8 E5/8 C5/8 E5/8 G5/8 E5/8, tempo: 160 } }
+      wrong: [{ label: langsame Flöte, listen: { instrument: flute, notes: C5 E5 G5, tempo: 50 } }]
+      help: [Wo kommst du beim Mitsingen kaum nach?]
+      solution: [Bei der schnellen Flöte folgen die Töne dicht aufeinander.]
   - id: gleiches-tempo
     difficulty: 2
     format: trueFalse
@@ -195,7 +208,14 @@ exercises:
     solution:
       - Die Abstände sind immer gleich.
       - Der Satz stimmt. Das **Tempo bleibt gleich**.
-    altRoute: tempo-wechselt
+    altRoute:
+      format: trueFalse
+      prompt: Jeder Strich ist ein Ticken. Alle Striche sind gleich.
+      figure: { type: toneShapes, notes: x x x x }
+      listen: { instrument: claves, notes: x x x x, tempo: 110 }
+      answer: true
+      help: [Ist ein Strich länger als die anderen?]
+      solution: [Alle Striche sind gleich. Jedes Ticken braucht gleich viel Zeit.]
   - id: schritte-im-bild
     difficulty: 2
     format: singleChoice
@@ -230,7 +250,14 @@ exercises:
     solution:
       - Die Trompete lässt sich Zeit.
       - Die **Trommel** spielt viel schneller.
-    altRoute: ruhige-karte
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist nur die Trommel. Wie spielt sie?
+      listen: { instrument: drum, notes: x/8 x/8 x/8 x/8 x/8 x/8 x/8 x/8, tempo: 150 }
+      correct: schnell @rabbit
+      wrong: [langsam @snail]
+      help: [Könntest du dazu gemütlich gehen?]
+      solution: [Die Trommel spielt schnell. Vergleiche sie mit der Trompete.]
   - id: schwan-gleitet
     difficulty: 2
     format: listenAndChoose
@@ -305,7 +332,14 @@ exercises:
     solution:
       - Der Hase flitzt, die Schnecke kriecht, der Hase flitzt.
       - Das ist **schnell, langsam, schnell**.
-    altRoute: tempo-wechselt
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist nur der erste Teil. Wie ist er?
+      listen: { instrument: xylophone, notes: G5/16 G5/16 G5/16 G5/16 G5/16 G5/16 }
+      correct: schnell @rabbit
+      wrong: [langsam @snail]
+      help: [Flitzen die Töne oder kriechen sie?]
+      solution: [Der erste Teil ist schnell.]
   - id: schnell-und-leise
     difficulty: 3
     format: singleChoice
@@ -321,7 +355,13 @@ exercises:
     solution:
       - Zwei Karten sind schnell, aber eine davon ist laut.
       - Zur Maus passt nur **schnell und leise**.
-    altRoute: zweiter-teil-schnell
+    altRoute:
+      format: singleChoice
+      prompt: Beide Karten sind schnell. Welche ist leise?
+      correct: { label: schnell und leise, listen: { instrument: claves, notes: x/8!p x/8 x/8 x/8 x/8 x/8 x/8 x/8, tempo: 160 } }
+      wrong: [{ label: schnell und laut, listen: { instrument: claves, notes: x/8!ff x/8 x/8 x/8 x/8 x/8 x/8 x/8, tempo: 160 } }]
+      help: [Bei welcher Karte musst du die Ohren spitzen?]
+      solution: [Die zarten Schläge sind schnell und leise.]
   - id: lauter-nicht-schneller
     difficulty: 3
     format: trueFalse
@@ -346,7 +386,7 @@ exercises:
   - id: was-ist-tempo
     difficulty: 3
     format: singleChoice
-    prompt: Die Lehrerin ruft „Mehr Tempo!“ Wie spielt ihr jetzt?
+    prompt: "Die Lehrerin ruft: „Mehr Tempo!“ Wie spielt ihr jetzt?"
     correct: schneller @rabbit
     wrong: [lauter @lion, höher @bird]
     help:

@@ -146,7 +146,14 @@ exercises:
     solution:
       - Die Geige hält den mittleren Ton aus.
       - Das Bild zeigt **kurz – lang – kurz**.
-    altRoute: langer-strich
+    altRoute:
+      format: listenAndChoose
+      prompt: Das sind die ersten zwei Geigentöne. Welches Bild passt?
+      listen: { instrument: violin, notes: A4/8 r/8 A4/2. }
+      correct: { label: kurz – lang, figure: { type: toneShapes, notes: x/8 x/2. } }
+      wrong: [{ label: lang – kurz, figure: { type: toneShapes, notes: x/2. x/8 } }]
+      help: [Wird der erste Ton getupft oder ausgehalten?]
+      solution: [Die Geige beginnt mit kurz – lang.]
   - id: nachklang-sortieren
     difficulty: 2
     format: sorting
@@ -188,18 +195,18 @@ exercises:
     solution:
       - Lange Striche stehen für lange Töne.
       - Die Triangel spielt den **ersten** und den **letzten** Ton.
-    altRoute: tupfen
+    altRoute: langer-strich
   - id: lange-geraeusche
     difficulty: 2
     format: multipleChoice
     prompt: Welche Geräusche dauern lange?
     correct: [Der Wind heult. @wind-face, Die Biene summt. @honeybee]
-    wrong: [Ein Tropfen fällt. @droplet, Ein Ast knackt. @wood]
+    wrong: [Ein Tropfen fällt. @droplet, Eine Tür knallt. @door]
     help:
       - Probiere jedes Geräusch mit deiner Stimme aus.
       - Für welche brauchst du einen ganzen Atemzug?
     solution:
-      - Ein Tropfen und ein Knacken sind sofort vorbei.
+      - Ein Tropfen und ein Knall sind sofort vorbei.
       - Der **Wind** und die **Biene** sind lange zu hören.
     altRoute: klatscher
   - id: entchen-ende
@@ -215,7 +222,15 @@ exercises:
     solution:
       - Bei „Alle meine“ sind die Töne kurz.
       - Der Satz stimmt nicht. Bei „Entchen“ sind sie **länger**.
-    altRoute: letzter-ton
+    altRoute:
+      format: listenAndChoose
+      prompt: Du hörst den ersten und den letzten Ton. Welcher dauert länger?
+      figure: { type: toneShapes, notes: C5 r G5/2 }
+      listen: { instrument: flute, notes: C5 r G5/2, tempo: 130 }
+      correct: der letzte
+      wrong: [der erste]
+      help: ["Vergleiche, wie lang die beiden Striche sind."]
+      solution: [Der letzte Ton dauert länger als der erste.]
   - id: lange-toene-zaehlen
     difficulty: 2
     format: numberInput
@@ -230,7 +245,14 @@ exercises:
       - Die Trompete spielt lang, kurz, kurz, lang.
       - Das sind **2** lange Töne.
     solutionFigure: { type: toneShapes, notes: x/2. x/8 x/8 x/2. }
-    altRoute: ein-langer-ton
+    altRoute:
+      format: numberInput
+      prompt: Das sind die ersten zwei Töne. Wie viele davon sind lang?
+      figure: { type: toneShapes, notes: x/2. x/8 }
+      listen: { instrument: trumpet, notes: G4/2. r/8 G4/8, tempo: 120 }
+      answer: 1
+      help: [Den kleinen Tupfen zählst du nicht mit.]
+      solution: [Nur der erste Ton ist lang. Zähle danach weiter.]
   - id: schiffssignal
     difficulty: 3
     format: sequenceRhythm
@@ -272,7 +294,14 @@ exercises:
     solution:
       - Jeder ausgehaltene Ton ist im Bild ein langer Strich.
       - Er steht einmal **vorn**, einmal **hinten** und einmal **vorn und hinten**.
-    altRoute: letzter-ton
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist eine der drei Karten. Welches Bild passt?
+      listen: { instrument: organ, notes: C5/8 C5/8 C5/2, tempo: 80 }
+      correct: { label: kurz – kurz – lang, figure: { type: toneShapes, notes: x/8 x/8 x/2 } }
+      wrong: [{ label: lang – kurz – kurz, figure: { type: toneShapes, notes: x/2 x/8 x/8 } }]
+      help: [Hält die Orgel den ersten oder den letzten Ton aus?]
+      solution: [Der lange Ton kommt zuletzt. Der lange Strich steht hinten.]
   - id: triangel-stoppen
     difficulty: 3
     format: singleChoice
@@ -320,7 +349,14 @@ exercises:
     solution:
       - Der erste Ton ist kurz und laut.
       - Der zweite ist **lang und leise**. Auch leise Töne können lange dauern.
-    altRoute: zwei-vergleichen
+    altRoute:
+      format: listenAndChoose
+      prompt: Achte nur auf die Dauer. Wie ist der zweite Ton?
+      listen: { instrument: clarinet, notes: G4/8 r G4/1 }
+      correct: lang
+      wrong: [kurz]
+      help: ["Summe mit, bis der zweite Ton aufhört."]
+      solution: [Der zweite Ton ist lang. Achte danach auf seine Lautstärke.]
   - id: hoher-ton-laenger
     difficulty: 3
     format: trueFalse
@@ -334,7 +370,14 @@ exercises:
       - Zuerst kommt ein tiefer, langer Ton.
       - Der Satz stimmt nicht. Der hohe Ton ist **kürzer**.
     solutionFigure: { type: toneShapes, notes: C4/1 C6/8 }
-    altRoute: zwei-vergleichen
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist nur der hohe Ton. Ist er lang oder kurz?
+      listen: { instrument: organ, notes: C6/8 }
+      correct: kurz
+      wrong: [lang]
+      help: [Kommst du beim Zählen bis zwei?]
+      solution: [Der hohe Ton ist kurz.]
   - id: specht-vertonen
     difficulty: 3
     format: singleChoice
@@ -362,7 +405,14 @@ exercises:
       - Die Flöte spielt lang, kurz, kurz, lang.
       - Der **letzte Ton** ist aber kurz gemalt.
     solutionFigure: { type: toneShapes, notes: x/2 x/8 x/8 x/2 }
-    altRoute: tupfen
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist der letzte Flötenton. Welches Zeichen passt dazu?
+      listen: { instrument: flute, notes: G5/2, tempo: 90 }
+      correct: { label: langer Strich, figure: { type: toneShapes, notes: x/2 r/2 } }
+      wrong: [{ label: kleiner Tupfen, figure: { type: toneShapes, notes: x/8 r/8 r/2. } }]
+      help: ["Male mit dem Finger, solange die Flöte klingt."]
+      solution: [Der letzte Ton wird ausgehalten. Er braucht einen langen Strich.]
 altRoutes:
   - id: langer-strich
     format: tapImage
@@ -372,14 +422,6 @@ altRoutes:
     answer: ["#1"]
     help: [Dein Stift malt weiter und weiter. Was entsteht?]
     solution: [Zum langen Ton gehört der lange Strich.]
-  - id: tupfen
-    format: tapImage
-    prompt: Du hörst einen kurzen Ton. Welches Zeichen passt dazu?
-    figure: { type: toneShapes, notes: x/1 x/8 }
-    listen: { instrument: flute, notes: G5/8 }
-    answer: ["#2"]
-    help: [Dein Stift tippt nur einmal auf das Papier.]
-    solution: [Der kleine Tupfen zeigt den kurzen Ton.]
   - id: ein-langer-ton
     format: listenAndChoose
     prompt: Ist dieser eine Ton lang oder kurz?
@@ -399,7 +441,7 @@ altRoutes:
   - id: metall-hoeren
     format: listenAndChoose
     prompt: Erst klingt Holz, dann Metall. Was klingt länger?
-    listen: [{ instrument: claves, notes: x/2 }, { instrument: triangle, notes: x/1 }]
+    listen: [{ instrument: claves, notes: x/2 }, { instrument: triangle, notes: x/1!ff }]
     correct: Metall @instrument-triangle
     wrong: [Holz @instrument-claves]
     help: [Welcher Klang bleibt noch in der Luft?]
@@ -437,7 +479,7 @@ altRoutes:
     format: trueFalse
     prompt: Eine Triangel klingt, solange ihr Metall schwingt.
     figure: (Triangel) @instrument-triangle
-    listen: { instrument: triangle, notes: x/1 }
+    listen: { instrument: triangle, notes: x/1!ff }
     answer: true
     help: [Nach dem Schlag zittert das Metall ganz fein.]
     solution: [Das Schwingen macht den Ton. Ohne Schwingen ist es still.]

@@ -124,7 +124,7 @@ exercises:
     difficulty: 2
     format: listenAndChoose
     prompt: Welchen Weg nimmt die Melodie?
-    listen: { instrument: clarinet, notes: C5 G4 C4 G4 C5, tempo: 90 }
+    listen: { instrument: clarinet, notes: G5 C5 E4 C5 G5, tempo: 90 }
     correct: { label: Tal, figure: { type: toneShapes, notes: C5 G4 C4 G4 C5 } }
     wrong:
       - { label: Berg, figure: { type: toneShapes, notes: C4 G4 C5 G4 C4 } }
@@ -135,7 +135,14 @@ exercises:
     solution:
       - Die Melodie fällt zuerst und steigt dann wieder.
       - Ihr Bild sieht aus wie ein **Tal**.
-    altRoute: zweiter-tiefer
+    altRoute:
+      format: listenAndChoose
+      prompt: Das sind die ersten drei Töne. Wohin gehen sie?
+      listen: { instrument: clarinet, notes: G5 C5 E4, tempo: 90 }
+      correct: abwärts @down-right-arrow
+      wrong: [aufwärts @up-right-arrow]
+      help: [Wird die Klarinette heller oder dunkler?]
+      solution: ["Zuerst geht es abwärts. Hör dann, wie es weitergeht."]
   - id: richtungen-sortieren
     difficulty: 2
     format: sorting
@@ -228,7 +235,7 @@ exercises:
     format: trueFalse
     prompt: Das Klavier spielt zweimal genau dieselbe Melodie.
     figure: (Klaviertasten) @musical-keyboard
-    listen: { instrument: piano, notes: C4 E4 G4 C5 r/2 C4 E4 G4 C4, tempo: 120 }
+    listen: { instrument: piano, notes: C5 E5 G5 C6 r/2 C5 E5 G5 E4, tempo: 120 }
     answer: false
     help:
       - Hör beide Teile ganz bis zum Ende an.
@@ -238,8 +245,8 @@ exercises:
       - Der Satz stimmt nicht. Der **Schluss ist anders**.
     altRoute:
       format: listenAndChoose
-      prompt: Das sind die beiden letzten Töne. Wie klingen sie?
-      listen: { instrument: piano, notes: C5/2 r C4/2 }
+      prompt: Das sind die beiden Schlusstöne. Wie klingen sie?
+      listen: { instrument: piano, notes: C6/2 r E4/2 }
       correct: verschieden hoch
       wrong: [gleich hoch]
       help: [Summe erst den einen und dann den anderen.]
@@ -296,14 +303,14 @@ exercises:
       listen: { instrument: flute, notes: G5 E5, tempo: 60 }
       correct: abwärts @down-right-arrow
       wrong: [aufwärts @up-right-arrow]
-      help: [Es klingt wie der Ruf vom Kuckuck.]
+      help: [Es klingt wie der Ruf des Kuckucks.]
       solution: [Das Lied beginnt oben und geht abwärts.]
   - id: melodie-im-bild-pruefen
     difficulty: 3
     format: tapImage
     prompt: Das Klavier spielt einen Ton anders als gemalt. Tippe ihn an.
-    figure: { type: toneShapes, notes: C4 E4 G4 C5 }
-    listen: { instrument: piano, notes: C4 E4 G4 C4, tempo: 70 }
+    figure: { type: toneShapes, notes: C5 E5 G5 C6 }
+    listen: { instrument: piano, notes: C5 E5 G5 E4, tempo: 70 }
     answer: ["#4"]
     help:
       - Im Bild geht es immer nur hinauf.
@@ -311,8 +318,15 @@ exercises:
     solution:
       - Drei Töne steigen wie im Bild.
       - Der **vierte Ton** klingt tief, ist aber hoch gemalt.
-    solutionFigure: { type: toneShapes, notes: C4 E4 G4 C4 }
-    altRoute: oben-ist-hoch
+    solutionFigure: { type: toneShapes, notes: C5 E5 G5 E4 }
+    altRoute:
+      format: listenAndChoose
+      prompt: Das sind die letzten zwei Töne. Wohin gehen sie?
+      listen: { instrument: piano, notes: G5 E4, tempo: 70 }
+      correct: abwärts @down-right-arrow
+      wrong: [aufwärts @up-right-arrow]
+      help: [Endet das Klavier hell oder dunkel?]
+      solution: [Am Ende geht es abwärts. Vergleiche das mit dem Bild.]
   - id: melodie-neues-instrument
     difficulty: 3
     format: listenAndChoose
@@ -363,7 +377,13 @@ exercises:
     solution:
       - Zum Klettern **steigt** die Melodie. Oben **bleibt** sie auf einem Ton.
       - Zum Rutschen **fällt** sie.
-    altRoute: zweiter-hoeher
+    altRoute:
+      format: singleChoice
+      prompt: Zuerst klettert Mila hinauf. Welche Melodie klettert mit?
+      correct: { label: steigende Melodie, listen: { instrument: xylophone, notes: C5 E5 G5 C6 } }
+      wrong: [{ label: gleiche Töne, listen: { instrument: xylophone, notes: C6 C6 C6 C6 } }]
+      help: [Mit jeder Sprosse soll der Ton heller werden.]
+      solution: [Die steigende Melodie klettert mit. Sie kommt zuerst.]
   - id: verschiedene-toene
     difficulty: 3
     format: numberInput
@@ -377,7 +397,14 @@ exercises:
     solution:
       - Es gibt einen hohen, einen mittleren und einen tiefen Ton.
       - Jeder kommt zweimal vor. Du brauchst **3** Stäbe.
-    altRoute: zwei-gleiche
+    altRoute:
+      format: numberInput
+      prompt: Das ist der Anfang. Auf wie vielen Höhen liegen die Striche?
+      figure: { type: toneShapes, notes: G4 E4 G4 E4 }
+      listen: { instrument: xylophone, notes: G5 E5 G5 E5 }
+      answer: 2
+      help: [Striche im selben Stockwerk zählen nur einmal.]
+      solution: [Es sind 2 Höhen. Dafür reichen zwei Stäbe.]
   - id: tiefer-gleiche-melodie
     difficulty: 3
     format: trueFalse

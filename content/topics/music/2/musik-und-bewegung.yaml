@@ -22,7 +22,7 @@ exercises:
   - id: elefant-stampft
     difficulty: 1
     format: listenAndChoose
-    prompt: Wie welches Tier bewegst du dich zu dieser Musik?
+    prompt: Du tanzt zu dieser Musik wie ein Tier. Welches passt?
     listen: { instrument: tuba, notes: C3!ff G2 C3 G2, tempo: 60 }
     correct: Elefant @elephant
     wrong: [Schmetterling @butterfly, Maus @mouse]
@@ -96,7 +96,14 @@ exercises:
     solution:
       - Zu jedem Schlag gehört genau ein Schritt.
       - Du machst **5** Schritte.
-    altRoute: zwei-schritte
+    altRoute:
+      format: numberInput
+      prompt: Das sind nur die ersten Schläge. Wie viele Schritte machst du?
+      figure: { type: toneShapes, notes: x x }
+      listen: { instrument: tambourine, notes: x x, tempo: 60 }
+      answer: 2
+      help: [Jeder Strich ist ein Schritt.]
+      solution: [Zwei Schläge sind 2 Schritte.]
   - id: schleichen-passt
     difficulty: 1
     format: trueFalse
@@ -110,7 +117,13 @@ exercises:
     solution:
       - Trommel und Becken spielen laut und wild.
       - Der Satz stimmt nicht. Zum Schleichen passt **leise** Musik.
-    altRoute: laut-oder-leise
+    altRoute:
+      format: singleChoice
+      prompt: Welche der zwei Karten klingt nach Schleichen?
+      correct: { label: leise Klarinette, listen: { instrument: clarinet, notes: C4!p r E4 r G4, tempo: 90 } }
+      wrong: [{ label: wilde Trommel, listen: { instrument: drum, notes: x/8!ff x/8 x/8 x/8 x x, tempo: 130 } }]
+      help: [Wozu kannst du vorsichtig auf Zehenspitzen gehen?]
+      solution: [Die Klarinette schleicht leise. Die Trommel macht Lärm.]
   - id: feder-musik
     difficulty: 1
     format: singleChoice
@@ -124,7 +137,14 @@ exercises:
     solution:
       - Die Trommel klingt nach festen Schritten.
       - Zum Schweben passt die **zarte Harfe**.
-    altRoute: schwer-oder-leicht
+    altRoute:
+      format: listenAndChoose
+      prompt: Klingen diese Töne schwer oder leicht?
+      listen: { instrument: harp, notes: C6 A5 G5/2, tempo: 90 }
+      correct: leicht @feather
+      wrong: [schwer @rock]
+      help: ["Poltert die Harfe, oder klingt sie zart?"]
+      solution: [Die Harfe klingt leicht. Dazu kannst du schweben.]
   - id: signale-folgen
     difficulty: 2
     format: sequenceRhythm
@@ -263,7 +283,14 @@ exercises:
     solution:
       - Die Töne rücken immer enger zusammen.
       - Der Satz stimmt. Aus Gehen wird **Rennen**.
-    altRoute: schnelle-schlaege
+    altRoute:
+      format: listenAndChoose
+      prompt: Du hörst den Anfang und das Ende. Wie ist das Ende?
+      listen: [{ instrument: piano, notes: C4 G4 r, tempo: 60 }, { instrument: piano, notes: C4 G4 C4 G4 C4 G4 C5, tempo: 230 }]
+      correct: schneller @rabbit
+      wrong: [langsamer @snail]
+      help: [Müssen sich deine Füße nach der Pause beeilen?]
+      solution: [Das Ende ist schneller als der Anfang.]
   - id: tanzteile-hoeren
     difficulty: 3
     format: sequenceRhythm
@@ -299,7 +326,14 @@ exercises:
     solution:
       - Schnelle Schläge heißen **rennen**. Der laute Schlag ist der **Sprung**.
       - Zuletzt kommen langsame Schläge zum **Gehen**.
-    altRoute: schnelle-schlaege
+    altRoute:
+      format: listenAndChoose
+      prompt: So beginnt die Trommel. Welche Bewegung ist das?
+      listen: { instrument: drum, notes: x/8 x/8 x/8 x/8 x/8 x/8 x/8 x/8, tempo: 150 }
+      correct: schnell rennen @pose-run
+      wrong: [ruhig gehen @pose-walk]
+      help: [Kommst du bei diesen Schritten außer Puste?]
+      solution: [Die Geschichte beginnt mit Rennen.]
   - id: tanzmuster
     difficulty: 3
     format: singleChoice

@@ -50,7 +50,7 @@ exercises:
   - id: ta-und-titi-lesen
     difficulty: 1
     format: sequenceRhythm
-    prompt: Eine Note heißt „ta“, ein Paar „ti-ti“. Spiele den Rhythmus.
+    prompt: Eine einzelne Note heißt „ta“, ein Paar „ti-ti“. Spiele den Rhythmus.
     figure: { type: staff, notes: x x/8 x/8 x, captions: [ta, ti, ti, ta] }
     pads:
       - { text: ta, listen: { instrument: claves, notes: x, tempo: 80 } }
@@ -200,7 +200,14 @@ exercises:
     solution:
       - Der Rhythmus hat drei Schläge, nämlich kurz, kurz, lang.
       - Dazu passen **Krokodil** und **Papagei**.
-    altRoute: hase-klatschen
+    altRoute:
+      format: numberInput
+      prompt: Wie viele Schläge gehören zu „Schmetterling“?
+      figure: { type: syllableArcs, syllables: [Schmet, ter, ling], picture: butterfly }
+      listen: { instrument: claves, notes: x/8 x/8 x, tempo: 60 }
+      answer: 3
+      help: [Fahre bei jedem Schlag einen Bogen nach.]
+      solution: [Es sind 3 Schläge. Suche Wörter mit drei Silben.]
   - id: echo-anders
     difficulty: 2
     format: trueFalse
@@ -214,7 +221,14 @@ exercises:
     solution:
       - Die Trommel spielt ta, ta, ta. Das Kind klatscht ti-ti, ti-ti, ta.
       - Der Satz stimmt nicht. Die Rhythmen sind **verschieden**.
-    altRoute: gleich-oder-anders
+    altRoute:
+      format: numberInput
+      prompt: Die Trommel spielte drei Schläge. Wie oft klatscht das Kind?
+      figure: { type: toneShapes, notes: x/8 x/8 x/8 x/8 x }
+      listen: { instrument: clap, notes: x/8 x/8 x/8 x/8 x, tempo: 60 }
+      answer: 5
+      help: [Jeder Strich ist ein Klatscher.]
+      solution: [Es sind 5 Klatscher. Das sind mehr als bei der Trommel.]
   - id: pausenzeichen-finden
     difficulty: 2
     format: tapImage
@@ -228,7 +242,13 @@ exercises:
     solution:
       - Nach dem ersten Schlag ist es kurz still.
       - Das **gezackte Zeichen** an zweiter Stelle ist eine Pause.
-    altRoute: stille-hoeren
+    altRoute:
+      format: tapImage
+      prompt: Eine Pause hat keinen runden Kopf. Tippe sie an.
+      figure: { type: staff, notes: x r }
+      answer: ["#2"]
+      help: [Welches Zeichen ist gezackt wie ein Blitz?]
+      solution: [Das gezackte Zeichen ist die Pause. Dort bleibt es still.]
   - id: mit-und-ohne-schnelle
     difficulty: 2
     format: sorting
@@ -315,7 +335,14 @@ exercises:
     solution:
       - Eine einzelne Note und ein Paar wechseln sich ab.
       - Nach dem letzten „ta“ kommt wieder **ti-ti**.
-    altRoute: paar-erkennen
+    altRoute:
+      format: singleChoice
+      prompt: So beginnt das Muster. Was folgt auf die einzelne Note?
+      figure: { type: staff, notes: x x/8 x/8 }
+      correct: { label: ti-ti, figure: { type: staff, notes: x/8 x/8 } }
+      wrong: [{ label: ta, figure: { type: staff, notes: x } }]
+      help: [Decke die erste Note mit dem Finger zu.]
+      solution: [Auf die einzelne Note folgt ein Paar.]
   - id: grundschlag-und-rhythmus
     difficulty: 3
     format: clozeSelect
@@ -365,7 +392,14 @@ exercises:
     solution:
       - Der Rhythmus heißt ti-ti, ta, ti-ti, ta.
       - Genau so beginnt die Melodie von **Hänschen klein**.
-    altRoute: gleich-oder-anders
+    altRoute:
+      format: listenAndChoose
+      prompt: Die Trommel spielt nur den Anfang. Welche Karte passt?
+      listen: { instrument: drum, notes: x/8 x/8 x, tempo: 80 }
+      correct: { label: kurz – kurz – lang, listen: { instrument: piano, notes: G4/8 E4/8 E4, tempo: 80 } }
+      wrong: [{ label: drei gleich lange Töne, listen: { instrument: piano, notes: C4 D4 E4, tempo: 80 } }]
+      help: [Die ersten zwei Schläge folgen schnell aufeinander.]
+      solution: ["Die gesuchte Melodie beginnt mit kurz, kurz, lang."]
   - id: noten-pruefen
     difficulty: 3
     format: trueFalse

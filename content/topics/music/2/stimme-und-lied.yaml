@@ -35,7 +35,13 @@ exercises:
     solution:
       - Wenn du dich klein machst, wird der Bauch eingedrückt.
       - Wer **aufrecht steht** oder gerade sitzt, kann frei atmen.
-    altRoute: luft-zum-singen
+    altRoute:
+      format: singleChoice
+      prompt: Zum Atmen braucht dein Bauch Platz. Wann hat er mehr?
+      correct: im Stehen @pose-stand
+      wrong: [in der Hocke @pose-squat]
+      help: [Wobei drücken die Beine gegen den Bauch?]
+      solution: [Im Stehen hat dein Bauch mehr Platz.]
   - id: chor
     difficulty: 1
     format: clozeSelect
@@ -245,7 +251,7 @@ exercises:
   - id: echo-singen
     difficulty: 2
     format: listenAndChoose
-    prompt: Singe die Töne nach. Welche Karte klingt wie dein Echo?
+    prompt: Singe die Töne nach. Welche Karte wiederholt sie wie ein Echo?
     figure: (Berg) @mountain
     listen: { instrument: piano, notes: A4 F#4 D4/2, tempo: 90 }
     correct: { label: drei fallende Töne, listen: { instrument: clarinet, notes: A4 F#4 D4/2, tempo: 90 } }
@@ -330,13 +336,19 @@ exercises:
     solution:
       - Du **atmest ein**. Beim Ausatmen **schwingen die Stimmbänder**.
       - Der Ton kommt **aus dem Mund**, und andere **hören** ihn.
-    altRoute: hals-kribbelt
+    altRoute:
+      format: singleChoice
+      prompt: Du willst singen. Was muss zuerst geschehen?
+      correct: Ich atme ein. @lungs
+      wrong: [Andere hören den Ton. @ear-medium]
+      help: ["Was tust du, bevor du eine Kerze ausbläst?"]
+      solution: [Zuerst atmest du ein. Mit dieser Luft singst du.]
   - id: atemstelle
     difficulty: 3
     format: tapImage
-    prompt: Nach welchem Wort holst du beim Singen am besten Luft?
-    figure: { type: wordCards, words: [Alle, Vögel, sind, schon, "da,", alle, "Vögel,", …], picture: bird }
-    listen: { instrument: flute, notes: C5/4. E5/8 G5 C6 A5 C6/8 A5/8 G5/4. r/8 F5/4. G5/8 E5 C5, tempo: 115 }
+    prompt: Singe mit. Die Flöte macht unterwegs eine Atempause. Nach welchem Wort?
+    figure: { type: wordCards, words: [Alle, Vögel, sind, schon, "da,", alle, Vögel …], picture: bird }
+    listen: { instrument: flute, notes: C5/4. E5/8 G5 C6 A5 C6/8 A5/8 G5 r F5/4. G5/8 E5 C5, tempo: 115 }
     answer: ["#5"]
     help:
       - Mitten in einem Satz stört das Luftholen.

@@ -113,7 +113,14 @@ exercises:
     solution:
       - Die Töne werden immer tiefer.
       - Dazu passen die **fallenden Noten**.
-    altRoute: hoeher-von-zwei
+    altRoute:
+      format: listenAndChoose
+      prompt: Hör zuerst ohne Noten zu. Wohin gehen die drei Töne?
+      listen: { instrument: piano, notes: C5 G4 E4, tempo: 70 }
+      correct: abwärts @down-right-arrow
+      wrong: [aufwärts @up-right-arrow]
+      help: [Klingt der letzte Ton heller oder dunkler als der erste?]
+      solution: [Die Töne gehen abwärts. Das müssen auch die Notenköpfe tun.]
   - id: c-hilfslinie
     difficulty: 1
     format: trueFalse
@@ -126,7 +133,13 @@ exercises:
     solution:
       - Für das tiefe c reichen die fünf Linien nicht aus.
       - Der Satz stimmt. Der kurze Strich heißt **Hilfslinie**.
-    altRoute: auf-der-linie
+    altRoute:
+      format: tapImage
+      prompt: Welche Note liegt unterhalb der fünf langen Linien?
+      figure: { type: staff, notes: G4/1 C4/1 }
+      answer: ["#2"]
+      help: [Eine Note wohnt im Keller der Notenzeile.]
+      solution: [Die rechte Note ist das tiefe c. Durch ihren Kopf geht ein kurzer Strich.]
   - id: a-benennen
     difficulty: 2
     format: singleChoice
@@ -236,7 +249,7 @@ exercises:
     gaps: [[h, c, f]]
     help:
       - An dieser Stelle folgen die deutschen Notennamen nicht dem Abc.
-      - Mit dem gesuchten Buchstaben beginnt das Wort „Harfe“.
+      - Die Namen c, d, e, f, g und a sind schon vergeben. Die siebte Note bekommt einen neuen.
     solution:
       - Die Notennamen heißen c, d, e, f, g, a, h.
       - Auf der mittleren Linie liegt das **h**.
@@ -282,7 +295,7 @@ exercises:
   - id: abc-lied-spielen
     difficulty: 3
     format: sequenceRhythm
-    prompt: Spiele diese Melodie ohne Namen unter den Noten.
+    prompt: Lies die Noten und spiele die Melodie.
     figure: { type: staff, notes: C4 C4 G4 G4 | A4 A4 G4/2 | }
     pads:
       - { text: c, listen: { instrument: piano, notes: C4 } }
@@ -314,7 +327,14 @@ exercises:
     solution:
       - Die Melodie steigt zwei Schritte und kehrt zum Anfangston zurück.
       - Das ist **c – d – e – c**, der Anfang von „Bruder Jakob“.
-    altRoute: hoeher-von-zwei
+    altRoute:
+      format: listenAndChoose
+      prompt: Das sind die letzten zwei Töne der Melodie. Welche Noten passen?
+      listen: { instrument: piano, notes: E4 C4, tempo: 60 }
+      correct: { label: e – c, figure: { type: staff, notes: E4 C4 } }
+      wrong: [{ label: e – f, figure: { type: staff, notes: E4 F4 } }]
+      help: [Geht deine Stimme beim Nachsingen hinauf oder hinunter?]
+      solution: [Am Ende fällt die Melodie vom e zum c.]
   - id: linientoene-sortieren
     difficulty: 3
     format: sorting
@@ -342,7 +362,14 @@ exercises:
     solution:
       - Die **letzte Note** liegt im zweiten Zwischenraum.
       - Sie heißt a und nicht f.
-    altRoute: namen-ablesen
+    altRoute:
+      format: singleChoice
+      prompt: Hier stimmen alle Namen. Welche Note liegt einen Schritt über dem g?
+      figure: { type: staff, notes: E4 F4 G4 A4, captions: [e, f, g, a] }
+      correct: a
+      wrong: [f]
+      help: [Ihr Kopf sitzt etwas höher als der Kopf des g.]
+      solution: [Über dem g liegt das a. Das f liegt darunter.]
   - id: gleicher-name
     difficulty: 3
     format: trueFalse
@@ -377,7 +404,15 @@ exercises:
     solution:
       - Die Melodie springt von **f** nach a.
       - Dazwischen liegt auf der zweiten Linie das **g**.
-    altRoute: abc
+    altRoute:
+      format: singleChoice
+      prompt: Jetzt fehlt kein Ton. Wie heißt die mittlere Note?
+      figure: { type: staff, notes: F4 G4 A4, captions: [f, "?", a] }
+      listen: { instrument: piano, notes: F4 G4 A4 }
+      correct: g
+      wrong: [e]
+      help: [Welcher Buchstabe folgt im Abc auf das f?]
+      solution: [Zwischen f und a liegt das g.]
 altRoutes:
   - id: unterste-linie
     format: tapImage

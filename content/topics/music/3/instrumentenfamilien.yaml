@@ -347,7 +347,7 @@ exercises:
     format: listenAndChoose
     prompt: Mara zupft eine Saite. Dann verkürzt sie die Saite mit dem Finger. Was passiert?
     figure: (Gitarre) @instrument-guitar
-    listen: { instrument: guitar, notes: G3/2 r G4/2 }
+    listen: { instrument: guitar, notes: E4/2 r C5/2 }
     correct: Der Ton wird höher.
     wrong: [Der Ton wird tiefer., Der Ton bleibt gleich.]
     help:

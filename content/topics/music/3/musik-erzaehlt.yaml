@@ -8,7 +8,7 @@ exercises:
   - id: vogel-floete
     difficulty: 1
     format: listenAndChoose
-    prompt: Musik kann Tiere nachahmen. Welches Tier spielt die Flöte?
+    prompt: Die Flöte ahmt ein Tier nach. Welches ist es?
     listen: { instrument: flute, notes: E6/16 G6/16 E6/16 G6/16 E6/8 r/8 C6/16 E6/16 G6/8 r/8 G6/16 A6/16 G6/16 A6/16 G6 }
     correct: Vogel @bird
     wrong: [Nilpferd @hippopotamus, Schnecke @snail]
@@ -38,7 +38,7 @@ exercises:
   - id: kuckuck-rufe
     difficulty: 1
     format: numberInput
-    prompt: Die Klarinette spielt einen Kuckuck im Wald. Wie oft ruft er „Kuckuck“?
+    prompt: Die Klarinette ahmt einen Kuckuck im Wald nach. Wie oft ruft er „Kuckuck“?
     figure: (Nadelbaum) @evergreen-tree
     listen: { instrument: clarinet, notes: C5/8 Ab4 r/4. C5/8 Ab4 r/4. C5/8 Ab4, tempo: 90 }
     answer: 3
@@ -68,7 +68,14 @@ exercises:
     solution:
       - Kurze, helle Töne klingen wie **Regentropfen**.
       - Der Trommelwirbel grollt wie **Donner**.
-    altRoute: hoch-oder-tief
+    altRoute:
+      format: listenAndChoose
+      prompt: Das ist eine der beiden Karten. Welches Wort beschreibt den Klang?
+      listen: { instrument: drum, notes: x/16!mf x/16 x/16!f x/16 x/16!ff x/16 x/16 x/16 x/2, tempo: 130 }
+      correct: grollen
+      wrong: [tröpfeln]
+      help: [Ist der Klang dumpf und kräftig oder hell und fein?]
+      solution: [Die Trommel grollt. So klingt es bei einem Gewitter.]
   - id: schwan-cello
     difficulty: 1
     format: clozeSelect
@@ -93,17 +100,17 @@ exercises:
     wrong: [Dirigentin, Sängerin]
     help:
       - Zwei dieser Berufe führen Musik auf, die es schon gibt.
-      - Musik erfinden nennt man auch komponieren.
+      - Wer steht mit dem Taktstock vor dem Orchester? Wer arbeitet mit der Stimme? Ein Beruf bleibt übrig.
     solution:
       - Eine **Komponistin** erfindet Musik.
       - Mit Tönen kann sie ganze Geschichten erzählen.
     altRoute:
       format: singleChoice
-      prompt: Was tut eine Dirigentin?
-      correct: Sie leitet ein Orchester.
-      wrong: [Sie baut Instrumente.]
-      help: [Sie steht vorn und hält einen Taktstock.]
-      solution: [Eine Dirigentin leitet. Das Erfinden ist ein anderer Beruf.]
+      prompt: Eine Frau komponiert ein Lied. Was tut sie?
+      correct: Sie erfindet es.
+      wrong: [Sie hört es an.]
+      help: [Vorher gab es das Lied noch nicht.]
+      solution: [Komponieren heißt Musik erfinden. Danach ist auch der Beruf benannt.]
   - id: wiegenlied-sturm
     difficulty: 1
     format: trueFalse
@@ -192,7 +199,14 @@ exercises:
     solution:
       - Die **Flöte** spielt den Vogel und die **Oboe** die Ente.
       - Die **Klarinette** schleicht wie die Katze. Das **Fagott** brummt wie der Großvater.
-    altRoute: hoch-oder-tief
+    altRoute:
+      format: listenAndChoose
+      prompt: So zwitschert eine Flöte. Zu welcher Figur passt das?
+      listen: { instrument: flute, notes: E6/16 G6/16 E6/16 G6/16 E6/8 r/8 E6/16 G6/16 E6 }
+      correct: Vogel @bird
+      wrong: [Großvater @old-man-light]
+      help: [Wer von beiden hat eine so hohe Stimme?]
+      solution: [Die Flöte passt zum Vogel. Jedes Instrument klingt ähnlich wie seine Figur.]
   - id: gewitter-ordnen
     difficulty: 2
     format: dragOrder
@@ -230,7 +244,7 @@ exercises:
   - id: hummel
     difficulty: 2
     format: multipleChoice
-    prompt: Die Geige spielt eine Hummel. Wie macht sie das?
+    prompt: Die Geige ahmt eine Hummel nach. Wie macht sie das?
     figure: (Hummel) @honeybee
     listen: { instrument: violin, notes: E5/16 D#5/16 D5/16 C#5/16 C5/16 F5/16 E5/16 D#5/16 E5/16 D#5/16 D5/16 C#5/16 C5/16 C#5/16 D5/16 D#5/16 E5/8, tempo: 120 }
     correct: [Sie spielt sehr schnell., Die Töne gehen auf und ab.]
@@ -276,7 +290,14 @@ exercises:
     solution:
       - Die Klarinette schleicht drei Schritte.
       - Beim **vierten Klang** krachen die Becken. Er ist dick gemalt.
-    altRoute: lauter-oder-leiser
+    altRoute:
+      format: tapImage
+      prompt: Du hörst einen Schritt und dann das Krachen. Welcher Strich zeigt das Krachen?
+      figure: { type: toneShapes, notes: x!p x!ff }
+      listen: [{ instrument: clarinet, notes: E4!p, tempo: 80 }, { instrument: cymbals, notes: x!ff, tempo: 60 }]
+      answer: ["#2"]
+      help: [Für einen lauten Klang drückst du den Pinsel fest auf.]
+      solution: [Der dicke Strich zeigt das laute Krachen.]
   - id: bergkoenig
     difficulty: 3
     format: multipleChoice
@@ -308,7 +329,14 @@ exercises:
     solution:
       - Du hörst Xylofon, Tuba, Flöte und wieder Xylofon.
       - Das sind **Frosch, Bär, Vogel, Frosch**.
-    altRoute: tief-ist-gross
+    altRoute:
+      format: listenAndChoose
+      prompt: Mit dieser Melodie beginnt die Geschichte. Welches Tier tritt auf?
+      listen: { instrument: xylophone, notes: C5/8 C6/8 }
+      correct: Frosch @frog
+      wrong: [Bär @bear]
+      help: [Die Töne machen einen flinken Satz nach oben.]
+      solution: [Der Frosch hüpft als Erster herein.]
   - id: geschichte-waehlen
     difficulty: 3
     format: listenAndChoose
@@ -338,7 +366,14 @@ exercises:
     solution:
       - Die Melodie wird viel **langsamer** und **tiefer** gespielt.
       - So wird aus dem wilden Tanz ein Scherz in Zeitlupe.
-    altRoute: langsam-oder-schnell
+    altRoute:
+      format: listenAndChoose
+      prompt: Das Klavier spielt den Tanz zweimal. Wie ist er beim zweiten Mal?
+      listen: [{ instrument: piano, notes: C5/2 D5/8 F5/8 E5/8 D5/8 G5 G5 r, tempo: 200 }, { instrument: piano, notes: C5/2 D5/8 F5/8 E5/8 D5/8 G5 G5, tempo: 66 }]
+      correct: langsamer @turtle
+      wrong: [schneller @rabbit]
+      help: [Wann hättest du für jeden Tanzschritt mehr Zeit?]
+      solution: [Beim zweiten Mal ist er langsamer. Achte bei den Schildkröten auch auf die Tonhöhe.]
   - id: gespraech
     difficulty: 3
     format: listenAndChoose
@@ -408,7 +443,14 @@ exercises:
     solution:
       - Der Ballon fliegt hinauf, also **steigt** die Melodie.
       - Er entfernt sich, also wird sie **leiser**. Die Striche werden dünner.
-    altRoute: steigt-oder-faellt
+    altRoute:
+      format: tapImage
+      prompt: Was weit weg ist, klingt leise. Tippe den leisen Ton an.
+      figure: { type: toneShapes, notes: x/2!ff x/2!p }
+      listen: { instrument: piano, notes: G4/2!ff G4/2!p }
+      answer: ["#2"]
+      help: ["Vergleiche, wie kräftig die beiden Striche gemalt sind."]
+      solution: [Der dünne Strich ist leise. So muss das Bild vom Ballon enden.]
 altRoutes:
   - id: hoch-oder-tief
     format: listenAndChoose

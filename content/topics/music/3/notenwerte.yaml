@@ -249,7 +249,7 @@ exercises:
   - id: zwei-oder-vier-schlaege
     difficulty: 3
     format: sorting
-    prompt: Eine Viertelnote dauert einen Schlag. Wie lange dauert jede Karte?
+    prompt: Eine Viertelnote dauert einen Schlag. Wie lange dauern die Noten auf der Karte?
     groups:
       - { category: 2 Schläge, items: [zwei Viertel, vier Achtel, eine Halbe] }
       - { category: 4 Schläge, items: [zwei Halbe, eine Ganze, acht Achtel] }
@@ -292,7 +292,7 @@ exercises:
   - id: diktat-mit-achteln
     difficulty: 3
     format: sequenceRhythm
-    prompt: Die Klanghölzer geben zwei Viertelschläge vor. Lege dann den Rhythmus der Klarinette.
+    prompt: Die Klanghölzer geben zwei Viertelschläge vor. Spiele nur den Rhythmus der Klarinette nach.
     listen: [{ instrument: claves, notes: x x, tempo: 80 }, { instrument: clarinet, notes: G4 G4/8 G4/8 G4/2, tempo: 80 }]
     pads:
       - { text: Halbe, listen: { instrument: clarinet, notes: G4/2, tempo: 80 } }
@@ -306,7 +306,14 @@ exercises:
       - Die Klarinette spielt ta, ti-ti und einen langen Ton.
       - Das ist **Viertel, zwei Achtel, Halbe**.
     solutionFigure: { type: staff, notes: x x/8 x/8 x/2 }
-    altRoute: langer-ton-hohl
+    altRoute:
+      format: listenAndChoose
+      prompt: So beginnt die Klarinette. Welche Noten passen?
+      listen: { instrument: clarinet, notes: G4 G4/8 G4/8, tempo: 70 }
+      correct: { label: Viertel und zwei Achtel, figure: { type: staff, notes: x x/8 x/8 } }
+      wrong: [{ label: zwei Achtel und Viertel, figure: { type: staff, notes: x/8 x/8 x } }]
+      help: [Kommen die zwei flinken Töne zuerst oder zuletzt?]
+      solution: [Auf eine Viertelnote folgen zwei Achtel.]
   - id: fehlende-dauer
     difficulty: 3
     format: clozeSelect
@@ -350,7 +357,14 @@ exercises:
     solution:
       - Beide sind Viertelnoten. Bei hohen Noten zeigt der Hals nur nach unten.
       - Der Satz stimmt. Sie dauern **gleich lang**.
-    altRoute: kopf-ausgefuellt
+    altRoute:
+      format: singleChoice
+      prompt: Bei dieser Note zeigt der Hals nach unten. Wie heißt sie?
+      figure: { type: staff, notes: E5 }
+      correct: Viertelnote
+      wrong: [halbe Note]
+      help: ["Es zählt nur, ob der Kopf hohl oder ausgefüllt ist."]
+      solution: [Der Kopf ist ausgefüllt. Auch das ist eine Viertelnote.]
   - id: anders-gespielt
     difficulty: 3
     format: tapImage
@@ -364,7 +378,14 @@ exercises:
     solution:
       - Die **zweite Note** ist eine Viertelnote und dauert nur einen Schlag.
       - Die Orgel hält sie drei Schläge lang aus.
-    altRoute: welche-dauert-laenger
+    altRoute:
+      format: trueFalse
+      prompt: So müssten die drei Viertelnoten klingen. Alle drei dauern gleich lang.
+      figure: { type: staff, notes: C4 E4 G4 }
+      listen: { instrument: organ, notes: C4 E4 G4, tempo: 90 }
+      answer: true
+      help: [Kannst du zu den Tönen gleichmäßig nicken?]
+      solution: [Jede Viertelnote dauert einen Schlag. Keine wird ausgehalten.]
 altRoutes:
   - id: note-mit-hals
     format: tapImage

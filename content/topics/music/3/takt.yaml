@@ -7,7 +7,7 @@ exercises:
   - id: takte-zaehlen
     difficulty: 1
     format: numberInput
-    prompt: Senkrechte Striche teilen die Noten in Takte. Wie viele Takte siehst du?
+    prompt: Taktstriche teilen die Notenzeile in Takte. Wie viele Takte siehst du?
     figure: { type: staff, timeSignature: 2/4, notes: G4 E4 | G4 E4 | C4/2 | }
     answer: 3
     help:
@@ -16,7 +16,13 @@ exercises:
     solution:
       - Jeder Takt endet an einem Taktstrich.
       - Hier sind es **3** Takte.
-    altRoute: noten-im-takt
+    altRoute:
+      format: numberInput
+      prompt: Jeder Takt beginnt mit „eins“. Wie viele Takte sind das?
+      figure: { type: staff, timeSignature: 2/4, notes: G4 E4 | G4 E4 |, captions: [eins, zwei, eins, zwei] }
+      answer: 2
+      help: [Wie oft fängst du neu zu zählen an?]
+      solution: [Es sind 2 Takte. Jeder endet an einem Taktstrich.]
   - id: taktstrich-benennen
     difficulty: 1
     format: clozeSelect
@@ -73,7 +79,13 @@ exercises:
     solution:
       - Oben steht eine 4. In jeden Takt passen vier Viertelnoten.
       - Das ist der **Viervierteltakt**.
-    altRoute: obere-zahl
+    altRoute:
+      format: numberInput
+      prompt: Wie viele Viertelnoten stehen in diesem Takt?
+      figure: { type: staff, timeSignature: 4/4, notes: x x x x | }
+      answer: 4
+      help: [Jeder ausgefüllte Kopf ist eine Viertelnote.]
+      solution: [Es sind 4 Viertelnoten. Danach ist die Taktart benannt.]
   - id: dreiertakt-spielen
     difficulty: 1
     format: sequenceRhythm
@@ -102,7 +114,7 @@ exercises:
     solution:
       - Die obere Zahl ist eine 2.
       - Der Satz stimmt. Das ist ein **Zweivierteltakt**.
-    altRoute: obere-zahl
+    altRoute: noten-im-takt
   - id: zaehlweisen
     difficulty: 1
     format: matchPairs
@@ -122,7 +134,7 @@ exercises:
     difficulty: 2
     format: listenAndChoose
     prompt: Jeder Takt beginnt mit einem tiefen Ton. Welche Taktart hörst du?
-    listen: { instrument: piano, notes: C3!ff G4!mf G4 G3!ff G4!mf G4 C3!ff G4!mf G4 G3!ff G4!mf G4, tempo: 130 }
+    listen: { instrument: piano, notes: C3!ff E5!mf E5 G3!ff E5!mf E5 C3!ff E5!mf E5 G3!ff E5!mf E5, tempo: 130 }
     correct: Dreivierteltakt
     wrong: [Zweivierteltakt, Viervierteltakt]
     help:
@@ -131,7 +143,13 @@ exercises:
     solution:
       - Du hörst immer tief, hoch, hoch.
       - Das sind drei Schläge, also ein **Dreivierteltakt** wie beim Walzer.
-    altRoute: einen-takt-hoeren
+    altRoute:
+      format: numberInput
+      prompt: Das Klavier spielt nur den ersten Takt. Wie viele Töne hörst du?
+      listen: { instrument: piano, notes: C3!ff E5!mf E5, tempo: 80 }
+      answer: 3
+      help: [Beginne schon beim tiefen Ton zu zählen.]
+      solution: [Der Takt hat 3 Schläge.]
   - id: taktart-bestimmen
     difficulty: 2
     format: singleChoice
@@ -315,7 +333,13 @@ exercises:
       - Das Lied hat drei Schläge in jedem Takt.
       - Dazu passt die **Begleitung im Dreiertakt** mit laut, leise, leise.
     solutionFigure: { type: staff, timeSignature: 3/4, notes: G4 E4 r | G4 E4 r | D4 C4 D4 | C4/2 r | }
-    altRoute: einen-takt-hoeren
+    altRoute:
+      format: numberInput
+      prompt: Die Wörter „((ruft’s|rufts)) aus dem“ füllen einen Takt. Wie viele Schläge sind das?
+      listen: { instrument: flute, notes: D5!ff C5!mf D5, tempo: 90 }
+      answer: 3
+      help: [Klatsche zu jedem Wort einmal.]
+      solution: [Es sind 3 Schläge. Genauso weit musst du bei der Begleitung zählen.]
   - id: taktarten-hoeren
     difficulty: 3
     format: matchPairs
@@ -356,7 +380,14 @@ exercises:
     solution:
       - Die halbe Note klingt auf „eins“ und „zwei“.
       - Auf „drei“ beginnt die **Viertelnote** an zweiter Stelle.
-    altRoute: viertel-plus-halbe
+    altRoute:
+      format: singleChoice
+      prompt: Die halbe Note beginnt auf „eins“. Wie zählst du, solange sie klingt?
+      figure: { type: staff, notes: x/2 }
+      correct: eins, zwei
+      wrong: ["eins, zwei, drei"]
+      help: [Eine ganze Note reicht bis „vier“. Diese dauert halb so lange.]
+      solution: [Sie klingt auf „eins“ und „zwei“. Auf „drei“ kommt die nächste Note.]
 altRoutes:
   - id: noten-im-takt
     format: numberInput

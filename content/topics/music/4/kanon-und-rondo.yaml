@@ -11,7 +11,7 @@ exercises:
     prompt: Der Plan zeigt, wie zwei Gruppen einen Kanon singen. Ergänze.
     figure: { type: table, rows: [[Gruppe, zuerst, dann, danach], [Rot, Zeile 1, Zeile 2, Zeile 3], [Blau, wartet, Zeile 1, Zeile 2]] }
     text: Die Gruppen singen _ Melodie. Sie beginnen _.
-    gaps: [[dieselbe, eine andere], [nacheinander, gleichzeitig]]
+    gaps: [[dieselbe, jede eine andere], [nacheinander, gleichzeitig]]
     help:
       - Vergleiche, mit welcher Zeile jede Gruppe anfängt.
       - Was tut Blau, während Rot schon singt?
@@ -59,7 +59,14 @@ exercises:
     solution:
       - Die Flöte spielt zweimal dieselben drei Töne.
       - Es sind **zwei gleiche Teile**.
-    altRoute: verschieden-hoeren
+    altRoute:
+      format: trueFalse
+      prompt: So sehen die beiden Teile aus. Vor und nach der Lücke stehen dieselben Töne.
+      figure: { type: toneShapes, notes: C5 E5 G5 r C5 E5 G5 }
+      listen: { instrument: flute, notes: C5 E5 G5 r C5 E5 G5, tempo: 110 }
+      answer: true
+      help: [Vergleiche die linke Treppe mit der rechten.]
+      solution: [Beide Teile steigen über dieselben drei Töne.]
   - id: einsaetze-zaehlen
     difficulty: 1
     format: numberInput
@@ -72,7 +79,13 @@ exercises:
     solution:
       - Der Plan hat drei Reihen, die versetzt beginnen.
       - Es singen **3** Gruppen. Der Kanon ist dreistimmig.
-    altRoute: plan-lesen
+    altRoute:
+      format: numberInput
+      prompt: Jede Gruppe hat ihre eigene Reihe. Wie viele Gruppen singen in diesem kleinen Plan?
+      figure: { type: grid, label: Plan eines Kanons, rows: ["123.", ".123"] }
+      answer: 2
+      help: [Fahre jede Reihe von links nach rechts ab.]
+      solution: ["Der Plan hat zwei Reihen, also singen 2 Gruppen."]
   - id: jakob-wiederholt
     difficulty: 1
     format: trueFalse
@@ -103,7 +116,14 @@ exercises:
     solution:
       - Du spielst **klatschen, stampfen, klatschen, patschen, klatschen**.
       - Das Klatschen ist der Hauptteil deines Rondos.
-    altRoute: gleiche-formen
+    altRoute:
+      format: singleChoice
+      prompt: A heißt klatschen, B heißt stampfen. Was tust du bei der letzten Karte?
+      figure: { type: wordCards, words: [A, B, A] }
+      correct: klatschen @clapping-hands-medium
+      wrong: [stampfen @foot-medium]
+      help: [Die letzte Karte sieht aus wie die erste.]
+      solution: [Bei jedem A klatschst du.]
   - id: hauptteil-wiedererkennen
     difficulty: 1
     format: listenAndChoose
@@ -118,7 +138,14 @@ exercises:
     solution:
       - Der Hauptteil hat **flinke Töne und einen hohen Schluss**.
       - Die andere Karte könnte ein Zwischenteil sein.
-    altRoute: verschieden-hoeren
+    altRoute:
+      format: listenAndChoose
+      prompt: So endet der Hauptteil. Wohin geht die Melodie?
+      listen: { instrument: piano, notes: E4 C5/2 }
+      correct: aufwärts @up-right-arrow
+      wrong: [abwärts @down-right-arrow]
+      help: [Klingt der lange Ton heller oder dunkler?]
+      solution: [Am Ende springt die Melodie aufwärts. Daran erkennst du den Hauptteil.]
   - id: rondo-form-waehlen
     difficulty: 2
     format: singleChoice
@@ -175,19 +202,19 @@ exercises:
     format: sorting
     prompt: Was ist typisch für den Kanon, was für das Rondo?
     groups:
-      - { category: Kanon, items: [versetzte Einsätze, Stimmen jagen sich] }
+      - { category: Kanon, items: [versetzte Einsätze, Liedzeilen überlappen] }
       - { category: Rondo, items: [neue Zwischenteile, Plan A – B – A – C – A] }
     help:
       - Denke daran, wie ihr „Bruder Jakob“ in Gruppen singt.
       - Bei der anderen Form wechseln sich Bekanntes und Neues ab.
     solution:
-      - Im **Kanon** setzen die Stimmen versetzt ein und laufen einander nach.
+      - Im **Kanon** setzen die Stimmen versetzt ein und singen verschiedene Zeilen zugleich.
       - Im **Rondo** stehen neue Zwischenteile zwischen den Hauptteilen.
     altRoute: wer-beginnt
   - id: gleichzeitige-zeile
     difficulty: 2
     format: numberInput
-    prompt: Was untereinander steht, klingt gleichzeitig. Die obere Gruppe singt Zeile 4. Welche Zeile singt die untere?
+    prompt: Was untereinander steht, klingt gleichzeitig. Die oberste Gruppe singt Zeile 4. Welche Zeile singt die unterste?
     figure: { type: grid, label: Plan eines Kanons, rows: ["1234..", ".1234.", "..1234"] }
     equation: Zeile _
     answer: 2
@@ -195,7 +222,7 @@ exercises:
       - Suche die 4 in der obersten Reihe.
       - Fahre von dort senkrecht bis ganz nach unten.
     solution:
-      - Die untere Gruppe hat zwei Zeilen später begonnen.
+      - Die unterste Gruppe hat zwei Zeilen später begonnen.
       - Sie singt gerade Zeile **2**.
     altRoute: plan-lesen
   - id: rondo-fortsetzen
@@ -316,7 +343,14 @@ exercises:
     solution:
       - Du hörst vier verschiedene Teile, also A – B – C – D.
       - Der Satz stimmt nicht. Der Anfang **kehrt nicht wieder**.
-    altRoute: neuer-buchstabe
+    altRoute:
+      format: listenAndChoose
+      prompt: Du hörst nur den ersten und den letzten Teil. Sind sie gleich oder verschieden?
+      listen: [{ instrument: trumpet, notes: C4/8 E4/8 G4 r, tempo: 115 }, { instrument: cello, notes: C3/2, tempo: 115 }]
+      correct: verschieden
+      wrong: [gleich]
+      help: [Spielt am Schluss wieder die Trompete?]
+      solution: [Sie sind verschieden. Ein Rondo würde mit seinem Hauptteil enden.]
   - id: kanon-ende
     difficulty: 3
     format: clozeSelect
@@ -347,7 +381,7 @@ exercises:
     solution:
       - Einmal kehrt der **Stern** nach jedem Zwischenteil zurück, einmal das **Quadrat**.
       - Beide Muster folgen dem Plan A – B – A – C – A.
-    altRoute: neuer-buchstabe
+    altRoute: gleiche-formen
   - id: hauptteil-veraendert
     difficulty: 3
     format: listenAndChoose

@@ -126,22 +126,24 @@ exercises:
   - id: alphorn
     difficulty: 1
     format: singleChoice
-    prompt: Mit dem langen Alphorn gaben Hirten Signale über weite Täler. Wo ist es zu Hause?
-    correct: in den Bergen @snow-capped-mountain
-    wrong: [in der Wüste @desert, am Strand @beach-with-umbrella]
+    prompt: Lies den Text. Wozu brauchten Hirten das Alphorn wohl?
+    correct: um Signale zu geben
+    wrong: [um Tiere leise zu beobachten, um beim Klettern zu musizieren]
+    figure: { type: text, title: Das Alphorn, picture: snow-capped-mountain, isSpoken: true, text: Das Alphorn ist aus Holz und oft über drei Meter lang. Seine Töne hört man weit über Berge und Täler. }
     help:
-      - Der Name des Instruments verrät eine Landschaft.
-      - Dort gibt es Täler, Almen und oft ein Echo.
+      - Die Hirten waren weit vom Dorf entfernt und hatten kein Telefon.
+      - Was sagt der zweite Satz über den Klang?
     solution:
-      - Das Alphorn ist **in den Bergen** zu Hause, vor allem in der Schweiz.
-      - Es ist über drei Meter lang und weit zu hören.
+      - Weil man es so weit hört, konnten Hirten damit **Signale geben** und ihre Kühe rufen.
+      - Heute spielt man das Alphorn vor allem in der Schweiz.
     altRoute:
       format: singleChoice
-      prompt: Was sind die Alpen?
-      correct: ein Gebirge @mountain
-      wrong: [ein Meer @water-wave]
-      help: [Dort kann man Ski fahren.]
-      solution: [Die Alpen sind ein hohes Gebirge.]
+      prompt: Was hört man noch auf der anderen Seite eines Tals?
+      figure: (Berg) @mountain
+      correct: ein großes Horn
+      wrong: [ein Gespräch]
+      help: [Der Klang muss sehr kräftig sein.]
+      solution: [Ein großes Horn trägt weit. Damit kann man jemanden rufen.]
   - id: tontraeger
     difficulty: 2
     format: dragOrder
@@ -153,7 +155,13 @@ exercises:
     solution:
       - Die **Schallplatte** ist über 130 Jahre alt, die **CD** über 40.
       - Das **Smartphone** kam zuletzt.
-    altRoute: was-ist-aelter
+    altRoute:
+      format: singleChoice
+      prompt: Uroma hörte als Kind Schallplatten, Papa hörte als Kind CDs. Was ist älter?
+      correct: die Schallplatte
+      wrong: [die silberne CD]
+      help: [Wer von beiden war früher ein Kind?]
+      solution: [Die Schallplatte ist älter als die CD.]
   - id: weltinstrumente-sortieren
     difficulty: 2
     format: sorting
@@ -173,7 +181,7 @@ exercises:
     difficulty: 2
     format: listenAndChoose
     prompt: In Wien wurde der Walzer berühmt. Du hörst seine Begleitung. Wie zählen die Tanzenden?
-    figure: (Tänzerin) @woman-dancing-medium-light
+    figure: (Klaviertasten) @musical-keyboard
     listen: { instrument: piano, notes: D3!ff A4!mf A4 A3!ff F#4!mf F#4 D3!ff A4!mf A4 A3!ff F#4!mf F#4, tempo: 150 }
     correct: immer bis drei
     wrong: [immer bis zwei, immer bis vier]
@@ -226,7 +234,7 @@ exercises:
   - id: rockband
     difficulty: 2
     format: multipleChoice
-    prompt: Eine Rockband baut auf. Was davon gab es zu Mozarts Zeit noch nicht?
+    prompt: Das alles steht heute auf einer Bühne. Was davon gab es zu Mozarts Zeit noch nicht?
     correct: [Mikrofon @microphone, E-Gitarre @guitar, Lautsprecher @speaker-high-volume]
     wrong: [Trommel @drum, Geige @violin]
     help:
@@ -341,7 +349,7 @@ exercises:
     format: listenAndChoose
     prompt: Kinder in Frankreich, England und der Türkei singen diese Melodie in ihrer Sprache. Wie beginnt sie auf Deutsch?
     figure: (Erdkugel) @globe-showing-europe-africa
-    listen: { instrument: guitar, notes: G3 A3 B3 G3 G3 A3 B3 G3 B3 C4 D4/2, tempo: 125 }
+    listen: { instrument: guitar, notes: G4 A4 B4 G4 G4 A4 B4 G4 B4 C5 D5/2, tempo: 125 }
     correct: Bruder Jakob
     wrong: [Hänschen klein, Alle meine Entchen]
     help:
@@ -353,14 +361,14 @@ exercises:
     altRoute:
       format: numberInput
       prompt: Das ist der Anfang. Wie viele Töne hörst du?
-      listen: { instrument: guitar, notes: G3 A3 B3 G3, tempo: 90 }
+      listen: { instrument: guitar, notes: G4 A4 B4 G4, tempo: 90 }
       answer: 4
       help: [Klatsche jeden Ton mit.]
       solution: [Es sind 4 Töne. Der Text braucht also vier Silben.]
   - id: nachtmusik-noten
     difficulty: 3
     format: singleChoice
-    prompt: Diese Noten schrieb Mozart für „Eine kleine Nachtmusik“. Auf welcher Karte hörst du sie?
+    prompt: So beginnt „Eine kleine Nachtmusik“ von Mozart. Auf welcher Karte hörst du diese Noten?
     figure: { type: staff, timeSignature: 4/4, notes: G4 r/8 D4/8 G4 r/8 D4/8 | G4/8 D4/8 G4/8 B4/8 D5 r | }
     correct: { label: Sprünge mit hohem Schluss, listen: { instrument: piano, notes: G4 r/8 D4/8 G4 r/8 D4/8 G4/8 D4/8 G4/8 B4/8 D5, tempo: 125 } }
     wrong:
@@ -392,7 +400,13 @@ exercises:
     solution:
       - Beethoven wusste genau, wie jede Note klingt.
       - Er **stellte sich die Töne vor** und schrieb sie auf.
-    altRoute: komponieren
+    altRoute:
+      format: trueFalse
+      prompt: Man kann an ein bekanntes Lied denken, ohne dass ein Ton erklingt.
+      figure: (Denkblase) @thought-balloon
+      answer: true
+      help: [Hattest du schon einmal einen Ohrwurm?]
+      solution: [Eine Melodie kann auch nur im Kopf klingen.]
   - id: ruf-und-antwort
     difficulty: 3
     format: multipleChoice

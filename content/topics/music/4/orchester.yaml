@@ -138,12 +138,12 @@ exercises:
       - Mit der Größe wird auch der Klang immer tiefer.
     altRoute:
       format: singleChoice
-      prompt: Lies die Tabelle. Welches Instrument ist größer?
-      figure: { type: table, rows: [[Instrument, Länge etwa], [Geige, 60 cm], [Cello, 120 cm]] }
-      correct: Cello
+      prompt: Geige und Bratsche sehen fast gleich aus. Lies die Tabelle. Welche ist größer?
+      figure: { type: table, rows: [[Instrument, Länge etwa], [Bratsche, 67 cm], [Cello, 120 cm], [Geige, 60 cm]] }
+      correct: Bratsche
       wrong: [Geige]
-      help: [Vergleiche die beiden Längen.]
-      solution: [Das Cello ist etwa doppelt so lang wie die Geige.]
+      help: [Vergleiche die oberste Länge mit der untersten.]
+      solution: ["Die Bratsche ist etwas größer als die Geige, aber viel kleiner als das Cello."]
   - id: holz-und-blech
     difficulty: 2
     format: sorting
@@ -171,7 +171,14 @@ exercises:
     solution:
       - Du hörst den warmen Klang eines Cellos.
       - Es gehört zur Gruppe der **Streicher**.
-    altRoute: streicher-oder-blech
+    altRoute:
+      format: listenAndChoose
+      prompt: Vergleiche den Ton mit beiden Karten. Welches Instrument spielt ihn?
+      listen: { instrument: cello, notes: D4/2, tempo: 80 }
+      correct: { text: Cello, picture: instrument-cello, listen: { instrument: cello, notes: A3 D4/2 } }
+      wrong: [{ text: Trompete, picture: trumpet, listen: { instrument: trumpet, notes: A3 D4/2 } }]
+      help: [Klingt der Ton warm oder schmetternd?]
+      solution: [Das ist ein Cello. Man spielt es mit dem Bogen.]
   - id: sitzordnung
     difficulty: 2
     format: clozeSelect
@@ -373,7 +380,15 @@ exercises:
     solution:
       - Das Cello steht für die **Streicher** und das Xylofon für das **Schlagwerk**.
       - Dann folgen die Querflöte für die **Holzbläser** und die Trompete für die **Blechbläser**.
-    altRoute: streicher-oder-blech
+    altRoute:
+      format: listenAndChoose
+      prompt: Das Cello beginnt. Zu welcher Gruppe gehört es?
+      figure: (Cello) @instrument-cello
+      listen: { instrument: cello, notes: C3 E3 G3, tempo: 115 }
+      correct: Streicher
+      wrong: [Holzbläser]
+      help: [Wozu dient der Bogen auf dem Bild?]
+      solution: [Das Cello wird gestrichen. Die Streicher kommen zuerst.]
   - id: tiefe-instrumente
     difficulty: 3
     format: multipleChoice
@@ -413,7 +428,7 @@ altRoutes:
     format: singleChoice
     prompt: Was bedeutet „dirigieren“?
     correct: Musik mit Zeichen leiten
-    wrong: [ein Instrument putzen]
+    wrong: [die Hauptstimme singen]
     help: [Dabei bewegt man die Arme im Takt.]
     solution: [Beim Dirigieren leitet man die Musik mit Zeichen.]
   - id: bogen

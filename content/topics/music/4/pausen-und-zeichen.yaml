@@ -22,7 +22,7 @@ exercises:
   - id: forte
     difficulty: 1
     format: singleChoice
-    prompt: Du hörst erst p und dann f. Was bedeutet das f unter den Noten?
+    prompt: Hör zu und lies mit. Was bedeutet das f unter den Noten?
     figure: { type: staff, notes: G4!p G4 | G4!f G4 | }
     listen: { instrument: trumpet, notes: G4!p G4 G4!ff G4, tempo: 80 }
     correct: laut
@@ -129,7 +129,7 @@ exercises:
     pairs: [[Zeichen A, halbe Pause], [Zeichen B, Viertelpause], [Zeichen C, ganze Pause]]
     help:
       - Eine der Pausen füllt allein einen ganzen Takt.
-      - Der liegende Balken dauert doppelt so lange wie das gezackte Zeichen.
+      - Das liegende Kästchen dauert doppelt so lange wie das gezackte Zeichen.
     solution:
       - A liegt auf der Linie und ist die **halbe Pause**. B ist die **Viertelpause**.
       - C hängt unter der Linie. Das ist die **ganze Pause**.
@@ -146,7 +146,13 @@ exercises:
     solution:
       - Die Viertelnoten füllen zwei der vier Schläge.
       - Die halbe Pause dauert die übrigen **2** Schläge.
-    altRoute: viertelpause-dauer
+    altRoute:
+      format: numberInput
+      prompt: In diesen Takt passen vier Schläge. Wie viele sind nach den beiden Viertelnoten noch frei?
+      figure: { type: staff, timeSignature: 4/4, notes: E4 G4, captions: [eins, zwei] }
+      answer: 2
+      help: [Zähle an den Fingern bis vier weiter.]
+      solution: [Es sind noch 2 Schläge frei. Die muss die Pause füllen.]
   - id: pause-hoeren
     difficulty: 2
     format: listenAndChoose
@@ -189,7 +195,7 @@ exercises:
     figure: { type: staff, notes: r r/8 G4/8 r/2 }
     answer: ["#2"]
     help:
-      - Der Balken und das gezackte Zeichen sind längere Pausen.
+      - Das Kästchen und das gezackte Zeichen sind längere Pausen.
       - Wie die Achtelnote trägt auch ihre Pause ein kleines Fähnchen.
     solution:
       - Die Achtelpause sieht fast aus wie eine kleine 7.
@@ -241,7 +247,7 @@ exercises:
       - Die halbe Pause liegt wie ein Hut auf der Linie.
       - Könnte sie allein einen Takt mit vier Schlägen füllen?
     solution:
-      - Dieser Balken hängt unter der Linie wie eine Lampe an der Decke.
+      - Dieses Kästchen hängt unter der Linie wie eine Lampe an der Decke.
       - Der Satz stimmt nicht. Es ist eine **ganze Pause**.
     altRoute: liegt-oder-haengt
   - id: pause-ergaenzen
@@ -308,7 +314,7 @@ exercises:
   - id: gleich-lange-pausen
     difficulty: 3
     format: multipleChoice
-    prompt: Wann ist es genau zwei Viertelschläge lang still?
+    prompt: Was dauert genau zwei Viertelschläge?
     correct: [eine halbe Pause, zwei Viertelpausen, vier Achtelpausen]
     wrong: [zwei halbe Pausen, zwei Achtelpausen]
     help:
@@ -317,7 +323,13 @@ exercises:
     solution:
       - Zwei Schläge dauern **eine halbe Pause**, **zwei Viertelpausen** oder **vier Achtelpausen**.
       - Zwei halbe Pausen dauern vier Schläge, zwei Achtelpausen nur einen.
-    altRoute: viertelpause-dauer
+    altRoute:
+      format: numberInput
+      prompt: Beide Takte dauern gleich lang. Wie viele Achtelpausen ersetzen die Viertelpause?
+      figure: { type: staff, timeSignature: 2/4, notes: G4 r | G4 r/8 r/8 | }
+      answer: 2
+      help: [Zähle die kleinen Zeichen hinter der zweiten Note.]
+      solution: [Es sind 2 Achtelpausen. Zusammen dauern sie einen Schlag.]
   - id: zeichen-gilt-weiter
     difficulty: 3
     format: tapImage

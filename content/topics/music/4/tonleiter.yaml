@@ -104,11 +104,18 @@ exercises:
     solution:
       - Eine Melodie springt im Zickzack.
       - Die Tonleiter steigt **in kleinen Schritten** immer weiter.
-    altRoute: schritt-sehen
+    altRoute:
+      format: singleChoice
+      prompt: Du hörst nur drei Töne. Auf welcher Karte steigen sie Stufe für Stufe?
+      figure: { type: toneShapes, notes: C5 D5 E5 }
+      correct: { label: kleine Schritte, listen: { instrument: xylophone, notes: C5 D5 E5, tempo: 80 } }
+      wrong: [{ label: hinauf und hinunter, listen: { instrument: xylophone, notes: C5 G5 D5, tempo: 80 } }]
+      help: [So beginnt auch „Alle meine Entchen“.]
+      solution: [Eine Tonleiter beginnt mit kleinen Schritten nach oben.]
   - id: anfang-und-ende
     difficulty: 1
     format: trueFalse
-    prompt: Der erste und der letzte Ton dieser Tonleiter haben denselben Buchstaben.
+    prompt: Der erste und der letzte Ton dieser Tonleiter haben denselben Namen.
     figure: { type: staff, notes: C4 D4 E4 F4 G4 A4 B4 C5, captions: [c, d, e, f, g, a, h, "?"] }
     answer: true
     help:
@@ -143,7 +150,14 @@ exercises:
       - Es geht weiter mit **e, f, g, a, h**.
       - Danach folgt das hohe c.
     solutionFigure: { type: staff, notes: C4 D4 E4 F4 G4 A4 B4 C5, captions: [c, d, e, f, g, a, h, c] }
-    altRoute: drei-namen
+    altRoute:
+      format: singleChoice
+      prompt: Nach dem g fängt das Abc in der Tonleiter von vorn an. Wie heißt die letzte Note?
+      figure: { type: staff, notes: E4 F4 G4 A4, captions: [e, f, g, "?"] }
+      correct: a
+      wrong: [h]
+      help: [Mit welchem Buchstaben beginnt das Abc?]
+      solution: [Auf das g folgt das a. Erst danach kommt das h.]
   - id: hohes-c-lesen
     difficulty: 2
     format: singleChoice
@@ -186,7 +200,13 @@ exercises:
     solution:
       - Die Tonleiter heißt c, d, e, f, g, a, h, c.
       - Unter dem g liegt **f**, darüber liegt **a**.
-    altRoute: name-ablesen
+    altRoute:
+      format: tapImage
+      prompt: Tippe die Note an, die eine Stufe höher liegt als das g.
+      figure: { type: staff, notes: F4 G4 A4 B4, captions: [f, g, a, h] }
+      answer: ["#3"]
+      help: [Gehe vom g nur eine Note nach rechts.]
+      solution: [Der obere Nachbar heißt a. Der andere Nachbar liegt eine Stufe tiefer.]
   - id: schritt-oder-sprung
     difficulty: 2
     format: sorting
@@ -299,7 +319,13 @@ exercises:
     solution:
       - Eine Oktave reicht von der ersten bis zur achten Stufe.
       - Du hörst einen **großen Sprung aufwärts**.
-    altRoute: zwei-c-hoeren
+    altRoute:
+      format: singleChoice
+      prompt: Auf welcher Karte ist der Sprung größer?
+      correct: { label: großer Sprung, listen: { instrument: clarinet, notes: C4/2 C5/2 } }
+      wrong: [{ label: kleiner Sprung, listen: { instrument: clarinet, notes: C4/2 E4/2 } }]
+      help: [Wo klingt der zweite Ton heller?]
+      solution: [Der große Sprung reicht über die ganze Tonleiter.]
   - id: dreiklang-spielen
     difficulty: 3
     format: sequenceRhythm
@@ -333,7 +359,14 @@ exercises:
     solution:
       - Du hörst fünf Töne.
       - Der fünfte Ton der C-Dur-Tonleiter ist **g**.
-    altRoute: stufe-drei
+    altRoute:
+      format: numberInput
+      prompt: Zähle zuerst nur. Wie viele Töne spielt die Gitarre?
+      figure: { type: toneShapes, notes: C4 D4 E4 F4 G4/2 }
+      listen: { instrument: guitar, notes: C4 D4 E4 F4 G4/2, tempo: 80 }
+      answer: 5
+      help: [Der lange Ton am Ende zählt mit.]
+      solution: [Es sind 5 Töne. Gesucht ist also der fünfte Name.]
   - id: tonleiter-im-lied
     difficulty: 3
     format: singleChoice
@@ -380,7 +413,7 @@ exercises:
 altRoutes:
   - id: drei-namen
     format: singleChoice
-    prompt: Die Tonleiter beginnt wie ein Stück vom Abc. Wie heißt der zweite Ton?
+    prompt: Die Tonleiter beginnt wie ein Stück aus dem Abc. Wie heißt der zweite Ton?
     figure: { type: staff, notes: C4 D4 E4, captions: [c, "?", e] }
     correct: d
     wrong: [f]
@@ -389,7 +422,7 @@ altRoutes:
   - id: zwei-c-hoeren
     format: listenAndChoose
     prompt: Du hörst das hohe und das tiefe c. Welches kommt zuerst?
-    listen: { instrument: piano, notes: C5/2 C4/2 }
+    listen: { instrument: flute, notes: C6/2 C5/2 }
     correct: das hohe c
     wrong: [das tiefe c]
     help: [Ist der erste Ton der hellere oder der dunklere?]
