@@ -17,8 +17,8 @@ exercises:
       - Sprich das Wort. Klingt das ö lang oder kurz?
       - Nach einem kurzen betonten Selbstlaut folgen meist zwei Mitlaute.
     solution:
-      - Das ö klingt kurz. Danach hörst du nur ein f.
-      - "Darum wird es verdoppelt: **Löffel**."
+      - Das ö klingt kurz. Danach hörst du nur einen einzigen Mitlaut.
+      - "Darum wird er verdoppelt: **Löffel**."
     altRoute:
       format: singleChoice
       prompt: In welchem Wort klingt das ö kurz?
@@ -57,7 +57,7 @@ exercises:
       - { category: lang, items: [(Nase) @nose, (Hose) @jeans, (Besen) @broom] }
     help:
       - Tippe bei einem kurzen Laut auf den Tisch. Bei einem langen streichst du darüber.
-      - Vergleiche immer zwei Wörter, etwa Affe und Nase.
+      - Ziehe den Selbstlaut in die Länge. Klingt das Wort dann noch richtig?
     solution:
       - Kurz klingen **Affe**, **Sonne** und **Hammer**. Der Mitlaut danach ist doppelt.
       - Lang klingen **Nase**, **Hose** und **Besen**.
@@ -161,7 +161,7 @@ exercises:
     altRoute:
       format: matchPairs
       prompt: Lang oder kurz? Verbinde.
-      pairs: [[(Hut) @top-hat, langer Selbstlaut], [(Hütte) @hut, kurzer Selbstlaut]]
+      pairs: [[Hut @top-hat, langer Selbstlaut], [Hütte @hut, kurzer Selbstlaut]]
       help: [Welches Wort kannst du gut dehnen?]
       solution: [„Hut“ klingt lang. „Hütte“ klingt kurz.]
   - id: schwimmt-verlaengern
@@ -210,14 +210,14 @@ exercises:
     difficulty: 2
     format: multipleChoice
     prompt: Welche Wörter schreibst du mit ck?
-    correct: [(Rucksack) @backpack, (Socken) @socks]
+    correct: [(Rucksack) @backpack, (Schnecke) @snail]
     wrong: [(Wolke) @cloud, (Gurke) @cucumber, (Anker) @anchor]
     help:
       - Ein ck steht nur direkt nach einem kurzen Selbstlaut.
       - Hörst du vor dem k noch ein l, n oder r?
     solution:
       - In Wolke, Gurke und Anker steht ein Mitlaut vor dem k.
-      - Nur **Rucksack** und **Socken** haben ck.
+      - Nur **Rucksack** und **Schnecke** haben ck.
     altRoute:
       format: singleChoice
       prompt: Was steht in „Wolke“ direkt vor dem k?
@@ -346,12 +346,11 @@ exercises:
       - In **offen** ist das o kurz. Darum steht dort ff.
     altRoute:
       format: singleChoice
-      prompt: Worin backst du Pizza?
-      figure: (Pizza) @pizza
-      correct: im Ofen
-      wrong: [im offen]
-      help: [Das Wort beginnt mit einem langen O.]
-      solution: [Im Ofen. Nach dem langen O steht nur ein f.]
+      prompt: In welchem Wort klingt der erste Laut lang wie in „Oma“?
+      correct: Ofen
+      wrong: [offen]
+      help: [Ziehe den Anfang beider Wörter in die Länge.]
+      solution: [In „Ofen“ klingt das O lang. Danach steht nur ein f.]
   - id: begruendung-salz
     difficulty: 3
     format: singleChoice
@@ -361,7 +360,7 @@ exercises:
     wrong: [Das a in dem Wort klingt lang., Das Wort hat nur eine Silbe.]
     help:
       - Vergleiche „Salz“ mit „Satz“.
-      - Beide Wörter sind gleich kurz. Was folgt jeweils auf das a?
+      - In beiden Wörtern klingt das a kurz. Was folgt jeweils auf das a?
     solution:
       - Auf das kurze a folgen schon zwei Mitlaute, l und z.
       - "**Vor dem z steht ein Mitlaut.** Darum braucht es kein t."
@@ -456,7 +455,7 @@ exercises:
   - id: pizza-ausnahme
     difficulty: 3
     format: singleChoice
-    prompt: Ein Wort kommt aus Italien. Es hat zz statt tz. Welches?
+    prompt: Zwei dieser Wörter schreibst du mit tz. Welches ist ein Merkwort mit zz?
     correct: (Pizza) @pizza
     wrong: [(Spritze) @syringe, (Katze) @cat]
     help:

@@ -3,7 +3,7 @@ order: 6
 picture: hourglass-not-done
 competenceArea: Sprache und Sprachgebrauch untersuchen
 prerequisites: [german-2-verben, german-3-wortarten-und-pronomen]
-acceptedWords: [schwimmte, schwomm, fliegte, getrinkt, denkte, bringte, brang] # typical incorrect verb forms
+acceptedWords: [schwimmte, fliegte, getrinkt, denkte, bringte, brang] # typical incorrect verb forms
 exercises:
   - id: jetzt-oder-frueher
     difficulty: 1
@@ -13,7 +13,7 @@ exercises:
       - { category: Gegenwart, items: [ich lache, er malt, wir spielen] }
       - { category: Vergangenheit, items: [ich lachte, er malte, wir spielten] }
     help:
-      - Jedes Verb kommt zweimal vor. Vergleiche die Endungen.
+      - Sprich die Karte einmal mit „gerade“ und einmal mit „damals“ dahinter.
       - Die Endungen „te“ und „ten“ zeigen hier, dass etwas vorbei ist.
     solution:
       - "Jetzt heißt es: **ich lache, er malt, wir spielen**."
@@ -164,7 +164,7 @@ exercises:
     prompt: Setze „schwimmen“ ins Präteritum (1. Vergangenheit).
     figure: (Schwimmerin) @woman-swimming-medium
     text: Gestern _ Aylin bis zur Insel.
-    gaps: [[schwamm, schwimmte, schwomm]]
+    gaps: [[schwamm, schwimmte, geschwommen]]
     help:
       - Dieses Verb bekommt kein „te“. Sein Selbstlaut ändert sich.
       - "Es geht wie bei: beginnen – sie begann."
@@ -361,7 +361,7 @@ exercises:
       - { category: Präteritum, items: [er ritt, sie hatte Zeit] }
       - { category: Perfekt, items: [er ist geritten, sie hat gelacht] }
     help:
-      - Suche zuerst die Formen mit zwei Verbteilen.
+      - Zähle zuerst, ob auf der Karte ein Verbteil steht oder zwei.
       - Das Wort „hat“ allein macht noch keine Vergangenheit.
     solution:
       - Präsens sind **reitet** und **hat**, Präteritum sind **ritt** und **hatte**.
@@ -387,7 +387,7 @@ exercises:
       - Nur **tanzten** und **warteten** haben die Endung der Vergangenheit.
     altRoute:
       format: matchPairs
-      prompt: Wann sagst du was?
+      prompt: Welche Form passt zu welcher Zeit?
       pairs: [[jetzt, wir arbeiten], [gestern, wir arbeiteten]]
       help: [Die Vergangenheit hat eine Silbe mehr.]
       solution: [„Wir arbeiten“ ist Gegenwart.]

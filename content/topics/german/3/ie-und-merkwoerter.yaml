@@ -238,13 +238,13 @@ exercises:
     isReadingTask: true
     groups:
       - { category: wie F, items: [Vater, vier, voll] }
-      - { category: wie W, items: [Vase, Klavier, Vampir] }
+      - { category: wie W, items: [Vase, Video, Vampir] }
     help:
       - Lies jedes Wort halblaut.
       - Lege die Finger an den Hals. Beim W brummt es dort.
     solution:
       - Wie F klingt es in **Vater**, **vier** und **voll**.
-      - Wie W klingt es in **Vase**, **Klavier** und **Vampir**.
+      - Wie W klingt es in **Vase**, **Video** und **Vampir**.
     altRoute:
       format: singleChoice
       prompt: Welches Wort klingt am Anfang wie „Vase“?
@@ -276,7 +276,7 @@ exercises:
   - id: taxi-buchstabieren
     difficulty: 2
     format: sequenceRhythm
-    prompt: Dieses Auto fährt dich für Geld. Buchstabiere das Merkwort mit vier Buchstaben.
+    prompt: Dieses Auto bringt Fahrgäste ans Ziel. Buchstabiere das Merkwort.
     figure: (Taxi) @taxi
     isReadingTask: true
     pads: [k, i, T, x, s, a]

@@ -230,12 +230,12 @@ exercises:
     prompt: Eine Einleitung beantwortet W-Fragen. Verbinde.
     figure: { type: text, text: In den Ferien zeltete Malik am See., picture: tent }
     isReadingTask: true
-    pairs: [[Wer?, Malik], [Wann?, in den Ferien], [Wo?, am See], [Was tat er?, zelten]]
+    pairs: [[Wer?, Malik], [Wann?, in den Ferien], [Wo?, am See], [Was tat er?, Er zeltete.]]
     help:
       - Suche eine Person, eine Zeit und einen Ort.
       - Stelle die ganze Frage, etwa „Wann zeltete er?“.
     solution:
-      - Die Person ist **Malik**, und er wollte **zelten**.
+      - Die Person ist **Malik**. Er **zeltete**.
       - Die Zeit ist **in den Ferien**, der Ort **am See**.
     altRoute:
       format: singleChoice
@@ -279,11 +279,11 @@ exercises:
       - "Das zeigt der Satz: **Sein Herz klopfte bis zum Hals.**"
     altRoute:
       format: singleChoice
-      prompt: Was erzählt etwas über Nils selbst?
-      correct: sein Herz
-      wrong: [der Deckel]
-      help: [Es gehört zu seinem Körper.]
-      solution: [Sein Herz verrät sein Gefühl.]
+      prompt: Was geschieht oft im Körper, wenn jemand Angst hat?
+      correct: Das Herz schlägt schnell.
+      wrong: [Der Atem wird ganz ruhig.]
+      help: [Denke an einen großen Schreck.]
+      solution: [Bei Angst schlägt das Herz schnell. Suche das im Text.]
   - id: sterntaler-behaelt
     difficulty: 2
     format: trueFalse

@@ -235,7 +235,7 @@ exercises:
   - id: adjektiv-grundstufe
     difficulty: 2
     format: singleChoice
-    prompt: Du möchtest „am kältesten“ schreiben. Bei welchem Stichwort suchst du?
+    prompt: Bei welchem Stichwort findest du im Wörterbuch die Form „am kältesten“?
     figure: (frierendes Gesicht) @cold-face
     correct: kalt
     wrong: [am, Kälte]
@@ -368,7 +368,7 @@ exercises:
   - id: anderer-anfang
     difficulty: 3
     format: matchPairs
-    prompt: Diese Wörter beginnen anders, als sie klingen. Wo findest du sie?
+    prompt: Diese Wörter schreibt man am Anfang anders, als man sie hört. Wo findest du sie?
     pairs: [[(Clown) @clown-face, bei C], [(Qualle) @jellyfish, bei Q], [(Vulkan) @volcano, bei V], [(Stern) @star, bei St]]
     help:
       - Hörst du „kw“, schreibst du wie in „Quatsch“.
@@ -447,13 +447,13 @@ exercises:
     format: sorting
     prompt: Dein Finger zeigt im Wörterbuch auf „Regen“. Stehen diese Wörter davor oder danach?
     groups:
-      - { category: davor, items: [Rätsel, rechnen, Regal] }
+      - { category: davor, items: [Rasen, rechnen, Regal] }
       - { category: danach, items: [Reh, reisen, Regenwurm] }
     help:
       - Suche immer den ersten Buchstaben, der anders ist als in „Regen“.
       - Fängt ein längeres Wort mit dem ganzen Stichwort an, kommt es später.
     solution:
-      - Davor stehen **Rätsel**, **rechnen** und **Regal**.
+      - Davor stehen **Rasen**, **rechnen** und **Regal**.
       - Danach kommen **Regenwurm**, **Reh** und **reisen**. Groß oder klein spielt keine Rolle.
     altRoute:
       format: singleChoice

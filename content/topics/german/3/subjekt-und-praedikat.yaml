@@ -128,7 +128,7 @@ exercises:
       - { category: Prädikat, items: [liest, schnurrt, knistert] }
     help:
       - Jeder der drei Sätze hat genau zwei Satzglieder.
-      - Lege zuerst alle Verben in einen Korb.
+      - Sagt die Karte, wer etwas tut? Oder sagt sie, was getan wird?
     solution:
       - "**Oma**, **der Kater** und **das Feuer** tun etwas. Sie sind Subjekte."
       - Die Prädikate **liest**, **schnurrt** und **knistert** sagen, was sie tun.
@@ -285,7 +285,7 @@ exercises:
       - Das Prädikat „repariert“ steht auf Platz **2**. So ist es im Aussagesatz.
     altRoute:
       format: singleChoice
-      prompt: Welches Satzglied ist ein Verb?
+      prompt: Auf welcher Karte steht ein Verb?
       correct: repariert
       wrong: [ihr Fahrrad]
       help: [Dafür braucht man Werkzeug.]
@@ -424,7 +424,7 @@ exercises:
       format: clozeSelect
       prompt: Repariere den Satz.
       text: Der Bäcker _ Brot.
-      gaps: [[backt, der Hund]]
+      gaps: [[backt, frisches]]
       help: [Was tut er?]
       solution: [Es fehlte das Prädikat „backt“.]
   - id: subjekt-woerter-zaehlen

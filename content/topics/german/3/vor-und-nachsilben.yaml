@@ -53,7 +53,7 @@ exercises:
     gaps: [[aus, ein, ver]]
     help:
       - Mila ist neugierig auf den Inhalt.
-      - Soll das Papier darum oder soll es weg?
+      - Will sie das Geschenk in Papier wickeln, oder soll das Papier weg?
     solution:
       - Mila nimmt das Papier ab.
       - Sie will das Geschenk **auspacken**.
@@ -205,11 +205,11 @@ exercises:
   - id: ig-oder-lich
     difficulty: 2
     format: clozeSelect
-    prompt: Endet das Adjektiv auf ig oder auf lich?
+    prompt: Endet das Adjektiv auf ig oder auf lich? Setze g oder ch ein.
     figure: (Löwe) @lion
     isReadingTask: true
-    text: Der Löwe ist hungr_ und gefähr_.
-    gaps: [[ig, lich], [lich, ig]]
+    text: Der Löwe ist hungri_ und gefährli_.
+    gaps: [[g, ch], [ch, g]]
     help:
       - "Verlängere die Wörter: der …e Löwe."
       - Hörst du dann ein g oder ein ch?
@@ -304,7 +304,7 @@ exercises:
   - id: nomen-gross
     difficulty: 2
     format: trueFalse
-    prompt: Wörter mit den Nachsilben „heit“, „keit“ und „ung“ schreibst du groß.
+    prompt: Endet ein Wort mit der Nachsilbe „heit“, „keit“ oder „ung“, schreibst du es groß.
     answer: true
     help:
       - Bilde Beispiele mit „krank“, „süß“ und „wohnen“.
@@ -326,7 +326,7 @@ exercises:
     prompt: Zerlege die Verben in Vorsilbe und Grundwort. Was fehlt?
     figure: (Koffer) @luggage
     isReadingTask: true
-    text: Wir ve_eisen. Hoffentlich ve_ändert sich das Wetter nicht.
+    text: Wir ve_eisen mit dem Zug. Hoffentlich ve_ändert sich das Wetter nicht.
     gaps: [[rr, r], [r, rr]]
     help:
       - Die Vorsilbe „ver“ bringt immer ein r mit.
@@ -364,7 +364,7 @@ exercises:
   - id: nomen-an-nachsilbe
     difficulty: 3
     format: tapImage
-    prompt: Zwei Nomen verraten sich durch ihre Nachsilbe. Sie müssen groß sein. Tippe sie an.
+    prompt: Zwei kleingeschriebene Nomen verraten sich durch ihre Nachsilbe. Tippe sie an.
     figure: { type: wordCards, words: [Unsere, wanderung, war, wirklich, ein, tolles, erlebnis.], picture: hiking-boot }
     answer: ["#2", "#7"]
     help:

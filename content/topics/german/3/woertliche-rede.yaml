@@ -23,7 +23,7 @@ exercises:
       text: _ habe Hunger.
       gaps: [[Ich, Er]]
       help: [Wie sagst du es vor dem Mittagessen?]
-      solution: [Er sagt „Ich habe Hunger“.]
+      solution: ["Er sagt: „Ich habe Hunger.“"]
   - id: rede-antippen
     difficulty: 1
     format: tapImage
@@ -383,7 +383,7 @@ exercises:
       text: _ müde.
       gaps: [[Ich bin, Er ist]]
       help: [Mit „er“ meinst du jemand anderen.]
-      solution: [Du sagst „Ich bin müde“.]
+      solution: ["Du sagst: „Ich bin müde.“"]
   - id: zeichen-aendern-sinn
     difficulty: 3
     format: singleChoice
@@ -395,7 +395,7 @@ exercises:
       - Der Begleitsatz steht hier mitten in der Rede.
       - Lies nur die eingerahmten Teile hintereinander.
     solution:
-      - Anna ruft „Paul hat gewonnen!“.
+      - "Anna ruft: „Paul hat gewonnen!“"
       - Gewonnen hat also **Paul**.
     altRoute:
       format: tapImage
@@ -409,13 +409,13 @@ exercises:
     format: multipleChoice
     prompt: Welche zwei Zeichen fehlen in diesem Satz?
     figure: { type: text, text: Der Pirat ruft „Land in Sicht!, picture: desert-island }
-    correct: [Doppelpunkt, Redezeichen oben]
-    wrong: [Redezeichen unten, Fragezeichen]
+    correct: [Doppelpunkt, Anführungszeichen oben]
+    wrong: [Anführungszeichen unten, Fragezeichen]
     help:
       - Prüfe die Stelle nach dem Begleitsatz.
       - Wird die Rede geöffnet und auch wieder geschlossen?
     solution:
-      - Nach „ruft“ fehlt der **Doppelpunkt**, am Ende fehlen die **Redezeichen oben**.
+      - Nach „ruft“ fehlt der **Doppelpunkt**, am Ende fehlen die **Anführungszeichen oben**.
       - "Der Pirat ruft: „Land in Sicht!“"
     altRoute:
       format: trueFalse
@@ -427,7 +427,7 @@ exercises:
   - id: gespraech-ordnen
     difficulty: 3
     format: dragOrder
-    prompt: Ordne das Gespräch in der Bäckerei. Beginne mit der ersten Frage.
+    prompt: Der Bäcker spricht mit Pia. Ordne das Gespräch und beginne mit seiner ersten Frage.
     figure: (Brot) @bread
     order: ["Er fragt: „Was möchtest du?“", "Pia antwortet: „Ein Brot.“", "Er fragt nach: „Welches?“", "Pia erklärt: „Das helle.“"]
     help:

@@ -381,24 +381,24 @@ exercises:
     format: sorting
     prompt: Hier hilft dir kein großer Anfangsbuchstabe. Sortiere nach Wortarten.
     groups:
-      - { category: Nomen, items: [ÄRGER, RUHE] }
-      - { category: Verb, items: [ÄRGERT, AUSRUHEN] }
-      - { category: Adjektiv, items: [ÄRGERLICH, RUHIG] }
+      - { category: Nomen, items: [FURCHT, HUNGER] }
+      - { category: Verb, items: [FÜRCHTET, HUNGERT] }
+      - { category: Adjektiv, items: [FURCHTBAR, HUNGRIG] }
     help:
-      - "Teste auf Adjektiv: Passt das Wort in „ein …er Tag“?"
-      - Bei den übrigen probierst du „viel …“ oder fragst, was jemand tut.
+      - "Teste auf Adjektiv: Passt das Wort in „ein …er Drache“?"
+      - Wenn nicht, probierst du einen Artikel oder „er“ davor.
     solution:
-      - Nomen sind der **Ärger** und die **Ruhe**.
-      - Verben sind er **ärgert** und sich **ausruhen**.
-      - Die Adjektive **ärgerlich** und **ruhig** erkennst du an ihren Endungen.
+      - Nomen sind die **Furcht** und der **Hunger**.
+      - "Verben passen zu „er“: Er **fürchtet** sich, und er **hungert**."
+      - Die Adjektive **furchtbar** und **hungrig** erkennst du an ihren Endungen.
     altRoute:
       format: clozeSelect
       prompt: Welches Wort sagt, wie das Baby ist?
       figure: (Baby) @baby-medium-dark
       text: Das Baby ist _.
-      gaps: [[RUHIG, RUHE]]
+      gaps: [[HUNGRIG, HUNGER]]
       help: [Viele Adjektive enden wie „lustig“.]
-      solution: [Das Baby ist ruhig. Das ist das Adjektiv.]
+      solution: [Das Baby ist hungrig. Das ist das Adjektiv.]
   - id: bauplan-ohne-gross
     difficulty: 3
     format: sequenceRhythm
@@ -441,10 +441,10 @@ exercises:
   - id: hoefliche-anrede
     difficulty: 3
     format: singleChoice
-    prompt: Du schreibst dem Bürgermeister. Welche Frage ist höflich und richtig geschrieben?
+    prompt: Du schreibst dem Bürgermeister. Wo steht die höfliche Anrede für Erwachsene, richtig geschrieben?
     figure: (Brief) @envelope
     correct: Können Sie uns helfen?
-    wrong: [Können sie uns helfen?, Kannst Sie uns helfen?]
+    wrong: [Können sie uns helfen?, Kannst du uns helfen?]
     help:
       - Für fremde Erwachsene gibt es ein besonderes Anredepronomen.
       - Prüfe seinen Anfangsbuchstaben und die Form des Verbs.

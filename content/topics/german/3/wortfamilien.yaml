@@ -165,7 +165,7 @@ exercises:
   - id: wort-bauen-verpackung
     difficulty: 2
     format: dragOrder
-    prompt: "Baue ein Wort: erst die Vorsilbe, dann der Wortstamm, dann die Endung."
+    prompt: "Baue ein Wort: erst die Vorsilbe, dann der Wortstamm, dann die Nachsilbe."
     figure: (Paket) @package
     order: [Ver, pack, ung]
     help:
@@ -282,7 +282,7 @@ exercises:
     format: sequenceRhythm
     prompt: Oma liest laut für alle Kinder. Baue das Verb dafür aus drei Bausteinen.
     figure: (Buch) @open-book
-    pads: [les, ver, en, vor]
+    pads: [les, nach, en, vor]
     answer: [vor, les, en]
     help:
       - "Ergänze: Oma will uns eine Geschichte …"
@@ -418,7 +418,7 @@ exercises:
   - id: langes-wort-stamm
     difficulty: 3
     format: singleChoice
-    prompt: Wie heißt der Wortstamm von „unverkäuflich“ in seiner Grundform?
+    prompt: Zerlege „unverkäuflich“ in alle seine Bausteine. Wie heißt der Wortstamm?
     correct: kauf
     wrong: [lauf, verkauf, käuflich]
     help:
@@ -437,7 +437,7 @@ exercises:
   - id: bausteine-unzerbrechlich
     difficulty: 3
     format: sequenceRhythm
-    prompt: Dieses Glas geht nie kaputt. Baue das Adjektiv dafür aus vier Bausteinen.
+    prompt: Ein Becher geht beim Herunterfallen nie in Stücke. Wie ist er? Baue das Adjektiv aus vier Bausteinen.
     pads: [lich, zer, ung, brech, un]
     answer: [un, zer, brech, lich]
     help:

@@ -282,7 +282,7 @@ exercises:
   - id: aufforderungsform
     difficulty: 2
     format: clozeSelect
-    prompt: Die Anleitung spricht ein Kind direkt an. Setze passend fort.
+    prompt: Die Anleitung spricht ein Kind direkt an. Ergänze die passenden Verbformen.
     figure: (Schere) @scissors
     text: Falte das Blatt. _ dann die Schere. _ ein Herz aus.
     gaps: [[Nimm, Nahm, Nehmen], [Schneide, Schnitt, Schneiden]]
@@ -397,7 +397,7 @@ exercises:
       format: singleChoice
       prompt: „Können Sie uns durch das Museum führen?“ Worum bittet die Klasse?
       correct: um eine Führung
-      wrong: [um einen Saurier]
+      wrong: [um einen Lageplan]
       help: [Mache aus dem letzten Verb ein Nomen.]
       solution: [Die Führung gehört in den Betreff.]
   - id: wichtige-notizen

@@ -95,12 +95,12 @@ exercises:
       - Wessen Krone glänzt? Die Krone **des Königs**.
       - Artikel und Nomen enden hier auf s.
     altRoute:
-      format: singleChoice
-      prompt: Das ist die Krone des Königs. Wer besitzt sie?
-      correct: der König
-      wrong: [der Koch]
-      help: [Lies das letzte Wort des ersten Satzes.]
-      solution: [„Des Königs“ nennt den Besitzer.]
+      format: tapImage
+      prompt: Wessen Zepter ist das? Tippe den Besitzer an.
+      figure: { type: wordCards, words: [das Zepter, des Kaisers] }
+      answer: ["#2"]
+      help: ["Eine Karte nennt ein Ding, die andere eine Person."]
+      solution: [„Des Kaisers“ nennt den Besitzer. Das ist der Genitiv.]
   - id: frage-waehlen
     difficulty: 1
     format: singleChoice
@@ -225,10 +225,10 @@ exercises:
     format: clozeSelect
     prompt: Beim Sprechen verschluckt man oft die Endung. Setze genau ein.
     figure: (Brief) @envelope
-    text: Mila schreibt _ Freund _ Brief.
+    text: Ich schreibe _ Freund _ Brief.
     gaps: [[einem, einen, ein], [einen, ein, einem]]
     help:
-      - Wem schreibt Mila? Wen oder was schreibt sie?
+      - Wem schreibe ich? Wen oder was schreibe ich?
       - Probiere erst „dem“ und „den“. Übernimm dann deren Endung.
     solution:
       - Wem? **Einem** Freund. Das ist der Dativ.
@@ -437,7 +437,7 @@ exercises:
   - id: gleiche-form
     difficulty: 3
     format: numberInput
-    prompt: Im wievielten Fall steht „das Küken“? Wer ist 1, wessen 2, wem 3, wen 4.
+    prompt: "Im wievielten Fall steht „das Küken“? Zähle so: Wer? Wessen? Wem? Wen?"
     figure: { type: text, text: "**Das Küken** beobachtet der Kater.", picture: baby-chick }
     answer: 4
     help:

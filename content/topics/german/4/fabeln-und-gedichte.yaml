@@ -29,7 +29,7 @@ exercises:
   - id: fabeltiere
     difficulty: 1
     format: matchPairs
-    prompt: Fabeltiere haben menschliche Eigenschaften. Lies und verbinde.
+    prompt: Tiere in Fabeln haben menschliche Eigenschaften. Lies und verbinde.
     figure: { type: text, text: Der Fuchs kennt jeden Trick. Der Hase zittert bei jedem Geräusch. Die Ameise arbeitet den ganzen Tag. Der Löwe herrscht über alle. }
     isReadingTask: true
     pairs: [[Fuchs @fox, listig], [Hase @rabbit, ängstlich], [Ameise @ant, fleißig], [Löwe @lion, mächtig]]
@@ -167,7 +167,7 @@ exercises:
     difficulty: 2
     format: singleChoice
     prompt: Warum lobt der Fuchs den Raben?
-    figure: { type: text, title: Der Rabe und der Fuchs, text: "Ein Rabe saß mit einem Stück Käse im Baum. „Du Schöner“, rief der Fuchs, „sicher singst du herrlich!“ Stolz öffnete der Rabe den Schnabel. Der Fuchs schnappte zu und lief davon.", picture: fox }
+    figure: { type: text, title: Der Rabe und der Fuchs, text: "Ein Rabe saß im Baum und hielt ein Stück Käse im Schnabel. „Du Schöner“, rief der Fuchs, „sicher singst du herrlich!“ Stolz öffnete der Rabe den Schnabel. Der Fuchs schnappte zu und lief davon.", picture: fox }
     isReadingTask: true
     correct: Er will den Käse haben.
     wrong: [Er will ein Lied hören., Er will den Raben trösten.]
@@ -272,7 +272,7 @@ exercises:
       - { category: Gedicht @scroll, items: [Strophen, Reime, Verse] }
     help:
       - Denke an die Geschichte vom Raben und vom Fuchs.
-      - Drei Karten beschreiben, wie ein Text aussieht und klingt.
+      - Geht es auf der Karte um die Handlung oder darum, wie ein Text aussieht und klingt?
     solution:
       - In Fabeln gibt es oft **Tiere als Gegner**, **eine List** und eine **Lehre**.
       - Gedichte erkennst du an **Versen**, **Strophen** und oft an **Reimen**.
@@ -312,7 +312,7 @@ exercises:
     figure: { type: text, text: "Gelb\ndie Blätter\nsie segeln leise\nich laufe ihnen nach\nHerbst" }
     answer: false
     help:
-      - Lies die fünf letzten Wörter der Zeilen.
+      - Sprich von jeder Zeile das letzte Wort.
       - Findest du darunter ein Reimpaar?
     solution:
       - Ein Elfchen hat elf Wörter und braucht keinen Reim.
@@ -389,19 +389,19 @@ exercises:
     difficulty: 3
     format: sequenceRhythm
     prompt: Bestimme das Reimmuster. Der erste Vers bekommt a, jeder neue Reim den nächsten Buchstaben.
-    figure: { type: text, text: "Der Sturm fegt ums Haus\nund rüttelt am Tor.\nDa lugt eine Maus\nganz leise hervor.\nSie huscht ins Versteck,\nund schon ist sie weg." }
+    figure: { type: text, text: "Der Sturm fegt ums Haus\nund rüttelt am Tor.\nDa lugt eine Maus\nganz leise hervor.\nSie huscht ins Versteck\nund knabbert am Speck." }
     pads: [a, b, c]
     answer: [a, b, a, b, c, c]
     help:
       - Reimpartner müssen nicht direkt untereinander stehen.
-      - Beim Reim zählt der Klang, auch wenn die Schreibung verschieden ist.
+      - Suche zuerst die Partner von „Haus“ und „Tor“. Was bleibt übrig?
     solution:
       - Haus, Tor, Maus, hervor wechseln sich ab. Das ist ein Kreuzreim.
-      - "Dann folgt der Paarreim Versteck – weg: **a b a b c c**."
+      - "Dann folgt der Paarreim Versteck – Speck: **a b a b c c**."
     altRoute:
       format: matchPairs
       prompt: Welche Versenden reimen sich?
-      pairs: [[Haus, Maus], [Tor, hervor], [Versteck, weg]]
+      pairs: [[Haus, Maus], [Tor, hervor], [Versteck, Speck]]
       help: [Achte auf den letzten Selbstlaut.]
       solution: [Die drei Reimpaare bekommen drei Buchstaben.]
   - id: sprachbild-decke
@@ -470,7 +470,7 @@ exercises:
     format: listenAndChoose
     prompt: Höre die Fabel. Was will sie uns sagen?
     figure: (Mantel) @coat
-    listen: Der Wind und die Sonne wetteten, wer einem Wanderer den Mantel ausziehen könne. Der Wind stürmte und zerrte. Doch der Mann hielt den Mantel nur noch fester. Dann schien die Sonne mild und warm. Bald zog er den Mantel von selbst aus.
+    listen: Der Wind und die Sonne wetteten, wer einem Wanderer den Mantel ausziehen könne. Der Wind stürmte und zerrte. Doch der Mann hielt den Mantel nur noch fester. Dann schien die Sonne mild und warm. Bald zog der Mann den Mantel von selbst aus.
     correct: Freundlichkeit erreicht mehr als Gewalt.
     wrong: ["Wer am lautesten tobt, der gewinnt.", Ohne Mantel soll man nicht wandern.]
     help:

@@ -12,7 +12,7 @@ exercises:
     figure: { type: wordCards, words: [Der, Affe, frisst, eine, reife, banane.], picture: monkey }
     answer: ["#6"]
     help:
-      - Welches kleine Wort nennt etwas zum Anfassen?
+      - Welches kleingeschriebene Wort nennt etwas zum Anfassen?
       - Der Artikel „eine“ gehört dazu, auch wenn ein Adjektiv dazwischen steht.
     solution:
       - Es heißt „die Banane“ und „viele Bananen“.
@@ -52,8 +52,8 @@ exercises:
       - { category: groß, items: [ZELT, FEUER, RUCKSACK] }
       - { category: klein, items: [WANDERT, MÜDE, OBEN] }
     help:
-      - Suche die drei Nomen.
-      - Sie haben einen Artikel und lassen sich zählen.
+      - Mitten im Satz beginnt das Wort nur groß, wenn es ein Nomen ist.
+      - Passt „der“, „die“ oder „das“ davor?
     solution:
       - Das **Zelt**, das **Feuer** und der **Rucksack** sind Nomen.
       - Die Wörter **wandert**, **müde** und **oben** bleiben klein.
@@ -70,7 +70,7 @@ exercises:
     prompt: Groß oder klein?
     figure: (ängstliches Gesicht) @fearful-face
     isReadingTask: true
-    text: Vor Gewitter hat Timo große _.
+    text: Vor Gewittern hat Timo große _.
     gaps: [[Angst, angst]]
     help:
       - Auch Wörter für Gefühle können Nomen sein.
@@ -107,7 +107,7 @@ exercises:
   - id: endungen-nomen
     difficulty: 1
     format: multipleChoice
-    prompt: Nomen erkennst du an ung, heit und keit. Welche Wörter schreibst du groß?
+    prompt: Viele Nomen enden auf „ung“, „heit“ oder „keit“. Welche Wörter schreibst du groß?
     figure: (Lupe) @magnifying-glass-tilted-right
     correct: [ORDNUNG, GESUNDHEIT, SAUBERKEIT]
     wrong: [ORDENTLICH, GESUND]
@@ -132,7 +132,7 @@ exercises:
     answer: false
     help:
       - Zu welchem Wort gehört der Artikel „der“?
-      - Ein großes Wort sagt nur, wie der Vogel aussieht.
+      - Ein großgeschriebenes Wort sagt nur, wie der Vogel aussieht.
     solution:
       - Das Adjektiv zwischen Artikel und Nomen bleibt klein.
       - Richtig ist „Der **bunte** Papagei spricht“.
@@ -407,7 +407,7 @@ exercises:
   - id: fehler-beide-richtungen
     difficulty: 3
     format: tapImage
-    prompt: Ein Wort muss groß werden und eines klein. Tippe beide an.
+    prompt: Ein Wort muss noch großgeschrieben werden, ein anderes klein. Tippe beide an.
     figure: { type: wordCards, words: [Das, Leise, summen, der, Bienen, macht, mich, müde.], picture: honeybee }
     answer: ["#2", "#3"]
     help:
@@ -451,8 +451,8 @@ exercises:
     isReadingTask: true
     pairs: [[Arm, ein Körperteil], [arm, ohne Geld], [Fest, eine Feier], [fest, nicht locker]]
     help:
-      - Die großen Wörter sind Nomen. Sprich sie mit Artikel.
-      - Die kleinen Wörter sagen, wie jemand oder etwas ist.
+      - Die großgeschriebenen Wörter sind Nomen. Sprich sie mit Artikel.
+      - Die kleingeschriebenen Wörter sagen, wie jemand oder etwas ist.
     solution:
       - Der **Arm** ist ein Körperteil, das **Fest** eine Feier.
       - Die Adjektive **arm** und **fest** nennen Eigenschaften.

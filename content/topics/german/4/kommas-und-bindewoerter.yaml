@@ -85,7 +85,7 @@ exercises:
   - id: gruende-verbinden
     difficulty: 1
     format: matchPairs
-    prompt: Welcher Grund passt? Verbinde die Satzteile.
+    prompt: Welcher Grund passt? Verbinde die Teilsätze.
     pairs: [["Ich trinke, @cup-with-straw", weil ich Durst habe.], ["Ich gähne, @yawning-face", weil ich müde bin.], ["Ich friere, @cold-face", weil es kalt ist.]]
     help:
       - Frage bei jedem Bild „Warum?“.
@@ -130,7 +130,7 @@ exercises:
     wrong: [nachts, dunkel]
     help:
       - Suche die beiden Kommas.
-      - Dahinter beginnt jeweils ein neuer Satzteil.
+      - Dahinter beginnt jeweils ein neuer Teilsatz.
     solution:
       - Die Wörter **dass** und **obwohl** hängen einen Satz an.
       - Beide stehen direkt hinter dem Komma.
@@ -325,7 +325,7 @@ exercises:
     figure: { type: wordCards, words: [Wenn, die, Sonne, scheint, gehen, wir, baden.], picture: sun }
     answer: ["#4"]
     help:
-      - Jeder der beiden Satzteile hat sein eigenes Verb.
+      - Jeder der beiden Teilsätze hat sein eigenes Verb.
       - Der Wenn-Satz endet mit seinem Verb.
     solution:
       - Das Komma steht dort, wo die beiden Verben zusammentreffen.
@@ -440,12 +440,12 @@ exercises:
   - id: aufgabe-der-bindewoerter
     difficulty: 3
     format: matchPairs
-    prompt: „Ich übe Flöte, …“ Was drückt der zweite Satzteil aus?
+    prompt: „Ich übe Flöte, …“ Was drückt der zweite Teilsatz aus?
     figure: (Blockflöte) @instrument-recorder
     pairs: [[weil es Spaß macht, Grund], [damit ich besser werde, Ziel], [bevor ich esse, Zeit], [obwohl ich müde bin, Gegensatz]]
     help:
       - Frage mit „Warum?“, „Wozu?“ und „Wann?“.
-      - Ein Satzteil spricht eigentlich gegen das Üben.
+      - Ein Teilsatz spricht eigentlich gegen das Üben.
     solution:
       - „Weil“ nennt den **Grund**, „damit“ das **Ziel**.
       - „Bevor“ nennt die **Zeit**, „obwohl“ einen **Gegensatz**.

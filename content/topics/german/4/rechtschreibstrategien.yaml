@@ -87,16 +87,18 @@ exercises:
       solution: [„Hände“ beweist das d.]
   - id: zerlegen-handschuh
     difficulty: 1
-    format: multipleChoice
-    prompt: Nutze die Strategie Zerlegen. Aus welchen Wörtern besteht „Handschuh“?
-    correct: [Hand @raised-hand-medium-dark, Schuh @running-shoe]
-    wrong: [Hund @dog, Schule @school]
+    format: clozeSelect
+    prompt: Nutze die Strategie Zerlegen. Verlängere dann den ersten Teil.
+    figure: (Handschuhe) @gloves
+    isReadingTask: true
+    text: die Han_schuhe
+    gaps: [[d, t]]
     help:
-      - Sprich das Wort mit einer Pause in der Mitte.
-      - Woran trägst du dieses Kleidungsstück?
+      - Sprich das Wort mit einer Pause vor „Schuhe“.
+      - Setze den ersten Teil in die Mehrzahl. Du hast zwei davon.
     solution:
-      - Das Wort besteht aus **Hand** und **Schuh**.
-      - Jetzt kannst du „Hand“ verlängern und hörst das d.
+      - Das Wort besteht aus „Hand“ und „Schuhe“.
+      - In „Hände“ hörst du ein d. Darum schreibst du **Handschuhe**.
     altRoute:
       format: singleChoice
       prompt: Was wärmen diese Kleidungsstücke?
@@ -104,7 +106,7 @@ exercises:
       correct: die Hände
       wrong: [die Füße]
       help: [Zähle die Finger daran.]
-      solution: [Der erste Teil heißt „Hand“.]
+      solution: [Sie wärmen die Hände. In diesem Wort hörst du den gesuchten Laut.]
   - id: aufpass-stelle
     difficulty: 1
     format: tapImage
@@ -292,7 +294,7 @@ exercises:
   - id: merkwoerter-finden
     difficulty: 2
     format: multipleChoice
-    prompt: Welche Wörter kannst du nicht durch deutliches Sprechen richtig schreiben?
+    prompt: Bei welchen Wörtern reicht deutliches Sprechen nicht, um sie richtig zu schreiben?
     correct: [Clown @clown-face, Computer @desktop-computer, Thermometer @thermometer]
     wrong: [Tomate @tomato, Banane @banana]
     help:
@@ -399,7 +401,7 @@ exercises:
       - Liegt der Fehler am Anfang, in der Mitte oder am Ende?
     solution:
       - Die **Freude** ist ein Nomen. Den **Zwerg** verlängerst du zu „Zwerge“.
-      - Die **Bäume** leitest du von „Baum“ ab. In er **fliegt** klingt das i lang.
+      - Die **Bäume** leitest du von „Baum“ ab. In **fliegt** klingt das i lang.
     altRoute:
       format: singleChoice
       prompt: Was stimmt bei „die freude“ nicht?

@@ -57,7 +57,7 @@ exercises:
     text: die Ro_e
     gaps: [[s, ss, ß]]
     help:
-      - Der s-Laut klingt weich wie eine summende Biene.
+      - Das o klingt lang. Den s-Laut danach sprechen viele weich wie ein Summen.
       - Schau dir die Mitte des Reimworts an.
     solution:
       - Den weichen s-Laut schreibst du immer mit einem s.
@@ -74,13 +74,13 @@ exercises:
     prompt: Klingt der Selbstlaut vor dem s-Laut kurz oder lang?
     groups:
       - { category: kurz, items: [Schloss @castle, Tasse @hot-beverage, Wasser @droplet] }
-      - { category: lang, items: [Straße @motorway, Fußball @soccer-ball, süß @candy] }
+      - { category: lang, items: [Straße @motorway, Füße @footprints, süß @candy] }
     help:
       - Sprich jedes Wort und zeige die Länge mit den Händen.
       - Was fällt dir an der Schreibung der kurzen Wörter auf?
     solution:
       - Kurz klingen **Schloss**, **Tasse** und **Wasser**. Sie haben ss.
-      - Lang klingen **Straße**, **Fußball** und **süß**. Sie haben ß.
+      - Lang klingen **Straße**, **Füße** und **süß**. Sie haben ß.
     altRoute:
       format: singleChoice
       prompt: In welchem Wort klingt das a lang?
@@ -177,6 +177,7 @@ exercises:
     help:
       - Bilde die Mehrzahl des Tieres und setze die Farbe davor.
       - Wird der s-Laut weich, oder bleibt er scharf?
+      - In manchen Gegenden klingt beides gleich. Dann helfen dir die Reimwörter „Läuse“ und „heiße“.
     solution:
       - "In „Mäuse“ ist das s weich: **Maus**."
       - "In „weiße“ bleibt es nach dem Zwielaut scharf: **weiß**."
@@ -198,8 +199,9 @@ exercises:
       - { category: ss, items: [Me_er, Ki_en] }
       - { category: ß, items: [drau_en, flei_ig] }
     help:
-      - Suche zuerst die zwei Wörter mit kurzem Selbstlaut.
-      - Bei den übrigen prüfst du, ob der s-Laut weich oder scharf ist.
+      - Prüfe zuerst, ob der Selbstlaut vor der Lücke kurz klingt.
+      - Nach einem langen Selbstlaut oder Zwielaut hörst du hin, ob der s-Laut weich oder scharf ist.
+      - Klingt beides bei dir gleich? Vergleiche mit „Düse“, „Reise“, „außen“ und „Fleiß“.
     solution:
       - "**Messer** und **Kissen** haben einen kurzen Selbstlaut."
       - Weich klingen **Gemüse** und **Ameise**, scharf **draußen** und **fleißig**.
@@ -221,6 +223,7 @@ exercises:
     help:
       - Vor einem t klingen alle s-Laute gleich.
       - Sprich beide Verben mit „wir“ in zwei Silben.
+      - Die Grundformen reimen sich auf „messen“ und „lösen“.
     solution:
       - "**Frisst** kommt von „fressen“ und hat einen kurzen Selbstlaut."
       - "**Döst** kommt von „dösen“ mit weichem s."
@@ -253,16 +256,16 @@ exercises:
   - id: beweiswort-glas
     difficulty: 2
     format: singleChoice
-    prompt: Welches Wort lässt dich hören, dass „Glas“ mit einem weichen s geschrieben wird?
+    prompt: Du prüfst den s-Laut in „Glas“. In welchem Wort steht er am Anfang einer Silbe?
     figure: (Glas) @glass-of-milk
     correct: Gläser
     wrong: [Glastür, Trinkglas]
     help:
-      - Am Ende einer Silbe klingt ein s immer scharf.
+      - Schwinge alle drei Wörter in Silben.
       - Hinter dem s muss ein Selbstlaut folgen.
     solution:
       - In **Gläser** rutscht das s an den Anfang der zweiten Silbe.
-      - Dort klingt es weich. Also schreibst du auch „Glas“ mit s.
+      - Dort klingt es wie in „Hase“. Also schreibst du auch „Glas“ mit s.
     altRoute:
       format: clozeSelect
       prompt: Verlängere mit der Mehrzahl.
@@ -273,7 +276,7 @@ exercises:
   - id: fehler-heisse
     difficulty: 2
     format: tapImage
-    prompt: In einem Wort stimmt der s-Laut nicht. Tippe es an.
+    prompt: In einem Wort ist der s-Laut nicht richtig geschrieben. Tippe es an.
     figure: { type: wordCards, words: [Das, heisse, Wasser, fließt, in, die, Tasse.], picture: teapot }
     isReadingTask: true
     answer: ["#2"]
@@ -302,6 +305,7 @@ exercises:
     help:
       - Das Wort beschreibt einen Elefanten.
       - Sein o klingt lang, und der s-Laut bleibt beim Verlängern scharf.
+      - Es endet genauso wie „Stoß“.
     solution:
       - In „große“ hörst du ein langes o und ein scharfes s.
       - Du schreibst **groß**.
@@ -402,13 +406,13 @@ exercises:
     format: matchPairs
     prompt: Der s-Laut verrät die Bedeutung. Wie geht der Satz weiter?
     isReadingTask: true
-    pairs: [[Sie reist, nach Italien.], [Sie reißt, ein Blatt ab.], [Sie liest, einen Krimi.], [Sie ließ, den Stift fallen.]]
+    pairs: [[Sie reist, nach Italien.], [Sie reißt, das Paket auf.], [Sie liest, einen Krimi.], [Sie ließ, den Stift fallen.]]
     help:
       - Suche zu jedem Verb die Grundform.
       - Zur Auswahl stehen lassen, reißen, lesen und reisen.
     solution:
       - Sie **reist** nach Italien und **liest** einen Krimi. Reisen und lesen haben ein weiches s.
-      - Sie **reißt** ein Blatt ab und **ließ** den Stift fallen.
+      - Sie **reißt** das Paket auf und **ließ** den Stift fallen.
     altRoute:
       format: singleChoice
       prompt: Welches Verb gehört zu „die Reise“?

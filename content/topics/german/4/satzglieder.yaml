@@ -37,7 +37,7 @@ exercises:
       - Dieses Satzglied nennt den Ort.
     altRoute:
       format: singleChoice
-      prompt: Jemand fragt „Wo ist das Nest?“. Welche Antwort passt?
+      prompt: "Jemand fragt: „Wo ist das Nest?“ Welche Antwort passt?"
       correct: auf dem Dach
       wrong: [der Storch]
       help: [Du zeigst dabei auf eine Stelle.]
@@ -113,12 +113,12 @@ exercises:
       - „Im Stall“ nennt den Ort und „am Morgen“ die Zeit.
       - Auf „Wen oder was?“ antwortet **eine Möhre**.
     altRoute:
-      format: singleChoice
-      prompt: Was kann ein Hase fressen?
-      correct: eine Möhre @carrot
-      wrong: [den Morgen @sunrise]
-      help: [Es wächst im Beet.]
-      solution: [„Eine Möhre“ ergänzt den Satz.]
+      format: tapImage
+      prompt: Was wird hier gefressen? Tippe es an.
+      figure: { type: wordCards, words: [Das Pferd, frisst, im Stall, einen Apfel.], picture: horse }
+      answer: ["#4"]
+      help: [Gesucht ist das Futter und nicht der Ort.]
+      solution: [„Einen Apfel“ antwortet auf „Wen oder was?“. Das ist das Objekt.]
   - id: satzglied-ein-wort
     difficulty: 1
     format: trueFalse
@@ -285,7 +285,7 @@ exercises:
       - Die beiden anderen sind Zeitangaben.
     altRoute:
       format: singleChoice
-      prompt: Nach dem Essen putze ich Zähne. Welche Frage passt zu „nach dem Essen“?
+      prompt: Nach dem Essen putze ich die Zähne. Welche Frage passt zu „nach dem Essen“?
       correct: Wann?
       wrong: [Wohin?]
       help: [Du könntest auch „um 13 Uhr“ sagen.]
@@ -362,11 +362,11 @@ exercises:
       - Der Satz hat nur **3** Satzglieder.
     altRoute:
       format: singleChoice
-      prompt: Wer vergräbt den Knochen? Wähle die vollständige Antwort.
-      correct: der alte Hund meiner Oma
-      wrong: [meiner Oma vergräbt]
-      help: [Die Antwort enthält kein Verb.]
-      solution: [Diese fünf Wörter sind ein Satzglied.]
+      prompt: Der alte Hund meiner Oma bellt. Welche Wörter ersetzt du zusammen durch „Er“?
+      correct: Der alte Hund meiner Oma
+      wrong: [nur „Der alte Hund“]
+      help: [Nach dem Ersetzen muss ein richtiger Satz bleiben.]
+      solution: [Er bellt. Alle fünf Wörter sind zusammen ein Satzglied.]
   - id: zeitangabe-oder-objekt
     difficulty: 3
     format: sorting

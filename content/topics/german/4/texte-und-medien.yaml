@@ -8,7 +8,7 @@ exercises:
     difficulty: 1
     format: matchPairs
     prompt: Wo findest du die Information?
-    pairs: [[Rezept für Waffeln @waffle, Kochbuch], [Karte von Afrika @globe-showing-europe-africa, Atlas], [Abfahrt des Busses @bus, Fahrplan], [Fußball von gestern @soccer-ball, Zeitung]]
+    pairs: [[Rezept für Waffeln @waffle, Kochbuch], [Karte von Afrika @globe-showing-europe-africa, Atlas], [Abfahrt des Busses @bus, Fahrplan], [Spielbericht von gestern @soccer-ball, Zeitung]]
     help:
       - Was davon erscheint jeden Tag neu?
       - Ein Atlas ist ein Buch voller Landkarten.

@@ -270,7 +270,7 @@ exercises:
       - Etwas Winziges wird dabei als riesig dargestellt.
     altRoute:
       format: singleChoice
-      prompt: Wer übertreibt?
+      prompt: Welcher Satz ist übertrieben?
       correct: Ich warte seit hundert Jahren!
       wrong: [Ich warte seit fünf Minuten.]
       help: [Was kann nicht stimmen?]
@@ -370,7 +370,7 @@ exercises:
       format: singleChoice
       prompt: Wie lernt man jonglieren?
       correct: oft üben
-      wrong: [Brei kochen]
+      wrong: [nur zuschauen]
       help: [So hast du auch lesen gelernt.]
       solution: [Man lernt es durch Übung.]
   - id: woertlich-oder-bild
@@ -421,8 +421,8 @@ exercises:
       - { category: lobend, items: [duften, sparsam, mutig] }
       - { category: abwertend, items: [stinken, geizig, leichtsinnig] }
     help:
-      - Immer zwei Wörter gehören zum selben Wortfeld.
-      - Welches der beiden wäre ein Kompliment?
+      - Bilde mit dem Wort einen Satz über einen Menschen oder ein Essen.
+      - Wäre dein Satz ein Kompliment oder ein Vorwurf?
     solution:
       - "**Duften**, **sparsam** und **mutig** bewerten etwas als gut."
       - "**Stinken**, **geizig** und **leichtsinnig** drücken einen Tadel aus."

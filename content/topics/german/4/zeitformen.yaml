@@ -128,7 +128,7 @@ exercises:
       - { category: Gegenwart, items: [ich lerne, er übt] }
       - { category: Zukunft, items: [ich werde lernen, er wird üben] }
     help:
-      - Die Karten mit „werde“ und „wird“ gehören zusammen.
+      - Steht „werde“ oder „wird“ auf der Karte, hat es noch nicht angefangen.
       - Vergangenes erkennst du hier an „te“ oder an „ge“.
     solution:
       - Vorbei sind **lernte** und **hat geübt**. Jetzt geschehen **lerne** und **übt**.

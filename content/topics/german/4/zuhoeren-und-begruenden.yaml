@@ -99,7 +99,7 @@ exercises:
       - Wer **nachfragt**, zeigt Interesse.
     altRoute:
       format: singleChoice
-      prompt: Mia sagt „Ich habe jetzt einen Hund“. Welche Antwort geht darauf ein?
+      prompt: "Mia sagt: „Ich habe jetzt einen Hund.“ Welche Antwort geht darauf ein?"
       correct: Wie heißt er denn?
       wrong: [Ich habe Hunger.]
       help: [Bleibe bei ihrem Thema.]
@@ -146,22 +146,22 @@ exercises:
       solution: [Du beginnst mit dem Bleistift.]
   - id: nachfragen
     difficulty: 1
-    format: clozeSelect
-    prompt: Im Vortrag hörst du das Wort „Lava“ und kennst es nicht. Wie fragst du nach?
+    format: singleChoice
+    prompt: Im Vortrag hörst du das Wort „Lava“ und kennst es nicht. Welche Nachfrage hilft dir?
     figure: (Vulkan) @volcano
-    text: Kannst du bitte _, was Lava ist?
-    gaps: [[erklären, vergessen, bestimmen]]
+    correct: Was bedeutet denn „Lava“?
+    wrong: [Kannst du lauter sprechen?, Wo hast du das Bild her?]
     help:
-      - Du möchtest das Wort danach verstehen.
-      - Was tut eine Lehrerin bei einer neuen Aufgabe?
+      - Gehört hast du das Wort gut. Du möchtest es auch verstehen.
+      - Überlege zu jeder Frage, was das Kind antworten würde.
     solution:
-      - Du bittest darum, das Wort zu **erklären**.
-      - Nachfragen gehört zum guten Zuhören.
+      - Eine gute Nachfrage nennt genau das, was unklar ist.
+      - Auf **Was bedeutet denn „Lava“?** bekommst du eine Erklärung.
     altRoute:
       format: singleChoice
       prompt: Was hilft dir bei einem unbekannten Wort?
       correct: eine Erklärung
-      wrong: [ein Applaus]
+      wrong: [eine Wiederholung]
       help: [Danach weißt du mehr.]
       solution: [Du bittest um eine Erklärung.]
   - id: nachricht-treffpunkt
@@ -280,7 +280,7 @@ exercises:
       - Mit „Wie meinst du das?“ kannst du **nachfragen**, mit „Wir könnten“ etwas **vorschlagen**.
     altRoute:
       format: singleChoice
-      prompt: Jemand nickt und sagt „Das sehe ich auch so“. Was meint er?
+      prompt: "Jemand nickt und sagt: „Das sehe ich auch so.“ Was meint er?"
       correct: Ja, genau.
       wrong: ["Nein, gar nicht."]
       help: [Achte auf das Nicken.]
@@ -371,7 +371,7 @@ exercises:
     format: dragOrder
     prompt: "Baue den Redebeitrag auf: Meinung, Grund, Beispiel, Bitte."
     figure: (Bücher) @books
-    order: [Ich bin für eine Leseecke., Denn in Ruhe liest man besser., Gestern etwa war es mir zu laut., Stimmt deshalb bitte dafür!]
+    order: [Ich bin für eine Leseecke., Denn in Ruhe liest man besser., Erst gestern war es mir zu laut., Stimmt deshalb bitte dafür!]
     help:
       - Sage zuerst, wofür du bist.
       - Ein Grund gilt allgemein. Ein Beispiel erzählt von einem einzelnen Fall.
@@ -447,7 +447,7 @@ exercises:
     format: multipleChoice
     prompt: Nach einem Vortrag gibt es Rückmeldungen. Welche sind so genau, dass sie weiterhelfen?
     figure: (Sprechblase) @speech-balloon
-    correct: [Dein Foto hat den Bau gut erklärt., Sprich am Ende etwas langsamer.]
+    correct: [Auf dem Foto sah man das Nest gut., Sprich am Ende etwas langsamer.]
     wrong: [Das war irgendwie ganz nett., Mach es nächstes Mal besser.]
     help:
       - Ein Lob und ein Tipp können beide nützlich sein.
