@@ -39,7 +39,13 @@ def add_default_headers(response: Response) -> Response:
 
 
 def create_api() -> APIFlask:
-    app = APIFlask("eulenpfad", title="Eulenpfad API", version="1.0.0", enable_openapi=False)
+    app = APIFlask(
+        "eulenpfad",
+        title="Eulenpfad API",
+        version="1.0.0",
+        enable_openapi=False,
+        static_folder=None,
+    )
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         OPENAPI_VERSION="3.1.0",

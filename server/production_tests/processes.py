@@ -9,6 +9,7 @@ import psutil
 from tests.support.concurrency import wait_until
 
 LOOPBACK = "127.0.0.1"
+START_TIMEOUT_SECONDS = 240
 # PostgreSQL refuses to run as root.
 POSTGRESQL_USER = "nobody" if os.geteuid() == 0 else None
 
@@ -62,5 +63,8 @@ class ServerProcess:
         return self.log_path.read_text()
 
     def wait_until_ready(self):
-        wait_until(lambda: self.ready_text in self.read_log() or self.process.poll() is not None)
+        wait_until(
+            lambda: self.ready_text in self.read_log() or self.process.poll() is not None,
+            START_TIMEOUT_SECONDS,
+        )
         assert self.process.poll() is None, self.read_log()
