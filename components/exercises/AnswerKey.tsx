@@ -113,7 +113,7 @@ export function AnswerKey({ exercise }: { exercise: Exercise }): ReactElement {
       return (
         <View style={styles.rows}>
           {exercise.categories.map((category, index) => (
-            <View key={index} style={styles.group}>
+            <View key={index} style={[styles.group, styles.list]}>
               <ItemThumbnail item={{ text: category.value, ...category }} itemIndex={index} />
               {renderList(
                 exercise.items,
@@ -130,7 +130,13 @@ export function AnswerKey({ exercise }: { exercise: Exercise }): ReactElement {
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    list: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+    list: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: 6,
+      maxWidth: '100%',
+    },
     rows: { gap: spacing.sm },
     chip: {
       flexShrink: 1,

@@ -244,6 +244,23 @@ describe('sorting 6 items into 3 baskets at 320 × 568', () => {
   });
 });
 
+test('letters sound baskets from A', async () => {
+  const categories = ['red', 'blue'].map((value) => ({ value, listenAudioFile: 'a.mp3' }));
+  const items = createItems('Tomate', 'Meer');
+  await renderPlayer(
+    createExercise({
+      format: 'sorting',
+      items,
+      categories,
+      answer: [
+        ['Tomate', 'red'],
+        ['Meer', 'blue'],
+      ],
+    }),
+  );
+  expect(screen.getAllByRole('button', { name: /^Korb: Klang [AB]$/ })).toHaveLength(2);
+});
+
 describe('sequenceRhythm', () => {
   const pads = ['ta', 'ti'].map((value) => ({
     value,

@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { ExerciseFormat } from '@/domain/content/exercise';
 
+import { useIsDense } from './DensityContext';
 import type { WidgetProps } from './types';
 import { ClozeSelect } from './widgets/ClozeSelect';
 import { DragOrder } from './widgets/DragOrder';
@@ -36,5 +37,7 @@ export function AnswerWidget<Format extends ExerciseFormat>(
 ): ReactElement {
   const format: Format = props.exercise.format;
   const Widget: ComponentType<WidgetProps<Format>> = WIDGETS[format];
-  return <Widget {...props} />;
+  const isDense = useIsDense();
+  // The key discards the heights that a widget has measured at the other density.
+  return <Widget key={String(isDense)} {...props} />;
 }

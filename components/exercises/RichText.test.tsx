@@ -22,6 +22,18 @@ test('marks an English span with its language', () => {
   expect(screen.getByText('dog')).toHaveProp('accessibilityLanguage', 'en');
 });
 
+test('colours an English word in a German sentence', () => {
+  renderWithTheme(<RichText markup="<<Red>> ist Rot." />);
+
+  expect(screen.getByText('Red')).toHaveStyle({ color: '#6247B5', fontFamily: 'Andika_700Bold' });
+});
+
+test('does not colour a text that is all English', () => {
+  renderWithTheme(<RichText markup="<<It is red>>." />);
+
+  expect(screen.getByText('It is red')).not.toHaveStyle({ color: '#6247B5' });
+});
+
 test('displays the shown half of a pronunciation override', () => {
   renderWithTheme(<RichText markup="Hörst du ((M|mmm))?" />);
 

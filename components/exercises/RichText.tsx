@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text, type TextStyle, useWindowDimensions } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/common/AppText';
-import { GAP_MARKER } from '@/domain/content/markup';
+import { GAP_MARKER, type TextSpan } from '@/domain/content/markup';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { FONT_FAMILIES, type Theme } from '@/theme';
@@ -24,7 +24,16 @@ export function RichText({
   const { fontScale } = useWindowDimensions();
   const spans = createRichTextSpans(markup, fontScale);
   const isBoldVariant = typography[variant].fontFamily === FONT_FAMILIES.andika.bold;
-  const emphasisStyle = isBoldVariant ? styles.highlighted : styles.bold;
+  const hasGermanWords = spans.some(
+    ({ language, shownText }) => language === 'de' && /[a-z]/i.test(shownText),
+  );
+
+  function listSpanStyles({ isBold, language }: TextSpan): TextStyle[] {
+    if (language === 'en' && hasGermanWords)
+      return isBold ? [styles.english, styles.highlightedEnglish] : [styles.english];
+    if (!isBold) return [];
+    return [isBoldVariant ? styles.highlighted : styles.bold];
+  }
 
   return (
     <AppText
@@ -33,21 +42,24 @@ export function RichText({
       accessibilityLabel={markup.includes(GAP_MARKER) ? describeMarkup(markup) : undefined}
       {...textProps}
     >
-      {spans.map(({ shownText, isBold, language }, index) =>
-        isBold || language === 'en' ? (
-          <Text key={index} accessibilityLanguage={language} style={isBold && emphasisStyle}>
-            {shownText}
+      {spans.map((span, index) =>
+        span.isBold || span.language === 'en' ? (
+          <Text key={index} accessibilityLanguage={span.language} style={listSpanStyles(span)}>
+            {span.shownText}
           </Text>
         ) : (
-          shownText
+          span.shownText
         ),
       )}
     </AppText>
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
+const createStyles = ({ colors, subjectColors }: Theme) =>
   StyleSheet.create({
     bold: { fontFamily: FONT_FAMILIES.andika.bold },
+    // The violet of music differs from the teal of emphasis, which the colour of English does not.
+    english: { fontFamily: FONT_FAMILIES.andika.bold, color: subjectColors.music.color },
+    highlightedEnglish: { backgroundColor: subjectColors.music.tint },
     highlighted: { color: colors.primaryDark, backgroundColor: colors.primaryTint },
   });

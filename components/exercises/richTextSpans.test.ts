@@ -16,6 +16,10 @@ test.each([
   expect(listUnbreakableParts(markup)).toEqual(expected);
 });
 
+test('keeps an ordinal with its noun', () => {
+  expect(listUnbreakableParts('die 1. Vergangenheit')).toEqual(['die', '1. Vergangenheit']);
+});
+
 test('does not take the first letter of a word for a unit', () => {
   expect(listUnbreakableParts('3 müde Igel')).toEqual(['3', 'müde', 'Igel']);
 });

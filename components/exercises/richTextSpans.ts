@@ -7,6 +7,9 @@ const QUANTITY = `(?:\\d+(?: \\d{3}(?!\\d))*(?:,\\d+)?|[_?])(?: ${UNIT})?`;
 const QUANTITY_PATTERN = new RegExp(QUANTITY, 'g');
 const EQUATION_PATTERN = new RegExp(`${QUANTITY}(?: [-+−–·:=<>≈] ${QUANTITY})+`, 'g');
 
+/** Elsewhere, the full stop after a number may end a sentence. */
+const ORDINAL_PATTERN = /(^|\b(?:de[rmn]|die|das|am|im|zur) )(\d{1,2}\.) /gim;
+
 /** Characters that fit the narrowest text column at a font scale of 1. */
 const MAX_EQUATION_LENGTH = 18;
 
@@ -22,7 +25,8 @@ function preventLineBreaks(text: string, fontScale: number): string {
     .replace(EQUATION_PATTERN, (equation) =>
       equation.length * fontScale <= MAX_EQUATION_LENGTH ? joinWords(equation) : equation,
     )
-    .replace(QUANTITY_PATTERN, joinWords);
+    .replace(QUANTITY_PATTERN, joinWords)
+    .replace(ORDINAL_PATTERN, `$1$2${NO_BREAK_SPACE}`);
 }
 
 /** Parses `markup`, with gaps as lines and no-break spaces in quantities and short equations. */

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import { useIsDense } from '@/components/exercises/DensityContext';
 import { FigureView } from '@/components/figures/FigureView';
 import type { Figure } from '@/domain/figures/figure';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
-
-import { usePlayerLayout } from './usePlayerLayout';
 
 export function FigureCard({
   figure,
@@ -17,13 +16,10 @@ export function FigureCard({
   isHelp?: boolean;
 }): ReactElement {
   const styles = useStyles(createStyles);
-  const { isShort } = usePlayerLayout();
+  const isDense = useIsDense();
   return (
-    <Card style={[styles.card, isHelp && styles.help]}>
-      <FigureView
-        figure={figure}
-        size={isShort && figure.type === 'picture' ? 'compact' : 'regular'}
-      />
+    <Card style={[styles.card, isDense && styles.denseCard, isHelp && styles.help]}>
+      <FigureView figure={figure} />
     </Card>
   );
 }
@@ -31,5 +27,6 @@ export function FigureCard({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: { padding: 12 },
+    denseCard: { paddingVertical: 6 },
     help: { padding: 8, borderWidth: 5, borderColor: colors.helpSurface },
   });

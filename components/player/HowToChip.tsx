@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { useIsDense } from '@/components/exercises/DensityContext';
 import type { ExerciseFormat } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
 import { type Accent, FONT_FAMILIES, getMaxFontScale, type Theme } from '@/theme';
@@ -22,15 +23,29 @@ const FORMAT_ICONS: Record<ExerciseFormat, IconName> = {
   sequenceRhythm: 'footsteps-outline',
 };
 
+/** Formats whose widget explains itself, so that a dense layout can omit the chip. */
+const OBVIOUS_FORMATS: ExerciseFormat[] = [
+  'singleChoice',
+  'listenAndChoose',
+  'trueFalse',
+  'numberInput',
+  'clozeSelect',
+  'tapImage',
+  'sequenceRhythm',
+];
+
 export function HowToChip({
   format,
   accent,
 }: {
   format: ExerciseFormat;
   accent: Accent;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
+  const isDense = useIsDense();
+  if (isDense && OBVIOUS_FORMATS.includes(format)) return null;
+
   return (
     <View style={[styles.chip, { backgroundColor: accent.tint }]}>
       <Icon name={FORMAT_ICONS[format]} size={18} color={accent.color} />

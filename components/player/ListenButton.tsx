@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsDense } from '@/components/exercises/DensityContext';
 import { useExerciseAudio } from '@/hooks/useExerciseAudio';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
@@ -26,6 +27,7 @@ export function ListenButton({
   const styles = useStyles(createStyles);
   const { canPlayCues, playCues } = useExerciseAudio();
   const isTextLarge = useIsTextLarge();
+  const isDense = useIsDense();
   if (!canPlayCues([audioFile])) return null;
 
   return (
@@ -34,8 +36,14 @@ export function ListenButton({
       onPress={() => playCues([audioFile])}
       style={[styles.button, { backgroundColor: accent.tint, borderColor: accent.color }]}
     >
-      <View style={[styles.playSymbol, { backgroundColor: accent.color }]}>
-        <Icon name="play" size={30} color={colors.onPrimary} />
+      <View
+        style={[
+          styles.playSymbol,
+          isDense && styles.densePlaySymbol,
+          { backgroundColor: accent.color },
+        ]}
+      >
+        <Icon name="play" size={isDense ? 22 : 30} color={colors.onPrimary} />
       </View>
       <AppText variant="prompt" style={styles.label}>
         {t('audio.listen')}
@@ -70,6 +78,7 @@ const createStyles = ({ radii }: Theme) =>
       paddingLeft: 4,
       borderRadius: radii.round,
     },
+    densePlaySymbol: { width: 40, height: 40 },
     label: { flex: 1 },
     waveform: { flexDirection: 'row', alignItems: 'center', gap: 4 },
     bar: { width: 5, borderRadius: radii.round, opacity: 0.6 },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsDense } from '@/components/exercises/DensityContext';
 import { getMaxTextWidth } from '@/components/exercises/items/cardLayout';
 import { RichText } from '@/components/exercises/RichText';
 import { getDisplayedText } from '@/components/exercises/richTextSpans';
@@ -10,6 +11,7 @@ import { splitWords } from '@/components/figures/canvas/textMetrics';
 import type { Exercise } from '@/domain/content/exercise';
 import { SIZES } from '@/theme';
 
+import { getPromptVariant } from './getPromptVariant';
 import { usePlayerLayout } from './usePlayerLayout';
 import { usePromptCues } from './usePromptCues';
 
@@ -20,16 +22,17 @@ export function Prompt({ exercise }: { exercise: Exercise }): ReactElement {
   const cues = usePromptCues(exercise);
   const { fontScale } = useWindowDimensions();
   const { contentWidth, isShort } = usePlayerLayout();
-  const maxLargeLineCount = isShort ? 2 : 4;
-  const textWidth = contentWidth - SIZES.control - SPEAKER_GAP;
+  const isDense = useIsDense();
+  const maxLineCount = isShort || isDense ? 1.8 : 4;
+  const speakerSize = isDense ? SIZES.touchTarget : SIZES.control;
+  const textWidth = contentWidth - speakerSize - SPEAKER_GAP;
   const text = getDisplayedText(exercise.prompt, fontScale);
-  const isLong = getMaxTextWidth([text], 'prompt', 1) > textWidth * maxLargeLineCount;
-  const variant = isLong ? 'exerciseBold' : 'prompt';
+  const variant = getPromptVariant(text, { width: textWidth, maxLineCount, fontScale });
   const isBesideSpeaker = getMaxTextWidth(splitWords(text), variant, fontScale) <= textWidth;
 
   return (
     <View style={isBesideSpeaker && styles.row}>
-      <SpeakerButton cues={cues} label={t('audio.prompt')} variant="primary" size={SIZES.control} />
+      <SpeakerButton cues={cues} label={t('audio.prompt')} variant="primary" size={speakerSize} />
       <RichText role="heading" markup={exercise.prompt} variant={variant} style={styles.text} />
     </View>
   );

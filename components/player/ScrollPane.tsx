@@ -1,30 +1,55 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { IconButton } from '@/components/common/IconButton';
+import { useIsDense } from '@/components/exercises/DensityContext';
 import { ScrollPaneContext } from '@/context/ScrollPaneContext';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
+import { ScrollDownButton } from './ScrollDownButton';
 import { usePlayerLayout } from './usePlayerLayout';
 
+interface ScrollPaneProps {
+  /** Called when the content changes its size and is `overflowHeight` taller than the pane. */
+  onOverflow?: (overflowHeight: number) => void;
+  /** Makes the pane only as tall as its content, so that the next view follows directly. */
+  isContentSized?: boolean;
+  isCentered?: boolean;
+  children: ReactNode;
+}
+
 /** Less hidden content than this is padding or the lower edge of a visible control. */
-const MIN_HIDDEN_HEIGHT = 32;
-const PAGE_SCROLL_SHARE = 0.8;
+const MIN_HIDDEN_HEIGHT = 18;
+const PAGE_SCROLL_SHARE = 0.7;
+const BORDER_WIDTH = 1;
 
 /** Scrolls its content and shows an arrow while there is more below, which a child would miss. */
-export function ScrollPane({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation('player');
+export function ScrollPane({
+  onOverflow,
+  isContentSized = false,
+  isCentered = false,
+  children,
+}: ScrollPaneProps): ReactElement {
   const { isMotionEnabled } = useTheme();
   const styles = useStyles(createStyles);
   const { isShort, isTablet } = usePlayerLayout();
+  const isDense = useIsDense();
+  const paneRef = useRef<View>(null);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [paneHeight, setPaneHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
+
+  function handleContentSizeChange(_width: number, height: number): void {
+    setContentHeight(height);
+    // `paneHeight` is stale here when the pane has grown with its content.
+    paneRef.current?.measure((_x, _y, _paneWidth, measuredHeight) => {
+      const overflowHeight = Math.round(height + BORDER_WIDTH - measuredHeight);
+      if (overflowHeight > 0) onOverflow?.(overflowHeight);
+    });
+  }
 
   function scrollDown(): void {
     scrollRef.current?.scrollTo({
@@ -34,7 +59,11 @@ export function ScrollPane({ children }: { children: ReactNode }): ReactElement 
   }
 
   return (
-    <View style={[styles.pane, scrollOffset > 0 && styles.scrolledPane]}>
+    <View
+      ref={paneRef}
+      collapsable={false}
+      style={[styles.pane, !isContentSized && styles.fill, scrollOffset > 0 && styles.scrolledPane]}
+    >
       <Animated.ScrollView
         ref={scrollRef}
         testID="scroll-pane"
@@ -43,11 +72,14 @@ export function ScrollPane({ children }: { children: ReactNode }): ReactElement 
         onScroll={(event) => setScrollOffset(event.nativeEvent.contentOffset.y)}
         onMomentumScrollEnd={(event) => setScrollOffset(event.nativeEvent.contentOffset.y)}
         onLayout={(event) => setPaneHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_, height) => setContentHeight(height)}
+        onContentSizeChange={handleContentSizeChange}
+        style={isContentSized && styles.contentSized}
         contentContainerStyle={[
           styles.content,
           isShort && styles.shortContent,
           isTablet && styles.tabletContent,
+          isCentered && styles.centeredContent,
+          isDense && styles.denseContent,
         ]}
       >
         <ScrollPaneContext value={{ scrollRef, isScrollable: contentHeight > paneHeight + 1 }}>
@@ -55,20 +87,17 @@ export function ScrollPane({ children }: { children: ReactNode }): ReactElement 
         </ScrollPaneContext>
       </Animated.ScrollView>
       {contentHeight - paneHeight - scrollOffset > MIN_HIDDEN_HEIGHT && (
-        <IconButton
-          icon="arrow-down"
-          label={t('scrollDown')}
-          onPress={scrollDown}
-          style={styles.arrow}
-        />
+        <ScrollDownButton onPress={scrollDown} />
       )}
     </View>
   );
 }
 
-const createStyles = ({ colors, shadows, spacing }: Theme) =>
+const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
-    pane: { flex: 1, borderTopWidth: 1, borderColor: 'transparent' },
+    fill: { flex: 1 },
+    contentSized: { flexGrow: 0 },
+    pane: { flexShrink: 1, borderTopWidth: BORDER_WIDTH, borderColor: 'transparent' },
     scrolledPane: { borderColor: colors.border },
     content: {
       gap: spacing.md,
@@ -78,11 +107,11 @@ const createStyles = ({ colors, shadows, spacing }: Theme) =>
     },
     shortContent: { gap: spacing.gap },
     tabletContent: { gap: spacing.gutter, paddingTop: spacing.xxl },
-    arrow: {
-      position: 'absolute',
-      right: spacing.xs,
-      bottom: spacing.xs,
-      borderColor: colors.primary,
-      ...shadows.raised,
+    centeredContent: {
+      flexGrow: 1,
+      justifyContent: 'center',
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.xxl,
     },
+    denseContent: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   });

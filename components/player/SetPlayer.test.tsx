@@ -10,9 +10,13 @@ import { createTestServices } from '@/test/testServices';
 
 jest.useFakeTimers();
 
+function createSpokenItems(...values) {
+  return createItems(...values).map((item) => ({ ...item, audioFile: `${item.value}.mp3` }));
+}
+
 const exercise = createExercise({
   audioFile: 'prompt.mp3',
-  options: createItems('11', '12').map((item) => ({ ...item, audioFile: `${item.value}.mp3` })),
+  options: createSpokenItems('11', '12'),
   helpAudioFiles: ['help-1.mp3', 'help-2.mp3'],
   solutionAudioFiles: ['step-1.mp3', 'step-2.mp3'],
 });
@@ -21,7 +25,7 @@ const altRoute = createExercise({
   id: 'alt',
   prompt: 'Wie viel fehlt von 7 bis 10?',
   audioFile: 'alt.mp3',
-  options: createItems('3', '4'),
+  options: createSpokenItems('3', '4'),
   answer: '3',
   helpSteps: ['Zähle von 7 weiter.'],
 });
@@ -94,6 +98,51 @@ describe('audio', () => {
   const listPlayedClips = (audio) =>
     audio.playClips.mock.calls.map(([clips]) => clips.map((clip) => clip.uri ?? clip.text));
 
+  const BUTTONS_LINE =
+    'Die Glühbirne gibt dir Tipps. Bist du fertig, tippe auf den Haken. Los geht’s!';
+  const sortingExercise = createExercise({
+    format: 'sorting',
+    audioFile: 'prompt.mp3',
+    items: exercise.options,
+    categories: createItems('gerade', 'ungerade'),
+    answer: [
+      ['11', 'ungerade'],
+      ['12', 'gerade'],
+    ],
+  });
+  const getTopCardFile = () =>
+    `${screen.getByTestId(/^card-/).props.testID.replace('card-', '')}.mp3`;
+
+  test('hides all speakers of the options when one clip is missing', async () => {
+    await renderPlayer(exercise, { getAudioSource: (uri) => (uri === '12.mp3' ? { uri } : null) });
+    expect(screen.queryByRole('button', { name: 'Vorlesen: 12' })).toBeNull();
+  });
+
+  test('explains sorting and reads its first card', async () => {
+    const { audio } = await renderPlayer(sortingExercise, { isReadAloud: true });
+    expect(listPlayedClips(audio)).toEqual([
+      [
+        BUTTONS_LINE,
+        'prompt.mp3',
+        'Tippe auf den Korb, in den die Karte gehört.',
+        getTopCardFile(),
+      ],
+    ]);
+  });
+
+  test('reads the next card after one is sorted', async () => {
+    const { audio } = await renderPlayer(sortingExercise, { isReadAloud: true });
+    await pressControl('Korb: gerade');
+    expect(listPlayedClips(audio).at(-1)).toEqual([getTopCardFile()]);
+  });
+
+  test('explains the buttons only in the first task of a set', async () => {
+    const { audio } = await renderPlayer(exercise, { isReadAloud: true });
+    await submitChoice('12');
+    await pressPlayerButton('Weiter');
+    expect(listPlayedClips(audio).at(-1)).toEqual(['prompt.mp3']);
+  });
+
   test('hides the speakers of clips that are not on the device', async () => {
     await renderPlayer(exercise, { getAudioSource: () => null });
     expect(screen.queryAllByRole('button', { name: /vorlesen/i })).toEqual([]);
@@ -117,17 +166,26 @@ describe('audio', () => {
       { ...exercise, format: 'listenAndChoose', listenAudioFile: 'sound.mp3' },
       { isReadAloud: true },
     );
-    expect(listPlayedClips(audio)).toEqual([['prompt.mp3', 'sound.mp3']]);
+    expect(listPlayedClips(audio)).toEqual([[BUTTONS_LINE, 'prompt.mp3', 'sound.mp3']]);
   });
 
-  test('reads prompt, help, alternative route and solution to a non-reader', async () => {
+  test('reads prompt, tapped options, help, alternative route and solution to a non-reader', async () => {
     const { audio } = await renderPlayer(exercise, { altRoute, isReadAloud: true });
     await submitChoices('11', '11', '3');
     expect(listPlayedClips(audio)).toEqual([
-      ['prompt.mp3'],
+      [BUTTONS_LINE, 'prompt.mp3'],
+      ['11.mp3'],
       ['Schauen wir es uns zusammen an.', 'help-1.mp3'],
+      ['11.mp3'],
       ['Wir gehen erst einen kleinen Schritt.', 'alt.mp3'],
-      ['Du hast einen Weg gefunden!', 'prompt.mp3', 'step-1.mp3', 'step-2.mp3'],
+      ['3.mp3'],
+      [
+        'Du hast einen Weg gefunden!',
+        'prompt.mp3',
+        'step-1.mp3',
+        'step-2.mp3',
+        'Mit dem Pfeil geht es weiter.',
+      ],
     ]);
   });
 

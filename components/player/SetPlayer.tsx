@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ExerciseAudioContext } from '@/context/ExerciseAudioContext';
 import { PicturesProvider } from '@/context/PicturesContext';
 import { shuffleExercise } from '@/domain/answers/shuffleExercise';
+import { listItems } from '@/domain/content/exercise';
 import type { OutfitId } from '@/domain/outfits';
 import { type FlowEvent, isFlowFinished } from '@/domain/sets/exerciseFlow';
 import {
@@ -22,6 +23,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { TopicContent } from '@/stores/contentStore';
 
 import { getRoutedExercise } from './getRoutedExercise';
+import { omitItemSpeech } from './omitItemSpeech';
 import { PlayerHeader } from './PlayerHeader';
 import { SetSummary } from './SetSummary';
 import { SolutionView } from './SolutionView';
@@ -69,7 +71,12 @@ export function SetPlayer({
   const { subject } = content.topic;
   const routedExercise = getRoutedExercise(content, getCurrentExerciseId(set));
   const altRoute = flow.phase === 'altRoute' ? routedExercise.altRoute : null;
-  const exercise = shuffleExercise(altRoute ?? routedExercise.exercise, attemptId);
+  const shuffledExercise = shuffleExercise(altRoute ?? routedExercise.exercise, attemptId);
+  // A speaker on only some of the items could point to the answer.
+  const isItemSpeechComplete = listItems(shuffledExercise).every(
+    ({ audioFile }) => audioFile === undefined || content.getAudioSource(audioFile) !== null,
+  );
+  const exercise = isItemSpeechComplete ? shuffledExercise : omitItemSpeech(shuffledExercise);
   const isSummaryShown = summarySetId === set.id;
   const isLocked = isBusy || isCoolingDown;
 
@@ -105,7 +112,7 @@ export function SetPlayer({
       );
     }
     const key = `${attemptId}-${exercise.id}`;
-    const stepProps = { exercise, flow, subject, isLocked };
+    const stepProps = { exercise, flow, subject, isLocked, isFirstOfSet: set.exerciseIndex === 0 };
     return isFlowFinished(flow) ? (
       <SolutionView key={key} {...stepProps} onContinue={leaveSolution} />
     ) : (

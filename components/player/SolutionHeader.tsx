@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { useIsDense } from '@/components/exercises/DensityContext';
 import { Owl } from '@/components/owl/Owl';
 import { EarnedStars } from '@/components/rewards/EarnedStars';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -20,7 +21,9 @@ export function SolutionHeader({
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
-  const owlSize = useIsNarrow() ? 104 : 140;
+  const isNarrow = useIsNarrow();
+  const isDense = useIsDense();
+  const owlSize = isNarrow || isDense ? 96 : 140;
   const detail =
     starCount > 0 ? t('solution.stars', { count: starCount }) : t('solution.explainedDetail');
 

@@ -26,6 +26,7 @@ interface SolutionViewProps {
   exercise: Exercise;
   flow: ExerciseFlow;
   subject: Subject;
+  isFirstOfSet: boolean;
   isLocked: boolean;
   onContinue: () => void;
 }
@@ -42,6 +43,7 @@ export function SolutionView({
   exercise,
   flow,
   subject,
+  isFirstOfSet,
   isLocked,
   onContinue,
 }: SolutionViewProps): ReactElement {
@@ -59,6 +61,7 @@ export function SolutionView({
     { text: title },
     ...(flow.usedAltRoute ? taskCues : []),
     ...exercise.solutionAudioFiles,
+    isFirstOfSet ? { text: t('spoken.continue') } : null,
   ]);
 
   return (

@@ -8,6 +8,7 @@ import type { Exercise } from '@/domain/content/exercise';
 import type { ExerciseFlow, FlowEvent } from '@/domain/sets/exerciseFlow';
 import type { Subject } from '@/domain/subjects';
 import { useAutoPlay } from '@/hooks/useAutoPlay';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useTheme } from '@/hooks/useTheme';
 
 import { FigureCard } from './FigureCard';
@@ -19,13 +20,14 @@ import { PlayerPanes } from './PlayerPanes';
 import { Prompt } from './Prompt';
 import { TaskButtons } from './TaskButtons';
 import { usePlayerLayout } from './usePlayerLayout';
-import { usePromptCues } from './usePromptCues';
+import { useTaskCues } from './useTaskCues';
 
 interface TaskViewProps {
   /** The shuffled task or alternative route. Give the view a new `key` when it changes. */
   exercise: Exercise;
   flow: ExerciseFlow;
   subject: Subject;
+  isFirstOfSet: boolean;
   isLocked: boolean;
   onEvent: (event: FlowEvent) => void;
 }
@@ -34,18 +36,21 @@ export function TaskView({
   exercise,
   flow,
   subject,
+  isFirstOfSet,
   isLocked,
   onEvent,
 }: TaskViewProps): ReactElement {
   const { t } = useTranslation('player');
   const accent = useTheme().subjectColors[subject];
   const { contentWidth } = usePlayerLayout();
+  const isTextLarge = useIsTextLarge();
   const isAltRoute = flow.phase === 'altRoute';
   const helpStepCount = isAltRoute ? flow.altRouteHelpStepCount : flow.helpStepCount;
   /** Grows with every help step and every wrong answer, even when no new step is left. */
   const revision = helpStepCount + flow.wrongAnswerCount;
 
   const [response, setResponse] = useState(() => createInitialResponse(exercise));
+  const [lastInputRevision, setLastInputRevision] = useState<number | null>(null);
   const [initialRevision] = useState(revision);
   const [lastRetry, setLastRetry] = useState({
     wrongAnswerCount: flow.wrongAnswerCount,
@@ -60,17 +65,27 @@ export function TaskView({
   const evaluation = evaluateResponse(exercise, response);
   const isAfterAnswer = revision === lastRetry.revision;
   const altRouteCue = isAltRoute ? { text: t('altRoute.intro') } : null;
-  const taskCues = [altRouteCue, ...usePromptCues(exercise), exercise.listenAudioFile];
+  const taskCues = [altRouteCue, ...useTaskCues(exercise, isFirstOfSet && !isAltRoute)];
   const helpCues = [
     isAfterAnswer ? { text: t('tryAgain') } : null,
     exercise.helpAudioFiles[helpStepCount - 1],
   ];
   useAutoPlay(revision === initialRevision ? [...taskCues, ...helpCues] : helpCues, revision);
 
+  function changeResponse(nextResponse: typeof response): void {
+    setResponse(nextResponse);
+    setLastInputRevision(revision);
+  }
+
   return (
     <PlayerPanes
       testID={`exercise-${exercise.id}`}
       subject={subject}
+      isSecondaryPinned={exercise.format === 'numberInput' && !isTextLarge}
+      // Shrinking during an answer would move the controls under the finger.
+      canShrink={lastInputRevision !== revision}
+      // Sorted cards add height, which would move centred baskets.
+      isCentered={exercise.format !== 'sorting'}
       primary={
         <>
           {altRouteCue && (
@@ -100,7 +115,7 @@ export function TaskView({
           key={flow.wrongAnswerCount}
           exercise={exercise}
           response={response}
-          onChange={setResponse}
+          onChange={changeResponse}
           width={contentWidth}
           accent={accent}
         />

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useExerciseAudio } from '@/hooks/useExerciseAudio';
 import { SIZES } from '@/theme';
 
+import { useIsDense } from '../DensityContext';
 import { AnswerButton, type AnswerButtonProps } from './AnswerButton';
-import { ROW_PADDING, TILE_PADDING } from './cardLayout';
+import { ROW_PADDING, SPEAKER_WIDTH, TILE_PADDING } from './cardLayout';
 import { ItemContent, type ItemContentProps } from './ItemContent';
+import { useItemAudio } from './useItemAudio';
 import { useItemLabel } from './useItemLabel';
 
 export interface ItemButtonProps
@@ -26,13 +28,18 @@ export function ItemButton({
   style,
   ...buttonProps
 }: ItemButtonProps): ReactElement {
-  const { canPlayCues, playCues } = useExerciseAudio();
+  const { canPlayCues } = useExerciseAudio();
+  const { playItem } = useItemAudio();
   const getItemLabel = useItemLabel();
-  const tileSpeakerStyle = !layout.hasFreeCorners && styles.belowSpeaker;
+  const isDense = useIsDense();
+  const tileSpeakerStyle = !layout.hasFreeCorners && [
+    styles.belowSpeaker,
+    isDense && styles.denseBelowSpeaker,
+  ];
   const speakerStyle = layout.orientation === 'row' ? styles.besideSpeaker : tileSpeakerStyle;
 
   function handlePress(): void {
-    playCues([item.listenAudioFile]);
+    playItem(item);
     onPress?.();
   }
 
@@ -59,9 +66,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: ROW_PADDING,
     paddingVertical: 6,
   },
-  besideSpeaker: { paddingRight: SIZES.touchTarget - 4 },
+  besideSpeaker: { paddingRight: ROW_PADDING + SPEAKER_WIDTH },
   belowSpeaker: {
     paddingTop: SIZES.touchTarget - 12,
     minHeight: SIZES.touchTarget + SIZES.control,
   },
+  denseBelowSpeaker: { minHeight: 88 },
 });

@@ -8,8 +8,9 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
-import { createGridLayout, listBalancedColumnCounts, ROW_PADDING } from './cardLayout';
+import { useIsDense } from '../DensityContext';
 import { ItemCard } from './ItemCard';
+import { createOptionsLayout, INDICATOR_SIZE } from './optionsLayout';
 import { useLayoutOptions } from './useLayoutOptions';
 
 interface OptionGridProps {
@@ -20,9 +21,6 @@ interface OptionGridProps {
   width: number;
 }
 
-const INDICATOR_SIZE = 26;
-const PICTURE_SHARE_OF_HEIGHT = 0.1;
-
 export function OptionGrid({
   options,
   role,
@@ -32,17 +30,18 @@ export function OptionGrid({
 }: OptionGridProps): ReactElement {
   const { colors, spacing } = useTheme();
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
-  const { fontScale, controlWidth } = useLayoutOptions(options);
-  const layout = createGridLayout(options, listBalancedColumnCounts(options), {
+  const { height: windowHeight } = useWindowDimensions();
+  const isDense = useIsDense();
+  const layout = createOptionsLayout(options, {
+    ...useLayoutOptions(options),
     width,
-    fontScale,
+    windowHeight,
     gap: spacing.gap,
-    controlWidth: controlWidth + INDICATOR_SIZE + ROW_PADDING,
-    maxPictureSize: Math.round(height * PICTURE_SHARE_OF_HEIGHT),
+    isDense,
+    hasCheckboxes: role === 'checkbox',
   });
+  const hasIndicator = role === 'checkbox' || layout.columnCount === 1;
   const isTile = layout.orientation === 'tile';
-  const hasIndicator = role === 'checkbox' || !isTile;
 
   function renderIndicator(isSelected: boolean): ReactElement {
     return (
@@ -81,11 +80,10 @@ export function OptionGrid({
             isSelected={isSelected}
             onPress={() => onPressOption(index)}
             leading={hasIndicator && renderIndicator(isSelected)}
-            style={
-              isTile
-                ? [styles.tile, hasIndicator && !layout.hasFreeCorners && styles.belowIndicator]
-                : styles.row
-            }
+            style={[
+              !isDense && styles[layout.orientation],
+              isTile && hasIndicator && !layout.hasFreeCorners && styles.belowIndicator,
+            ]}
           />
         );
       })}
@@ -97,7 +95,7 @@ const createStyles = ({ colors, radii }: Theme) =>
   StyleSheet.create({
     tile: { minHeight: 80, paddingVertical: 12 },
     row: { minHeight: 62 },
-    belowIndicator: { paddingTop: INDICATOR_SIZE + 8, paddingBottom: 18 },
+    belowIndicator: { paddingTop: INDICATOR_SIZE + 8, paddingBottom: 12 },
     indicator: {
       alignItems: 'center',
       justifyContent: 'center',

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import { estimateTextWidth, splitWords } from '@/components/figures/canvas/textMetrics';
 import type { Item } from '@/domain/content/exercise';
+import type { Figure } from '@/domain/figures/figure';
 import { SIZES } from '@/theme/sizes';
 import { getMaxFontScale, type TextVariant, TYPOGRAPHY } from '@/theme/typography';
 
@@ -36,12 +37,17 @@ export const CARD_BORDER_WIDTH = 2;
 export const TILE_PADDING = 4;
 export const ROW_PADDING = 10;
 
+/** The width that a speaker takes from a row, whose padding it also covers. */
+export const SPEAKER_WIDTH = 36;
+
 const TILE_INSET = 2 * (TILE_PADDING + CARD_BORDER_WIDTH);
 const ROW_INSET = 2 * (ROW_PADDING + CARD_BORDER_WIDTH);
-const MIN_FIGURE_WIDTH = 116;
+const MIN_FIGURE_WIDTHS = { symbol: 64, regular: 116, wide: 200 };
+const MAX_NARROW_NOTE_COUNT = 3;
 const MIN_PICTURE_SIZE = 48;
 const ROW_PICTURE_SIZE = 52;
 const CORNER_WIDTH = 38;
+const MAX_COLUMN_COUNT = 4;
 const MIN_TEXT_SCALE = 0.7;
 const MAX_SYMBOL_SCALE = 1.35;
 const LARGE_VARIANTS = ['numeral', 'prompt'] as const;
@@ -61,13 +67,31 @@ export function hasVisual({ picture, figure, text }: Item): boolean {
   return picture !== undefined || figure !== undefined || text === undefined;
 }
 
+function getMinFigureWidth(figure: Figure): number {
+  const { symbol, regular, wide } = MIN_FIGURE_WIDTHS;
+  switch (figure.type) {
+    case 'picture':
+      return symbol;
+    case 'swatches':
+      return figure.swatches.length === 1 ? symbol : regular;
+    case 'shapes':
+      return figure.shapes.length === 1 ? symbol : regular;
+    case 'dice':
+      return figure.values.length === 1 ? symbol : regular;
+    case 'staff':
+      return figure.notes.split(' ').length > MAX_NARROW_NOTE_COUNT ? wide : regular;
+    default:
+      return regular;
+  }
+}
+
 /** Returns the narrowest tile that shows each of `items` with whole words on about two lines. */
 export function getMinTileWidth(items: Item[], fontScale: number): number {
   const texts = listTexts(items, fontScale);
   const contentWidth = Math.max(
     getMaxTextWidth(texts.flatMap(splitWords), 'exerciseBold', fontScale),
     getMaxTextWidth(texts, 'exerciseBold', fontScale) / (items.some(hasVisual) ? 2 : 1.3),
-    items.some(({ figure }) => figure) ? MIN_FIGURE_WIDTH : 0,
+    ...items.map(({ figure }) => (figure ? getMinFigureWidth(figure) : 0)),
     items.some(hasVisual) ? MIN_PICTURE_SIZE : 0,
   );
   return Math.max(SIZES.touchTarget, contentWidth + TILE_INSET);
@@ -105,6 +129,16 @@ export function createCardLayout(
   return { orientation, isPictureAboveText, hasFreeCorners, textVariant, fontSize, pictureSize };
 }
 
+/** Uses a tile, or a row where controls fit beside a short text and so add no height. */
+export function createLowCardLayout(items: Item[], options: LayoutOptions): CardLayout {
+  const { width, fontScale, controlWidth = 0 } = options;
+  const isRow =
+    controlWidth > 0 &&
+    !items.some(hasVisual) &&
+    getMinTileWidth(items, fontScale) + controlWidth + ROW_PADDING <= width;
+  return createCardLayout(items, isRow ? 'row' : 'tile', options);
+}
+
 /** Uses tiles in the first of `columnCounts` that fits, else one row per item. */
 export function createGridLayout(
   items: Item[],
@@ -122,6 +156,13 @@ export function createGridLayout(
     columnCount,
     cardWidth,
   };
+}
+
+/** Prefers a single row for a few items to a balanced grid. */
+export function listDenseColumnCounts(items: Item[]): number[] {
+  return [items.length, ...listBalancedColumnCounts(items), 2].filter(
+    (count) => count <= MAX_COLUMN_COUNT,
+  );
 }
 
 /** Lists the column counts that give `items` a balanced grid, in order of preference. */

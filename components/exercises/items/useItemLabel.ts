@@ -11,6 +11,11 @@ export function getSoundLetter(itemIndex: number): string {
   return 'ABCDEFGHIJ'.charAt(itemIndex);
 }
 
+/** Returns the `itemIndex` at which the letters of a second group continue those of `firstGroup`. */
+export function getLetterOffset(firstGroup: Item[]): number {
+  return firstGroup.some(isSoundCard) ? firstGroup.length : 0;
+}
+
 /** Returns a function that names an item for screen readers. */
 export function useItemLabel(): (item: Item, itemIndex: number) => string {
   const { t } = useTranslation('player');

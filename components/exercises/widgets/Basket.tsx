@@ -53,7 +53,7 @@ export function Basket({ item, itemIndex, layout, accent, onPress }: BasketProps
 
 const createStyles = ({ radii }: Theme) =>
   StyleSheet.create({
-    basket: { flexGrow: 1 },
+    basket: { flexGrow: 1, flexShrink: 1 },
     handle: {
       alignSelf: 'center',
       width: 60,

@@ -11,6 +11,7 @@ import { stripMarkup } from '@/domain/content/markup';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
+import { useIsDense } from '../DensityContext';
 import { GAP_INSET, getGapFontSize } from '../gaps/gapFontSize';
 import { GapText } from '../gaps/GapText';
 import { ItemThumbnail } from '../items/ItemThumbnail';
@@ -30,6 +31,7 @@ export function ClozeSelect({
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const getItemLabel = useItemLabel();
+  const isDense = useIsDense();
   const [activeGapIndex, setActiveGapIndex] = useState(0);
   // Each gap is as wide as its longest option, so its width gives nothing away.
   const gapTexts = exercise.gapOptions.map(
@@ -71,6 +73,7 @@ export function ClozeSelect({
         style={[
           styles.gap,
           { minWidth: Math.max(SIZES.control, textWidth + GAP_INSET) },
+          isDense && styles.denseGap,
           option && styles.filledGap,
           gapIndex === activeGapIndex && styles.activeGap,
         ]}
@@ -88,7 +91,7 @@ export function ClozeSelect({
 
   return (
     <View style={styles.widget}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, isDense && styles.denseCard]}>
         <GapText markup={exercise.text} fontSize={fontSize} renderGap={renderGap} />
       </Card>
       <OptionGrid
@@ -117,6 +120,8 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderStyle: 'dashed',
       borderColor: colors.borderStrong,
     },
+    denseCard: { paddingVertical: 6 },
+    denseGap: { minHeight: SIZES.touchTarget },
     filledGap: { borderStyle: 'solid' },
     activeGap: {
       borderStyle: 'solid',

@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
+import { Icon } from '@/components/common/Icon';
 import { ScrollPaneContext } from '@/context/ScrollPaneContext';
 import type { Item } from '@/domain/content/exercise';
 import { useCooldown } from '@/hooks/useCooldown';
-import { useExerciseAudio } from '@/hooks/useExerciseAudio';
 import { useTheme } from '@/hooks/useTheme';
 
+import { useIsDense } from '../DensityContext';
 import { createGridLayout, ROW_PADDING } from '../items/cardLayout';
 import { ItemButton } from '../items/ItemButton';
 import { ItemFrame } from '../items/ItemFrame';
-import { useItemLabel } from '../items/useItemLabel';
+import { useItemAudio } from '../items/useItemAudio';
+import { isSoundCard, useItemLabel } from '../items/useItemLabel';
 import { useLayoutOptions } from '../items/useLayoutOptions';
 import type { WidgetProps } from '../types';
 import { ARROW_SIZE, DirectionArrow } from './DirectionArrow';
@@ -38,7 +40,8 @@ export function DragOrder({
   const { t } = useTranslation('player');
   const { isMotionEnabled } = useTheme();
   const { scrollRef } = useContext(ScrollPaneContext);
-  const { playCues } = useExerciseAudio();
+  const { playItem } = useItemAudio();
+  const isDense = useIsDense();
   const getItemLabel = useItemLabel();
   const activationDelay = useDragActivationDelay();
   const { isCoolingDown, startCooldown } = useCooldown(PRESS_AFTER_DRAG_MS);
@@ -48,7 +51,7 @@ export function DragOrder({
     width,
     fontScale,
     gap: COLUMN_GAP,
-    maxPictureSize: 72,
+    maxPictureSize: isDense ? 44 : 72,
     controlWidth: controlWidth + ARROW_SIZE + ROW_GAP + GRIP_WIDTH + ROW_PADDING,
   });
   const isHorizontal = layout.orientation === 'tile';
@@ -75,6 +78,7 @@ export function DragOrder({
 
   function renderCard({ item: itemIndex }: { item: number }): ReactElement {
     const item = items[itemIndex] as Item;
+    const hasUnmarkedSound = item.listenAudioFile !== undefined && !isSoundCard(item);
     return (
       <ItemFrame item={item} itemIndex={itemIndex} layout={layout}>
         <Sortable.Handle>
@@ -92,7 +96,14 @@ export function DragOrder({
             aria-checked={itemIndex === selectedIndex}
             isSelected={itemIndex === selectedIndex}
             onPress={isCoolingDown ? undefined : () => selectOrSwap(itemIndex)}
-            leading={<DragGrip />}
+            leading={
+              <View style={[styles.marks, isHorizontal && styles.horizontalMarks]}>
+                {hasUnmarkedSound && (
+                  <Icon name="ear-outline" size={GRIP_WIDTH + 4} color={accent.color} />
+                )}
+                <DragGrip />
+              </View>
+            }
             style={isHorizontal && styles.tile}
           />
         </Sortable.Handle>
@@ -113,7 +124,7 @@ export function DragOrder({
           renderItem={renderCard}
           columns={layout.columnCount}
           columnGap={COLUMN_GAP}
-          rowGap={ROW_GAP}
+          rowGap={isDense ? COLUMN_GAP : ROW_GAP}
           scrollableRef={scrollRef}
           dragActivationDelay={activationDelay}
           dragActivationFailOffset={activationDelay === 0 ? width : 10}
@@ -124,7 +135,7 @@ export function DragOrder({
           activeItemScale={isMotionEnabled ? 1.05 : 1}
           activationAnimationDuration={LIFT_DURATION_MS}
           dropAnimationDuration={LIFT_DURATION_MS}
-          onDragStart={({ key }) => playCues([items[Number(key)]?.listenAudioFile])}
+          onDragStart={({ key }) => playItem(items[Number(key)] as Item)}
           onDragEnd={handleDragEnd}
         />
       </View>
@@ -135,6 +146,8 @@ export function DragOrder({
 const styles = StyleSheet.create({
   horizontal: { gap: COLUMN_GAP },
   vertical: { flexDirection: 'row', gap: ROW_GAP },
+  marks: { alignItems: 'center', gap: 4 },
+  horizontalMarks: { flexDirection: 'row' },
   column: { flex: 1 },
   tile: { flexDirection: 'column-reverse', gap: 8, minHeight: 96 },
 });

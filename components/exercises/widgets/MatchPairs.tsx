@@ -10,12 +10,14 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
+import { useIsDense } from '../DensityContext';
+import { TILE_PADDING } from '../items/cardLayout';
 import { ItemCard } from '../items/ItemCard';
-import { useItemLabel } from '../items/useItemLabel';
+import { getLetterOffset, useItemLabel } from '../items/useItemLabel';
 import { useLayoutOptions } from '../items/useLayoutOptions';
 import type { WidgetProps } from '../types';
 import { PairLines } from './PairLines';
-import { createPairsLayout } from './pairsLayout';
+import { CONNECTOR_CLEARANCE, createPairsLayout } from './pairsLayout';
 
 /** A column is also an index into an `IndexPair`. */
 const LEFT = 0;
@@ -41,12 +43,13 @@ export function MatchPairs({
   const [selection, setSelection] = useState<{ column: Column; rowIndex: number } | null>(null);
   const [rowCenters, setRowCenters] = useState<Record<number, number>>({});
   const pictureHeight = useWindowDimensions().height * PICTURES_SHARE_OF_HEIGHT;
-  const items = [...leftItems, ...rightItems];
+  const columns = [leftItems, rightItems] as const;
+  const isDense = useIsDense();
   const lineWidth = useIsNarrow() ? 36 : 52;
   const layouts = createPairsLayout(leftItems, rightItems, {
-    ...useLayoutOptions(items),
+    ...useLayoutOptions(columns.flat()),
     width: width - lineWidth,
-    maxPictureSize: clamp(Math.round(pictureHeight / leftItems.length), 48, 84),
+    maxPictureSize: clamp(Math.round(pictureHeight / leftItems.length), 48, isDense ? 48 : 84),
   });
 
   function getPairColor([leftIndex]: IndexPair): string {
@@ -54,12 +57,11 @@ export function MatchPairs({
   }
 
   function getItemIndex(column: Column, rowIndex: number): number {
-    return column * leftItems.length + rowIndex;
+    return column * getLetterOffset(leftItems) + rowIndex;
   }
 
   function getCardLabel(column: Column, rowIndex: number): string {
-    const itemIndex = getItemIndex(column, rowIndex);
-    return getItemLabel(items[itemIndex] as Item, itemIndex);
+    return getItemLabel(columns[column][rowIndex] as Item, getItemIndex(column, rowIndex));
   }
 
   function selectOrConnect(column: Column, rowIndex: number): void {
@@ -76,7 +78,7 @@ export function MatchPairs({
 
   function renderCard(column: Column, rowIndex: number): ReactElement {
     const itemIndex = getItemIndex(column, rowIndex);
-    const item = items[itemIndex] as Item;
+    const item = columns[column][rowIndex] as Item;
     const pair = response.find((indexes) => indexes[column] === rowIndex);
     const otherColumn = column === LEFT ? RIGHT : LEFT;
     const label = getCardLabel(column, rowIndex);
@@ -101,7 +103,7 @@ export function MatchPairs({
           isSelected={isSelected}
           outlineColor={pair && getPairColor(pair)}
           onPress={() => selectOrConnect(column, rowIndex)}
-          style={styles.card}
+          style={[!isDense && styles.card, layouts[column].orientation === 'tile' && styles.tile]}
         />
       </View>
     );
@@ -112,7 +114,7 @@ export function MatchPairs({
   }
 
   return (
-    <View style={styles.rows}>
+    <View style={isDense ? styles.denseRows : styles.rows}>
       {leftItems.map((_, rowIndex) => (
         <View
           key={rowIndex}
@@ -137,6 +139,8 @@ export function MatchPairs({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     rows: { gap: spacing.gap },
+    denseRows: { gap: spacing.sm },
     row: { flexDirection: 'row', justifyContent: 'space-between' },
+    tile: { paddingHorizontal: TILE_PADDING + CONNECTOR_CLEARANCE },
     card: { minHeight: 68 },
   });

@@ -8,13 +8,16 @@ import { Keypad } from '@/components/common/Keypad';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
+import { useIsDense } from '../DensityContext';
 import { GAP_INSET, getGapFontSize } from '../gaps/gapFontSize';
 import { GapText } from '../gaps/GapText';
 import { groupDigits } from '../gaps/groupDigits';
 import type { WidgetProps } from '../types';
+import { TwoRowKeypad } from './TwoRowKeypad';
 
 const CARD_PADDING = 10;
 const MAX_INPUT_LENGTH = 8;
+const MAX_DENSE_FONT_SIZE = 30;
 
 export function NumberInput({
   exercise,
@@ -25,17 +28,25 @@ export function NumberInput({
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
+  const isDense = useIsDense();
   const typedText = groupDigits(response);
   // The field starts two digits wide, whatever the length of the answer.
-  const fontSize = getGapFontSize(exercise.equation, {
+  const fittedFontSize = getGapFontSize(exercise.equation, {
     width: width - 2 * CARD_PADDING,
     fontScale,
     gapTexts: [typedText.padEnd(2, '0')],
   });
+  const fontSize = isDense ? Math.min(fittedFontSize, MAX_DENSE_FONT_SIZE) : fittedFontSize;
+  const keypadProps = {
+    value: response,
+    onChange,
+    maxLength: MAX_INPUT_LENGTH,
+    hasDecimalComma: exercise.hasDecimalKey,
+  };
 
   return (
-    <View style={styles.widget}>
-      <Card style={styles.card}>
+    <View style={isDense ? styles.denseWidget : styles.widget}>
+      <Card style={[styles.card, isDense && styles.denseCard]}>
         <GapText
           markup={exercise.equation}
           fontSize={fontSize}
@@ -58,13 +69,7 @@ export function NumberInput({
           )}
         />
       </Card>
-      <Keypad
-        value={response}
-        onChange={onChange}
-        columnCount={4}
-        maxLength={MAX_INPUT_LENGTH}
-        hasDecimalComma={exercise.hasDecimalKey}
-      />
+      {isDense ? <TwoRowKeypad {...keypadProps} /> : <Keypad columnCount={4} {...keypadProps} />}
     </View>
   );
 }
@@ -73,10 +78,12 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     widget: { gap: spacing.gap },
     card: { padding: CARD_PADDING },
+    denseWidget: { gap: spacing.sm },
+    denseCard: { paddingVertical: spacing.xs },
     field: {
       alignItems: 'center',
       justifyContent: 'center',
-      minHeight: SIZES.control,
+      minHeight: SIZES.touchTarget,
       paddingHorizontal: 8,
       borderRadius: radii.md,
       borderWidth: 3,

@@ -11,14 +11,14 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
-import { createGridLayout, listBalancedColumnCounts } from '../items/cardLayout';
+import { useIsDense } from '../DensityContext';
+import { createGridLayout, createLowCardLayout, listDenseColumnCounts } from '../items/cardLayout';
 import { ItemCard } from '../items/ItemCard';
 import { useLayoutOptions } from '../items/useLayoutOptions';
 import type { WidgetProps } from '../types';
 import { SequenceSlots } from './SequenceSlots';
 
-const CARD_PADDING = 10;
-const MAX_PADS_PER_ROW = 4;
+const CARD_PADDING = 8;
 
 export function SequenceRhythm({
   exercise: { pads, answer },
@@ -31,15 +31,17 @@ export function SequenceRhythm({
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const { playCues } = useExerciseAudio();
-  const columnCounts = [pads.length, ...listBalancedColumnCounts(pads)].filter(
-    (count) => count <= MAX_PADS_PER_ROW,
-  );
-  const layout = createGridLayout(pads, columnCounts, {
-    ...useLayoutOptions(pads),
+  const isDense = useIsDense();
+  const layoutOptions = { ...useLayoutOptions(pads), maxPictureSize: isDense ? 44 : 56 };
+  const gridLayout = createGridLayout(pads, listDenseColumnCounts(pads), {
+    ...layoutOptions,
     width,
     gap: spacing.gap,
-    maxPictureSize: 56,
   });
+  const layout =
+    gridLayout.columnCount > 1
+      ? createLowCardLayout(pads, { ...layoutOptions, width: gridLayout.cardWidth })
+      : gridLayout;
   const isEmpty = response.length === 0;
 
   function appendPad(padIndex: number): void {
@@ -47,7 +49,7 @@ export function SequenceRhythm({
   }
 
   return (
-    <View style={styles.widget}>
+    <View style={isDense ? styles.denseWidget : styles.widget}>
       <Card style={styles.card}>
         <SequenceSlots
           pads={pads}
@@ -56,7 +58,7 @@ export function SequenceRhythm({
           width={width - 2 * (CARD_PADDING + 1)}
         />
       </Card>
-      <Grid columnCount={layout.columnCount}>
+      <Grid columnCount={gridLayout.columnCount}>
         {pads.map((pad, padIndex) => (
           <ItemCard
             key={padIndex}
@@ -66,7 +68,7 @@ export function SequenceRhythm({
             layout={layout}
             outlineColor={accent.color}
             onPress={() => appendPad(padIndex)}
-            style={layout.orientation === 'tile' && styles.pad}
+            style={!isDense && styles.pad}
           />
         ))}
       </Grid>
@@ -94,6 +96,7 @@ export function SequenceRhythm({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     widget: { gap: spacing.gap },
+    denseWidget: { gap: spacing.sm },
     card: { padding: CARD_PADDING },
     actions: {
       flexDirection: 'row',

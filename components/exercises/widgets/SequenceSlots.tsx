@@ -7,7 +7,8 @@ import type { Item } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
-import { CARD_BORDER_WIDTH, createGridLayout, TILE_PADDING } from '../items/cardLayout';
+import { useIsDense } from '../DensityContext';
+import { CARD_BORDER_WIDTH, createGridLayout, hasVisual, TILE_PADDING } from '../items/cardLayout';
 import { ItemContent } from '../items/ItemContent';
 import { useItemLabel } from '../items/useItemLabel';
 
@@ -29,6 +30,7 @@ export function SequenceSlots({
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
+  const isDense = useIsDense();
   const getItemLabel = useItemLabel();
   // A picture or figure identifies its pad, so the slot omits the caption and scales the figure.
   const symbols = pads.map((pad) =>
@@ -64,6 +66,7 @@ export function SequenceSlots({
             style={[
               styles.slot,
               { width: layout.cardWidth },
+              isDense && !pads.some(hasVisual) && styles.denseTextSlot,
               symbol && styles.filledSlot,
               slotIndex === padIndexes.length && styles.nextSlot,
             ]}
@@ -89,6 +92,7 @@ const createStyles = ({ colors, radii }: Theme) =>
       borderStyle: 'dashed',
       borderColor: colors.borderStrong,
     },
+    denseTextSlot: { minHeight: 40, paddingVertical: 0 },
     filledSlot: {
       borderStyle: 'solid',
       borderColor: colors.border,

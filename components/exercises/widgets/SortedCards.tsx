@@ -8,7 +8,7 @@ import type { ExerciseOf, Item } from '@/domain/content/exercise';
 import { createCardLayout } from '../items/cardLayout';
 import { ItemButton } from '../items/ItemButton';
 import { ItemThumbnail } from '../items/ItemThumbnail';
-import { useItemLabel } from '../items/useItemLabel';
+import { getLetterOffset, useItemLabel } from '../items/useItemLabel';
 import { BASKET_GAP } from './Basket';
 
 interface SortedCardsProps {
@@ -62,7 +62,7 @@ export function SortedCards({
   return (
     <View style={[styles.groups, hasColumns && styles.columns]}>
       {categories.map((category, categoryIndex) => {
-        const basketIndex = items.length + categoryIndex;
+        const basketIndex = getLetterOffset(items) + categoryIndex;
         const ownPairs = pairs.filter(([, index]) => index === categoryIndex);
         return (
           <View key={categoryIndex} style={[styles.group, hasColumns && styles.column]}>

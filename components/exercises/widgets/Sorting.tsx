@@ -6,10 +6,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import type { Item } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
-import type { Theme } from '@/theme';
+import { SIZES, type Theme } from '@/theme';
 
+import { useIsDense } from '../DensityContext';
 import { createCardLayout, createGridLayout, getMinTileWidth } from '../items/cardLayout';
-import { useItemLabel } from '../items/useItemLabel';
+import { listItemCues, useItemAudio } from '../items/useItemAudio';
+import { getLetterOffset, useItemLabel } from '../items/useItemLabel';
 import { SpeakerButton } from '../SpeakerButton';
 import type { WidgetProps } from '../types';
 import { Basket, BASKET_GAP } from './Basket';
@@ -34,6 +36,8 @@ export function Sorting({
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const getItemLabel = useItemLabel();
+  const { announceCues } = useItemAudio();
+  const isDense = useIsDense();
   const basketViews = useRef<(View | null)[]>([]);
   const [returnedIndex, setReturnedIndex] = useState<number | null>(null);
   // The stack never shrinks, so that the baskets stay under the finger.
@@ -56,15 +60,22 @@ export function Sorting({
   const basketLayout = createCardLayout(categories, orientation, {
     width: cardWidth,
     fontScale,
+    controlWidth: SIZES.touchTarget,
     maxPictureSize: 44,
   });
 
   function sortTopCard(categoryIndex: number): void {
-    if (topIndex !== undefined) onChange([...response, [topIndex, categoryIndex]]);
+    if (topIndex === undefined) return;
+    onChange([...response, [topIndex, categoryIndex]]);
+    const nextCard = items.find(
+      (_, index) => index !== topIndex && unsortedIndexes.includes(index),
+    );
+    announceCues(nextCard ? listItemCues(nextCard) : [{ text: t('sorting.complete') }]);
   }
 
   function returnCard(itemIndex: number): void {
     setReturnedIndex(itemIndex);
+    announceCues(listItemCues(items[itemIndex] as Item));
     onChange(response.filter(([index]) => index !== itemIndex));
   }
 
@@ -82,13 +93,13 @@ export function Sorting({
   }
 
   function renderBasket(category: Item, categoryIndex: number): ReactElement {
-    const itemIndex = items.length + categoryIndex;
+    const itemIndex = getLetterOffset(items) + categoryIndex;
     return (
       <View
         key={categoryIndex}
         ref={(view) => void (basketViews.current[categoryIndex] = view)}
         collapsable={false}
-        style={{ width: cardWidth }}
+        style={[{ width: cardWidth }, orientation === 'row' && styles.basketRow]}
       >
         <Basket
           item={category}
@@ -128,7 +139,7 @@ export function Sorting({
             layout={createCardLayout(items, 'tile', {
               width: stackWidth,
               fontScale,
-              maxPictureSize: 72,
+              maxPictureSize: isDense ? 52 : 72,
             })}
             cardCount={unsortedIndexes.length}
             width={stackWidth}
@@ -162,5 +173,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderColor: colors.border,
     },
     baskets: { flexDirection: 'row', flexWrap: 'wrap', gap: BASKET_GAP },
+    basketRow: { flexDirection: 'row' },
     speaker: { alignSelf: 'center', marginBottom: -spacing.md },
   });

@@ -10,6 +10,7 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
+import { useIsDense } from '../DensityContext';
 import { AnswerButton } from '../items/AnswerButton';
 import type { WidgetProps } from '../types';
 
@@ -19,9 +20,10 @@ export function TrueFalse({ response, onChange }: WidgetProps<'trueFalse'>): Rea
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
+  const isDense = useIsDense();
 
   return (
-    <View style={styles.widget}>
+    <View style={isDense ? styles.denseWidget : styles.widget}>
       <AppText variant="prompt" align="center" color="primary">
         {t('trueFalse.cue')}
       </AppText>
@@ -35,11 +37,11 @@ export function TrueFalse({ response, onChange }: WidgetProps<'trueFalse'>): Rea
             aria-checked={response === value}
             isSelected={response === value}
             onPress={() => onChange(value)}
-            style={styles.button}
+            style={isDense ? styles.denseButton : styles.button}
           >
             <Icon
               name={value ? 'thumbs-up-outline' : 'thumbs-down-outline'}
-              size={40}
+              size={isDense ? 32 : 40}
               color={colors.primary}
             />
             <AppText variant="exerciseBold" align="center">
@@ -55,5 +57,7 @@ export function TrueFalse({ response, onChange }: WidgetProps<'trueFalse'>): Rea
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     widget: { gap: spacing.gap, paddingTop: spacing.xs },
+    denseWidget: { gap: spacing.xs },
+    denseButton: { flexGrow: 1, paddingVertical: spacing.xs },
     button: { flexGrow: 1, gap: spacing.xs, paddingVertical: spacing.md },
   });

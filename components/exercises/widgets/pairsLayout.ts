@@ -1,30 +1,65 @@
 import { clamp } from 'es-toolkit';
 
 import type { Item } from '@/domain/content/exercise';
+import { stripMarkup } from '@/domain/content/markup';
 
 import {
   type CardLayout,
-  createCardLayout,
+  createLowCardLayout,
   getMinTileWidth,
   hasVisual,
   type LayoutOptions,
-  ROW_PADDING,
 } from '../items/cardLayout';
 
 export interface PairColumnLayout extends CardLayout {
   cardWidth: number;
 }
 
-const MIN_COLUMN_SHARE = 0.34;
+interface PairColumn {
+  items: Item[];
+  layout: PairColumnLayout;
+}
 
-function createColumnLayout(items: Item[], options: LayoutOptions): PairColumnLayout {
-  const { width, fontScale, controlWidth = 0 } = options;
-  // Beside a short text, a speaker adds no height.
-  const isRow =
-    controlWidth > 0 &&
-    !items.some(hasVisual) &&
-    getMinTileWidth(items, fontScale) + controlWidth + ROW_PADDING <= width;
-  return { ...createCardLayout(items, isRow ? 'row' : 'tile', options), cardWidth: width };
+const MIN_COLUMN_SHARE = 0.34;
+const LETTER_PATTERN = /^[a-zäöüß]$/i;
+
+/** One size for both columns, because O and o differ in nothing else. */
+const LETTER_FONT_SIZE = 40;
+
+/** Keeps a tile's text clear of the connection point on its edge. */
+export const CONNECTOR_CLEARANCE = 5;
+
+function createColumn(items: Item[], options: LayoutOptions): PairColumn {
+  const width = options.width - 2 * CONNECTOR_CLEARANCE;
+  const layout = createLowCardLayout(items, { ...options, width });
+  return { items, layout: { ...layout, cardWidth: options.width } };
+}
+
+/** Two columns of text have their speakers in the same position. */
+function createColumns(
+  leftItems: Item[],
+  rightItems: Item[],
+  leftWidth: number,
+  options: LayoutOptions,
+): [PairColumn, PairColumn] {
+  const left = createColumn(leftItems, { ...options, width: leftWidth });
+  const right = createColumn(rightItems, { ...options, width: options.width - leftWidth });
+  const hasOnlyText = ![...leftItems, ...rightItems].some(hasVisual);
+  return hasOnlyText && left.layout.orientation !== right.layout.orientation
+    ? createColumns(leftItems, rightItems, leftWidth, { ...options, controlWidth: 0 })
+    : [left, right];
+}
+
+function hasOnlyLetters(items: Item[]): boolean {
+  return items.every(({ text = '' }) => LETTER_PATTERN.test(stripMarkup(text)));
+}
+
+/** Enlarges single letters. Other text is no larger than that of `otherColumn`. */
+function matchFontSize({ items, layout }: PairColumn, otherColumn: PairColumn): PairColumnLayout {
+  if (hasOnlyLetters(items)) return { ...layout, fontSize: LETTER_FONT_SIZE };
+  const { fontSize, textVariant } = otherColumn.layout;
+  const hasOtherText = otherColumn.items.some(({ text }) => text !== undefined);
+  return hasOtherText && fontSize < layout.fontSize ? { ...layout, fontSize, textVariant } : layout;
 }
 
 /** Splits `options.width` equally, unless one column needs more than half of it. */
@@ -34,8 +69,8 @@ export function createPairsLayout(
   options: LayoutOptions,
 ): [PairColumnLayout, PairColumnLayout] {
   const { width, fontScale } = options;
-  const minLeftWidth = getMinTileWidth(leftItems, fontScale);
-  const minRightWidth = getMinTileWidth(rightItems, fontScale);
+  const minLeftWidth = getMinTileWidth(leftItems, fontScale) + 2 * CONNECTOR_CLEARANCE;
+  const minRightWidth = getMinTileWidth(rightItems, fontScale) + 2 * CONNECTOR_CLEARANCE;
   const leftShare =
     Math.max(minLeftWidth, minRightWidth) <= width / 2
       ? 0.5
@@ -45,8 +80,6 @@ export function createPairsLayout(
           1 - MIN_COLUMN_SHARE,
         );
   const leftWidth = Math.floor(width * leftShare);
-  return [
-    createColumnLayout(leftItems, { ...options, width: leftWidth }),
-    createColumnLayout(rightItems, { ...options, width: width - leftWidth }),
-  ];
+  const [left, right] = createColumns(leftItems, rightItems, leftWidth, options);
+  return [matchFontSize(left, right), matchFontSize(right, left)];
 }

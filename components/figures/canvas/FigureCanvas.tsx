@@ -1,13 +1,15 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFigureOptions } from '../FigureContext';
+import { HeightReductionContext } from '../HeightReductionContext';
 import { PackPicture } from '../PackPicture';
 import { RegionLayer } from '../regions/RegionLayer';
 import type { RegionShape } from '../regions/regionGeometry';
 import { createBoxStyle } from './boxStyle';
 import type { Box, Size } from './geometry';
 import { STANDARD_HEIGHT } from './layout';
+import { reduceScale } from './reduceScale';
 import { SvgLayer } from './SvgLayer';
 
 const SIZE_LIMITS = {
@@ -54,40 +56,49 @@ export function FigureCanvas({
   overlay,
 }: FigureCanvasProps): ReactElement {
   const { isCompact, selection } = useFigureOptions();
-  const [measuredWidth, setMeasuredWidth] = useState<number>();
+  const heightReduction = useContext(HeightReductionContext);
+  const [parentWidth, setParentWidth] = useState(Infinity);
   const canvasSize = { width, height };
   const fullSizeLimits = selection ? SIZE_LIMITS.tappable : SIZE_LIMITS.regular;
   const limits = isCompact ? SIZE_LIMITS.compact : fullSizeLimits;
   const maxHeight = isTall ? limits.tallHeight : limits.height;
-  const maxWidth = width * Math.min(limits.scale * magnification, maxHeight / height);
-  const scale = (measuredWidth ?? maxWidth) / width;
+  const fullScale = Math.min(limits.scale * magnification, maxHeight / height, parentWidth / width);
+  const scale = reduceScale(fullScale, {
+    canvasHeight: height,
+    heightReduction: isCompact ? 0 : heightReduction,
+    targetSizes: selection ? regions.map(({ box }) => box) : [],
+  });
 
   return (
     <View
-      style={[styles.container, { maxWidth }]}
-      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+      style={styles.container}
+      onLayout={(event) => setParentWidth(event.nativeEvent.layout.width)}
     >
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        accessibilityLanguage="de"
-        style={[styles.drawing, { aspectRatio: width / height }]}
-      >
-        {background && <View style={StyleSheet.absoluteFill}>{background}</View>}
-        <SvgLayer {...canvasSize}>{children}</SvgLayer>
-        {pictures.map(({ id, box }, index) => (
-          <View key={index} style={[styles.picture, createBoxStyle(box, canvasSize)]}>
-            <PackPicture id={id} size={Math.round(box.width * scale)} />
-          </View>
-        ))}
+      <View style={[styles.container, { maxWidth: width * scale }]}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          accessibilityLanguage="de"
+          style={[styles.drawing, { aspectRatio: width / height }]}
+        >
+          {background && <View style={StyleSheet.absoluteFill}>{background}</View>}
+          <SvgLayer {...canvasSize}>{children}</SvgLayer>
+          {pictures.map(({ id, box }, index) => (
+            <View key={index} style={[styles.picture, createBoxStyle(box, canvasSize)]}>
+              <PackPicture id={id} size={Math.round(box.width * scale)} />
+            </View>
+          ))}
+        </View>
+        {selection && (
+          <RegionLayer regions={regions} canvasSize={canvasSize} selection={selection} />
+        )}
+        {overlay && (
+          <SvgLayer {...canvasSize} zIndex={regions.length}>
+            {overlay}
+          </SvgLayer>
+        )}
       </View>
-      {selection && <RegionLayer regions={regions} canvasSize={canvasSize} selection={selection} />}
-      {overlay && (
-        <SvgLayer {...canvasSize} zIndex={regions.length}>
-          {overlay}
-        </SvgLayer>
-      )}
     </View>
   );
 }

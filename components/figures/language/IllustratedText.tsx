@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFigureOptions } from '../FigureContext';
+import { HeightReductionContext } from '../HeightReductionContext';
 import { PackPicture } from '../PackPicture';
 
 interface IllustratedTextProps {
@@ -11,9 +12,14 @@ interface IllustratedTextProps {
   children: ReactNode;
 }
 
+const MIN_PICTURE_SIZE = 52;
+const MAX_PICTURE_SIZE = 88;
+
 /** A text figure below its optional picture. */
 export function IllustratedText({ picture, label, children }: IllustratedTextProps): ReactElement {
   const { isCompact } = useFigureOptions();
+  const heightReduction = useContext(HeightReductionContext);
+  const reducedSize = Math.max(MIN_PICTURE_SIZE, MAX_PICTURE_SIZE - heightReduction);
   const isLabeled = label !== undefined;
   return (
     <View
@@ -25,7 +31,7 @@ export function IllustratedText({ picture, label, children }: IllustratedTextPro
     >
       {picture && (
         <View style={styles.picture}>
-          <PackPicture id={picture} size={isCompact ? 52 : 88} />
+          <PackPicture id={picture} size={isCompact ? MIN_PICTURE_SIZE : reducedSize} />
         </View>
       )}
       {children}

@@ -12,15 +12,16 @@ import { RegionCheckbox } from '../regions/RegionCheckbox';
 import type { FigureProps } from '../types';
 import { IllustratedText } from './IllustratedText';
 
-/** Up to this many letter cards shrink to share one row, so that they read as a word. */
-const MAX_LETTER_COUNTS = { tappable: 6, static: 9 };
+/** Cards with up to this many letters in all shrink to share one row, so that they read as a word. */
+const MAX_LETTER_COUNT = 9;
 
 export function WordCards({ figure: { words, picture } }: FigureProps<'wordCards'>): ReactElement {
   const { isCompact, selection } = useFigureOptions();
   const describeWord = (word: string): string => describeCell(describeMarkup(word));
-  const maxLetterCount = selection ? MAX_LETTER_COUNTS.tappable : MAX_LETTER_COUNTS.static;
   const isSpelledWord =
-    !isCompact && words.length <= maxLetterCount && words.every((word) => word.length === 1);
+    !isCompact &&
+    words.join('').length <= MAX_LETTER_COUNT &&
+    words.every((word) => word.length <= 2);
 
   return (
     <IllustratedText

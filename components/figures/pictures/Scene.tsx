@@ -14,10 +14,13 @@ import { ASKED_VALUE, describeRows, joinSentences } from '../descriptions';
 import { useFigureOptions } from '../FigureContext';
 import type { FigureProps } from '../types';
 import { BACKDROPS, type BackdropFrame, type BackdropName } from './backdrops';
+import { findGroundRowIndex } from './findGroundRowIndex';
 
 type SceneCell = NonNullable<FigureOf<'scene'>['rows'][number][number]>;
 
 const MAX_PICTURE_SIZE = 76;
+/** For up to two rows without a backdrop, where the pictures are compared with each other. */
+const MAX_LARGE_PICTURE_SIZE = 120;
 const CAPTION_HEIGHT = 28;
 const MIN_TEXT_CELL_HEIGHT = 44;
 
@@ -106,7 +109,11 @@ export function Scene({ figure: { backdrop, rows } }: FigureProps<'scene'>): Rea
     ? Math.min(STANDARD_WIDTH, columnCount * MAX_PICTURE_SIZE + 2 * padding.x)
     : STANDARD_WIDTH;
   const cellWidth = Math.min(STANDARD_WIDTH / 2, (width - 2 * padding.x) / columnCount);
-  const pictureSize = Math.min(MAX_PICTURE_SIZE, cellWidth);
+  const hasLargePictures = !isCompact && backdrop === 'plain' && rows.length <= 2;
+  const pictureSize = Math.min(
+    hasLargePictures ? MAX_LARGE_PICTURE_SIZE : MAX_PICTURE_SIZE,
+    cellWidth,
+  );
   const hasCaptions = rows.flat().some((cell) => cell?.picture && cell.text);
   const cellHeight = Math.max(
     MIN_TEXT_CELL_HEIGHT,
@@ -128,7 +135,7 @@ export function Scene({ figure: { backdrop, rows } }: FigureProps<'scene'>): Rea
   const frame = {
     width,
     height,
-    horizonY: height - padding.y - cellHeight + pictureSize * 0.62,
+    horizonY: padding.y + findGroundRowIndex(rows) * cellHeight + pictureSize * 0.62,
     rowBottoms: rows.map((_, rowIndex) => padding.y + rowIndex * cellHeight + pictureSize),
   };
   const rowLabels = rows.map((row) => row.map((cell) => stripMarkup(cell?.label ?? '')));

@@ -6,7 +6,7 @@ import type { Size } from '../canvas/geometry';
 export type BackdropName = FigureOf<'scene'>['backdrop'];
 
 export interface BackdropFrame extends Size {
-  /** Where the ground begins, behind the last row. */
+  /** Where the ground begins, behind the first row that stands on it. */
   horizonY: number;
   rowBottoms: number[];
 }

@@ -50,14 +50,10 @@ export function OutlineLayer({ regions, canvasSize, selection }: RegionLayerProp
             outline !== undefined &&
             !isFramed &&
             !selection.isDisabled && (
-              <G key={index} fill="none" opacity={0.6}>
-                <Path d={outline} stroke={FIGURE_COLORS.white} strokeWidth={1.3} />
-                <Path
-                  d={outline}
-                  stroke={FIGURE_COLORS.outline}
-                  strokeWidth={1.3}
-                  strokeDasharray="4 3"
-                />
+              // The halo is dashed too, so that a border of the picture shows in the gaps.
+              <G key={index} fill="none" strokeDasharray="4 3">
+                <Path d={outline} stroke={FIGURE_COLORS.white} strokeWidth={2.8} opacity={0.5} />
+                <Path d={outline} stroke={FIGURE_COLORS.ink} strokeWidth={1.1} opacity={0.8} />
               </G>
             ),
         )}

@@ -40,7 +40,12 @@ export function RegionCheckbox({
       pressedStyle={styles.pressed}
     >
       {children}
-      {variant === 'hinted' && !isSelected && !selection.isDisabled && <View style={styles.hint} />}
+      {variant === 'hinted' && !isSelected && !selection.isDisabled && (
+        <>
+          <View style={styles.hint} />
+          <View style={[styles.hint, styles.hintDashes]} />
+        </>
+      )}
       {isSelected && isRectangular && <View style={styles.ring} />}
       {isSelected && (
         <View style={[styles.tick, isRectangular && styles.cornerTick]}>
@@ -75,14 +80,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 2,
     borderRadius: 11,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: FIGURE_COLORS.outline,
-    outlineWidth: 1,
-    outlineStyle: 'solid',
-    outlineColor: FIGURE_COLORS.white,
-    opacity: 0.65,
+    borderWidth: 2,
+    borderColor: FIGURE_COLORS.white,
   },
+  // Dark dashes on a white line show on any picture.
+  hintDashes: { borderStyle: 'dashed', borderColor: FIGURE_COLORS.outline, opacity: 0.8 },
   ring: {
     position: 'absolute',
     inset: 0,

@@ -1,0 +1,27 @@
+import { clamp } from 'es-toolkit';
+
+import type { Size } from './geometry';
+
+interface ReductionOptions {
+  /** In canvas units. */
+  canvasHeight: number;
+  /** In points. */
+  heightReduction: number;
+  /** The tappable regions, in canvas units. */
+  targetSizes: Size[];
+}
+
+const MIN_LEGIBLE_SCALE = 0.7;
+const MIN_TARGET_SIZE = 44;
+
+/** Lowers `scale` to save `heightReduction`, within the limits for text and touch targets. */
+export function reduceScale(
+  scale: number,
+  { canvasHeight, heightReduction, targetSizes }: ReductionOptions,
+): number {
+  const minScale = Math.max(
+    MIN_LEGIBLE_SCALE,
+    ...targetSizes.map(({ width, height }) => MIN_TARGET_SIZE / Math.min(width, height)),
+  );
+  return clamp(scale - heightReduction / canvasHeight, Math.min(scale, minScale), scale);
+}
