@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
 import { passAdultCheck, pressControl, renderApp, seedProfile } from '@/test/renderApp';
+import { renderTeacherMode } from '@/test/renderTeacherMode';
 import { createTestServices } from '@/test/testServices';
 
 jest.useFakeTimers();
@@ -23,6 +24,29 @@ test('follows an English device language', async () => {
   await renderApp();
   await pressControl(/Family/);
   expect(screen.getByRole('button', { name: 'Set up in parent area' })).toBeOnTheScreen();
+});
+
+describe('when a screen throws while rendering', () => {
+  // React logs every error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => console.error.mockRestore());
+
+  function renderMalformedClassList() {
+    return renderTeacherMode({ responses: { 'GET /classes': { classes: [null] } } });
+  }
+
+  test('shows the recovery screen', async () => {
+    await renderMalformedClassList();
+    expect(await screen.findByText('Hoppla, Ulla hat sich verflogen')).toBeOnTheScreen();
+  });
+
+  test('opens the app again after a retry', async () => {
+    const { server } = await renderMalformedClassList();
+    await screen.findByText('Hoppla, Ulla hat sich verflogen');
+    server.responses['GET /classes'] = { classes: [] };
+    await pressControl('Erneut versuchen');
+    expect(await screen.findByText('Legen Sie Ihre erste Klasse an')).toBeOnTheScreen();
+  });
 });
 
 describe('when a storage read fails at start', () => {

@@ -12,6 +12,7 @@ import { StarCount } from '@/components/rewards/StarCount';
 import { MeadowScene } from '@/components/worlds/MeadowScene';
 import { getTotalStars } from '@/domain/progress/progress';
 import { useChildProfile } from '@/hooks/useChildProfile';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useOwlSpeech } from '@/hooks/useOwlSpeech';
 import { useProgress } from '@/hooks/useProgress';
@@ -37,6 +38,7 @@ export function TodayHeader({
   const { t } = useTranslation('child');
   const styles = useStyles(createStyles);
   const isWide = useIsWide();
+  const isTextLarge = useIsTextLarge();
   const owlSize = useSizeByWidth({ narrow: 96, regular: 140, wide: 200 });
   const profile = useChildProfile();
   const progress = useProgress(profile.id);
@@ -54,9 +56,17 @@ export function TodayHeader({
         </Touchable>
         <StarCount count={getTotalStars(progress)} />
       </WideColumn>
-      <WideColumn style={[styles.greeting, isWide && styles.wideGreeting]}>
+      <WideColumn
+        style={[
+          styles.greeting,
+          isWide && styles.wideGreeting,
+          isTextLarge && styles.stackedGreeting,
+        ]}
+      >
         <Owl pose={pose} size={owlSize} />
-        <SpeechBubble style={[styles.bubble, isWide && styles.wideBubble]}>
+        <SpeechBubble
+          style={[styles.bubble, isWide && styles.wideBubble, isTextLarge && styles.stackedBubble]}
+        >
           <AppText variant={isWide ? 'heading' : 'subtitle'}>{title}</AppText>
           <AppText>{message}</AppText>
         </SpeechBubble>
@@ -75,7 +85,10 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     },
     avatar: { padding: 3, borderRadius: radii.round, backgroundColor: colors.card },
     greeting: { flexDirection: 'row', alignItems: 'flex-end', marginLeft: -8, marginBottom: 14 },
-    wideGreeting: { justifyContent: 'center' },
+    // The middle of a tablet's top bar is free, so the owl reaches into it.
+    wideGreeting: { justifyContent: 'center', marginTop: -spacing.xxl, pointerEvents: 'none' },
+    stackedGreeting: { flexDirection: 'column-reverse', alignItems: 'flex-start', marginLeft: 0 },
     bubble: { marginTop: spacing.sm, marginBottom: 28 },
     wideBubble: { marginBottom: 80 },
+    stackedBubble: { alignSelf: 'stretch', marginBottom: 0 },
   });

@@ -5,18 +5,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Owl } from '@/components/owl/Owl';
 import { MeadowScene } from '@/components/worlds/MeadowScene';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
 import { WideColumn } from './WideColumn';
 
-const OWL_HEIGHT_RATIO = 0.27;
+const OWL_HEIGHT_RATIOS = { phone: 0.27, tablet: 0.36 };
 
 /** The app's name above the waving owl. It takes the height that the content below leaves. */
 export function WelcomeScene({ action }: { action?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { height } = useWindowDimensions();
+  const owlHeightRatio = OWL_HEIGHT_RATIOS[useIsWide() ? 'tablet' : 'phone'];
   return (
     <MeadowScene hasOpenSky style={styles.scene}>
       <WideColumn style={styles.header}>
@@ -26,7 +28,7 @@ export function WelcomeScene({ action }: { action?: ReactNode }): ReactElement {
         {action}
       </WideColumn>
       <View style={styles.owl}>
-        <Owl pose="waving" size={Math.round(height * OWL_HEIGHT_RATIO)} />
+        <Owl pose="waving" size={Math.round(height * owlHeightRatio)} />
       </View>
     </MeadowScene>
   );

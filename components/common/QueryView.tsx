@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Owl } from '@/components/owl/Owl';
 import { OwlMessage } from '@/components/owl/OwlMessage';
 import { useErrorFormatter } from '@/hooks/useErrorFormatter';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -69,11 +70,12 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   }
   return (
     <View style={styles.loading}>
+      <Owl pose="thinking" size={128} />
       <Spinner />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  loading: { flexGrow: 1, justifyContent: 'center', minHeight: 160 },
+  loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16 },
 });

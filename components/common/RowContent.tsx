@@ -8,6 +8,7 @@ import { SIZES, type Theme, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { WholeWordText } from './WholeWordText';
 
 export interface RowContentProps {
   title: string;
@@ -34,9 +35,9 @@ export function RowContent({
   const isStacked = isTextLarge && Boolean(picture);
   const texts = (
     <View>
-      <AppText variant="subtitle" color={tone === 'danger' ? 'danger' : 'text'}>
+      <WholeWordText variant="subtitle" color={tone === 'danger' ? 'danger' : 'text'}>
         {title}
-      </AppText>
+      </WholeWordText>
       {description !== undefined && (
         <AppText variant="detail" color="textSecondary">
           {description}

@@ -45,9 +45,12 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const bottomInset = edges.includes('bottom') ? insets.bottom : 0;
+  // Without a footer the content scrolls behind the home bar and ends above it.
+  const scrolledInset = isScrollable && !footer ? bottomInset : 0;
   const safeAreaPadding = {
     paddingTop: edges.includes('top') ? insets.top : 0,
-    paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
+    paddingBottom: bottomInset - scrolledInset,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -70,9 +73,11 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            // A hardware keyboard must be able to scroll a screen that has no controls.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
-            contentContainerStyle={styles.scrollContent}
+            contentContainerStyle={[styles.scrollContent, { paddingBottom: scrolledInset }]}
           >
             <View style={[columnStyle, styles.content, contentStyle]}>{children}</View>
           </ScrollView>

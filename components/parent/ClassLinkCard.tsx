@@ -11,6 +11,7 @@ import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { RowContent } from '@/components/common/RowContent';
 import { showToast } from '@/components/common/Toast';
 import { Avatar } from '@/components/pictures/Avatar';
+import { ClassBanner } from '@/components/teacher/ClassBanner';
 import type { ProfileClassLink } from '@/hooks/useClassLinks';
 import { useProgress } from '@/hooks/useProgress';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
@@ -35,6 +36,7 @@ export function ClassLinkCard({ link }: { link: ProfileClassLink }): ReactElemen
 
   return (
     <Card style={styles.card}>
+      <ClassBanner grade={link.profile.grade} height={110} />
       <RowContent
         leading={<Avatar avatarId={link.profile.avatarId} size={56} />}
         title={link.className}

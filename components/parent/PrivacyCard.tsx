@@ -5,19 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { Owl } from '@/components/owl/Owl';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
 export function PrivacyCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('about');
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       aria-label={`${t('privacy.title')}, ${t('privacy.summary')}`}
       onPress={onPress}
       style={styles.card}
     >
-      <Owl pose="idle" outfitId="glasses" size={72} isStatic />
+      {!isTextLarge && <Owl pose="idle" outfitId="glasses" size={72} isStatic />}
       <View style={styles.text}>
         <AppText variant="bodyBold">{t('privacy.title')}</AppText>
         <AppText variant="detail">{t('privacy.summary')}</AppText>

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { RowContent } from '@/components/common/RowContent';
+import { TopicTile } from '@/components/teacher/TopicTile';
 import type { Topic } from '@/domain/content/pack';
 import type { LocalDate } from '@/domain/dates';
 import { getNextReviewDate, isReviewDue } from '@/domain/progress/review';
 import { getMastery, type TopicProgress } from '@/domain/progress/topicProgress';
 import { useTheme } from '@/hooks/useTheme';
-
-import { SectionCard } from './SectionCard';
 
 interface TopicProgressCardProps {
   topic: Topic;
@@ -25,22 +26,26 @@ export function TopicProgressCard({
   today,
 }: TopicProgressCardProps): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
-  const { color } = useTheme().subjectColors[topic.subject];
+  const { spacing, subjectColors } = useTheme();
+  const { color } = subjectColors[topic.subject];
   const mastery = getMastery(progress);
   const isPracticed = progress.lastAttempt !== null;
   const nextReviewDate = getNextReviewDate(progress);
   const isDue = isReviewDue(progress, today);
 
   return (
-    <SectionCard
-      title={topic.title}
-      style={{ flexGrow: 1 }}
-      detail={isPracticed ? t('common:percent', { value: mastery }) : undefined}
-    >
+    <Card style={{ flexGrow: 1, gap: spacing.sm }}>
+      <RowContent
+        leading={<TopicTile topicId={topic.id} size={52} />}
+        title={topic.title}
+        description={`${t('common:grade', { grade: topic.grade })} · ${topic.competenceArea}`}
+        trailing={
+          isPracticed && (
+            <AppText variant="bodyBold">{t('common:percent', { value: mastery })}</AppText>
+          )
+        }
+      />
       {isPracticed && <ProgressBar label={topic.title} progress={mastery / 100} color={color} />}
-      <AppText variant="detail" color="textSecondary">
-        {t('common:grade', { grade: topic.grade })} · {topic.competenceArea}
-      </AppText>
       {!isPracticed && <Badge tone="neutral" label={t('notPracticed')} />}
       {nextReviewDate !== null && (
         <Badge
@@ -53,6 +58,6 @@ export function TopicProgressCard({
           }
         />
       )}
-    </SectionCard>
+    </Card>
   );
 }

@@ -8,6 +8,7 @@ import { RowContent } from '@/components/common/RowContent';
 import { Touchable } from '@/components/common/Touchable';
 import { Avatar } from '@/components/pictures/Avatar';
 import { ADJECTIVE_IDS, AVATAR_IDS, type Pseudonym, splitPseudonym } from '@/domain/pseudonyms';
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
@@ -17,11 +18,15 @@ interface PseudonymPickerProps {
   onChange: (pseudonym: Pseudonym) => void;
 }
 
-const OPTION_SIZE = 60;
+const OPTION_LAYOUTS = {
+  phone: { size: 60, columnCount: 8 },
+  tablet: { size: 84, columnCount: 4 },
+};
 
 export function PseudonymPicker({ value, onChange }: PseudonymPickerProps): ReactElement {
   const { t } = useTranslation('profiles');
   const styles = useStyles(createStyles);
+  const { size, columnCount } = OPTION_LAYOUTS[useIsWide() ? 'tablet' : 'phone'];
   const formatPseudonym = usePseudonymFormatter();
   const { adjectiveId, animalId } = splitPseudonym(value);
   const nextAdjectiveId = ADJECTIVE_IDS[ADJECTIVE_IDS.indexOf(adjectiveId) + 1] ?? 'swift';
@@ -42,8 +47,16 @@ export function PseudonymPicker({ value, onChange }: PseudonymPickerProps): Reac
           }
         />
       </View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View role="radiogroup" aria-label={t('pseudonym.animal')} style={styles.options}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View
+          role="radiogroup"
+          aria-label={t('pseudonym.animal')}
+          style={[styles.options, { width: size * columnCount + 1 }]}
+        >
           {AVATAR_IDS.map((avatarId) => (
             <Touchable
               key={avatarId}
@@ -51,9 +64,13 @@ export function PseudonymPicker({ value, onChange }: PseudonymPickerProps): Reac
               aria-label={formatPseudonym(`${adjectiveId}-${avatarId}`)}
               aria-checked={avatarId === animalId}
               onPress={() => onChange(`${adjectiveId}-${avatarId}`)}
-              style={[styles.option, avatarId === animalId && styles.selectedOption]}
+              style={[
+                styles.option,
+                { width: size, height: size },
+                avatarId === animalId && styles.selectedOption,
+              ]}
             >
-              <Avatar avatarId={avatarId} size={OPTION_SIZE - 10} />
+              <Avatar avatarId={avatarId} size={size - 10} />
             </Touchable>
           ))}
         </View>
@@ -62,22 +79,20 @@ export function PseudonymPicker({ value, onChange }: PseudonymPickerProps): Reac
   );
 }
 
-const createStyles = ({ colors, spacing }: Theme) =>
+const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.gap, paddingHorizontal: 0 },
     preview: { paddingHorizontal: spacing.md },
+    scrollContent: { flexGrow: 1, justifyContent: 'center' },
     options: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      width: (OPTION_SIZE * AVATAR_IDS.length) / 2 + 1,
       marginHorizontal: spacing.gap,
     },
     option: {
       alignItems: 'center',
       justifyContent: 'center',
-      width: OPTION_SIZE,
-      height: OPTION_SIZE,
-      borderRadius: OPTION_SIZE / 2,
+      borderRadius: radii.round,
       borderWidth: 3,
       borderColor: colors.card,
     },

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ProgressRing } from '@/components/common/ProgressRing';
+import { WholeWordText } from '@/components/common/WholeWordText';
 import { useAssignmentLabels } from '@/hooks/useAssignmentLabels';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
@@ -46,7 +47,7 @@ export function AssignmentCard({
         />
       )}
       <View style={[styles.texts, !isStacked && styles.fill]}>
-        <AppText variant="subtitle">{title}</AppText>
+        <WholeWordText variant="subtitle">{title}</WholeWordText>
         <AppText variant="detail" color="textSecondary">
           {subtitle}
         </AppText>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import type { SegmentOption } from '@/components/common/SegmentedControl';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
@@ -22,6 +23,7 @@ export function ChoiceTiles<Value extends string>({
   onChange,
 }: ChoiceTilesProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
+  const isWide = useIsWide();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -32,7 +34,7 @@ export function ChoiceTiles<Value extends string>({
           aria-checked={option.value === value}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.tile}
+          style={[styles.tile, isWide && styles.equalWidth]}
         >
           {option.leading}
           <AppText variant="captionBold" align="center">
@@ -58,4 +60,5 @@ const createStyles = ({ radii, spacing }: Theme) =>
       paddingVertical: spacing.sm,
       borderRadius: radii.md,
     },
+    equalWidth: { flexBasis: '20%' },
   });

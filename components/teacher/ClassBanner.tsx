@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { WorldScene } from '@/components/worlds/WorldScene';
+import { WorldBanner } from '@/components/worlds/WorldBanner';
 import type { Grade, Subject } from '@/domain/subjects';
-import { useTheme } from '@/hooks/useTheme';
 
 /** Each grade uses one world's landscape as its banner. */
 const BANNER_SUBJECTS: Record<Grade, Subject> = {
@@ -13,11 +12,5 @@ const BANNER_SUBJECTS: Record<Grade, Subject> = {
 };
 
 export function ClassBanner({ grade, height }: { grade: Grade; height: number }): ReactElement {
-  const { radii } = useTheme();
-  return (
-    <WorldScene
-      subject={BANNER_SUBJECTS[grade]}
-      style={{ height, overflow: 'hidden', borderRadius: radii.md }}
-    />
-  );
+  return <WorldBanner subject={BANNER_SUBJECTS[grade]} height={height} />;
 }

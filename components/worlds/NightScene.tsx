@@ -4,11 +4,13 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { StarShape, type Placement } from '@/components/pictures/shapes';
 import { useIllustrationPalette } from '@/hooks/useIllustrationPalette';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTheme } from '@/hooks/useTheme';
 
 import { CurvedEdge } from './CurvedEdge';
 import { SceneBackground } from './SceneBackground';
 import { FirTree } from './scenery/plants';
+import { Moon } from './scenery/sky';
 import { WaveBand } from './scenery/terrain';
 
 interface NightSceneProps {
@@ -19,8 +21,8 @@ interface NightSceneProps {
 }
 
 const SKY_STARS: Placement[] = [
-  { x: 60, y: 30, scale: 0.22 },
-  { x: 150, y: 44, scale: 0.3 },
+  { x: 20, y: 12, scale: 0.22 },
+  { x: 170, y: 20, scale: 0.3 },
   { x: 214, y: 72, scale: 0.4 },
   { x: 300, y: 52, scale: 0.3 },
   { x: 360, y: 80, scale: 0.55 },
@@ -34,6 +36,7 @@ const BRANCH_WIDTH = 280;
 const BRANCH_HEIGHT = 70;
 
 function NightLandscape(): ReactElement {
+  const isWide = useIsWide();
   const { colors } = useTheme();
   return (
     <>
@@ -44,6 +47,7 @@ function NightLandscape(): ReactElement {
           ))}
         </G>
       ))}
+      {isWide && <Moon x={170} y={116} scale={2.4} />}
       <G transform="translate(0 120)" opacity={0.45}>
         {[-300, -130, 28, 560].map((x) => (
           <G key={x}>

@@ -5,6 +5,7 @@ export const progress = {
   summary_other: '{{count}} Themen zum Wiederholen',
   empty: {
     title: 'Noch nichts geübt',
+    action: 'Jetzt üben',
     description:
       'Nach den ersten Aufgaben sehen Sie hier, was schon sitzt und was wiederholt wird.',
   },

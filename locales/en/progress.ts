@@ -6,6 +6,7 @@ export const progress: typeof german = {
   summary_one: '{{count}} topic to review',
   summary_other: '{{count}} topics to review',
   empty: {
+    action: 'Practise now',
     title: 'No practice yet',
     description: 'After the first exercises you will see what is secure and what is up for review.',
   },

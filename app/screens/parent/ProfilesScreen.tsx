@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { CardGrid } from '@/components/common/CardGrid';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { NoProfileMessage } from '@/components/parent/NoProfileMessage';
 import { Avatar } from '@/components/pictures/Avatar';
 import { type ChildProfile, MAX_PROFILE_COUNT } from '@/domain/profile';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useProfiles } from '@/hooks/useProfiles';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 
@@ -17,6 +19,7 @@ export function ProfilesScreen({ navigation }: ParentScreenProps<'Profiles'>): R
   const { t } = useTranslation(['profiles', 'common']);
   const formatPseudonym = usePseudonymFormatter();
   const profiles = useProfiles();
+  const avatarSize = useIsWide() ? 96 : 56;
   const isLimitReached = profiles.length >= MAX_PROFILE_COUNT;
 
   function describeProfile({
@@ -51,17 +54,19 @@ export function ProfilesScreen({ navigation }: ParentScreenProps<'Profiles'>): R
   );
 
   return (
-    <Screen title={t('title')} onBack={navigation.goBack} footer={footer}>
+    <Screen isWide title={t('title')} onBack={navigation.goBack} footer={footer}>
       {profiles.length === 0 && <NoProfileMessage />}
-      {profiles.map((profile) => (
-        <ListRow
-          key={profile.id}
-          leading={<Avatar avatarId={profile.avatarId} size={56} />}
-          title={formatPseudonym(profile.pseudonym)}
-          description={describeProfile(profile)}
-          onPress={() => navigation.navigate('ProfileEditor', { profileId: profile.id })}
-        />
-      ))}
+      <CardGrid>
+        {profiles.map((profile) => (
+          <ListRow
+            key={profile.id}
+            leading={<Avatar avatarId={profile.avatarId} size={avatarSize} />}
+            title={formatPseudonym(profile.pseudonym)}
+            description={describeProfile(profile)}
+            onPress={() => navigation.navigate('ProfileEditor', { profileId: profile.id })}
+          />
+        ))}
+      </CardGrid>
     </Screen>
   );
 }

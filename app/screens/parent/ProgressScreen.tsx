@@ -24,9 +24,14 @@ import type { ParentScreenProps } from '../../navigation/routes';
 interface ProfileProgressProps {
   profileId: string;
   onOpenSubject: (subject: Subject) => void;
+  onStartPractice: () => void;
 }
 
-function ProfileProgress({ profileId, onOpenSubject }: ProfileProgressProps): ReactElement {
+function ProfileProgress({
+  profileId,
+  onOpenSubject,
+  onStartPractice,
+}: ProfileProgressProps): ReactElement {
   const { t } = useTranslation('progress');
   const { topics } = useCatalog();
   const progress = useProgress(profileId);
@@ -34,7 +39,12 @@ function ProfileProgress({ profileId, onOpenSubject }: ProfileProgressProps): Re
 
   if (Object.keys(progress.topics).length === 0) {
     return (
-      <OwlMessage pose="sleeping" title={t('empty.title')} description={t('empty.description')} />
+      <OwlMessage
+        pose="sleeping"
+        title={t('empty.title')}
+        description={t('empty.description')}
+        action={{ icon: 'play', label: t('empty.action'), onPress: onStartPractice }}
+      />
     );
   }
   return (
@@ -78,6 +88,7 @@ export function ProgressScreen({ navigation }: ParentScreenProps<'Progress'>): R
           <ProfileSelector value={profileId} onChange={setSelectedId} />
           <ProfileProgress
             profileId={profileId}
+            onStartPractice={() => navigation.popTo('ProfilePicker')}
             onOpenSubject={(subject) =>
               navigation.navigate('SubjectProgress', { profileId, subject })
             }

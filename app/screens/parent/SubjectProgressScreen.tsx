@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { CardGrid } from '@/components/common/CardGrid';
 import { Screen } from '@/components/common/Screen';
 import { TopicProgressCard } from '@/components/parent/TopicProgressCard';
+import { WorldBanner } from '@/components/worlds/WorldBanner';
 import { formatLocalDate } from '@/domain/dates';
 import { getTopicProgress } from '@/domain/progress/progress';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -29,6 +30,7 @@ export function SubjectProgressScreen({
 
   return (
     <Screen isWide title={t(`common:subjects.${subject}`)} onBack={navigation.goBack}>
+      <WorldBanner subject={subject} height={120} />
       <AppText variant="detail" color="textSecondary">
         {t('masteryExplanation')}
       </AppText>

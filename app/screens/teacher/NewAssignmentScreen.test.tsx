@@ -22,6 +22,19 @@ test('sends the chosen topic, difficulty and calendar date', async () => {
   });
 });
 
+test('sends a calendar date in the next month', async () => {
+  const { server } = await renderClass();
+  await pressControl('Neue Aufgabe');
+  await pressControl(/^Minus bis 100/);
+  await pressControl(/Anderes Datum/);
+  await pressControl('Nächster Monat');
+  await pressControl('3');
+
+  await pressControl('Aufgabe stellen');
+
+  expect(server.requests['POST /assignments'].dueDate).toBe('2027-02-03');
+});
+
 test('stores nothing when an exercise is solved in the preview', async () => {
   const { services } = await renderClass();
   await pressControl('Neue Aufgabe');

@@ -24,19 +24,22 @@ export function Cloud(placement: Placement): ReactElement {
   );
 }
 
-/** The sun, or in dark mode a crescent moon with stars. */
+export function Moon(placement: Placement): ReactElement {
+  const palette = useIllustrationPalette('figure');
+  return (
+    <PlacedGroup {...placement}>
+      <Path d="M2-16A16 16 0 1 0 15 6 13 13 0 0 1 2-16z" fill={palette.yellow200} />
+      <StarShape x={22} y={-10} scale={0.3} color={palette.yellow200} />
+      <StarShape x={-32} y={10} scale={0.22} color={palette.yellow200} />
+    </PlacedGroup>
+  );
+}
+
+/** The sun, or the moon in dark mode. */
 export function SunOrMoon(placement: Placement): ReactElement {
   const { isDark } = useTheme();
   const palette = useIllustrationPalette('figure');
-  if (isDark) {
-    return (
-      <PlacedGroup {...placement}>
-        <Path d="M2-16A16 16 0 1 0 15 6 13 13 0 0 1 2-16z" fill={palette.yellow200} />
-        <StarShape x={22} y={-10} scale={0.3} color={palette.yellow200} />
-        <StarShape x={-32} y={10} scale={0.22} color={palette.yellow200} />
-      </PlacedGroup>
-    );
-  }
+  if (isDark) return <Moon {...placement} />;
   return (
     <PlacedGroup {...placement}>
       <Circle r={26} fill={palette.yellow200} opacity={0.45} />
