@@ -37,6 +37,7 @@ export default defineConfig({
   testDir: 'e2e',
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 1_200_000 },
     { name: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 1_200_000 },
   ],
   fullyParallel: true,
