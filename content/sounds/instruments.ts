@@ -1,5 +1,6 @@
 import type { Instrument } from '../source/exerciseSource';
 import type { NoiseBand } from './noiseBurst';
+import type { VibrationMode } from './vibrationModes';
 
 /** `defaultPitch` is played for the unpitched note "x". */
 export type InstrumentSound =
@@ -15,6 +16,7 @@ export type InstrumentSound =
     }
   | { kind: 'metalBar'; defaultPitch: string }
   | { kind: 'drumSample'; key: number }
+  | { kind: 'vibrationModes'; modes: VibrationMode[] }
   | { kind: 'noiseBurst'; bands: NoiseBand[] };
 
 export const INSTRUMENT_SOUNDS: Record<Instrument, InstrumentSound> = {
@@ -41,8 +43,23 @@ export const INSTRUMENT_SOUNDS: Record<Instrument, InstrumentSound> = {
   tambourine: { kind: 'drumSample', key: 54 },
   cymbals: { kind: 'drumSample', key: 57 },
   claves: { kind: 'drumSample', key: 75 },
-  triangle: { kind: 'drumSample', key: 81 },
   shaker: { kind: 'drumSample', key: 82 },
+  // The SoundFont's open triangle decays too fast for the exercises on sustain. These are its
+  // partial frequencies with longer time constants.
+  triangle: {
+    kind: 'vibrationModes',
+    modes: [
+      { frequencyHz: 1206, amplitude: 0.15, decaySeconds: 2.5 },
+      { frequencyHz: 2166, amplitude: 0.7, decaySeconds: 2.2 },
+      { frequencyHz: 3944, amplitude: 0.4, decaySeconds: 2 },
+      { frequencyHz: 4424, amplitude: 0.5, decaySeconds: 1.8 },
+      { frequencyHz: 4756, amplitude: 0.5, decaySeconds: 1.8 },
+      { frequencyHz: 5958, amplitude: 1, decaySeconds: 1.6 },
+      { frequencyHz: 7856, amplitude: 0.6, decaySeconds: 1.2 },
+      { frequencyHz: 10_524, amplitude: 0.5, decaySeconds: 0.7 },
+      { frequencyHz: 11_210, amplitude: 0.8, decaySeconds: 0.5 },
+    ],
+  },
   snap: {
     kind: 'noiseBurst',
     bands: [

@@ -1,6 +1,4 @@
-import { sumBy } from 'es-toolkit';
-
-import { SAMPLE_RATE } from './signal';
+import { renderVibrationModes } from './vibrationModes';
 
 /** The vibration modes of a free bar. The inharmonic ones die quickly and leave a clear pitch. */
 const MODES = [
@@ -12,18 +10,11 @@ const MODES = [
 
 /** Synthesises a struck glockenspiel bar. In the SoundFont's recording a clang masks the pitch. */
 export function renderMetalBar(key: number, sampleCount: number): Float32Array {
-  const frequencyHz = 440 * 2 ** ((key - 69) / 12);
-  const modes = MODES.filter(
-    ({ frequencyRatio }) => frequencyRatio * frequencyHz < SAMPLE_RATE / 2,
-  );
-  return new Float32Array(sampleCount).map((_, index) => {
-    const seconds = index / SAMPLE_RATE;
-    return sumBy(
-      modes,
-      ({ frequencyRatio, amplitude, decaySeconds }) =>
-        amplitude *
-        Math.exp(-seconds / decaySeconds) *
-        Math.sin(2 * Math.PI * frequencyRatio * frequencyHz * seconds),
-    );
-  });
+  const fundamentalHz = 440 * 2 ** ((key - 69) / 12);
+  const modes = MODES.map(({ frequencyRatio, amplitude, decaySeconds }) => ({
+    frequencyHz: frequencyRatio * fundamentalHz,
+    amplitude,
+    decaySeconds,
+  }));
+  return renderVibrationModes(modes, sampleCount);
 }

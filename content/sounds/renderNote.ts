@@ -6,6 +6,7 @@ import { renderMetalBar } from './metalBar';
 import { renderNoiseBurst } from './noiseBurst';
 import { applyFades, applyHighPass, getPeak, getRms, getSampleCount } from './signal';
 import { renderSampledSound } from './soundFont';
+import { renderVibrationModes } from './vibrationModes';
 
 /** A phone's speaker plays little below this, so low notes are carried by their overtones. */
 const SPEAKER_CUTOFF_HZ = 300;
@@ -23,6 +24,8 @@ async function renderSound(
   switch (sound.kind) {
     case 'noiseBurst':
       return renderNoiseBurst(sound.bands, sampleCount);
+    case 'vibrationModes':
+      return renderVibrationModes(sound.modes, sampleCount);
     case 'metalBar':
       return renderMetalBar(getMidiKey(pitch ?? sound.defaultPitch), sampleCount);
     case 'drumSample':

@@ -27,6 +27,13 @@ function measurePitchHz(samples) {
   return SAMPLE_RATE / maxBy(lags, (lag) => correlations[lag]);
 }
 
+/** Returns the drop in RMS level from the attack to `elapsedSeconds` later, over 0.1 s windows. */
+function measureDecayDecibels(samples, elapsedSeconds) {
+  const attackRms = getRms(sliceSeconds(samples, 0.05, 0.15));
+  const decayedRms = getRms(sliceSeconds(samples, elapsedSeconds + 0.05, elapsedSeconds + 0.15));
+  return 20 * Math.log10(attackRms / decayedRms);
+}
+
 describe('renderPhrases', () => {
   it.each([
     ['piano', 'A4', 440],
@@ -69,6 +76,17 @@ describe('renderPhrases', () => {
     expect(getRms(sliceSeconds(await renderNotes('flute', 'C5/1'), 3.6, 3.8))).toBeGreaterThan(
       0.04,
     );
+  });
+
+  it('decays the triangle by less than 10 dB in its first second', async () => {
+    expect(measureDecayDecibels(await renderNotes('triangle', 'x/1'), 1)).toBeLessThan(10);
+  });
+
+  it('decays the triangle by 10 to 25 dB in three seconds', async () => {
+    const decayDecibels = measureDecayDecibels(await renderNotes('triangle', 'x/1'), 3);
+
+    expect(decayDecibels).toBeGreaterThan(10);
+    expect(decayDecibels).toBeLessThan(25);
   });
 
   it('is silent during a rest', async () => {
