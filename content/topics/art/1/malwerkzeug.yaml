@@ -145,7 +145,7 @@ exercises:
     solution: [Der Satz stimmt., Mit einem **sauberen Pinsel** bleiben die Näpfchen sauber.]
     altRoute:
       format: singleChoice
-      prompt: Dein Pinsel ist voll Schwarz. Wie wird das gelbe Näpfchen?
+      prompt: Du rührst Schwarz ins gelbe Näpfchen. Wie wird das Gelb?
       figure: (Farbkasten) @art-paint-box
       correct: schmutzig
       wrong: [sauber]

@@ -250,7 +250,7 @@ exercises:
     solution: [Jede Reihe hat ein Kästchen mehr., Nach vier Kästchen kommen **5**.]
     altRoute:
       format: numberInput
-      prompt: Wie viele bunte Kästchen kommen in der zweiten Reihe dazu?
+      prompt: Unten sind mehr bunte Kästchen als oben. Wie viele mehr?
       figure: { type: grid, label: Zwei Reihen, rows: [r., oo] }
       answer: 1
       help: [Vergleiche die rote mit der orangen Reihe.]

@@ -339,7 +339,7 @@ altRoutes:
     solution: [<<Dad>> heißt Papa.]
   - id: word-grandma
     format: listenAndChoose
-    prompt: Welches deutsche Wort endet genauso?
+    prompt: Welches deutsche Wort endet mit derselben Silbe?
     listen: <<Grandma.>>
     correct: Oma @old-woman-light
     wrong: [Opa @old-man-light]
@@ -347,7 +347,7 @@ altRoutes:
     solution: [Beide enden auf „ma“. <<Grandma>> heißt Oma.]
   - id: word-grandpa
     format: listenAndChoose
-    prompt: Welches deutsche Wort hat dasselbe Ende?
+    prompt: Welches deutsche Wort hat dieselbe letzte Silbe?
     listen: <<Grandpa.>>
     correct: Opa @old-man-medium
     wrong: [Oma @old-woman-medium]

@@ -246,7 +246,7 @@ exercises:
     solution: [Der Samstag gehört zum <<weekend>>., Da steht Mia <<at eight>> auf. Das ist um **8** Uhr.]
     altRoute:
       format: singleChoice
-      prompt: Der Text hat zwei Teile. Welcher gilt für den Samstag?
+      prompt: Welche Zeitangabe gilt für den Samstag?
       correct: <<at the weekend>>
       wrong: [<<on school days>>]
       help: [Gehst du samstags zur Schule?]

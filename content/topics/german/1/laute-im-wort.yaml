@@ -454,7 +454,7 @@ exercises:
     prompt: Welches Tier versteckt sich im Wort **Waffel**?
     figure: (Waffel) @waffle
     correct: (Affe) @monkey
-    wrong: [(Wal) @spouting-whale, (Wolf) @wolf]
+    wrong: [(Wurm) @worm, (Wolf) @wolf]
     help:
       - Die Laute des Tieres stehen direkt hintereinander.
       - Lass bei „Waffel“ den ersten und den letzten Laut weg.

@@ -303,7 +303,7 @@ exercises:
     answer: true
     help: [Denke dir bei der Pizza zwei Striche dazu., Vergleiche dann mit den Nudeln.]
     solution: [7 + 2 = 9, Die Nudeln haben nur 8. **Pizza** hat dann die meisten Striche.]
-    altRoute: { format: numberInput, prompt: 'Wie viele Striche hat Pizza jetzt?', figure: *meals, answer: 7, help: [Schau in die oberste Zeile.], solution: [5 + 2 = **7**] }
+    altRoute: { format: numberInput, prompt: 'Wie viele Striche siehst du bei der Pizza?', figure: *meals, answer: 7, help: [Schau in die oberste Zeile.], solution: [5 + 2 = **7**] }
   - id: stuehle-reichen
     difficulty: 3
     format: trueFalse

@@ -415,7 +415,7 @@ exercises:
       prompt: Was hat mit einem Platz nah an der Tafel zu tun?
       figure: (Brille) @glasses
       correct: wie gut ein Kind sieht
-      wrong: [welche Haarfarbe es hat]
+      wrong: [ob ein Kind blond ist]
       help: ["Alle sollen lesen können, was dort steht."]
       solution: ["Zur Sache passt nur, **wie gut ein Kind sieht**."]
   - id: folge-passt
