@@ -1,4 +1,4 @@
-label: Eine vereinfachte Weltkarte mit den sieben Kontinenten
+label: Eine vereinfachte Weltkarte mit den Kontinenten
 regions:
   - label: Nordamerika
     box: [5, 8, 121, 89]
