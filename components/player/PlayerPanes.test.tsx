@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { createExercise } from '@/test/factories';
+import { createExercise, createItems } from '@/test/factories';
 import { pressControl } from '@/test/renderApp';
 import { renderPlayer } from '@/test/renderPlayer';
 
@@ -52,6 +52,17 @@ test('keeps the layout once the child has started to answer', async () => {
   await pressControl('12', 'radio');
   reportOverflow(100);
   expect(screen.getByText('Tippe eine Antwort an')).toBeOnTheScreen();
+});
+
+test('stays on the next empty gap when a help step makes the layout dense', async () => {
+  const gapOptions = [createItems('d', 't'), createItems('b', 'p')];
+  await renderPlayer(
+    createExercise({ format: 'clozeSelect', text: 'Hun_ im Kor_', gapOptions, answer: ['d', 'b'] }),
+  );
+  await pressControl('d', 'radio');
+  await pressControl('Hilfe');
+  reportOverflow(100);
+  expect(screen.getByRole('button', { name: 'Lücke 2' })).toBeExpanded();
 });
 
 test('offers to scroll when 24 points of content are hidden', async () => {

@@ -11,21 +11,25 @@ interface GapFontOptions {
   fontScale: number;
   /** The longest text that each gap must hold. */
   gapTexts: string[];
+  isDense: boolean;
 }
 
 /** A gap's border and padding on both sides. */
 export const GAP_INSET = 22;
 
 const MIN_FONT_SIZE = 11;
-const MAX_FONT_SIZE = TYPOGRAPHY.numeralLarge.fontSize;
-const WRAPPED_FONT_SIZE = TYPOGRAPHY.prompt.fontSize;
+const FONT_SIZES = {
+  regular: { max: TYPOGRAPHY.numeralLarge.fontSize, wrapped: TYPOGRAPHY.prompt.fontSize },
+  dense: { max: 30, wrapped: TYPOGRAPHY.exercise.fontSize },
+};
 
 /** A short text fills one line. A longer one wraps at the prompt's size, never inside a word. */
 export function getGapFontSize(
   markup: string,
-  { width, fontScale, gapTexts }: GapFontOptions,
+  { width, fontScale, gapTexts, isDense }: GapFontOptions,
 ): number {
   const scale = Math.min(fontScale, getMaxFontScale('prompt'));
+  const { max, wrapped } = FONT_SIZES[isDense ? 'dense' : 'regular'];
   const lines = splitGapWords(markup);
 
   function getLineWidth(words: GapWord[], fontSize: number): number {
@@ -41,7 +45,7 @@ export function getGapFontSize(
   }
 
   function fitLines(unbrokenLines: GapWord[][]): number {
-    let fontSize = MAX_FONT_SIZE;
+    let fontSize = max;
     while (
       fontSize > MIN_FONT_SIZE &&
       unbrokenLines.some((words) => getLineWidth(words, fontSize) > width)
@@ -52,5 +56,5 @@ export function getGapFontSize(
   }
 
   const wordFontSize = fitLines(lines.flat().map((word) => [word]));
-  return clamp(fitLines(lines), Math.min(WRAPPED_FONT_SIZE, wordFontSize), MAX_FONT_SIZE);
+  return clamp(fitLines(lines), Math.min(wrapped, wordFontSize), max);
 }

@@ -1,6 +1,6 @@
 import { createItems } from '@/test/factories';
 
-import { createGridLayout } from './cardLayout';
+import { createGridLayout, createLowCardLayout } from './cardLayout';
 
 const OPTIONS = { width: 350, fontScale: 1, gap: 12, maxPictureSize: 84 };
 
@@ -14,6 +14,11 @@ test('sets numbers as large tiles', () => {
 test('sets sentences as rows', () => {
   const items = createItems('Ich warte, bis die Ampel grün ist.', 'Ich laufe los.');
   expect(createGridLayout(items, [2], OPTIONS).orientation).toBe('row');
+});
+
+test('shrinks a word by up to textScale to keep its speaker beside it', () => {
+  const options = { ...OPTIONS, width: 134, controlWidth: 36, textScale: 0.8 };
+  expect(createLowCardLayout(createItems('Pronomen'), options).orientation).toBe('row');
 });
 
 test('uses fewer columns rather than breaking a word', () => {

@@ -31,11 +31,14 @@ export interface LayoutOptions {
   maxPictureSize: number;
   /** The width that controls take from a row, such as a speaker button. */
   controlWidth?: number;
+  /** The factor by which text may shrink for a lower layout. */
+  textScale?: number;
 }
 
 export const CARD_BORDER_WIDTH = 2;
 export const TILE_PADDING = 4;
 export const ROW_PADDING = 10;
+export const DENSE_TEXT_SCALE = 0.8;
 
 /** The width that a speaker takes from a row, whose padding it also covers. */
 export const SPEAKER_WIDTH = 36;
@@ -131,11 +134,11 @@ export function createCardLayout(
 
 /** Uses a tile, or a row where controls fit beside a short text and so add no height. */
 export function createLowCardLayout(items: Item[], options: LayoutOptions): CardLayout {
-  const { width, fontScale, controlWidth = 0 } = options;
+  const { width, fontScale, controlWidth = 0, textScale = 1 } = options;
   const isRow =
     controlWidth > 0 &&
     !items.some(hasVisual) &&
-    getMinTileWidth(items, fontScale) + controlWidth + ROW_PADDING <= width;
+    getMinTileWidth(items, fontScale * textScale) + controlWidth + ROW_PADDING <= width;
   return createCardLayout(items, isRow ? 'row' : 'tile', options);
 }
 
@@ -145,9 +148,9 @@ export function createGridLayout(
   columnCounts: number[],
   options: LayoutOptions & { gap: number },
 ): GridLayout {
-  const { width, gap, fontScale } = options;
+  const { width, gap, fontScale, textScale = 1 } = options;
   const getCardWidth = (count: number): number => Math.floor((width - gap * (count - 1)) / count);
-  const minTileWidth = getMinTileWidth(items, fontScale);
+  const minTileWidth = getMinTileWidth(items, fontScale * textScale);
   const columnCount = columnCounts.find((count) => getCardWidth(count) >= minTileWidth) ?? 1;
   const cardWidth = getCardWidth(columnCount);
   const orientation = columnCount > 1 ? 'tile' : 'row';

@@ -32,7 +32,7 @@ export function ClozeSelect({
   const { fontScale } = useWindowDimensions();
   const getItemLabel = useItemLabel();
   const isDense = useIsDense();
-  const [activeGapIndex, setActiveGapIndex] = useState(0);
+  const [activeGapIndex, setActiveGapIndex] = useState(Math.max(0, response.indexOf(null)));
   // Each gap is as wide as its longest option, so its width gives nothing away.
   const gapTexts = exercise.gapOptions.map(
     (options) =>
@@ -45,6 +45,7 @@ export function ClozeSelect({
     width: width - 2 * CARD_PADDING,
     fontScale,
     gapTexts,
+    isDense,
   });
 
   function fillActiveGap(optionIndex: number): void {

@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import { TILE_PADDING } from '../items/cardLayout';
+import { ROW_PADDING, TILE_PADDING } from '../items/cardLayout';
 import { ItemCard } from '../items/ItemCard';
 import { getLetterOffset, useItemLabel } from '../items/useItemLabel';
 import { useLayoutOptions } from '../items/useLayoutOptions';
@@ -27,6 +27,7 @@ type Column = typeof LEFT | typeof RIGHT;
 /** Subjects whose colours are easy to tell apart and are neither red nor a "correct" green. */
 const LINE_TONES = ['mathematics', 'religionEthics', 'music', 'english'] as const;
 
+const CARD_PADDINGS = { tile: TILE_PADDING, row: ROW_PADDING };
 const PICTURES_SHARE_OF_HEIGHT = 0.27;
 
 /** Tapping one card of each column connects them and replaces their earlier connections. */
@@ -103,7 +104,10 @@ export function MatchPairs({
           isSelected={isSelected}
           outlineColor={pair && getPairColor(pair)}
           onPress={() => selectOrConnect(column, rowIndex)}
-          style={[!isDense && styles.card, layouts[column].orientation === 'tile' && styles.tile]}
+          style={[
+            !isDense && styles.card,
+            { paddingHorizontal: CARD_PADDINGS[layouts[column].orientation] + CONNECTOR_CLEARANCE },
+          ]}
         />
       </View>
     );
@@ -141,6 +145,5 @@ const createStyles = ({ spacing }: Theme) =>
     rows: { gap: spacing.gap },
     denseRows: { gap: spacing.sm },
     row: { flexDirection: 'row', justifyContent: 'space-between' },
-    tile: { paddingHorizontal: TILE_PADDING + CONNECTOR_CLEARANCE },
     card: { minHeight: 68 },
   });

@@ -17,7 +17,6 @@ import { TwoRowKeypad } from './TwoRowKeypad';
 
 const CARD_PADDING = 10;
 const MAX_INPUT_LENGTH = 8;
-const MAX_DENSE_FONT_SIZE = 30;
 
 export function NumberInput({
   exercise,
@@ -31,12 +30,12 @@ export function NumberInput({
   const isDense = useIsDense();
   const typedText = groupDigits(response);
   // The field starts two digits wide, whatever the length of the answer.
-  const fittedFontSize = getGapFontSize(exercise.equation, {
+  const fontSize = getGapFontSize(exercise.equation, {
     width: width - 2 * CARD_PADDING,
     fontScale,
+    isDense,
     gapTexts: [typedText.padEnd(2, '0')],
   });
-  const fontSize = isDense ? Math.min(fittedFontSize, MAX_DENSE_FONT_SIZE) : fittedFontSize;
   const keypadProps = {
     value: response,
     onChange,

@@ -12,13 +12,18 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import { createGridLayout, createLowCardLayout, listDenseColumnCounts } from '../items/cardLayout';
+import {
+  createGridLayout,
+  createLowCardLayout,
+  DENSE_TEXT_SCALE,
+  listDenseColumnCounts,
+} from '../items/cardLayout';
 import { ItemCard } from '../items/ItemCard';
 import { useLayoutOptions } from '../items/useLayoutOptions';
 import type { WidgetProps } from '../types';
 import { SequenceSlots } from './SequenceSlots';
 
-const CARD_PADDING = 8;
+const CARD_PADDING = 6;
 
 export function SequenceRhythm({
   exercise: { pads, answer },
@@ -40,7 +45,11 @@ export function SequenceRhythm({
   });
   const layout =
     gridLayout.columnCount > 1
-      ? createLowCardLayout(pads, { ...layoutOptions, width: gridLayout.cardWidth })
+      ? createLowCardLayout(pads, {
+          ...layoutOptions,
+          width: gridLayout.cardWidth,
+          textScale: isDense ? DENSE_TEXT_SCALE : 1,
+        })
       : gridLayout;
   const isEmpty = response.length === 0;
 

@@ -8,7 +8,13 @@ import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import { CARD_BORDER_WIDTH, createGridLayout, hasVisual, TILE_PADDING } from '../items/cardLayout';
+import {
+  CARD_BORDER_WIDTH,
+  createGridLayout,
+  DENSE_TEXT_SCALE,
+  hasVisual,
+  TILE_PADDING,
+} from '../items/cardLayout';
 import { ItemContent } from '../items/ItemContent';
 import { useItemLabel } from '../items/useItemLabel';
 
@@ -19,7 +25,7 @@ interface SequenceSlotsProps {
   width: number;
 }
 
-const SLOT_GAP = 6;
+const SLOT_GAP = 4;
 
 export function SequenceSlots({
   pads,
@@ -42,6 +48,7 @@ export function SequenceSlots({
     {
       width,
       fontScale,
+      textScale: isDense ? DENSE_TEXT_SCALE : 1,
       gap: SLOT_GAP,
       maxPictureSize: SIZES.touchTarget - 2 * (TILE_PADDING + CARD_BORDER_WIDTH),
     },

@@ -55,7 +55,7 @@ export function Sorting({
   const { cardWidth, orientation } = createGridLayout(
     categories.map((category) => ({ ...category, figure: undefined })),
     [categories.length],
-    { width, fontScale: fontScale * MIN_LABEL_SCALE, gap: BASKET_GAP, maxPictureSize: 44 },
+    { width, fontScale, textScale: MIN_LABEL_SCALE, gap: BASKET_GAP, maxPictureSize: 44 },
   );
   const basketLayout = createCardLayout(categories, orientation, {
     width: cardWidth,
