@@ -22,12 +22,12 @@ export interface DueDateProps {
 /** Has its own header, because the picker's month arrows have fixed English labels. */
 export function DueDateCalendar({ today, value, onChange }: DueDateProps): ReactElement {
   const { t } = useTranslation('teacher');
-  const { monthHeader, ...pickerStyles } = useStyles(createStyles);
+  const { monthHeader, selected, selected_label, ...pickerStyles } = useStyles(createStyles);
   const { colors, typography } = useTheme();
   const isTextLarge = useIsTextLarge();
   const [monthStart, setMonthStart] = useState(() => dayjs(value).startOf('month'));
   const maxDate = addDays(today, MAX_DAYS_UNTIL_DUE);
-  const isFirstMonth = !monthStart.isAfter(today);
+  const isValueInMonth = monthStart.isSame(value, 'month');
   // Seven columns of scaled digits fit only with a smaller base size.
   const dayFont = isTextLarge ? typography.caption : typography.body;
 
@@ -38,7 +38,7 @@ export function DueDateCalendar({ today, value, onChange }: DueDateProps): React
           variant="ghost"
           icon="chevron-back"
           label={t('dates.previousMonth')}
-          isDisabled={isFirstMonth}
+          isDisabled={monthStart.isSame(today, 'month')}
           onPress={() => setMonthStart(monthStart.subtract(1, 'month'))}
         />
         <AppText variant="bodyBold" aria-live="polite">
@@ -53,18 +53,21 @@ export function DueDateCalendar({ today, value, onChange }: DueDateProps): React
         />
       </View>
       <DateTimePicker
-        // The picker mounts on the month of `date` or, without one, of `minDate`.
-        key={monthStart.valueOf()}
         hideHeader
         mode="single"
         // The picker sets dayjs's global locale to this value.
         locale={dayjs.locale()}
         firstDayOfWeek={1}
-        date={monthStart.isSame(value, 'month') ? value : undefined}
-        minDate={isFirstMonth ? today : monthStart}
+        // The picker shows the month of `date`, so other months get an unmarked date.
+        date={isValueInMonth ? value : monthStart}
+        minDate={today}
         maxDate={maxDate}
         onChange={({ date }) => onChange(formatLocalDate(dayjs(date).toDate()))}
-        styles={{ ...pickerStyles, day_label: { ...dayFont, color: colors.text } }}
+        styles={{
+          ...pickerStyles,
+          ...(isValueInMonth && { selected, selected_label }),
+          day_label: { ...dayFont, color: colors.text },
+        }}
       />
     </>
   );

@@ -83,7 +83,7 @@ function Branch(): ReactElement {
 export function NightScene({ owl, style, children }: NightSceneProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.scene, style]}>
+    <View style={style}>
       <SceneBackground colors={[colors.nightSky, colors.nightHorizon]}>
         <Svg width="100%" height="100%" viewBox="0 0 390 320" preserveAspectRatio="xMidYMax meet">
           <NightLandscape />
@@ -98,7 +98,6 @@ export function NightScene({ owl, style, children }: NightSceneProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  scene: { minHeight: 260 },
   branch: { position: 'absolute', right: 0, bottom: 0 },
   owl: { position: 'absolute', right: 16, bottom: 42, pointerEvents: 'none' },
 });

@@ -3,25 +3,35 @@
  * and returns a function that restores the sizes.
  */
 export function scaleRenderedText(fontScale) {
+  const scaleByElement = new Map();
+
   // react-native-web does not pass the scaling props to the DOM, so only React's tree has them.
-  function getMaxFontScale(element) {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-      if (allowFontScaling === false) return 1;
-      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+  function collectScales(firstFiber, inheritedScale) {
+    for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
+      const { allowFontScaling, maxFontSizeMultiplier = Infinity } = fiber.memoizedProps ?? {};
+      const scale =
+        allowFontScaling === false ? 1 : Math.min(inheritedScale, maxFontSizeMultiplier);
+      if (scale === 1) continue;
+      if (fiber.stateNode?.matches?.('[dir=auto], input'))
+        scaleByElement.set(fiber.stateNode, scale);
+      collectScales(fiber.child, scale);
     }
-    return Infinity;
   }
 
-  const animations = [...document.querySelectorAll('[dir=auto], input')].map((element) => {
-    const scale = Math.min(fontScale, getMaxFontScale(element));
+  const root = document.getElementById('root');
+  const containerKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
+  collectScales(root[containerKey].stateNode.current, fontScale);
+
+  const keyframes = [...scaleByElement].map(([element, scale]) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
-    // A finished animation overrides the inline style without changing it.
-    return element.animate(
+    return [
+      element,
       { fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})` },
-      { fill: 'forwards' },
-    );
+    ];
   });
+  // A finished animation overrides the inline style without changing it.
+  const animations = keyframes.map(([element, keyframe]) =>
+    element.animate(keyframe, { fill: 'forwards' }),
+  );
   return () => animations.forEach((animation) => animation.cancel());
 }

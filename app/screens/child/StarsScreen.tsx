@@ -19,6 +19,7 @@ import { findNextOutfit, isOutfitUnlocked, OUTFIT_IDS, OUTFIT_THRESHOLDS } from 
 import { getTotalStars } from '@/domain/progress/progress';
 import { useChildProfile } from '@/hooks/useChildProfile';
 import { useColumnCount } from '@/hooks/useColumnCount';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useOwlSpeech } from '@/hooks/useOwlSpeech';
 import { useProgress } from '@/hooks/useProgress';
@@ -33,6 +34,7 @@ export function StarsScreen(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const isFocused = useIsFocused();
+  const isTextLarge = useIsTextLarge();
   const owlSize = useSizeByWidth({ narrow: 130, regular: 176, wide: 240 });
   const columnCount = useColumnCount(useIsWide() ? 140 : 105, [2, 3, 5, 7]);
   const { profiles } = useStores();
@@ -46,7 +48,7 @@ export function StarsScreen(): ReactElement {
 
   const scene = (
     <NightScene owl={<Owl pose="idle" size={owlSize} />} style={{ minHeight: owlSize + 70 }}>
-      <WideColumn style={styles.summary}>
+      <WideColumn style={[styles.summary, isTextLarge && styles.summaryAboveOwl]}>
         <AppText role="heading" variant="title" color="onNightSky">
           {t('stars.title')}
         </AppText>
@@ -96,7 +98,8 @@ export function StarsScreen(): ReactElement {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    summary: { paddingTop: spacing.lg, paddingBottom: 140 },
+    summary: { paddingTop: spacing.lg },
+    summaryAboveOwl: { paddingBottom: 160 },
     total: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     goal: { gap: spacing.sm },
   });

@@ -67,5 +67,5 @@ export function ProfilePickerScreen({
 }
 
 const styles = StyleSheet.create({
-  setUpButton: { alignSelf: 'center', marginTop: 56, marginBottom: 120 },
+  setUpButton: { alignSelf: 'center', marginTop: 40, marginBottom: 64 },
 });
