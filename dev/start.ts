@@ -12,8 +12,8 @@ const SERVER_OPTIONS: SpawnOptions = {
 function startServer(): ChildProcess | null {
   const probe = spawnSync('poetry', [...POETRY_RUN, '-c', 'import eulenpfad.factory']);
   if (probe.status !== 0) {
-    const fix = probe.error ? 'Install Poetry, then run' : 'Run';
-    console.error(`The server's packages are missing. ${fix}: poetry -C server install`);
+    const advice = probe.error ? 'Install Poetry, then run' : 'Run';
+    console.error(`The server's packages are missing. ${advice}: poetry -C server install`);
     return null;
   }
   return spawn('poetry', [...POETRY_RUN, '../dev/server/run.py'], SERVER_OPTIONS);

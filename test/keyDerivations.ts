@@ -74,8 +74,8 @@ export const KEY_DERIVATIONS = [
     name: 'check by the inverse operation',
     minExerciseCount: 10,
     pattern: /Probe: (?<inverse>.+) = _\. Die Rechnung oben _\.\n(?<operand>\d+)/,
-    createStatement: ([result, verdict], { inverse, operand }) =>
-      `${inverse} = ${result}; ${Math.abs(result - operand)} ${verdict === 'stimmt' ? '=' : '>'} 0`,
+    createStatement: ([result, truthValue], { inverse, operand }) =>
+      `${inverse} = ${result}; ${Math.abs(result - operand)} ${truthValue === 'stimmt' ? '=' : '>'} 0`,
   },
   {
     name: 'true or false equation',

@@ -10,24 +10,24 @@ import { createTheme } from './theme';
 
 extend([a11yPlugin]);
 
-const daylight = { layer: 'figure', isCalm: false, isDark: false };
+const baseTone = { layer: 'figure', isCalm: false, isDark: false };
 
-test('keeps a colour in daylight', () => {
-  expect(adjustIllustrationColor('#b9784b', daylight)).toBe('#b9784b');
+test('keeps a colour in the light theme', () => {
+  expect(adjustIllustrationColor('#b9784b', baseTone)).toBe('#b9784b');
 });
 
 test('keeps the colour of a figure in dark mode', () => {
-  expect(adjustIllustrationColor('#b9784b', { ...daylight, isDark: true })).toBe('#b9784b');
+  expect(adjustIllustrationColor('#b9784b', { ...baseTone, isDark: true })).toBe('#b9784b');
 });
 
 test('mutes a fully saturated colour in calm mode', () => {
-  const muted = adjustIllustrationColor('#ffbe2e', { ...daylight, isCalm: true });
+  const muted = adjustIllustrationColor('#ffbe2e', { ...baseTone, isCalm: true });
 
   expect(colord(muted).toHsl().s).toBeLessThan(65);
 });
 
 test('draws a silhouette in grey', () => {
-  const grey = adjustIllustrationColor('#7a67cf', { ...daylight, layer: 'silhouette' });
+  const grey = adjustIllustrationColor('#7a67cf', { ...baseTone, layer: 'silhouette' });
 
   expect(colord(grey).toHsl().s).toBe(0);
 });
@@ -48,5 +48,5 @@ test.each([
 test('leaves a gradient reference in an SVG unchanged', () => {
   const xml = '<path fill="url(#abc)"/>';
 
-  expect(adjustSvgColors(xml, { ...daylight, isCalm: true })).toBe(xml);
+  expect(adjustSvgColors(xml, { ...baseTone, isCalm: true })).toBe(xml);
 });

@@ -30,7 +30,7 @@ function convertToGrey(color: Colord): Colord {
   return colord({ h: 0, s: 0, l: color.brightness() * 100 });
 }
 
-/** Returns the hex value of a daylight `color` in the given calm, dark or silhouette `tone`. */
+/** Returns the hex value of a light-theme `color` in the given calm, dark or silhouette `tone`. */
 export function adjustIllustrationColor(color: string, tone: IllustrationTone): string {
   let adjusted = colord(color);
   if (tone.layer === 'silhouette') {

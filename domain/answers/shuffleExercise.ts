@@ -24,7 +24,7 @@ function shuffleItemLists(exercise: Exercise, random: Random): Exercise {
       return { ...exercise, rightItems: random.shuffleItems(exercise.rightItems) };
     case 'sequenceRhythm':
       // Pads keep their order, like the bars of an instrument, unless it spells the answer.
-      return startsSolved(exercise)
+      return isInKeyOrder(exercise)
         ? { ...exercise, pads: random.shuffleItems(exercise.pads) }
         : exercise;
     case 'trueFalse':
@@ -34,7 +34,7 @@ function shuffleItemLists(exercise: Exercise, random: Random): Exercise {
   }
 }
 
-function startsSolved(exercise: Exercise): boolean {
+function isInKeyOrder(exercise: Exercise): boolean {
   switch (exercise.format) {
     case 'dragOrder':
     case 'sequenceRhythm':
@@ -57,7 +57,7 @@ function startsSolved(exercise: Exercise): boolean {
 export function shuffleExercise(exercise: Exercise, seed: string): Exercise {
   const random = createRandom(seed);
   let shuffled = shuffleItemLists(exercise, random);
-  for (let count = 1; count < MAX_SHUFFLE_COUNT && startsSolved(shuffled); count += 1) {
+  for (let count = 1; count < MAX_SHUFFLE_COUNT && isInKeyOrder(shuffled); count += 1) {
     shuffled = shuffleItemLists(exercise, random);
   }
   return shuffled;

@@ -5,7 +5,7 @@ import { defineGenerator } from '@/content/source/generator';
 import { createTensTask } from './shared/explanation';
 import { splitTensAndOnes, swapTensAndOnes } from './shared/numbers';
 import { drawSwappableNumber, rangeSchema } from './shared/ranges';
-import { formatTensAndOnes, formatVerdict } from './shared/wording';
+import { formatTensAndOnes, formatTruthValue } from './shared/wording';
 
 /** A false claim has its tens and ones swapped. */
 export default defineGenerator({
@@ -25,7 +25,7 @@ export default defineGenerator({
       ],
       solution: [
         `Im Bild liegen ${formatTensAndOnes(number)}.`,
-        `Das ist die **${number}**. ${formatVerdict(isTrue)}`,
+        `Das ist die **${number}**. ${formatTruthValue(isTrue)}`,
       ],
       altRoute: createTensTask(number, 'Wie viele Zehnerstangen siehst du?'),
     };

@@ -27,7 +27,7 @@ export default defineGenerator({
     };
     const [claim, alternative] = isTrue ? [calculation, incorrect] : [incorrect, calculation];
     const inverse = invertCalculation(claim);
-    const verdicts = isTrue ? ['stimmt', 'stimmt nicht'] : ['stimmt nicht', 'stimmt'];
+    const truthValues = isTrue ? ['stimmt', 'stimmt nicht'] : ['stimmt nicht', 'stimmt'];
     const start = formatNumber(calculation.left);
     return {
       id: formatCalculationId(calculation),
@@ -35,7 +35,7 @@ export default defineGenerator({
       prompt: 'Prüfe die Rechnung mit der Probe.',
       figure: { type: 'text', text: formatEquation(claim), isSpoken: true },
       text: `Probe: ${formatTerm(inverse)} = _. Die Rechnung oben _.`,
-      gaps: [[inverse.result, invertCalculation(alternative).result], verdicts],
+      gaps: [[inverse.result, invertCalculation(alternative).result], truthValues],
       help: [
         `Die Probe ist die Umkehraufgabe. Rechne ${formatTerm(inverse)} auf einem Blatt aus.`,
         'Vergleiche dein Ergebnis mit der ersten Zahl der Rechnung. Beide müssen gleich sein.',

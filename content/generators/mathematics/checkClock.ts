@@ -12,7 +12,7 @@ import {
   listMisreadTimes,
   timeRangesSchema,
 } from './shared/times';
-import { formatVerdict } from './shared/wording';
+import { formatTruthValue } from './shared/wording';
 
 export default defineGenerator({
   parameters: timeRangesSchema.extend({ isTrue: z.boolean() }),
@@ -28,7 +28,7 @@ export default defineGenerator({
       help: listClockHints(time),
       solution: [
         ...describeHands(time),
-        `Es ist **${formatTime(time)}**. ${formatVerdict(isTrue)}`,
+        `Es ist **${formatTime(time)}**. ${formatTruthValue(isTrue)}`,
       ],
       altRoute: createHourHandTask(time),
     };

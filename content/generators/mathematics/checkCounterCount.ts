@@ -4,7 +4,7 @@ import { defineGenerator } from '@/content/source/generator';
 
 import { createFrameFigure } from './shared/figures';
 import { explainQuantity } from './shared/quantities';
-import { formatVerdict } from './shared/wording';
+import { formatTruthValue } from './shared/wording';
 
 export default defineGenerator({
   parameters: z.strictObject({ count: z.int().min(3).max(20), claim: z.int().min(2) }),
@@ -17,7 +17,7 @@ export default defineGenerator({
       prompt: `Hier liegen ${claim} Plättchen.`,
       figure: createFrameFigure(count),
       answer: claim === count,
-      solution: [...explanation.solution, formatVerdict(claim === count)],
+      solution: [...explanation.solution, formatTruthValue(claim === count)],
     };
   },
 });

@@ -8,7 +8,7 @@ import {
   explainMeasurement,
   pencilRangesSchema,
 } from './shared/rulers';
-import { formatVerdict } from './shared/wording';
+import { formatTruthValue } from './shared/wording';
 
 /** A false claim ignores where the pencil starts, or counts ticks instead of gaps. */
 export default defineGenerator({
@@ -24,7 +24,7 @@ export default defineGenerator({
       prompt: `Der Stift ist ${claim} cm lang.`,
       figure: createRulerFigure(pencil),
       answer: isTrue,
-      solution: [...explanation.solution, formatVerdict(isTrue)],
+      solution: [...explanation.solution, formatTruthValue(isTrue)],
     };
   },
 });

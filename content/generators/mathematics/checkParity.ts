@@ -8,7 +8,7 @@ import {
   describeParity,
   PARITY_HINT,
 } from './shared/doubles';
-import { formatVerdict } from './shared/wording';
+import { formatTruthValue } from './shared/wording';
 
 export default defineGenerator({
   parameters: z.strictObject({
@@ -24,7 +24,7 @@ export default defineGenerator({
       figure: createPairedFigure(number),
       answer: isTrue,
       help: [PARITY_HINT, `Hat jedes der ${number} Plättchen einen Partner in der anderen Reihe?`],
-      solution: [describeParity(number), formatVerdict(isTrue)],
+      solution: [describeParity(number), formatTruthValue(isTrue)],
       altRoute: createPairingTask(number),
     };
   },

@@ -14,7 +14,7 @@ import {
   formatNominative,
   shelfSchema,
 } from './shared/shelves';
-import { formatVerdict } from './shared/wording';
+import { formatTruthValue } from './shared/wording';
 
 export default defineGenerator({
   parameters: z.strictObject({
@@ -43,7 +43,7 @@ export default defineGenerator({
       solution: [
         `Zeige auf ${formatAccusative(reference)} und gehe nach ${DIRECTIONS[direction].adverb}.`,
         formatLocation(subject, `**${DIRECTIONS[direction].preposition}**`, reference),
-        formatVerdict(claim === direction),
+        formatTruthValue(claim === direction),
       ],
       altRoute: createSideTask(shelf, reference, direction),
     };

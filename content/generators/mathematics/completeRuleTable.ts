@@ -23,10 +23,10 @@ export default defineGenerator({
     const applyRule = (input: number): Calculation => createCalculation(input, operator, operand);
     const examples = inputs.slice(0, 3).map(applyRule);
     const first = applyRule(inputs[0]);
-    const asked = applyRule(inputs[3]);
+    const target = applyRule(inputs[3]);
     const ruleEquation = `${formatNumber(first.left)} ${operator} _ = ${formatNumber(first.result)}`;
     return {
-      id: formatCalculationId(asked),
+      id: formatCalculationId(target),
       format: 'numberInput',
       prompt: 'Die Rechenmaschine rechnet immer nach derselben Regel. Welche Zahl fehlt?',
       figure: {
@@ -34,17 +34,17 @@ export default defineGenerator({
         rows: [
           ['hinein', 'heraus'],
           ...examples.map(({ left, result }) => [left, result]),
-          [asked.left, '?'],
+          [target.left, '?'],
         ],
       },
-      answer: asked.result,
+      answer: target.result,
       help: [
         `Wie wird aus ${formatNumber(first.left)} die ${formatNumber(first.result)}? Die Regel muss zu jeder Zeile passen.`,
-        `Fülle die Lücke: ${ruleEquation}. Rechne dann mit ${formatNumber(asked.left)} genauso.`,
+        `Fülle die Lücke: ${ruleEquation}. Rechne dann mit ${formatNumber(target.left)} genauso.`,
       ],
       solution: [
         ...examples.map(formatEquation),
-        `Nach derselben Regel: ${formatSolvedEquation(asked)}`,
+        `Nach derselben Regel: ${formatSolvedEquation(target)}`,
       ],
       altRoute: {
         format: 'numberInput',

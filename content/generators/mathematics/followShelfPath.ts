@@ -22,7 +22,7 @@ export default defineGenerator({
   }),
   generateExercise({ shelf, noun, path }) {
     const start = findItem(shelf, noun);
-    const stopover = findItem(shelf, noun, [path[0]]);
+    const intermediateItem = findItem(shelf, noun, [path[0]]);
     const target = findItem(shelf, noun, path);
     const [firstAdverb, secondAdverb] = path.map((direction) => DIRECTIONS[direction].adverb);
     const origin = `${start.article === 'die' ? 'Von der' : 'Vom'} ${noun}`;
@@ -39,11 +39,11 @@ export default defineGenerator({
         ),
         createArrowHint(
           path[1],
-          `Dort ist ${formatNominative(stopover)}. Gehe nun ein Bild nach ${secondAdverb}.`,
+          `Dort ist ${formatNominative(intermediateItem)}. Gehe nun ein Bild nach ${secondAdverb}.`,
         ),
       ],
       solution: [
-        `Ein Bild weiter ${firstAdverb} ist ${formatNominative(stopover)}.`,
+        `Ein Bild weiter ${firstAdverb} ist ${formatNominative(intermediateItem)}.`,
         `Von dort ein Bild weiter ${secondAdverb} ist **${formatNominative(target)}**.`,
       ],
       altRoute: createSideTask(shelf, start, path[0]),

@@ -15,14 +15,14 @@ const REASONS = {
   unmöglich: 'Kein Feld passt.',
 };
 
-function judgeEvent(matchCount: number, sectorCount: number): keyof typeof REASONS {
+function classifyEvent(matchCount: number, sectorCount: number): keyof typeof REASONS {
   if (matchCount === 0) return 'unmöglich';
   return matchCount === sectorCount ? 'sicher' : 'möglich';
 }
 
 /** A certain event is also possible, so that option has to exclude it. */
-function formatOption(verdict: string): string {
-  return verdict === 'möglich' ? 'möglich, nicht sicher' : verdict;
+function formatOption(likelihood: string): string {
+  return likelihood === 'möglich' ? 'möglich, nicht sicher' : likelihood;
 }
 
 export default defineGenerator({
@@ -31,7 +31,7 @@ export default defineGenerator({
     colors: z.tuple([spinnerColorSchema], spinnerColorSchema),
   }),
   generateExercise({ sectors, colors }) {
-    const verdict = judgeEvent(
+    const likelihood = classifyEvent(
       sectors.filter((sector) => colors.includes(sector)).length,
       sectors.length,
     );
@@ -41,9 +41,9 @@ export default defineGenerator({
       format: 'singleChoice',
       prompt: `Du drehst einmal. Dass das Rad auf ${event} stehen bleibt, ist …`,
       figure: { type: 'spinner', sectors },
-      correct: formatOption(verdict),
+      correct: formatOption(likelihood),
       wrong: Object.keys(REASONS)
-        .filter((other) => other !== verdict)
+        .filter((other) => other !== likelihood)
         .map(formatOption),
       help: [
         `Suche auf dem Rad die Felder mit der Farbe ${event}.`,
@@ -51,7 +51,7 @@ export default defineGenerator({
       ],
       solution: [
         ...colors.map((color) => describeSectorShare(sectors, color)),
-        `${REASONS[verdict]} Also ist es **${formatOption(verdict)}**.`,
+        `${REASONS[likelihood]} Also ist es **${formatOption(likelihood)}**.`,
       ],
       altRoute: createSectorCountTask(sectors, colors[0]),
     };

@@ -20,7 +20,7 @@ export default defineGenerator({
     path: z.tuple([directionSchema], directionSchema),
   }),
   generateExercise({ shelf, noun, path }) {
-    const stops = path.map((direction, index) => ({
+    const steps = path.map((direction, index) => ({
       adverb: DIRECTIONS[direction].adverb,
       item: findItem(shelf, noun, path.slice(0, index + 1)),
     }));
@@ -28,15 +28,15 @@ export default defineGenerator({
     return {
       id: `${noun}-${path.join('-')}`,
       format: 'sequenceRhythm',
-      prompt: `Tippe die Pfeile für diesen Weg: ${[noun, ...stops.map(({ item }) => item.noun)].join(', ')}.`,
+      prompt: `Tippe die Pfeile für diesen Weg: ${[noun, ...steps.map(({ item }) => item.noun)].join(', ')}.`,
       figure: createShelfFigure(shelf),
       pads: Object.values(DIRECTIONS).map(({ adverb, picture }) => `(nach ${adverb}) @${picture}`),
-      answer: stops.map(({ adverb }) => `nach ${adverb}`),
+      answer: steps.map(({ adverb }) => `nach ${adverb}`),
       help: [
         `Zeige auf ${formatAccusative(start)}. Dort beginnt der Weg.`,
         `Als Nächstes kommt ${formatNominative(findItem(shelf, noun, [path[0]]))}. Welcher Pfeil zeigt dorthin?`,
       ],
-      solution: stops.map(
+      solution: steps.map(
         ({ adverb, item }) => `Gehe **nach ${adverb}**. Dort ist ${formatNominative(item)}.`,
       ),
       altRoute: createSideTask(shelf, start, path[0]),

@@ -34,7 +34,7 @@ export function formatTensAndOnes(number: number): string {
 }
 
 /** The last solution step of a true-or-false statement. */
-export function formatVerdict(isTrue: boolean): string {
+export function formatTruthValue(isTrue: boolean): string {
   return isTrue ? 'Der Satz stimmt.' : 'Der Satz stimmt nicht.';
 }
 
