@@ -4,6 +4,7 @@ import { runCommand } from '../source/runCommand';
 import { CONTENT_DIRECTORY, TOPICS_DIRECTORY } from '../source/topicFiles';
 import { buildContent } from './buildContent';
 import { compileTopicsOrThrow } from './compileTopic';
+import { listMainExercises } from './listMainExercises';
 import { runIfStale } from './runIfStale';
 
 const ROOT_DIRECTORY = path.dirname(CONTENT_DIRECTORY);
@@ -26,9 +27,7 @@ void runCommand(async ([topicsDirectory = TOPICS_DIRECTORY]) => {
   const hasRun = await runIfStale(inputPaths, Object.values(OUTPUT_DIRECTORIES), async () => {
     const topics = compileTopicsOrThrow(topicsDirectory);
     const packs = await buildContent(topics, OUTPUT_DIRECTORIES);
-    const exercises = topics
-      .flatMap(({ tasks }) => tasks)
-      .filter(({ exercise }) => !exercise.isAltRoute);
+    const exercises = listMainExercises(topics);
     console.log(
       `Built ${packs.length} packs with ${topics.length} topics and ${exercises.length} exercises`,
     );

@@ -1,32 +1,22 @@
-import fs from 'node:fs';
 import path from 'node:path';
 
 import type { Catalog } from '@/domain/content/pack';
 
 import { createBackgroundMp3, createToneMp3 } from '../sounds/mp3Clips';
-import { CACHE_DIRECTORY } from '../source/cache';
 import type { AssembledPack } from './assemblePacks';
-import { writeInterfacePictures } from './interfacePictures';
+import { renderInterfacePictures } from './interfacePictures';
 import { encodeJson, type OutputFiles } from './syncDirectory';
 
 /** Metro compiles ".json" into the bundle but ships ".yaml" as an asset, and JSON is valid YAML. */
 const JSON_ASSET_EXTENSION = 'yaml';
-
-/** Stages the files in the cache, so that an unchanged one is not written to the output again. */
-function createInterfacePictureFiles(): OutputFiles {
-  const directory = path.join(CACHE_DIRECTORY, 'interface');
-  writeInterfacePictures(directory);
-  return new Map(
-    fs.readdirSync(directory).map((name) => [name, fs.readFileSync(path.join(directory, name))]),
-  );
-}
 
 /** Creates the files that the app bundles, followed by the module that requires them. */
 export async function createAssetFiles(
   packs: AssembledPack[],
   catalog: Catalog,
 ): Promise<OutputFiles> {
-  const files = createInterfacePictureFiles();
+  const files: OutputFiles = new Map();
+  files.set('interfacePictures.json', encodeJson(renderInterfacePictures()));
 
   /** Returns the expression that requires the asset. */
   function addAsset(relativePath: string, data: Buffer): string {

@@ -1,4 +1,4 @@
-import { type Exercise, listItems } from '@/domain/content/exercise';
+import { type Exercise, type Item, listItems } from '@/domain/content/exercise';
 import type { Figure } from '@/domain/figures/figure';
 import { SET_SIZE } from '@/domain/progress/attempt';
 import { listPlayableExercises } from '@/domain/sets/selectExercises';
@@ -11,6 +11,10 @@ export interface PictureUse {
   pictureId: string;
   /** The words that the picture stands for. */
   label: string;
+}
+
+export function isItemIllustrated({ picture, figure }: Item): boolean {
+  return picture !== undefined || figure !== undefined;
 }
 
 export function listFigures(exercise: Exercise): Figure[] {

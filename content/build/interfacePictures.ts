@@ -1,5 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { mapValues } from 'es-toolkit';
 
 import { INTERFACE_PICTURE_ICONS } from '@/constants/interfacePictures';
 
@@ -13,15 +12,7 @@ function renderIcon(iconName: string): string {
   return svg;
 }
 
-/** Writes `interfacePictures.json`, which maps each interface picture name to its SVG. */
-export function writeInterfacePictures(outputDirectory: string): void {
-  const entries = Object.entries(INTERFACE_PICTURE_ICONS).map(([name, iconName]) => [
-    name,
-    renderIcon(iconName),
-  ]);
-  mkdirSync(outputDirectory, { recursive: true });
-  writeFileSync(
-    path.join(outputDirectory, 'interfacePictures.json'),
-    JSON.stringify(Object.fromEntries(entries)),
-  );
+/** Maps each interface picture name to its SVG. */
+export function renderInterfacePictures(): Record<string, string> {
+  return mapValues(INTERFACE_PICTURE_ICONS, renderIcon);
 }

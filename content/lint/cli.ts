@@ -1,9 +1,9 @@
+import { listMainExercises } from '../build/listMainExercises';
 import { formatProblems } from '../source/formatProblems';
 import { runCommand } from '../source/runCommand';
 import { TOPICS_DIRECTORY } from '../source/topicFiles';
 import { lintContent } from './lintContent';
 import { loadDictionary } from './loadDictionary';
-import { listMainExercises } from './rule';
 import { createSpellChecker } from './spellChecker';
 
 void runCommand(async (paths) => {

@@ -1,4 +1,3 @@
-import type { Exercise } from '@/domain/content/exercise';
 import type { Grade, Subject, Tier } from '@/domain/subjects';
 
 import type { CompiledTask, CompiledTopic } from '../build/compileTopic';
@@ -72,11 +71,4 @@ export function definePackRule(name: string, check: (pack: LintedPack) => string
         })),
       ),
   };
-}
-
-/** Lists the exercises of `topics` without the alternative routes. */
-export function listMainExercises(topics: CompiledTopic[]): Exercise[] {
-  return topics
-    .flatMap(({ tasks }) => tasks.map(({ exercise }) => exercise))
-    .filter(({ isAltRoute }) => !isAltRoute);
 }

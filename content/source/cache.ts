@@ -5,7 +5,7 @@ import { hashText } from './hash';
 import { CONTENT_DIRECTORY } from './topicFiles';
 import { writeFileAtomically } from './writeFileAtomically';
 
-export const CACHE_DIRECTORY = path.join(CONTENT_DIRECTORY, '.cache');
+const CACHE_DIRECTORY = path.join(CONTENT_DIRECTORY, '.cache');
 
 /** `key` must hold everything that the cached value depends on. */
 export function getCacheFile(namespace: string, key: string): string {

@@ -1,6 +1,7 @@
 import { countBy } from 'es-toolkit';
 
-import { definePackRule, listMainExercises } from '../rule';
+import { listMainExercises } from '../../build/listMainExercises';
+import { definePackRule } from '../rule';
 
 export const formatShare = definePackRule('format-share', ({ subject, topics }) => {
   const exercises = listMainExercises(topics);

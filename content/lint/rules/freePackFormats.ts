@@ -2,7 +2,8 @@ import { difference } from 'es-toolkit';
 
 import { EXERCISE_FORMATS } from '@/domain/content/exercise';
 
-import { definePackRule, listMainExercises } from '../rule';
+import { listMainExercises } from '../../build/listMainExercises';
+import { definePackRule } from '../rule';
 
 export const freePackFormats = definePackRule('free-pack-formats', ({ tier, topics }) => {
   if (tier !== 'free' || topics.length === 0) return [];

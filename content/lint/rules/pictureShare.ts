@@ -1,12 +1,11 @@
 import { type Exercise, listItems } from '@/domain/content/exercise';
 
-import { definePackRule, listMainExercises } from '../rule';
+import { isItemIllustrated } from '../../build/exerciseAssets';
+import { listMainExercises } from '../../build/listMainExercises';
+import { definePackRule } from '../rule';
 
 function isIllustrated(exercise: Exercise): boolean {
-  return (
-    exercise.figure !== undefined ||
-    listItems(exercise).some(({ picture, figure }) => picture ?? figure)
-  );
+  return exercise.figure !== undefined || listItems(exercise).some(isItemIllustrated);
 }
 
 export const pictureShare = definePackRule('picture-share', ({ grade, topics }) => {

@@ -1,5 +1,6 @@
 import type { Item } from '@/domain/content/exercise';
 
+import { isItemIllustrated } from '../../build/exerciseAssets';
 import { getPlainText } from '../../build/text';
 import { listChoices } from '../choices';
 import { defineTaskRule } from '../rule';
@@ -11,14 +12,10 @@ function getTextLength({ text }: Item): number {
   return getPlainText(text ?? '').length;
 }
 
-function isIllustrated({ picture, figure }: Item): boolean {
-  return picture !== undefined || figure !== undefined;
-}
-
 export const similarOptions = defineTaskRule('similar-options', ({ exercise }) =>
   listChoices(exercise).flatMap(({ keys, distractors }) => {
     const options = [...keys, ...distractors];
-    if (options.some(isIllustrated) && !options.every(isIllustrated))
+    if (options.some(isItemIllustrated) && !options.every(isItemIllustrated))
       return 'Only some options have a picture. Give one to all or to none.';
     const distractorLength = Math.max(...distractors.map(getTextLength));
     const maxKeyLength = Math.max(

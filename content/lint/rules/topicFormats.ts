@@ -1,4 +1,5 @@
-import { defineTopicRule, listMainExercises } from '../rule';
+import { listMainExercises } from '../../build/listMainExercises';
+import { defineTopicRule } from '../rule';
 
 const MIN_FORMAT_COUNT = 4;
 

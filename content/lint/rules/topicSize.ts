@@ -1,6 +1,7 @@
 import { DIFFICULTIES } from '@/domain/subjects';
 
-import { defineTopicRule, listMainExercises } from '../rule';
+import { listMainExercises } from '../../build/listMainExercises';
+import { defineTopicRule } from '../rule';
 
 export const topicSize = defineTopicRule('topic-size', (compiledTopic) => {
   const { file, topic, isComplete } = compiledTopic;

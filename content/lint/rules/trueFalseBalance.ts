@@ -1,4 +1,5 @@
-import { definePackRule, listMainExercises } from '../rule';
+import { listMainExercises } from '../../build/listMainExercises';
+import { definePackRule } from '../rule';
 
 /** Allows 65 to 35. */
 const MAX_DIFFERENCE_SHARE = 0.3;
