@@ -54,16 +54,19 @@ function convertError({
   return new ApiError(response.data?.code ?? 'service_unavailable', response.data?.fields);
 }
 
+export function createAuthorizationHeader(token: string | null): Record<string, string> {
+  return token === null ? {} : { Authorization: `Bearer ${token}` };
+}
+
 /** Resolves to the response body, or rejects with an `ApiError`. */
 export type SendRequest = <Body = void>(config: AxiosRequestConfig) => Promise<Body>;
 
 export function createRequestSender(http: AxiosInstance, token: string | null): SendRequest {
-  const authorization = token === null ? {} : { Authorization: `Bearer ${token}` };
   return async (config) => {
     try {
       const response = await http.request({
         ...config,
-        headers: { ...config.headers, ...authorization },
+        headers: { ...config.headers, ...createAuthorizationHeader(token) },
       });
       return response.data;
     } catch (error) {

@@ -1,6 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import type { SendRequest } from './client';
+import { createAuthorizationHeader, type SendRequest } from './client';
 import type { ResponseBody, Schemas } from './types';
 
 type PackVersion = Schemas['PackVersion'];
@@ -33,7 +33,7 @@ export function createPackFileHeaders(
   receipt?: string,
 ): Record<string, string> {
   return {
-    ...(token !== null && { Authorization: `Bearer ${token}` }),
+    ...createAuthorizationHeader(token),
     ...(receipt !== undefined && { 'X-Receipt': receipt }),
   };
 }

@@ -1,6 +1,6 @@
 export const INVITE_CODE_LENGTH = 6;
 
-const INVITE_CODE_ALPHABET = /^[A-HJ-NP-Z2-9]*$/;
+export const INVITE_CODE_ALPHABET = [...'ABCDEFGHJKLMNPQRSTUVWXYZ23456789'];
 
 /** Ignores case, spaces and any kind of hyphen. */
 export function normalizeInviteCode(typedCode: string): string {
@@ -9,6 +9,6 @@ export function normalizeInviteCode(typedCode: string): string {
 
 export function findInviteCodeProblem(typedCode: string): 'alphabet' | 'length' | null {
   const code = normalizeInviteCode(typedCode);
-  if (!INVITE_CODE_ALPHABET.test(code)) return 'alphabet';
+  if ([...code].some((character) => !INVITE_CODE_ALPHABET.includes(character))) return 'alphabet';
   return code.length === INVITE_CODE_LENGTH ? null : 'length';
 }

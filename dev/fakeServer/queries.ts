@@ -50,6 +50,14 @@ export function getOwnClass(context: RequestContext, classId: string): ClassReco
   );
 }
 
+export function describeMembership(
+  membership: ClassRecord['memberships'][number],
+  pseudonym: Schemas['Membership']['pseudonym'],
+  { id, name, grade }: ClassRecord['fields'],
+): Schemas['Membership'] {
+  return { ...membership, pseudonym, classId: id, className: name, classGrade: grade };
+}
+
 export function listMembers(
   database: Database,
   { fields, memberships }: ClassRecord,
@@ -57,13 +65,7 @@ export function listMembers(
   return memberships.flatMap((membership) => {
     const pseudonym = database.profiles.get(membership.profileId)?.profile.pseudonym;
     if (!pseudonym || membership.state !== 'active') return [];
-    return {
-      ...membership,
-      pseudonym,
-      classId: fields.id,
-      className: fields.name,
-      classGrade: fields.grade,
-    };
+    return describeMembership(membership, pseudonym, fields);
   });
 }
 

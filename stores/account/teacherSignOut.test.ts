@@ -4,12 +4,19 @@ import { startStores } from '@/test/testServices';
 
 import { deleteTeacherAccount, signOutTeacher } from './teacherSignOut';
 
-test('signing out removes the token and shared exports although the server is unreachable', async () => {
+test('signing out removes the token although the server is unreachable', async () => {
   const { services } = await createTeacherDevice();
 
   await signOutTeacher(await startStores(services));
 
   expect([...services.tokenStorage.values.keys()]).toEqual([]);
+});
+
+test('signing out deletes the shared exports', async () => {
+  const { services } = await createTeacherDevice();
+
+  await signOutTeacher(await startStores(services));
+
   expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
 });
 

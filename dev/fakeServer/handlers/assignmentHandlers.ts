@@ -4,6 +4,10 @@ import utc from 'dayjs/plugin/utc';
 import { groupBy, meanBy, orderBy, sortBy } from 'es-toolkit';
 
 import type { Schemas } from '@/api/types';
+import {
+  MAX_OPEN_ASSIGNMENT_COUNT,
+  MIN_STATISTICS_RESULT_COUNT,
+} from '@/domain/classes/schoolClass';
 import { SET_SIZE } from '@/domain/progress/attempt';
 
 import { createId, getTimestamp } from '../database';
@@ -20,8 +24,6 @@ import {
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
-const MAX_OPEN_ASSIGNMENT_COUNT = 10;
-const MIN_RESULT_COUNT = 5;
 const MIN_HELP_COUNT = 2;
 const MAX_LISTED_EXERCISE_COUNT = 5;
 
@@ -31,7 +33,7 @@ function hasUsedHelp({ helpStepsUsed, usedAltRoute }: Schemas['Attempt']): boole
 
 function computeStatistics(attempts: Schemas['Attempt'][]): Schemas['AssignmentStatistics'] | null {
   const resultCount = attempts.length / SET_SIZE;
-  if (resultCount < MIN_RESULT_COUNT) return null;
+  if (resultCount < MIN_STATISTICS_RESULT_COUNT) return null;
   const helpedExercises = Object.entries(groupBy(attempts, ({ exerciseId }) => exerciseId))
     .map(([exerciseId, group]) => ({
       exerciseId,

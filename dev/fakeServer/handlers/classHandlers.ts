@@ -1,6 +1,6 @@
 import { groupBy, sampleSize, sumBy } from 'es-toolkit';
 
-import { INVITE_CODE_LENGTH, normalizeInviteCode } from '@/domain/inviteCode';
+import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, normalizeInviteCode } from '@/domain/inviteCode';
 
 import { createId, getTimestamp } from '../database';
 import { type Handlers, throwApiError } from '../handler';
@@ -8,6 +8,7 @@ import {
   describeAssignments,
   describeClass,
   describeClassDetail,
+  describeMembership,
   getOwnClass,
   getOwnProfile,
   getPercent,
@@ -18,7 +19,7 @@ import {
 } from '../queries';
 
 function createInviteCode(): string {
-  return sampleSize([...'ABCDEFGHJKLMNPQRSTUVWXYZ23456789'], INVITE_CODE_LENGTH).join('');
+  return sampleSize(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH).join('');
 }
 
 export const classHandlers = {
@@ -98,26 +99,20 @@ export const classHandlers = {
       ) ?? throwApiError(404, 'code_not_found');
     let membership = memberships.find((candidate) => candidate.profileId === profileId);
     if (!membership) {
-      const namesakes = memberships.filter(
+      const samePseudonymMemberships = memberships.filter(
         (other) => profiles.get(other.profileId)?.profile.pseudonym === pseudonym,
       );
       membership = {
         id: createId(),
         profileId,
-        pseudonymNumber: namesakes.length + 1,
+        pseudonymNumber: samePseudonymMemberships.length + 1,
         state: 'active',
         joinedAt: getTimestamp(),
       };
       memberships.push(membership);
     }
     membership.state = 'active';
-    return {
-      ...membership,
-      pseudonym,
-      classId: fields.id,
-      className: fields.name,
-      classGrade: fields.grade,
-    };
+    return describeMembership(membership, pseudonym, fields);
   },
   removeMembership(context, { path }) {
     const profileIds = listOwnProfiles(context).map(({ profile }) => profile.id);
