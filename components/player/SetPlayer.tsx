@@ -17,12 +17,12 @@ import {
   getSetStars,
   isSetFinished,
 } from '@/domain/sets/exerciseSet';
+import { getRoutedExercise } from '@/domain/sets/selectExercises';
 import { useCooldown } from '@/hooks/useCooldown';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import type { TopicContent } from '@/stores/contentStore';
 
-import { getRoutedExercise } from './getRoutedExercise';
 import { omitItemSpeech } from './omitItemSpeech';
 import { PlayerHeader } from './PlayerHeader';
 import { SetSummary } from './SetSummary';
@@ -69,7 +69,7 @@ export function SetPlayer({
   const [summarySetId, setSummarySetId] = useState<string | null>(null);
   const { flow, attemptId } = set;
   const { subject } = content.topic;
-  const routedExercise = getRoutedExercise(content, getCurrentExerciseId(set));
+  const routedExercise = getRoutedExercise(content.exercises, getCurrentExerciseId(set));
   const altRoute = flow.phase === 'altRoute' ? routedExercise.altRoute : null;
   const shuffledExercise = shuffleExercise(altRoute ?? routedExercise.exercise, attemptId);
   // A speaker on only some of the items could point to the answer.

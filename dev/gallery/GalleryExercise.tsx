@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { getRoutedExercise } from '@/components/player/getRoutedExercise';
 import { SetPlayer } from '@/components/player/SetPlayer';
 import type { Exercise } from '@/domain/content/exercise';
 import { SET_SIZE } from '@/domain/progress/attempt';
 import type { FlowEvent } from '@/domain/sets/exerciseFlow';
 import { applySetEvent, createSet, type ExerciseSet } from '@/domain/sets/exerciseSet';
+import { getRoutedExercise } from '@/domain/sets/selectExercises';
 import type { TopicContent } from '@/stores/contentStore';
 
 import { fetchTopicContent } from './galleryContent';
@@ -50,7 +50,7 @@ async function loadGallerySet({
 }: GalleryExerciseProps): Promise<GallerySet> {
   const [topicId = ''] = exerciseId.split('.');
   const content = await fetchTopicContent(topicId, showsSpeakers);
-  const routedExercise = getRoutedExercise(content, exerciseId);
+  const routedExercise = getRoutedExercise(content.exercises, exerciseId);
   const { exercise } = routedExercise;
   const mainIds = content.exercises.filter(({ isAltRoute }) => !isAltRoute).map(({ id }) => id);
   const laterIds = mainIds.slice(mainIds.indexOf(exerciseId) + 1);
