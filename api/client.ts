@@ -10,7 +10,7 @@ import type { Schemas } from './types';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The server's codes, and the two ways in which no response arrives. */
-export type ApiErrorCode = Schemas['ErrorCode'] | 'network_error' | 'timeout';
+type ApiErrorCode = Schemas['ErrorCode'] | 'network_error' | 'timeout';
 
 export class ApiError extends Error {
   constructor(

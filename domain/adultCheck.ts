@@ -5,7 +5,7 @@ import type { Random } from './random';
 
 const MAX_FAIL_COUNT = 3;
 const LOCK_SECONDS = 60;
-export const ADULT_ACCESS_MINUTES = 10;
+const ADULT_ACCESS_MINUTES = 10;
 
 export const adultLockoutSchema = z.object({
   failCount: z.int().nonnegative(),
@@ -15,7 +15,7 @@ export type AdultLockout = z.infer<typeof adultLockoutSchema>;
 
 export const NO_LOCKOUT: AdultLockout = { failCount: 0, lockedUntil: null };
 
-export interface AdultQuestion {
+interface AdultQuestion {
   left: number;
   operator: 'plus' | 'minus';
   right: number;

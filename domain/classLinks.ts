@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { difficultySchema } from './subjects';
 
-export const openAssignmentSchema = z.object({
+const openAssignmentSchema = z.object({
   id: z.string(),
   topicId: z.string(),
   difficulty: difficultySchema,

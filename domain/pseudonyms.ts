@@ -36,7 +36,7 @@ export const avatarIdSchema = z.enum([
 ]);
 export const pseudonymSchema = z.templateLiteral([adjectiveIdSchema, '-', avatarIdSchema]);
 
-export type AdjectiveId = z.infer<typeof adjectiveIdSchema>;
+type AdjectiveId = z.infer<typeof adjectiveIdSchema>;
 export type AvatarId = z.infer<typeof avatarIdSchema>;
 export type Pseudonym = z.infer<typeof pseudonymSchema>;
 

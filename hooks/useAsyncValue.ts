@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-export type AsyncState<Value> =
+type AsyncState<Value> =
   { status: 'loading' } | { status: 'failed'; error: unknown } | { status: 'ready'; value: Value };
 
 /** Calls `load` on mount and on each `retry`. For data on the device; server data uses queries. */

@@ -8,7 +8,7 @@ import { useStores } from './useStores';
 
 const EXPECTED_DURATION_MS = 5_000;
 
-export type PlanOutcome = 'delayed' | 'activated' | 'notFound' | 'failed' | BillingError['code'];
+type PlanOutcome = 'delayed' | 'activated' | 'notFound' | 'failed' | BillingError['code'];
 
 interface PlanChange {
   pendingAction: PlanAction | null;

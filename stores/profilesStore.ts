@@ -23,7 +23,7 @@ const profilesStateSchema = z.object({
 });
 export type ProfilesState = z.infer<typeof profilesStateSchema>;
 
-export type ProfileChanges = Partial<ProfileSettings & Pick<ChildProfile, 'outfitId'>>;
+type ProfileChanges = Partial<ProfileSettings & Pick<ChildProfile, 'outfitId'>>;
 
 export interface ProfilesStore extends PersistedStore<ProfilesState> {
   getPracticeStore(profileId: string): PracticeStore;

@@ -11,7 +11,7 @@ const settingsSchema = z.object({
   language: z.enum(['de', 'en']).nullable(),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 export type SettingsStore = PersistedStore<Settings>;
 
 export function createSettingsStore({ keyValueStorage }: Services): SettingsStore {

@@ -2,7 +2,7 @@ import { createExercise, createItems, createTopic } from './factories';
 
 const PICTURES = { abacus: '<svg viewBox="0 0 32 32"><rect width="32" height="32"/></svg>' };
 
-export const TEST_TOPICS = [
+const TEST_TOPICS = [
   createTopic({ id: 'mathematics-1-zahlen', title: 'Zahlen bis 10' }),
   createTopic({ id: 'mathematics-2-plus', prerequisiteIds: ['mathematics-1-zahlen'] }),
   createTopic({ id: 'mathematics-2-minus', title: 'Minus bis 100', order: 2 }),

@@ -7,7 +7,7 @@ extend([mixPlugin]);
 
 export type IllustrationLayer = 'sky' | 'scenery' | 'figure' | 'silhouette';
 
-export interface IllustrationTone {
+interface IllustrationTone {
   layer: IllustrationLayer;
   isCalm: boolean;
   isDark: boolean;

@@ -5,7 +5,7 @@ export const FONT_FAMILIES = {
   andika: { regular: 'Andika_400Regular', bold: 'Andika_700Bold' },
 } as const;
 
-export interface TextToken {
+interface TextToken {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

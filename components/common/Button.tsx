@@ -18,7 +18,7 @@ const LABEL_COLORS = {
   destructiveGhost: 'danger',
 } satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof LABEL_COLORS;
+type ButtonVariant = keyof typeof LABEL_COLORS;
 
 export interface ButtonProps {
   label: string;

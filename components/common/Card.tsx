@@ -6,7 +6,7 @@ import type { Theme } from '@/theme';
 
 import { Touchable } from './Touchable';
 
-export interface CardProps extends ViewProps {
+interface CardProps extends ViewProps {
   /** Makes the whole card one button. */
   onPress?: () => void;
   isDisabled?: boolean;

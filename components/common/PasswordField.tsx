@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-export type PasswordFieldProps = Omit<TextFieldProps, 'secureTextEntry' | 'trailing'>;
+type PasswordFieldProps = Omit<TextFieldProps, 'secureTextEntry' | 'trailing'>;
 
 export function PasswordField(fieldProps: PasswordFieldProps): ReactElement {
   const { t } = useTranslation();

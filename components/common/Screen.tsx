@@ -14,7 +14,7 @@ import { SIZES, type Theme } from '@/theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-export interface ScreenProps extends ScreenHeaderProps {
+interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
   /** Replaces the standard header. */
   header?: ReactNode;

@@ -9,7 +9,7 @@ import { FONT_FAMILIES, type Theme } from '@/theme';
 
 import { createRichTextSpans, describeMarkup } from './richTextSpans';
 
-export interface RichTextProps extends Omit<AppTextProps, 'children'> {
+interface RichTextProps extends Omit<AppTextProps, 'children'> {
   markup: string;
 }
 

@@ -11,7 +11,7 @@ import { isPlayableWithoutSpeech, listTopicPictureUses } from './exerciseAssets'
 import { selectPackTopics } from './selectPackTopics';
 
 /** Tells the server which speech to render and what a single-topic pack holds. */
-export interface Manifest {
+interface Manifest {
   speech: Record<string, SpeechSegment[]>;
   topics: Record<string, { audioFiles: string[]; pictureIds: string[] }>;
 }

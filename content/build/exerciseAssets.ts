@@ -7,7 +7,7 @@ import { DIFFICULTIES } from '@/domain/subjects';
 import type { CompiledTopic } from './compileTopic';
 import { getPlainText } from './text';
 
-export interface PictureUse {
+interface PictureUse {
   pictureId: string;
   /** The words that the picture stands for. */
   label: string;

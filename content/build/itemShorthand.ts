@@ -1,6 +1,6 @@
 import { compileMarkup, getPlainText } from './text';
 
-export interface ItemShorthand {
+interface ItemShorthand {
   /** With markup, without the parentheses that hide it. */
   label: string;
   isLabelShown: boolean;

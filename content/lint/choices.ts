@@ -1,6 +1,6 @@
 import type { Exercise, Item } from '@/domain/content/exercise';
 
-export interface Choice {
+interface Choice {
   keys: Item[];
   distractors: Item[];
 }

@@ -18,7 +18,7 @@ const MAX_DRAWS_PER_EXERCISE = 100;
 
 const loadModule = createRequire(__filename);
 
-export interface GeneratorContext {
+interface GeneratorContext {
   contentDirectory: string;
   topic: TopicIdentity;
   /** The id that the generator returned, by exercise id, for all of the topic's calls so far. */

@@ -1,4 +1,4 @@
-export interface Unit {
+interface Unit {
   singular: string;
   plural: string;
   /** The size in the smallest unit of the same quantity. */

@@ -39,7 +39,7 @@ interface Switches {
   isFailing: boolean;
 }
 
-export interface FakeServer {
+interface FakeServer {
   app: Hono<{ Bindings: HttpBindings }>;
   database: Database;
 }

@@ -1,7 +1,7 @@
 import type { ExerciseFormat, ExerciseOf, Item } from '../content/exercise';
 import type { IndexPair, ResponseByFormat } from './response';
 
-export type Evaluation = 'incomplete' | 'correct' | 'incorrect';
+type Evaluation = 'incomplete' | 'correct' | 'incorrect';
 
 type Evaluators = {
   [Format in ExerciseFormat]: (

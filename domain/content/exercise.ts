@@ -5,12 +5,12 @@ import { figureSchema } from '../figures/figure';
 import { difficultySchema } from '../subjects';
 
 /** A file in the pack's `audio` directory, named after the hash of its content description. */
-export const audioFileSchema = z.string().regex(/^[a-z0-9-]+\.mp3$/);
+const audioFileSchema = z.string().regex(/^[a-z0-9-]+\.mp3$/);
 
 const markupSchema = z.string().min(1);
 
 /** An option, card, category or pad. */
-export const itemSchema = z.object({
+const itemSchema = z.object({
   /** Plain text that answers are compared by; also the accessibility label. */
   value: z.string().min(1),
   text: markupSchema.optional(),

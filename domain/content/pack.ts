@@ -13,7 +13,7 @@ import { exerciseSchema } from './exercise';
 
 export const PACK_FORMAT_VERSION = 1;
 
-export const topicSchema = z.object({
+const topicSchema = z.object({
   /** `<subject>-<grade>-<slug>` */
   id: z.string(),
   /** The smallest pack that holds the topic. */

@@ -8,7 +8,7 @@ export const pictureSchema = z.strictObject({
   label: labelSchema,
 });
 
-export const sceneCellSchema = z.strictObject({
+const sceneCellSchema = z.strictObject({
   label: labelSchema,
   picture: pictureIdSchema.optional(),
   text: z.string().optional(),

@@ -3,7 +3,7 @@ import { COLOR_WHEEL_NAMES } from './artsFigures';
 import type { Figure, FigureOf } from './figure';
 import { COMPASS_POINTS } from './geometryFigures';
 
-export interface FigureRegion {
+interface FigureRegion {
   /** Unique within the figure. A `tapImage` answer lists these ids. */
   id: string;
   /** What the region shows. Topic files may name regions by this value. */

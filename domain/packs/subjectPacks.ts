@@ -28,7 +28,7 @@ export type SubjectPack = (PackDownload | { state: IdleState }) & {
   publishedPack: PublishedPack | undefined;
 };
 
-export interface PackInventory {
+interface PackInventory {
   tier: Tier;
   activePacks: ActivePacks;
   publishedPacks: PublishedPack[];

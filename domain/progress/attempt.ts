@@ -23,7 +23,7 @@ export const attemptSchema = z.object({
 
 export type Attempt = z.infer<typeof attemptSchema>;
 export type AttemptResult = Pick<Attempt, 'correct' | 'helpStepsUsed' | 'usedAltRoute'>;
-export type AttemptKey = Pick<Attempt, 'at' | 'id'>;
+type AttemptKey = Pick<Attempt, 'at' | 'id'>;
 
 export function getEarnedStars({ correct, helpStepsUsed, usedAltRoute }: AttemptResult): number {
   if (!correct) return 0;

@@ -12,9 +12,9 @@ export const reviewStateSchema = z.object({
   /** The day of the set that last set `reviewStage`. */
   reviewedDate: z.string().nullable(),
 });
-export type ReviewState = z.infer<typeof reviewStateSchema>;
+type ReviewState = z.infer<typeof reviewStateSchema>;
 
-export interface FinishedSet {
+interface FinishedSet {
   isReview: boolean;
   correctCount: number;
   localDate: LocalDate;

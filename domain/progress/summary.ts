@@ -7,7 +7,7 @@ import { SET_SIZE } from './attempt';
 import { getTopicProgress, type Progress } from './progress';
 import { getMastery } from './topicProgress';
 
-export interface DayCount {
+interface DayCount {
   date: LocalDate;
   attemptCount: number;
 }

@@ -34,7 +34,7 @@ export function isFlowFinished({ phase }: ExerciseFlow): boolean {
   return phase === 'solved' || phase === 'explained';
 }
 
-export function hasMoreHelp(flow: ExerciseFlow, { exercise, altRoute }: RoutedExercise): boolean {
+function hasMoreHelp(flow: ExerciseFlow, { exercise, altRoute }: RoutedExercise): boolean {
   return flow.usedAltRoute
     ? flow.altRouteHelpStepCount < (altRoute?.helpSteps.length ?? 0)
     : flow.helpStepCount < exercise.helpSteps.length;

@@ -1,4 +1,4 @@
-export interface Variant {
+interface Variant {
   viewport: { width: number; height: number };
   /** The heights of the status bar and the home bar. */
   insets: { top: number; bottom: number };

@@ -1,6 +1,6 @@
 import type { PackFiles } from '../bundledContent';
 
-export interface FileRequest {
+interface FileRequest {
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;

@@ -6,7 +6,7 @@ const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), data: z.unknown() });
 
-export class InvalidStoredValueError extends Error {}
+class InvalidStoredValueError extends Error {}
 
 /** One key of the device storage, versioned and validated on read. */
 export interface StoredValue<Value> {

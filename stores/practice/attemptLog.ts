@@ -14,7 +14,7 @@ import { createStoredValue, readDerivedValue, type StoredValue } from '../persis
 import { getProfileKeyPrefix } from './storageKeys';
 
 /** About 40 KB of JSON, far below Android's limit of 2 MB per value. */
-export const CHUNK_SIZE = 100;
+const CHUNK_SIZE = 100;
 
 const chunkSchema = z.array(attemptSchema).max(CHUNK_SIZE);
 

@@ -16,7 +16,7 @@ import type { Services } from '@/services/services';
 import type { TopicContent } from '../contentStore';
 import type { PracticeState } from './practiceStore';
 
-export type SetRequest = Pick<ExerciseSet, 'profileId' | 'topicId' | 'difficulty' | 'assignmentId'>;
+type SetRequest = Pick<ExerciseSet, 'profileId' | 'topicId' | 'difficulty' | 'assignmentId'>;
 
 /** Lists the started, unfinished sets of a topic or assignment, most recent first. */
 export function listResumableSets(

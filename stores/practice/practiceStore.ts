@@ -25,7 +25,7 @@ const syncCursorSchema = z.object({
   uploadOffset: z.int(),
   downloadCursor: z.int(),
 });
-export type SyncCursor = z.infer<typeof syncCursorSchema>;
+type SyncCursor = z.infer<typeof syncCursorSchema>;
 
 /** Upload and download are idempotent, so a lost cursor only repeats them. */
 const INITIAL_SYNC_CURSOR: SyncCursor = { uploadOffset: 0, downloadCursor: 0 };
@@ -41,7 +41,7 @@ export interface PracticeState {
 }
 
 /** The offsets of the log entries that a merge appended; `endOffset` is exclusive. */
-export interface LogRange {
+interface LogRange {
   startOffset: number;
   endOffset: number;
 }

@@ -12,7 +12,7 @@ import { downloadAttempts, uploadQueuedAttempts } from './syncAttempts';
 import { downloadClassLinks, uploadUnlinks } from './syncClassLinks';
 import { syncProfiles } from './syncProfiles';
 
-export interface SyncState {
+interface SyncState {
   isSyncing: boolean;
   /** Consecutive failed runs. */
   failureCount: number;
@@ -20,7 +20,7 @@ export interface SyncState {
   syncedAt: string | null;
 }
 
-export interface SyncedStores {
+interface SyncedStores {
   classLinks: ClassLinksStore;
   familySession: SessionStore;
   profiles: ProfilesStore;

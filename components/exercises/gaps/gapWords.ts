@@ -1,6 +1,6 @@
 import { GAP_MARKER, parseMarkup } from '@/domain/content/markup';
 
-export type WordPart = { text: string; isBold: boolean } | { gapIndex: number };
+type WordPart = { text: string; isBold: boolean } | { gapIndex: number };
 
 /** Parts that stay on one line, such as the letters around a gap inside a word. */
 export type GapWord = WordPart[];

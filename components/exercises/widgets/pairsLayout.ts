@@ -11,7 +11,7 @@ import {
   type LayoutOptions,
 } from '../items/cardLayout';
 
-export interface PairColumnLayout extends CardLayout {
+interface PairColumnLayout extends CardLayout {
   cardWidth: number;
 }
 

@@ -7,7 +7,7 @@ export const STANDARD_WIDTH = 300;
 
 export const STANDARD_HEIGHT = 240;
 
-export interface Layout<Item> extends Size {
+interface Layout<Item> extends Size {
   cells: { item: Item; box: Box }[];
 }
 
@@ -88,7 +88,7 @@ export function layOutRowsToFit<Item extends Size>(
   );
 }
 
-export interface Interval {
+interface Interval {
   centerX: number;
   width: number;
 }

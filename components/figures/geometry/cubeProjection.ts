@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import type { Point } from '../canvas/geometry';
 
-export interface CubePosition {
+interface CubePosition {
   column: number;
   row: number;
   level: number;

@@ -23,7 +23,7 @@ interface BarLayout {
   box: Box;
 }
 
-export interface BarChartLayout extends Size {
+interface BarChartLayout extends Size {
   titleBox: Box;
   axisX: number;
   baselineY: number;

@@ -46,7 +46,7 @@ export interface MarkerLayout {
   box: Box;
 }
 
-export interface NumberLineLayout extends Size {
+interface NumberLineLayout extends Size {
   lineY: number;
   ticks: { x: number; length: number }[];
   labels: LabelLayout[];

@@ -9,7 +9,7 @@ interface Orientation {
   front: number;
 }
 
-export interface NetSquare extends Square {
+interface NetSquare extends Square {
   /** The cube face that the square covers after folding: ±1, ±2 or ±3. */
   face: number;
 }

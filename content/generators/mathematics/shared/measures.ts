@@ -8,17 +8,11 @@ import { getLeadingExponent } from './placeValues';
 import { rangeSchema } from './ranges';
 
 /** The larger unit of a pair. Amounts are integers in the smaller unit. */
-export const largeUnitSchema = z.enum(['€', 'cm', 'm', 'km', 'kg', 't', 'l', 'min', 'h']);
-export type LargeUnit = z.infer<typeof largeUnitSchema>;
+const largeUnitSchema = z.enum(['€', 'cm', 'm', 'km', 'kg', 't', 'l', 'min', 'h']);
+type LargeUnit = z.infer<typeof largeUnitSchema>;
 
 /** 1500 g, 1 kg 500 g, 1,500 kg, 1,5 kg and 1½ kg. */
-export const measureNotationSchema = z.enum([
-  'small',
-  'mixed',
-  'decimal',
-  'shortDecimal',
-  'fraction',
-]);
+const measureNotationSchema = z.enum(['small', 'mixed', 'decimal', 'shortDecimal', 'fraction']);
 type MeasureNotation = z.infer<typeof measureNotationSchema>;
 
 export const measureParametersSchema = z.strictObject({

@@ -4,11 +4,12 @@ import type { TaskSource } from '@/content/source/exerciseSource';
 import { moneySchema } from '@/domain/figures/measureFigures';
 import type { Random } from '@/domain/random';
 
+import { formatMeasure } from './measures';
 import { sumNumbers } from './numbers';
 import { drawUntil } from './ranges';
 
 export const denominationsSchema = moneySchema.shape.cents;
-export type Denominations = z.infer<typeof denominationsSchema>;
+type Denominations = z.infer<typeof denominationsSchema>;
 
 export const purseSchema = z.strictObject({
   /** In cents. */
@@ -30,9 +31,7 @@ export function drawPurse(
 
 /** 250 gives "2 € 50 ct", the notation used before the decimal comma is taught. */
 export function formatMoney(cents: number): string {
-  const euros = Math.floor(cents / 100);
-  if (euros === 0) return `${cents} ct`;
-  return cents % 100 === 0 ? `${euros} €` : `${euros} € ${cents % 100} ct`;
+  return formatMeasure(cents, '€', 'mixed');
 }
 
 /** Formats `cents` as the object of a sentence, where 1 € is spoken "einen Euro". */

@@ -43,7 +43,7 @@ export function explainQuantity(count: number): Explanation {
 }
 
 /** Creates an alternative route that asks for a `count` of at most 10 counters. */
-export function createCountingTask(count: number, prompt: string): TaskSource {
+function createCountingTask(count: number, prompt: string): TaskSource {
   return {
     format: 'numberInput',
     prompt: count === 1 ? 'Wie viele Plättchen siehst du hier?' : prompt,

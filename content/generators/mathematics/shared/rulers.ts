@@ -11,7 +11,7 @@ const RULER_LENGTH_CM = 12;
 export const pencilRangesSchema = z.strictObject({ startsCm: rangeSchema, lengthsCm: rangeSchema });
 
 /** A pencil on a ruler, in centimetres. */
-export interface Pencil {
+interface Pencil {
   start: number;
   length: number;
 }

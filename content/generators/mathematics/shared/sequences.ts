@@ -17,7 +17,7 @@ export const sequenceSchema = z.strictObject({
   /** The changes from one number to the next, applied in turn. */
   steps: z.tuple([z.int()], z.int()),
 });
-export type Sequence = z.infer<typeof sequenceSchema>;
+type Sequence = z.infer<typeof sequenceSchema>;
 
 export function listSequenceSteps({ start, steps }: Sequence, stepCount: number): Calculation[] {
   const changes = Array.from({ length: stepCount }, () => steps)

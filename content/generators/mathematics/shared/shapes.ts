@@ -13,7 +13,7 @@ interface ShapeWords {
   definition: string;
 }
 
-export const namedShapeSchema = shapeNameSchema.extract([
+const namedShapeSchema = shapeNameSchema.extract([
   'circle',
   'triangle',
   'square',
@@ -23,7 +23,7 @@ export const namedShapeSchema = shapeNameSchema.extract([
   'sphere',
   'cylinder',
 ]);
-export type NamedShape = z.infer<typeof namedShapeSchema>;
+type NamedShape = z.infer<typeof namedShapeSchema>;
 
 export const SHAPE_WORDS: Record<NamedShape, ShapeWords> = {
   circle: {

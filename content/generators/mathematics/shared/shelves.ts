@@ -9,14 +9,14 @@ import { sumNumbers } from './numbers';
 const shelfItemSchema = z
   .tuple([z.enum(['der', 'die', 'das']), z.string(), pictureIdSchema])
   .transform(([article, noun, picture]) => ({ article, noun, picture }));
-export type ShelfItem = z.infer<typeof shelfItemSchema>;
+type ShelfItem = z.infer<typeof shelfItemSchema>;
 
 /** Rows from top to bottom. */
 export const shelfSchema = z.array(z.array(shelfItemSchema));
-export type Shelf = z.infer<typeof shelfSchema>;
+type Shelf = z.infer<typeof shelfSchema>;
 
 export const directionSchema = z.enum(['left', 'right', 'up', 'down']);
-export type Direction = z.infer<typeof directionSchema>;
+type Direction = z.infer<typeof directionSchema>;
 
 export const DIRECTIONS = {
   left: {

@@ -12,7 +12,7 @@ export const COLOR_NAMES: Record<SpinnerColor, string> = {
   green: 'Grün',
 };
 
-export function countSectors(sectors: SpinnerColor[], color: SpinnerColor): number {
+function countSectors(sectors: SpinnerColor[], color: SpinnerColor): number {
   return sectors.filter((sector) => sector === color).length;
 }
 
