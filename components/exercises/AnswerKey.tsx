@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { TappableFigure } from '@/components/figures/TappableFigure';
 import { type Exercise, type Item, listItems } from '@/domain/content/exercise';
+import { groupDigits } from '@/domain/groupDigits';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { fillGaps } from './gaps/fillGaps';
-import { groupDigits } from './gaps/groupDigits';
 import { ItemThumbnail } from './items/ItemThumbnail';
 import { isSoundCard } from './items/useItemLabel';
 import { RichText } from './RichText';

@@ -1,4 +1,5 @@
 import type { ColorName } from '@/domain/figures/fields';
+import { groupDigits } from '@/domain/groupDigits';
 
 /** The content of the field that a task asks for. */
 export const ASKED_VALUE = '?';
@@ -54,7 +55,5 @@ export function joinSentences(...sentences: (string | false | undefined)[]): str
 /** Formats a number with a decimal comma and, from five digits on, in groups of three. */
 export function formatCell(value: CellValue): string {
   if (typeof value === 'string') return value;
-  const [digits = '', decimals] = String(value).split('.');
-  const groupedDigits = digits.length > 4 ? digits.replace(/\B(?=(\d{3})+$)/g, ' ') : digits;
-  return decimals === undefined ? groupedDigits : `${groupedDigits},${decimals}`;
+  return groupDigits(String(value).replace('.', ','), ' ');
 }

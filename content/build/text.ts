@@ -1,13 +1,11 @@
 import { stripMarkup } from '@/domain/content/markup';
+import { groupDigits } from '@/domain/groupDigits';
 
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Returns `value` in German notation: a decimal comma, and digit groups from 10 000. */
 export function formatNumber(value: number): string {
-  const text = String(value).replace('.', ',');
-  return text
-    .replace(/(?<![\d,])\d{5,}/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ' '))
-    .replace('-', '−');
+  return groupDigits(String(value).replace('.', ','), ' ').replace('-', '−');
 }
 
 /** Returns the markup for the screen, in which "120 000" and "2 €" do not break across lines. */

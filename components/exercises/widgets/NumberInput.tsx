@@ -5,13 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Keypad } from '@/components/common/Keypad';
+import { groupDigits } from '@/domain/groupDigits';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
 import { GAP_INSET, getGapFontSize } from '../gaps/gapFontSize';
 import { GapText } from '../gaps/GapText';
-import { groupDigits } from '../gaps/groupDigits';
 import type { WidgetProps } from '../types';
 import { TwoRowKeypad } from './TwoRowKeypad';
 
