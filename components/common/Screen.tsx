@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -24,10 +24,7 @@ interface ScreenProps extends ScreenHeaderProps {
   isScrollable?: boolean;
   /** Uses most of a tablet's width, for content in `Columns` or a `CardGrid`. */
   isWide?: boolean;
-  /** The system bars to stay clear of. Omit "bottom" above a tab bar, "top" under a banner. */
-  edges?: readonly ('top' | 'bottom')[];
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen({
@@ -39,18 +36,15 @@ export function Screen({
   footer,
   isScrollable = true,
   isWide = false,
-  edges = ['top', 'bottom'],
   contentStyle,
-  scrollRef,
 }: ScreenProps): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const bottomInset = edges.includes('bottom') ? insets.bottom : 0;
   // Without a footer the content scrolls behind the home bar and ends above it.
-  const scrolledInset = isScrollable && !footer ? bottomInset : 0;
+  const scrolledInset = isScrollable && !footer ? insets.bottom : 0;
   const safeAreaPadding = {
-    paddingTop: edges.includes('top') ? insets.top : 0,
-    paddingBottom: bottomInset - scrolledInset,
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom - scrolledInset,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -72,7 +66,6 @@ export function Screen({
         )}
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
             // A hardware keyboard must be able to scroll a screen that has no controls.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

@@ -13,15 +13,9 @@ import { RowContent, type RowContentProps } from './RowContent';
 interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  isDisabled = false,
-  ...content
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
@@ -38,7 +32,6 @@ export function SwitchRow({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        disabled={isDisabled}
         onPress={toggleValue}
         style={({ pressed }) => [
           isTextLarge ? styles.stackContent : styles.rowContent,
@@ -51,7 +44,6 @@ export function SwitchRow({
         accessible
         accessibilityLabel={content.title}
         accessibilityHint={content.description}
-        disabled={isDisabled}
         value={value}
         onValueChange={toggleValue}
         trackColor={{ false: colors.borderStrong, true: colors.primary }}
