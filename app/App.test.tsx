@@ -16,7 +16,7 @@ test('shows the first profile on the picker after the set-up', async () => {
   await passAdultCheck();
   await pressControl('Klasse 2', 'radio');
   await pressControl('Speichern');
-  expect(await screen.findByRole('button', { name: 'Flinker Fuchs, Klasse 2' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /, Klasse 2$/ })).toBeOnTheScreen();
 });
 
 test('follows an English device language', async () => {

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
 import { outfitIdSchema } from './outfits';
-import { ADJECTIVE_IDS, AVATAR_IDS, avatarIdSchema, pseudonymSchema } from './pseudonyms';
+import {
+  ADJECTIVE_IDS,
+  AVATAR_IDS,
+  avatarIdSchema,
+  type Pseudonym,
+  pseudonymSchema,
+  splitPseudonym,
+} from './pseudonyms';
+import type { Random } from './random';
 import { difficultySchema, type Grade, GRADES, gradeSchema } from './subjects';
 
 export const MAX_PROFILE_COUNT = 4;
@@ -28,13 +36,33 @@ export const childProfileSchema = profileSettingsSchema.extend({
 export type ProfileSettings = z.infer<typeof profileSettingsSchema>;
 export type ChildProfile = z.infer<typeof childProfileSchema>;
 
-/** Suggests an animal that no sibling has, so that a child who cannot read finds their own tile. */
-export function createDefaultSettings(siblings: ChildProfile[]): ProfileSettings {
-  const avatarId =
-    AVATAR_IDS.find((id) => siblings.every((sibling) => sibling.avatarId !== id)) ?? 'fox';
+/** Lists `values` cyclically, starting after `previousValue`. */
+function listValuesAfter<Value>(values: Value[], previousValue: Value): Value[] {
+  const startIndex = values.indexOf(previousValue) + 1;
+  return [...values.slice(startIndex), ...values.slice(0, startIndex)];
+}
+
+/**
+ * The first pseudonym is random, so that classmates differ. A sibling gets the next unused animal,
+ * so that a child who cannot read finds their own tile.
+ */
+function suggestPseudonym(siblings: ChildProfile[], random: Random): Pseudonym {
+  const lastSibling = siblings.at(-1);
+  if (!lastSibling) return `${random.pickItem(ADJECTIVE_IDS)}-${random.pickItem(AVATAR_IDS)}`;
+
+  const previous = splitPseudonym(lastSibling.pseudonym);
+  const [adjectiveId = 'swift'] = listValuesAfter(ADJECTIVE_IDS, previous.adjectiveId);
+  const [animalId = 'fox'] = listValuesAfter(AVATAR_IDS, previous.animalId).filter((id) =>
+    siblings.every(({ avatarId }) => avatarId !== id),
+  );
+  return `${adjectiveId}-${animalId}`;
+}
+
+export function createDefaultSettings(siblings: ChildProfile[], random: Random): ProfileSettings {
+  const pseudonym = suggestPseudonym(siblings, random);
   return {
-    pseudonym: `${ADJECTIVE_IDS[siblings.length] ?? 'swift'}-${avatarId}`,
-    avatarId,
+    pseudonym,
+    avatarId: splitPseudonym(pseudonym).animalId,
     grade: 1,
     defaultDifficulty: 1,
     calmMode: false,

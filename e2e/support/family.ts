@@ -44,11 +44,21 @@ export async function saveProfile(page, { grade = 2, calmMode = false, readAloud
   if (readAloud) await pressControl(page, 'Später');
 }
 
+/** Replaces the random suggestion of the open profile editor with "Flinker Fuchs". */
+export async function chooseTestPseudonym(page) {
+  await pressControl(page, / Fuchs$/, 'radio');
+  const foxOption = getControl(page, / Fuchs$/, 'radio');
+  while ((await foxOption.getAttribute('aria-label')) !== 'Flinker Fuchs') {
+    await pressControl(page, 'Anderer Name');
+  }
+}
+
 /** Opens a fresh install, adds "Flinker Fuchs" and ends on the profile picker. */
 export async function setUpFirstProfile(page, settings = {}) {
   await startAsFamily(page);
   await pressControl(page, 'Im Elternbereich einrichten');
   await passAdultCheck(page);
+  await chooseTestPseudonym(page);
   await saveProfile(page, settings);
 }
 

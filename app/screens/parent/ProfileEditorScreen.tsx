@@ -10,8 +10,10 @@ import { showToast } from '@/components/common/Toast';
 import { DownloadOfferDialog } from '@/components/packs/DownloadOfferDialog';
 import { ProfileForm } from '@/components/profiles/ProfileForm';
 import { createDefaultSettings, type ProfileSettings } from '@/domain/profile';
+import { createRandom } from '@/domain/random';
 import { useProfiles } from '@/hooks/useProfiles';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
+import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 
 import type { ParentScreenProps } from '../../navigation/routes';
@@ -24,11 +26,14 @@ export function ProfileEditorScreen({
 }: ParentScreenProps<'ProfileEditor'>): ReactElement {
   const { t } = useTranslation(['profiles', 'common']);
   const formatPseudonym = usePseudonymFormatter();
+  const { createId } = useServices();
   const stores = useStores();
   const profiles = useProfiles();
   const profileId = route.params?.profileId;
   const [initialSettings] = useState<ProfileSettings>(
-    () => profiles.find(({ id }) => id === profileId) ?? createDefaultSettings(profiles),
+    () =>
+      profiles.find(({ id }) => id === profileId) ??
+      createDefaultSettings(profiles, createRandom(createId())),
   );
   const [changes, setChanges] = useState<Partial<ProfileSettings>>({});
   const [status, setStatus] = useState<EditorStatus>('editing');
