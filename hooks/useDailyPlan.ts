@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { CatalogTopic, Topic } from '@/domain/content/pack';
+import type { CatalogTopic } from '@/domain/content/pack';
 import { getTopicAccess } from '@/domain/content/topicAccess';
 import { formatLocalDate } from '@/domain/dates';
-import { listNewTopics } from '@/domain/plan/candidates';
 import { updatePlan } from '@/domain/plan/dailyPlan';
 import { isCardFinished, type PlanCard, type PlanInput } from '@/domain/plan/planCard';
+import { findSuggestion, type Suggestion } from '@/domain/plan/suggestion';
 import type { ChildProfile } from '@/domain/profile';
 import { getTopicProgress } from '@/domain/progress/progress';
 
@@ -28,8 +28,8 @@ export interface PlanEntry {
 
 interface DailyPlanView {
   entries: PlanEntry[];
-  /** What the owl suggests when no card is left. */
-  suggestedTopic: Topic | undefined;
+  /** Undefined while a card is unfinished. */
+  suggestion: Suggestion | undefined;
 }
 
 function usePlanInput(profile: ChildProfile): PlanInput {
@@ -77,5 +77,9 @@ export function useDailyPlan(profile: ChildProfile): DailyPlanView {
       isPlayable: !isFinished || input.playableTopicIds.has(topic.id),
     };
   });
-  return { entries, suggestedTopic: listNewTopics(input)[0] };
+  const isComplete = entries.every(({ isFinished }) => isFinished);
+  return {
+    entries,
+    suggestion: isComplete ? findSuggestion(input, profile.defaultDifficulty) : undefined,
+  };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '@/app/App';
 
@@ -55,4 +56,14 @@ export async function renderParentArea(services) {
 export async function setDeviceTime(services, time) {
   services.clock.now = new Date(time);
   await act(async () => jest.advanceTimersByTime(1000));
+}
+
+/** Moves the app to the background or the foreground without running a timer. */
+export async function setAppState(state) {
+  AppState.currentState = state;
+  const { calls, results } = AppState.addEventListener.mock;
+  const activeCalls = calls.filter(
+    (_, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => activeCalls.forEach(([, listener]) => listener(state)));
 }

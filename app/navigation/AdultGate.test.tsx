@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import {
   answerAdultCheck,
@@ -7,6 +8,7 @@ import {
   renderApp,
   renderParentArea,
   seedProfile,
+  setAppState,
   setDeviceTime,
 } from '@/test/renderApp';
 import { createTestServices } from '@/test/testServices';
@@ -57,6 +59,25 @@ test('asks again at a padlock after a child profile was opened', async () => {
   await pressControl('Fächer', 'tab');
   await pressControl(/Zahlenberge/);
   await pressControl(/Die Uhr/);
+  expect(screen.getByTestId('adult-question')).toBeOnTheScreen();
+});
+
+test('shows no parent screen after repeated back presses from a child profile', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderParentArea(services);
+  await pressControl('Zurück');
+  await pressControl(/Flinker Fuchs/);
+  for (let count = 0; count < 3; count += 1)
+    await act(async () => addBackListener.mock.lastCall[1]());
+  await pressControl('Elternbereich');
+  expect(screen.getByTestId('adult-question')).toBeOnTheScreen();
+});
+
+test('asks again at once after 10 minutes in the background', async () => {
+  await renderParentArea(services);
+  await setAppState('background');
+  services.clock.now = new Date('2027-01-11T10:10:00Z');
+  await setAppState('active');
   expect(screen.getByTestId('adult-question')).toBeOnTheScreen();
 });
 

@@ -5,16 +5,15 @@ import { hasAdultAccess } from '@/domain/adultCheck';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useStores } from '@/hooks/useStores';
 
-import { AdultCheckScreen } from '../screens/parent/AdultCheckScreen';
+import { AdultCheckScreen, type AdultCheckScreenProps } from '../screens/parent/AdultCheckScreen';
 
-interface AdultGateProps {
-  onBack: () => void;
+interface AdultGateProps extends AdultCheckScreenProps {
   children: ReactElement;
 }
 
 /** Mounts `children` only while the adult check is passed, so no route leads around it. */
-export function AdultGate({ onBack, children }: AdultGateProps): ReactElement {
+export function AdultGate({ children, ...checkProps }: AdultGateProps): ReactElement {
   const passedUntil = useStore(useStores().adultGate, (gate) => gate.passedUntil);
   const hasAccess = useClockValue((now) => hasAdultAccess(passedUntil, now));
-  return hasAccess ? children : <AdultCheckScreen onBack={onBack} />;
+  return hasAccess ? children : <AdultCheckScreen {...checkProps} />;
 }

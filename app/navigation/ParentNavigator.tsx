@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AdultCheckHint } from '@/components/child/AdultCheckHint';
+import { ChildProfileContext } from '@/context/ChildProfileContext';
+import { useProfiles } from '@/hooks/useProfiles';
+
 import { AccountScreen } from '../screens/parent/AccountScreen';
 import { ClassLinksScreen } from '../screens/parent/ClassLinksScreen';
 import { CreditsScreen } from '../screens/parent/CreditsScreen';
@@ -20,10 +24,18 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<ParentRoutes>();
 
-export function ParentNavigator({ navigation }: RootScreenProps<'Parent'>): ReactElement {
+export function ParentNavigator({ navigation, route }: RootScreenProps<'Parent'>): ReactElement {
   const screenOptions = useStackOptions();
+  const origin = route.params?.origin;
+  const profile = useProfiles().find(({ id }) => id === origin?.profileId);
+  const childHint = origin && profile && (
+    <ChildProfileContext value={profile}>
+      <AdultCheckHint reason={origin.reason} onBack={navigation.goBack} />
+    </ChildProfileContext>
+  );
+
   return (
-    <AdultGate onBack={navigation.goBack}>
+    <AdultGate onBack={navigation.goBack} childHint={childHint}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="Profiles" component={ProfilesScreen} />

@@ -4,6 +4,7 @@ import {
   passAdultCheck,
   pressControl,
   renderApp,
+  renderParentArea,
   seedProfile,
   setDeviceTime,
 } from '@/test/renderApp';
@@ -77,4 +78,25 @@ test('returns to the adult check after 10 minutes on a device with a child profi
 
   expect(screen.getByTestId('adult-question')).toBeOnTheScreen();
   expect(screen.queryByText('Igelklasse')).toBeNull();
+});
+
+describe('a teacher who is also a parent', () => {
+  async function openClassesFromParentArea() {
+    jest.useFakeTimers();
+    const { services } = await createTeacherDevice({ responses: createClassResponses() });
+    await seedProfile(services);
+    await renderParentArea(services);
+    await pressControl(/^Meine Klassen/);
+  }
+
+  test("reaches the classes from the parent area's home screen", async () => {
+    await openClassesFromParentArea();
+    expect(await screen.findByText('Igelklasse')).toBeOnTheScreen();
+  });
+
+  test('returns from the classes to the profile picker', async () => {
+    await openClassesFromParentArea();
+    await pressControl('Zurück');
+    expect(screen.getByRole('heading', { name: 'Wer übt heute?' })).toBeOnTheScreen();
+  });
 });

@@ -2,15 +2,19 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AdultCheckReason } from '@/components/child/AdultCheckHint';
 import type { Topic } from '@/domain/content/pack';
 import type { PreviewOptions } from '@/domain/sets/previewSet';
 import type { Difficulty, Grade, Subject } from '@/domain/subjects';
+
+/** Set when a child's screen leads to the parent area. */
+type ChildOrigin = { origin?: { profileId: string; reason: AdultCheckReason } };
 
 export type RootRoutes = {
   RoleChoice: undefined;
   ProfilePicker: undefined;
   Child: { profileId: string };
-  Parent: NavigatorScreenParams<ParentRoutes> | undefined;
+  Parent: (NavigatorScreenParams<ParentRoutes> & ChildOrigin) | undefined;
   Teacher: undefined;
 };
 

@@ -7,11 +7,15 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconCircle } from '@/components/common/IconCircle';
+import { WholeWordText } from '@/components/common/WholeWordText';
 import { SubjectIcon } from '@/components/pictures/SubjectIcon';
 import { WorldScene } from '@/components/worlds/WorldScene';
 import type { Topic } from '@/domain/content/pack';
 import type { PlanCard } from '@/domain/plan/planCard';
+import type { Suggestion } from '@/domain/plan/suggestion';
+import { useChildProfile } from '@/hooks/useChildProfile';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
@@ -19,23 +23,27 @@ import type { Theme, Tone } from '@/theme';
 
 import { InlineStars } from './InlineStars';
 import { TopicCardContent } from './TopicCardContent';
+import { TopicSpeaker } from './TopicSpeaker';
 
 export type PlanCardStatus = 'next' | 'open' | 'finished';
+type CardSource = PlanCard['source'] | Suggestion['source'];
 
 interface PlanCardViewProps {
   topic: Topic;
-  source: PlanCard['source'];
+  source: CardSource;
   stars: number;
   status: PlanCardStatus;
   isDisabled?: boolean;
   onPress: () => void;
 }
 
-const SOURCE_BADGES: Record<PlanCard['source'], { icon: IconName; tone: Tone }> = {
+const SOURCE_BADGES: Record<CardSource, { icon: IconName; tone: Tone }> = {
   assignment: { icon: 'school', tone: 'mathematics' },
   review: { icon: 'refresh', tone: 'german' },
   foundation: { icon: 'layers', tone: 'music' },
   new: { icon: 'sparkles', tone: 'generalStudies' },
+  practice: { icon: 'refresh', tone: 'german' },
+  challenge: { icon: 'trending-up', tone: 'music' },
 };
 
 export function PlanCardView({
@@ -49,7 +57,9 @@ export function PlanCardView({
   const { t } = useTranslation(['child', 'common', 'rewards']);
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const { readAloud } = useChildProfile();
   const isNarrow = useIsNarrow();
+  const isTextLarge = useIsTextLarge();
   const isWide = useIsWide();
   const sourceName = t(`sources.${source}`);
   const subjectName = t(`common:subjectsShort.${topic.subject}`);
@@ -61,45 +71,57 @@ export function PlanCardView({
   ];
 
   const statusIcon = (
-    <>
+    <View style={readAloud && !isWide && !isTextLarge && styles.belowSpeaker}>
       {status === 'finished' && <IconCircle icon="checkmark" tone="success" size={40} />}
       {status === 'open' && <Icon name="chevron-forward" size={22} color={colors.textSecondary} />}
       {status === 'next' && (
-        <Icon name="play-circle" size={isNarrow ? 40 : 58} color={colors.primary} />
+        <Icon name="play-circle" size={isNarrow ? 36 : 58} color={colors.primary} />
       )}
-    </>
+    </View>
   );
 
   return (
-    <Card
-      aria-label={labelParts.concat(status === 'finished' ? t('finished') : []).join(', ')}
-      testID="plan-card"
-      isDisabled={isDisabled}
-      onPress={onPress}
-      style={[styles.card, status === 'next' && styles.nextCard]}
-    >
-      {isWide && <WorldScene subject={topic.subject} style={styles.scene} />}
-      <View style={styles.body}>
-        <TopicCardContent
-          picture={<SubjectIcon subject={topic.subject} size={isNarrow ? 48 : 68} />}
-          icon={statusIcon}
-        >
-          <Badge label={sourceName} {...SOURCE_BADGES[source]} />
-          <AppText variant="exerciseBold">{topic.title}</AppText>
-          <View style={styles.details}>
-            <AppText variant="childDetail" color="textSecondary">
-              {subjectName}
-            </AppText>
-            <InlineStars count={stars} />
-          </View>
-        </TopicCardContent>
-      </View>
-    </Card>
+    <View style={styles.container}>
+      <Card
+        aria-label={labelParts.concat(status === 'finished' ? t('finished') : []).join(', ')}
+        testID="plan-card"
+        isDisabled={isDisabled}
+        onPress={onPress}
+        style={[styles.card, status === 'next' && styles.nextCard]}
+      >
+        {isWide && <WorldScene subject={topic.subject} style={styles.scene} />}
+        <View style={styles.body}>
+          <TopicCardContent
+            picture={<SubjectIcon subject={topic.subject} size={isNarrow ? 40 : 68} />}
+            icon={statusIcon}
+          >
+            <Badge label={sourceName} {...SOURCE_BADGES[source]} />
+            <WholeWordText variant="exerciseBold">{topic.title}</WholeWordText>
+            <View style={styles.details}>
+              <AppText variant="childDetail" color="textSecondary">
+                {subjectName}
+              </AppText>
+              <InlineStars count={stars} />
+            </View>
+          </TopicCardContent>
+        </View>
+      </Card>
+      <TopicSpeaker
+        topic={topic}
+        variant={isWide ? 'surface' : 'ghost'}
+        style={[styles.speaker, isWide && styles.wideSpeaker, isTextLarge && styles.stackedSpeaker]}
+      />
+    </View>
   );
 }
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
+    container: { flexGrow: 1 },
+    speaker: { position: 'absolute', top: 0, right: 2 },
+    wideSpeaker: { top: spacing.sm, right: spacing.sm },
+    stackedSpeaker: { top: 15, right: 60 },
+    belowSpeaker: { paddingTop: 22 },
     card: { flexGrow: 1, padding: 0 },
     nextCard: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
     scene: {

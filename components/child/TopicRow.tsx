@@ -5,11 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { WholeWordText } from '@/components/common/WholeWordText';
 import { SvgPicture } from '@/components/pictures/SvgPicture';
 import type { Topic } from '@/domain/content/pack';
 import type { TopicAccess } from '@/domain/content/topicAccess';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useChildProfile } from '@/hooks/useChildProfile';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
@@ -17,6 +20,7 @@ import type { Theme } from '@/theme';
 
 import { InlineStars } from './InlineStars';
 import { TopicCardContent } from './TopicCardContent';
+import { TopicSpeaker } from './TopicSpeaker';
 import { TrailMarker, type TrailStatus } from './TrailMarker';
 
 export interface TopicRowData {
@@ -44,7 +48,9 @@ export function TopicRow({
   const { t } = useTranslation(['child', 'rewards']);
   const { colors, subjectColors } = useTheme();
   const styles = useStyles(createStyles);
-  const isNarrow = useIsNarrow();
+  const isTextLarge = useIsTextLarge();
+  const { readAloud } = useChildProfile();
+  const isIconBelowTitle = (useIsNarrow() || readAloud) && !isTextLarge;
   const pictureSize = useSizeByWidth({ narrow: 32, regular: 42, wide: 60 });
   const picture = useCatalog().pictures[topic.picture];
   const { color } = subjectColors[topic.subject];
@@ -54,7 +60,9 @@ export function TopicRow({
 
   return (
     <View style={styles.row}>
-      <TrailMarker number={topic.order} status={status} color={color} isLast={isLast} />
+      {!isTextLarge && (
+        <TrailMarker number={topic.order} status={status} color={color} isLast={isLast} />
+      )}
       <Card
         aria-label={[topic.title, detail]
           .concat(status === 'finished' ? t('finished') : [])
@@ -67,10 +75,10 @@ export function TopicRow({
       >
         <TopicCardContent
           picture={picture && <SvgPicture xml={picture} size={pictureSize} isDecorative />}
-          icon={!isNarrow && accessIcon}
+          icon={!isIconBelowTitle && accessIcon}
         >
-          <AppText variant="exerciseBold">{topic.title}</AppText>
-          <View style={styles.details}>
+          <WholeWordText variant="exerciseBold">{topic.title}</WholeWordText>
+          <View style={[styles.details, readAloud && styles.detailsBesideSpeaker]}>
             {access === 'playable' ? (
               <InlineStars count={stars} />
             ) : (
@@ -78,10 +86,14 @@ export function TopicRow({
                 {detail}
               </AppText>
             )}
-            {isNarrow && accessIcon}
+            {isIconBelowTitle && access !== 'playable' && accessIcon}
+            {isTextLarge && status === 'finished' && (
+              <Icon name="checkmark-circle" size={32} color={color} />
+            )}
           </View>
         </TopicCardContent>
       </Card>
+      <TopicSpeaker topic={topic} variant="ghost" style={styles.speaker} />
     </View>
   );
 }
@@ -96,5 +108,7 @@ const createStyles = ({ spacing }: Theme) =>
       paddingVertical: spacing.gap,
     },
     details: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    detailsBesideSpeaker: { justifyContent: 'flex-start', gap: spacing.xs, paddingRight: 28 },
+    speaker: { position: 'absolute', right: spacing.gutter, bottom: spacing.gap / 2 },
     detail: { flexShrink: 1 },
   });

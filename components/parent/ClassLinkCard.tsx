@@ -19,6 +19,8 @@ import { useStores } from '@/hooks/useStores';
 import { getTopicProgress } from '@/domain/progress/progress';
 import { unlinkClass } from '@/stores/account/classMembership';
 
+import { AssignmentRow } from './AssignmentRow';
+
 export function ClassLinkCard({ link }: { link: ProfileClassLink }): ReactElement {
   const { t } = useTranslation('classLinks');
   const stores = useStores();
@@ -43,6 +45,9 @@ export function ClassLinkCard({ link }: { link: ProfileClassLink }): ReactElemen
         description={t('shownAs', { name })}
       />
       <Badge icon="school" label={t('assignmentCount', { count: incompleteAssignments.length })} />
+      {incompleteAssignments.map((assignment) => (
+        <AssignmentRow key={assignment.id} assignment={assignment} />
+      ))}
       <Button
         variant="outline"
         size="compact"

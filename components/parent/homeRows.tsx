@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { ListRow } from '@/components/common/ListRow';
 import { formatLocalDate } from '@/domain/dates';
@@ -9,6 +10,7 @@ import { useClockValue } from '@/hooks/useClockValue';
 import { useFamilyPracticeValue } from '@/hooks/useFamilyPracticeValue';
 import { useFamilySessionStatus } from '@/hooks/useFamilySessionStatus';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
+import { useStores } from '@/hooks/useStores';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 interface HomeRowProps {
@@ -57,6 +59,21 @@ export function AccountRow({ onPress }: HomeRowProps): ReactElement {
       icon="person-circle-outline"
       title={t('title')}
       description={description}
+      onPress={onPress}
+    />
+  );
+}
+
+/** A shortcut for a parent who has signed in as a teacher on this device. */
+export function TeacherModeRow({ onPress }: HomeRowProps): ReactElement | null {
+  const { t } = useTranslation(['teacher', 'familyAccount']);
+  const status = useStore(useStores().teacherSession, (session) => session.status);
+  if (status === 'signedOut') return null;
+  return (
+    <ListRow
+      icon="easel-outline"
+      title={t('classes.title')}
+      description={t('familyAccount:teacherMode.title')}
       onPress={onPress}
     />
   );

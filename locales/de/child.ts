@@ -6,6 +6,8 @@ export const child = {
     review: 'Wiederholen',
     foundation: 'Grundlage',
     new: 'Neu',
+    practice: 'Noch mal üben',
+    challenge: 'Etwas kniffliger',
   },
   today: {
     plan: 'Dein Plan für heute',
@@ -13,6 +15,10 @@ export const child = {
     switchProfile: 'Profil wechseln',
     openWorlds: 'Zu deinen Welten',
     chooseFreely: 'Wenn du magst, such dir eine Welt aus.',
+    suggestions: {
+      practice: 'Magst du ein bekanntes Thema noch einmal üben?',
+      challenge: 'Das hier kannst du schon gut. Magst du es kniffliger?',
+    },
     fresh: { title: 'Hallo, {{name}}!', message: 'Womit magst du anfangen?' },
     started: { title: 'Schön, {{name}}!', message: 'Machen wir weiter oder eine Pause?' },
     finished: {
@@ -21,11 +27,20 @@ export const child = {
     },
     empty: { title: 'Hallo, {{name}}!', message: 'Heute steht nichts an. Magst du etwas Neues?' },
   },
+  speakTitle: 'Thema vorlesen',
+  speechMissing: {
+    title: 'Soll ich dir die Aufgaben vorlesen?',
+    description: 'Dafür müssen Erwachsene erst etwas herunterladen.',
+  },
+  adultCheck: {
+    locked: 'Dieses Thema ist zu. Tippe auf mich, dann suchen wir ein anderes.',
+    downloadNeeded: 'Das müssen Erwachsene erst laden. Tippe auf mich, dann geht es zurück.',
+  },
   subjects: { title: 'Deine Welten', spoken: 'In welche Welt möchtest du fliegen?' },
   world: {
     locked: 'Elternbereich',
     downloadNeeded: 'Erst herunterladen',
-    spoken: '{{world}}. Such dir ein Thema aus.',
+    spoken: '{{subject}}: {{world}}. Such dir ein Thema aus.',
   },
   stars: {
     title: 'Deine Sterne',

@@ -21,7 +21,7 @@ export const classLinks = {
     submit: 'Verbinden',
     length: 'Der Code hat genau 6 Zeichen.',
     alphabet: 'Der Code enthält nur Buchstaben und Ziffern, aber nie O, I, 0 oder 1.',
-    done: 'Verbunden mit {{className}}',
+    done: '{{name}} ist jetzt in „{{className}}“',
   },
   unlink: {
     action: 'Verbindung lösen',

@@ -51,6 +51,11 @@ export const downloads = {
     started: 'Die Fächer werden geladen. Ihr Kind kann schon üben.',
     postponed: 'Gespeichert. Zum Vorlesen laden Sie die Fächer später unter „Downloads“.',
   },
+  speechMissing: {
+    message:
+      'Für Klasse {{grade}} fehlen Downloads. Ohne sie kann Ulla die Aufgaben nicht vorlesen.',
+    action: 'Vorlesen laden',
+  },
   needed: {
     title: 'Diese Aufgaben muss ich erst holen',
     message:

@@ -8,6 +8,8 @@ export const child: typeof german = {
     review: 'Review',
     foundation: 'Foundation',
     new: 'New',
+    practice: 'Practise again',
+    challenge: 'A bit trickier',
   },
   today: {
     plan: 'Your plan for today',
@@ -15,16 +17,29 @@ export const child: typeof german = {
     switchProfile: 'Switch profile',
     openWorlds: 'Go to your worlds',
     chooseFreely: 'If you like, pick one of your worlds.',
+    suggestions: {
+      practice: 'Would you like to practise a topic you know?',
+      challenge: 'You know this one well. Would you like it trickier?',
+    },
     fresh: { title: 'Hello, {{name}}!', message: 'Where would you like to start?' },
     started: { title: 'Lovely, {{name}}!', message: 'Shall we carry on or take a break?' },
     finished: { title: 'All done!', message: 'If you fancy more, I have something new.' },
     empty: { title: 'Hello, {{name}}!', message: 'Nothing is due today. How about something new?' },
   },
+  speakTitle: 'Read the topic aloud',
+  speechMissing: {
+    title: 'Shall I read the tasks to you?',
+    description: 'A grown-up needs to download something first.',
+  },
+  adultCheck: {
+    locked: 'This topic is closed. Tap me and we’ll find another.',
+    downloadNeeded: 'A grown-up needs to download this first. Tap me to go back.',
+  },
   subjects: { title: 'Your worlds', spoken: 'Which world shall we fly to?' },
   world: {
     locked: 'Parent area',
     downloadNeeded: 'Download needed',
-    spoken: '{{world}}. Pick a topic.',
+    spoken: '{{subject}}: {{world}}. Pick a topic.',
   },
   stars: {
     title: 'Your stars',

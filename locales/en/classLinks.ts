@@ -23,7 +23,7 @@ export const classLinks: typeof german = {
     submit: 'Link class',
     length: 'The code has exactly 6 characters.',
     alphabet: 'The code has only letters and digits, and never O, I, 0 or 1.',
-    done: 'Linked to {{className}}',
+    done: '{{name}} is now in “{{className}}”',
   },
   unlink: {
     action: 'Unlink',

@@ -53,6 +53,11 @@ export const downloads: typeof german = {
     started: 'The subjects are downloading. Your child can start already.',
     postponed: 'Saved. For read-aloud, get the subjects later under “Downloads”.',
   },
+  speechMissing: {
+    message:
+      'Downloads are missing for grade {{grade}}. Without them, Ulla cannot read the tasks aloud.',
+    action: 'Get read-aloud',
+  },
   needed: {
     title: 'I need to fetch these tasks first',
     message: 'For that I need the internet. Ask a grown-up or pick another topic.',

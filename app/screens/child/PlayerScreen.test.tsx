@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, ScrollView } from 'react-native';
 
 import { getTotalStars } from '@/domain/progress/progress';
-import { pressControl, renderApp, renderToday, seedProfile } from '@/test/renderApp';
+import { assignTopics, createPackDevice, FULL_TOPIC_ID } from '@/test/packDevice';
+import { pressControl, renderApp, renderToday, seedProfile, setAppState } from '@/test/renderApp';
 import { pressPlayerButton, submitChoice } from '@/test/renderPlayer';
 import { createTestServices, startStores } from '@/test/testServices';
 
@@ -94,6 +95,16 @@ test("starts at exercise 1 where only a sibling's set is unfinished", async () =
   expect(screen.getByRole('progressbar', { name: 'Aufgabe 1 von 5' })).toBeOnTheScreen();
 });
 
+test('returns to Today after a double tap on close', async () => {
+  await renderPlayerScreen();
+  const closeButton = screen.getByRole('button', { name: 'Übung schließen' });
+  await act(async () => {
+    fireEvent.press(closeButton);
+    fireEvent.press(closeButton);
+  });
+  expect(screen.getByRole('tab', { name: 'Heute', selected: true })).toBeOnTheScreen();
+});
+
 test('ends on a summary with the stars and the new outfit, then on Today', async () => {
   await renderPlayerScreen();
   await solveExercises(5);
@@ -102,6 +113,15 @@ test('ends on a summary with the stars and the new outfit, then on Today', async
 
   await pressPlayerButton('Weiter');
   expect(await screen.findByRole('tab', { name: 'Heute', selected: true })).toBeOnTheScreen();
+});
+
+test("scrolls Today back to the owl when the plan's last card is finished", async () => {
+  await renderToday({ grade: 1 });
+  await pressControl(/Zahlen bis 10/);
+  await solveExercises(4);
+  ScrollView.prototype.scrollTo.mockClear();
+  await submitChoice('12');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false });
 });
 
 test('shows the summary without confetti in calm mode', async () => {
@@ -118,6 +138,43 @@ test('opens the topic on retry after its pack could not be read', async () => {
   await openTopic();
   await pressControl('Noch einmal versuchen');
   expect(screen.getByRole('heading', { name: 'Wie viel ist 7 + 5?' })).toBeOnTheScreen();
+});
+
+describe('homework on a locked topic whose class is unlinked during the set', () => {
+  /** Has the fields of every response that a sync reads. */
+  const EMPTY_SYNC_RESPONSE = {
+    profiles: [],
+    deletedProfileIds: [],
+    rejected: [],
+    attempts: [],
+    memberships: [],
+    assignments: [],
+  };
+
+  async function renderUnlinkedHomework() {
+    const { services, stores } = await createPackDevice([FULL_TOPIC_ID]);
+    await assignTopics(stores, [FULL_TOPIC_ID], (await seedProfile(services)).id);
+    await stores.familySession.saveSession({ token: 'token', account: { id: 'a', familyId: 'f' } });
+    await renderApp(services);
+    await pressControl(/Flinker Fuchs/);
+    await pressControl(/Die Uhr/);
+    await setAppState('background');
+    services.http.defaults.adapter = async () => ({ data: EMPTY_SYNC_RESPONSE });
+    await setAppState('active');
+    return services;
+  }
+
+  test('still earns stars', async () => {
+    const services = await renderUnlinkedHomework();
+    await submitChoice('12');
+    expect(await readStoredResult(services)).toEqual({ attemptCount: 1, stars: 3 });
+  });
+
+  test('cannot be opened again', async () => {
+    await renderUnlinkedHomework();
+    await pressControl('Übung schließen');
+    expect(screen.queryByRole('button', { name: /Die Uhr/ })).toBeNull();
+  });
 });
 
 describe('a failed save', () => {

@@ -14,7 +14,8 @@ export function PlayerScreen({ navigation, route }: ChildScreenProps<'Player'>):
   }, [ads]);
 
   function closePlayer(): void {
-    navigation.goBack();
+    // The second tap of a double tap would also close the screen below.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   function leaveSummary(): void {

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSetAttempts } from '@/test/factories';
-import { renderToday, setDeviceTime } from '@/test/renderApp';
+import {
+  passAdultCheck,
+  pressControl,
+  renderToday,
+  seedProfile,
+  setAppState,
+  setDeviceTime,
+} from '@/test/renderApp';
 import { createTestServices } from '@/test/testServices';
 
 jest.useFakeTimers();
@@ -31,6 +38,47 @@ test('stays silent when read-aloud is off', async () => {
   expect(audio.speakText).not.toHaveBeenCalled();
 });
 
+test('stops the greeting in the background', async () => {
+  const { audio } = await renderToday({ readAloud: true });
+  await setAppState('background');
+  await setAppState('active');
+  expect(audio.stopSpeech).toHaveBeenCalledTimes(1);
+});
+
+test("speaks a card's title", async () => {
+  const { audio } = await renderToday({ readAloud: true, grade: 1 });
+  await pressControl('Thema vorlesen');
+  expect(audio.speakText).toHaveBeenLastCalledWith('Zahlen bis 10', 'de');
+});
+
+test("leads to the grade's downloads when read-aloud has no audio", async () => {
+  await renderToday({ readAloud: true, grade: 1 });
+  await pressControl(/^Soll ich dir die Aufgaben vorlesen/);
+  await passAdultCheck();
+  expect(screen.getByRole('heading', { name: 'Fächer für Klasse 1' })).toBeOnTheScreen();
+});
+
+test('opens a mastered topic one difficulty higher when nothing is new or due', async () => {
+  const topicId = 'mathematics-1-zahlen';
+  const attempts = [
+    ...createSetAttempts({ topicId, localDate: '2027-01-09' }),
+    ...createSetAttempts({ topicId, localDate: '2027-01-10', isReview: true }),
+  ];
+  await renderToday({ grade: 1, attempts });
+  await pressControl(/^Etwas kniffliger, Zahlen bis 10/);
+  // Exercises 7 to 12 of a test topic have difficulty 2.
+  expect(screen.getByTestId(/\.exercise-(7|8|9|10|11|12)$/)).toBeOnTheScreen();
+});
+
+test("does not show a sibling's review", async () => {
+  const services = createTestServices();
+  await seedProfile(services, { pseudonym: 'swift-bear', avatarId: 'bear' });
+  await renderToday({ attempts: createSetAttempts() }, services);
+  await pressControl('Profil wechseln');
+  await pressControl(/Flinker Bär/);
+  expect(screen.getByRole('button', { name: /^Neu, Plus bis 100/ })).toBeOnTheScreen();
+});
+
 describe.each([
   ['2027-10-31', '2027-11-01'],
   ['2027-03-28', '2027-03-29'],
@@ -47,8 +95,11 @@ describe.each([
     expect(screen.queryByRole('button', { name: /Wiederholen/ })).toBeNull();
   });
 
-  test('shows the review at 00:05', async () => {
-    await setDeviceTime(await renderAfterSet(), `${nextDate}T00:05`);
+  test('shows the review when the app resumes at 00:05', async () => {
+    const { clock } = await renderAfterSet();
+    await setAppState('background');
+    clock.now = new Date(`${nextDate}T00:05`);
+    await setAppState('active');
     expect(
       screen.getByRole('button', { name: 'Wiederholen, Plus bis 100, Mathe, 15 Sterne' }),
     ).toBeOnTheScreen();

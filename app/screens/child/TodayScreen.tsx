@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type PlanCardStatus, PlanCardView } from '@/components/child/PlanCardView';
+import { SpeechDownloadRow } from '@/components/child/SpeechDownloadRow';
 import { StatusBarBackdrop } from '@/components/child/StatusBarBackdrop';
 import { TodayHeader } from '@/components/child/TodayHeader';
 import { WideColumn } from '@/components/child/WideColumn';
@@ -39,9 +40,15 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
   const listPadding = useWideGutter() - useTheme().spacing.gap / 2;
   const profile = useChildProfile();
   const progress = useProgress(profile.id);
-  const { entries, suggestedTopic } = useDailyPlan(profile);
+  const { entries, suggestion } = useDailyPlan(profile);
   const nextEntry = entries.find(({ isFinished }) => !isFinished);
   const dayStatus = getDayStatus(entries);
+  const listRef = useRef<FlashListRef<PlanEntry>>(null);
+
+  useEffect(() => {
+    // After the last card, the owl and her suggestion would be above the visible area.
+    if (dayStatus !== 'started') listRef.current?.scrollToTop({ animated: false });
+  }, [dayStatus]);
 
   function openEntry({ card, isFinished }: PlanEntry): void {
     const { topicId } = card;
@@ -56,6 +63,19 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
     }
   }
 
+  function openDownloads(): void {
+    navigation.navigate('Parent', {
+      screen: 'Downloads',
+      params: { grade: profile.grade },
+      origin: { profileId: profile.id, reason: 'downloadNeeded' },
+    });
+  }
+
+  function getMessage(): string {
+    if (nextEntry || suggestion?.source === 'new') return t(`today.${dayStatus}.message`);
+    return t(suggestion ? `today.suggestions.${suggestion.source}` : 'today.chooseFreely');
+  }
+
   function getCardStatus(entry: PlanEntry): PlanCardStatus {
     if (entry.isFinished) return 'finished';
     return entry === nextEntry ? 'next' : 'open';
@@ -66,27 +86,30 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
       <TodayHeader
         pose={dayStatus === 'finished' ? 'happy' : 'waving'}
         title={t(`today.${dayStatus}.title`, { name: formatPseudonym(profile.pseudonym) })}
-        message={t(
-          nextEntry || suggestedTopic ? `today.${dayStatus}.message` : 'today.chooseFreely',
-        )}
+        message={getMessage()}
         onSwitchProfile={() => navigation.popTo('ProfilePicker')}
       />
       <WideColumn style={styles.sections}>
-        {!nextEntry && suggestedTopic && (
+        {suggestion && (
           <>
             <AppText role="heading" variant="title">
               {t('today.suggestion')}
             </AppText>
             <PlanCardView
-              topic={suggestedTopic}
-              source="new"
-              stars={getTopicProgress(progress, suggestedTopic.id).stars}
+              topic={suggestion.topic}
+              source={suggestion.source}
+              stars={getTopicProgress(progress, suggestion.topic.id).stars}
               status="next"
-              onPress={() => navigation.navigate('Player', { topicId: suggestedTopic.id })}
+              onPress={() =>
+                navigation.navigate('Player', {
+                  topicId: suggestion.topic.id,
+                  difficulty: suggestion.difficulty,
+                })
+              }
             />
           </>
         )}
-        {!nextEntry && !suggestedTopic && (
+        {!nextEntry && !suggestion && (
           <Button
             icon="map"
             label={t('today.openWorlds')}
@@ -106,6 +129,9 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
     <>
       <StatusBarBackdrop color={skyColor} />
       <FlashList
+        // FlashList keeps its row heights when `numColumns` changes.
+        key={columnCount}
+        ref={listRef}
         data={entries}
         numColumns={columnCount}
         bounces={false}
@@ -113,6 +139,8 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
         keyExtractor={({ card }) => getCardKey(card)}
         contentContainerStyle={{ ...styles.list, paddingHorizontal: listPadding }}
         ListHeaderComponent={header}
+        ListFooterComponent={<SpeechDownloadRow onPress={openDownloads} />}
+        ListFooterComponentStyle={styles.footer}
         renderItem={({ item: entry }) => (
           <View style={styles.cell}>
             <PlanCardView
@@ -134,5 +162,6 @@ const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     list: { paddingBottom: spacing.md },
     sections: { gap: spacing.gap, paddingVertical: spacing.gap / 2 },
+    footer: { padding: spacing.gap / 2 },
     cell: { flexGrow: 1, padding: spacing.gap / 2 },
   });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSetAttempts } from '@/test/factories';
-import { pressControl, renderToday } from '@/test/renderApp';
+import { pressControl, renderToday, seedProfile } from '@/test/renderApp';
+import { createTestServices } from '@/test/testServices';
 
 jest.useFakeTimers();
 
@@ -42,4 +43,36 @@ test('plays the background sound', async () => {
 test('plays no background sound in calm mode', async () => {
   const { audio } = await renderWorld(/Zahlenberge/, { calmMode: true });
   expect(audio.setBackgroundSound).not.toHaveBeenCalled();
+});
+
+test("does not apply a sibling's calm mode", async () => {
+  const services = createTestServices();
+  await seedProfile(services, { pseudonym: 'swift-bear', avatarId: 'bear' });
+  await renderToday({ calmMode: true }, services);
+  await pressControl('Profil wechseln');
+  await pressControl(/Flinker Bär/);
+  await pressControl('Fächer', 'tab');
+  expect(services.audio.setBackgroundSound).toHaveBeenLastCalledWith(true);
+});
+
+test('speaks an English title with the English voice', async () => {
+  const { audio } = await renderWorld(/Hello-Hafen/, { readAloud: true });
+  await pressControl('Thema vorlesen');
+  expect(audio.speakText).toHaveBeenLastCalledWith('My body', 'en');
+});
+
+test.each([
+  [/Zahlenberge/, /Die Uhr/, /^Dieses Thema ist zu/],
+  [/Hello-Hafen/, /My body/, /^Das müssen Erwachsene erst laden/],
+])('in %s, says why %s leads to the adult check', async (worldName, topicName, expected) => {
+  const { audio } = await renderWorld(worldName, { readAloud: true });
+  await pressControl(topicName);
+  expect(audio.speakText).toHaveBeenLastCalledWith(expect.stringMatching(expected), 'de');
+});
+
+test('returns from the adult check with a tap on the owl', async () => {
+  await renderWorld(/Zahlenberge/);
+  await pressControl(/Die Uhr/);
+  await pressControl(/^Dieses Thema ist zu/);
+  expect(screen.getByRole('heading', { name: 'Zahlenberge' })).toBeOnTheScreen();
 });

@@ -52,19 +52,28 @@ export function WorldScreen({ navigation, route }: ChildScreenProps<'World'>): R
   const { subject } = route.params;
   const { t } = useTranslation(['common', 'child']);
   const { spacing } = useTheme();
-  const { grade, defaultDifficulty } = useChildProfile();
+  const { id: profileId, grade, defaultDifficulty } = useChildProfile();
   const rows = useTopicRows(subject);
   const [difficulty, setDifficulty] = useState<Difficulty>();
-  useOwlSpeech(t('child:world.spoken', { world: t(`worlds.${subject}`) }));
+  useOwlSpeech(
+    t('child:world.spoken', { subject: t(`subjects.${subject}`), world: t(`worlds.${subject}`) }),
+  );
   useBackgroundSound();
 
   function openTopic({ topic, access }: TopicRowData): void {
     if (access === 'playable') {
       navigation.navigate('Player', { topicId: topic.id, difficulty });
     } else if (access === 'locked') {
-      navigation.navigate('Parent', { screen: 'Subscription' });
+      navigation.navigate('Parent', {
+        screen: 'Subscription',
+        origin: { profileId, reason: access },
+      });
     } else {
-      navigation.navigate('Parent', { screen: 'Downloads', params: { grade: topic.grade } });
+      navigation.navigate('Parent', {
+        screen: 'Downloads',
+        params: { grade },
+        origin: { profileId, reason: access },
+      });
     }
   }
 

@@ -10,13 +10,13 @@ import { Button } from '@/components/common/Button';
 import { Column, Columns } from '@/components/common/Columns';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
-import { showSaveError } from '@/components/common/showSaveError';
 import { OwlMessage } from '@/components/owl/OwlMessage';
 import { SectionCard } from '@/components/parent/SectionCard';
 import { SignOutRow } from '@/components/parent/SignOutRow';
 import { SyncStatusRow } from '@/components/parent/SyncStatusRow';
 import { useFamilySessionStatus } from '@/hooks/useFamilySessionStatus';
 import { useStores } from '@/hooks/useStores';
+import { useTeacherModeSwitch } from '@/hooks/useTeacherModeSwitch';
 import { deleteFamilyData } from '@/stores/account/familySignOut';
 
 import type { ParentScreenProps } from '../../navigation/routes';
@@ -26,14 +26,10 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
   const { t } = useTranslation(['familyAccount', 'about']);
   const stores = useStores();
   const sessionStatus = useFamilySessionStatus();
+  const switchToTeacherMode = useTeacherModeSwitch();
   const isSignedIn = sessionStatus === 'active';
 
   useEffect(() => stores.sync.requestSync(), [stores]);
-
-  function openTeacherMode(): void {
-    stores.settings.update((settings) => ({ ...settings, role: 'teacher' })).catch(showSaveError);
-    navigation.replace('Teacher');
-  }
 
   async function deleteAllData(): Promise<void> {
     await deleteFamilyData(stores);
@@ -79,14 +75,14 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
               />
             </SectionCard>
           )}
+          <LanguageSetting />
         </Column>
         <Column>
-          <LanguageSetting />
           <ListRow
             icon="easel-outline"
             title={t('teacherMode.title')}
             description={t('teacherMode.description')}
-            onPress={openTeacherMode}
+            onPress={switchToTeacherMode}
           />
           <ListRow
             icon="shield-checkmark-outline"

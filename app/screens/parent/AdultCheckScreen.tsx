@@ -26,10 +26,17 @@ import type { Theme } from '@/theme';
 /** Below this window height the introduction moves into the header, so the keypad stays visible. */
 const MIN_INTRODUCTION_HEIGHT = 780;
 
-export function AdultCheckScreen({ onBack }: { onBack: () => void }): ReactElement {
+export interface AdultCheckScreenProps {
+  onBack: () => void;
+  /** Replaces the introduction when a child has opened the check. */
+  childHint?: ReactElement;
+}
+
+export function AdultCheckScreen({ onBack, childHint }: AdultCheckScreenProps): ReactElement {
   const { t, i18n } = useTranslation('adultCheck');
   const styles = useStyles(createStyles);
-  const isCompact = useWindowDimensions().height < MIN_INTRODUCTION_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_INTRODUCTION_HEIGHT;
   const { createId } = useServices();
   const { adultGate } = useStores();
   const gate = useStore(adultGate);
@@ -49,14 +56,16 @@ export function AdultCheckScreen({ onBack }: { onBack: () => void }): ReactEleme
 
   return (
     <Screen
-      title={isCompact ? t('title') : undefined}
+      title={isCompact || childHint ? t('title') : undefined}
       onBack={onBack}
+      contentStyle={styles.content}
       footer={
         <Button label={t('submit')} isDisabled={isLocked || answer === ''} onPress={submitAnswer} />
       }
     >
-      <View style={styles.task}>
-        {!isCompact && (
+      <View style={[styles.task, isCompact && styles.compactTask]}>
+        {childHint}
+        {!isCompact && !childHint && (
           <Message
             icon="lock-closed"
             title={t('title')}
@@ -73,7 +82,7 @@ export function AdultCheckScreen({ onBack }: { onBack: () => void }): ReactEleme
             </AppText>
           </Card>
         ) : (
-          <Card style={styles.question}>
+          <Card style={[styles.question, isCompact && styles.compactQuestion]}>
             {gate.failCount > 0 && (
               <AppText
                 role="alert"
@@ -109,6 +118,9 @@ export function AdultCheckScreen({ onBack }: { onBack: () => void }): ReactEleme
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    task: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+    content: { justifyContent: 'center' },
+    task: { gap: spacing.md },
+    compactTask: { gap: spacing.xs },
     question: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, minHeight: 150 },
+    compactQuestion: { gap: spacing.xs, minHeight: 0, paddingVertical: spacing.sm },
   });

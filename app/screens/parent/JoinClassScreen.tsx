@@ -12,10 +12,13 @@ import { showToast } from '@/components/common/Toast';
 import { NoProfileMessage } from '@/components/parent/NoProfileMessage';
 import { ProfileSelector } from '@/components/parent/ProfileSelector';
 import { findInviteCodeProblem, normalizeInviteCode } from '@/domain/inviteCode';
+import type { ChildProfile } from '@/domain/profile';
+import { useClassLinks } from '@/hooks/useClassLinks';
 import { useErrorFormatter } from '@/hooks/useErrorFormatter';
 import { useFamilySessionStatus } from '@/hooks/useFamilySessionStatus';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfiles } from '@/hooks/useProfiles';
+import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 import { useStores } from '@/hooks/useStores';
 import { linkClass } from '@/stores/account/classMembership';
 import { FONT_FAMILIES } from '@/theme';
@@ -27,22 +30,28 @@ export function JoinClassScreen({ navigation }: ParentScreenProps<'JoinClass'>):
   const { t } = useTranslation(['classLinks', 'common']);
   const stores = useStores();
   const formatError = useErrorFormatter();
+  const formatPseudonym = usePseudonymFormatter();
   const isOnline = useIsOnline();
   const sessionStatus = useFamilySessionStatus();
   const profiles = useProfiles();
+  const linkedProfileIds = useClassLinks().map(({ profileId }) => profileId);
   const [selectedId, setSelectedId] = useState<string>();
   const [typedCode, setTypedCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
-  const profileId = selectedId ?? profiles[0]?.id;
+  const profile =
+    profiles.find(({ id }) => id === selectedId) ??
+    profiles.find(({ id }) => !linkedProfileIds.includes(id)) ??
+    profiles[0];
   const join = useMutation({
-    mutationFn: (joiningId: string) =>
-      linkClass(stores, { profileId: joiningId, inviteCode: normalizeInviteCode(typedCode) }),
-    onSuccess: ({ className }) => showToast(t('join.done', { className })),
+    mutationFn: ({ id }: ChildProfile) =>
+      linkClass(stores, { profileId: id, inviteCode: normalizeInviteCode(typedCode) }),
+    onSuccess: ({ className }, { pseudonym }) =>
+      showToast(t('join.done', { className, name: formatPseudonym(pseudonym) })),
     onError: (error) => setErrorMessage(formatError(error)),
   });
 
   if (sessionStatus !== 'active') return <FamilySignIn onBack={navigation.goBack} />;
-  if (profileId === undefined) {
+  if (profile === undefined) {
     return (
       <Screen title={t('join.title')} onBack={navigation.goBack}>
         <NoProfileMessage onAdd={() => navigation.navigate('ProfileEditor')} />
@@ -53,7 +62,9 @@ export function JoinClassScreen({ navigation }: ParentScreenProps<'JoinClass'>):
   const submitCode = (): void => {
     const problem = findInviteCodeProblem(typedCode);
     setErrorMessage(problem ? t(`join.${problem}`) : undefined);
-    if (!problem) join.mutate(profileId, { onSuccess: navigation.goBack });
+    // The preselection would move to a sibling once this child is linked.
+    setSelectedId(profile.id);
+    if (!problem) join.mutate(profile, { onSuccess: navigation.goBack });
   };
   const footer = (
     <Button
@@ -68,7 +79,7 @@ export function JoinClassScreen({ navigation }: ParentScreenProps<'JoinClass'>):
     <Screen title={t('join.title')} onBack={navigation.goBack} footer={footer}>
       {!isOnline && <Notice variant="offline" message={t('common:states.noConnection')} />}
       <AppText variant="bodyBold">{t('join.child')}</AppText>
-      <ProfileSelector value={profileId} onChange={setSelectedId} />
+      <ProfileSelector value={profile.id} onChange={setSelectedId} />
       <TextField
         label={t('join.code')}
         hint={t('join.hint')}

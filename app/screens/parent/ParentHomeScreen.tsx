@@ -5,25 +5,42 @@ import { CardGrid } from '@/components/common/CardGrid';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { DownloadsRow } from '@/components/packs/DownloadsRow';
+import { SpeechDownloadNotice } from '@/components/packs/SpeechDownloadNotice';
 import { FamilyWeek } from '@/components/parent/FamilyWeek';
-import { AccountRow, ClassLinksRow, ProgressRow } from '@/components/parent/homeRows';
+import {
+  AccountRow,
+  ClassLinksRow,
+  ProgressRow,
+  TeacherModeRow,
+} from '@/components/parent/homeRows';
 import { PrivacyCard } from '@/components/parent/PrivacyCard';
 import { SessionNotice } from '@/components/parent/SessionNotice';
 import { SubscriptionRow } from '@/components/subscription/SubscriptionRow';
-import { MAX_PROFILE_COUNT } from '@/domain/profile';
+import { listProfileGrades, MAX_PROFILE_COUNT } from '@/domain/profile';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useProfiles } from '@/hooks/useProfiles';
+import { useTeacherModeSwitch } from '@/hooks/useTeacherModeSwitch';
 
 import type { ParentScreenProps } from '../../navigation/routes';
 
 export function ParentHomeScreen({ navigation }: ParentScreenProps<'ParentHome'>): ReactElement {
   const { t } = useTranslation('profiles');
   const profiles = useProfiles();
+  const readAloudGrades = listProfileGrades(profiles.filter(({ readAloud }) => readAloud));
+  const switchToTeacherMode = useTeacherModeSwitch();
   const isWide = useIsWide();
 
   return (
     <Screen isWide title={t('parentArea')} onBack={navigation.goBack}>
       <SessionNotice onOpenAccount={() => navigation.navigate('Account')} />
+      {readAloudGrades.map((grade) => (
+        <SpeechDownloadNotice
+          key={grade}
+          grade={grade}
+          onOpenDownloads={() => navigation.navigate('Downloads', { grade })}
+        />
+      ))}
+      <TeacherModeRow onPress={switchToTeacherMode} />
       <CardGrid>
         <ListRow
           icon="people-outline"

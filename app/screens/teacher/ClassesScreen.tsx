@@ -9,12 +9,16 @@ import { Screen } from '@/components/common/Screen';
 import { OwlMessage } from '@/components/owl/OwlMessage';
 import { ClassCard } from '@/components/teacher/ClassCard';
 import { useClassListQuery } from '@/hooks/useClassQueries';
+import { useFamilyModeSwitch } from '@/hooks/useFamilyModeSwitch';
+import { useProfiles } from '@/hooks/useProfiles';
 
 import type { TeacherScreenProps } from '../../navigation/routes';
 
 export function ClassesScreen({ navigation }: TeacherScreenProps<'Classes'>): ReactElement {
   const { t } = useTranslation('teacher');
   const query = useClassListQuery();
+  const hasChildProfiles = useProfiles().length > 0;
+  const switchToFamilyMode = useFamilyModeSwitch();
 
   const accountButton = (
     <IconButton
@@ -35,6 +39,7 @@ export function ClassesScreen({ navigation }: TeacherScreenProps<'Classes'>): Re
     <Screen
       isWide
       title={t('classes.title')}
+      onBack={hasChildProfiles ? switchToFamilyMode : undefined}
       headerRight={accountButton}
       footer={query.data && createButton}
     >
