@@ -52,7 +52,7 @@ export function OutlineLayer({ regions, canvasSize, selection }: RegionLayerProp
             !selection.isDisabled && (
               // The halo is dashed too, so that a border of the picture shows in the gaps.
               <G key={index} fill="none" strokeDasharray="4 3">
-                <Path d={outline} stroke={FIGURE_COLORS.white} strokeWidth={3.4} opacity={0.9} />
+                <Path d={outline} stroke={FIGURE_COLORS.white} strokeWidth={2.8} opacity={0.9} />
                 <Path d={outline} stroke={FIGURE_COLORS.ink} strokeWidth={1.2} opacity={0.85} />
               </G>
             ),
