@@ -15,7 +15,7 @@ import { difficultySchema, type Grade, GRADES, gradeSchema } from './subjects';
 export const MAX_PROFILE_COUNT = 4;
 
 /** The fields that a parent edits. */
-export const profileSettingsSchema = z.object({
+const profileSettingsSchema = z.object({
   pseudonym: pseudonymSchema,
   avatarId: avatarIdSchema,
   grade: gradeSchema,

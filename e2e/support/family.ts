@@ -45,7 +45,7 @@ export async function saveProfile(page, { grade = 2, calmMode = false, readAloud
 }
 
 /** Replaces the random suggestion of the open profile editor with "Flinker Fuchs". */
-export async function chooseTestPseudonym(page) {
+async function chooseTestPseudonym(page) {
   await pressControl(page, / Fuchs$/, 'radio');
   const foxOption = getControl(page, / Fuchs$/, 'radio');
   while ((await foxOption.getAttribute('aria-label')) !== 'Flinker Fuchs') {
