@@ -79,6 +79,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: LAYERS.flat().map((layer) => `${layer}/**`),
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='es-toolkit']",
+          message:
+            'Import one function, such as es-toolkit/math/range. Metro bundles a whole index.',
+        },
+      ],
+    },
+  },
+  {
     files: ['domain/**'],
     ignores: TEST_FILES,
     rules: {

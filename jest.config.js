@@ -49,6 +49,7 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test on a cold cache transpiles React Native.
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,

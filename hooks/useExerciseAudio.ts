@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 

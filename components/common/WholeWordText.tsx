@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { type ReactElement, useState } from 'react';
 
 import { getMaxFontScale, type TextVariant, TYPOGRAPHY } from '@/theme/typography';

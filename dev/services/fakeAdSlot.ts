@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { createStore } from 'zustand/vanilla';
 
 import type { AdSlot } from '@/services/ads/adSlot';

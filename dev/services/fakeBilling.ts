@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { Entitlement } from '@/domain/entitlement';
 import { type Billing, BillingError } from '@/services/billing/billing';

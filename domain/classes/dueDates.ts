@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { addDays, type LocalDate } from '../dates';
 

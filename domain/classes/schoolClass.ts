@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getPackId } from '../content/pack';
 import { type Grade, type Subject, SUBJECTS, type Tier } from '../subjects';

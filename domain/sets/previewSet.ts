@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { Exercise } from '../content/exercise';
 import { SET_SIZE } from '../progress/attempt';

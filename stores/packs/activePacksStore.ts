@@ -1,4 +1,6 @@
-import { difference, omit, pick } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 import { z } from 'zod';
 
 import {

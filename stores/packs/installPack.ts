@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 
 import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import type { PublishedPack } from '@/domain/packs/activePacks';

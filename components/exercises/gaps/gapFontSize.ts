@@ -1,4 +1,5 @@
-import { clamp, sum } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { sum } from 'es-toolkit/math/sum';
 
 import { estimateTextWidth } from '@/components/figures/canvas/textMetrics';
 import { SIZES } from '@/theme/sizes';

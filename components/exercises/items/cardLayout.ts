@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { estimateTextWidth, splitWords } from '@/components/figures/canvas/textMetrics';
 import type { Item } from '@/domain/content/exercise';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -1,4 +1,5 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -1,4 +1,7 @@
-import { clamp, maxBy, sortBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { clamp } from 'es-toolkit/math/clamp';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Box, Size } from './geometry';
 

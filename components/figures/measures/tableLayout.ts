@@ -1,4 +1,6 @@
-import { clamp, range, sum } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
 
 import { estimateTextWidth, splitWords } from '../canvas/textMetrics';
 

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 

@@ -1,4 +1,7 @@
-import { range, sortBy, sum, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
 
 import type { FigureOf } from '@/domain/figures/figure';
 

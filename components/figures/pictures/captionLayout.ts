@@ -1,4 +1,6 @@
-import { clamp, minBy, sumBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { clamp } from 'es-toolkit/math/clamp';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import {
   createCenteredBox,

@@ -1,4 +1,6 @@
-import { maxBy, memoize, minBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { memoize } from 'es-toolkit/function/memoize';
 import isPointInPolygon from 'point-in-polygon';
 import { pointsOnPath } from 'points-on-path';
 import findPoleOfInaccessibility from 'polylabel';

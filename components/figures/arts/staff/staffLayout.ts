@@ -1,4 +1,5 @@
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getBeatCount, parseNotation, type Note } from '@/domain/content/notes';
 import type { FigureOf } from '@/domain/figures/figure';
