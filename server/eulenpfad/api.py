@@ -44,7 +44,7 @@ def create_api() -> APIFlask:
         title="Eulenpfad API",
         version="1.0.0",
         enable_openapi=False,
-        static_folder=None,
+        static_folder=None,  # type: ignore[arg-type]
     )
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
