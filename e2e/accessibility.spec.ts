@@ -8,6 +8,8 @@ const FAILING_IMPACTS = ['serious', 'critical'];
 /** These take long and show no kind of screen that the other journeys lack. */
 const OMITTED_JOURNEYS = ['worlds', 'child with a finished day', 'parent with an ended session'];
 
+// One test checks up to 15 screens.
+test.slow();
 // Text in the middle of a fade would fail the contrast rule.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
