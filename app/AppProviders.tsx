@@ -12,7 +12,6 @@ import { getDeviceLanguage } from '@/locales/deviceLanguage';
 import { setLanguage } from '@/locales/i18n';
 import { FONT_SOURCES } from '@/theme/fonts';
 
-void SplashScreen.preventAutoHideAsync();
 setLanguage(getDeviceLanguage());
 
 interface AppProvidersProps {

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 import { createExercise, createItems, createTopic } from './factories';
 
 const PICTURES = { abacus: '<svg viewBox="0 0 32 32"><rect width="32" height="32"/></svg>' };
@@ -52,8 +54,8 @@ export function createTestPack(packId) {
 
 export const testBundledContent = {
   readCatalog: async () => ({ topics: TEST_TOPICS, pictures: PICTURES }),
-  openPack: async (packId) => ({
+  openPack: memoize(async (packId) => ({
     packJson: JSON.stringify(createTestPack(packId)),
     getAudioSource: () => null,
-  }),
+  })),
 };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { ThemeProvider } from '@/context/ThemeContext';
 import { hasAdultAccess } from '@/domain/adultCheck';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useStores } from '@/hooks/useStores';
@@ -8,12 +9,19 @@ import { useStores } from '@/hooks/useStores';
 import { AdultCheckScreen, type AdultCheckScreenProps } from '../screens/parent/AdultCheckScreen';
 
 interface AdultGateProps extends AdultCheckScreenProps {
+  /** True when the check is opened from the screen of a child in calm mode. */
+  isCalm?: boolean;
   children: ReactElement;
 }
 
 /** Mounts `children` only while the adult check is passed, so no route leads around it. */
-export function AdultGate({ children, ...checkProps }: AdultGateProps): ReactElement {
+export function AdultGate({ isCalm, children, ...checkProps }: AdultGateProps): ReactElement {
   const passedUntil = useStore(useStores().adultGate, (gate) => gate.passedUntil);
   const hasAccess = useClockValue((now) => hasAdultAccess(passedUntil, now));
-  return hasAccess ? children : <AdultCheckScreen {...checkProps} />;
+  if (hasAccess) return children;
+  return (
+    <ThemeProvider isCalm={isCalm}>
+      <AdultCheckScreen {...checkProps} />
+    </ThemeProvider>
+  );
 }

@@ -35,7 +35,7 @@ export function ParentNavigator({ navigation, route }: RootScreenProps<'Parent'>
   );
 
   return (
-    <AdultGate onBack={navigation.goBack} childHint={childHint}>
+    <AdultGate onBack={navigation.goBack} childHint={childHint} isCalm={profile?.calmMode}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="Profiles" component={ProfilesScreen} />
