@@ -123,3 +123,11 @@ test('drops a token that survived a reinstall', async () => {
   await createDevice(server, { tokenStorage });
   expect(tokenStorage.values.size).toBe(0);
 });
+
+test('shows a new session as syncing from its first moment', async () => {
+  const tablet = await createDevice(server);
+  const syncStates = [];
+  tablet.stores.familySession.subscribe(() => syncStates.push(tablet.stores.sync.getState()));
+  await signIn(tablet);
+  expect(syncStates).toMatchObject([{ isSyncing: true }]);
+});

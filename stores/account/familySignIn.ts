@@ -38,10 +38,12 @@ export async function completeFamilySignIn(
   session: Schemas['Session'],
   deletedProfiles: ChildProfile[] = [],
 ): Promise<void> {
-  await sync.runExclusive(async () => {
+  const signIn = sync.runExclusive(async () => {
     for (const profile of deletedProfiles)
       await profiles.deleteProfile(profile.id, profile.familyId);
     await familySession.saveSession(session);
   });
-  sync.requestSync();
+  // Queued at once, so that the new session never shows as synced before its first run.
+  sync.runSync().catch(() => undefined);
+  await signIn;
 }

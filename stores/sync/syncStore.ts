@@ -13,6 +13,7 @@ import { downloadClassLinks, uploadUnlinks } from './syncClassLinks';
 import { syncProfiles } from './syncProfiles';
 
 interface SyncState {
+  /** True while a run is under way or waiting. */
   isSyncing: boolean;
   /** Consecutive failed runs. */
   failureCount: number;
@@ -65,15 +66,17 @@ export function createSyncStore({ getCurrentTime }: Services, stores: SyncedStor
 
   /** Calls during a run share one further run, which sees their changes. */
   function runSync(): Promise<void> {
+    setState({ isSyncing: true });
     waitingRun ??= mutex.runExclusive(async () => {
       waitingRun = null;
-      setState({ isSyncing: true });
       try {
         await syncFamily(stores);
-        setState({ isSyncing: false, failureCount: 0, syncedAt: getCurrentTime().toISOString() });
+        setState({ failureCount: 0, syncedAt: getCurrentTime().toISOString() });
       } catch (error) {
-        setState(({ failureCount }) => ({ isSyncing: false, failureCount: failureCount + 1 }));
+        setState(({ failureCount }) => ({ failureCount: failureCount + 1 }));
         throw error;
+      } finally {
+        setState({ isSyncing: waitingRun !== null });
       }
     });
     return waitingRun;
