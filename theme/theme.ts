@@ -12,6 +12,8 @@ export interface Theme {
   radii: Radii;
   typography: Typography;
   shadows: Shadows;
+  /** The factor by which `scaleTheme` has enlarged the tokens. Other lengths are multiplied by it. */
+  scale: number;
   isDark: boolean;
   isCalm: boolean;
   isMotionEnabled: boolean;
@@ -33,6 +35,7 @@ export function createTheme({ isDark, isCalm, isMotionReduced }: ThemeOptions): 
     radii: RADII,
     typography: TYPOGRAPHY,
     shadows: createShadows(colors.shadow),
+    scale: 1,
     isDark,
     isCalm,
     isMotionEnabled: !isCalm && !isMotionReduced,
