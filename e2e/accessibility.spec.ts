@@ -6,7 +6,12 @@ import { expect, test } from './support/test';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
 /** These take long and show no kind of screen that the other journeys lack. */
-const OMITTED_JOURNEYS = ['worlds', 'child with a finished day', 'parent with an ended session'];
+const OMITTED_JOURNEYS = [
+  'worlds',
+  'player in calm mode',
+  'child with a finished day',
+  'parent with an ended session',
+];
 
 // One test checks up to 15 screens.
 test.slow();
