@@ -26,9 +26,9 @@ function formatNumber(value: number, equation: string): string {
 /** The correct answer of `exercise`, without its distractors. */
 export function AnswerKey({ exercise }: { exercise: Exercise }): ReactElement {
   const { t } = useTranslation('player');
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const styles = useStyles(createStyles);
-  const arrow = <Icon name="arrow-forward" size={16} color={colors.textSecondary} />;
+  const arrow = <Icon name="arrow-forward" size={16 * scale} color={colors.textSecondary} />;
 
   function renderText(markup: string): ReactElement {
     return (
@@ -128,28 +128,30 @@ export function AnswerKey({ exercise }: { exercise: Exercise }): ReactElement {
   }
 }
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
+const createStyles = ({ colors, radii, scale, spacing }: Theme) =>
   StyleSheet.create({
     list: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      gap: 6,
+      gap: 6 * scale,
       maxWidth: '100%',
     },
-    rows: { gap: spacing.sm },
+    rows: { width: '100%', gap: spacing.sm },
     chip: {
       flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'center',
+      minWidth: 40 * scale,
       maxWidth: '100%',
-      minHeight: 40,
-      paddingHorizontal: 10,
-      paddingVertical: 4,
+      minHeight: 40 * scale,
+      paddingHorizontal: 10 * scale,
+      paddingVertical: 4 * scale,
       borderRadius: radii.md,
       backgroundColor: colors.primaryTint,
     },
     shrinking: { flexShrink: 1 },
-    text: { flexShrink: 1, fontSize: 20, lineHeight: 30 },
+    text: { flexShrink: 1, fontSize: 20 * scale, lineHeight: 30 * scale },
     group: { gap: spacing.xs, paddingLeft: 10, borderLeftWidth: 3, borderColor: colors.primary },
   });

@@ -20,6 +20,10 @@ test('keeps an ordinal with its noun', () => {
   expect(listUnbreakableParts('die 1. Vergangenheit')).toEqual(['die', '1. Vergangenheit']);
 });
 
+test('keeps an ordinal in parentheses with its noun', () => {
+  expect(listUnbreakableParts('(1. Vergangenheit)')).toEqual(['(1. Vergangenheit)']);
+});
+
 test('does not take the first letter of a word for a unit', () => {
   expect(listUnbreakableParts('3 müde Igel')).toEqual(['3', 'müde', 'Igel']);
 });

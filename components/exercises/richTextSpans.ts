@@ -8,7 +8,7 @@ const QUANTITY_PATTERN = new RegExp(QUANTITY, 'g');
 const EQUATION_PATTERN = new RegExp(`${QUANTITY}(?: [-+−–·:=<>≈] ${QUANTITY})+`, 'g');
 
 /** Elsewhere, the full stop after a number may end a sentence. */
-const ORDINAL_PATTERN = /(^|\b(?:de[rmn]|die|das|am|im|zur) )(\d{1,2}\.) /gim;
+const ORDINAL_PATTERN = /(^|\(|\b(?:de[rmn]|die|das|am|im|zur) )(\d{1,2}\.) /gim;
 
 /** Characters that fit the narrowest text column at a font scale of 1. */
 const MAX_EQUATION_LENGTH = 18;

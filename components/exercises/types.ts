@@ -7,7 +7,7 @@ export interface WidgetProps<Format extends ExerciseFormat> {
   exercise: ExerciseOf<Format> & { format: Format };
   response: ResponseByFormat[Format];
   onChange: (response: ResponseByFormat[Format]) => void;
-  /** The width that the widget fills. */
+  /** The width to fill, at a scale of 1. Layouts are computed at that scale and enlarged to render. */
   width: number;
   /** The colours of the subject's world. */
   accent: Accent;

@@ -7,6 +7,7 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { createTheme, type Theme } from '@/theme';
 import { FIGURE_COLORS } from '@/theme/figureColors';
+import { scaleTheme } from '@/theme/scaleTheme';
 
 import { FigureContext, type FigureOptions } from './FigureContext';
 import { renderFigure } from './registry';
@@ -18,10 +19,11 @@ interface FigurePaperProps extends FigureOptions {
 /** Renders `figure` in the light theme, in dark mode on a light background. */
 export function FigurePaper({ figure, isCompact, selection }: FigurePaperProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { isDark, isCalm, isMotionEnabled } = useTheme();
+  const { isDark, isCalm, isMotionEnabled, scale } = useTheme();
   const lightTheme = useMemo(
-    () => createTheme({ isDark: false, isCalm, isMotionReduced: !isMotionEnabled }),
-    [isCalm, isMotionEnabled],
+    () =>
+      scaleTheme(createTheme({ isDark: false, isCalm, isMotionReduced: !isMotionEnabled }), scale),
+    [isCalm, isMotionEnabled, scale],
   );
 
   return (

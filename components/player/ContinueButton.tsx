@@ -10,6 +10,7 @@ export function ContinueButton(props: Pick<ButtonProps, 'isDisabled' | 'onPress'
     <Button
       label={t('continue')}
       icon="arrow-forward"
+      size="compact"
       iconPosition="end"
       style={styles.button}
       {...props}

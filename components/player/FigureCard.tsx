@@ -24,9 +24,9 @@ export function FigureCard({
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
+const createStyles = ({ colors, scale }: Theme) =>
   StyleSheet.create({
-    card: { padding: 12 },
-    denseCard: { paddingVertical: 6 },
-    help: { padding: 8, borderWidth: 5, borderColor: colors.helpSurface },
+    card: { padding: 12 * scale },
+    denseCard: { paddingVertical: 6 * scale },
+    help: { padding: 8 * scale, borderWidth: 5, borderColor: colors.helpSurface },
   });

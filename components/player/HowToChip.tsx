@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { useIsDense } from '@/components/exercises/DensityContext';
 import type { ExerciseFormat } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import { type Accent, FONT_FAMILIES, getMaxFontScale, type Theme } from '@/theme';
 
 const FORMAT_ICONS: Record<ExerciseFormat, IconName> = {
@@ -42,13 +43,14 @@ export function HowToChip({
   accent: Accent;
 }): ReactElement | null {
   const { t } = useTranslation('player');
+  const { scale } = useTheme();
   const styles = useStyles(createStyles);
   const isDense = useIsDense();
   if (isDense && OBVIOUS_FORMATS.includes(format)) return null;
 
   return (
-    <View style={[styles.chip, { backgroundColor: accent.tint }]}>
-      <Icon name={FORMAT_ICONS[format]} size={18} color={accent.color} />
+    <View style={[styles.chip, isDense && styles.denseChip, { backgroundColor: accent.tint }]}>
+      <Icon name={FORMAT_ICONS[format]} size={18 * scale} color={accent.color} />
       <AppText
         variant="childDetail"
         maxFontSizeMultiplier={getMaxFontScale('prompt')}
@@ -60,17 +62,18 @@ export function HowToChip({
   );
 }
 
-const createStyles = ({ radii }: Theme) =>
+const createStyles = ({ radii, scale }: Theme) =>
   StyleSheet.create({
     chip: {
       flexDirection: 'row',
       alignItems: 'center',
       alignSelf: 'flex-start',
-      gap: 6,
+      gap: 6 * scale,
       maxWidth: '100%',
-      paddingHorizontal: 12,
-      paddingVertical: 4,
+      paddingHorizontal: 12 * scale,
+      paddingVertical: 4 * scale,
       borderRadius: radii.lg,
     },
+    denseChip: { paddingVertical: 1 },
     label: { flexShrink: 1, fontFamily: FONT_FAMILIES.andika.bold },
   });

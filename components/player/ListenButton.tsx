@@ -23,7 +23,7 @@ export function ListenButton({
   accent: Accent;
 }): ReactElement | null {
   const { t } = useTranslation('player');
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const styles = useStyles(createStyles);
   const { canPlayCues, playCues } = useExerciseAudio();
   const isTextLarge = useIsTextLarge();
@@ -34,7 +34,11 @@ export function ListenButton({
     <Touchable
       aria-label={t('audio.listen')}
       onPress={() => playCues([audioFile])}
-      style={[styles.button, { backgroundColor: accent.tint, borderColor: accent.color }]}
+      style={[
+        styles.button,
+        isDense && styles.denseButton,
+        { backgroundColor: accent.tint, borderColor: accent.color },
+      ]}
     >
       <View
         style={[
@@ -43,7 +47,7 @@ export function ListenButton({
           { backgroundColor: accent.color },
         ]}
       >
-        <Icon name="play" size={isDense ? 22 : 30} color={colors.onPrimary} />
+        <Icon name="play" size={(isDense ? 22 : 30) * scale} color={colors.onPrimary} />
       </View>
       <AppText variant="prompt" style={styles.label}>
         {t('audio.listen')}
@@ -51,7 +55,10 @@ export function ListenButton({
       {!isTextLarge && (
         <View style={styles.waveform}>
           {WAVEFORM_BAR_HEIGHTS.map((height) => (
-            <View key={height} style={[styles.bar, { height, backgroundColor: accent.color }]} />
+            <View
+              key={height}
+              style={[styles.bar, { height: height * scale, backgroundColor: accent.color }]}
+            />
           ))}
         </View>
       )}
@@ -59,27 +66,28 @@ export function ListenButton({
   );
 }
 
-const createStyles = ({ radii }: Theme) =>
+const createStyles = ({ radii, scale }: Theme) =>
   StyleSheet.create({
     button: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 14,
-      padding: 8,
-      paddingRight: 24,
+      gap: 14 * scale,
+      padding: 8 * scale,
+      paddingRight: 24 * scale,
       borderRadius: radii.round,
       borderWidth: 2,
     },
+    denseButton: { padding: 4 * scale },
     playSymbol: {
       alignItems: 'center',
       justifyContent: 'center',
-      width: 60,
-      height: 60,
-      paddingLeft: 4,
+      width: 60 * scale,
+      height: 60 * scale,
+      paddingLeft: 4 * scale,
       borderRadius: radii.round,
     },
-    densePlaySymbol: { width: 40, height: 40 },
+    densePlaySymbol: { width: 40 * scale, height: 40 * scale },
     label: { flex: 1 },
-    waveform: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-    bar: { width: 5, borderRadius: radii.round, opacity: 0.6 },
+    waveform: { flexDirection: 'row', alignItems: 'center', gap: 4 * scale },
+    bar: { width: 5 * scale, borderRadius: radii.round, opacity: 0.6 },
   });

@@ -25,16 +25,16 @@ interface OwlHintProps {
 
 export function OwlHint({ title, intro, markup, cue, pose }: OwlHintProps): ReactElement {
   const { t } = useTranslation('player');
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const styles = useStyles(createStyles);
   const isNarrow = useIsNarrow();
 
   return (
     <View style={styles.hint}>
-      {pose && !isNarrow && <Owl pose={pose} size={80} />}
+      {pose && !isNarrow && <Owl pose={pose} size={80 * scale} />}
       <SpeechBubble variant="help" style={styles.bubble}>
         <View style={styles.titleRow}>
-          {pose && isNarrow && <Owl pose={pose} size={40} />}
+          {pose && isNarrow && <Owl pose={pose} size={40 * scale} />}
           <AppText variant="childDetail" color="helpLabel" style={styles.title}>
             {title}
           </AppText>
@@ -52,17 +52,17 @@ export function OwlHint({ title, intro, markup, cue, pose }: OwlHintProps): Reac
   );
 }
 
-const createStyles = ({ colors, spacing }: Theme) =>
+const createStyles = ({ colors, scale, spacing }: Theme) =>
   StyleSheet.create({
     hint: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
     bubble: {
       flex: 1,
-      paddingHorizontal: 14,
-      paddingVertical: 10,
+      paddingHorizontal: 14 * scale,
+      paddingVertical: 10 * scale,
       borderWidth: 1,
       borderColor: colors.border,
     },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     title: { flex: 1, fontFamily: FONT_FAMILIES.andika.bold },
-    speaker: { marginVertical: -10, marginRight: -12 },
+    speaker: { marginVertical: -10 * scale, marginRight: -12 * scale },
   });

@@ -10,7 +10,7 @@ import type { ExerciseSet } from '@/domain/sets/exerciseSet';
 import type { Subject } from '@/domain/subjects';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
-import type { Theme } from '@/theme';
+import { SIZES, type Theme } from '@/theme';
 
 import { usePlayerLayout } from './usePlayerLayout';
 
@@ -25,7 +25,7 @@ export function PlayerHeader({ set, subject, banner, onClose }: PlayerHeaderProp
   const { t } = useTranslation('player');
   const { colors, subjectColors } = useTheme();
   const styles = useStyles(createStyles);
-  const { totalWidth } = usePlayerLayout();
+  const { isShort, scale, totalWidth } = usePlayerLayout();
 
   function getSegmentOpacity(index: number): number {
     if (index < set.attempts.length) return 1;
@@ -33,11 +33,12 @@ export function PlayerHeader({ set, subject, banner, onClose }: PlayerHeaderProp
   }
 
   return (
-    <View style={[styles.header, { width: totalWidth }]}>
+    <View style={[styles.header, isShort && styles.shortHeader, { width: totalWidth }]}>
       <View style={styles.row}>
         <IconButton
           icon="close"
           label={t('close')}
+          size={SIZES.touchTarget * scale}
           color={colors.textSecondary}
           onPress={onClose}
         />
@@ -63,14 +64,14 @@ export function PlayerHeader({ set, subject, banner, onClose }: PlayerHeaderProp
             />
           ))}
         </View>
-        <SubjectIcon subject={subject} size={40} />
+        <SubjectIcon subject={subject} size={40 * scale} />
       </View>
       {banner}
     </View>
   );
 }
 
-const createStyles = ({ radii, spacing }: Theme) =>
+const createStyles = ({ radii, scale, spacing }: Theme) =>
   StyleSheet.create({
     header: {
       alignSelf: 'center',
@@ -79,7 +80,8 @@ const createStyles = ({ radii, spacing }: Theme) =>
       paddingTop: spacing.sm,
       paddingBottom: spacing.xs,
     },
+    shortHeader: { paddingTop: spacing.xs, paddingBottom: 0 },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-    segments: { flex: 1, flexDirection: 'row', gap: 6 },
-    segment: { flex: 1, height: 12, borderRadius: radii.round },
+    segments: { flex: 1, flexDirection: 'row', gap: 6 * scale },
+    segment: { flex: 1, height: 12 * scale, borderRadius: radii.round },
   });

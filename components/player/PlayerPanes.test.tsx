@@ -1,14 +1,17 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { StyleSheet, View } from 'react-native';
 
+import { WorldScene } from '@/components/worlds/WorldScene';
 import { createExercise, createItems } from '@/test/factories';
 import { pressControl } from '@/test/renderApp';
-import { renderPlayer } from '@/test/renderPlayer';
+import { pressPlayerButton, renderPlayer, submitChoice } from '@/test/renderPlayer';
 
 jest.useFakeTimers();
 
 const PANE_HEIGHT = 600;
 const PANE_BORDER_WIDTH = 1;
+const PORTRAIT_TABLET = { window: { width: 820, height: 1180 } };
+const LANDSCAPE_TABLET = { window: { width: 1180, height: 820 } };
 
 const pictureExercise = createExercise({
   figure: { type: 'picture', picture: 'sun', label: 'Sonne' },
@@ -20,11 +23,10 @@ const numberExercise = createExercise({
   answer: 3.5,
 });
 
-function reportOverflow(overflowHeight) {
+function reportOverflow(overflowHeight, pane = screen.getByTestId('scroll-pane')) {
   View.prototype.measure.mockImplementationOnce((callback) =>
     callback(0, 0, 390, PANE_HEIGHT + PANE_BORDER_WIDTH),
   );
-  const pane = screen.getByTestId('scroll-pane');
   fireEvent(pane, 'layout', { nativeEvent: { layout: { height: PANE_HEIGHT } } });
   fireEvent(pane, 'contentSizeChange', 390, PANE_HEIGHT + overflowHeight);
 }
@@ -33,10 +35,15 @@ function getPictureSize(element = screen.getByRole('img', { name: 'Sonne' })) {
   return StyleSheet.flatten(element.props.style)?.maxWidth ?? getPictureSize(element.parent);
 }
 
-test('omits an obvious instruction before it shrinks the figure', async () => {
+test('omits an obvious instruction on the first overflow', async () => {
   await renderPlayer(pictureExercise);
   reportOverflow(100);
   expect(screen.queryByText('Tippe eine Antwort an')).toBeNull();
+});
+
+test('keeps the size of the figure on the first overflow', async () => {
+  await renderPlayer(pictureExercise);
+  reportOverflow(100);
   expect(getPictureSize()).toBe(182);
 });
 
@@ -88,4 +95,80 @@ test('types and corrects a decimal number in the dense layout', async () => {
   reportOverflow(100);
   for (const key of ['3', 'Komma', '9', 'Letzte Ziffer löschen', '5']) await pressControl(key);
   expect(screen.getByRole('status', { name: 'Deine Zahl: 3,5' })).toBeOnTheScreen();
+});
+
+test('narrows the gutters on a small phone', async () => {
+  await renderPlayer(pictureExercise, { window: { width: 320, height: 568 } });
+  const { contentContainerStyle } = screen.getByTestId('scroll-pane').props;
+  expect(StyleSheet.flatten(contentContainerStyle).paddingHorizontal).toBe(12);
+});
+
+test("shrinks the summary's scene by the overflow of the results", async () => {
+  await renderPlayer(createExercise(), { window: { height: 800 } });
+  for (let count = 0; count < 5; count += 1) {
+    await submitChoice('12');
+    await pressPlayerButton('Weiter');
+  }
+  reportOverflow(100);
+  reportOverflow(30);
+  expect(StyleSheet.flatten(screen.UNSAFE_getByType(WorldScene).props.style).height).toBe(210);
+});
+
+describe('on a tablet', () => {
+  test('enlarges the prompt', async () => {
+    await renderPlayer(pictureExercise, PORTRAIT_TABLET);
+    expect(screen.getByRole('heading')).toHaveStyle({ fontSize: 33 });
+  });
+
+  test('enlarges the figure', async () => {
+    await renderPlayer(pictureExercise, PORTRAIT_TABLET);
+    expect(getPictureSize()).toBe(273);
+  });
+
+  test('enlarges the keys', async () => {
+    await renderPlayer(numberExercise, PORTRAIT_TABLET);
+    expect(screen.getByRole('button', { name: '0' })).toHaveStyle({ minHeight: 84 });
+  });
+
+  test('lets the owl present a task that has no figure', async () => {
+    await renderPlayer(createExercise(), LANDSCAPE_TABLET);
+    expect(screen.getByTestId('prompt-bubble')).toContainElement(screen.getByRole('heading'));
+  });
+
+  test('moves the owl from the prompt to a help step', async () => {
+    await renderPlayer(createExercise(), LANDSCAPE_TABLET);
+    await pressControl('Hilfe');
+    expect(screen.queryByTestId('prompt-bubble')).toBeNull();
+  });
+
+  test('keeps the answer pane at full size when the task pane overflows', async () => {
+    await renderPlayer(pictureExercise, LANDSCAPE_TABLET);
+    reportOverflow(100, screen.getAllByTestId('scroll-pane')[0]);
+    expect(screen.getByText('Tippe eine Antwort an')).toBeOnTheScreen();
+  });
+});
+
+describe('a solution', () => {
+  const exercise = createExercise({
+    figure: { type: 'text', text: 'Aufgabenbild' },
+    solutionFigure: { type: 'text', text: 'Lösungsbild' },
+    solutionPath: ['Schritt'],
+  });
+  const listParts = () =>
+    screen
+      .getAllByText(/^(Aufgabenbild|Lösung|Lösungsbild|Schritt)$/)
+      .flatMap(({ children }) => children);
+
+  test('shows each figure first while all of it fits', async () => {
+    await renderPlayer(exercise);
+    await submitChoice('12');
+    expect(listParts()).toEqual(['Aufgabenbild', 'Lösung', 'Lösungsbild', 'Schritt']);
+  });
+
+  test('shows the key and the steps first when it overflows', async () => {
+    await renderPlayer(exercise);
+    await submitChoice('12');
+    reportOverflow(100);
+    expect(listParts()).toEqual(['Lösung', 'Schritt', 'Lösungsbild', 'Aufgabenbild']);
+  });
 });

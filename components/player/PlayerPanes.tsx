@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DensityContext } from '@/components/exercises/DensityContext';
-import { HeightReductionContext } from '@/components/figures/HeightReductionContext';
 import { WorldHorizon } from '@/components/worlds/WorldHorizon';
 import type { Subject } from '@/domain/subjects';
 import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
+import { PaneFitProvider } from './PaneFitProvider';
+import { PlayerFooter } from './PlayerFooter';
 import { ScrollPane } from './ScrollPane';
-import { usePaneFit } from './usePaneFit';
 import { usePlayerLayout } from './usePlayerLayout';
 
 interface PlayerPanesProps {
@@ -22,7 +21,7 @@ interface PlayerPanesProps {
   isSecondaryPinned?: boolean;
   /** Whether content that overflows may become dense and shrink its figures. */
   canShrink?: boolean;
-  /** Whether side-by-side panes centre their content vertically. */
+  /** Whether a tablet centres the content vertically. */
   isCentered?: boolean;
   /** Buttons that stay below the scrolling content. */
   footer: ReactNode;
@@ -39,31 +38,47 @@ export function PlayerPanes({
   footer,
   testID,
 }: PlayerPanesProps): ReactElement {
+  const { spacing } = useTheme();
   const styles = useStyles(createStyles);
-  const { isSideBySide, isTablet, totalWidth } = usePlayerLayout();
-  const { bottom } = useSafeAreaInsets();
-  const { isDense, figureHeightReduction, shrinkContent } = usePaneFit();
-  const onOverflow = canShrink ? shrinkContent : undefined;
+  const { isSideBySide, isTablet, totalWidth, secondaryWidth } = usePlayerLayout();
+
+  function renderPane(content: ReactNode, pinnedContent?: ReactNode): ReactElement {
+    const hasPinnedContent = pinnedContent !== undefined;
+    return (
+      <PaneFitProvider>
+        {(shrinkContent) => (
+          <>
+            <ScrollPane
+              isContentSized={hasPinnedContent}
+              isCentered={isTablet && isCentered && !hasPinnedContent}
+              onOverflow={canShrink ? shrinkContent : undefined}
+            >
+              {content}
+            </ScrollPane>
+            {hasPinnedContent && <View style={styles.pinned}>{pinnedContent}</View>}
+          </>
+        )}
+      </PaneFitProvider>
+    );
+  }
 
   function renderPanes(): ReactElement {
     if (isSideBySide) {
       return (
         <View style={styles.row}>
-          <ScrollPane isCentered={isCentered} onOverflow={onOverflow}>
-            {primary}
-          </ScrollPane>
-          <ScrollPane isCentered={isCentered}>{secondary}</ScrollPane>
+          {renderPane(primary)}
+          <View style={{ width: secondaryWidth + 2 * spacing.gutter }}>
+            {renderPane(secondary)}
+          </View>
         </View>
       );
     }
-    return (
+    if (isSecondaryPinned) return renderPane(primary, secondary);
+    return renderPane(
       <>
-        <ScrollPane isContentSized={isSecondaryPinned} onOverflow={onOverflow}>
-          {primary}
-          {!isSecondaryPinned && secondary}
-        </ScrollPane>
-        {isSecondaryPinned && <View style={styles.pinned}>{secondary}</View>}
-      </>
+        {primary}
+        {secondary}
+      </>,
     );
   }
 
@@ -74,47 +89,22 @@ export function PlayerPanes({
           subject={subject}
           style={[styles.horizon, isTablet && styles.tabletHorizon]}
         />
-        <View style={[styles.panes, { width: totalWidth }]}>
-          <DensityContext value={isDense}>
-            <HeightReductionContext value={figureHeightReduction}>
-              {renderPanes()}
-            </HeightReductionContext>
-          </DensityContext>
+        <View style={[styles.panes, isTablet && styles.tabletPanes, { width: totalWidth }]}>
+          {renderPanes()}
         </View>
       </View>
-      <View style={[styles.footer, { paddingBottom: bottom }]}>
-        <View
-          style={[
-            styles.buttons,
-            { width: totalWidth },
-            isSideBySide && { paddingLeft: totalWidth / 2 + styles.buttons.paddingHorizontal },
-          ]}
-        >
-          {footer}
-        </View>
-      </View>
+      <PlayerFooter>{footer}</PlayerFooter>
     </View>
   );
 }
 
-const createStyles = ({ colors, spacing }: Theme) =>
+const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     horizon: { position: 'absolute', left: 0, right: 0, bottom: 0 },
     tabletHorizon: { height: 130 },
     panes: { flex: 1, alignSelf: 'center' },
+    tabletPanes: { justifyContent: 'center' },
     row: { flex: 1, flexDirection: 'row' },
     pinned: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
-    footer: {
-      alignItems: 'center',
-      borderTopWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.card,
-    },
-    buttons: {
-      flexDirection: 'row',
-      gap: spacing.gap,
-      paddingHorizontal: spacing.gutter,
-      paddingVertical: 10,
-    },
   });

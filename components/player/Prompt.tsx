@@ -9,7 +9,8 @@ import { getDisplayedText } from '@/components/exercises/richTextSpans';
 import { SpeakerButton } from '@/components/exercises/SpeakerButton';
 import { splitWords } from '@/components/figures/canvas/textMetrics';
 import type { Exercise } from '@/domain/content/exercise';
-import { SIZES } from '@/theme';
+import { useStyles } from '@/hooks/useStyles';
+import { SIZES, type Theme } from '@/theme';
 
 import { getPromptVariant } from './getPromptVariant';
 import { usePlayerLayout } from './usePlayerLayout';
@@ -17,15 +18,16 @@ import { usePromptCues } from './usePromptCues';
 
 const SPEAKER_GAP = 12;
 
-export function Prompt({ exercise }: { exercise: Exercise }): ReactElement {
+export function Prompt({ exercise, width }: { exercise: Exercise; width: number }): ReactElement {
   const { t } = useTranslation('player');
+  const styles = useStyles(createStyles);
   const cues = usePromptCues(exercise);
   const { fontScale } = useWindowDimensions();
-  const { contentWidth, isShort } = usePlayerLayout();
+  const { isShort, scale } = usePlayerLayout();
   const isDense = useIsDense();
   const maxLineCount = isShort || isDense ? 1.8 : 4;
   const speakerSize = isDense ? SIZES.touchTarget : SIZES.control;
-  const textWidth = contentWidth - speakerSize - SPEAKER_GAP;
+  const textWidth = width / scale - speakerSize - SPEAKER_GAP;
   const text = getDisplayedText(exercise.prompt, fontScale);
   const variant = getPromptVariant(text, { width: textWidth, maxLineCount, fontScale });
   const isBesideSpeaker = getMaxTextWidth(splitWords(text), variant, fontScale) <= textWidth;
@@ -38,7 +40,8 @@ export function Prompt({ exercise }: { exercise: Exercise }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPEAKER_GAP },
-  text: { flexShrink: 1 },
-});
+const createStyles = ({ scale }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPEAKER_GAP * scale },
+    text: { flexShrink: 1 },
+  });

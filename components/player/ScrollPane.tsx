@@ -34,7 +34,7 @@ export function ScrollPane({
 }: ScrollPaneProps): ReactElement {
   const { isMotionEnabled } = useTheme();
   const styles = useStyles(createStyles);
-  const { isShort, isTablet } = usePlayerLayout();
+  const { isShort } = usePlayerLayout();
   const isDense = useIsDense();
   const paneRef = useRef<View>(null);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -77,7 +77,6 @@ export function ScrollPane({
         contentContainerStyle={[
           styles.content,
           isShort && styles.shortContent,
-          isTablet && styles.tabletContent,
           isCentered && styles.centeredContent,
           isDense && styles.denseContent,
         ]}
@@ -105,13 +104,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
       paddingTop: spacing.sm,
       paddingBottom: spacing.gap,
     },
-    shortContent: { gap: spacing.gap },
-    tabletContent: { gap: spacing.gutter, paddingTop: spacing.xxl },
-    centeredContent: {
-      flexGrow: 1,
-      justifyContent: 'center',
-      paddingTop: spacing.sm,
-      paddingBottom: spacing.xxl,
-    },
+    shortContent: { gap: spacing.gutter },
+    centeredContent: { flexGrow: 1, justifyContent: 'center' },
     denseContent: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   });

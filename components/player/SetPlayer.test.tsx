@@ -62,11 +62,16 @@ describe('flow', () => {
     expect(screen.getByText('Schauen wir es uns zusammen an.')).toBeOnTheScreen();
   });
 
-  test('shows the original task, its key and 1 star after the alternative route', async () => {
+  test('shows the original task with its key after the alternative route', async () => {
     await renderPlayer(exercise, { altRoute });
     await submitChoices('11', '11', '3');
     expect(screen.getByText('Wie viel ist 7 + 5?')).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: '12' })).toBeOnTheScreen();
+  });
+
+  test('awards 1 star after the alternative route', async () => {
+    await renderPlayer(exercise, { altRoute });
+    await submitChoices('11', '11', '3');
     expect(screen.getAllByTestId('earned-star')).toHaveLength(1);
   });
 

@@ -25,6 +25,7 @@ import type { TopicContent } from '@/stores/contentStore';
 
 import { omitItemSpeech } from './omitItemSpeech';
 import { PlayerHeader } from './PlayerHeader';
+import { PlayerThemeProvider } from './PlayerThemeProvider';
 import { SetSummary } from './SetSummary';
 import { SolutionView } from './SolutionView';
 import { TaskView } from './TaskView';
@@ -130,8 +131,10 @@ export function SetPlayer({
             colors={[subjectColors[subject].tint, colors.background]}
             style={[styles.sky, { height: insets.top + SKY_HEIGHT }]}
           />
-          <PlayerHeader set={set} subject={subject} banner={banner} onClose={leavePlayer} />
-          {renderStep()}
+          <PlayerThemeProvider>
+            <PlayerHeader set={set} subject={subject} banner={banner} onClose={leavePlayer} />
+            {renderStep()}
+          </PlayerThemeProvider>
         </View>
       </ExerciseAudioContext>
     </PicturesProvider>

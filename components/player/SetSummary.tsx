@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Owl } from '@/components/owl/Owl';
 import { Confetti } from '@/components/rewards/Confetti';
-import { EarnedStars } from '@/components/rewards/EarnedStars';
-import { WorldScene } from '@/components/worlds/WorldScene';
 import type { Topic } from '@/domain/content/pack';
 import type { OutfitId } from '@/domain/outfits';
 import { useAutoPlay } from '@/hooks/useAutoPlay';
@@ -18,7 +16,8 @@ import type { Theme } from '@/theme';
 
 import { ContinueButton } from './ContinueButton';
 import { PlayerPanes } from './PlayerPanes';
-import { usePlayerLayout } from './usePlayerLayout';
+import { SummaryScene } from './SummaryScene';
+import { SummaryStars } from './SummaryStars';
 
 interface SetSummaryProps {
   topic: Topic;
@@ -28,9 +27,6 @@ interface SetSummaryProps {
   onContinue: () => void;
 }
 
-const STAR_SIZE = 38;
-const STARS_PER_ROW = 5;
-
 export function SetSummary({
   topic,
   starCount,
@@ -39,11 +35,9 @@ export function SetSummary({
   onContinue,
 }: SetSummaryProps): ReactElement {
   const { t } = useTranslation(['player', 'child']);
-  const { spacing } = useTheme();
+  const { scale } = useTheme();
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
-  const { isSideBySide } = usePlayerLayout();
-  const sceneHeight = useWindowDimensions().height * (isSideBySide ? 0.55 : 0.3);
   const starsText = t('summary.stars', { count: starCount });
   const outfitText =
     unlockedOutfitId && t('summary.outfit', { name: t(`child:outfits.${unlockedOutfitId}`) });
@@ -55,11 +49,7 @@ export function SetSummary({
       <PlayerPanes
         testID="set-summary"
         subject={topic.subject}
-        primary={
-          <WorldScene subject={topic.subject} style={[styles.scene, { height: sceneHeight }]}>
-            <Owl pose="happy" size={sceneHeight * 0.65} />
-          </WorldScene>
-        }
+        primary={<SummaryScene subject={topic.subject} />}
         secondary={
           <>
             <View>
@@ -70,19 +60,10 @@ export function SetSummary({
                 {topic.title}
               </AppText>
             </View>
-            <Card style={styles.card}>
-              {starCount > 0 && (
-                <View style={{ maxWidth: STARS_PER_ROW * (STAR_SIZE + spacing.sm) }}>
-                  <EarnedStars count={starCount} size={STAR_SIZE} />
-                </View>
-              )}
-              <AppText variant="exerciseBold" align="center">
-                {starsText}
-              </AppText>
-            </Card>
+            <SummaryStars count={starCount} />
             {unlockedOutfitId && (
-              <Card style={[styles.card, styles.outfit, !isTextLarge && styles.row]}>
-                <Owl isStatic pose="idle" size={72} outfitId={unlockedOutfitId} />
+              <Card style={[styles.outfit, !isTextLarge && styles.row]}>
+                <Owl isStatic pose="idle" size={72 * scale} outfitId={unlockedOutfitId} />
                 <View style={styles.outfitText}>
                   <AppText variant="exerciseBold">{outfitText}</AppText>
                   <AppText variant="childDetail" color="helpLabel">
@@ -100,17 +81,14 @@ export function SetSummary({
   );
 }
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
+const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
-    scene: {
+    outfit: {
       alignItems: 'center',
-      justifyContent: 'flex-end',
-      paddingBottom: spacing.sm,
-      borderRadius: radii.xl,
-      overflow: 'hidden',
+      gap: spacing.sm,
+      padding: spacing.gap,
+      backgroundColor: colors.helpSurface,
     },
-    card: { alignItems: 'center', gap: spacing.sm, padding: spacing.gap },
-    outfit: { backgroundColor: colors.helpSurface },
     row: { flexDirection: 'row' },
     outfitText: { flexShrink: 1, maxWidth: '100%' },
   });

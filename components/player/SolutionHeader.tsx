@@ -9,6 +9,7 @@ import { EarnedStars } from '@/components/rewards/EarnedStars';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 export function SolutionHeader({
@@ -19,11 +20,12 @@ export function SolutionHeader({
   starCount: number;
 }): ReactElement {
   const { t } = useTranslation('player');
+  const { scale } = useTheme();
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const isNarrow = useIsNarrow();
   const isDense = useIsDense();
-  const owlSize = isNarrow || isDense ? 96 : 140;
+  const owlSize = (isNarrow || isDense ? 88 : 140) * scale;
   const detail =
     starCount > 0 ? t('solution.stars', { count: starCount }) : t('solution.explainedDetail');
 

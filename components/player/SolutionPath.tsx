@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { useIsDense } from '@/components/exercises/DensityContext';
 import { RichText } from '@/components/exercises/RichText';
 import { SpeakerButton } from '@/components/exercises/SpeakerButton';
 import { FigureView } from '@/components/figures/FigureView';
@@ -12,6 +13,7 @@ import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
 import type { Accent, Theme } from '@/theme';
 
+/** A dense layout shows the figure after the steps, so that the steps stay in view. */
 export function SolutionPath({
   exercise,
   accent,
@@ -22,6 +24,8 @@ export function SolutionPath({
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
+  const isDense = useIsDense();
+  const figure = exercise.solutionFigure && <FigureView figure={exercise.solutionFigure} />;
 
   return (
     <Card style={styles.card}>
@@ -35,7 +39,7 @@ export function SolutionPath({
           style={styles.speaker}
         />
       </View>
-      {exercise.solutionFigure && <FigureView figure={exercise.solutionFigure} />}
+      {!isDense && figure}
       {exercise.solutionPath.map((markup, index) => (
         <View key={index} style={[styles.step, !isTextLarge && styles.stepRow]}>
           <View style={[styles.number, { backgroundColor: accent.tint }]}>
@@ -46,24 +50,25 @@ export function SolutionPath({
           <RichText markup={markup} style={styles.text} />
         </View>
       ))}
+      {isDense && figure}
     </Card>
   );
 }
 
-const createStyles = ({ radii, spacing }: Theme) =>
+const createStyles = ({ radii, scale, spacing }: Theme) =>
   StyleSheet.create({
-    card: { gap: spacing.gap, padding: 14 },
+    card: { gap: spacing.gap, padding: 14 * scale },
     titleRow: { flexDirection: 'row', alignItems: 'center' },
     title: { flex: 1 },
-    speaker: { marginVertical: -12, marginRight: -8 },
+    speaker: { marginVertical: -12 * scale, marginRight: -8 * scale },
     step: { alignItems: 'flex-start' },
-    stepRow: { flexDirection: 'row', gap: 10 },
+    stepRow: { flexDirection: 'row', gap: 10 * scale },
     number: {
       alignItems: 'center',
-      minWidth: 30,
-      paddingHorizontal: 9,
-      paddingVertical: 2,
+      minWidth: 30 * scale,
+      paddingHorizontal: 9 * scale,
+      paddingVertical: 2 * scale,
       borderRadius: radii.round,
     },
-    text: { flexShrink: 1, maxWidth: '100%', paddingTop: 2 },
+    text: { flexShrink: 1, maxWidth: '100%', paddingTop: 2 * scale },
   });

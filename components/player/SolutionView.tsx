@@ -1,14 +1,6 @@
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
-import { AnswerKey } from '@/components/exercises/AnswerKey';
-import { RichText } from '@/components/exercises/RichText';
-import { SpeakerButton } from '@/components/exercises/SpeakerButton';
-import { FigureView } from '@/components/figures/FigureView';
 import type { Exercise } from '@/domain/content/exercise';
 import { getEarnedStars } from '@/domain/progress/attempt';
 import { type ExerciseFlow, getAttemptResult } from '@/domain/sets/exerciseFlow';
@@ -20,6 +12,8 @@ import { ContinueButton } from './ContinueButton';
 import { PlayerPanes } from './PlayerPanes';
 import { SolutionHeader } from './SolutionHeader';
 import { SolutionPath } from './SolutionPath';
+import { SolvedTask } from './SolvedTask';
+import { usePlayerLayout } from './usePlayerLayout';
 
 interface SolutionViewProps {
   /** The original task, also after its alternative route. */
@@ -49,12 +43,10 @@ export function SolutionView({
 }: SolutionViewProps): ReactElement {
   const { t } = useTranslation('player');
   const accent = useTheme().subjectColors[subject];
+  const { isSideBySide } = usePlayerLayout();
   const title = t(`solution.${getOutcome(flow)}`);
   const taskCues = [exercise.audioFile, exercise.listenAudioFile];
-  // The key of a `tapImage` task is its figure.
-  const isFigureRepeated =
-    exercise.format === 'tapImage' || isEqual(exercise.figure, exercise.solutionFigure);
-  const figure = isFigureRepeated ? undefined : exercise.figure;
+  const solutionPath = <SolutionPath exercise={exercise} accent={accent} />;
 
   // After an alternative route, the child needs to hear which task the solution is about.
   useAutoPlay([
@@ -71,33 +63,15 @@ export function SolutionView({
       primary={
         <>
           <SolutionHeader title={title} starCount={getEarnedStars(getAttemptResult(flow))} />
-          <Card style={styles.task}>
-            <View style={styles.promptRow}>
-              <RichText markup={exercise.prompt} variant="exerciseBold" style={styles.prompt} />
-              <SpeakerButton cues={taskCues} label={t('audio.prompt')} style={styles.speaker} />
-            </View>
-            {figure && (
-              <FigureView
-                figure={figure}
-                size={figure.type === 'picture' ? 'compact' : 'regular'}
-              />
-            )}
-            <AppText variant="childDetail" color="textSecondary">
-              {t('solution.key')}
-            </AppText>
-            <AnswerKey exercise={exercise} />
-          </Card>
+          <SolvedTask
+            exercise={exercise}
+            cues={taskCues}
+            solutionPath={isSideBySide ? undefined : solutionPath}
+          />
         </>
       }
-      secondary={<SolutionPath exercise={exercise} accent={accent} />}
+      secondary={isSideBySide && solutionPath}
       footer={<ContinueButton isDisabled={isLocked} onPress={onContinue} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  task: { gap: 6, padding: 14 },
-  promptRow: { flexDirection: 'row', alignItems: 'flex-start' },
-  prompt: { flex: 1 },
-  speaker: { marginVertical: -10, marginRight: -8 },
-});

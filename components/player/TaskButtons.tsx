@@ -31,11 +31,12 @@ export function TaskButtons({ isLocked, onHelp, onSubmit }: TaskButtonsProps): R
       {isTextLarge ? (
         <IconButton {...helpProps} size={SIZES.control} />
       ) : (
-        <Button {...helpProps} variant="outline" />
+        <Button {...helpProps} variant="outline" size="compact" />
       )}
       <Button
         label={t('submit')}
         icon="checkmark"
+        size="compact"
         isDisabled={isLocked || onSubmit === null}
         onPress={() => onSubmit?.()}
         style={styles.submit}

@@ -17,8 +17,8 @@ import { HowToChip } from './HowToChip';
 import { ListenButton } from './ListenButton';
 import { OwlHint } from './OwlHint';
 import { PlayerPanes } from './PlayerPanes';
-import { Prompt } from './Prompt';
 import { TaskButtons } from './TaskButtons';
+import { TaskIntro } from './TaskIntro';
 import { usePlayerLayout } from './usePlayerLayout';
 import { useTaskCues } from './useTaskCues';
 
@@ -42,7 +42,7 @@ export function TaskView({
 }: TaskViewProps): ReactElement {
   const { t } = useTranslation('player');
   const accent = useTheme().subjectColors[subject];
-  const { contentWidth } = usePlayerLayout();
+  const { isTablet, isSideBySide, scale, secondaryWidth } = usePlayerLayout();
   const isTextLarge = useIsTextLarge();
   const isAltRoute = flow.phase === 'altRoute';
   const helpStepCount = isAltRoute ? flow.altRouteHelpStepCount : flow.helpStepCount;
@@ -77,6 +77,11 @@ export function TaskView({
     setLastInputRevision(revision);
   }
 
+  // The figure of a `tapImage` task is its answer widget.
+  const figure = exercise.format === 'tapImage' ? undefined : exercise.figure;
+  const hasRoomForOwl = isTablet && !figure && !isAltRoute && helpStepCount === 0;
+  const howToChip = <HowToChip format={exercise.format} accent={accent} />;
+
   return (
     <PlayerPanes
       testID={`exercise-${exercise.id}`}
@@ -96,12 +101,11 @@ export function TaskView({
               pose="waving"
             />
           )}
-          <Prompt exercise={exercise} />
-          <HowToChip format={exercise.format} accent={accent} />
-          <ListenButton audioFile={exercise.listenAudioFile} accent={accent} />
-          {exercise.figure && exercise.format !== 'tapImage' && (
-            <FigureCard figure={exercise.figure} />
-          )}
+          <TaskIntro exercise={exercise} hasOwl={hasRoomForOwl}>
+            <ListenButton audioFile={exercise.listenAudioFile} accent={accent} />
+          </TaskIntro>
+          {!isSideBySide && howToChip}
+          {figure && <FigureCard figure={figure} />}
           <HelpSteps
             exercise={exercise}
             stepCount={helpStepCount}
@@ -111,14 +115,17 @@ export function TaskView({
         </>
       }
       secondary={
-        <AnswerWidget
-          key={flow.wrongAnswerCount}
-          exercise={exercise}
-          response={response}
-          onChange={changeResponse}
-          width={contentWidth}
-          accent={accent}
-        />
+        <>
+          {isSideBySide && howToChip}
+          <AnswerWidget
+            key={flow.wrongAnswerCount}
+            exercise={exercise}
+            response={response}
+            onChange={changeResponse}
+            width={secondaryWidth / scale}
+            accent={accent}
+          />
+        </>
       }
       footer={
         <TaskButtons

@@ -2,40 +2,38 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
-import { SIZES } from '@/theme';
 
-interface PlayerLayout {
-  /** True on tablets in landscape, where task and answer each get a pane. */
-  isSideBySide: boolean;
-  isTablet: boolean;
-  /** True on small phones, where the task leaves more room for the answer. */
-  isShort: boolean;
+import { classifyWindow, type PlayerWindow } from './playerWindow';
+
+interface PlayerLayout extends PlayerWindow {
   /** The width of all panes, including their gutters. */
   totalWidth: number;
-  /** The width of a pane's content. */
-  contentWidth: number;
+  /** The widths of the panes' content. */
+  primaryWidth: number;
+  secondaryWidth: number;
 }
 
-const MIN_REGULAR_HEIGHT = 700;
-const MIN_TABLET_SIZE = 700;
-const MIN_SIDE_BY_SIDE_WIDTH = 800;
-const MAX_SIDE_BY_SIDE_WIDTH = 1120;
+const MAX_STACKED_WIDTH = 500;
+const MAX_SIDE_BY_SIDE_WIDTH = 1000;
+const PRIMARY_SHARE_OF_WIDTH = 0.47;
 
 export function usePlayerLayout(): PlayerLayout {
-  const { width, height } = useWindowDimensions();
+  const window = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const { spacing } = useTheme();
-  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && width > height;
-  const totalWidth = Math.min(
-    width - left - right,
-    isSideBySide ? MAX_SIDE_BY_SIDE_WIDTH : SIZES.contentMaxWidth,
-  );
-  const paneWidth = isSideBySide ? totalWidth / 2 : totalWidth;
+  const playerWindow = classifyWindow(window);
+  const { isSideBySide, scale } = playerWindow;
+  const maxWidth = (isSideBySide ? MAX_SIDE_BY_SIDE_WIDTH : MAX_STACKED_WIDTH) * scale;
+  const totalWidth = Math.min(window.width - left - right, maxWidth);
+
+  function getContentWidth(shareOfWidth: number): number {
+    return (isSideBySide ? totalWidth * shareOfWidth : totalWidth) - 2 * spacing.gutter;
+  }
+
   return {
-    isSideBySide,
-    isTablet: Math.min(width, height) >= MIN_TABLET_SIZE,
-    isShort: height < MIN_REGULAR_HEIGHT,
+    ...playerWindow,
     totalWidth,
-    contentWidth: paneWidth - 2 * spacing.gutter,
+    primaryWidth: getContentWidth(PRIMARY_SHARE_OF_WIDTH),
+    secondaryWidth: getContentWidth(1 - PRIMARY_SHARE_OF_WIDTH),
   };
 }

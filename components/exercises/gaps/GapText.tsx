@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { useTheme } from '@/hooks/useTheme';
 import { getMinLineHeight } from '@/theme';
 
 import { splitGapWords } from './gapWords';
@@ -15,11 +16,12 @@ interface GapTextProps {
 
 /** Text that wraps between words, with a view in each gap. */
 export function GapText({ markup, fontSize, renderGap }: GapTextProps): ReactElement {
-  const textStyle = { fontSize, lineHeight: getMinLineHeight(fontSize) };
+  const scaledSize = fontSize * useTheme().scale;
+  const textStyle = { fontSize: scaledSize, lineHeight: getMinLineHeight(scaledSize) };
   return (
     <View style={styles.lines}>
       {splitGapWords(markup).map((words, lineIndex) => (
-        <View key={lineIndex} style={[styles.line, { columnGap: fontSize * 0.32 }]}>
+        <View key={lineIndex} style={[styles.line, { columnGap: scaledSize * 0.32 }]}>
           {words.map((parts, wordIndex) => (
             <View key={wordIndex} style={styles.word}>
               {parts.map((part, partIndex) =>

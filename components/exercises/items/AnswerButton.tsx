@@ -5,6 +5,7 @@ import { Touchable, type TouchableProps } from '@/components/common/Touchable';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
+import { useIsDense } from '../DensityContext';
 import { CARD_BORDER_WIDTH } from './cardLayout';
 
 export interface AnswerButtonProps extends TouchableProps {
@@ -22,10 +23,12 @@ export function AnswerButton({
   ...touchableProps
 }: AnswerButtonProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isDense = useIsDense();
   return (
     <Touchable
       style={[
         styles.button,
+        isDense && styles.denseButton,
         outlineColor !== undefined && {
           borderColor: outlineColor,
           boxShadow: `0 3px 0 ${outlineColor}`,
@@ -39,19 +42,20 @@ export function AnswerButton({
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
+const createStyles = ({ colors, scale }: Theme) =>
   StyleSheet.create({
     button: {
       alignItems: 'center',
       justifyContent: 'center',
-      minHeight: SIZES.control,
-      borderRadius: 18,
+      minHeight: SIZES.control * scale,
+      borderRadius: 18 * scale,
       borderWidth: CARD_BORDER_WIDTH,
       borderColor: colors.border,
       backgroundColor: colors.card,
       boxShadow: `0 3px 0 ${colors.border}`,
       userSelect: 'none',
     },
+    denseButton: { minHeight: SIZES.touchTarget * scale },
     selected: {
       borderColor: colors.primary,
       backgroundColor: colors.primaryTint,

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useExerciseAudio } from '@/hooks/useExerciseAudio';
-import { SIZES } from '@/theme';
+import { useStyles } from '@/hooks/useStyles';
+import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
 import { AnswerButton, type AnswerButtonProps } from './AnswerButton';
@@ -28,13 +29,14 @@ export function ItemButton({
   style,
   ...buttonProps
 }: ItemButtonProps): ReactElement {
+  const styles = useStyles(createStyles);
   const { canPlayCues } = useExerciseAudio();
   const { playItem } = useItemAudio();
   const getItemLabel = useItemLabel();
   const isDense = useIsDense();
   const tileSpeakerStyle = !layout.hasFreeCorners && [
     styles.belowSpeaker,
-    isDense && styles.denseBelowSpeaker,
+    isDense && (layout.isWide ? styles.denseWideBelowSpeaker : styles.denseBelowSpeaker),
   ];
   const speakerStyle = layout.orientation === 'row' ? styles.besideSpeaker : tileSpeakerStyle;
 
@@ -47,7 +49,12 @@ export function ItemButton({
     <AnswerButton
       aria-label={getItemLabel(item, itemIndex)}
       onPress={handlePress}
-      style={[styles[layout.orientation], style, canPlayCues([item.audioFile]) && speakerStyle]}
+      style={[
+        styles[layout.orientation],
+        isDense && styles.dense,
+        style,
+        canPlayCues([item.audioFile]) && speakerStyle,
+      ]}
       {...buttonProps}
     >
       {leading}
@@ -56,20 +63,23 @@ export function ItemButton({
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingHorizontal: TILE_PADDING, paddingVertical: 8 },
-  row: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    justifyContent: 'flex-start',
-    gap: ROW_PADDING,
-    paddingHorizontal: ROW_PADDING,
-    paddingVertical: 6,
-  },
-  besideSpeaker: { paddingRight: ROW_PADDING + SPEAKER_WIDTH },
-  belowSpeaker: {
-    paddingTop: SIZES.touchTarget - 12,
-    minHeight: SIZES.touchTarget + SIZES.control,
-  },
-  denseBelowSpeaker: { minHeight: 88 },
-});
+const createStyles = ({ scale }: Theme) =>
+  StyleSheet.create({
+    tile: { flexGrow: 1, paddingHorizontal: TILE_PADDING * scale, paddingVertical: 8 * scale },
+    row: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      justifyContent: 'flex-start',
+      gap: ROW_PADDING * scale,
+      paddingHorizontal: ROW_PADDING * scale,
+      paddingVertical: 6 * scale,
+    },
+    dense: { paddingVertical: 3 * scale },
+    besideSpeaker: { paddingRight: (ROW_PADDING + SPEAKER_WIDTH) * scale },
+    belowSpeaker: {
+      paddingTop: (SIZES.touchTarget - 12) * scale,
+      minHeight: (SIZES.touchTarget + SIZES.control) * scale,
+    },
+    denseBelowSpeaker: { minHeight: 92 * scale },
+    denseWideBelowSpeaker: { minHeight: 68 * scale, paddingTop: 32 * scale },
+  });

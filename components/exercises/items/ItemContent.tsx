@@ -26,11 +26,12 @@ const MAX_SOUND_SYMBOL_SIZE = 52;
 const PAPER_PADDING = 3;
 
 export function ItemContent({ item, itemIndex, layout }: ItemContentProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, scale } = useTheme();
   const styles = useStyles(createStyles);
-  const { textVariant, fontSize, pictureSize } = layout;
+  const fontSize = layout.fontSize * scale;
+  const pictureSize = layout.pictureSize * scale;
   const isRow = layout.orientation === 'row' && item.figure === undefined;
-  const symbolSize = Math.min(pictureSize, MAX_SOUND_SYMBOL_SIZE);
+  const symbolSize = Math.min(pictureSize, MAX_SOUND_SYMBOL_SIZE * scale);
 
   return (
     <View
@@ -57,7 +58,7 @@ export function ItemContent({ item, itemIndex, layout }: ItemContentProps): Reac
       {item.text !== undefined && (
         <RichText
           markup={item.text}
-          variant={textVariant}
+          variant={layout.textVariant}
           align={isRow ? 'left' : 'center'}
           style={[styles.text, { fontSize, lineHeight: getMinLineHeight(fontSize) }]}
         />
@@ -66,9 +67,9 @@ export function ItemContent({ item, itemIndex, layout }: ItemContentProps): Reac
   );
 }
 
-const createStyles = ({ colors, radii }: Theme) =>
+const createStyles = ({ colors, radii, scale }: Theme) =>
   StyleSheet.create({
-    row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: ROW_PADDING },
+    row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: ROW_PADDING * scale },
     stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
     tile: { flexShrink: 1, maxWidth: '100%', alignItems: 'center', gap: 4 },
     figureTile: { width: '100%' },

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Grid } from '@/components/common/Grid';
-import { Icon } from '@/components/common/Icon';
 import type { Item } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
-import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
 import { ItemCard } from './ItemCard';
 import { createOptionsLayout, INDICATOR_SIZE } from './optionsLayout';
+import { SelectionIndicator } from './SelectionIndicator';
 import { useLayoutOptions } from './useLayoutOptions';
 
 interface OptionGridProps {
@@ -28,41 +27,16 @@ export function OptionGrid({
   onPressOption,
   width,
 }: OptionGridProps): ReactElement {
-  const { colors, spacing } = useTheme();
   const styles = useStyles(createStyles);
-  const { height: windowHeight } = useWindowDimensions();
   const isDense = useIsDense();
   const layout = createOptionsLayout(options, {
     ...useLayoutOptions(options),
     width,
-    windowHeight,
-    gap: spacing.gap,
     isDense,
     hasCheckboxes: role === 'checkbox',
   });
   const hasIndicator = role === 'checkbox' || layout.columnCount === 1;
   const isTile = layout.orientation === 'tile';
-
-  function renderIndicator(isSelected: boolean): ReactElement {
-    return (
-      <View
-        style={[
-          styles.indicator,
-          styles[role],
-          isTile && styles.cornerIndicator,
-          isSelected && styles.checked,
-        ]}
-      >
-        {isSelected && (
-          <Icon
-            name={role === 'radio' ? 'ellipse' : 'checkmark'}
-            size={role === 'radio' ? 12 : 20}
-            color={colors.onPrimary}
-          />
-        )}
-      </View>
-    );
-  }
 
   return (
     <Grid columnCount={layout.columnCount} role={role === 'radio' ? 'radiogroup' : 'group'}>
@@ -79,7 +53,11 @@ export function OptionGrid({
             aria-checked={isSelected}
             isSelected={isSelected}
             onPress={() => onPressOption(index)}
-            leading={hasIndicator && renderIndicator(isSelected)}
+            leading={
+              hasIndicator && (
+                <SelectionIndicator variant={role} isSelected={isSelected} isInCorner={isTile} />
+              )
+            }
             style={[
               !isDense && styles[layout.orientation],
               isTile && hasIndicator && !layout.hasFreeCorners && styles.belowIndicator,
@@ -91,21 +69,9 @@ export function OptionGrid({
   );
 }
 
-const createStyles = ({ colors, radii }: Theme) =>
+const createStyles = ({ scale }: Theme) =>
   StyleSheet.create({
-    tile: { minHeight: 80, paddingVertical: 12 },
-    row: { minHeight: 62 },
-    belowIndicator: { paddingTop: INDICATOR_SIZE + 8, paddingBottom: 12 },
-    indicator: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      width: INDICATOR_SIZE,
-      height: INDICATOR_SIZE,
-      borderWidth: 2,
-      borderColor: colors.borderStrong,
-    },
-    radio: { borderRadius: radii.round },
-    checkbox: { borderRadius: radii.sm },
-    cornerIndicator: { position: 'absolute', top: 7, right: 7 },
-    checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+    tile: { minHeight: 80 * scale, paddingVertical: 12 * scale },
+    row: { minHeight: 62 * scale },
+    belowIndicator: { paddingTop: (INDICATOR_SIZE + 8) * scale, paddingBottom: 12 * scale },
   });

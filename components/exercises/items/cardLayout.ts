@@ -15,14 +15,11 @@ export interface CardLayout {
   isPictureAboveText: boolean;
   /** True when controls in a tile's upper corners stay clear of its picture. */
   hasFreeCorners: boolean;
+  /** True when a finger fits beside a tile's speaker, so that it needs no room below. */
+  isWide: boolean;
   textVariant: TextVariant;
   fontSize: number;
   pictureSize: number;
-}
-
-export interface GridLayout extends CardLayout {
-  columnCount: number;
-  cardWidth: number;
 }
 
 export interface LayoutOptions {
@@ -38,19 +35,19 @@ export interface LayoutOptions {
 export const CARD_BORDER_WIDTH = 2;
 export const TILE_PADDING = 4;
 export const ROW_PADDING = 10;
-export const DENSE_TEXT_SCALE = 0.8;
+export const DENSE_TEXT_SCALE = 0.9;
 
 /** The width that a speaker takes from a row, whose padding it also covers. */
 export const SPEAKER_WIDTH = 36;
 
 const TILE_INSET = 2 * (TILE_PADDING + CARD_BORDER_WIDTH);
 const ROW_INSET = 2 * (ROW_PADDING + CARD_BORDER_WIDTH);
-const MIN_FIGURE_WIDTHS = { symbol: 64, regular: 116, wide: 200 };
+const MIN_FIGURE_WIDTHS = { symbol: 56, regular: 116, wide: 200 };
 const MAX_NARROW_NOTE_COUNT = 3;
 const MIN_PICTURE_SIZE = 48;
 const ROW_PICTURE_SIZE = 52;
 const CORNER_WIDTH = 38;
-const MAX_COLUMN_COUNT = 4;
+const MIN_WIDE_TILE_WIDTH = SIZES.touchTarget + SIZES.control;
 const MIN_TEXT_SCALE = 0.7;
 const MAX_SYMBOL_SCALE = 1.35;
 const LARGE_VARIANTS = ['numeral', 'prompt'] as const;
@@ -104,7 +101,7 @@ export function getMinTileWidth(items: Item[], fontScale: number): number {
 export function createCardLayout(
   items: Item[],
   orientation: CardLayout['orientation'],
-  { width, fontScale, maxPictureSize, controlWidth = 0 }: LayoutOptions,
+  { width, fontScale, maxPictureSize, controlWidth = 0, textScale = 1 }: LayoutOptions,
 ): CardLayout {
   const isTile = orientation === 'tile';
   const pictureSize = Math.min(maxPictureSize, isTile ? width - TILE_INSET : ROW_PICTURE_SIZE);
@@ -115,9 +112,11 @@ export function createCardLayout(
   const isPictureAboveText =
     isTile || getMaxTextWidth(words, 'exerciseBold', fontScale) > widthBesidePicture;
   const textWidth = isPictureAboveText ? contentWidth : widthBesidePicture;
+  const isSmallCaption = textScale < 1 && items.some(hasVisual);
   const textVariant =
     LARGE_VARIANTS.find(
       (variant) =>
+        !isSmallCaption &&
         texts.every(({ length }) => length <= MAX_LARGE_TEXT_LENGTHS[variant]) &&
         getMaxTextWidth(texts, variant, fontScale) <= textWidth,
     ) ?? 'exerciseBold';
@@ -125,11 +124,20 @@ export function createCardLayout(
   // A number, letter or sign that stands alone grows into the room of a picture.
   const isSymbol = isTile && !items.some(hasVisual) && texts.every(({ length }) => length <= 3);
   const maxTextScale = isSymbol ? clamp(maxPictureSize / SIZES.control, 1, MAX_SYMBOL_SCALE) : 1;
-  const textScale = clamp(textWidth / wordWidth, MIN_TEXT_SCALE / fontScale, maxTextScale);
-  const fontSize = Math.floor(TYPOGRAPHY[textVariant].fontSize * textScale);
+  const fittingScale = clamp(textWidth / wordWidth, MIN_TEXT_SCALE / fontScale, maxTextScale);
+  const fontSize = Math.floor(TYPOGRAPHY[textVariant].fontSize * fittingScale);
   const hasFreeCorners =
     items.every(({ picture }) => picture !== undefined) && width >= pictureSize + 2 * CORNER_WIDTH;
-  return { orientation, isPictureAboveText, hasFreeCorners, textVariant, fontSize, pictureSize };
+  const isWide = width >= MIN_WIDE_TILE_WIDTH;
+  return {
+    orientation,
+    isPictureAboveText,
+    hasFreeCorners,
+    isWide,
+    textVariant,
+    fontSize,
+    pictureSize,
+  };
 }
 
 /** Uses a tile, or a row where controls fit beside a short text and so add no height. */
@@ -140,36 +148,4 @@ export function createLowCardLayout(items: Item[], options: LayoutOptions): Card
     !items.some(hasVisual) &&
     getMinTileWidth(items, fontScale * textScale) + controlWidth + ROW_PADDING <= width;
   return createCardLayout(items, isRow ? 'row' : 'tile', options);
-}
-
-/** Uses tiles in the first of `columnCounts` that fits, else one row per item. */
-export function createGridLayout(
-  items: Item[],
-  columnCounts: number[],
-  options: LayoutOptions & { gap: number },
-): GridLayout {
-  const { width, gap, fontScale, textScale = 1 } = options;
-  const getCardWidth = (count: number): number => Math.floor((width - gap * (count - 1)) / count);
-  const minTileWidth = getMinTileWidth(items, fontScale * textScale);
-  const columnCount = columnCounts.find((count) => getCardWidth(count) >= minTileWidth) ?? 1;
-  const cardWidth = getCardWidth(columnCount);
-  const orientation = columnCount > 1 ? 'tile' : 'row';
-  return {
-    ...createCardLayout(items, orientation, { ...options, width: cardWidth }),
-    columnCount,
-    cardWidth,
-  };
-}
-
-/** Prefers a single row for a few items to a balanced grid. */
-export function listDenseColumnCounts(items: Item[]): number[] {
-  return [items.length, ...listBalancedColumnCounts(items), 2].filter(
-    (count) => count <= MAX_COLUMN_COUNT,
-  );
-}
-
-/** Lists the column counts that give `items` a balanced grid, in order of preference. */
-export function listBalancedColumnCounts(items: Item[]): number[] {
-  if (items.length === 3) return items.some(hasVisual) ? [3, 2] : [3];
-  return items.length > 4 ? [3, 2] : [2];
 }

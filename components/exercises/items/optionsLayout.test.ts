@@ -4,7 +4,7 @@ import { createOptionsLayout } from './optionsLayout';
 
 const OPTIONS = {
   width: 350,
-  windowHeight: 800,
+  windowLength: 800,
   fontScale: 1,
   gap: 12,
   isDense: false,

@@ -2,12 +2,28 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Item } from '@/domain/content/exercise';
 import { useExerciseAudio } from '@/hooks/useExerciseAudio';
+import { useTheme } from '@/hooks/useTheme';
 
 import { SPEAKER_WIDTH } from './cardLayout';
 
-/** Returns the options of a card layout that depend on the device. */
-export function useLayoutOptions(items: Item[]): { fontScale: number; controlWidth: number } {
-  const { fontScale } = useWindowDimensions();
+interface DeviceLayoutOptions {
+  fontScale: number;
+  controlWidth: number;
+  /** Between the cells of a `Grid`. */
+  gap: number;
+  /** The longer side of the window, which sets the size of pictures. */
+  windowLength: number;
+}
+
+/** Returns the options of a card layout that depend on the device, at a scale of 1. */
+export function useLayoutOptions(items: Item[]): DeviceLayoutOptions {
+  const { width, height, fontScale } = useWindowDimensions();
+  const { scale, spacing } = useTheme();
   const hasSpeakers = useExerciseAudio().canPlayCues(items.map(({ audioFile }) => audioFile));
-  return { fontScale, controlWidth: hasSpeakers ? SPEAKER_WIDTH : 0 };
+  return {
+    fontScale,
+    controlWidth: hasSpeakers ? SPEAKER_WIDTH : 0,
+    gap: spacing.gap / scale,
+    windowLength: Math.max(width, height) / scale,
+  };
 }

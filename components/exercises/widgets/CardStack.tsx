@@ -9,6 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
+import { useIsDense } from '../DensityContext';
 import { CARD_BORDER_WIDTH } from '../items/cardLayout';
 import { ItemButton } from '../items/ItemButton';
 import type { ItemContentProps } from '../items/ItemContent';
@@ -34,6 +35,7 @@ export function CardStack({
 }: CardStackProps): ReactElement {
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
+  const isDense = useIsDense();
   const offset = useSharedValue({ x: 0, y: 0 });
   const isDragging = useSharedValue(false);
   const dragStyle = useAnimatedStyle(() => ({
@@ -78,7 +80,7 @@ export function CardStack({
               <View collapsable={false} style={styles.cards}>
                 <ItemButton
                   testID={`card-${contentProps.item.value}`}
-                  style={styles.topCard}
+                  style={[styles.topCard, !isDense && styles.tallTopCard]}
                   {...contentProps}
                 />
               </View>
@@ -90,11 +92,16 @@ export function CardStack({
   );
 }
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
+const createStyles = ({ colors, radii, scale, spacing }: Theme) =>
   StyleSheet.create({
     stack: { flexGrow: 1, alignItems: 'center', gap: spacing.sm },
     cards: { flexGrow: 1 },
-    topCard: { minHeight: 88, borderColor: colors.primary, boxShadow: `0 3px 0 ${colors.primary}` },
+    topCard: {
+      minHeight: 68 * scale,
+      borderColor: colors.primary,
+      boxShadow: `0 3px 0 ${colors.primary}`,
+    },
+    tallTopCard: { minHeight: 112 * scale },
     lowerCard: {
       borderRadius: radii.lg,
       borderWidth: CARD_BORDER_WIDTH,

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { estimateTextWidth } from '@/components/figures/canvas/textMetrics';
 import { stripMarkup } from '@/domain/content/markup';
 import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
@@ -28,6 +29,7 @@ export function ClozeSelect({
   width,
 }: WidgetProps<'clozeSelect'>): ReactElement {
   const { t } = useTranslation('player');
+  const { scale } = useTheme();
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const getItemLabel = useItemLabel();
@@ -73,7 +75,7 @@ export function ClozeSelect({
         onPress={() => setActiveGapIndex(gapIndex)}
         style={[
           styles.gap,
-          { minWidth: Math.max(SIZES.control, textWidth + GAP_INSET) },
+          { minWidth: Math.max(SIZES.control, textWidth + GAP_INSET) * scale },
           isDense && styles.denseGap,
           option && styles.filledGap,
           gapIndex === activeGapIndex && styles.activeGap,
@@ -106,23 +108,23 @@ export function ClozeSelect({
   );
 }
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
+const createStyles = ({ colors, radii, scale, spacing }: Theme) =>
   StyleSheet.create({
     widget: { gap: spacing.gap },
-    card: { padding: CARD_PADDING },
+    card: { padding: CARD_PADDING * scale },
     gap: {
       flexShrink: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      minHeight: SIZES.control,
-      paddingHorizontal: 8,
+      minHeight: SIZES.control * scale,
+      paddingHorizontal: 8 * scale,
       borderRadius: radii.md,
       borderWidth: 2,
       borderStyle: 'dashed',
       borderColor: colors.borderStrong,
     },
-    denseCard: { paddingVertical: 6 },
-    denseGap: { minHeight: SIZES.touchTarget },
+    denseCard: { paddingVertical: 6 * scale },
+    denseGap: { minHeight: SIZES.touchTarget * scale },
     filledGap: { borderStyle: 'solid' },
     activeGap: {
       borderStyle: 'solid',

@@ -8,10 +8,13 @@ import { Icon } from '@/components/common/Icon';
 import { ScrollPaneContext } from '@/context/ScrollPaneContext';
 import type { Item } from '@/domain/content/exercise';
 import { useCooldown } from '@/hooks/useCooldown';
+import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
+import type { Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import { createGridLayout, ROW_PADDING } from '../items/cardLayout';
+import { ROW_PADDING } from '../items/cardLayout';
+import { createGridLayout } from '../items/gridLayout';
 import { ItemButton } from '../items/ItemButton';
 import { ItemFrame } from '../items/ItemFrame';
 import { useItemAudio } from '../items/useItemAudio';
@@ -38,7 +41,8 @@ export function DragOrder({
   accent,
 }: WidgetProps<'dragOrder'>): ReactElement {
   const { t } = useTranslation('player');
-  const { isMotionEnabled } = useTheme();
+  const { isMotionEnabled, scale } = useTheme();
+  const styles = useStyles(createStyles);
   const { scrollRef } = useContext(ScrollPaneContext);
   const { playItem } = useItemAudio();
   const isDense = useIsDense();
@@ -99,7 +103,7 @@ export function DragOrder({
             leading={
               <View style={[styles.marks, isHorizontal && styles.horizontalMarks]}>
                 {hasUnmarkedSound && (
-                  <Icon name="ear-outline" size={GRIP_WIDTH + 4} color={accent.color} />
+                  <Icon name="ear-outline" size={(GRIP_WIDTH + 4) * scale} color={accent.color} />
                 )}
                 <DragGrip />
               </View>
@@ -123,8 +127,8 @@ export function DragOrder({
           keyExtractor={String}
           renderItem={renderCard}
           columns={layout.columnCount}
-          columnGap={COLUMN_GAP}
-          rowGap={isDense ? COLUMN_GAP : ROW_GAP}
+          columnGap={COLUMN_GAP * scale}
+          rowGap={(isDense ? COLUMN_GAP : ROW_GAP) * scale}
           scrollableRef={scrollRef}
           dragActivationDelay={activationDelay}
           dragActivationFailOffset={activationDelay === 0 ? width : 10}
@@ -143,11 +147,12 @@ export function DragOrder({
   );
 }
 
-const styles = StyleSheet.create({
-  horizontal: { gap: COLUMN_GAP },
-  vertical: { flexDirection: 'row', gap: ROW_GAP },
-  marks: { alignItems: 'center', gap: 4 },
-  horizontalMarks: { flexDirection: 'row' },
-  column: { flex: 1 },
-  tile: { flexDirection: 'column-reverse', gap: 8, minHeight: 96 },
-});
+const createStyles = ({ scale }: Theme) =>
+  StyleSheet.create({
+    horizontal: { gap: COLUMN_GAP * scale },
+    vertical: { flexDirection: 'row', gap: ROW_GAP * scale },
+    marks: { alignItems: 'center', gap: 4 },
+    horizontalMarks: { flexDirection: 'row' },
+    column: { flex: 1 },
+    tile: { flexDirection: 'column-reverse', gap: 8 * scale, minHeight: 96 * scale },
+  });

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import type { IndexPair } from '@/domain/answers/response';
 import type { Item } from '@/domain/content/exercise';
@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import { ROW_PADDING, TILE_PADDING } from '../items/cardLayout';
+import { DENSE_TEXT_SCALE, ROW_PADDING, TILE_PADDING } from '../items/cardLayout';
 import { ItemCard } from '../items/ItemCard';
 import { getLetterOffset, useItemLabel } from '../items/useItemLabel';
 import { useLayoutOptions } from '../items/useLayoutOptions';
@@ -28,7 +28,7 @@ type Column = typeof LEFT | typeof RIGHT;
 const LINE_TONES = ['mathematics', 'religionEthics', 'music', 'english'] as const;
 
 const CARD_PADDINGS = { tile: TILE_PADDING, row: ROW_PADDING };
-const PICTURES_SHARE_OF_HEIGHT = 0.27;
+const PICTURES_SHARE_OF_WINDOW = 0.27;
 
 /** Tapping one card of each column connects them and replaces their earlier connections. */
 export function MatchPairs({
@@ -38,19 +38,21 @@ export function MatchPairs({
   width,
 }: WidgetProps<'matchPairs'>): ReactElement {
   const { t } = useTranslation('player');
-  const { subjectColors } = useTheme();
+  const { scale, subjectColors } = useTheme();
   const styles = useStyles(createStyles);
   const getItemLabel = useItemLabel();
   const [selection, setSelection] = useState<{ column: Column; rowIndex: number } | null>(null);
   const [rowCenters, setRowCenters] = useState<Record<number, number>>({});
-  const pictureHeight = useWindowDimensions().height * PICTURES_SHARE_OF_HEIGHT;
   const columns = [leftItems, rightItems] as const;
   const isDense = useIsDense();
   const lineWidth = useIsNarrow() ? 36 : 52;
+  const layoutOptions = useLayoutOptions(columns.flat());
+  const pictureHeight = layoutOptions.windowLength * PICTURES_SHARE_OF_WINDOW;
   const layouts = createPairsLayout(leftItems, rightItems, {
-    ...useLayoutOptions(columns.flat()),
+    ...layoutOptions,
     width: width - lineWidth,
-    maxPictureSize: clamp(Math.round(pictureHeight / leftItems.length), 48, isDense ? 48 : 84),
+    maxPictureSize: isDense ? 42 : clamp(Math.round(pictureHeight / leftItems.length), 48, 84),
+    textScale: isDense ? DENSE_TEXT_SCALE : 1,
   });
 
   function getPairColor([leftIndex]: IndexPair): string {
@@ -84,13 +86,15 @@ export function MatchPairs({
     const otherColumn = column === LEFT ? RIGHT : LEFT;
     const label = getCardLabel(column, rowIndex);
     const isSelected = selection?.column === column && selection.rowIndex === rowIndex;
+    const layout = layouts[column];
+    const paddingHorizontal = (CARD_PADDINGS[layout.orientation] + CONNECTOR_CLEARANCE) * scale;
     return (
-      <View style={{ width: layouts[column].cardWidth }}>
+      <View style={{ width: layout.cardWidth * scale }}>
         <ItemCard
           testID={`${column === LEFT ? 'left' : 'right'}-${item.value}`}
           item={item}
           itemIndex={itemIndex}
-          layout={layouts[column]}
+          layout={layout}
           role="radio"
           aria-label={
             pair
@@ -104,10 +108,7 @@ export function MatchPairs({
           isSelected={isSelected}
           outlineColor={pair && getPairColor(pair)}
           onPress={() => selectOrConnect(column, rowIndex)}
-          style={[
-            !isDense && styles.card,
-            { paddingHorizontal: CARD_PADDINGS[layouts[column].orientation] + CONNECTOR_CLEARANCE },
-          ]}
+          style={[!isDense && styles.card, { paddingHorizontal }]}
         />
       </View>
     );
@@ -132,18 +133,18 @@ export function MatchPairs({
       <PairLines
         pairs={response}
         rowCenters={rowCenters}
-        startX={layouts[LEFT].cardWidth}
-        endX={layouts[LEFT].cardWidth + lineWidth}
+        startX={layouts[LEFT].cardWidth * scale}
+        endX={(layouts[LEFT].cardWidth + lineWidth) * scale}
         getPairColor={getPairColor}
       />
     </View>
   );
 }
 
-const createStyles = ({ spacing }: Theme) =>
+const createStyles = ({ scale, spacing }: Theme) =>
   StyleSheet.create({
     rows: { gap: spacing.gap },
     denseRows: { gap: spacing.sm },
     row: { flexDirection: 'row', justifyContent: 'space-between' },
-    card: { minHeight: 68 },
+    card: { minHeight: 68 * scale },
   });

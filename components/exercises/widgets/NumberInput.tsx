@@ -4,19 +4,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Keypad } from '@/components/common/Keypad';
 import { groupDigits } from '@/domain/groupDigits';
 import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
 import { GAP_INSET, getGapFontSize } from '../gaps/gapFontSize';
 import { GapText } from '../gaps/GapText';
 import type { WidgetProps } from '../types';
-import { TwoRowKeypad } from './TwoRowKeypad';
+import { AnswerKeypad } from './AnswerKeypad';
 
 const CARD_PADDING = 10;
-const MAX_INPUT_LENGTH = 8;
 
 export function NumberInput({
   exercise,
@@ -25,6 +24,7 @@ export function NumberInput({
   width,
 }: WidgetProps<'numberInput'>): ReactElement {
   const { t } = useTranslation('player');
+  const { scale } = useTheme();
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const isDense = useIsDense();
@@ -36,12 +36,6 @@ export function NumberInput({
     isDense,
     gapTexts: [typedText.padEnd(2, '0')],
   });
-  const keypadProps = {
-    value: response,
-    onChange,
-    maxLength: MAX_INPUT_LENGTH,
-    hasDecimalComma: exercise.hasDecimalKey,
-  };
 
   return (
     <View style={isDense ? styles.denseWidget : styles.widget}>
@@ -57,7 +51,7 @@ export function NumberInput({
               aria-label={t('numberInput.field', { value: response })}
               style={[
                 styles.field,
-                { minWidth: Math.max(SIZES.control, fontSize * 1.24 + GAP_INSET) },
+                { minWidth: Math.max(SIZES.control, fontSize * 1.24 + GAP_INSET) * scale },
               ]}
             >
               <AppText variant="prompt" style={textStyle}>
@@ -68,22 +62,22 @@ export function NumberInput({
           )}
         />
       </Card>
-      {isDense ? <TwoRowKeypad {...keypadProps} /> : <Keypad columnCount={4} {...keypadProps} />}
+      <AnswerKeypad value={response} onChange={onChange} hasDecimalComma={exercise.hasDecimalKey} />
     </View>
   );
 }
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
+const createStyles = ({ colors, radii, scale, spacing }: Theme) =>
   StyleSheet.create({
     widget: { gap: spacing.gap },
-    card: { padding: CARD_PADDING },
+    card: { padding: CARD_PADDING * scale },
     denseWidget: { gap: spacing.sm },
     denseCard: { paddingVertical: spacing.xs },
     field: {
       alignItems: 'center',
       justifyContent: 'center',
-      minHeight: SIZES.touchTarget,
-      paddingHorizontal: 8,
+      minHeight: SIZES.touchTarget * scale,
+      paddingHorizontal: 8 * scale,
       borderRadius: radii.md,
       borderWidth: 3,
       borderColor: colors.primary,

@@ -14,7 +14,7 @@ interface PairLinesProps {
   getPairColor: (pair: IndexPair) => string;
 }
 
-const DOT_RADIUS = 6;
+const DOT_RADII = { free: 5, connected: 7 };
 
 /** An overlay with a connection point at each card and a line for each pair. */
 export function PairLines({
@@ -24,15 +24,15 @@ export function PairLines({
   endX,
   getPairColor,
 }: PairLinesProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const middleX = (startX + endX) / 2;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Svg width="100%" height="100%">
         {Object.values(rowCenters).map((y, rowIndex) => (
           <G key={rowIndex} fill={colors.card} stroke={colors.borderStrong} strokeWidth={2}>
-            <Circle cx={startX} cy={y} r={DOT_RADIUS - 1} />
-            <Circle cx={endX} cy={y} r={DOT_RADIUS - 1} />
+            <Circle cx={startX} cy={y} r={DOT_RADII.free * scale} />
+            <Circle cx={endX} cy={y} r={DOT_RADII.free * scale} />
           </G>
         ))}
         {pairs.map((pair) => {
@@ -44,10 +44,10 @@ export function PairLines({
                 d={`M${startX} ${startY}C${middleX} ${startY} ${middleX} ${endY} ${endX} ${endY}`}
                 fill="none"
                 stroke={color}
-                strokeWidth={4}
+                strokeWidth={4 * scale}
               />
-              <Circle cx={startX} cy={startY} r={DOT_RADIUS + 1} />
-              <Circle cx={endX} cy={endY} r={DOT_RADIUS + 1} />
+              <Circle cx={startX} cy={startY} r={DOT_RADII.connected * scale} />
+              <Circle cx={endX} cy={endY} r={DOT_RADII.connected * scale} />
             </G>
           );
         })}

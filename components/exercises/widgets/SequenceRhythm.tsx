@@ -9,15 +9,11 @@ import { IconButton } from '@/components/common/IconButton';
 import { useExerciseAudio } from '@/hooks/useExerciseAudio';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
-import type { Theme } from '@/theme';
+import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import {
-  createGridLayout,
-  createLowCardLayout,
-  DENSE_TEXT_SCALE,
-  listDenseColumnCounts,
-} from '../items/cardLayout';
+import { DENSE_TEXT_SCALE } from '../items/cardLayout';
+import { createLowGridLayout } from '../items/gridLayout';
 import { ItemCard } from '../items/ItemCard';
 import { useLayoutOptions } from '../items/useLayoutOptions';
 import type { WidgetProps } from '../types';
@@ -33,24 +29,16 @@ export function SequenceRhythm({
   accent,
 }: WidgetProps<'sequenceRhythm'>): ReactElement {
   const { t } = useTranslation('player');
-  const { spacing } = useTheme();
+  const { scale } = useTheme();
   const styles = useStyles(createStyles);
   const { playCues } = useExerciseAudio();
   const isDense = useIsDense();
-  const layoutOptions = { ...useLayoutOptions(pads), maxPictureSize: isDense ? 44 : 56 };
-  const gridLayout = createGridLayout(pads, listDenseColumnCounts(pads), {
-    ...layoutOptions,
+  const layout = createLowGridLayout(pads, {
+    ...useLayoutOptions(pads),
     width,
-    gap: spacing.gap,
+    maxPictureSize: isDense ? 44 : 56,
+    textScale: isDense ? DENSE_TEXT_SCALE : 1,
   });
-  const layout =
-    gridLayout.columnCount > 1
-      ? createLowCardLayout(pads, {
-          ...layoutOptions,
-          width: gridLayout.cardWidth,
-          textScale: isDense ? DENSE_TEXT_SCALE : 1,
-        })
-      : gridLayout;
   const isEmpty = response.length === 0;
 
   function appendPad(padIndex: number): void {
@@ -67,7 +55,7 @@ export function SequenceRhythm({
           width={width - 2 * (CARD_PADDING + 1)}
         />
       </Card>
-      <Grid columnCount={gridLayout.columnCount}>
+      <Grid columnCount={layout.columnCount}>
         {pads.map((pad, padIndex) => (
           <ItemCard
             key={padIndex}
@@ -84,6 +72,7 @@ export function SequenceRhythm({
       <View style={styles.actions}>
         <IconButton
           icon="play"
+          size={SIZES.touchTarget * scale}
           label={t('sequence.play')}
           isDisabled={isEmpty}
           onPress={() => playCues(response.map((padIndex) => pads[padIndex]?.listenAudioFile))}
@@ -102,17 +91,17 @@ export function SequenceRhythm({
   );
 }
 
-const createStyles = ({ spacing }: Theme) =>
+const createStyles = ({ scale, spacing }: Theme) =>
   StyleSheet.create({
     widget: { gap: spacing.gap },
     denseWidget: { gap: spacing.sm },
-    card: { padding: CARD_PADDING },
+    card: { padding: CARD_PADDING * scale },
     actions: {
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,
     },
-    undo: { flexShrink: 1 },
-    pad: { minHeight: 68 },
+    undo: { flexShrink: 1, minHeight: SIZES.touchTarget * scale },
+    pad: { minHeight: 68 * scale },
   });

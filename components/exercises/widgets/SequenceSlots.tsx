@@ -5,16 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Item } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import {
-  CARD_BORDER_WIDTH,
-  createGridLayout,
-  DENSE_TEXT_SCALE,
-  hasVisual,
-  TILE_PADDING,
-} from '../items/cardLayout';
+import { CARD_BORDER_WIDTH, DENSE_TEXT_SCALE, hasVisual, TILE_PADDING } from '../items/cardLayout';
+import { createGridLayout } from '../items/gridLayout';
 import { ItemContent } from '../items/ItemContent';
 import { useItemLabel } from '../items/useItemLabel';
 
@@ -34,6 +30,7 @@ export function SequenceSlots({
   width,
 }: SequenceSlotsProps): ReactElement {
   const { t } = useTranslation('player');
+  const { scale } = useTheme();
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const isDense = useIsDense();
@@ -72,7 +69,7 @@ export function SequenceSlots({
             }
             style={[
               styles.slot,
-              { width: layout.cardWidth },
+              { width: Math.floor(layout.cardWidth * scale) },
               isDense && !pads.some(hasVisual) && styles.denseTextSlot,
               symbol && styles.filledSlot,
               slotIndex === padIndexes.length && styles.nextSlot,
@@ -86,20 +83,20 @@ export function SequenceSlots({
   );
 }
 
-const createStyles = ({ colors, radii }: Theme) =>
+const createStyles = ({ colors, radii, scale }: Theme) =>
   StyleSheet.create({
-    slots: { flexDirection: 'row', flexWrap: 'wrap', gap: SLOT_GAP },
+    slots: { flexDirection: 'row', flexWrap: 'wrap', gap: SLOT_GAP * scale },
     slot: {
       alignItems: 'center',
       justifyContent: 'center',
-      minHeight: SIZES.touchTarget,
-      padding: TILE_PADDING,
+      minHeight: SIZES.touchTarget * scale,
+      padding: TILE_PADDING * scale,
       borderRadius: radii.md,
       borderWidth: CARD_BORDER_WIDTH,
       borderStyle: 'dashed',
       borderColor: colors.borderStrong,
     },
-    denseTextSlot: { minHeight: 40, paddingVertical: 0 },
+    denseTextSlot: { minHeight: 40 * scale, paddingVertical: 0 },
     filledSlot: {
       borderStyle: 'solid',
       borderColor: colors.border,

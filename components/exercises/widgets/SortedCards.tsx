@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IndexPair } from '@/domain/answers/response';
 import type { ExerciseOf, Item } from '@/domain/content/exercise';
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/theme';
 
 import { createCardLayout } from '../items/cardLayout';
 import { ItemButton } from '../items/ItemButton';
@@ -19,7 +21,7 @@ interface SortedCardsProps {
   onReturnCard: (itemIndex: number) => void;
 }
 
-const MIN_COLUMN_FONT_SIZE = 14;
+const MIN_COLUMN_FONT_SIZE = 15;
 
 /** Lists the cards below their baskets, or in labelled groups where columns are too narrow. */
 export function SortedCards({
@@ -30,6 +32,7 @@ export function SortedCards({
   onReturnCard,
 }: SortedCardsProps): ReactElement {
   const { t } = useTranslation('player');
+  const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const getItemLabel = useItemLabel();
   const options = { width: basketWidth, fontScale, maxPictureSize: 44 };
@@ -79,10 +82,11 @@ export function SortedCards({
   );
 }
 
-const styles = StyleSheet.create({
-  groups: { gap: BASKET_GAP },
-  columns: { flexDirection: 'row' },
-  group: { gap: 8 },
-  column: { flex: 1 },
-  card: { flexGrow: 0, justifyContent: 'center', paddingVertical: 4 },
-});
+const createStyles = ({ scale }: Theme) =>
+  StyleSheet.create({
+    groups: { gap: BASKET_GAP * scale },
+    columns: { flexDirection: 'row' },
+    group: { gap: 8 * scale },
+    column: { flex: 1 },
+    card: { flexGrow: 0, justifyContent: 'center', paddingVertical: 4 },
+  });

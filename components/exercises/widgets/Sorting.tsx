@@ -7,10 +7,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import type { Item } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import { createCardLayout, createGridLayout, getMinTileWidth } from '../items/cardLayout';
+import { createCardLayout, getMinTileWidth } from '../items/cardLayout';
+import { createGridLayout } from '../items/gridLayout';
 import { listItemCues, useItemAudio } from '../items/useItemAudio';
 import { getLetterOffset, useItemLabel } from '../items/useItemLabel';
 import { SpeakerButton } from '../SpeakerButton';
@@ -22,7 +24,7 @@ import { SortedCards } from './SortedCards';
 const MIN_STACK_WIDTH = 168;
 
 /** Baskets stay side by side while their labels need to shrink by no more than this factor. */
-const MIN_LABEL_SCALE = 0.75;
+const MIN_LABEL_SCALE = 0.84;
 
 /** Shows one card at a time. Tapping a basket or dropping the card on it sorts the card. */
 export function Sorting({
@@ -34,6 +36,7 @@ export function Sorting({
 }: WidgetProps<'sorting'>): ReactElement {
   const { items, categories } = exercise;
   const { t } = useTranslation('player');
+  const { scale } = useTheme();
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const getItemLabel = useItemLabel();
@@ -100,7 +103,7 @@ export function Sorting({
         key={categoryIndex}
         ref={(view) => void (basketViews.current[categoryIndex] = view)}
         collapsable={false}
-        style={[{ width: cardWidth }, orientation === 'row' && styles.basketRow]}
+        style={[{ width: cardWidth * scale }, orientation === 'row' && styles.basketRow]}
       >
         <Basket
           item={category}
@@ -143,12 +146,14 @@ export function Sorting({
               maxPictureSize: isDense ? 52 : 72,
             })}
             cardCount={unsortedIndexes.length}
-            width={stackWidth}
+            width={stackWidth * scale}
             onDrop={dropTopCard}
           />
         )}
       </View>
-      <View style={styles.baskets}>{categories.map(renderBasket)}</View>
+      <View style={[styles.baskets, orientation === 'row' && styles.stackedBaskets]}>
+        {categories.map(renderBasket)}
+      </View>
       <SortedCards
         exercise={exercise}
         pairs={response}
@@ -160,7 +165,7 @@ export function Sorting({
   );
 }
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
+const createStyles = ({ colors, radii, scale, spacing }: Theme) =>
   StyleSheet.create({
     widget: { gap: spacing.gap },
     stack: { zIndex: 1 },
@@ -173,7 +178,8 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderStyle: 'dashed',
       borderColor: colors.border,
     },
-    baskets: { flexDirection: 'row', flexWrap: 'wrap', gap: BASKET_GAP },
+    baskets: { flexDirection: 'row', gap: BASKET_GAP * scale },
+    stackedBaskets: { flexDirection: 'column' },
     basketRow: { flexDirection: 'row' },
     speaker: { alignSelf: 'center', marginBottom: -spacing.md },
   });

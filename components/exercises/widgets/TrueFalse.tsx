@@ -17,7 +17,7 @@ import type { WidgetProps } from '../types';
 /** Both answers have one colour, so that neither looks like the better one. */
 export function TrueFalse({ response, onChange }: WidgetProps<'trueFalse'>): ReactElement {
   const { t } = useTranslation('player');
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const isDense = useIsDense();
@@ -41,7 +41,7 @@ export function TrueFalse({ response, onChange }: WidgetProps<'trueFalse'>): Rea
           >
             <Icon
               name={value ? 'thumbs-up-outline' : 'thumbs-down-outline'}
-              size={isDense ? 32 : 40}
+              size={(isDense ? 32 : 40) * scale}
               color={colors.primary}
             />
             <AppText variant="exerciseBold" align="center">

@@ -1,6 +1,8 @@
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+
 import { useFigureOptions } from '../FigureContext';
 import { HeightReductionContext } from '../HeightReductionContext';
 import { PackPicture } from '../PackPicture';
@@ -56,13 +58,15 @@ export function FigureCanvas({
   overlay,
 }: FigureCanvasProps): ReactElement {
   const { isCompact, selection } = useFigureOptions();
+  const theme = useTheme();
   const heightReduction = useContext(HeightReductionContext);
   const [parentWidth, setParentWidth] = useState(Infinity);
   const canvasSize = { width, height };
   const fullSizeLimits = selection ? SIZE_LIMITS.tappable : SIZE_LIMITS.regular;
   const limits = isCompact ? SIZE_LIMITS.compact : fullSizeLimits;
   const maxHeight = isTall ? limits.tallHeight : limits.height;
-  const fullScale = Math.min(limits.scale * magnification, maxHeight / height, parentWidth / width);
+  const maxScale = Math.min(limits.scale * magnification, maxHeight / height) * theme.scale;
+  const fullScale = Math.min(maxScale, parentWidth / width);
   const scale = reduceScale(fullScale, {
     canvasHeight: height,
     heightReduction: isCompact ? 0 : heightReduction,

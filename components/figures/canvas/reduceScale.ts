@@ -12,7 +12,7 @@ interface ReductionOptions {
 }
 
 const MIN_LEGIBLE_SCALE = 0.7;
-const MIN_TARGET_SIZE = 44;
+export const MIN_TARGET_SIZE = 44;
 
 /** Lowers `scale` to save `heightReduction`, within the limits for text and touch targets. */
 export function reduceScale(

@@ -1,6 +1,8 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+
 import { useFigureOptions } from '../FigureContext';
 import { HeightReductionContext } from '../HeightReductionContext';
 import { PackPicture } from '../PackPicture';
@@ -18,8 +20,9 @@ const MAX_PICTURE_SIZE = 88;
 /** A text figure below its optional picture. */
 export function IllustratedText({ picture, label, children }: IllustratedTextProps): ReactElement {
   const { isCompact } = useFigureOptions();
+  const { scale } = useTheme();
   const heightReduction = useContext(HeightReductionContext);
-  const reducedSize = Math.max(MIN_PICTURE_SIZE, MAX_PICTURE_SIZE - heightReduction);
+  const reducedSize = Math.max(MIN_PICTURE_SIZE, MAX_PICTURE_SIZE - heightReduction / scale);
   const isLabeled = label !== undefined;
   return (
     <View
@@ -31,7 +34,7 @@ export function IllustratedText({ picture, label, children }: IllustratedTextPro
     >
       {picture && (
         <View style={styles.picture}>
-          <PackPicture id={picture} size={isCompact ? MIN_PICTURE_SIZE : reducedSize} />
+          <PackPicture id={picture} size={(isCompact ? MIN_PICTURE_SIZE : reducedSize) * scale} />
         </View>
       )}
       {children}
@@ -40,6 +43,6 @@ export function IllustratedText({ picture, label, children }: IllustratedTextPro
 }
 
 const styles = StyleSheet.create({
-  container: { width: '100%', maxWidth: 520, alignSelf: 'center', gap: 8 },
+  container: { width: '100%', gap: 8 },
   picture: { alignItems: 'center' },
 });

@@ -1,23 +1,48 @@
-import type { ReactElement } from 'react';
+import { chunk } from 'es-toolkit/array/chunk';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RichText } from '@/components/exercises/RichText';
-import { describeMarkup } from '@/components/exercises/richTextSpans';
-import { SIZES } from '@/theme';
-import { FIGURE_COLORS } from '@/theme/figureColors';
+import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
+import type { Theme } from '@/theme';
 
-import { describeCell } from '../descriptions';
+import { STANDARD_WIDTH } from '../canvas/layout';
 import { useFigureOptions } from '../FigureContext';
-import { RegionCheckbox } from '../regions/RegionCheckbox';
 import type { FigureProps } from '../types';
 import { IllustratedText } from './IllustratedText';
+import { layOutLetterCards, LETTER_GAP } from './letterCardsLayout';
+import { describeWord, WordCard } from './WordCard';
 
-/** Cards with up to this many letters in all shrink to share one row, so that they read as a word. */
+/** Cards with up to this many letters in all stand close together, so that they read as a word. */
 const MAX_LETTER_COUNT = 9;
 
+function LetterCards({ letters }: { letters: string[] }): ReactElement {
+  const { scale } = useTheme();
+  const styles = useStyles(createStyles);
+  const isTappable = useFigureOptions().selection !== null;
+  const [width, setWidth] = useState(STANDARD_WIDTH);
+  const { columnCount, cardWidth } = layOutLetterCards(letters.length, { width, isTappable });
+  const cards = letters.map((letter, index) => (
+    <WordCard key={index} word={letter} regionIndex={index} width={cardWidth * scale} />
+  ));
+
+  return (
+    <View
+      style={styles.letterRows}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width / scale)}
+    >
+      {chunk(cards, columnCount).map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.letterRow}>
+          {row}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function WordCards({ figure: { words, picture } }: FigureProps<'wordCards'>): ReactElement {
+  const styles = useStyles(createStyles);
   const { isCompact, selection } = useFigureOptions();
-  const describeWord = (word: string): string => describeCell(describeMarkup(word));
   const isSpelledWord =
     !isCompact &&
     words.join('').length <= MAX_LETTER_COUNT &&
@@ -28,78 +53,23 @@ export function WordCards({ figure: { words, picture } }: FigureProps<'wordCards
       picture={picture}
       label={selection ? undefined : `Karten: ${words.map(describeWord).join(', ')}`}
     >
-      <View
-        style={[
-          styles.cards,
-          isCompact && styles.compactCards,
-          isSpelledWord && styles.letterCards,
-        ]}
-      >
-        {words.map((word, index) => {
-          const text = <RichText markup={word} align="center" style={!isCompact && styles.text} />;
-          return selection ? (
-            <RegionCheckbox
-              key={index}
-              regionIndex={index}
-              label={describeWord(word)}
-              selection={selection}
-              variant="framed"
-              style={[styles.target, isSpelledWord && styles.letterTarget]}
-            >
-              <View
-                style={[
-                  styles.card,
-                  styles.tappableCard,
-                  isSpelledWord && styles.letterCard,
-                  selection.isRegionSelected(index) && styles.selectedCard,
-                ]}
-              >
-                {text}
-              </View>
-            </RegionCheckbox>
-          ) : (
-            <View
-              key={index}
-              style={[
-                styles.card,
-                isCompact && styles.compactCard,
-                isSpelledWord && [styles.letterCard, styles.letterTarget],
-              ]}
-            >
-              {text}
-            </View>
-          );
-        })}
-      </View>
+      {isSpelledWord ? (
+        <LetterCards letters={words} />
+      ) : (
+        <View style={[styles.cards, isCompact && styles.compactCards]}>
+          {words.map((word, index) => (
+            <WordCard key={index} word={word} regionIndex={index} />
+          ))}
+        </View>
+      )}
     </IllustratedText>
   );
 }
 
-const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
-  compactCards: { gap: 4 },
-  letterCards: { flexWrap: 'nowrap', gap: 3 },
-  card: {
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingHorizontal: 12,
-    paddingVertical: 6,
-    borderRadius: 12,
-    borderWidth: 1.5,
-    borderColor: FIGURE_COLORS.gridLine,
-    backgroundColor: FIGURE_COLORS.panel,
-  },
-  compactCard: { paddingHorizontal: 5, paddingVertical: 0, borderRadius: 8 },
-  letterCard: { paddingHorizontal: 0 },
-  target: { minWidth: SIZES.control, maxWidth: '100%' },
-  letterTarget: { width: SIZES.control, minWidth: 0, flexShrink: 1 },
-  tappableCard: {
-    alignSelf: 'stretch',
-    minHeight: SIZES.control,
-    borderBottomWidth: 3,
-    borderColor: FIGURE_COLORS.outline,
-    backgroundColor: FIGURE_COLORS.white,
-  },
-  selectedCard: { backgroundColor: FIGURE_COLORS.accentTint },
-  text: { fontSize: 22, lineHeight: 32 },
-});
+const createStyles = ({ scale }: Theme) =>
+  StyleSheet.create({
+    cards: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 * scale },
+    compactCards: { gap: 4 * scale },
+    letterRows: { gap: 8 * scale },
+    letterRow: { flexDirection: 'row', justifyContent: 'center', gap: LETTER_GAP * scale },
+  });

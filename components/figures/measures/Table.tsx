@@ -3,8 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
+import { useIsDense } from '@/components/exercises/DensityContext';
 import { RichText } from '@/components/exercises/RichText';
 import { describeMarkup, getDisplayedText } from '@/components/exercises/richTextSpans';
+import { useTheme } from '@/hooks/useTheme';
 import { getMinLineHeight } from '@/theme';
 import { FIGURE_COLORS } from '@/theme/figureColors';
 
@@ -14,16 +16,20 @@ import { useFigureOptions } from '../FigureContext';
 import type { FigureProps } from '../types';
 import { CELL_PADDING, layOutTable } from './tableLayout';
 
+const MAX_WIDTH = 440;
+
 /** Scrolls sideways when long words or large text make it wider than its parent. */
 export function Table({ figure }: FigureProps<'table'>): ReactElement {
   const { isCompact } = useFigureOptions();
   const { fontScale } = useWindowDimensions();
+  const { scale } = useTheme();
+  const isDense = useIsDense();
   const [availableWidth, setAvailableWidth] = useState(STANDARD_WIDTH);
   const rows = figure.rows.map((row) => row.map(formatCell));
   const displayedRows = rows.map((row) => row.map((markup) => getDisplayedText(markup, fontScale)));
   const { fontSize, columnWidths } = layOutTable(displayedRows, {
     availableWidth,
-    maxFontSize: isCompact ? 15 : 18,
+    maxFontSize: (isCompact ? 15 : 18) * scale,
     fontScale,
   });
   const isScrollable = Math.floor(sum(columnWidths)) > availableWidth;
@@ -36,7 +42,7 @@ export function Table({ figure }: FigureProps<'table'>): ReactElement {
   );
 
   return (
-    <View style={styles.table}>
+    <View style={[styles.table, { maxWidth: MAX_WIDTH * scale }]}>
       <ScrollView
         horizontal
         bounces={false}
@@ -57,6 +63,7 @@ export function Table({ figure }: FigureProps<'table'>): ReactElement {
                     key={columnIndex}
                     style={[
                       styles.cell,
+                      isDense && styles.denseCell,
                       { width },
                       columnIndex > 0 && styles.innerCell,
                       isAsked && styles.askedCell,
@@ -90,7 +97,6 @@ export function Table({ figure }: FigureProps<'table'>): ReactElement {
 const styles = StyleSheet.create({
   table: {
     width: '100%',
-    maxWidth: 440,
     alignSelf: 'center',
     overflow: 'hidden',
     borderRadius: 12,
@@ -108,6 +114,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CELL_PADDING,
     paddingVertical: 5,
   },
+  denseCell: { minHeight: 0, paddingVertical: 1 },
   innerCell: { borderLeftWidth: 1, borderColor: FIGURE_COLORS.gridLine },
   askedCell: { backgroundColor: FIGURE_COLORS.accentTint },
   askedText: { color: FIGURE_COLORS.accent },

@@ -3,18 +3,22 @@ import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native'
 import { G, Path } from 'react-native-svg';
 
 import { useTapHaptic } from '@/hooks/useTapHaptic';
+import { SIZES } from '@/theme';
 import { FIGURE_COLORS } from '@/theme/figureColors';
 
 import type { Size } from '../canvas/geometry';
 import { SvgLayer } from '../canvas/SvgLayer';
 import type { RegionSelection } from '../FigureContext';
-import { findRegionIndexAt, type RegionShape } from './regionGeometry';
+import { findNearestRegionIndex, findRegionIndexAt, type RegionShape } from './regionGeometry';
 
 export interface RegionLayerProps {
   regions: readonly RegionShape[];
   canvasSize: Size;
   selection: RegionSelection;
 }
+
+/** In points. A press on the background this close to a small region selects it. */
+const MIN_TARGET_RADIUS = SIZES.control / 2;
 
 /** Draws the outlines and handles presses that hit an outline beside its checkbox. */
 export function OutlineLayer({ regions, canvasSize, selection }: RegionLayerProps): ReactElement {
@@ -27,7 +31,9 @@ export function OutlineLayer({ regions, canvasSize, selection }: RegionLayerProp
         x: (nativeEvent.pageX - pageX) / scale,
         y: (nativeEvent.pageY - pageY) / scale,
       };
-      const regionIndex = findRegionIndexAt(point, regions);
+      const regionIndex =
+        findRegionIndexAt(point, regions) ??
+        findNearestRegionIndex(point, regions, MIN_TARGET_RADIUS / scale);
       if (regionIndex === undefined) return;
       playTapHaptic();
       selection.toggleRegion(regionIndex);

@@ -1,5 +1,5 @@
 import { getCenter } from '../canvas/geometry';
-import { findRegionIndexAt, getTargetBox } from './regionGeometry';
+import { findNearestRegionIndex, findRegionIndexAt, getTargetBox } from './regionGeometry';
 
 function buildRegion(outline) {
   return { label: 'Land', box: { x: 0, y: 0, width: 100, height: 100 }, outline };
@@ -40,4 +40,12 @@ test('centres the checkbox on the largest part of an outline', () => {
 
 test('enlarges the checkbox of a small outline', () => {
   expect(getTargetBox(buildRegion(CITY_OUTLINE))).toEqual({ x: 35, y: 35, width: 30, height: 30 });
+});
+
+test('finds a small outline from a point beside it', () => {
+  expect(findNearestRegionIndex({ x: 75, y: 50 }, [buildRegion(CITY_OUTLINE)], 28)).toBe(0);
+});
+
+test('finds no outline beyond maxDistance', () => {
+  expect(findNearestRegionIndex({ x: 80, y: 50 }, [buildRegion(CITY_OUTLINE)], 28)).toBeUndefined();
 });

@@ -57,3 +57,18 @@ export function findRegionIndexAt(
   );
   return minBy(hits, ({ outline }) => findInscribedCircle(outline).radius)?.index;
 }
+
+/** Returns the index of the outlined region whose middle is nearest, up to `maxDistance`. */
+export function findNearestRegionIndex(
+  point: Point,
+  regions: readonly RegionShape[],
+  maxDistance: number,
+): number | undefined {
+  const candidates = regions.flatMap(({ outline }, index) => {
+    if (outline === undefined) return [];
+    const { x, y } = findInscribedCircle(outline);
+    const distance = Math.hypot(x - point.x, y - point.y);
+    return distance <= maxDistance ? { index, distance } : [];
+  });
+  return minBy(candidates, ({ distance }) => distance)?.index;
+}
