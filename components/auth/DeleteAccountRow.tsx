@@ -1,3 +1,4 @@
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +47,7 @@ function DeleteAccountDialog({
 }: DeleteAccountProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [input, setInput] = useState('');
   const { mutate, isPending, error } = useMutation({ mutationFn: onDelete, onSuccess: onClose });
   const keyword = t('deletion.keyword');
@@ -54,9 +56,9 @@ function DeleteAccountDialog({
   return (
     <Dialog
       isVisible
-      icon="trash-outline"
       title={t('deletion.title')}
-      message={message}
+      // Without the icon and message, the field and the button fit above the keyboard.
+      {...(!isKeyboardVisible && { icon: 'trash-outline', message })}
       onClose={onClose}
       action={{
         variant: 'destructive',

@@ -1,3 +1,4 @@
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,6 +30,7 @@ export function AssignmentCard({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const isStacked = useIsTextLarge();
+  const isNarrow = useIsNarrow();
   const { title, subtitle, due, completion } = useAssignmentLabels(assignment, memberCount);
 
   return (
@@ -54,7 +56,7 @@ export function AssignmentCard({
         <View style={styles.dueLine}>
           {!isStacked && <Icon name="calendar-outline" size={15} color={colors.textSecondary} />}
           <AppText variant="caption" color="textSecondary" style={styles.fill}>
-            {`${due} · ${completion}`}
+            {[due, completion].join(isNarrow ? '\n' : ' · ')}
           </AppText>
         </View>
       </View>
@@ -65,7 +67,7 @@ export function AssignmentCard({
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    card: { gap: 10, paddingLeft: spacing.gap, paddingRight: spacing.sm },
+    card: { flexGrow: 1, gap: 10, paddingLeft: spacing.gap, paddingRight: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center' },
     texts: { gap: 2 },
     fill: { flex: 1 },

@@ -1,3 +1,9 @@
+import { useClockValue } from '@/hooks/useClockValue';
+import { useStyles } from '@/hooks/useStyles';
+import { StyleSheet, View } from 'react-native';
+import type { Theme } from '@/theme';
+import { getSchoolDate } from '@/domain/classes/dueDates';
+import { getAssignmentStatus } from './assignmentStatus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +14,11 @@ import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { RowContent } from '@/components/common/RowContent';
 import { useAssignmentLabels } from '@/hooks/useAssignmentLabels';
-import { useTheme } from '@/hooks/useTheme';
 
 import { BadgeRow } from './BadgeRow';
 import { TopicTile } from './TopicTile';
+
+const STATUS_TONES = { current: 'primary', overdue: 'help', closed: 'success' } as const;
 
 interface AssignmentSummaryProps {
   assignment: ClassAssignment;
@@ -23,32 +30,45 @@ export function AssignmentSummary({
   memberCount,
 }: AssignmentSummaryProps): ReactElement {
   const { t } = useTranslation(['teacher', 'common']);
-  const { spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const status = getAssignmentStatus(assignment, useClockValue(getSchoolDate));
   const { title, subtitle, due, completion } = useAssignmentLabels(assignment, memberCount);
-  const { completionPercent, state, topicId } = assignment;
+  const { completionPercent, topicId } = assignment;
 
   return (
-    <Card style={{ gap: spacing.gap }}>
+    <Card style={styles.card}>
       <RowContent
         leading={<TopicTile topicId={topicId} size={60} />}
         title={title}
         description={subtitle}
       />
       <BadgeRow>
-        <Badge
-          label={t(`assignments.states.${state}`)}
-          tone={state === 'open' ? 'help' : 'success'}
-        />
+        <Badge label={t(`assignments.statuses.${status}`)} tone={STATUS_TONES[status]} />
         <Badge icon="calendar-outline" label={due} tone="neutral" />
       </BadgeRow>
       {completionPercent !== null && (
-        <>
+        <View style={styles.progress}>
+          <View style={styles.progressLabels}>
+            <AppText variant="bodyBold">{completion}</AppText>
+            <AppText color="textSecondary">
+              {t('common:percent', { value: completionPercent })}
+            </AppText>
+          </View>
           <ProgressBar progress={completionPercent / 100} label={completion} />
-          <AppText variant="bodyBold">
-            {`${completion} · ${t('common:percent', { value: completionPercent })}`}
-          </AppText>
-        </>
+        </View>
       )}
     </Card>
   );
 }
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.gap },
+    progress: { gap: spacing.xs },
+    progressLabels: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+    },
+  });

@@ -1,8 +1,13 @@
+import { CardGrid } from '@/components/common/CardGrid';
+import { useClockValue } from '@/hooks/useClockValue';
+import { OwlNote } from './OwlNote';
+import { TruncatedList } from './TruncatedList';
+import { getSchoolDate } from '@/domain/classes/dueDates';
+import { groupAssignmentsByStatus } from './assignmentStatus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClassAssignment, ClassOverview } from '@/api/types';
-import { groupAssignments } from '@/domain/classes/schoolClass';
 
 import { AssignmentCard } from './AssignmentCard';
 import { EmptySection } from './EmptySection';
@@ -18,29 +23,50 @@ export function AssignmentsTab({
   onOpenAssignment,
 }: AssignmentsTabProps): ReactElement {
   const { t } = useTranslation('teacher');
-  const { open, closed } = groupAssignments(schoolClass.assignments);
+  const today = useClockValue(getSchoolDate);
+  const { assignments, memberCount } = schoolClass;
+  const { current, overdue, closed } = groupAssignmentsByStatus(assignments, today);
 
-  function renderAssignment(assignment: ClassAssignment): ReactElement {
+  function renderCards(group: ClassAssignment[]): ReactElement {
     return (
-      <AssignmentCard
-        key={assignment.id}
-        assignment={assignment}
-        memberCount={schoolClass.memberCount}
-        onPress={() => onOpenAssignment(assignment.id)}
-      />
+      <CardGrid>
+        {group.map((assignment) => (
+          <AssignmentCard
+            key={assignment.id}
+            assignment={assignment}
+            memberCount={memberCount}
+            onPress={() => onOpenAssignment(assignment.id)}
+          />
+        ))}
+      </CardGrid>
     );
   }
 
-  if (schoolClass.assignments.length === 0) {
+  if (assignments.length === 0) {
     return (
-      <EmptySection title={t('assignments.emptyTitle')} message={t('assignments.emptyMessage')} />
+      <EmptySection
+        title={t('assignments.emptyTitle')}
+        message={t(
+          memberCount === 0 ? 'assignments.firstStepsMessage' : 'assignments.emptyMessage',
+        )}
+      />
     );
   }
   return (
     <>
-      {open.map(renderAssignment)}
+      {current.length > 0 && renderCards(current)}
+      {overdue.length > 0 && (
+        <Section title={t('assignments.statuses.overdue')} hint={t('assignments.overdueHint')}>
+          {renderCards(overdue)}
+        </Section>
+      )}
       {closed.length > 0 && (
-        <Section title={t('assignments.states.closed')}>{closed.map(renderAssignment)}</Section>
+        <Section title={t('assignments.statuses.closed')}>
+          <TruncatedList items={closed} renderItems={renderCards} />
+        </Section>
+      )}
+      {memberCount === 0 && (
+        <OwlNote title={t('members.emptyTitle')} message={t('members.emptyMessage')} />
       )}
     </>
   );

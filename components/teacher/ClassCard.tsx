@@ -36,7 +36,7 @@ export function ClassCard({ schoolClass, onPress }: ClassCardProps): ReactElemen
       onPress={onPress}
       style={styles.card}
     >
-      <ClassBanner grade={grade} height={isWide ? 180 : 110} />
+      <ClassBanner grade={grade} height={isWide ? 220 : 110} />
       <View style={styles.body}>
         <RowContent
           title={name}

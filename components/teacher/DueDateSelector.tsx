@@ -1,3 +1,6 @@
+import { Grid } from '@/components/common/Grid';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { ChoiceTile } from './ChoiceTile';
 import dayjs from 'dayjs';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { type ReactElement, useState } from 'react';
@@ -12,7 +15,6 @@ import type { LocalDate } from '@/domain/dates';
 import { useDayFormatter } from '@/hooks/useAssignmentLabels';
 import { useTheme } from '@/hooks/useTheme';
 
-import { ChoiceTiles } from './ChoiceTiles';
 import { DueDateCalendar, type DueDateProps } from './DueDateCalendar';
 
 export function DueDateSelector({ today, value, onChange }: DueDateProps): ReactElement {
@@ -20,10 +22,12 @@ export function DueDateSelector({ today, value, onChange }: DueDateProps): React
   const { spacing } = useTheme();
   const formatDay = useDayFormatter();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
+  const isNarrow = useIsNarrow();
+  const suggestedDates = listSuggestedDueDates(today);
 
   function formatSuggestion(date: LocalDate): string {
-    const weekCount = countDaysUntil(date, today) / DAYS_PER_WEEK;
-    return weekCount < 1 ? upperFirst(formatDay(date)) : t('dates.inWeeks', { count: weekCount });
+    const weekCount = Math.floor(countDaysUntil(date, today) / DAYS_PER_WEEK);
+    return weekCount < 1 ? upperFirst(formatDay(date)) : t('dates.weekCount', { count: weekCount });
   }
 
   function selectCalendarDate(date: LocalDate): void {
@@ -33,18 +37,22 @@ export function DueDateSelector({ today, value, onChange }: DueDateProps): React
 
   return (
     <>
-      <ChoiceTiles
-        label={t('newAssignment.dueDate')}
-        options={listSuggestedDueDates(today).map((date) => ({
-          value: date,
-          label: formatSuggestion(date),
-          leading: (
+      <Grid
+        role="radiogroup"
+        aria-label={t('newAssignment.dueDate')}
+        columnCount={isNarrow ? 2 : suggestedDates.length}
+      >
+        {suggestedDates.map((date) => (
+          <ChoiceTile
+            key={date}
+            label={formatSuggestion(date)}
+            isSelected={date === value}
+            onPress={() => onChange(date)}
+          >
             <AppText color="textSecondary">{dayjs(date).format(t('dates.shortFormat'))}</AppText>
-          ),
-        }))}
-        value={value}
-        onChange={onChange}
-      />
+          </ChoiceTile>
+        ))}
+      </Grid>
       <ListRow
         icon="calendar-outline"
         title={dayjs(value).format(t('dates.fullFormat'))}

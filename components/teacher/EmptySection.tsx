@@ -1,3 +1,4 @@
+import { OwlNote } from './OwlNote';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
@@ -7,11 +8,8 @@ import { useIsNarrow } from '@/hooks/useIsNarrow';
 /** An empty state that is small enough to fit below other content. */
 export function EmptySection({ title, message }: { title: string; message: string }): ReactElement {
   const isNarrow = useIsNarrow();
+  if (isNarrow) return <OwlNote title={title} message={message} />;
   return (
-    <EmptyState
-      illustration={!isNarrow && <Owl pose="idle" size={112} />}
-      title={title}
-      message={message}
-    />
+    <EmptyState illustration={<Owl pose="idle" size={112} />} title={title} message={message} />
   );
 }

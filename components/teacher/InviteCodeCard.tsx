@@ -1,3 +1,4 @@
+import { useIsWide } from '@/hooks/useIsWide';
 import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ export function InviteCodeCard({ schoolClass }: { schoolClass: ClassOverview }):
   const { t } = useTranslation(['teacher', 'common']);
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isWide = useIsWide();
   const { sharing } = useServices();
   const [isRenewDialogVisible, setIsRenewDialogVisible] = useState(false);
   const { id, name, inviteCode, memberCount } = schoolClass;
@@ -51,7 +53,7 @@ export function InviteCodeCard({ schoolClass }: { schoolClass: ClassOverview }):
           accessibilityLabel={[...inviteCode].join(' ')}
           maxFontSizeMultiplier={1.1}
           testID="invite-code"
-          style={styles.code}
+          style={[styles.code, isWide && styles.largeCode]}
         >
           {inviteCode}
         </AppText>
@@ -99,6 +101,8 @@ export function InviteCodeCard({ schoolClass }: { schoolClass: ClassOverview }):
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     card: {
+      flexGrow: 1,
+      justifyContent: 'space-between',
       gap: spacing.xs,
       padding: spacing.md,
       borderRadius: radii.lg,
@@ -112,5 +116,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       gap: 6,
     },
     code: { letterSpacing: 7 },
+    largeCode: { fontSize: 44, lineHeight: 56 },
     button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   });

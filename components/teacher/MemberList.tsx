@@ -1,3 +1,6 @@
+import { CardGrid } from '@/components/common/CardGrid';
+import { useIsWide } from '@/hooks/useIsWide';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +15,7 @@ import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
 interface MemberListProps {
+  /** Must not be empty. */
   members: Schemas['ClassMember'][];
   getDescription?: (member: NamedMember) => string | undefined;
   renderTrailing: (member: NamedMember) => ReactNode;
@@ -25,24 +29,31 @@ export function MemberList({
 }: MemberListProps): ReactElement {
   const styles = useStyles(createStyles);
   const namedMembers = useNamedMembers(members);
+  const columnCount = useIsWide() ? 2 : 1;
+  const columns = chunk(namedMembers, Math.ceil(namedMembers.length / columnCount));
+
   return (
-    <Card role="list" style={styles.list}>
-      {namedMembers.map((member, index) => (
-        <View
-          key={member.membershipId}
-          role="listitem"
-          testID="member-row"
-          style={[styles.row, index > 0 && styles.separator]}
-        >
-          <RowContent
-            leading={<Avatar avatarId={splitPseudonym(member.pseudonym).animalId} size={44} />}
-            title={member.name}
-            description={getDescription?.(member)}
-            trailing={renderTrailing(member)}
-          />
-        </View>
+    <CardGrid>
+      {columns.map((columnMembers, columnIndex) => (
+        <Card key={columnIndex} role="list" style={styles.list}>
+          {columnMembers.map((member, index) => (
+            <View
+              key={member.membershipId}
+              role="listitem"
+              testID="member-row"
+              style={[styles.row, index > 0 && styles.separator]}
+            >
+              <RowContent
+                leading={<Avatar avatarId={splitPseudonym(member.pseudonym).animalId} size={44} />}
+                title={member.name}
+                description={getDescription?.(member)}
+                trailing={renderTrailing(member)}
+              />
+            </View>
+          ))}
+        </Card>
       ))}
-    </Card>
+    </CardGrid>
   );
 }
 

@@ -21,7 +21,7 @@ export function MembersTab({ schoolClass }: { schoolClass: ClassOverview }): Rea
   function describeCompletion({ membershipId }: NamedMember): string | undefined {
     if (assignments.length === 0) return undefined;
     const completed = countCompletedAssignments(assignments, membershipId);
-    return t('completion', { completed, total: assignments.length });
+    return t('members.completion', { completed, count: assignments.length });
   }
 
   if (members.length === 0) {

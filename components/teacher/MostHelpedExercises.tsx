@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { Notice } from '@/components/common/Notice';
+import { CardGrid } from '@/components/common/CardGrid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +27,20 @@ interface MostHelpedExercisesProps {
   onOpenExercise: (exerciseId: string) => void;
 }
 
-export function MostHelpedExercises({
+export function MostHelpedExercises(props: MostHelpedExercisesProps): ReactElement {
+  const { t } = useTranslation('teacher');
+  if (props.statistics.length === 0) {
+    return <Notice variant="success" message={t('statistics.noneHelped')} />;
+  }
+  return (
+    <Section title={t('statistics.mostHelped')}>
+      <ExerciseCards {...props} />
+    </Section>
+  );
+}
+
+/** Downloads the topic when it mounts. */
+function ExerciseCards({
   topicId,
   statistics,
   onOpenExercise,
@@ -34,14 +50,14 @@ export function MostHelpedExercises({
   const query = usePreviewTopicQuery(topicId);
 
   return (
-    <Section title={t('statistics.mostHelped')}>
-      <QueryView query={query}>
-        {({ exercises, pictures }) => (
-          <PicturesProvider pictures={pictures}>
+    <QueryView query={query}>
+      {({ exercises, pictures }) => (
+        <PicturesProvider pictures={pictures}>
+          <CardGrid>
             {statistics.map(({ exerciseId, helpCount, attemptCount }) => {
               const exercise = exercises.find(({ id }) => id === exerciseId);
               return (
-                <Card key={exerciseId} style={{ gap: spacing.sm }}>
+                <Card key={exerciseId} style={{ flexGrow: 1, gap: spacing.sm }}>
                   <Badge
                     icon="bulb"
                     tone="help"
@@ -55,10 +71,10 @@ export function MostHelpedExercises({
                 </Card>
               );
             })}
-          </PicturesProvider>
-        )}
-      </QueryView>
-    </Section>
+          </CardGrid>
+        </PicturesProvider>
+      )}
+    </QueryView>
   );
 }
 
@@ -87,7 +103,12 @@ function SolvedExercise({
         label={t('statistics.tryExercise')}
         accessibilityLabel={`${t('statistics.tryExercise')}: ${describeMarkup(exercise.prompt)}`}
         onPress={onOpen}
+        style={styles.tryButton}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tryButton: { marginTop: 'auto' },
+});

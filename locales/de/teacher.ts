@@ -1,11 +1,11 @@
 export const teacher = {
-  signInDescription:
-    'Stellen Sie Aufgaben in wenigen Schritten und sehen Sie, wie weit Ihre Klasse ist.',
+  signInDescription: 'Stellen Sie Aufgaben und sehen Sie, wie weit Ihre Klasse ist.',
   childCount_one: '{{count}} Kind',
   childCount_other: '{{count}} Kinder',
   assignmentCount_one: '{{count}} Aufgabe',
   assignmentCount_other: '{{count}} Aufgaben',
   completion: '{{completed}} von {{total}} fertig',
+  showAll: 'Alle {{total}} anzeigen',
   noMembers: 'noch keine Kinder',
   unknownTopic: 'Thema aus einer anderen App-Version',
   dates: {
@@ -17,11 +17,12 @@ export const teacher = {
     previousMonth: 'Voriger Monat',
     nextMonth: 'Nächster Monat',
     due: 'bis {{day}}',
-    inWeeks_one: 'In {{count}} Woche',
-    inWeeks_other: 'In {{count}} Wochen',
+    weekCount_one: '{{count}} Woche',
+    weekCount_other: '{{count}} Wochen',
   },
   classes: {
     title: 'Meine Klassen',
+    detailTitle: 'Klasse',
     create: 'Klasse anlegen',
     grade: 'Klassenstufe {{grade}}',
     openCount_zero: 'Keine offene Aufgabe',
@@ -30,6 +31,8 @@ export const teacher = {
     emptyTitle: 'Legen Sie Ihre erste Klasse an',
     emptyMessage:
       'Sie erhalten einen Code für die Eltern. Danach ist eine Aufgabe in wenigen Schritten gestellt.',
+    privacyTitle: 'Ohne Namen, ohne Noten',
+    privacyMessage: 'Sie sehen, wer fertig ist, aber keine einzelnen Ergebnisse.',
     deletedTitle: 'Diese Klasse wurde gelöscht',
     backToList: 'Zu meinen Klassen',
   },
@@ -75,10 +78,15 @@ export const teacher = {
   tabs: { label: 'Ansicht', assignments: 'Aufgaben', progress: 'Fortschritt', members: 'Kinder' },
   assignments: {
     create: 'Neue Aufgabe',
-    states: { open: 'Offen', closed: 'Abgeschlossen' },
+    statuses: { current: 'Offen', overdue: 'Offen, Termin vorbei', closed: 'Abgeschlossen' },
+    overdueHint: 'Die Kinder können diese Aufgaben nachholen, bis Sie sie abschließen.',
     emptyTitle: 'Noch keine Aufgaben',
     emptyMessage: 'Was Sie hier aufgeben, sehen die Kinder unter „Heute“ ganz oben.',
-    limit: 'Höchstens {{max}} offene Aufgaben. Schließen Sie eine ab, um eine neue zu stellen.',
+    firstStepsMessage:
+      'Teilen Sie den Code mit den Eltern. Die erste Aufgabe können Sie schon jetzt stellen.',
+    limitTitle: 'Höchstens {{max}} offene Aufgaben',
+    limitMessage: 'Schließen Sie eine Aufgabe ab, um eine neue zu stellen.',
+    openEarliest: 'Älteste ansehen',
   },
   progress: {
     byAssignment: 'Nach Aufgabe',
@@ -92,6 +100,8 @@ export const teacher = {
   members: {
     emptyTitle: 'Noch keine Kinder',
     emptyMessage: 'Teilen Sie den Code mit den Eltern. Eine kurze Anleitung ist schon dabei.',
+    completion_one: '{{completed}} von {{count}} Aufgabe',
+    completion_other: '{{completed}} von {{count}} Aufgaben',
     privacy: 'Die Kinder erscheinen nur mit ihrem Tiernamen.',
     remove: '{{name}} entfernen',
     removeTitle: '{{name}} entfernen?',
@@ -103,9 +113,8 @@ export const teacher = {
     topicTitle: 'Thema wählen',
     subject: 'Fach',
     topic: 'Thema',
-    alreadyAssigned: 'Schon aufgegeben',
-    noTopicsTitle: 'Hier gibt es keine Themen',
-    noTopicsMessage: 'Wählen Sie ein anderes Fach oder eine andere Klassenstufe.',
+    topicStates: { open: 'Aufgabe läuft', closed: 'Schon aufgegeben' },
+    stillOpen: 'Zu diesem Thema ist noch eine Aufgabe offen.',
     competenceArea: 'Kompetenzbereich: {{area}}',
     dueDate: 'Fällig am',
     otherDate: 'Anderes Datum wählen',
@@ -118,7 +127,8 @@ export const teacher = {
     title: 'Aufgabe',
     members: 'Wer ist fertig?',
     completed: 'Fertig',
-    incomplete: 'Noch nicht',
+    incomplete: { open: 'Noch nicht', closed: 'Nicht fertig' },
+    all: 'Alle',
     close: 'Aufgabe abschließen',
     closeTitle: 'Aufgabe abschließen?',
     closeMessage: 'Die Aufgabe verschwindet bei den Kindern und lässt sich nicht wieder öffnen.',
@@ -129,11 +139,30 @@ export const teacher = {
   },
   statistics: {
     title: 'So lief es in der Klasse',
-    pending:
-      'Ab {{min}} Ergebnissen sehen Sie nach dem Abschließen, wobei die Klasse Hilfe brauchte.',
-    unavailableTitle: 'Keine Auswertung',
-    unavailable:
-      'Beim Abschließen waren weniger als {{min}} Kinder fertig. Die Zahlen ließen sonst auf einzelne Kinder schließen.',
+    notes: {
+      noMembers: {
+        title: 'Noch keine Kinder',
+        message: 'Teilen Sie den Code der Klasse. Wer beitritt, bekommt auch diese Aufgabe.',
+      },
+      needsResults: {
+        title: 'Auswertung ab {{min}} Kindern',
+        message:
+          'Sind beim Abschließen so viele fertig, sehen Sie, wobei die Klasse Hilfe brauchte.',
+      },
+      needsClosing: {
+        title: 'Die Auswertung folgt',
+        message: 'Nach dem Abschließen sehen Sie, wobei die Klasse Hilfe brauchte.',
+      },
+      allCompleted: {
+        title: 'Alle sind fertig',
+        message: 'Schließen Sie die Aufgabe ab, um die Auswertung zu sehen.',
+      },
+      unavailable: {
+        title: 'Keine Auswertung',
+        message:
+          'Beim Abschließen waren weniger als {{min}} Kinder fertig. Die Zahlen würden sonst einzelne Ergebnisse verraten.',
+      },
+    },
     resultCount: 'Aus den Ergebnissen von {{count}} Kindern',
     correct: 'der Übungen gelöst',
     helped: 'mit Hilfe bearbeitet',
@@ -146,9 +175,8 @@ export const teacher = {
   preview: {
     title: 'Vorschau',
     banner: 'Vorschau · nichts wird gespeichert',
-    noAudioTitle: 'Die Hörtexte fehlen noch',
-    noAudioMessage:
-      'Sie konnten nicht geladen werden. Öffnen Sie die Vorschau noch einmal, wenn Sie online sind.',
+    unavailableTitle: 'Das Thema ließ sich nicht laden',
+    unavailableMessage: 'Für die Vorschau fehlen noch Übungen oder Hörtexte.',
   },
   account: {
     title: 'Konto',

@@ -1,12 +1,13 @@
 import type { teacher as german } from '../de/teacher';
 
 export const teacher: typeof german = {
-  signInDescription: 'Set assignments in a few taps and see how far your class has got.',
+  signInDescription: 'Set assignments and see how far your class has got.',
   childCount_one: '{{count}} child',
   childCount_other: '{{count}} children',
   assignmentCount_one: '{{count}} assignment',
   assignmentCount_other: '{{count}} assignments',
   completion: '{{completed}} of {{total}} done',
+  showAll: 'Show all {{total}}',
   noMembers: 'no children yet',
   unknownTopic: 'Topic from another app version',
   dates: {
@@ -18,11 +19,12 @@ export const teacher: typeof german = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     due: 'due {{day}}',
-    inWeeks_one: 'In {{count}} week',
-    inWeeks_other: 'In {{count}} weeks',
+    weekCount_one: '{{count}} week',
+    weekCount_other: '{{count}} weeks',
   },
   classes: {
     title: 'My classes',
+    detailTitle: 'Class',
     create: 'Create class',
     grade: 'Grade {{grade}}',
     openCount_zero: 'No open assignments',
@@ -30,6 +32,8 @@ export const teacher: typeof german = {
     openCount_other: '{{count}} open assignments',
     emptyTitle: 'Create your first class',
     emptyMessage: 'You get a code for the parents. After that, an assignment takes a few taps.',
+    privacyTitle: 'No names, no marks',
+    privacyMessage: 'You see who is done, but no individual results.',
     deletedTitle: 'This class has been deleted',
     backToList: 'Go to my classes',
   },
@@ -74,10 +78,15 @@ export const teacher: typeof german = {
   tabs: { label: 'View', assignments: 'Assignments', progress: 'Progress', members: 'Children' },
   assignments: {
     create: 'New assignment',
-    states: { open: 'Open', closed: 'Closed' },
+    statuses: { current: 'Open', overdue: 'Open, past due', closed: 'Closed' },
+    overdueHint: 'Children can catch up on these until you close them.',
     emptyTitle: 'No assignments yet',
     emptyMessage: 'What you assign here appears at the top of each child’s Today.',
-    limit: 'Maximum of {{max}} open assignments. Close one to set another.',
+    firstStepsMessage:
+      'Share the code with the parents. You can set the first assignment right away.',
+    limitTitle: 'Maximum of {{max}} open assignments',
+    limitMessage: 'Close an assignment to set another.',
+    openEarliest: 'View the oldest',
   },
   progress: {
     byAssignment: 'By assignment',
@@ -90,6 +99,8 @@ export const teacher: typeof german = {
   members: {
     emptyTitle: 'No children yet',
     emptyMessage: 'Share the code with the parents. Short instructions are included.',
+    completion_one: '{{completed}} of {{count}} assignment',
+    completion_other: '{{completed}} of {{count}} assignments',
     privacy: 'Children appear under their animal names only.',
     remove: 'Remove {{name}}',
     removeTitle: 'Remove {{name}}?',
@@ -101,9 +112,8 @@ export const teacher: typeof german = {
     topicTitle: 'Choose a topic',
     subject: 'Subject',
     topic: 'Topic',
-    alreadyAssigned: 'Assigned before',
-    noTopicsTitle: 'No topics here',
-    noTopicsMessage: 'Choose another subject or grade.',
+    topicStates: { open: 'Assigned now', closed: 'Assigned before' },
+    stillOpen: 'An assignment on this topic is still open.',
     competenceArea: 'Competence area: {{area}}',
     dueDate: 'Due date',
     otherDate: 'Choose another date',
@@ -116,20 +126,40 @@ export const teacher: typeof german = {
     title: 'Assignment',
     members: 'Who is done?',
     completed: 'Done',
-    incomplete: 'Not yet',
+    incomplete: { open: 'Not yet', closed: 'Not done' },
+    all: 'All',
     close: 'Close assignment',
     closeTitle: 'Close this assignment?',
     closeMessage: 'It disappears for the children and cannot be reopened.',
     closeWithoutStatistics: 'Fewer than {{min}} children are done, so there will be no summary.',
-    closeAction: 'Close',
+    closeAction: 'Close assignment',
     closed: 'Assignment closed',
   },
   statistics: {
     title: 'How the class did',
-    pending: 'With {{min}} or more results, closing shows you where the class needed help.',
-    unavailableTitle: 'No summary',
-    unavailable:
-      'Fewer than {{min}} children were done at closing. Figures would reveal how individual children did.',
+    notes: {
+      noMembers: {
+        title: 'No children yet',
+        message: 'Share the class’s code. Children who join also get this assignment.',
+      },
+      needsResults: {
+        title: 'A summary needs {{min}} children',
+        message: 'If that many are done at closing, you see where the class needed help.',
+      },
+      needsClosing: {
+        title: 'Summary to follow',
+        message: 'After closing, you see where the class needed help.',
+      },
+      allCompleted: {
+        title: 'Everyone is done',
+        message: 'Close the assignment to see the summary.',
+      },
+      unavailable: {
+        title: 'No summary',
+        message:
+          'Fewer than {{min}} children were done at closing. Figures would reveal how individual children did.',
+      },
+    },
     resultCount: 'From the results of {{count}} children',
     correct: 'of exercises solved',
     helped: 'worked with help',
@@ -142,8 +172,8 @@ export const teacher: typeof german = {
   preview: {
     title: 'Preview',
     banner: 'Preview · nothing is saved',
-    noAudioTitle: 'The recordings are missing',
-    noAudioMessage: 'They could not be downloaded. Open the preview again when you are online.',
+    unavailableTitle: 'The topic could not be loaded',
+    unavailableMessage: 'Exercises or recordings for the preview are still missing.',
   },
   account: {
     title: 'Account',

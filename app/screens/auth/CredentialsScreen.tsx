@@ -1,3 +1,4 @@
+import { SignInLayout } from '@/components/auth/SignInLayout';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -13,21 +14,15 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { FormField } from '@/components/common/FormField';
-import { Message } from '@/components/common/Message';
 import { Notice } from '@/components/common/Notice';
-import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { Owl } from '@/components/owl/Owl';
 import { createCredentialSchemas } from '@/domain/credentials';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useServices } from '@/hooks/useServices';
 
 import type { SignInScreenProps } from './types';
 
 const MODES = ['signIn', 'register'] as const;
 type Mode = (typeof MODES)[number];
-
-const OWL_OUTFITS = { parent: 'scarf', teacher: 'graduate' } as const;
 
 export function CredentialsScreen({
   navigation,
@@ -40,7 +35,6 @@ export function CredentialsScreen({
 }: SignInScreenProps<'Credentials'>): ReactElement {
   const { t } = useTranslation(['auth', 'apiErrors']);
   const { http } = useServices();
-  const isNarrow = useIsNarrow();
   const [mode, setMode] = useState<Mode>('signIn');
   const isRegistering = mode === 'register';
 
@@ -69,12 +63,13 @@ export function CredentialsScreen({
   }
 
   return (
-    <Screen onBack={onBack}>
-      <Message
-        illustration={!isNarrow && <Owl pose="waving" size={128} outfitId={OWL_OUTFITS[role]} />}
-        title={t(`titles.${role}`)}
-        message={description}
-      />
+    <SignInLayout
+      accountRole={role}
+      owlPose="waving"
+      title={t(`titles.${role}`)}
+      message={description}
+      onBack={onBack}
+    >
       {sessionStatus === 'expired' && <Notice message={t('apiErrors:unauthorized')} />}
       {sessionStatus === 'deleted' && <Notice message={t('apiErrors:account_deleted')} />}
       <SegmentedControl
@@ -124,6 +119,6 @@ export function CredentialsScreen({
         />
       )}
       {children}
-    </Screen>
+    </SignInLayout>
   );
 }

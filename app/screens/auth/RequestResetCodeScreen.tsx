@@ -1,3 +1,4 @@
+import { SignInLayout } from '@/components/auth/SignInLayout';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,8 +9,6 @@ import { EMAIL_INPUT_PROPS } from '@/components/auth/inputProps';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { FormField } from '@/components/common/FormField';
-import { Message } from '@/components/common/Message';
-import { Screen } from '@/components/common/Screen';
 import { createCredentialSchemas } from '@/domain/credentials';
 import { useResetCodeRequest } from '@/hooks/useResetCodeRequest';
 
@@ -36,12 +35,13 @@ export function RequestResetCodeScreen({
   });
 
   return (
-    <Screen onBack={navigation.goBack}>
-      <Message
-        icon="key-outline"
-        title={t('reset.requestTitle')}
-        message={t('reset.requestMessage')}
-      />
+    <SignInLayout
+      accountRole={role}
+      owlPose="thinking"
+      title={t('reset.requestTitle')}
+      message={t('reset.requestMessage')}
+      onBack={navigation.goBack}
+    >
       <FormField
         {...EMAIL_INPUT_PROPS}
         control={control}
@@ -58,6 +58,6 @@ export function RequestResetCodeScreen({
         label={t('reset.hasCode')}
         onPress={handleSubmit(openCodeEntry)}
       />
-    </Screen>
+    </SignInLayout>
   );
 }

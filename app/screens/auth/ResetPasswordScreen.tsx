@@ -1,3 +1,4 @@
+import { SignInLayout } from '@/components/auth/SignInLayout';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -11,8 +12,6 @@ import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { FormField } from '@/components/common/FormField';
-import { Message } from '@/components/common/Message';
-import { Screen } from '@/components/common/Screen';
 import { showToast } from '@/components/common/Toast';
 import { createCredentialSchemas } from '@/domain/credentials';
 import { useResetCodeRequest } from '@/hooks/useResetCodeRequest';
@@ -53,12 +52,13 @@ export function ResetPasswordScreen({
   }
 
   return (
-    <Screen onBack={navigation.goBack}>
-      <Message
-        icon="mail-open-outline"
-        title={t('reset.confirmTitle')}
-        message={t('reset.confirmMessage', { email })}
-      />
+    <SignInLayout
+      accountRole={role}
+      owlPose="idle"
+      title={t('reset.confirmTitle')}
+      message={t('reset.confirmMessage', { email })}
+      onBack={navigation.goBack}
+    >
       <FormField
         control={control}
         name="code"
@@ -86,6 +86,6 @@ export function ResetPasswordScreen({
         isLoading={codeRequest.isPending}
         onPress={resendCode}
       />
-    </Screen>
+    </SignInLayout>
   );
 }

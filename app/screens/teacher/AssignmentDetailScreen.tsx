@@ -1,17 +1,16 @@
+import { CardGrid } from '@/components/common/CardGrid';
+import { CompletionList } from '@/components/teacher/CompletionList';
+import { MostHelpedExercises } from '@/components/teacher/MostHelpedExercises';
+import { NoStatisticsNote } from '@/components/teacher/NoStatisticsNote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/common/Badge';
-import { Column, Columns } from '@/components/common/Columns';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { AssignmentSummary } from '@/components/teacher/AssignmentSummary';
 import { ClassQueryView } from '@/components/teacher/ClassQueryView';
 import { ClassStatistics } from '@/components/teacher/ClassStatistics';
 import { CloseAssignmentButton } from '@/components/teacher/CloseAssignmentButton';
-import { EmptySection } from '@/components/teacher/EmptySection';
-import { MemberList } from '@/components/teacher/MemberList';
-import { Section } from '@/components/teacher/Section';
 import { useClassQuery } from '@/hooks/useClassQueries';
 
 import type { TeacherScreenProps } from '../../navigation/routes';
@@ -24,6 +23,7 @@ export function AssignmentDetailScreen({
   const { t } = useTranslation('teacher');
   const query = useClassQuery(classId);
   const assignment = query.data?.assignments.find(({ id }) => id === assignmentId);
+  const statistics = assignment?.statistics;
 
   function openPreview(firstExerciseId?: string): void {
     if (!assignment) return;
@@ -46,37 +46,24 @@ export function AssignmentDetailScreen({
       <ClassQueryView query={query}>
         {({ members, memberCount }) =>
           assignment && (
-            <Columns>
-              <Column>
+            <>
+              <CardGrid>
                 <AssignmentSummary assignment={assignment} memberCount={memberCount} />
-                <ClassStatistics assignment={assignment} onOpenExercise={openPreview} />
-              </Column>
-              <Column>
-                {memberCount === 0 ? (
-                  <EmptySection
-                    title={t('members.emptyTitle')}
-                    message={t('progress.needsMembers')}
-                  />
+                {statistics ? (
+                  <ClassStatistics statistics={statistics} />
                 ) : (
-                  <Section title={t('assignment.members')}>
-                    <MemberList
-                      members={members}
-                      renderTrailing={({ membershipId }) =>
-                        assignment.completedMembershipIds.includes(membershipId) ? (
-                          <Badge
-                            icon="checkmark"
-                            tone="success"
-                            label={t('assignment.completed')}
-                          />
-                        ) : (
-                          <Badge tone="neutral" label={t('assignment.incomplete')} />
-                        )
-                      }
-                    />
-                  </Section>
+                  <NoStatisticsNote assignment={assignment} memberCount={memberCount} />
                 )}
-              </Column>
-            </Columns>
+              </CardGrid>
+              {statistics && (
+                <MostHelpedExercises
+                  topicId={assignment.topicId}
+                  statistics={statistics.mostHelpedExercises}
+                  onOpenExercise={openPreview}
+                />
+              )}
+              {memberCount > 0 && <CompletionList assignment={assignment} members={members} />}
+            </>
           )
         }
       </ClassQueryView>

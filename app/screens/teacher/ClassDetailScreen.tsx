@@ -1,26 +1,26 @@
+import { useIsWide } from '@/hooks/useIsWide';
+import { WholeWordText } from '@/components/common/WholeWordText';
+import { ClassHeader } from '@/components/teacher/ClassHeader';
+import { CreateAssignmentButton } from '@/components/teacher/CreateAssignmentButton';
+import type { Grade } from '@/domain/subjects';
 import { pick } from 'es-toolkit/object/pick';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
-import { Column, Columns } from '@/components/common/Columns';
 import { IconButton } from '@/components/common/IconButton';
-import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { AssignmentsTab } from '@/components/teacher/AssignmentsTab';
-import { ClassBanner } from '@/components/teacher/ClassBanner';
 import { ClassQueryView } from '@/components/teacher/ClassQueryView';
-import { InviteCodeCard } from '@/components/teacher/InviteCodeCard';
 import { MembersTab } from '@/components/teacher/MembersTab';
 import { ProgressTab } from '@/components/teacher/ProgressTab';
-import { MAX_OPEN_ASSIGNMENT_COUNT } from '@/domain/classes/schoolClass';
 import { useClassQuery } from '@/hooks/useClassQueries';
-import { useIsWide } from '@/hooks/useIsWide';
 
 import type { TeacherScreenProps } from '../../navigation/routes';
 
 const TABS = ['assignments', 'progress', 'members'] as const;
+/** A longer class name would wrap in a phone's fixed header, so it scrolls with the content. */
+const MAX_HEADER_NAME_LENGTH = 14;
 
 export function ClassDetailScreen({
   navigation,
@@ -29,10 +29,20 @@ export function ClassDetailScreen({
   const { classId } = route.params;
   const { t } = useTranslation('teacher');
   const [tab, setTab] = useState<(typeof TABS)[number]>('assignments');
-  const isWide = useIsWide();
   const query = useClassQuery(classId);
   const loadedClass = query.data;
-  const isAtLimit = (loadedClass?.openAssignmentCount ?? 0) >= MAX_OPEN_ASSIGNMENT_COUNT;
+  const name = loadedClass?.name ?? t('classes.detailTitle');
+  const isNameInHeader = useIsWide() || name.length <= MAX_HEADER_NAME_LENGTH;
+
+  function openAssignment(assignmentId: string): void {
+    navigation.navigate('AssignmentDetail', { classId, assignmentId });
+  }
+
+  function openTopicPicker(grade: Grade): void {
+    // The teacher returns to the tab that shows the new assignment.
+    setTab('assignments');
+    navigation.navigate('TopicPicker', { classId, grade });
+  }
 
   const editButton = loadedClass && (
     <IconButton
@@ -42,18 +52,17 @@ export function ClassDetailScreen({
     />
   );
   const createButton = loadedClass && (
-    <Button
-      icon="add"
-      label={t('assignments.create')}
-      isDisabled={isAtLimit}
-      onPress={() => navigation.navigate('TopicPicker', { classId, grade: loadedClass.grade })}
+    <CreateAssignmentButton
+      assignments={loadedClass.assignments}
+      onCreate={() => openTopicPicker(loadedClass.grade)}
+      onOpenAssignment={openAssignment}
     />
   );
 
   return (
     <Screen
       isWide
-      title={loadedClass?.name}
+      title={isNameInHeader ? name : t('classes.detailTitle')}
       onBack={navigation.goBack}
       headerRight={editButton}
       footer={createButton}
@@ -61,33 +70,23 @@ export function ClassDetailScreen({
       <ClassQueryView query={query}>
         {(schoolClass) => (
           <>
-            {isAtLimit && (
-              <Notice message={t('assignments.limit', { max: MAX_OPEN_ASSIGNMENT_COUNT })} />
+            {!isNameInHeader && (
+              <WholeWordText role="heading" variant="subtitle">
+                {name}
+              </WholeWordText>
             )}
-            <Columns>
-              <Column>
-                {isWide && <ClassBanner grade={schoolClass.grade} height={240} />}
-                <InviteCodeCard schoolClass={schoolClass} />
-              </Column>
-              <Column>
-                <SegmentedControl
-                  label={t('tabs.label')}
-                  options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-                  value={tab}
-                  onChange={setTab}
-                />
-                {tab === 'assignments' && (
-                  <AssignmentsTab
-                    schoolClass={schoolClass}
-                    onOpenAssignment={(assignmentId) =>
-                      navigation.navigate('AssignmentDetail', { classId, assignmentId })
-                    }
-                  />
-                )}
-                {tab === 'progress' && <ProgressTab schoolClass={schoolClass} />}
-                {tab === 'members' && <MembersTab schoolClass={schoolClass} />}
-              </Column>
-            </Columns>
+            <ClassHeader schoolClass={schoolClass} />
+            <SegmentedControl
+              label={t('tabs.label')}
+              options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+              value={tab}
+              onChange={setTab}
+            />
+            {tab === 'assignments' && (
+              <AssignmentsTab schoolClass={schoolClass} onOpenAssignment={openAssignment} />
+            )}
+            {tab === 'progress' && <ProgressTab schoolClass={schoolClass} />}
+            {tab === 'members' && <MembersTab schoolClass={schoolClass} />}
           </>
         )}
       </ClassQueryView>

@@ -1,11 +1,15 @@
+import { ClassBanner } from '@/components/teacher/ClassBanner';
+import { DeleteClassButton } from '@/components/teacher/DeleteClassButton';
+import { inferGrade } from '@/components/teacher/inferGrade';
+import { useIsWide } from '@/hooks/useIsWide';
+import { Column, Columns } from '@/components/common/Columns';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Controller, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { createClass, deleteClass, updateClass } from '@/api/classesApi';
+import { createClass, updateClass } from '@/api/classesApi';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/common/Button';
 import { DiscardChangesDialog } from '@/components/common/DiscardChangesDialog';
@@ -14,10 +18,9 @@ import { FormField } from '@/components/common/FormField';
 import { Screen } from '@/components/common/Screen';
 import { showToast } from '@/components/common/Toast';
 import { GradeSelector } from '@/components/profiles/GradeSelector';
-import { RequestDialog } from '@/components/teacher/RequestDialog';
 import { Section } from '@/components/teacher/Section';
 import { createClassNameSchema } from '@/domain/classes/schoolClass';
-import { gradeSchema } from '@/domain/subjects';
+import { type Grade, gradeSchema } from '@/domain/subjects';
 import { useClassMutation } from '@/hooks/useClassQueries';
 
 import type { TeacherScreenProps } from '../../navigation/routes';
@@ -28,14 +31,17 @@ export function ClassEditorScreen({
 }: TeacherScreenProps<'ClassEditor'>): ReactElement {
   const existingClass = route.params;
   const { t } = useTranslation(['teacher', 'common']);
-  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+  const isWide = useIsWide();
   const [isDeleted, setIsDeleted] = useState(false);
+  const [isGradeChosen, setIsGradeChosen] = useState(existingClass !== undefined);
 
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(z.object({ name: createClassNameSchema(t), grade: gradeSchema })),
     defaultValues: { name: existingClass?.name ?? '', grade: existingClass?.grade ?? 1 },
   });
   const { isDirty } = useFormState({ control });
+  const [name, grade] = useWatch({ control, name: ['name', 'grade'] });
+  const inferredGrade = isGradeChosen ? null : inferGrade(name);
   const save = useClassMutation(
     (sendRequest, values: Schemas['CreateClassRequest']) =>
       existingClass
@@ -45,11 +51,20 @@ export function ClassEditorScreen({
   );
   const savedClassId = save.data?.id;
 
+  useEffect(() => {
+    if (inferredGrade) setValue('grade', inferredGrade);
+  }, [inferredGrade, setValue]);
+
   // Navigation runs in an effect, after DiscardChangesDialog has stopped preventing it.
   useEffect(() => {
     if (isDeleted) navigation.popToTop();
     else if (savedClassId) navigation.popTo('ClassDetail', { classId: savedClassId });
   }, [isDeleted, navigation, savedClassId]);
+
+  function chooseGrade(chosenGrade: Grade): void {
+    setIsGradeChosen(true);
+    setValue('grade', chosenGrade, { shouldDirty: true });
+  }
 
   const footer = (
     <>
@@ -64,55 +79,36 @@ export function ClassEditorScreen({
 
   return (
     <Screen
+      isWide
       title={t(existingClass ? 'editor.editTitle' : 'editor.newTitle')}
       onBack={navigation.goBack}
       footer={footer}
     >
-      <FormField
-        control={control}
-        name="name"
-        label={t('editor.name')}
-        hint={t('editor.nameHint')}
-        icon="school-outline"
-        autoComplete="off"
-        autoCorrect={false}
-        autoFocus={!existingClass}
-        enterKeyHint="done"
-      />
-      <Section title={t('editor.grade')} hint={t('editor.gradeHint')}>
-        <Controller
-          control={control}
-          name="grade"
-          render={({ field }) => <GradeSelector value={field.value} onChange={field.onChange} />}
-        />
-      </Section>
+      <Columns>
+        <Column>
+          <FormField
+            control={control}
+            name="name"
+            label={t('editor.name')}
+            hint={t('editor.nameHint')}
+            icon="school-outline"
+            autoComplete="off"
+            autoCorrect={false}
+            autoFocus={!existingClass}
+            enterKeyHint="done"
+          />
+          <Section title={t('editor.grade')} hint={t('editor.gradeHint')}>
+            <GradeSelector value={grade} onChange={chooseGrade} />
+          </Section>
+        </Column>
+        <Column>
+          <ClassBanner grade={grade} height={isWide ? 260 : 130} />
+        </Column>
+      </Columns>
       {existingClass && (
-        <Button
-          variant="destructiveGhost"
-          icon="trash-outline"
-          label={t('editor.delete')}
-          onPress={() => setIsDeleteDialogVisible(true)}
-          style={styles.deleteButton}
-        />
-      )}
-      {existingClass && isDeleteDialogVisible && (
-        <RequestDialog
-          isDestructive
-          icon="trash-outline"
-          title={t('editor.deleteTitle', { name: existingClass.name })}
-          message={t('editor.deleteMessage')}
-          actionLabel={t('common:actions.delete')}
-          request={(sendRequest) => deleteClass(sendRequest, existingClass.id)}
-          successMessage={t('editor.deleted')}
-          onSuccess={() => setIsDeleted(true)}
-          onClose={() => setIsDeleteDialogVisible(false)}
-        />
+        <DeleteClassButton schoolClass={existingClass} onDeleted={() => setIsDeleted(true)} />
       )}
       <DiscardChangesDialog hasChanges={isDirty && !save.isSuccess && !isDeleted} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  deleteButton: { marginTop: 'auto' },
-});

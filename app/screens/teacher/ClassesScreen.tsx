@@ -1,8 +1,11 @@
+import { Grid } from '@/components/common/Grid';
+import { OwlNote } from '@/components/teacher/OwlNote';
+import { useIsWide } from '@/hooks/useIsWide';
+import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { CardGrid } from '@/components/common/CardGrid';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
@@ -16,6 +19,7 @@ import type { TeacherScreenProps } from '../../navigation/routes';
 
 export function ClassesScreen({ navigation }: TeacherScreenProps<'Classes'>): ReactElement {
   const { t } = useTranslation('teacher');
+  const isWide = useIsWide();
   const query = useClassListQuery();
   const hasChildProfiles = useProfiles().length > 0;
   const switchToFamilyMode = useFamilyModeSwitch();
@@ -52,18 +56,25 @@ export function ClassesScreen({ navigation }: TeacherScreenProps<'Classes'>): Re
               description={t('classes.emptyMessage')}
             />
           ) : (
-            <CardGrid>
-              {classes.map((schoolClass) => (
-                <ClassCard
-                  key={schoolClass.id}
-                  schoolClass={schoolClass}
-                  onPress={() => navigation.navigate('ClassDetail', { classId: schoolClass.id })}
-                />
-              ))}
-            </CardGrid>
+            <>
+              <Grid columnCount={isWide && classes.length > 1 ? 2 : 1} style={styles.grid}>
+                {classes.map((schoolClass) => (
+                  <ClassCard
+                    key={schoolClass.id}
+                    schoolClass={schoolClass}
+                    onPress={() => navigation.navigate('ClassDetail', { classId: schoolClass.id })}
+                  />
+                ))}
+              </Grid>
+              <OwlNote title={t('classes.privacyTitle')} message={t('classes.privacyMessage')} />
+            </>
           )
         }
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { justifyContent: 'flex-start' },
+});

@@ -1,3 +1,4 @@
+import { createClassAssignment } from '@/test/classFactories';
 import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '@/test/renderApp';
@@ -10,7 +11,7 @@ test('sends the chosen topic, difficulty and calendar date', async () => {
   await pressControl('Zahlen bis 10, Zahl und Operation');
   await pressControl('Knifflig', 'radio');
   await pressControl(/Anderes Datum/);
-  await pressControl('27');
+  await pressControl('Mittwoch, 27. Januar', 'radio');
 
   await pressControl('Aufgabe stellen');
 
@@ -28,11 +29,57 @@ test('sends a calendar date in the next month', async () => {
   await pressControl(/^Minus bis 100/);
   await pressControl(/Anderes Datum/);
   await pressControl('Nächster Monat');
-  await pressControl('3');
+  await pressControl('Mittwoch, 3. Februar', 'radio');
 
   await pressControl('Aufgabe stellen');
 
   expect(server.requests['POST /assignments'].dueDate).toBe('2027-02-03');
+});
+
+test('disables calendar dates in the past', async () => {
+  await renderClass();
+  await pressControl('Neue Aufgabe');
+  await pressControl(/^Minus bis 100/);
+
+  await pressControl(/Anderes Datum/);
+
+  expect(screen.getByRole('radio', { name: 'Freitag, 1. Januar' })).toBeDisabled();
+});
+
+test('preselects the subject of the latest assignment', async () => {
+  await renderClass({ assignments: [createClassAssignment({ topicId: 'german-2-nomen' })] });
+
+  await pressControl('Neue Aufgabe');
+
+  expect(screen.getByRole('radio', { name: 'Deutsch' })).toBeChecked();
+});
+
+test('preselects the difficulty of the latest assignment', async () => {
+  await renderClass({ assignments: [createClassAssignment({ difficulty: 3 })] });
+  await pressControl('Neue Aufgabe');
+
+  await pressControl(/^Minus bis 100/);
+
+  expect(screen.getByRole('radio', { name: 'Knifflig' })).toBeChecked();
+});
+
+test('points out an open assignment of the same topic', async () => {
+  await renderClass();
+  await pressControl('Neue Aufgabe');
+
+  await pressControl('Plus bis 100, Zahl und Operation, Aufgabe läuft');
+
+  expect(screen.getByText('Zu diesem Thema ist noch eine Aufgabe offen.')).toBeOnTheScreen();
+});
+
+test('explains a preview whose download fails', async () => {
+  await renderClass();
+  await pressControl('Neue Aufgabe');
+  await pressControl(/^Die Uhr/);
+
+  await pressControl('Vorschau');
+
+  expect(await screen.findByText('Das Thema ließ sich nicht laden')).toBeOnTheScreen();
 });
 
 test('stores nothing when an exercise is solved in the preview', async () => {

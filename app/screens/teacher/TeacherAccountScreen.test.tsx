@@ -1,3 +1,4 @@
+import { DeviceEventEmitter } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
 
 import { pressControl } from '@/test/renderApp';
@@ -9,6 +10,8 @@ async function renderAccount(responses = {}) {
   await pressControl('Konto');
   return services;
 }
+
+afterEach(() => act(async () => DeviceEventEmitter.emit('keyboardDidHide', {})));
 
 test('stores the new token after a password change', async () => {
   const session = { ...createTeacherSession(), token: 'new-token' };
@@ -32,6 +35,17 @@ test('shares the export as a dated JSON file', async () => {
     'eulenpfad-2027-01-11.json',
     '{\n  "classes": []\n}',
   );
+});
+
+test('hides the explanation of the deletion while the keyboard is open', async () => {
+  await renderAccount();
+  await pressControl('Konto und alle Daten löschen');
+  const explanation = screen.getByText(/^Ihr Konto als Lehrkraft/);
+
+  const endCoordinates = { screenY: 508, height: 336 };
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+
+  expect(explanation).not.toBeOnTheScreen();
 });
 
 test('refuses the deletion while offline', async () => {

@@ -1,3 +1,4 @@
+import { Column, Columns } from '@/components/common/Columns';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,29 +32,35 @@ export function TeacherAccountScreen({
   }
 
   return (
-    <Screen title={t('account.title')} onBack={navigation.goBack}>
-      <ChangePasswordRow sessionStore={stores.teacherSession} />
-      <ExportDataRow sessionStore={stores.teacherSession} />
-      <LanguageSetting />
-      <ListRow
-        icon="home-outline"
-        title={t('account.familyMode')}
-        description={t('account.familyModeDescription')}
-        onPress={switchToFamilyMode}
-      />
-      <ListRow
-        icon="log-out-outline"
-        title={t('account.signOut')}
-        description={t('account.signOutDescription')}
-        trailing={signOut.isPending ? <Spinner size="small" /> : undefined}
-        isDisabled={signOut.isPending}
-        onPress={signOut.mutate}
-      />
-      <DeleteAccountRow
-        requiresConnection
-        message={t('account.deleteMessage')}
-        onDelete={deleteAccount}
-      />
+    <Screen isWide title={t('account.title')} onBack={navigation.goBack}>
+      <Columns>
+        <Column>
+          <ChangePasswordRow sessionStore={stores.teacherSession} />
+          <ExportDataRow sessionStore={stores.teacherSession} />
+          <LanguageSetting />
+        </Column>
+        <Column>
+          <ListRow
+            icon="home-outline"
+            title={t('account.familyMode')}
+            description={t('account.familyModeDescription')}
+            onPress={switchToFamilyMode}
+          />
+          <ListRow
+            icon="log-out-outline"
+            title={t('account.signOut')}
+            description={t('account.signOutDescription')}
+            trailing={signOut.isPending ? <Spinner size="small" /> : undefined}
+            isDisabled={signOut.isPending}
+            onPress={signOut.mutate}
+          />
+          <DeleteAccountRow
+            requiresConnection
+            message={t('account.deleteMessage')}
+            onDelete={deleteAccount}
+          />
+        </Column>
+      </Columns>
     </Screen>
   );
 }
