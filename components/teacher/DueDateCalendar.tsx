@@ -2,16 +2,18 @@ import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import DateTimePicker from 'react-native-ui-datepicker';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
-import { MAX_DAYS_UNTIL_DUE } from '@/domain/classes/dueDates';
-import { addDays, formatLocalDate, type LocalDate } from '@/domain/dates';
+import { Touchable } from '@/components/common/Touchable';
+import { listCalendarWeeks, MAX_DAYS_UNTIL_DUE } from '@/domain/classes/dueDates';
+import { addDays, type LocalDate } from '@/domain/dates';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
-import { useTheme } from '@/hooks/useTheme';
-import type { Theme } from '@/theme';
+import { SIZES, type Theme } from '@/theme';
+
+/** Two digits at this scale still fit one of seven columns on a small phone. */
+const MAX_FONT_SCALE = 1.5;
 
 export interface DueDateProps {
   today: LocalDate;
@@ -19,21 +21,48 @@ export interface DueDateProps {
   onChange: (date: LocalDate) => void;
 }
 
-/** Has its own header, because the picker's month arrows have fixed English labels. */
 export function DueDateCalendar({ today, value, onChange }: DueDateProps): ReactElement {
   const { t } = useTranslation('teacher');
-  const { monthHeader, selected, selected_label, ...pickerStyles } = useStyles(createStyles);
-  const { colors, typography } = useTheme();
+  const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const [monthStart, setMonthStart] = useState(() => dayjs(value).startOf('month'));
   const maxDate = addDays(today, MAX_DAYS_UNTIL_DUE);
-  const isValueInMonth = monthStart.isSame(value, 'month');
-  // Seven columns of scaled digits fit only with a smaller base size.
-  const dayFont = isTextLarge ? typography.caption : typography.body;
+  const weeks = listCalendarWeeks(monthStart);
+
+  function renderDay(date: LocalDate): ReactElement {
+    if (!monthStart.isSame(date, 'month')) return <View key={date} style={styles.cell} />;
+    const isSelected = date === value;
+    const isDisabled = date < today || date > maxDate;
+    return (
+      <Touchable
+        key={date}
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={dayjs(date).format(t('dates.fullFormat'))}
+        disabled={isDisabled}
+        onPress={() => onChange(date)}
+        style={[
+          styles.cell,
+          styles.day,
+          date === today && styles.today,
+          isSelected && styles.selected,
+          isDisabled && styles.disabled,
+        ]}
+      >
+        <AppText
+          variant={isSelected ? 'bodyBold' : 'body'}
+          color={isSelected ? 'onPrimary' : 'text'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {dayjs(date).date()}
+        </AppText>
+      </Touchable>
+    );
+  }
 
   return (
     <>
-      <View style={monthHeader}>
+      <View style={styles.monthHeader}>
         <IconButton
           variant="ghost"
           icon="chevron-back"
@@ -52,34 +81,44 @@ export function DueDateCalendar({ today, value, onChange }: DueDateProps): React
           onPress={() => setMonthStart(monthStart.add(1, 'month'))}
         />
       </View>
-      <DateTimePicker
-        hideHeader
-        mode="single"
-        // The picker sets dayjs's global locale to this value.
-        locale={dayjs.locale()}
-        firstDayOfWeek={1}
-        // The picker shows the month of `date`, so other months get an unmarked date.
-        date={isValueInMonth ? value : monthStart}
-        minDate={today}
-        maxDate={maxDate}
-        onChange={({ date }) => onChange(formatLocalDate(dayjs(date).toDate()))}
-        styles={{
-          ...pickerStyles,
-          ...(isValueInMonth && { selected, selected_label }),
-          day_label: { ...dayFont, color: colors.text },
-        }}
-      />
+      <View role="radiogroup" aria-label={monthStart.format('MMMM YYYY')}>
+        <View aria-hidden style={[styles.week, styles.weekdays]}>
+          {weeks[0]?.map((date) => (
+            <AppText
+              key={date}
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.cell}
+            >
+              {dayjs(date).format('dd')}
+            </AppText>
+          ))}
+        </View>
+        {weeks.map((dates) => (
+          <View key={dates[0]} style={styles.week}>
+            {dates.map(renderDay)}
+          </View>
+        ))}
+      </View>
     </>
   );
 }
 
-const createStyles = ({ colors, radii, typography }: Theme) =>
+const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     monthHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-    weekday_label: { ...typography.caption, color: colors.textSecondary },
-    day: { borderRadius: radii.md },
+    week: { flexDirection: 'row' },
+    weekdays: { marginVertical: spacing.sm },
+    cell: { flex: 1 },
+    day: {
+      minHeight: SIZES.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.md,
+    },
     today: { backgroundColor: colors.primaryTint },
     selected: { backgroundColor: colors.primary },
-    selected_label: { fontFamily: typography.bodyBold.fontFamily, color: colors.onPrimary },
     disabled: { opacity: 0.35 },
   });

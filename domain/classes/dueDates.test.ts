@@ -1,4 +1,11 @@
-import { countDaysUntil, getSchoolDate, listSuggestedDueDates } from './dueDates';
+import dayjs from 'dayjs';
+
+import {
+  countDaysUntil,
+  getSchoolDate,
+  listCalendarWeeks,
+  listSuggestedDueDates,
+} from './dueDates';
 
 test.each([
   ['2027-01-11T22:59:00Z', '2027-01-11'],
@@ -19,4 +26,14 @@ test.each([
   ['Saturday', '2027-01-16', ['2027-01-18', '2027-01-22', '2027-01-23', '2027-01-30']],
 ])('suggests distinct due dates on a %s', (_weekday, today, expected) => {
   expect(listSuggestedDueDates(today)).toEqual(expected);
+});
+
+test.each([
+  ['2027-02-01', '2027-02-01', '2027-02-28'],
+  ['2027-03-01', '2027-03-01', '2027-04-04'],
+  ['2027-08-01', '2027-07-26', '2027-09-05'],
+])('the calendar for the month of %s runs from %s to %s', (monthStart, firstDate, lastDate) => {
+  const weeks = listCalendarWeeks(dayjs(monthStart));
+
+  expect([weeks[0][0], weeks.at(-1)[6]]).toEqual([firstDate, lastDate]);
 });

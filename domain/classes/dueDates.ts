@@ -1,7 +1,9 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
+import { chunk } from 'es-toolkit/array/chunk';
 import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
 
-import { addDays, type LocalDate } from '../dates';
+import { addDays, formatLocalDate, type LocalDate } from '../dates';
 
 export const DAYS_PER_WEEK = 7;
 export const MAX_DAYS_UNTIL_DUE = 366;
@@ -42,4 +44,15 @@ export function listSuggestedDueDates(today: LocalDate): LocalDate[] {
     addDays(today, DAYS_PER_WEEK),
     addDays(today, 2 * DAYS_PER_WEEK),
   ]);
+}
+
+/** Lists the weeks, from Monday to Sunday, that hold a day of the month. */
+export function listCalendarWeeks(monthStart: Dayjs): LocalDate[][] {
+  const firstDate = formatLocalDate(monthStart.toDate());
+  const leadingDayCount = (monthStart.day() - MONDAY + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekCount = Math.ceil((leadingDayCount + monthStart.daysInMonth()) / DAYS_PER_WEEK);
+  const dates = range(weekCount * DAYS_PER_WEEK).map((index) =>
+    addDays(firstDate, index - leadingDayCount),
+  );
+  return chunk(dates, DAYS_PER_WEEK);
 }
