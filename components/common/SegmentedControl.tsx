@@ -7,7 +7,7 @@ import { SIZES, type Theme } from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   /** A picture or icon before the label. */

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
+
 import type { Topic } from '../content/pack';
 import { addDays } from '../dates';
 import { getTopicProgress } from '../progress/progress';
@@ -9,19 +11,12 @@ import { type AssignmentCard, isCardFinished, type PlanInput } from './planCard'
 /** A prerequisite below this mastery is a missing foundation. */
 export const FOUNDATION_MASTERY = 60;
 
-function sortByKey<Value>(values: Value[], getKey: (value: Value) => string): Value[] {
-  return values
-    .map((value) => ({ value, key: getKey(value) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
-    .map(({ value }) => value);
-}
-
 /** Earliest due date first. */
 export function listIncompleteAssignmentCards(input: PlanInput): AssignmentCard[] {
   const assignments = input.classLinks.flatMap(({ membershipId, assignments }) =>
     assignments.map((assignment) => ({ ...assignment, membershipId })),
   );
-  return sortByKey(assignments, ({ dueAt }) => dueAt)
+  return sortBy(assignments, ['dueAt'])
     .map(({ id, topicId, membershipId, difficulty }): AssignmentCard => ({
       source: 'assignment',
       topicId,
@@ -40,7 +35,7 @@ export function listDueTopicIds({
   const dueEntries = Object.entries(progress.topics).filter(([, topic]) =>
     isReviewDue(topic, today),
   );
-  return sortByKey(dueEntries, ([topicId, topic]) => `${getNextReviewDate(topic)} ${topicId}`).map(
+  return sortBy(dueEntries, [([, topic]) => getNextReviewDate(topic), ([topicId]) => topicId]).map(
     ([topicId]) => topicId,
   );
 }
@@ -76,5 +71,5 @@ export function listNewTopics(input: PlanInput): Topic[] {
   const nextTopics = SUBJECTS.flatMap(
     (subject) => unfinishedTopics.find((topic) => topic.subject === subject) ?? [],
   );
-  return sortByKey(nextTopics, ({ subject }) => getLastPracticeTime(subject, input));
+  return sortBy(nextTopics, [({ subject }) => getLastPracticeTime(subject, input)]);
 }
