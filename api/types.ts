@@ -16,6 +16,5 @@ export type ResponseBody<Id extends keyof operations> = JsonContent<
   SuccessResponse<operations[Id]['responses']>
 >;
 
-/** Everything that a teacher sees of one class. */
-export type ClassOverview = Schemas['SchoolClass'] & Schemas['ClassProgress'];
+export type ClassOverview = Schemas['ClassOverview'];
 export type ClassAssignment = Schemas['AssignmentProgress'];

@@ -23,6 +23,7 @@ from eulenpfad.services import (
     families,
     memberships,
     profiles,
+    sessions,
 )
 
 TEACHER_EMAIL = "teacher@example.org"
@@ -98,7 +99,8 @@ def finish_set(
         )
         for index, exercise_id in enumerate(generator.sample(exercise_ids, SET_SIZE))
     ]
-    attempts.store_attempts(db.session.get_one(Family, profile.family_id), batch)
+    parent = db.session.get_one(Account, db.session.get_one(Family, profile.family_id).account_id)
+    attempts.store_attempts(sessions.authenticate_token(sessions.issue_token(parent)), batch)
 
 
 def seed_demo_data() -> None:

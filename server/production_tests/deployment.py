@@ -31,7 +31,7 @@ from tests.support.database import Database
 FLASK = [sys.executable, "-m", "flask", "--app=eulenpfad.wsgi"]
 CELERY = [sys.executable, "-m", "celery", "--app=eulenpfad.wsgi:celery"]
 GUNICORN = [sys.executable, "-m", "gunicorn", "eulenpfad.wsgi:app", "--no-control-socket"]
-SOCKET_OPTIONS = ["--threads=400", "--worker-connections=400", "--keep-alive=0"]
+SOCKET_OPTIONS = ["--threads=1000", "--reuse-port", "--keep-alive=0"]
 
 
 class Deployment:

@@ -68,7 +68,10 @@ def test_socket_opened_during_a_postgresql_outage_receives_later_events(
 
     school_class = teacher.create_class()
 
-    assert socket.receive(timeout=30) == ["class:changed", {"classId": school_class["id"]}]
+    assert socket.receive(timeout=30) == [
+        "class:changed",
+        {"classId": school_class["id"], "cause": "edit"},
+    ]
 
 
 def test_uploads_continue_through_a_redis_crash(client, deployment):
@@ -121,4 +124,7 @@ def test_open_socket_receives_events_again_after_a_redis_crash(client, deploymen
 
     school_class = teacher.create_class()
 
-    assert socket.receive(timeout=30) == ["class:changed", {"classId": school_class["id"]}]
+    assert socket.receive(timeout=30) == [
+        "class:changed",
+        {"classId": school_class["id"], "cause": "edit"},
+    ]

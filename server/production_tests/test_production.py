@@ -66,7 +66,7 @@ def test_events_reach_sockets_in_another_process(client, connect_socket):
     teacher.create_assignment(school_class)
 
     payload = {"classId": school_class["id"]}
-    assert teacher_socket.receive(timeout=30) == ["class:changed", payload]
+    assert teacher_socket.receive(timeout=30) == ["class:changed", payload | {"cause": "edit"}]
     assert family_socket.receive(timeout=30) == ["assignments:changed", payload]
 
 

@@ -8,6 +8,8 @@ from eulenpfad.models.base import generate_id
 from eulenpfad.schemas.attempts import AttemptSchema
 from eulenpfad.services.attempts import store_attempts
 from eulenpfad.services.families import lock_family
+from eulenpfad.services.profiles import delete_profile
+from eulenpfad.services.sessions import authenticate_token
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import build_attempt, build_set
 from tests.support.users import Parent, read_body, read_error
@@ -172,8 +174,8 @@ def test_cursor_does_not_skip_an_attempt_that_commits_late(app, database, parent
     slow_attempt, fast_attempt = build_attempt(child.id), build_attempt(child.id)
 
     with ThreadPoolExecutor() as executor, app.app_context():
-        family = lock_family(db.session.get(Account, parent.account["id"]))
-        store_attempts(family, [AttemptSchema.model_validate(slow_attempt)])
+        sender = authenticate_token(parent.token)
+        store_attempts(sender, [AttemptSchema.model_validate(slow_attempt)])
         upload = executor.submit(parent.upload_attempts, [fast_attempt])
         database.wait_until_done_or_blocked(upload)
         page_before_commit = executor.submit(child.get_attempt_page).result()
@@ -182,6 +184,17 @@ def test_cursor_does_not_skip_an_attempt_that_commits_late(app, database, parent
 
     downloaded = page_before_commit["attempts"] + page_after_commit["attempts"]
     assert downloaded == [slow_attempt, fast_attempt]
+
+
+def test_upload_is_rejected_after_a_concurrent_profile_deletion(app, database, parent, child):
+    with ThreadPoolExecutor() as executor, app.app_context():
+        delete_profile(lock_family(db.session.get(Account, parent.account["id"])), child.id)
+        db.session.flush()
+        upload = executor.submit(parent.upload_attempts, [build_attempt(child.id)])
+        database.wait_until_done_or_blocked(upload)
+        db.session.commit()
+
+    assert [item["code"] for item in upload.result()["rejected"]] == ["profile_deleted"]
 
 
 def test_download_reports_a_deleted_profile(parent, child):

@@ -3,13 +3,19 @@ from datetime import timedelta
 import pytest
 
 from eulenpfad.clock import get_now
-from tests.support.factories import build_set
-from tests.support.users import Teacher, read_body
+from tests.support.factories import build_profile, build_set
+from tests.support.users import Parent, Teacher, read_body
 
 
 @pytest.fixture
 def connect_socket(app):
     return lambda user: app.extensions["socketio"].test_client(app, auth={"token": user.token})
+
+
+@pytest.fixture
+def second_device_socket(app, parent, child):
+    token = read_body(parent.post_login())["token"]
+    return app.extensions["socketio"].test_client(app, auth={"token": token})
 
 
 def read_events(socket):
@@ -26,7 +32,9 @@ def test_teacher_receives_a_join(connect_socket, teacher, school_class, child):
 
     child.join_class(school_class)
 
-    assert read_events(socket) == [("class:changed", {"classId": school_class["id"]})]
+    assert read_events(socket) == [
+        ("class:changed", {"classId": school_class["id"], "cause": "edit"})
+    ]
 
 
 @pytest.mark.parametrize(
@@ -45,7 +53,9 @@ def test_teacher_receives_a_members_removal(
 
     leave_class(member)
 
-    assert read_events(socket) == [("class:changed", {"classId": school_class["id"]})]
+    assert read_events(socket) == [
+        ("class:changed", {"classId": school_class["id"], "cause": "edit"})
+    ]
 
 
 def test_teacher_receives_only_the_first_result(connect_socket, teacher, member, assignment):
@@ -54,7 +64,9 @@ def test_teacher_receives_only_the_first_result(connect_socket, teacher, member,
     member.finish_assignment(assignment)
     member.finish_assignment(assignment)
 
-    assert read_events(socket) == [("class:changed", {"classId": assignment["classId"]})]
+    assert read_events(socket) == [
+        ("class:changed", {"classId": assignment["classId"], "cause": "result"})
+    ]
 
 
 def test_teacher_receives_nothing_for_free_practice(connect_socket, teacher, member):
@@ -88,6 +100,43 @@ def test_removed_family_receives_only_its_removal(connect_socket, teacher, schoo
     teacher.create_assignment(school_class)
 
     assert read_events(socket) == [("assignments:changed", {"classId": school_class["id"]})]
+
+
+def test_second_device_receives_an_upload(second_device_socket, parent, child):
+    parent.upload_attempts(build_set(child.id))
+
+    assert read_events(second_device_socket) == [("attempts:changed", {"profileId": child.id})]
+
+
+@pytest.mark.parametrize(
+    "change_profiles",
+    [
+        lambda child: child.parent.create_child(),
+        lambda child: child.parent.put(child.path, build_profile(grade=3)),
+        lambda child: child.parent.delete(child.path),
+    ],
+    ids=["creation", "edit", "deletion"],
+)
+def test_second_device_receives_a_profile_change(second_device_socket, child, change_profiles):
+    change_profiles(child)
+
+    assert read_events(second_device_socket) == [("family:changed", {})]
+
+
+def test_device_does_not_receive_its_own_changes(connect_socket, parent):
+    socket = connect_socket(parent)
+
+    parent.upload_attempts(build_set(parent.create_child().id))
+
+    assert read_events(socket) == []
+
+
+def test_family_does_not_receive_another_familys_changes(client, connect_socket, parent):
+    socket = connect_socket(Parent(client))
+
+    parent.upload_attempts(build_set(parent.create_child().id))
+
+    assert read_events(socket) == []
 
 
 def test_unrelated_accounts_receive_nothing(client, connect_socket, teacher, school_class, parent):

@@ -33,7 +33,7 @@ class Attempt(Base, kw_only=True):
         ForeignKey(Profile.id, ondelete="CASCADE"), primary_key=True
     )
     id: Mapped[str] = mapped_column(ID_TYPE, primary_key=True)
-    # The download cursor. Uploads hold the family's row lock, so within a profile these
+    # The download cursor. Uploads hold the profile's row lock, so within a profile these
     # numbers become visible in ascending order.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity(always=True), init=False)
     exercise_id: Mapped[str] = mapped_column(String(181))

@@ -4,7 +4,7 @@ from eulenpfad.database import db
 from eulenpfad.enums import Role
 from eulenpfad.errors import ErrorCode
 from eulenpfad.routes.documentation import declare_errors
-from eulenpfad.routes.security import get_current_account, token_auth
+from eulenpfad.routes.security import get_current_account, get_current_session, token_auth
 from eulenpfad.schemas.attempts import (
     AttemptBatch,
     AttemptBatchResult,
@@ -23,7 +23,7 @@ blueprint = APIBlueprint("attempts", __name__)
 @blueprint.doc(operation_id="uploadAttempts")
 def upload_attempts(body: AttemptBatch) -> AttemptBatchResult:
     """Store attempts. Idempotent; each item is accepted or rejected on its own."""
-    result = attempts.store_attempts(families.lock_family(get_current_account()), body.attempts)
+    result = attempts.store_attempts(get_current_session(), body.attempts)
     db.session.commit()
     return result
 

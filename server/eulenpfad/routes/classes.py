@@ -3,7 +3,13 @@ from apiflask import APIBlueprint, EmptySchema
 from eulenpfad.database import db
 from eulenpfad.enums import Role
 from eulenpfad.routes.security import get_current_account, token_auth
-from eulenpfad.schemas.classes import ClassDetail, ClassList, CreateClassRequest, UpdateClassRequest
+from eulenpfad.schemas.classes import (
+    ClassDetail,
+    ClassList,
+    ClassOverview,
+    CreateClassRequest,
+    UpdateClassRequest,
+)
 from eulenpfad.schemas.progress import ClassProgress
 from eulenpfad.services import classes, progress
 
@@ -34,11 +40,11 @@ def create_class(body: CreateClassRequest) -> ClassDetail:
 
 @blueprint.get("/classes/<id:class_id>")
 @blueprint.auth_required(token_auth, roles=[Role.TEACHER])
-@blueprint.output(ClassDetail)
+@blueprint.output(ClassOverview)
 @blueprint.doc(operation_id="getClass")
-def get_class(class_id: str) -> ClassDetail:
-    """Get a class with its assignments, newest first."""
-    return classes.describe_class(get_current_account(), class_id)
+def get_class(class_id: str) -> ClassOverview:
+    """Get a class with its members, assignments and progress."""
+    return classes.get_class_overview(get_current_account(), class_id)
 
 
 @blueprint.patch("/classes/<id:class_id>")

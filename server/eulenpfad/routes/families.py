@@ -4,9 +4,10 @@ from eulenpfad.database import db
 from eulenpfad.enums import Role
 from eulenpfad.errors import ErrorCode
 from eulenpfad.routes.documentation import declare_errors
-from eulenpfad.routes.security import get_current_account, token_auth
+from eulenpfad.routes.security import get_current_account, get_current_session, token_auth
 from eulenpfad.schemas.families import FamilySchema, ProfileSchema, SaveProfileRequest
 from eulenpfad.services import families, profiles
+from eulenpfad.sockets import events
 
 blueprint = APIBlueprint("family", __name__)
 
@@ -31,6 +32,7 @@ def get_family() -> FamilySchema:
 def save_profile(profile_id: str, body: SaveProfileRequest) -> ProfileSchema:
     """Create or replace a profile. The last write wins."""
     profile = profiles.save_profile(families.lock_family(get_current_account()), profile_id, body)
+    events.notify_profile_change(get_current_session())
     db.session.commit()
     return ProfileSchema.model_validate(profile)
 
@@ -42,5 +44,6 @@ def save_profile(profile_id: str, body: SaveProfileRequest) -> ProfileSchema:
 def delete_profile(profile_id: str) -> str:
     """Delete a profile with its attempts, memberships and results. Idempotent."""
     profiles.delete_profile(families.lock_family(get_current_account()), profile_id)
+    events.notify_profile_change(get_current_session())
     db.session.commit()
     return ""

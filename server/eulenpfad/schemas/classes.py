@@ -6,7 +6,7 @@ from pydantic import BeforeValidator, Field
 from eulenpfad.enums import Grade
 from eulenpfad.models.classes import INVITE_CODE_PATTERN, MAX_CLASS_NAME_LENGTH
 from eulenpfad.schemas.common import ApiModel, Id, Timestamp
-from eulenpfad.schemas.progress import AssignmentProgress
+from eulenpfad.schemas.progress import AssignmentProgress, ClassProgress
 
 
 def normalize_name(value: object) -> object:
@@ -51,3 +51,7 @@ class ClassList(ApiModel):
 
 class ClassDetail(SchoolClassSchema):
     assignments: list[AssignmentProgress]
+
+
+class ClassOverview(SchoolClassSchema, ClassProgress):
+    """Everything that a teacher sees of one class."""

@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, column, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from eulenpfad.database import db
-from eulenpfad.models import Attempt, Family
+from eulenpfad.models import Attempt, AuthSession, Profile
 from eulenpfad.schemas.attempts import (
     AttemptBatchResult,
     AttemptPage,
@@ -15,10 +15,16 @@ from eulenpfad.schemas.attempts import (
     RejectionCode,
 )
 from eulenpfad.services import families, results
+from eulenpfad.sockets import events
 
 ATTEMPT_LIST = TypeAdapter(list[AttemptSchema])
 ATTEMPT_COLUMNS = [Attempt.__table__.columns[name] for name in AttemptSchema.model_fields]
 
+# FOR NO KEY UPDATE: a family's uploads commit one after another, and a deletion waits for them.
+# The order is the one in which deleting an account locks its profiles.
+LOCK_PROFILE_IDS = families.SELECT_PROFILES.with_only_columns(Profile.id).with_for_update(
+    key_share=True
+)
 # The batch is bound as one JSON parameter, so one cached statement serves every batch size.
 UPLOADED_ROWS = (
     func.json_to_recordset(bindparam("attempts_json"))
@@ -38,10 +44,11 @@ SELECT_ATTEMPTS = (
 
 
 def store_attempts(
-    family: Family, items: Sequence[AttemptSchema | InvalidAttempt]
+    sender: AuthSession, items: Sequence[AttemptSchema | InvalidAttempt]
 ) -> AttemptBatchResult:
-    """Store the valid items of a batch. `family` must come from `families.lock_family`."""
-    profile_ids = {profile.id for profile in families.list_profiles(family)}
+    """Store the valid items of a batch."""
+    family = families.get_family(sender.account)
+    profile_ids = db.session.scalars(LOCK_PROFILE_IDS, {"family_id": family.id}).all()
     accepted: list[AttemptSchema] = []
     rejected: dict[int, AttemptSchema | InvalidAttempt] = {}
     for index, item in enumerate(items):
@@ -53,6 +60,7 @@ def store_attempts(
     attempts_json = ATTEMPT_LIST.dump_json(accepted).decode()
     db.session.connection().execute(INSERT_ATTEMPTS, {"attempts_json": attempts_json})
     results.record_results(accepted)
+    events.notify_upload(sender, {attempt.profile_id for attempt in accepted})
 
     deleted_profile_ids = families.list_deleted_profile_ids(family) if rejected else []
     return AttemptBatchResult(

@@ -7,7 +7,12 @@ from eulenpfad.enums import AssignmentState, MembershipState
 from eulenpfad.errors import ApiError, ErrorCode
 from eulenpfad.models import Account, Assignment, Attempt, Membership, SchoolClass
 from eulenpfad.models.classes import INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH
-from eulenpfad.schemas.classes import ClassDetail, SchoolClassSchema, UpdateClassRequest
+from eulenpfad.schemas.classes import (
+    ClassDetail,
+    ClassOverview,
+    SchoolClassSchema,
+    UpdateClassRequest,
+)
 from eulenpfad.services import progress, sessions
 from eulenpfad.sockets import events
 
@@ -88,9 +93,13 @@ def list_classes(teacher: Account) -> list[SchoolClassSchema]:
     return [SchoolClassSchema.model_validate(row) for row in rows]
 
 
-def describe_class(teacher: Account, class_id: str) -> ClassDetail:
+def get_class_overview(teacher: Account, class_id: str) -> ClassOverview:
     parameters = {"teacher_id": teacher.id, "class_id": class_id}
     summary = db.session.execute(SELECT_SUMMARY, parameters).mappings().first()
     if summary is None:
         raise ApiError(ErrorCode.NOT_FOUND)
-    return ClassDetail(**summary, assignments=progress.get_class_progress(class_id).assignments)
+    return ClassOverview.model_validate(dict(summary) | dict(progress.get_class_progress(class_id)))
+
+
+def describe_class(teacher: Account, class_id: str) -> ClassDetail:
+    return ClassDetail.model_validate(get_class_overview(teacher, class_id))

@@ -30,7 +30,7 @@ def get_family(parent: Account) -> Family:
 
 
 def lock_family(parent: Account) -> Family:
-    """Load the family for a write to its profiles, attempts or memberships."""
+    """Load the family for a write to its profiles or memberships."""
     family = db.session.scalar(LOCK_FAMILY, {"account_id": parent.id})
     if family is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED)

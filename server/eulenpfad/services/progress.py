@@ -15,9 +15,12 @@ from eulenpfad.schemas.progress import (
     ClassTopicProgress,
 )
 
-SELECT_ACTIVE_MEMBERS = select(Membership).where(
-    Membership.class_id == bindparam("class_id"), Membership.state == MembershipState.ACTIVE
-)
+SELECT_ACTIVE_MEMBERS = select(
+    Membership.profile_id,
+    Membership.id.label("membership_id"),
+    Membership.pseudonym,
+    Membership.pseudonym_number,
+).where(Membership.class_id == bindparam("class_id"), Membership.state == MembershipState.ACTIVE)
 COMPLETED_PROFILE_IDS = select(func.array_agg(AssignmentResult.profile_id)).where(
     AssignmentResult.assignment_id == Assignment.id
 )
@@ -33,9 +36,13 @@ def compute_percent(count: int, total: int) -> int | None:
     return int(100 * count / total + 0.5) if total else None
 
 
-def list_active_members(class_id: str) -> list[Membership]:
-    members = db.session.scalars(SELECT_ACTIVE_MEMBERS, {"class_id": class_id})
-    return sorted(members, key=lambda member: (member.pseudonym, member.pseudonym_number))
+def get_active_members(class_id: str) -> dict[str, ClassMember]:
+    """Return the members by profile id, in display order."""
+    rows = db.session.execute(SELECT_ACTIVE_MEMBERS, {"class_id": class_id})
+    return {
+        row.profile_id: ClassMember.model_validate(row, by_alias=False, by_name=True)
+        for row in sorted(rows, key=lambda row: (row.pseudonym, row.pseudonym_number))
+    }
 
 
 def summarize_assignment(
@@ -73,8 +80,8 @@ def summarize_topics(
 
 
 def get_class_progress(class_id: str) -> ClassProgress:
-    members = list_active_members(class_id)
-    membership_ids = {member.profile_id: member.id for member in members}
+    members = get_active_members(class_id)
+    membership_ids = {profile_id: member.membership_id for profile_id, member in members.items()}
     rows = db.session.execute(SELECT_ASSIGNMENTS, {"class_id": class_id})
     assignments = [
         summarize_assignment(assignment, set(profile_ids or []), membership_ids)
@@ -83,14 +90,7 @@ def get_class_progress(class_id: str) -> ClassProgress:
     return ClassProgress(
         class_id=class_id,
         member_count=len(members),
-        members=[
-            ClassMember(
-                membership_id=member.id,
-                pseudonym=member.pseudonym,
-                pseudonym_number=member.pseudonym_number,
-            )
-            for member in members
-        ],
+        members=list(members.values()),
         assignments=assignments,
         topics=summarize_topics(assignments, len(members)),
     )

@@ -71,7 +71,7 @@ def record_results(attempts: Sequence[AttemptSchema]) -> None:
     changed_class_ids = db.session.scalars(
         INSERT_RESULTS, {"assignment_ids": existing_ids, "profile_ids": profile_ids}
     ).all()
-    events.notify_teachers(changed_class_ids)
+    events.notify_teachers(changed_class_ids, cause="result")
 
 
 def list_result_attempts(assignment: Assignment) -> Sequence[Attempt]:
