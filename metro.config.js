@@ -10,6 +10,8 @@ config.transformer.getTransformOptions = async () => ({
 });
 // By default Metro uses only one of two cores.
 config.maxWorkers = os.availableParallelism();
+// Without `module`, @hookform/resolvers adds a second, CommonJS copy of react-hook-form.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
 config.resolver.blockList = [
   config.resolver.blockList,
   /[\\/]\.(venv|mypy_cache|data)[\\/]/,

@@ -10,6 +10,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.maxWorkers = rootConfig.maxWorkers;
 config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
+config.resolver.resolverMainFields = rootConfig.resolver.resolverMainFields;
 config.resolver.blockList = rootConfig.resolver.blockList;
 
 module.exports = config;
