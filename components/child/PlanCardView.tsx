@@ -22,8 +22,10 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Theme, Tone } from '@/theme';
 
 import { InlineStars } from './InlineStars';
+import { SetProgressBar } from './SetProgressBar';
 import { TopicCardContent } from './TopicCardContent';
 import { TopicSpeaker } from './TopicSpeaker';
+import { useSetProgress } from './useSetProgress';
 
 export type PlanCardStatus = 'next' | 'open' | 'finished';
 type CardSource = PlanCard['source'] | Suggestion['source'];
@@ -31,6 +33,7 @@ type CardSource = PlanCard['source'] | Suggestion['source'];
 interface PlanCardViewProps {
   topic: Topic;
   source: CardSource;
+  assignmentId?: string;
   stars: number;
   status: PlanCardStatus;
   isDisabled?: boolean;
@@ -49,6 +52,7 @@ const SOURCE_BADGES: Record<CardSource, { icon: IconName; tone: Tone }> = {
 export function PlanCardView({
   topic,
   source,
+  assignmentId,
   stars,
   status,
   isDisabled,
@@ -61,6 +65,8 @@ export function PlanCardView({
   const isNarrow = useIsNarrow();
   const isTextLarge = useIsTextLarge();
   const isWide = useIsWide();
+  const finishedCount = useSetProgress({ topicId: topic.id, assignmentId });
+  const isStarted = finishedCount > 0 && status !== 'finished';
   const sourceName = t(`sources.${source}`);
   const subjectName = t(`common:subjectsShort.${topic.subject}`);
   const labelParts = [
@@ -68,6 +74,8 @@ export function PlanCardView({
     topic.title,
     subjectName,
     t('rewards:starCount', { count: stars }),
+    isStarted && t('started'),
+    status === 'finished' && t('finished'),
   ];
 
   const statusIcon = (
@@ -83,7 +91,7 @@ export function PlanCardView({
   return (
     <View style={styles.container}>
       <Card
-        aria-label={labelParts.concat(status === 'finished' ? t('finished') : []).join(', ')}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         testID="plan-card"
         isDisabled={isDisabled}
         onPress={onPress}
@@ -97,6 +105,7 @@ export function PlanCardView({
           >
             <Badge label={sourceName} {...SOURCE_BADGES[source]} />
             <WholeWordText variant="exerciseBold">{topic.title}</WholeWordText>
+            {isStarted && <SetProgressBar subject={topic.subject} finishedCount={finishedCount} />}
             <View style={styles.details}>
               <AppText variant="childDetail" color="textSecondary">
                 {subjectName}

@@ -9,6 +9,7 @@ import { WholeWordText } from '@/components/common/WholeWordText';
 import { SvgPicture } from '@/components/pictures/SvgPicture';
 import type { Topic } from '@/domain/content/pack';
 import type { TopicAccess } from '@/domain/content/topicAccess';
+import type { Difficulty } from '@/domain/subjects';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useChildProfile } from '@/hooks/useChildProfile';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -19,9 +20,11 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { InlineStars } from './InlineStars';
+import { SetProgressBar } from './SetProgressBar';
 import { TopicCardContent } from './TopicCardContent';
 import { TopicSpeaker } from './TopicSpeaker';
 import { TrailMarker, type TrailStatus } from './TrailMarker';
+import { useSetProgress } from './useSetProgress';
 
 export interface TopicRowData {
   topic: Topic;
@@ -29,6 +32,12 @@ export interface TopicRowData {
   status: TrailStatus;
   stars: number;
   isLast: boolean;
+}
+
+interface TopicRowProps extends TopicRowData {
+  /** Set once the child has chosen one. Only a set of this difficulty resumes then. */
+  difficulty: Difficulty | undefined;
+  onPress: () => void;
 }
 
 const ACCESS_ICONS: Record<TopicAccess, IconName> = {
@@ -43,8 +52,9 @@ export function TopicRow({
   status,
   stars,
   isLast,
+  difficulty,
   onPress,
-}: TopicRowData & { onPress: () => void }): ReactElement {
+}: TopicRowProps): ReactElement {
   const { t } = useTranslation(['child', 'rewards']);
   const { colors, subjectColors } = useTheme();
   const styles = useStyles(createStyles);
@@ -56,6 +66,14 @@ export function TopicRow({
   const { color } = subjectColors[topic.subject];
   const detail =
     access === 'playable' ? t('rewards:starCount', { count: stars }) : t(`world.${access}`);
+  const finishedCount = useSetProgress({ topicId: topic.id, difficulty });
+  const isStarted = finishedCount > 0 && access === 'playable';
+  const labelParts = [
+    topic.title,
+    detail,
+    status === 'finished' && t('finished'),
+    isStarted && t('started'),
+  ];
   const accessIcon = <Icon name={ACCESS_ICONS[access]} size={20} color={colors.textSecondary} />;
 
   return (
@@ -64,9 +82,7 @@ export function TopicRow({
         <TrailMarker number={topic.order} status={status} color={color} isLast={isLast} />
       )}
       <Card
-        aria-label={[topic.title, detail]
-          .concat(status === 'finished' ? t('finished') : [])
-          .join(', ')}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={onPress}
         style={[
           styles.card,
@@ -78,6 +94,7 @@ export function TopicRow({
           icon={!isIconBelowTitle && accessIcon}
         >
           <WholeWordText variant="exerciseBold">{topic.title}</WholeWordText>
+          {isStarted && <SetProgressBar subject={topic.subject} finishedCount={finishedCount} />}
           <View style={[styles.details, readAloud && styles.detailsBesideSpeaker]}>
             {access === 'playable' ? (
               <InlineStars count={stars} />

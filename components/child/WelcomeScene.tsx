@@ -5,20 +5,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Owl } from '@/components/owl/Owl';
 import { MeadowScene } from '@/components/worlds/MeadowScene';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
 import { WideColumn } from './WideColumn';
 
-const OWL_HEIGHT_RATIOS = { phone: 0.27, tablet: 0.36 };
+const OWL_HEIGHT_RATIOS = { narrow: 0.2, regular: 0.27, wide: 0.36 };
 
 /** The app's name above the waving owl. It takes the height that the content below leaves. */
 export function WelcomeScene({ action }: { action?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { height } = useWindowDimensions();
-  const owlHeightRatio = OWL_HEIGHT_RATIOS[useIsWide() ? 'tablet' : 'phone'];
+  const owlHeightRatio = useSizeByWidth(OWL_HEIGHT_RATIOS);
   return (
     <MeadowScene hasOpenSky style={styles.scene}>
       <WideColumn style={styles.header}>

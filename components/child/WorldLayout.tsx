@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { Owl } from '@/components/owl/Owl';
+import { SpeechBubble } from '@/components/owl/SpeechBubble';
 import { useWorldSkyColor, WorldScene } from '@/components/worlds/WorldScene';
 import type { Subject } from '@/domain/subjects';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -13,14 +15,14 @@ import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
 import { StatusBarBackdrop } from './StatusBarBackdrop';
-import { TopicRow, type TopicRowData } from './TopicRow';
+import type { TopicRowData } from './TopicRow';
 
 interface WorldLayoutProps {
   subject: Subject;
   /** Shown below the scene. */
   introduction: ReactNode;
   rows: TopicRowData[];
-  onOpenTopic: (row: TopicRowData) => void;
+  renderRow: (row: TopicRowData) => ReactElement;
   onBack: () => void;
 }
 
@@ -32,10 +34,10 @@ export function WorldLayout({
   subject,
   introduction,
   rows,
-  onOpenTopic,
+  renderRow,
   onBack,
 }: WorldLayoutProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'child']);
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const skyColor = useWorldSkyColor(subject);
@@ -51,36 +53,38 @@ export function WorldLayout({
   );
 
   return (
-    <>
-      <StatusBarBackdrop color={skyColor} />
-      <View style={styles.panes}>
-        <View style={styles.backButton}>
-          <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />
-        </View>
-        {isSplit && (
-          <View style={[styles.pane, styles.scenePane]}>
-            {header}
-            <View style={styles.owl}>
-              <Owl pose="waving" size={Math.round(height * OWL_HEIGHT_RATIO)} />
-            </View>
-          </View>
-        )}
-        <View style={styles.pane}>
-          <FlashList
-            data={rows}
-            bounces={false}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyExtractor={({ topic }) => topic.id}
-            contentContainerStyle={{
-              paddingTop: isSplit ? 16 : 0,
-              paddingBottom: insets.bottom + 16,
-            }}
-            ListHeaderComponent={isSplit ? null : header}
-            renderItem={({ item: row }) => <TopicRow {...row} onPress={() => onOpenTopic(row)} />}
-          />
-        </View>
+    <View style={styles.panes}>
+      <View style={[styles.backButton, { marginTop: insets.top }]}>
+        <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />
       </View>
-    </>
+      {isSplit && (
+        <View style={[styles.pane, styles.scenePane]}>
+          <StatusBarBackdrop color={skyColor} />
+          {header}
+          <View style={styles.owl}>
+            <Owl pose="waving" size={Math.round(height * OWL_HEIGHT_RATIO)} />
+            <SpeechBubble>
+              <AppText variant="exerciseBold">{t('child:world.prompt')}</AppText>
+            </SpeechBubble>
+          </View>
+        </View>
+      )}
+      <View style={styles.pane}>
+        <StatusBarBackdrop color={isSplit ? undefined : skyColor} />
+        <FlashList
+          data={rows}
+          bounces={false}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyExtractor={({ topic }) => topic.id}
+          contentContainerStyle={{
+            paddingTop: isSplit ? 16 : 0,
+            paddingBottom: insets.bottom + 16,
+          }}
+          ListHeaderComponent={isSplit ? null : header}
+          renderItem={({ item }) => renderRow(item)}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -99,5 +103,11 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderTopRightRadius: radii.lg,
       backgroundColor: colors.background,
     },
-    owl: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    owl: {
+      flex: 1,
+      flexDirection: 'row',
+      paddingHorizontal: spacing.gutter,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
   });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 
@@ -31,8 +32,14 @@ export function FakeAd(): ReactElement {
       onRequestClose={closeAd}
     >
       <Screen footer={<Button icon="close" label={t('actions.close')} onPress={closeAd} />}>
-        <EmptyState icon="image-outline" tone="neutral" {...texts} />
+        <Card style={styles.frame}>
+          <EmptyState icon="image-outline" tone="neutral" {...texts} />
+        </Card>
       </Screen>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1 },
+});

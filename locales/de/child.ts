@@ -1,6 +1,8 @@
 export const child = {
   tabs: { Today: 'Heute', Subjects: 'Fächer', Stars: 'Sterne' },
   finished: 'geschafft',
+  started: 'angefangen',
+  setProgress: '{{current}} von {{total}}',
   sources: {
     assignment: 'Aus deiner Klasse',
     review: 'Wiederholen',
@@ -40,12 +42,14 @@ export const child = {
   world: {
     locked: 'Elternbereich',
     downloadNeeded: 'Erst herunterladen',
-    spoken: '{{subject}}: {{world}}. Such dir ein Thema aus.',
+    prompt: 'Such dir ein Thema aus.',
   },
   stars: {
     title: 'Deine Sterne',
     wardrobe: 'Ullas Kleiderschrank',
     next: 'Als Nächstes: {{name}}',
+    remaining_one: 'noch {{count}} Stern',
+    remaining_other: 'noch {{count}} Sterne',
     complete: 'Du hast alle Kostüme gesammelt!',
     lockedOutfit: '{{name}}, ab {{threshold}} Sternen',
     spoken_zero: 'Beim Üben sammelst du Sterne. Dafür bekomme ich neue Kostüme.',

@@ -1,5 +1,8 @@
 export const onboarding = {
-  welcome: { title: 'Willkommen!', description: 'In Ruhe üben mit Eule Ulla, von Klasse 1 bis 4.' },
+  welcome: {
+    title: 'Willkommen!',
+    description: 'In Ruhe üben mit Eule Ulla, von\u00A0Klasse\u00A01 bis 4.',
+  },
   roles: {
     family: { title: 'Familie', description: 'Zu Hause üben, ohne Konto und auch offline' },
     teacher: { title: 'Lehrkraft', description: 'Klassen anlegen und Aufgaben stellen' },

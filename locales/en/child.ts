@@ -3,6 +3,8 @@ import type { child as german } from '../de/child';
 export const child: typeof german = {
   tabs: { Today: 'Today', Subjects: 'Subjects', Stars: 'Stars' },
   finished: 'finished',
+  started: 'started',
+  setProgress: '{{current}} of {{total}}',
   sources: {
     assignment: 'From your class',
     review: 'Review',
@@ -39,12 +41,14 @@ export const child: typeof german = {
   world: {
     locked: 'Parent area',
     downloadNeeded: 'Download needed',
-    spoken: '{{subject}}: {{world}}. Pick a topic.',
+    prompt: 'Pick a topic.',
   },
   stars: {
     title: 'Your stars',
     wardrobe: 'Ulla’s wardrobe',
     next: 'Up next: {{name}}',
+    remaining_one: '{{count}} star to go',
+    remaining_other: '{{count}} stars to go',
     complete: 'You have collected every outfit!',
     lockedOutfit: '{{name}}, from {{threshold}} stars',
     spoken_zero: 'You collect stars as you practise. They bring me new outfits.',

@@ -14,6 +14,10 @@ test('shows the star total', () => {
   expect(screen.getByRole('img', { name: '15 Sterne' })).toBeOnTheScreen();
 });
 
+test('counts the stars until the next outfit', () => {
+  expect(screen.getByText('noch 25 Sterne')).toBeOnTheScreen();
+});
+
 test('disables an outfit above the star total', () => {
   expect(screen.getByRole('radio', { name: 'Malerin, ab 40 Sternen' })).toBeDisabled();
 });

@@ -4,18 +4,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NextOutfitCard } from '@/components/child/NextOutfitCard';
 import { OutfitTile } from '@/components/child/OutfitTile';
 import { SceneScreen } from '@/components/child/SceneScreen';
 import { WideColumn } from '@/components/child/WideColumn';
 import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
 import { Grid } from '@/components/common/Grid';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import { showSaveError } from '@/components/common/showSaveError';
 import { Owl } from '@/components/owl/Owl';
 import { StarIcon } from '@/components/rewards/StarIcon';
 import { NightScene } from '@/components/worlds/NightScene';
-import { findNextOutfit, isOutfitUnlocked, OUTFIT_IDS, OUTFIT_THRESHOLDS } from '@/domain/outfits';
+import { isOutfitUnlocked, OUTFIT_IDS } from '@/domain/outfits';
 import { getTotalStars } from '@/domain/progress/progress';
 import { useChildProfile } from '@/hooks/useChildProfile';
 import { useColumnCount } from '@/hooks/useColumnCount';
@@ -36,14 +35,10 @@ export function StarsScreen(): ReactElement {
   const isFocused = useIsFocused();
   const isTextLarge = useIsTextLarge();
   const owlSize = useSizeByWidth({ narrow: 130, regular: 176, wide: 240 });
-  const columnCount = useColumnCount(useIsWide() ? 140 : 105, [2, 3, 5, 7]);
+  const columnCount = useColumnCount(useIsWide() ? 140 : 95, [2, 3, 5, 7]);
   const { profiles } = useStores();
   const profile = useChildProfile();
   const stars = getTotalStars(useProgress(profile.id));
-  const nextOutfitId = findNextOutfit(stars);
-  const goal = nextOutfitId
-    ? t('stars.next', { name: t(`outfits.${nextOutfitId}`) })
-    : t('stars.complete');
   useOwlSpeech(t('stars.spoken', { count: stars }));
 
   const scene = (
@@ -73,14 +68,7 @@ export function StarsScreen(): ReactElement {
       <AppText role="heading" variant="title">
         {t('stars.wardrobe')}
       </AppText>
-      <Card style={styles.goal}>
-        <AppText variant="bodyBold">{goal}</AppText>
-        <ProgressBar
-          label={goal}
-          color={colors.star}
-          progress={nextOutfitId ? stars / OUTFIT_THRESHOLDS[nextOutfitId] : 1}
-        />
-      </Card>
+      <NextOutfitCard stars={stars} />
       <Grid role="radiogroup" aria-label={t('stars.wardrobe')} columnCount={columnCount}>
         {OUTFIT_IDS.map((outfitId) => (
           <OutfitTile
@@ -101,5 +89,4 @@ const createStyles = ({ spacing }: Theme) =>
     summary: { paddingTop: spacing.lg },
     summaryAboveOwl: { paddingBottom: 160 },
     total: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    goal: { gap: spacing.sm },
   });

@@ -9,6 +9,7 @@ import {
   setAppState,
   setDeviceTime,
 } from '@/test/renderApp';
+import { submitChoice } from '@/test/renderPlayer';
 import { createTestServices } from '@/test/testServices';
 
 jest.useFakeTimers();
@@ -18,6 +19,16 @@ test('shows new topics to a new profile', async () => {
   expect(
     screen.getByRole('button', { name: 'Neu, Plus bis 100, Mathe, 0 Sterne' }),
   ).toBeOnTheScreen();
+});
+
+test('marks the card of a set that was left half way', async () => {
+  await renderToday();
+  await pressControl(/Plus bis 100/);
+  await submitChoice('12');
+  await pressControl('Übung schließen');
+  expect(
+    screen.getByRole('button', { name: 'Neu, Plus bis 100, Mathe, 3 Sterne, angefangen' }),
+  ).toHaveTextContent(/1 von 5/);
 });
 
 test('leads to the worlds when no topic is left', async () => {

@@ -109,11 +109,13 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
             />
           </>
         )}
-        {!nextEntry && !suggestion && (
+        {!nextEntry && (
           <Button
+            variant={suggestion ? 'outline' : 'primary'}
             icon="map"
             label={t('today.openWorlds')}
             onPress={() => navigation.navigate('Subjects')}
+            style={styles.worldsButton}
           />
         )}
         {entries.length > 0 && (
@@ -146,6 +148,9 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
             <PlanCardView
               topic={entry.topic}
               source={entry.card.source}
+              assignmentId={
+                entry.card.source === 'assignment' ? entry.card.assignmentId : undefined
+              }
               stars={entry.stars}
               status={getCardStatus(entry)}
               isDisabled={!entry.isPlayable}
@@ -162,6 +167,7 @@ const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     list: { paddingBottom: spacing.md },
     sections: { gap: spacing.gap, paddingVertical: spacing.gap / 2 },
+    worldsButton: { alignSelf: 'center', marginVertical: spacing.sm },
     footer: { padding: spacing.gap / 2 },
     cell: { flexGrow: 1, padding: spacing.gap / 2 },
   });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createSetAttempts } from '@/test/factories';
 import { pressControl, renderToday, seedProfile } from '@/test/renderApp';
+import { submitChoice } from '@/test/renderPlayer';
 import { createTestServices } from '@/test/testServices';
 
 jest.useFakeTimers();
@@ -33,6 +34,41 @@ test('asks for a download when a topic needs speech', async () => {
 test("selects the profile's default difficulty", async () => {
   await renderWorld(/Zahlenberge/, { defaultDifficulty: 3 });
   expect(screen.getByRole('radio', { name: 'Knifflig' })).toBeChecked();
+});
+
+describe('after leaving a set of a chosen difficulty half way', () => {
+  beforeEach(async () => {
+    await renderWorld(/Zahlenberge/);
+    await pressControl('Knifflig', 'radio');
+    await pressControl(/^Minus bis 100/);
+    await submitChoice('12');
+    await pressControl('Übung schließen');
+  });
+
+  test('marks the topic as started', () => {
+    expect(
+      screen.getByRole('button', { name: 'Minus bis 100, 3 Sterne, angefangen' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not mark the topic at another difficulty', async () => {
+    await pressControl('Leicht', 'radio');
+    expect(screen.getByRole('button', { name: 'Minus bis 100, 3 Sterne' })).toBeOnTheScreen();
+  });
+
+  test('opens another topic at that difficulty on the next visit', async () => {
+    await pressControl('Zurück');
+    await pressControl(/Zahlenberge/);
+    await pressControl(/^Plus bis 100/);
+    // Exercises 13 to 18 of a test topic have difficulty 3.
+    expect(screen.getByTestId(/\.exercise-1[3-8]$/)).toBeOnTheScreen();
+  });
+
+  test("keeps the profile's default in another world", async () => {
+    await pressControl('Zurück');
+    await pressControl(/Wörterwald/);
+    expect(screen.getByRole('radio', { name: 'Leicht' })).toBeChecked();
+  });
 });
 
 test('plays the background sound', async () => {

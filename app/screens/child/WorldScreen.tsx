@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import type { TopicRowData } from '@/components/child/TopicRow';
+import { TopicRow, type TopicRowData } from '@/components/child/TopicRow';
 import { WorldLayout } from '@/components/child/WorldLayout';
 import { AppText } from '@/components/common/AppText';
 import { DifficultySelector } from '@/components/profiles/DifficultySelector';
@@ -14,8 +15,10 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useChildProfile } from '@/hooks/useChildProfile';
 import { useOwlSpeech } from '@/hooks/useOwlSpeech';
 import { useProgress } from '@/hooks/useProgress';
+import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { useTier } from '@/hooks/useTier';
+import { listResumableSets } from '@/stores/practice/openSet';
 
 import type { ChildScreenProps } from '../../navigation/routes';
 
@@ -54,14 +57,26 @@ export function WorldScreen({ navigation, route }: ChildScreenProps<'World'>): R
   const { spacing } = useTheme();
   const { id: profileId, grade, defaultDifficulty } = useChildProfile();
   const rows = useTopicRows(subject);
-  const [difficulty, setDifficulty] = useState<Difficulty>();
+  const practiceStore = useStores().profiles.getPracticeStore(profileId);
+  // A set ends on Today, so without this the child would choose again before every set.
+  const recentDifficulty = useStore(
+    practiceStore,
+    ({ sets }) =>
+      sets.find(
+        (set) => set.assignmentId === null && rows.some(({ topic }) => topic.id === set.topicId),
+      )?.difficulty,
+  );
+  const [chosenDifficulty, setChosenDifficulty] = useState<Difficulty>();
+  const initialDifficulty = recentDifficulty ?? defaultDifficulty;
   useOwlSpeech(
-    t('child:world.spoken', { subject: t(`subjects.${subject}`), world: t(`worlds.${subject}`) }),
+    `${t(`subjects.${subject}`)}: ${t(`worlds.${subject}`)}. ${t('child:world.prompt')}`,
   );
   useBackgroundSound();
 
   function openTopic({ topic, access }: TopicRowData): void {
     if (access === 'playable') {
+      const [resumableSet] = listResumableSets(practiceStore.getState().sets, topic.id, null);
+      const difficulty = chosenDifficulty ?? resumableSet?.difficulty ?? initialDifficulty;
       navigation.navigate('Player', { topicId: topic.id, difficulty });
     } else if (access === 'locked') {
       navigation.navigate('Parent', {
@@ -85,7 +100,10 @@ export function WorldScreen({ navigation, route }: ChildScreenProps<'World'>): R
       <AppText variant="childDetail" color="textSecondary" style={{ marginBottom: spacing.gap }}>
         {t(`subjectsShort.${subject}`)} · {t('grade', { grade })}
       </AppText>
-      <DifficultySelector value={difficulty ?? defaultDifficulty} onChange={setDifficulty} />
+      <DifficultySelector
+        value={chosenDifficulty ?? initialDifficulty}
+        onChange={setChosenDifficulty}
+      />
     </>
   );
 
@@ -94,7 +112,9 @@ export function WorldScreen({ navigation, route }: ChildScreenProps<'World'>): R
       subject={subject}
       introduction={introduction}
       rows={rows}
-      onOpenTopic={openTopic}
+      renderRow={(row) => (
+        <TopicRow {...row} difficulty={chosenDifficulty} onPress={() => openTopic(row)} />
+      )}
       onBack={navigation.goBack}
     />
   );
