@@ -12,11 +12,11 @@ import { RowContent } from '@/components/common/RowContent';
 import { showToast } from '@/components/common/Toast';
 import { Avatar } from '@/components/pictures/Avatar';
 import { ClassBanner } from '@/components/teacher/ClassBanner';
+import { getTopicProgress } from '@/domain/progress/progress';
 import type { ProfileClassLink } from '@/hooks/useClassLinks';
 import { useProgress } from '@/hooks/useProgress';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 import { useStores } from '@/hooks/useStores';
-import { getTopicProgress } from '@/domain/progress/progress';
 import { unlinkClass } from '@/stores/account/classMembership';
 
 import { AssignmentRow } from './AssignmentRow';
@@ -45,15 +45,20 @@ export function ClassLinkCard({ link }: { link: ProfileClassLink }): ReactElemen
         description={t('shownAs', { name })}
       />
       <Badge icon="school" label={t('assignmentCount', { count: incompleteAssignments.length })} />
-      {incompleteAssignments.map((assignment) => (
-        <AssignmentRow key={assignment.id} assignment={assignment} />
+      {link.assignments.map((assignment) => (
+        <AssignmentRow
+          key={assignment.id}
+          assignment={assignment}
+          isCompleted={!incompleteAssignments.includes(assignment)}
+        />
       ))}
       <Button
-        variant="outline"
+        variant="ghost"
         size="compact"
         icon="unlink-outline"
         label={t('unlink.action')}
         onPress={() => setIsDialogVisible(true)}
+        style={styles.unlinkButton}
       />
       <Dialog
         isVisible={isDialogVisible}
@@ -75,5 +80,6 @@ export function ClassLinkCard({ link }: { link: ProfileClassLink }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
+  card: { flexGrow: 1, gap: 12 },
+  unlinkButton: { marginTop: 'auto' },
 });

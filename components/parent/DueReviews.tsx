@@ -1,44 +1,40 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
-import type { LocalDate } from '@/domain/dates';
-import { listDueTopicIds } from '@/domain/plan/candidates';
+import { Button } from '@/components/common/Button';
 import type { Progress } from '@/domain/progress/progress';
-import { useCatalog } from '@/hooks/useCatalog';
 
 import { SectionCard } from './SectionCard';
+import { useDueTopicSelector } from './useDueTopicSelector';
 
-const MAX_LISTED_COUNT = 6;
+const INITIAL_ROW_COUNT = 3;
 
-export function DueReviews({
-  progress,
-  today,
-}: {
-  progress: Progress;
-  today: LocalDate;
-}): ReactElement {
+export function DueReviews({ progress }: { progress: Progress }): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
-  const { topics } = useCatalog();
-  const dueTopics = listDueTopicIds({ progress, today }).flatMap(
-    (topicId) => topics.find(({ id }) => id === topicId) ?? [],
-  );
+  const selectDueTopics = useDueTopicSelector();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const dueTopics = selectDueTopics(progress);
+  const visibleTopics = isExpanded ? dueTopics : dueTopics.slice(0, INITIAL_ROW_COUNT);
 
   return (
     <SectionCard title={t('reviews.title')}>
       {dueTopics.length === 0 && <AppText color="textSecondary">{t('reviews.none')}</AppText>}
-      {dueTopics.slice(0, MAX_LISTED_COUNT).map(({ id, title, subject }) => (
-        <View key={id} style={styles.row}>
+      {visibleTopics.map(({ id, title, subject }) => (
+        <View key={id} testID="due-review" style={styles.row}>
           <AppText style={styles.title}>{title}</AppText>
           <Badge label={t(`common:subjectsShort.${subject}`)} tone={subject} />
         </View>
       ))}
-      {dueTopics.length > MAX_LISTED_COUNT && (
-        <AppText variant="detail" color="textSecondary">
-          {t('reviews.more', { count: dueTopics.length - MAX_LISTED_COUNT })}
-        </AppText>
+      {visibleTopics.length < dueTopics.length && (
+        <Button
+          variant="ghost"
+          size="compact"
+          label={t('reviews.showAll', { total: dueTopics.length })}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </SectionCard>
   );

@@ -1,48 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { SubjectIcon } from '@/components/pictures/SubjectIcon';
-import type { Progress } from '@/domain/progress/progress';
-import { listTopicsNeedingHelp } from '@/domain/progress/summary';
-import { useCatalog } from '@/hooks/useCatalog';
+import type { Topic } from '@/domain/content/pack';
 
 import { SectionCard } from './SectionCard';
 
-const MAX_LISTED_COUNT = 3;
-
-/** Names the weakest topic of up to three subjects, each with something to try at home. */
-export function HelpAdvice({ progress }: { progress: Progress }): ReactElement {
+/** Suggests something to try at home. `topic` is the weakest one, if any needs help. */
+export function HelpAdvice({ topic }: { topic: Topic | undefined }): ReactElement {
   const { t } = useTranslation('progress');
-  const topics = listTopicsNeedingHelp(progress, useCatalog().topics)
-    .filter(
-      (topic, _, candidates) =>
-        topic === candidates.find(({ subject }) => subject === topic.subject),
-    )
-    .slice(0, MAX_LISTED_COUNT);
-
   return (
     <SectionCard title={t('advice.title')}>
       <AppText color="textSecondary">
-        {t(topics.length > 0 ? 'advice.introduction' : 'advice.none')}
+        {topic ? t('advice.introduction', { title: topic.title }) : t('advice.none')}
       </AppText>
-      {topics.map(({ id, subject, title }) => (
-        <View key={id} style={styles.row}>
-          <SubjectIcon subject={subject} size={42} />
-          <View style={styles.text}>
-            <AppText variant="bodyBold">{title}</AppText>
-            <AppText variant="detail" color="textSecondary">
-              {t(`advice.${subject}`)}
-            </AppText>
-          </View>
-        </View>
-      ))}
+      {topic && <AppText variant="bodyBold">{t(`advice.${topic.subject}`)}</AppText>}
     </SectionCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
-  text: { flex: 1 },
-});

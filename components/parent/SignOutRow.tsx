@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { ListRow } from '@/components/common/ListRow';
@@ -15,7 +16,7 @@ type SignOutPrompt = 'signOut' | 'discardQueue' | 'removeCopy';
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation('familyAccount');
   const stores = useStores();
-  const firstPrompt = useFamilySessionStatus() === 'deleted' ? 'removeCopy' : 'signOut';
+  const isAccountDeleted = useFamilySessionStatus() === 'deleted';
   const [prompt, setPrompt] = useState<SignOutPrompt | null>(null);
   const signOut = useMutation({
     mutationFn: () => signOutFamily(stores, { discardsQueue: prompt !== 'signOut' }),
@@ -24,11 +25,19 @@ export function SignOutRow(): ReactElement {
 
   return (
     <>
-      <ListRow
-        icon="log-out-outline"
-        title={t(`${firstPrompt}.action`)}
-        onPress={() => setPrompt(firstPrompt)}
-      />
+      {isAccountDeleted ? (
+        <Button
+          icon="trash-outline"
+          label={t('removeCopy.action')}
+          onPress={() => setPrompt('removeCopy')}
+        />
+      ) : (
+        <ListRow
+          icon="log-out-outline"
+          title={t('signOut.action')}
+          onPress={() => setPrompt('signOut')}
+        />
+      )}
       {prompt && (
         <Dialog
           isVisible

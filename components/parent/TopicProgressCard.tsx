@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { RowContent } from '@/components/common/RowContent';
 import { TopicTile } from '@/components/teacher/TopicTile';
 import type { Topic } from '@/domain/content/pack';
+import type { TopicAccess } from '@/domain/content/topicAccess';
 import type { LocalDate } from '@/domain/dates';
 import { getNextReviewDate, isReviewDue } from '@/domain/progress/review';
 import { getMastery, type TopicProgress } from '@/domain/progress/topicProgress';
@@ -19,50 +20,52 @@ import type { Theme } from '@/theme';
 
 interface TopicProgressCardProps {
   topic: Topic;
+  access: TopicAccess;
   progress: TopicProgress;
   today: LocalDate;
 }
 
-export function TopicProgressCard({
-  topic,
-  progress,
-  today,
-}: TopicProgressCardProps): ReactElement {
-  const { t } = useTranslation(['progress', 'common']);
+const ACCESS_ICONS = { locked: 'lock-closed', downloadNeeded: 'cloud-download-outline' } as const;
+
+function StatusBadge({ access, progress, today }: TopicProgressCardProps): ReactElement | null {
+  const { t } = useTranslation('progress');
+  const nextReviewDate = getNextReviewDate(progress);
+
+  if (access !== 'playable') {
+    return <Badge icon={ACCESS_ICONS[access]} tone="neutral" label={t(`access.${access}`)} />;
+  }
+  if (progress.lastAttempt === null) return <Badge tone="neutral" label={t('notPracticed')} />;
+  if (nextReviewDate === null) return null;
+  if (isReviewDue(progress, today)) {
+    return <Badge icon="refresh" tone="help" label={t('reviews.due')} />;
+  }
+  const dayCount = dayjs(nextReviewDate).diff(today, 'day');
+  return <Badge icon="refresh" label={t('reviews.scheduled', { count: dayCount })} />;
+}
+
+export function TopicProgressCard(props: TopicProgressCardProps): ReactElement {
+  const { topic, progress } = props;
+  const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { color } = useTheme().subjectColors[topic.subject];
   const mastery = getMastery(progress);
-  const isPracticed = progress.lastAttempt !== null;
-  const nextReviewDate = getNextReviewDate(progress);
-  const isDue = isReviewDue(progress, today);
 
   return (
     <Card style={styles.card}>
       <RowContent
         leading={<TopicTile topicId={topic.id} size={52} />}
         title={topic.title}
-        description={`${t('common:grade', { grade: topic.grade })} · ${topic.competenceArea}`}
+        description={`${t('grade', { grade: topic.grade })} · ${topic.competenceArea}`}
       />
-      {isPracticed && (
+      {progress.lastAttempt !== null && (
         <View style={styles.mastery}>
           <View style={styles.bar}>
             <ProgressBar label={topic.title} progress={mastery / 100} color={color} />
           </View>
-          <AppText variant="bodyBold">{t('common:percent', { value: mastery })}</AppText>
+          <AppText variant="bodyBold">{t('percent', { value: mastery })}</AppText>
         </View>
       )}
-      {!isPracticed && <Badge tone="neutral" label={t('notPracticed')} />}
-      {nextReviewDate !== null && (
-        <Badge
-          icon="refresh"
-          tone={isDue ? 'help' : 'primary'}
-          label={
-            isDue
-              ? t('reviews.due')
-              : t('reviews.scheduled', { count: dayjs(nextReviewDate).diff(today, 'day') })
-          }
-        />
-      )}
+      <StatusBadge {...props} />
     </Card>
   );
 }

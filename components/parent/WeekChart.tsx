@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import type { LocalDate } from '@/domain/dates';
+import { addDays, type LocalDate } from '@/domain/dates';
 import type { Progress } from '@/domain/progress/progress';
 import { listWeekCounts } from '@/domain/progress/summary';
 import { useStyles } from '@/hooks/useStyles';
@@ -13,6 +14,8 @@ import type { Theme } from '@/theme';
 import { SectionCard } from './SectionCard';
 
 const MAX_BAR_HEIGHT = 68;
+/** A single set does not fill the chart. */
+const MIN_SCALE_COUNT = 10;
 
 interface WeekChartProps {
   title: string;
@@ -20,18 +23,21 @@ interface WeekChartProps {
   today: LocalDate;
 }
 
+function countWeekAttempts(progress: Progress, date: LocalDate): number {
+  return sumBy(listWeekCounts(progress, date), ({ attemptCount }) => attemptCount);
+}
+
 export function WeekChart({ title, progress, today }: WeekChartProps): ReactElement {
   const { t } = useTranslation('progress');
   const styles = useStyles(createStyles);
   const days = listWeekCounts(progress, today);
-  const counts = days.map(({ attemptCount }) => attemptCount);
-  const maxCount = Math.max(...counts, 1);
-  const totalCount = counts.reduce((sum, count) => sum + count, 0);
+  const maxCount = Math.max(...days.map(({ attemptCount }) => attemptCount), MIN_SCALE_COUNT);
+  const previousWeekCount = countWeekAttempts(progress, addDays(today, -7));
 
   return (
     <SectionCard
       title={title}
-      detail={t('exerciseCount', { count: totalCount })}
+      detail={t('exerciseCount', { count: countWeekAttempts(progress, today) })}
       style={styles.card}
     >
       <View style={styles.chart}>
@@ -65,6 +71,11 @@ export function WeekChart({ title, progress, today }: WeekChartProps): ReactElem
           </View>
         ))}
       </View>
+      {previousWeekCount > 0 && (
+        <AppText variant="detail" color="textSecondary">
+          {t('previousWeek', { count: previousWeekCount })}
+        </AppText>
+      )}
     </SectionCard>
   );
 }

@@ -6,8 +6,8 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Avatar } from '@/components/pictures/Avatar';
 import type { ChildProfile } from '@/domain/profile';
-import { useIsWide } from '@/hooks/useIsWide';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
+import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
@@ -20,7 +20,7 @@ export function ProfileTile({ profile, onPress }: ProfileTileProps): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const formatPseudonym = usePseudonymFormatter();
-  const avatarSize = useIsWide() ? 128 : 84;
+  const avatarSize = useSizeByWidth({ narrow: 64, regular: 84, wide: 128 });
   const name = formatPseudonym(profile.pseudonym);
   const grade = t('grade', { grade: profile.grade });
   return (

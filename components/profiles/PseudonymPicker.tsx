@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -30,6 +30,12 @@ export function PseudonymPicker({ value, onChange }: PseudonymPickerProps): Reac
   const formatPseudonym = usePseudonymFormatter();
   const { adjectiveId, animalId } = splitPseudonym(value);
   const nextAdjectiveId = ADJECTIVE_IDS[ADJECTIVE_IDS.indexOf(adjectiveId) + 1] ?? 'swift';
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealSelectedAnimal(): void {
+    const columnIndex = AVATAR_IDS.indexOf(animalId) % columnCount;
+    if (columnIndex >= columnCount / 2) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <Card style={styles.card}>
@@ -48,7 +54,9 @@ export function PseudonymPicker({ value, onChange }: PseudonymPickerProps): Reac
         />
       </View>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
+        onContentSizeChange={revealSelectedAnimal}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.scrollContent}
       >

@@ -12,6 +12,7 @@ import { countTopics } from '@/domain/content/topicCounts';
 import { MAX_PROFILE_COUNT } from '@/domain/profile';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useStores } from '@/hooks/useStores';
 import { useStyles } from '@/hooks/useStyles';
 import { useTier } from '@/hooks/useTier';
@@ -21,6 +22,7 @@ export function CurrentPlanCard(): ReactElement {
   const { t } = useTranslation('subscription');
   const styles = useStyles(createStyles);
   const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
   const tier = useTier();
   const { topics } = useCatalog();
   const expiresAt = useStore(useStores().entitlement, (entitlement) => entitlement.expiresAt);
@@ -39,7 +41,7 @@ export function CurrentPlanCard(): ReactElement {
               {t(`included.${tier}`, { ...countTopics(topics), profiles: MAX_PROFILE_COUNT })}
             </AppText>
           </View>
-          {!isNarrow && <Owl pose="waving" size={104} isStatic />}
+          {!isNarrow && <Owl pose="waving" size={isWide ? 160 : 104} isStatic />}
         </View>
         {tier === 'full' && date !== null && (
           <Badge icon="calendar-outline" label={t('validUntil', { date })} />

@@ -16,6 +16,8 @@ interface MeadowSceneProps {
   style?: StyleProp<ViewStyle>;
   /** Adds the sun, birds and higher clouds, for a scene with room above the hills. */
   hasOpenSky?: boolean;
+  /** Blends the scene into the screen's background below it. */
+  hasCurvedEdge?: boolean;
   children?: ReactNode;
 }
 
@@ -60,6 +62,7 @@ function MeadowLandscape(): ReactElement {
 export function MeadowScene({
   style,
   hasOpenSky = false,
+  hasCurvedEdge = true,
   children,
 }: MeadowSceneProps): ReactElement {
   const palette = useIllustrationPalette('sky');
@@ -79,7 +82,7 @@ export function MeadowScene({
           <MeadowLandscape />
         </Svg>
       </SceneBackground>
-      <CurvedEdge />
+      {hasCurvedEdge && <CurvedEdge />}
       {children}
     </View>
   );

@@ -8,11 +8,15 @@ export const classLinks = {
     description:
       'Mit dem Code der Lehrkraft erscheinen ihre Aufgaben im Tagesplan Ihres Kindes. Das ist immer kostenlos.',
   },
-  teacherView: 'Die Lehrkraft sieht nur den Tiernamen und ob eine ihrer Aufgaben erledigt ist.',
+  privacy: {
+    title: 'Freies Üben bleibt privat',
+    message: 'Die Lehrkraft sieht nur den Tiernamen und ob eine ihrer Aufgaben erledigt ist.',
+  },
   shownAs: 'In der Klasse: {{name}}',
   assignmentCount_zero: 'Keine offene Aufgabe',
   assignmentCount_one: '{{count}} offene Aufgabe',
   assignmentCount_other: '{{count}} offene Aufgaben',
+  completed: 'Erledigt',
   join: {
     title: 'Klasse verbinden',
     child: 'Welches Kind?',

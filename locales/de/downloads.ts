@@ -4,6 +4,10 @@ export const downloads = {
   summary_zero: 'Noch nichts geladen',
   summary_one: '1 Fach offline · {{size}}',
   summary_other: '{{count}} Fächer offline · {{size}}',
+  runningCount_one: '{{count}} Download läuft',
+  runningCount_other: '{{count}} Downloads laufen',
+  failedCount_one: '{{count}} Download fehlgeschlagen',
+  failedCount_other: '{{count}} Downloads fehlgeschlagen',
   explanation: {
     free: 'Geladene Fächer liest Ulla vor, auch ohne Internet.',
     full: 'Geladene Fächer haben alle Themen und Ulla liest sie vor, auch ohne Internet.',
@@ -18,7 +22,7 @@ export const downloads = {
     downloading: '{{percent}}\u00A0% geladen',
     verifying: 'Wird geprüft',
     active: 'Offline bereit',
-    updateAvailable: 'Update verfügbar',
+    updateAvailable: 'Neue Version',
   },
   failures: {
     connectionLost: 'Verbindung abgebrochen, bitte erneut versuchen',
@@ -43,7 +47,7 @@ export const downloads = {
     message: 'Sterne und Lernstand bleiben erhalten. Sie können das Fach jederzeit wieder laden.',
   },
   offer: {
-    title: 'Vorlesen für Klasse {{grade}} laden?',
+    title: 'Vorlesen für Klasse\u00A0{{grade}} laden?',
     message:
       'Ulla liest die Aufgaben vor, sobald die Fächer geladen sind, danach auch ohne Internet. Am besten laden Sie im WLAN.',
     accept: 'Laden',

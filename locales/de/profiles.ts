@@ -9,14 +9,14 @@ export const profiles = {
     description: 'Jedes Kind bekommt ein Tier, einen Tagesplan und eigene Sterne.',
   },
   new: 'Neues Profil',
+  signIn: 'Ich habe schon ein Konto',
   edit: 'Profil bearbeiten',
   saved: 'Profil gespeichert',
   pseudonym: {
     hint: 'Tiername statt Vorname',
     next: 'Anderer Name',
     animal: 'Tier',
-    taken:
-      'So heißt schon ein anderes Profil. Bitte wählen Sie ein anderes Tier oder einen anderen Namen.',
+    taken: 'Dieser Name ist vergeben. Bitte wählen Sie einen anderen.',
   },
   grade: 'Klassenstufe',
   defaultDifficulty: 'Schwierigkeit zum Start',

@@ -5,6 +5,7 @@ export const subscription = {
   dateFormat: 'D. MMMM YYYY',
   validUntil: 'Gültig bis {{date}}',
   expired: 'Die Vollversion ist am {{date}} abgelaufen. Sterne und Lernstand bleiben erhalten.',
+  expiredSummary: 'Kostenlos · Vollversion abgelaufen',
   included: {
     free: '{{free}} Themen aus allen Fächern, Vorlesen und Hausaufgaben für bis zu {{profiles}} Kinder',
     full: 'Alle {{total}} Themen für bis zu {{profiles}} Kinder',
@@ -14,6 +15,7 @@ export const subscription = {
     topics_one: '1 weiteres Thema',
     topics_other: '{{count}} weitere Themen',
     gradeTopics: 'Klasse {{grade}}: {{total}} statt {{free}} Themen',
+    subjectTopics: '{{total}} statt {{free}} Themen',
     noAds: 'Keine Werbung',
     noAdsDetail: 'Auch nicht zwischen den Übungen',
   },

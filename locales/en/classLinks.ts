@@ -10,11 +10,15 @@ export const classLinks: typeof german = {
     description:
       'With the teacher’s code, assignments appear in your child’s daily plan. This is always free.',
   },
-  teacherView: 'The teacher sees only the animal name and whether an assignment is finished.',
+  privacy: {
+    title: 'Free practice stays private',
+    message: 'The teacher sees only the animal name and whether an assignment is finished.',
+  },
   shownAs: 'In the class: {{name}}',
   assignmentCount_zero: 'No open assignment',
   assignmentCount_one: '{{count}} open assignment',
   assignmentCount_other: '{{count}} open assignments',
+  completed: 'Finished',
   join: {
     title: 'Link a class',
     child: 'Which child?',

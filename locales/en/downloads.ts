@@ -6,6 +6,10 @@ export const downloads: typeof german = {
   summary_zero: 'Nothing downloaded yet',
   summary_one: '1 subject offline · {{size}}',
   summary_other: '{{count}} subjects offline · {{size}}',
+  runningCount_one: '{{count}} download running',
+  runningCount_other: '{{count}} downloads running',
+  failedCount_one: '{{count}} download failed',
+  failedCount_other: '{{count}} downloads failed',
   explanation: {
     free: 'Ulla reads downloaded subjects aloud, even without internet.',
     full: 'Downloaded subjects have every topic and Ulla reads them aloud, even without internet.',
@@ -20,7 +24,7 @@ export const downloads: typeof german = {
     downloading: '{{percent}}% downloaded',
     verifying: 'Checking',
     active: 'Ready offline',
-    updateAvailable: 'Update available',
+    updateAvailable: 'New version',
   },
   failures: {
     connectionLost: 'Connection lost, try again',
@@ -45,7 +49,7 @@ export const downloads: typeof german = {
     message: 'Stars and progress are kept. You can download the subject again at any time.',
   },
   offer: {
-    title: 'Download read-aloud for grade {{grade}}?',
+    title: 'Download read-aloud for grade\u00A0{{grade}}?',
     message:
       'Ulla reads the tasks aloud once the subjects are downloaded, and then needs no internet. Wi-Fi is best for this.',
     accept: 'Download',

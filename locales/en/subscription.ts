@@ -7,6 +7,7 @@ export const subscription: typeof german = {
   dateFormat: 'D MMMM YYYY',
   validUntil: 'Valid until {{date}}',
   expired: 'The full version expired on {{date}}. Stars and progress are kept.',
+  expiredSummary: 'Free · full version expired',
   included: {
     free: '{{free}} topics across all subjects, read-aloud and homework for up to {{profiles}} children',
     full: 'All {{total}} topics for up to {{profiles}} children',
@@ -16,6 +17,7 @@ export const subscription: typeof german = {
     topics_one: '1 more topic',
     topics_other: '{{count}} more topics',
     gradeTopics: 'Grade {{grade}}: {{total}} topics instead of {{free}}',
+    subjectTopics: '{{total}} topics instead of {{free}}',
     noAds: 'No ads',
     noAdsDetail: 'Not even between exercises',
   },

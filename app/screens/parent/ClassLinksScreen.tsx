@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { CardGrid } from '@/components/common/CardGrid';
 import { Screen } from '@/components/common/Screen';
 import { OwlMessage } from '@/components/owl/OwlMessage';
 import { ClassLinkCard } from '@/components/parent/ClassLinkCard';
+import { ClassPrivacyBanner } from '@/components/parent/ClassPrivacyBanner';
 import { useClassLinks } from '@/hooks/useClassLinks';
 import { useFamilySessionStatus } from '@/hooks/useFamilySessionStatus';
 
@@ -24,14 +25,20 @@ export function ClassLinksScreen({ navigation }: ParentScreenProps<'ClassLinks'>
   );
 
   return (
-    <Screen title={t('title')} onBack={navigation.goBack} footer={footer}>
-      {links.length === 0 && (
-        <OwlMessage pose="waving" title={t('empty.title')} description={t('empty.description')} />
+    <Screen isWide={links.length > 0} title={t('title')} onBack={navigation.goBack} footer={footer}>
+      {links.length === 0 ? (
+        <>
+          <OwlMessage pose="waving" title={t('empty.title')} description={t('empty.description')} />
+          <ClassPrivacyBanner />
+        </>
+      ) : (
+        <CardGrid>
+          {links.map((link) => (
+            <ClassLinkCard key={link.membershipId} link={link} />
+          ))}
+          <ClassPrivacyBanner />
+        </CardGrid>
       )}
-      {links.map((link) => (
-        <ClassLinkCard key={link.membershipId} link={link} />
-      ))}
-      <Notice message={t('teacherView')} />
     </Screen>
   );
 }

@@ -2,10 +2,11 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/common/ListRow';
+import { CardGrid } from '@/components/common/CardGrid';
 import { Message } from '@/components/common/Message';
 import { Screen } from '@/components/common/Screen';
 import { Owl } from '@/components/owl/Owl';
+import { InfoCard } from '@/components/parent/InfoCard';
 
 import type { ParentScreenProps } from '../../navigation/routes';
 
@@ -21,20 +22,22 @@ const SECTIONS = [
 export function CreditsScreen({ navigation }: ParentScreenProps<'Credits'>): ReactElement {
   const { t } = useTranslation(['about', 'common']);
   return (
-    <Screen title={t('credits.title')} onBack={navigation.goBack}>
+    <Screen isWide title={t('credits.title')} onBack={navigation.goBack}>
       <Message
         illustration={<Owl pose="happy" size={120} isStatic />}
         title={t('common:appName')}
         message={t('credits.version', { version: Constants.expoConfig?.version })}
       />
-      {SECTIONS.map(({ name, icon }) => (
-        <ListRow
-          key={name}
-          icon={icon}
-          title={t(`credits.${name}.title`)}
-          description={t(`credits.${name}.text`)}
-        />
-      ))}
+      <CardGrid>
+        {SECTIONS.map(({ name, icon }) => (
+          <InfoCard
+            key={name}
+            icon={icon}
+            title={t(`credits.${name}.title`)}
+            text={t(`credits.${name}.text`)}
+          />
+        ))}
+      </CardGrid>
     </Screen>
   );
 }

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { logout } from '@/api/authApi';
 import { createRequestSender } from '@/api/client';
 import type { Schemas } from '@/api/types';
+import { Dialog } from '@/components/common/Dialog';
 import { showToast } from '@/components/common/Toast';
-import { SignInConflictDialog } from '@/components/parent/SignInConflictDialog';
+import { ProfileLimitDialog } from '@/components/parent/ProfileLimitDialog';
 import type { ChildProfile } from '@/domain/profile';
 import { useFamilySessionStatus } from '@/hooks/useFamilySessionStatus';
 import { useServices } from '@/hooks/useServices';
@@ -75,9 +76,18 @@ export function FamilySignIn({ onBack, onSignedIn, children }: FamilySignInProps
       >
         {children}
       </SignInFlow>
-      {pending && (
-        <SignInConflictDialog
-          conflict={pending.conflict}
+      {pending?.conflict.kind === 'otherAccount' && (
+        <Dialog
+          isVisible
+          icon="people-outline"
+          title={t('otherAccount.title')}
+          message={t('otherAccount.message')}
+          onClose={() => cancelSignIn(pending.session)}
+        />
+      )}
+      {pending?.conflict.kind === 'profileLimit' && (
+        <ProfileLimitDialog
+          profiles={pending.conflict.profiles}
           isPending={completion.isPending}
           error={completion.error}
           onConfirm={(deletedProfiles) =>

@@ -5,10 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Column, Columns } from '@/components/common/Columns';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
 import { showToast } from '@/components/common/Toast';
+import { ClassPrivacyBanner } from '@/components/parent/ClassPrivacyBanner';
 import { NoProfileMessage } from '@/components/parent/NoProfileMessage';
 import { ProfileSelector } from '@/components/parent/ProfileSelector';
 import { findInviteCodeProblem, normalizeInviteCode } from '@/domain/inviteCode';
@@ -76,28 +78,34 @@ export function JoinClassScreen({ navigation }: ParentScreenProps<'JoinClass'>):
   );
 
   return (
-    <Screen title={t('join.title')} onBack={navigation.goBack} footer={footer}>
+    <Screen isWide title={t('join.title')} onBack={navigation.goBack} footer={footer}>
       {!isOnline && <Notice variant="offline" message={t('common:states.noConnection')} />}
       <AppText variant="bodyBold">{t('join.child')}</AppText>
       <ProfileSelector value={profile.id} onChange={setSelectedId} />
-      <TextField
-        label={t('join.code')}
-        hint={t('join.hint')}
-        error={errorMessage}
-        value={typedCode}
-        onChangeText={(text) => {
-          setTypedCode(text);
-          setErrorMessage(undefined);
-        }}
-        onSubmitEditing={submitCode}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="go"
-        maxFontSizeMultiplier={1.2}
-        style={styles.code}
-      />
-      <Notice message={t('teacherView')} />
+      <Columns>
+        <Column>
+          <TextField
+            label={t('join.code')}
+            hint={t('join.hint')}
+            error={errorMessage}
+            value={typedCode}
+            onChangeText={(text) => {
+              setTypedCode(text);
+              setErrorMessage(undefined);
+            }}
+            onSubmitEditing={submitCode}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="go"
+            maxFontSizeMultiplier={1.2}
+            style={styles.code}
+          />
+        </Column>
+        <Column>
+          <ClassPrivacyBanner />
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -6,15 +6,13 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { DownloadsRow } from '@/components/packs/DownloadsRow';
 import { SpeechDownloadNotice } from '@/components/packs/SpeechDownloadNotice';
+import { AccountRow } from '@/components/parent/AccountRow';
+import { ClassLinksRow } from '@/components/parent/ClassLinksRow';
 import { FamilyWeek } from '@/components/parent/FamilyWeek';
-import {
-  AccountRow,
-  ClassLinksRow,
-  ProgressRow,
-  TeacherModeRow,
-} from '@/components/parent/homeRows';
 import { PrivacyCard } from '@/components/parent/PrivacyCard';
+import { ProgressRow } from '@/components/parent/ProgressRow';
 import { SessionNotice } from '@/components/parent/SessionNotice';
+import { TeacherModeRow } from '@/components/parent/TeacherModeRow';
 import { SubscriptionRow } from '@/components/subscription/SubscriptionRow';
 import { listProfileGrades, MAX_PROFILE_COUNT } from '@/domain/profile';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -49,7 +47,7 @@ export function ParentHomeScreen({ navigation }: ParentScreenProps<'ParentHome'>
           onPress={() => navigation.navigate('Profiles')}
         />
         <ProgressRow onPress={() => navigation.navigate('Progress')} />
-        <DownloadsRow onPress={() => navigation.navigate('Downloads')} />
+        <DownloadsRow onPress={(grade) => navigation.navigate('Downloads', grade && { grade })} />
         <ClassLinksRow onPress={() => navigation.navigate('ClassLinks')} />
         <SubscriptionRow onPress={() => navigation.navigate('Subscription')} />
         <AccountRow onPress={() => navigation.navigate('Account')} />

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
 import { CardGrid } from '@/components/common/CardGrid';
-import { RowContent } from '@/components/common/RowContent';
 import { Screen } from '@/components/common/Screen';
-import { useTheme } from '@/hooks/useTheme';
+import { InfoCard } from '@/components/parent/InfoCard';
 
 import type { ParentScreenProps } from '../../navigation/routes';
 
@@ -21,15 +18,16 @@ const SECTIONS = [
 
 export function PrivacyScreen({ navigation }: ParentScreenProps<'Privacy'>): ReactElement {
   const { t } = useTranslation('about');
-  const { spacing } = useTheme();
   return (
     <Screen isWide title={t('privacy.title')} onBack={navigation.goBack}>
       <CardGrid>
         {SECTIONS.map(({ name, icon }) => (
-          <Card key={name} style={{ flexGrow: 1, gap: spacing.sm }}>
-            <RowContent icon={icon} title={t(`privacy.${name}.title`)} />
-            <AppText color="textSecondary">{t(`privacy.${name}.text`)}</AppText>
-          </Card>
+          <InfoCard
+            key={name}
+            icon={icon}
+            title={t(`privacy.${name}.title`)}
+            text={t(`privacy.${name}.text`)}
+          />
         ))}
       </CardGrid>
     </Screen>

@@ -11,6 +11,7 @@ import { DownloadOfferDialog } from '@/components/packs/DownloadOfferDialog';
 import { ProfileForm } from '@/components/profiles/ProfileForm';
 import { createDefaultSettings, type ProfileSettings } from '@/domain/profile';
 import { createRandom } from '@/domain/random';
+import { useFamilySessionStatus } from '@/hooks/useFamilySessionStatus';
 import { useProfiles } from '@/hooks/useProfiles';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 import { useServices } from '@/hooks/useServices';
@@ -29,6 +30,7 @@ export function ProfileEditorScreen({
   const { createId } = useServices();
   const stores = useStores();
   const profiles = useProfiles();
+  const isNewDevice = useFamilySessionStatus() === 'signedOut' && profiles.length === 0;
   const profileId = route.params?.profileId;
   const [initialSettings] = useState<ProfileSettings>(
     () =>
@@ -87,6 +89,15 @@ export function ProfileEditorScreen({
 
   return (
     <Screen isWide title={t(profileId ? 'edit' : 'new')} onBack={navigation.goBack} footer={footer}>
+      {isNewDevice && (
+        <Button
+          variant="ghost"
+          size="compact"
+          icon="log-in-outline"
+          label={t('signIn')}
+          onPress={() => navigation.replace('FamilySignIn')}
+        />
+      )}
       <ProfileForm
         settings={settings}
         onChange={(change) => setChanges({ ...changes, ...change })}

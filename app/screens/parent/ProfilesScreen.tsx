@@ -4,38 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { CardGrid } from '@/components/common/CardGrid';
-import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { NoProfileMessage } from '@/components/parent/NoProfileMessage';
-import { Avatar } from '@/components/pictures/Avatar';
-import { type ChildProfile, MAX_PROFILE_COUNT } from '@/domain/profile';
-import { useIsWide } from '@/hooks/useIsWide';
+import { ProfileCard } from '@/components/profiles/ProfileCard';
+import { MAX_PROFILE_COUNT } from '@/domain/profile';
 import { useProfiles } from '@/hooks/useProfiles';
-import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 
 import type { ParentScreenProps } from '../../navigation/routes';
 
 export function ProfilesScreen({ navigation }: ParentScreenProps<'Profiles'>): ReactElement {
-  const { t } = useTranslation(['profiles', 'common']);
-  const formatPseudonym = usePseudonymFormatter();
+  const { t } = useTranslation('profiles');
   const profiles = useProfiles();
-  const avatarSize = useIsWide() ? 96 : 56;
   const isLimitReached = profiles.length >= MAX_PROFILE_COUNT;
-
-  function describeProfile({
-    grade,
-    defaultDifficulty,
-    calmMode,
-    readAloud,
-  }: ChildProfile): string {
-    const details = [
-      t('common:grade', { grade }),
-      t(`common:difficulties.${defaultDifficulty}`),
-      readAloud && t('readAloud.title'),
-      calmMode && t('calmMode.title'),
-    ];
-    return details.filter(Boolean).join(' · ');
-  }
 
   const footer = (
     <>
@@ -58,11 +38,9 @@ export function ProfilesScreen({ navigation }: ParentScreenProps<'Profiles'>): R
       {profiles.length === 0 && <NoProfileMessage />}
       <CardGrid>
         {profiles.map((profile) => (
-          <ListRow
+          <ProfileCard
             key={profile.id}
-            leading={<Avatar avatarId={profile.avatarId} size={avatarSize} />}
-            title={formatPseudonym(profile.pseudonym)}
-            description={describeProfile(profile)}
+            profile={profile}
             onPress={() => navigation.navigate('ProfileEditor', { profileId: profile.id })}
           />
         ))}

@@ -12,7 +12,7 @@ import { SectionCard } from '@/components/parent/SectionCard';
 import { SubjectMasteryRow } from '@/components/parent/SubjectMasteryRow';
 import { WeekChart } from '@/components/parent/WeekChart';
 import { formatLocalDate } from '@/domain/dates';
-import { getAverageMastery } from '@/domain/progress/summary';
+import { getAverageMastery, listTopicsNeedingHelp } from '@/domain/progress/summary';
 import { type Subject, SUBJECTS } from '@/domain/subjects';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useClockValue } from '@/hooks/useClockValue';
@@ -66,8 +66,8 @@ function ProfileProgress({
         </SectionCard>
       </Column>
       <Column>
-        <DueReviews progress={progress} today={today} />
-        <HelpAdvice progress={progress} />
+        <DueReviews key={profileId} progress={progress} />
+        <HelpAdvice topic={listTopicsNeedingHelp(progress, topics)[0]} />
       </Column>
     </Columns>
   );

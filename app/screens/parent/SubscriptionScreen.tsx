@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Columns } from '@/components/common/Columns';
 import { Screen } from '@/components/common/Screen';
 import { CurrentPlanCard } from '@/components/subscription/CurrentPlanCard';
 import { FullTierBenefits } from '@/components/subscription/FullTierBenefits';
 import { PlanActions } from '@/components/subscription/PlanActions';
-import { usePlanRefresh } from '@/hooks/usePlanRefresh';
+import { SubjectTopicCounts } from '@/components/subscription/SubjectTopicCounts';
+import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
+import { useIsWide } from '@/hooks/useIsWide';
 
 import type { ParentScreenProps } from '../../navigation/routes';
 
@@ -13,12 +16,20 @@ export function SubscriptionScreen({
   navigation,
 }: ParentScreenProps<'Subscription'>): ReactElement {
   const { t } = useTranslation('subscription');
-  usePlanRefresh();
+  const isWide = useIsWide();
+  useEntitlementRefresh();
   return (
-    <Screen title={t('title')} onBack={navigation.goBack}>
-      <CurrentPlanCard />
-      <FullTierBenefits />
-      <PlanActions onOpenDownloads={() => navigation.navigate('Downloads')} />
+    <Screen isWide title={t('title')} onBack={navigation.goBack}>
+      <Columns>
+        <Column>
+          <CurrentPlanCard />
+        </Column>
+        <Column>
+          <FullTierBenefits />
+          <PlanActions onOpenDownloads={() => navigation.navigate('Downloads')} />
+        </Column>
+      </Columns>
+      {isWide && <SubjectTopicCounts />}
     </Screen>
   );
 }

@@ -1,50 +1,39 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/common/Card';
 import { Dialog } from '@/components/common/Dialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Icon } from '@/components/common/Icon';
 import { RowContent } from '@/components/common/RowContent';
+import { Touchable } from '@/components/common/Touchable';
 import { Avatar } from '@/components/pictures/Avatar';
 import { type ChildProfile, MAX_PROFILE_COUNT } from '@/domain/profile';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import type { SignInConflict } from '@/stores/account/familySignIn';
 
-interface SignInConflictDialogProps {
-  conflict: SignInConflict;
+interface ProfileLimitDialogProps {
+  /** Those of the device and of the account. */
+  profiles: ChildProfile[];
   isPending: boolean;
   error: Error | null;
   onConfirm: (deletedProfiles: ChildProfile[]) => void;
   onCancel: () => void;
 }
 
-export function SignInConflictDialog({
-  conflict,
+/** Asks which profiles to delete when a sign-in would exceed the limit. */
+export function ProfileLimitDialog({
+  profiles,
   isPending,
   error,
   onConfirm,
   onCancel,
-}: SignInConflictDialogProps): ReactElement {
+}: ProfileLimitDialogProps): ReactElement {
   const { t } = useTranslation(['familyAccount', 'common']);
   const { colors } = useTheme();
   const formatPseudonym = usePseudonymFormatter();
   const [deletedProfiles, setDeletedProfiles] = useState<ChildProfile[]>([]);
+  const excessCount = profiles.length - MAX_PROFILE_COUNT;
 
-  if (conflict.kind === 'otherAccount') {
-    return (
-      <Dialog
-        isVisible
-        icon="people-outline"
-        title={t('otherAccount.title')}
-        message={t('otherAccount.message')}
-        onClose={onCancel}
-      />
-    );
-  }
-
-  const excessCount = conflict.profiles.length - MAX_PROFILE_COUNT;
   return (
     <Dialog
       isVisible
@@ -60,7 +49,7 @@ export function SignInConflictDialog({
         onPress: () => onConfirm(deletedProfiles),
       }}
     >
-      {conflict.profiles.map((profile) => {
+      {profiles.map((profile) => {
         const isDeleted = deletedProfiles.includes(profile);
         const name = formatPseudonym(profile.pseudonym);
         const location = t(
@@ -69,7 +58,7 @@ export function SignInConflictDialog({
         const description = `${t('common:grade', { grade: profile.grade })} · ${location}`;
         const otherProfiles = deletedProfiles.filter((other) => other !== profile);
         return (
-          <Card
+          <Touchable
             key={profile.id}
             role="checkbox"
             aria-label={`${name}, ${description}`}
@@ -90,7 +79,7 @@ export function SignInConflictDialog({
                 />
               }
             />
-          </Card>
+          </Touchable>
         );
       })}
       <ErrorNotice error={error} />
