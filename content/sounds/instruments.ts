@@ -3,7 +3,7 @@ import type { NoiseBand } from './noiseBurst';
 import type { VibrationMode } from './vibrationModes';
 
 /** `defaultPitch` is played for the unpitched note "x". */
-export type InstrumentSound =
+type InstrumentSound =
   | {
       kind: 'melodicSample';
       /** General MIDI program, counted from 0. */

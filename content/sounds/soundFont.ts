@@ -6,7 +6,7 @@ import { SoundBankLoader, SpessaSynthProcessor } from 'spessasynth_core';
 
 import { SAMPLE_RATE } from './signal';
 
-export interface SampledSound {
+interface SampledSound {
   /** General MIDI program, counted from 0; without it `key` selects a sound of the drum kit. */
   program?: number;
   /** MIDI note number. */

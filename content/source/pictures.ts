@@ -8,6 +8,9 @@ import { GERMANY_MAP_ID, getGermanyMap } from './germanyMap';
 import { CONTENT_DIRECTORY } from './topicFiles';
 import { readTextFile } from './yamlFile';
 
+/** A few Fluent icons have a shadow filter, which react-native-svg draws differently on each platform. */
+const FILTER_PATTERN = / filter="[^"]*"|<filter\b.*?<\/filter>/gs;
+
 /** Returns the project's own SVG file for `pictureId`, which takes precedence over a Fluent icon. */
 export function findPictureFile(pictureId: string): string | undefined {
   return ['pictures', 'diagrams']
@@ -23,7 +26,7 @@ export function findPicture(pictureId: string): string | undefined {
   const icon = getIconData(icons, pictureId);
   if (!icon) return undefined;
   const { body, attributes } = iconToSVG(icon);
-  return iconToHTML(body, { viewBox: attributes.viewBox });
+  return iconToHTML(body.replace(FILTER_PATTERN, ''), { viewBox: attributes.viewBox });
 }
 
 export function getViewBoxSize(svg: string): { width: number; height: number } | undefined {

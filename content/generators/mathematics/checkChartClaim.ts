@@ -4,22 +4,17 @@ import { defineGenerator } from '@/content/source/generator';
 
 import {
   CHART_READING_HINTS,
-  chartSchema,
   createChartFigure,
   createChartTask,
   describeEntries,
-  findEntry,
+  entryPairSchema,
+  findEntryPair,
 } from './shared/charts';
 
 export default defineGenerator({
-  parameters: z.strictObject({
-    chart: chartSchema,
-    labels: z.tuple([z.string(), z.string()]),
-    relation: z.enum(['mehr', 'weniger']),
-  }),
+  parameters: entryPairSchema.extend({ relation: z.enum(['mehr', 'weniger']) }),
   generateExercise({ chart, labels, relation }) {
-    const first = findEntry(chart, labels[0]);
-    const second = findEntry(chart, labels[1]);
+    const [first, second] = findEntryPair(chart, labels);
     const actualRelation = first.value > second.value ? 'mehr' : 'weniger';
     return {
       id: `${chart.title}-${labels.join('-')}`,

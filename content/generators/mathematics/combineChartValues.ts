@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { formatNumber } from '@/content/build/text';
 import { defineGenerator } from '@/content/source/generator';
 
@@ -11,23 +9,18 @@ import {
   operatorSchema,
 } from './shared/calculations';
 import {
-  chartSchema,
   createChartFigure,
   createChartTask,
   describeEntries,
-  findEntry,
+  entryPairSchema,
+  findEntryPair,
 } from './shared/charts';
 
 /** Asks for the sum or the difference of two entries. */
 export default defineGenerator({
-  parameters: z.strictObject({
-    chart: chartSchema,
-    labels: z.tuple([z.string(), z.string()]),
-    operator: operatorSchema.extract(['+', '−']),
-  }),
+  parameters: entryPairSchema.extend({ operator: operatorSchema.extract(['+', '−']) }),
   generateExercise({ chart, labels, operator }) {
-    const first = findEntry(chart, labels[0]);
-    const second = findEntry(chart, labels[1]);
+    const [first, second] = findEntryPair(chart, labels);
     const calculation = createCalculation(first.value, operator, second.value);
     const isSum = operator === '+';
     return {

@@ -35,6 +35,16 @@ export function findEntry(chart: Chart, label: string): ChartEntry {
   return entry;
 }
 
+/** The parameters of an exercise about two entries of a chart. */
+export const entryPairSchema = z.strictObject({
+  chart: chartSchema,
+  labels: z.tuple([z.string(), z.string()]),
+});
+
+export function findEntryPair(chart: Chart, labels: [string, string]): [ChartEntry, ChartEntry] {
+  return [findEntry(chart, labels[0]), findEntry(chart, labels[1])];
+}
+
 export function createChartFigure({ title, display, axisStep, entries }: Chart): FigureSource {
   if (display === 'tallyChart') return { type: 'tallyChart', rows: entries };
   if (display === 'barChart') return { type: 'barChart', title, axisStep, bars: entries };
