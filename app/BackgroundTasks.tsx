@@ -1,11 +1,11 @@
 import { useAssignedTopicDownloads } from '@/hooks/useAssignedTopicDownloads';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
-import { usePlanRefresh } from '@/hooks/usePlanRefresh';
+import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 
 /** Work that runs on every screen once the stores are loaded. */
 export function BackgroundTasks(): null {
   useBackgroundSync();
-  usePlanRefresh();
+  useEntitlementRefresh();
   useAssignedTopicDownloads();
   return null;
 }

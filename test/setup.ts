@@ -44,6 +44,9 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: ()
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'de' }]) }));
 
+// On real timers, the animation of a toast would update its view outside `act`.
+jest.useFakeTimers();
+
 setUpTests();
 
 beforeEach(() => setLanguage('de'));

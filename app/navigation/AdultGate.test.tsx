@@ -13,18 +13,16 @@ import {
 } from '@/test/renderApp';
 import { createTestServices } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 let services;
 beforeEach(async () => {
   services = createTestServices();
   await seedProfile(services);
 });
 
-async function failThreeTimes() {
+async function failAdultCheck(failCount) {
   await renderApp(services);
   await pressControl('Elternbereich');
-  for (let count = 0; count < 3; count += 1) await answerAdultCheck(1);
+  for (let count = 0; count < failCount; count += 1) await answerAdultCheck(1);
 }
 
 test('opens the parent area after a correct answer', async () => {
@@ -32,8 +30,23 @@ test('opens the parent area after a correct answer', async () => {
   expect(screen.getByRole('heading', { name: 'Elternbereich' })).toBeOnTheScreen();
 });
 
+test('asks a new question after a wrong answer', async () => {
+  await renderApp(services);
+  await pressControl('Elternbereich');
+  const firstQuestion = screen.getByTestId('adult-question').props.children;
+  await answerAdultCheck(1);
+  expect(screen.getByTestId('adult-question')).not.toHaveTextContent(firstQuestion);
+});
+
+test('counts two wrong answers before a relaunch towards the lock', async () => {
+  await failAdultCheck(2);
+  screen.unmount();
+  await failAdultCheck(1);
+  expect(screen.getByRole('button', { name: '1' })).toBeDisabled();
+});
+
 test('keeps the lock after a relaunch', async () => {
-  await failThreeTimes();
+  await failAdultCheck(3);
   screen.unmount();
   await renderApp(services);
   await pressControl('Elternbereich');
@@ -41,7 +54,7 @@ test('keeps the lock after a relaunch', async () => {
 });
 
 test('unlocks the keypad after 60 seconds', async () => {
-  await failThreeTimes();
+  await failAdultCheck(3);
   await setDeviceTime(services, '2027-01-11T10:01:00Z');
   expect(screen.getByRole('button', { name: '1' })).toBeEnabled();
 });

@@ -15,8 +15,6 @@ import {
   createTeacherSession,
 } from '@/test/teacherDevice';
 
-afterEach(() => jest.useRealTimers());
-
 test('loads the classes by itself when the connection returns', async () => {
   const { services } = await createTeacherDevice({ responses: createClassResponses() });
   services.connectivity.setState({ isOnline: false });
@@ -64,7 +62,6 @@ test('shows no cached class to the next account', async () => {
 });
 
 test('returns to the adult check after 10 minutes on a device with a child profile', async () => {
-  jest.useFakeTimers();
   const { services } = await createTeacherDevice({ responses: createClassResponses() });
   await seedProfile(services);
   await renderApp(services);
@@ -82,7 +79,6 @@ test('returns to the adult check after 10 minutes on a device with a child profi
 
 describe('a teacher who is also a parent', () => {
   async function openClassesFromParentArea() {
-    jest.useFakeTimers();
     const { services } = await createTeacherDevice({ responses: createClassResponses() });
     await seedProfile(services);
     await renderParentArea(services);

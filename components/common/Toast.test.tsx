@@ -4,9 +4,6 @@ import { renderWithTheme } from '@/test/renderWithTheme';
 
 import { showToast, ToastHost } from './Toast';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('shows the message', () => {
   renderWithTheme(<ToastHost />);
 
