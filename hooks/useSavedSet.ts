@@ -37,7 +37,7 @@ export function useSavedSet(initialSet: ExerciseSet): SavedSet {
     }
     setSet(nextSet);
     setSaveState({ status: 'idle' });
-    if (isSetFinished(nextSet)) sync.requestSync();
+    if (isSetFinished(nextSet)) sync.requestUpload();
   }
 
   return {

@@ -1,9 +1,11 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
 import type { HttpBindings } from '@hono/node-server';
 import { type Context, Hono } from 'hono';
 import { cors } from 'hono/cors';
 
+import type { ServerEvent } from '@/api/liveUpdates';
 import openApiDocument from '@/server/openapi.json';
 
 import { type AccountRecord, createDatabase, type Database } from './database';
@@ -42,23 +44,33 @@ interface Switches {
 interface FakeServer {
   app: Hono<{ Bindings: HttpBindings }>;
   database: Database;
+  /** Emits the events of a family's own changes, under the token of each recipient. */
+  sessionEvents: EventEmitter<Record<string, [ServerEvent]>>;
 }
 
-function createRequestContext(database: Database, authorization = ''): RequestContext {
+function createRequestContext(
+  { database, sessionEvents }: FakeServer,
+  authorization = '',
+): RequestContext {
   const token = authorization.replace('Bearer ', '');
   function getCaller(): AccountRecord {
     const record = database.accountsByToken.get(token) ?? throwApiError(401, 'unauthorized');
     return database.accounts.includes(record) ? record : throwApiError(401, 'account_deleted');
   }
-  return { database, token, getCaller };
+  function notifyOtherSessions(event: ServerEvent): void {
+    for (const [otherToken, record] of database.accountsByToken) {
+      if (otherToken !== token && record === getCaller()) sessionEvents.emit(otherToken, event);
+    }
+  }
+  return { database, token, getCaller, notifyOtherSessions };
 }
 
 async function handleOperation(
   operation: Operation,
-  database: Database,
+  server: FakeServer,
   { req }: Context,
 ): Promise<Response> {
-  const context = createRequestContext(database, req.header('Authorization'));
+  const context = createRequestContext(server, req.header('Authorization'));
   const roles = operation.security?.[0]?.BearerAuth;
   if (roles) {
     const { role } = context.getCaller().account;
@@ -82,6 +94,7 @@ async function handleOperation(
 export function createFakeServer(onChange?: () => void): FakeServer {
   const app: FakeServer['app'] = new Hono();
   const database = createDatabase();
+  const server: FakeServer = { app, database, sessionEvents: new EventEmitter() };
   const switches: Switches = { delayMs: 0, isOffline: false, isFailing: false };
 
   app.use(cors());
@@ -106,9 +119,9 @@ export function createFakeServer(onChange?: () => void): FakeServer {
     for (const [method, operation] of Object.entries(operations as Record<string, Operation>)) {
       if (!(operation.operationId in HANDLERS)) continue;
       app.on(method, path.replace(/{(\w+)}/g, ':$1'), (context) =>
-        handleOperation(operation, database, context),
+        handleOperation(operation, server, context),
       );
     }
   }
-  return { app, database };
+  return server;
 }

@@ -1,6 +1,7 @@
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 
+import type { ServerEvent } from '@/api/liveUpdates';
 import type { operations } from '@/api/schema.generated';
 import type { RequestBody, ResponseBody, Schemas } from '@/api/types';
 
@@ -11,6 +12,7 @@ export interface RequestContext {
   token: string;
   /** Throws a 401 when the request has no valid token. */
   getCaller(): AccountRecord;
+  notifyOtherSessions(event: ServerEvent): void;
 }
 
 /** One handler per operation of openapi.json, apart from the operator's upload. */

@@ -1,10 +1,13 @@
 /**
  * A model-based test: random commands drive the real stores of three devices through network,
- * server and storage faults. `SEQUENCE_COUNT` sets the number of seeds.
+ * socket, server and storage faults. It runs `SEQUENCE_COUNT` seeds from `FIRST_SEED` on.
  */
+import { range } from 'es-toolkit';
+
 import { createRandom } from '@/domain/random';
 import { createProfileSettings, createProgress, createSetAttempts } from '@/test/factories';
 import { playEvents } from '@/test/playSet';
+import { connectSocket, waitForDevices } from '@/test/syncSocket';
 import {
   createDevice,
   createSyncServer,
@@ -12,12 +15,12 @@ import {
   getStars,
   listProfiles,
   signIn,
-  waitForSync,
 } from '@/test/syncDevice';
 import { createMemoryStorage, startStores } from '@/test/testServices';
 
 import { signOutFamily } from '../account/familySignOut';
 
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 0);
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 200);
 const COMMAND_COUNT = 40;
 const NETWORK_FAULTS = ['offline', 'serverError', 'lostResponse', 'repeatedRequest'];
@@ -38,6 +41,11 @@ function createFaultyStorage() {
   return storage;
 }
 
+async function restartDevice({ device }) {
+  device.socket?.disconnect();
+  device.stores = await startStores(device.services);
+}
+
 /** Each command gets a device and, if the device has any, one of its profiles. */
 const COMMANDS = {
   async answerExercises({ device, profileId, random, model }) {
@@ -54,6 +62,9 @@ const COMMANDS = {
     const isSignedIn = device.stores.familySession.getState().status === 'active';
     await (isSignedIn ? device.stores.sync.runSync() : signIn(device));
   },
+  uploadQueue: ({ device }) => device.stores.sync.requestUpload(),
+  connectSocket: ({ server, device }) => connectSocket(server, device),
+  disconnectSocket: ({ device }) => device.socket?.disconnect(),
   async addProfile({ device, model }) {
     if (model.addedProfileCount === 4) return;
     model.addedProfileCount += 1;
@@ -69,23 +80,42 @@ const COMMANDS = {
     await device.stores.profiles.deleteProfile(profileId);
     model.deletedIds.add(profileId);
   },
+  restartDevice,
   signOut: ({ device }) => signOutFamily(device.stores, { discardsQueue: false }),
   revokeTokens: ({ server }) => server.database.accountsByToken.clear(),
 };
 
 const WEIGHTED_COMMANDS = [
   ...Array(8).fill(COMMANDS.answerExercises),
-  ...Array(8).fill(COMMANDS.syncDevice),
+  ...Array(5).fill(COMMANDS.uploadQueue),
+  ...Array(4).fill(COMMANDS.syncDevice),
+  ...Array(2).fill(COMMANDS.connectSocket),
   ...Object.values(COMMANDS),
 ];
 
-async function runFaultyCommand({ device, random, ...context }) {
+/** Returns the function that ends the faults, and restarts the device after a termination. */
+function injectFaults(device, random) {
   const storage = device.services.keyValueStorage;
   const faultPercent = random.pickItem([0, 0, 15, 100]);
   const storageFault = random.pickItem([null, null, null, 'termination', 'fullDisk']);
   device.network.getFault = () =>
     random.nextInteger(1, 100) <= faultPercent ? random.pickItem(NETWORK_FAULTS) : null;
+  device.network.isEventLost = () => random.nextInteger(1, 100) <= faultPercent;
   storage.remainingWriteCount = storageFault ? random.nextInteger(0, 8) : Infinity;
+
+  return async () => {
+    const isTerminated = storageFault === 'termination' && storage.remainingWriteCount <= 0;
+    storage.remainingWriteCount = Infinity;
+    device.network.getFault = () => null;
+    device.network.isEventLost = () => false;
+    if (isTerminated) await restartDevice({ device });
+  };
+}
+
+/** The other devices have faults too, because the command's events start runs on them. */
+async function runFaultyCommand({ devices, random, ...context }) {
+  const faultRemovers = devices.map((device) => injectFaults(device, random));
+  const device = random.pickItem(devices);
   // The clocks of the devices differ, and they also jump backwards.
   const { clock } = device.services;
   clock.now = new Date(clock.now.getTime() + random.nextInteger(-6, 40) * 3_600_000);
@@ -96,15 +126,18 @@ async function runFaultyCommand({ device, random, ...context }) {
   } catch (error) {
     if (!INJECTED_ERROR_PATTERN.test(error.message)) throw error;
   }
-  await waitForSync(device);
-
-  storage.remainingWriteCount = Infinity;
-  device.network.getFault = () => null;
-  if (storageFault === 'termination') device.stores = await startStores(device.services);
+  await waitForDevices(devices);
+  for (const removeFaults of faultRemovers) await removeFaults();
 }
 
 function getStarsByProfile(device) {
   return new Map(listProfiles(device).map(({ id }) => [id, getStars(device, id)]));
+}
+
+function expectNoLostStars(device, previousStars) {
+  for (const [profileId, stars] of getStarsByProfile(device)) {
+    expect(stars).toBeGreaterThanOrEqual(previousStars.get(profileId) ?? 0);
+  }
 }
 
 /** Starts near the end of the first log chunk, so that the sequence crosses it. */
@@ -116,8 +149,8 @@ async function setUpFamily(server) {
   const { id: profileId } = await profiles.addProfile(createProfileSettings());
   const history = Array.from({ length: 19 }, () => createSetAttempts({ profileId })).flat();
   await profiles.getPracticeStore(profileId).mergeAttempts(history);
-  await signIn(devices[0]);
-  await signIn(devices[1]);
+  await connectSocket(server, await signIn(devices[0]));
+  await connectSocket(server, await signIn(devices[1]));
   return devices;
 }
 
@@ -132,7 +165,7 @@ async function expectConvergence(device, serverProfiles) {
   }
 }
 
-test.each([...Array(SEQUENCE_COUNT).keys()])(
+test.each(range(FIRST_SEED, FIRST_SEED + SEQUENCE_COUNT))(
   'loses and doubles nothing in sequence %i',
   async (seed) => {
     const random = createRandom(`sequence-${seed}`);
@@ -146,14 +179,13 @@ test.each([...Array(SEQUENCE_COUNT).keys()])(
     };
 
     for (let count = 0; count < COMMAND_COUNT; count += 1) {
-      const device = random.pickItem(devices);
-      const previousStars = getStarsByProfile(device);
-      await runFaultyCommand({ device, random, server, model });
-      for (const [profileId, stars] of getStarsByProfile(device)) {
-        expect(stars).toBeGreaterThanOrEqual(previousStars.get(profileId) ?? 0);
-      }
+      const previousStars = devices.map(getStarsByProfile);
+      await runFaultyCommand({ devices, random, server, model });
+      devices.forEach((device, index) => expectNoLostStars(device, previousStars[index]));
     }
-    for (const device of [...devices, ...devices]) await signIn(device);
+    // Each device connects once, so it gets the later devices' changes through events alone.
+    for (const device of devices) await connectSocket(server, await signIn(device));
+    await waitForDevices(devices);
 
     const { profiles } = server.database;
     for (const device of devices) await expectConvergence(device, [...profiles.values()]);

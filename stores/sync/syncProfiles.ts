@@ -77,7 +77,7 @@ function mergeServerProfiles(state: ProfilesState, serverProfiles: ChildProfile[
   return { ...state, profiles: [...profilesById.values()] };
 }
 
-export async function syncProfiles(
+export async function uploadProfiles(
   sendRequest: SendRequest,
   store: ProfilesStore,
   familyId: string,
@@ -86,7 +86,12 @@ export async function syncProfiles(
   for (const profileId of store.getState().changedProfileIds) {
     await uploadProfile(sendRequest, store, profileId, familyId);
   }
+}
 
+export async function downloadProfiles(
+  sendRequest: SendRequest,
+  store: ProfilesStore,
+): Promise<void> {
   const family = await getFamily(sendRequest);
   await store.removeProfiles(
     family.deletedProfileIds.filter((id) => findProfile(store.getState(), id)),

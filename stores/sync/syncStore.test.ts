@@ -13,6 +13,7 @@ import {
   signIn,
   waitForSync,
 } from '@/test/syncDevice';
+import { connectSocket, waitForDevices } from '@/test/syncSocket';
 
 import { linkClass, unlinkClass } from '../account/classMembership';
 
@@ -150,6 +151,72 @@ test('keeps a profile on the device when another device filled the family', asyn
   const fifthProfile = await phone.stores.profiles.addProfile(createProfileSettings());
   await phone.stores.sync.runSync();
   expect(listProfiles(phone)).toContainEqual(fifthProfile);
+});
+
+describe('with two devices whose sockets are connected', () => {
+  let tablet;
+  beforeEach(async () => {
+    await phone.stores.profiles.addProfile(createProfileSettings());
+    await connectSocket(server, await signIn(phone));
+    tablet = await addSignedInDevice();
+    await connectSocket(server, tablet);
+  });
+
+  async function finishSet(device) {
+    await solveExercises(device, 5);
+    device.stores.sync.requestUpload();
+    await waitForDevices([phone, tablet]);
+  }
+
+  function recordRequests(device) {
+    const requests = [];
+    device.services.http.interceptors.request.use((config) => {
+      requests.push(`${config.method.toUpperCase()} ${config.url}`);
+      return config;
+    });
+    return requests;
+  }
+
+  test('a finished set costs one request', async () => {
+    const requests = recordRequests(phone);
+    await finishSet(phone);
+    expect(requests).toEqual(['POST /attempts/batch']);
+  });
+
+  test('the other device downloads only the attempts of that child', async () => {
+    const requests = recordRequests(tablet);
+    await finishSet(phone);
+    expect(requests).toEqual([`GET /profiles/${profileId}/attempts`]);
+  });
+
+  test('a profile edit makes the other device download no attempts', async () => {
+    const requests = recordRequests(tablet);
+    await phone.stores.profiles.updateProfile(profileId, { grade: 3 });
+    await waitForDevices([phone, tablet]);
+    expect(requests).toEqual(['GET /family', 'GET /memberships', 'GET /assignments']);
+  });
+
+  test('a changed assignment downloads only the class links', async () => {
+    const requests = recordRequests(phone);
+    phone.stores.sync.handleChange({ name: 'assignments:changed', classId: 'class-1' });
+    await waitForSync(phone);
+    expect(requests).toEqual(['GET /memberships', 'GET /assignments']);
+  });
+
+  test('a finished set also downloads once the socket is disconnected', async () => {
+    phone.socket.disconnect();
+    await finishSet(tablet);
+    await finishSet(phone);
+    expect(getStars(phone, profileId)).toBe(30);
+  });
+
+  test('a finished set repeats a download that failed', async () => {
+    phone.network.getFault = () => 'serverError';
+    await finishSet(tablet);
+    phone.network.getFault = () => null;
+    await finishSet(phone);
+    expect(getStars(phone, profileId)).toBe(30);
+  });
 });
 
 describe('an offline unlink', () => {

@@ -1,16 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError } from '@/api/client';
+import type { ChangeListener } from '@/api/liveUpdates';
 import type { Services } from '@/services/services';
 
-import type { SessionStore } from '../account/sessionStore';
-import type { ClassLinksStore } from '../classLinksStore';
 import type { ReadonlyStore } from '../persistence/persistedStore';
-import type { ProfilesStore } from '../profilesStore';
-import { downloadAttempts, uploadQueuedAttempts } from './syncAttempts';
-import { downloadClassLinks, uploadUnlinks } from './syncClassLinks';
-import { syncProfiles } from './syncProfiles';
+import { listChangedResources, type Resource, type SyncedStores, syncFamily } from './syncFamily';
+
+type StaleResource = Resource | 'all';
 
 interface SyncState {
   /** True while a run is under way or waiting. */
@@ -21,38 +18,19 @@ interface SyncState {
   syncedAt: string | null;
 }
 
-interface SyncedStores {
-  classLinks: ClassLinksStore;
-  familySession: SessionStore;
-  profiles: ProfilesStore;
-}
-
+/** Every run uploads all queues. A full run also downloads everything. */
 export interface SyncStore extends ReadonlyStore<SyncState> {
-  /** Uploads every queue, then downloads. Rejects when a step fails or no session is active. */
+  /** Starts a full run. Rejects when a step fails or no session is active. */
   runSync(): Promise<void>;
-  /** Starts a run in the background if a session is active. A failure shows in the state only. */
+  /** Starts a full run in the background if a session is active. A failure shows in the state only. */
   requestSync(): void;
+  /** Like `requestSync`, but downloads nothing while the socket reports the server's changes. */
+  requestUpload(): void;
+  /** Like `requestSync`, but downloads only what the event names. */
+  handleChange: ChangeListener;
+  setSocketConnected(isConnected: boolean): void;
   /** Runs `operation` while no sync runs. */
   runExclusive<Result>(operation: () => Promise<Result>): Promise<Result>;
-}
-
-async function syncFamily({ classLinks, familySession, profiles }: SyncedStores): Promise<void> {
-  const { sendRequest } = familySession;
-  const { status, account } = familySession.getState();
-  const familyId = account?.familyId;
-  if (status !== 'active' || !familyId) throw new ApiError('unauthorized');
-
-  // Unlinks go first, so that a former teacher receives no further result.
-  await uploadUnlinks(sendRequest, classLinks);
-  await syncProfiles(sendRequest, profiles, familyId);
-  const practiceStores = profiles
-    .getState()
-    .profiles.filter((profile) => profile.familyId === familyId)
-    .map(({ id }) => ({ profileId: id, store: profiles.getPracticeStore(id) }));
-  for (const { store } of practiceStores) await uploadQueuedAttempts(sendRequest, store);
-  for (const { store, profileId } of practiceStores)
-    await downloadAttempts(sendRequest, store, profileId);
-  await downloadClassLinks(sendRequest, classLinks);
 }
 
 export function createSyncStore({ getCurrentTime }: Services, stores: SyncedStores): SyncStore {
@@ -63,30 +41,51 @@ export function createSyncStore({ getCurrentTime }: Services, stores: SyncedStor
   }));
   const mutex = new Mutex();
   let waitingRun: Promise<void> | null = null;
+  let isSocketConnected = false;
+  /** What the next run downloads. */
+  let staleResources = new Set<StaleResource>(['all']);
+
+  async function executeRun(): Promise<void> {
+    const resources = staleResources;
+    const isFullRun = resources.has('all') || !isSocketConnected;
+    staleResources = new Set();
+    waitingRun = null;
+    try {
+      await syncFamily(stores, (resource) => isFullRun || resources.has(resource));
+      setState({ failureCount: 0, syncedAt: getCurrentTime().toISOString() });
+    } catch (error) {
+      staleResources.add('all');
+      setState(({ failureCount }) => ({ failureCount: failureCount + 1 }));
+      throw error;
+    } finally {
+      setState({ isSyncing: waitingRun !== null });
+    }
+  }
 
   /** Calls during a run share one further run, which sees their changes. */
-  function runSync(): Promise<void> {
+  function queueRun(resources: StaleResource[]): Promise<void> {
+    for (const resource of resources) staleResources.add(resource);
     setState({ isSyncing: true });
-    waitingRun ??= mutex.runExclusive(async () => {
-      waitingRun = null;
-      try {
-        await syncFamily(stores);
-        setState({ failureCount: 0, syncedAt: getCurrentTime().toISOString() });
-      } catch (error) {
-        setState(({ failureCount }) => ({ failureCount: failureCount + 1 }));
-        throw error;
-      } finally {
-        setState({ isSyncing: waitingRun !== null });
-      }
-    });
+    waitingRun ??= mutex.runExclusive(executeRun);
     return waitingRun;
+  }
+
+  function requestRun(resources: StaleResource[]): void {
+    if (stores.familySession.getState().status === 'active')
+      queueRun(resources).catch(() => undefined);
   }
 
   return {
     ...store,
-    runSync,
-    requestSync() {
-      if (stores.familySession.getState().status === 'active') runSync().catch(() => undefined);
+    runSync: () => queueRun(['all']),
+    requestSync: () => requestRun(['all']),
+    requestUpload: () => requestRun([]),
+    handleChange(event) {
+      const resources: StaleResource[] = event ? listChangedResources(event) : ['all'];
+      if (resources.length > 0) requestRun(resources);
+    },
+    setSocketConnected(isConnected) {
+      isSocketConnected = isConnected;
     },
     runExclusive: (operation) => mutex.runExclusive(operation),
   };

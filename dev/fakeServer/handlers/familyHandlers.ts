@@ -17,12 +17,14 @@ export const familyHandlers = {
     const profile = { ...body, id, familyId: family.id };
     const attempts = isNew ? new Map() : getOwnProfile(context, id).attempts;
     context.database.profiles.set(id, { profile, attempts });
+    context.notifyOtherSessions({ name: 'family:changed' });
     return profile;
   },
   deleteProfile(context, { path: { profile_id: id } }) {
     const { profiles, familyIdsByDeletedProfileId } = context.database;
     if (profiles.has(id)) profiles.delete(getOwnProfile(context, id).profile.id);
     familyIdsByDeletedProfileId.set(id, getFamilyId(context));
+    context.notifyOtherSessions({ name: 'family:changed' });
   },
   uploadAttempts(context, { body }) {
     const { deletedProfileIds } = describeFamily(context);
@@ -42,6 +44,9 @@ export const familyHandlers = {
         result.rejected.push({ index, id: attempt.id, code, fields: {} });
       }
     });
+    const acceptedAttempts = body.attempts.filter(({ id }) => result.acceptedIds.includes(id));
+    for (const profileId of new Set(acceptedAttempts.map((attempt) => attempt.profileId)))
+      context.notifyOtherSessions({ name: 'attempts:changed', profileId });
     return result;
   },
   listAttempts(context, { path, query }) {
