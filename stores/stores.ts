@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 import type { Services } from '@/services/services';
 
 import { createSessionStore, type SessionStore } from './account/sessionStore';
@@ -52,8 +54,18 @@ export function createStores(services: Services): Stores {
   };
 }
 
-/** Reads every stored value from the device. After a failure it can be called again. */
+/**
+ * Returns the same stores for the same `services`. Android mounts the app again when it recreates
+ * the activity, as after a change of text size, while downloads and sync keep running.
+ */
+export const getStores = memoize(createStores);
+
+const loadedStores = new WeakSet<Stores>();
+
+/** Reads every stored value from the device, once. After a failure it can be called again. */
 export async function loadStores(stores: Stores): Promise<void> {
+  // Loading again would delete the temporary file of a running download.
+  if (loadedStores.has(stores)) return;
   await Promise.all([
     stores.activePacks.load(),
     stores.ads.load(),
@@ -67,4 +79,5 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.settings.load(),
     stores.teacherSession.load(),
   ]);
+  loadedStores.add(stores);
 }

@@ -7,8 +7,9 @@ import { createProfileSettings } from './factories';
 import { solveAdultQuestion } from './solveAdultQuestion';
 import { createTestServices, startStores } from './testServices';
 
+/** Starts a new process on the device of `services`. Call it again to simulate a relaunch. */
 export async function renderApp(services = createTestServices()) {
-  render(<App services={services} />);
+  render(<App services={{ ...services }} />);
   await act(async () => {});
   return services;
 }
