@@ -3,7 +3,7 @@ import { useStyles } from '@/hooks/useStyles';
 import { StyleSheet, View } from 'react-native';
 import type { Theme } from '@/theme';
 import { getSchoolDate } from '@/domain/classes/dueDates';
-import { getAssignmentStatus } from './assignmentStatus';
+import { getAssignmentStatus } from './classAssignments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -3,7 +3,7 @@ import { useClockValue } from '@/hooks/useClockValue';
 import { OwlNote } from './OwlNote';
 import { TruncatedList } from './TruncatedList';
 import { getSchoolDate } from '@/domain/classes/dueDates';
-import { groupAssignmentsByStatus } from './assignmentStatus';
+import { groupAssignmentsByStatus } from './classAssignments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,7 +1,7 @@
 import type { teacher as german } from '../de/teacher';
 
 export const teacher: typeof german = {
-  signInDescription: 'Set assignments and see how far your class has got.',
+  signInDescription: 'Set assignments and see who is done.',
   childCount_one: '{{count}} child',
   childCount_other: '{{count}} children',
   assignmentCount_one: '{{count}} assignment',

@@ -47,7 +47,12 @@ test('disables calendar dates in the past', async () => {
 });
 
 test('preselects the subject of the latest assignment', async () => {
-  await renderClass({ assignments: [createClassAssignment({ topicId: 'german-2-nomen' })] });
+  const latestAssignment = createClassAssignment({
+    id: 'assignment-2',
+    topicId: 'german-2-nomen',
+    createdAt: '2027-01-10T10:00:00.000Z',
+  });
+  await renderClass({ assignments: [latestAssignment, createClassAssignment()] });
 
   await pressControl('Neue Aufgabe');
 

@@ -1,7 +1,10 @@
 import { Notice } from '@/components/common/Notice';
 import { TopicSummary } from '@/components/teacher/TopicSummary';
 import { Column, Columns } from '@/components/common/Columns';
-import { getTopicAssignmentState } from '@/components/teacher/assignmentStatus';
+import {
+  findLatestAssignment,
+  getTopicAssignmentState,
+} from '@/components/teacher/classAssignments';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +31,7 @@ export function NewAssignmentScreen({
   const { classId, topic } = route.params;
   const { t } = useTranslation(['teacher', 'common']);
   const assignments = useClassQuery(classId).data?.assignments ?? [];
-  const [latestAssignment] = assignments;
+  const latestAssignment = findLatestAssignment(assignments);
   const today = useClockValue(getSchoolDate);
   const [difficulty, setDifficulty] = useState(latestAssignment?.difficulty ?? 2);
   const [dueDate, setDueDate] = useState(addDays(today, DAYS_PER_WEEK));

@@ -1,6 +1,9 @@
 import { SubjectSelector } from '@/components/teacher/SubjectSelector';
 import { TopicCard } from '@/components/teacher/TopicCard';
-import { getTopicAssignmentState } from '@/components/teacher/assignmentStatus';
+import {
+  findLatestAssignment,
+  getTopicAssignmentState,
+} from '@/components/teacher/classAssignments';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +24,7 @@ export function TopicPickerScreen({
   const { t } = useTranslation('teacher');
   const catalog = useCatalog();
   const assignments = useClassQuery(classId).data?.assignments ?? [];
-  const [latestAssignment] = assignments;
+  const latestAssignment = findLatestAssignment(assignments);
   const latestTopic = catalog.topics.find(({ id }) => id === latestAssignment?.topicId);
   const [subject, setSubject] = useState(latestTopic?.subject ?? 'mathematics');
   const [grade, setGrade] = useState(route.params.grade);

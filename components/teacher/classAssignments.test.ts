@@ -1,7 +1,7 @@
 import { createClassAssignment } from '@/test/classFactories';
 import { TOPIC_ID } from '@/test/factories';
 
-import { getAssignmentStatus, getTopicAssignmentState } from './assignmentStatus';
+import { getAssignmentStatus, getTopicAssignmentState } from './classAssignments';
 
 test.each([
   ['open', '2027-01-11', 'current'],

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { partition } from 'es-toolkit/array/partition';
 
 import type { ClassAssignment } from '@/api/types';
@@ -24,6 +25,10 @@ export function groupAssignmentsByStatus(
     (assignment) => getAssignmentStatus(assignment, today) === 'current',
   );
   return { current, overdue, closed };
+}
+
+export function findLatestAssignment(assignments: ClassAssignment[]): ClassAssignment | undefined {
+  return maxBy(assignments, ({ createdAt }) => Date.parse(createdAt));
 }
 
 /** Returns "open" if any of the topic's assignments is open, and null if it has none. */
