@@ -1,7 +1,8 @@
-import { createProfileSettings, TOPIC_ID } from '@/test/factories';
+import { createProfileSettings, createProgress, TOPIC_ID } from '@/test/factories';
 import { playEvents } from '@/test/playSet';
 import { createTestServices, startStores } from '@/test/testServices';
 
+import { DownloadNeededError } from '../contentStore';
 import { openSet } from './openSet';
 
 /** Plays `events`, then reopens the set from a pack without its exercise at `removedIndex`. */
@@ -43,4 +44,17 @@ describe('after a pack update', () => {
     const { reopenedSet } = await reopenAfterUpdate(['correct', 'correct'], 1);
     expect(reopenedSet).toMatchObject({ exerciseIndex: 2, flow: { phase: 'task' } });
   });
+});
+
+test('asks for a download when missing audio leaves fewer than 5 exercises', async () => {
+  const services = createTestServices();
+  const content = await (await startStores(services)).content.loadTopic(TOPIC_ID);
+  const exercises = content.exercises.map((exercise, index) =>
+    index < 2 ? { ...exercise, listenAudioFile: 'missing.mp3' } : exercise,
+  );
+  const request = { profileId: 'profile-1', topicId: TOPIC_ID, difficulty: 1, assignmentId: null };
+
+  expect(() =>
+    openSet(request, { ...content, exercises }, { sets: [], progress: createProgress() }, services),
+  ).toThrow(DownloadNeededError);
 });

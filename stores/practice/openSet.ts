@@ -13,7 +13,7 @@ import {
 import { listPlayableExercises, selectExercises } from '@/domain/sets/selectExercises';
 import type { Services } from '@/services/services';
 
-import type { TopicContent } from '../contentStore';
+import { DownloadNeededError, type TopicContent } from '../contentStore';
 import type { PracticeState } from './practiceStore';
 
 type SetRequest = Pick<ExerciseSet, 'profileId' | 'topicId' | 'difficulty' | 'assignmentId'>;
@@ -33,7 +33,7 @@ export function listResumableSets(
   );
 }
 
-/** Returns the set to resume for `request`, or a new one. */
+/** Returns the set to resume, or a new one. With too few playable exercises: `DownloadNeededError`. */
 export function openSet(
   request: SetRequest,
   content: TopicContent,
@@ -45,10 +45,12 @@ export function openSet(
     request.difficulty,
     (audioFile) => content.getAudioSource(audioFile) !== null,
   );
+  if (candidates.length < SET_SIZE) throw new DownloadNeededError(request.topicId);
+
   const resumableSet = listResumableSets(sets, request.topicId, request.assignmentId).find(
     (set) => set.difficulty === request.difficulty,
   );
-  if (resumableSet && candidates.length >= SET_SIZE) {
+  if (resumableSet) {
     // Removing or updating a pack can take away exercises that a stored set still needs.
     const candidateIds = candidates.map(({ id }) => id);
     return replaceMissingExercises(resumableSet, candidateIds, createId());
