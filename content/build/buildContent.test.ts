@@ -47,7 +47,7 @@ beforeEach(async () => {
 });
 
 describe('buildContent', () => {
-  it.each([
+  test.each([
     ['music-1-free', ['music-1-laut']],
     ['music-1-full', ['music-1-laut', 'music-1-hoch']],
   ])('writes the pack %s with its topics in order', (packId, expectedIds) => {
@@ -56,13 +56,13 @@ describe('buildContent', () => {
     ).toEqual(expectedIds);
   });
 
-  it('embeds the pictures that a pack uses', () => {
+  test('embeds the pictures that a pack uses', () => {
     const svg = expect.stringMatching(/^<svg[^>]* viewBox="0 0 32 32"/);
 
     expect(readJson('dist/music-1-full/pack.json').pictures).toEqual({ bird: svg, hedgehog: svg });
   });
 
-  it('provides each audio file of a pack as a tone or as speech in the manifest', () => {
+  test('provides each audio file of a pack as a tone or as speech in the manifest', () => {
     const providedFiles = [
       ...fs.readdirSync(resolvePath('dist/music-1-free/audio')),
       ...Object.keys(readJson('dist/music-1-free/manifest.json').speech),
@@ -73,7 +73,7 @@ describe('buildContent', () => {
     );
   });
 
-  it('lists the audio files and pictures of each topic in the manifest', () => {
+  test('lists the audio files and pictures of each topic in the manifest', () => {
     const audioFiles = [
       ...new Set(readText('dist/music-1-free/pack.json').match(/\w+\.mp3/g)),
     ].sort();
@@ -84,20 +84,20 @@ describe('buildContent', () => {
     });
   });
 
-  it('bundles the free pack only', () => {
+  test('bundles the free pack only', () => {
     expect(readText('assets/contentAssets.ts').match(/'music.*/g)).toEqual([
       "'music-1-free': require('./packs/music-1-free.yaml'),",
     ]);
   });
 
-  it('lists the topics of both tiers in the catalog', () => {
+  test('lists the topics of both tiers in the catalog', () => {
     expect(readJson('assets/catalog.yaml').topics).toMatchObject([
       { id: 'music-1-laut', tier: 'free' },
       { id: 'music-1-hoch', tier: 'full' },
     ]);
   });
 
-  it('touches no file when nothing changed', async () => {
+  test('touches no file when nothing changed', async () => {
     const expectedTimes = listModificationTimes();
 
     await runBuild();
@@ -105,7 +105,7 @@ describe('buildContent', () => {
     expect(listModificationTimes()).toEqual(expectedTimes);
   });
 
-  it('removes a pack that no longer has a topic', async () => {
+  test('removes a pack that no longer has a topic', async () => {
     fs.rmSync(resolvePath('topics/music/1/laut.yaml'));
 
     await runBuild();
@@ -113,7 +113,7 @@ describe('buildContent', () => {
     expect(fs.readdirSync(resolvePath('dist'))).toEqual(['music-1-full']);
   });
 
-  it('fails on an unplayable exercise and keeps the previous output', async () => {
+  test('fails on an unplayable exercise and keeps the previous output', async () => {
     writeTopic('hoch', 3, { figure: '(Vogel) @no-such-bird' });
 
     await expect(runBuild()).rejects.toThrow('Unknown picture "no-such-bird"');

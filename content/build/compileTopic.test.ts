@@ -32,7 +32,7 @@ const CLOCK = { type: 'clock', hour: 3, minute: 0 };
 const CLOZE = { format: 'clozeSelect', text: 'Der _ bellt.', gaps: [['Hund', 'Hahn']] };
 
 describe('topics', () => {
-  it.each([
+  test.each([
     [3, 'generalStudies-2-free'],
     [4, 'generalStudies-2-full'],
   ])('puts the topic with order %d into %s', (order, packId) => {
@@ -42,7 +42,7 @@ describe('topics', () => {
     });
   });
 
-  it('links an exercise to its inline alternative route', () => {
+  test('links an exercise to its inline alternative route', () => {
     expect(compileTestTopic().tasks.map(({ exercise }) => exercise)).toMatchObject([
       {
         id: 'generalStudies-2-tiere.stacheln',
@@ -53,7 +53,7 @@ describe('topics', () => {
     ]);
   });
 
-  it('gives a shared alternative route the lowest difficulty of its users', () => {
+  test('gives a shared alternative route the lowest difficulty of its users', () => {
     const { tasks } = compileTestTopic({
       exercises: [3, 2].map((difficulty) =>
         createExerciseSource({ id: `e${difficulty}`, difficulty, altRoute: 'fell' }),
@@ -66,7 +66,7 @@ describe('topics', () => {
 });
 
 describe('items', () => {
-  it.each([
+  test.each([
     ['**Igel** @hedgehog', { value: 'Igel', text: '**Igel**', picture: 'hedgehog', audioFile }],
     ['(<<dog>>) @dog', { value: 'dog', picture: 'dog', audioFile }],
     ['((M|mmm)) @mouse', { value: 'M', text: '((M|mmm))', picture: 'mouse', audioFile }],
@@ -88,7 +88,7 @@ describe('items', () => {
     expect(compileExercise({ correct }).options[0]).toEqual(expected);
   });
 
-  it('gives pads without a sound pentatonic tones', () => {
+  test('gives pads without a sound pentatonic tones', () => {
     const { clips } = compileTestExercises([
       { format: 'sequenceRhythm', pads: ['A', 'B'], answer: ['B', 'A'] },
     ]);
@@ -103,7 +103,7 @@ describe('items', () => {
 describe('keys', () => {
   const figure = { type: 'wordCards', words: ['die', 'Maus', 'die'] };
 
-  it.each([
+  test.each([
     [{ format: 'multipleChoice', correct: [1, 2], wrong: [3] }, ['1', '2']],
     [CLOZE, ['Hund']],
     [{ format: 'dragOrder', order: [3, 2, 1] }, ['3', '2', '1']],
@@ -139,14 +139,14 @@ describe('keys', () => {
     expect(compileExercise(fields).answer).toEqual(expected);
   });
 
-  it('adds the comma key for a decimal answer', () => {
+  test('adds the comma key for a decimal answer', () => {
     expect(compileExercise({ format: 'numberInput', answer: 2.5 })).toMatchObject({
       equation: '_',
       hasDecimalKey: true,
     });
   });
 
-  it('rejects a key that names no tap region', () => {
+  test('rejects a key that names no tap region', () => {
     expect(() => compileExercise({ format: 'tapImage', figure, answer: ['Hund'] })).toThrow(
       'no tap region "Hund". Use one of: die, Maus.',
     );
@@ -154,7 +154,7 @@ describe('keys', () => {
 });
 
 describe('figures', () => {
-  it('expands the cells of a scene', () => {
+  test('expands the cells of a scene', () => {
     const { figure } = compileExercise({
       figure: { type: 'scene', backdrop: 'plain', rows: [['(Igel) @hedgehog', null, 12]] },
     });
@@ -164,7 +164,7 @@ describe('figures', () => {
     ]);
   });
 
-  it('loads a diagram with the listed regions only', () => {
+  test('loads a diagram with the listed regions only', () => {
     expect(compileDiagram({ regions: ['Blüte', 'Wurzel'] })).toMatchObject({
       label: 'Pflanze',
       width: 300,
@@ -173,13 +173,13 @@ describe('figures', () => {
     });
   });
 
-  it('rejects a region that the diagram lacks', () => {
+  test('rejects a region that the diagram lacks', () => {
     expect(() => compileDiagram({ markedRegions: ['Ast'] })).toThrow('has no region "Ast"');
   });
 });
 
 describe('speech', () => {
-  it.each([
+  test.each([
     [
       'the equation',
       { format: 'numberInput', equation: '3 · 4 = _', answer: 12 },
@@ -197,14 +197,14 @@ describe('speech', () => {
     expect(listPromptUtterances(fields)).toEqual(expected);
   });
 
-  it('does not read the options of a reading task', () => {
+  test('does not read the options of a reading task', () => {
     expect(compileExercise({ isReadingTask: true }).options).toEqual([
       { value: 'Igel', text: 'Igel' },
       { value: 'Fuchs', text: 'Fuchs' },
     ]);
   });
 
-  it('shares one file between texts that sound the same', () => {
+  test('shares one file between texts that sound the same', () => {
     const [first, second] = compileExercise({ correct: '**3**', wrong: ['drei'] }).options;
 
     expect(first.audioFile).toBe(second.audioFile);

@@ -20,17 +20,17 @@ beforeEach(async () => {
 });
 
 describe('runIfStale', () => {
-  it('skips the build when nothing changed', async () => {
+  test('skips the build when nothing changed', async () => {
     expect(await runBuild()).toBe(false);
   });
 
-  it('builds after an input changed', async () => {
+  test('builds after an input changed', async () => {
     writeContentFile(directory, 'input/art/farben.yaml', 'order: 2');
 
     expect(await runBuild()).toBe(true);
   });
 
-  it('builds after an output was deleted', async () => {
+  test('builds after an output was deleted', async () => {
     fs.rmSync(path.join(directory, 'output/pack.json'));
 
     expect(await runBuild()).toBe(true);

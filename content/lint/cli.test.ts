@@ -8,7 +8,7 @@ import {
 } from '@/test/contentFixtures';
 
 describe('content:lint', () => {
-  it('fails with file, line, rule and exercise for words that the real dictionaries lack', () => {
+  test('fails with file, line, rule and exercise for words that the real dictionaries lack', () => {
     const exercise = createExerciseSource({
       prompt: 'Fahrrad oder Fahrad, <<colour>> oder <<collour>>?',
     });

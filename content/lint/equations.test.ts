@@ -1,7 +1,7 @@
 import { findFalseEquations } from './equations';
 
 describe('findFalseEquations', () => {
-  it.each([
+  test.each([
     '38 + 2 = 40, 40 + 5 = 45.',
     '2 + 3 · 4 = 14',
     '(2 + 3) · 4 = 20',
@@ -18,7 +18,7 @@ describe('findFalseEquations', () => {
     expect(findFalseEquations(text)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     '_ + 3 = 5',
     '8 = 5 + ?',
     'Die Hälfte von 8 = 4.',
@@ -29,7 +29,7 @@ describe('findFalseEquations', () => {
     expect(findFalseEquations(text)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     '38 + 7 = 44',
     '3 + 4 = 7 + 2 = 9',
     '17 : 5 = 2 Rest 7',
@@ -40,7 +40,7 @@ describe('findFalseEquations', () => {
     expect(findFalseEquations(`Also gilt: ${equation}.`)).toEqual([equation]);
   });
 
-  it('checks an equation that follows another after "und"', () => {
+  test('checks an equation that follows another after "und"', () => {
     expect(findFalseEquations('4 + 4 = 8 und 8 + 8 = 15.')).toEqual(['8 + 8 = 15']);
   });
 });

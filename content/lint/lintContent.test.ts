@@ -17,13 +17,13 @@ function listReportedPaths(lintedPath) {
 }
 
 describe('lintContent', () => {
-  it('reports only on a given file', () => {
+  test('reports only on a given file', () => {
     expect(listReportedPaths('generalStudies/2/tiere.yaml')).toEqual([
       'generalStudies/2/tiere.yaml',
     ]);
   });
 
-  it('also reports on the packs of a given directory', () => {
+  test('also reports on the packs of a given directory', () => {
     expect(listReportedPaths('generalStudies/2')).toEqual([
       'generalStudies/2',
       'generalStudies/2/tiere.yaml',

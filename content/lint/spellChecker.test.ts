@@ -6,18 +6,18 @@ const isSpelledCorrectly = createSpellChecker({
 });
 
 describe('createSpellChecker', () => {
-  it.each(['Feld', 'FELD', 'Pusten', 'Zehnerfeld', 'Tauschaufgabe', 'wegpusten'])(
+  test.each(['Feld', 'FELD', 'Pusten', 'Zehnerfeld', 'Tauschaufgabe', 'wegpusten'])(
     'accepts "%s" as German',
     (word) => {
       expect(isSpelledCorrectly(word, 'de')).toBe(true);
     },
   );
 
-  it.each(['feld', 'Zehnerfelt', 'zehnerfeld', 'colour'])('rejects "%s" as German', (word) => {
+  test.each(['feld', 'Zehnerfelt', 'zehnerfeld', 'colour'])('rejects "%s" as German', (word) => {
     expect(isSpelledCorrectly(word, 'de')).toBe(false);
   });
 
-  it('looks English words up in the English dictionary', () => {
+  test('looks English words up in the English dictionary', () => {
     expect(isSpelledCorrectly('Colour', 'en')).toBe(true);
   });
 });

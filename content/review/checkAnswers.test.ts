@@ -56,20 +56,20 @@ describe('checkAnswers', () => {
     ],
     [{ format: 'sequenceRhythm', pads: [1, 2], answer: [2, 2, 1] }, 'bba', 'ba'],
   ])('for %j', (fields, correctAnswer, wrongAnswer) => {
-    it(`agrees with "${correctAnswer}"`, () => {
+    test(`agrees with "${correctAnswer}"`, () => {
       expect(
         checkAnswers(createItems(fields), `c1 ${correctAnswer} # comment`).disagreements,
       ).toEqual([]);
     });
 
-    it(`disagrees with "${wrongAnswer}"`, () => {
+    test(`disagrees with "${wrongAnswer}"`, () => {
       expect(checkAnswers(createItems(fields), `c1 ${wrongAnswer}`).disagreements).toMatchObject([
         { answer: wrongAnswer },
       ]);
     });
   });
 
-  it('reports unanswered and unknown codes', () => {
+  test('reports unanswered and unknown codes', () => {
     expect(checkAnswers(createItems({}), '# topic\nc1 a\n\nc9 b')).toEqual({
       disagreements: [],
       unansweredCodes: ['c2'],

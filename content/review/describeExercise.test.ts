@@ -3,7 +3,7 @@ import { compileTestExercises } from '@/test/contentFixtures';
 import { describeQuestion } from './describeExercise';
 
 describe('describeQuestion', () => {
-  it('describes sound cards by their sound, without labels, help or solution', () => {
+  test('describes sound cards by their sound, without labels, help or solution', () => {
     const { tasks, clips } = compileTestExercises([
       {
         prompt: 'Welcher Ton ist tief?',

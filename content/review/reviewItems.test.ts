@@ -9,7 +9,7 @@ const items = listReviewItems([
 ]);
 
 describe('listReviewItems', () => {
-  it('does not always put the key first', () => {
+  test('does not always put the key first', () => {
     const firstValues = items.flatMap(({ exercise }) => exercise.options?.[0].value ?? []);
 
     expect(new Set(firstValues)).toEqual(new Set(['Igel', 'Fuchs']));
@@ -17,11 +17,11 @@ describe('listReviewItems', () => {
 });
 
 describe('selectReviewSample', () => {
-  it('keeps every written exercise and alternative route', () => {
+  test('keeps every written exercise and alternative route', () => {
     expect(selectReviewSample(items)).toHaveLength(40);
   });
 
-  it('takes 10 exercises of a generator evenly from its difficulties, and 3 alternative routes', () => {
+  test('takes 10 exercises of a generator evenly from its difficulties, and 3 alternative routes', () => {
     const sample = selectReviewSample(
       items.map((item) => ({ ...item, generatorName: 'countDots' })),
     );

@@ -35,7 +35,7 @@ function measureDecayDecibels(samples, elapsedSeconds) {
 }
 
 describe('renderPhrases', () => {
-  it.each([
+  test.each([
     ['piano', 'A4', 440],
     ['piano', 'F#4', 370],
     ['piano', 'Bb3', 233.1],
@@ -56,14 +56,17 @@ describe('renderPhrases', () => {
     expect(Math.abs(12 * Math.log2(pitchHz / expectedHz))).toBeLessThan(0.5);
   });
 
-  it.each(instrumentSchema.options)('plays %s fortissimo without clipping', async (instrument) => {
-    const peak = getPeak(await renderNotes(instrument, 'x!ff x/16 x/16'));
+  test.each(instrumentSchema.options)(
+    'plays %s fortissimo without clipping',
+    async (instrument) => {
+      const peak = getPeak(await renderNotes(instrument, 'x!ff x/16 x/16'));
 
-    expect(peak).toBeGreaterThan(0.3);
-    expect(peak).toBeLessThan(0.9);
-  });
+      expect(peak).toBeGreaterThan(0.3);
+      expect(peak).toBeLessThan(0.9);
+    },
+  );
 
-  it('lasts as long as its notes at the tempo, plus a margin of 0.1 s', async () => {
+  test('lasts as long as its notes at the tempo, plus a margin of 0.1 s', async () => {
     const samples = await renderPhrases([
       { instrument: 'piano', notes: 'C4/2. r | C4/8 C4/8', tempo: 120 },
       { instrument: 'drum', notes: 'x' },
@@ -72,47 +75,47 @@ describe('renderPhrases', () => {
     expect(samples.length / SAMPLE_RATE).toBeCloseTo(3.2);
   });
 
-  it('holds a whole note to its end', async () => {
+  test('holds a whole note to its end', async () => {
     expect(getRms(sliceSeconds(await renderNotes('flute', 'C5/1'), 3.6, 3.8))).toBeGreaterThan(
       0.04,
     );
   });
 
-  it('decays the triangle by less than 10 dB in its first second', async () => {
+  test('decays the triangle by less than 10 dB in its first second', async () => {
     expect(measureDecayDecibels(await renderNotes('triangle', 'x/1'), 1)).toBeLessThan(10);
   });
 
-  it('decays the triangle by 10 to 25 dB in three seconds', async () => {
+  test('decays the triangle by 10 to 25 dB in three seconds', async () => {
     const decayDecibels = measureDecayDecibels(await renderNotes('triangle', 'x/1'), 3);
 
     expect(decayDecibels).toBeGreaterThan(10);
     expect(decayDecibels).toBeLessThan(25);
   });
 
-  it('is silent during a rest', async () => {
+  test('is silent during a rest', async () => {
     expect(getPeak(sliceSeconds(await renderNotes('cymbals', 'x r x'), 1.05, 2.05))).toBe(0);
   });
 
-  it('fades a held note out instead of cutting it', async () => {
+  test('fades a held note out instead of cutting it', async () => {
     expect(getPeak(sliceSeconds(await renderNotes('trumpet', 'G4!ff'), 1.049, 1.05))).toBeLessThan(
       0.01,
     );
   });
 
-  it('plays a forte clip 14 dB louder than a piano clip', async () => {
+  test('plays a forte clip 14 dB louder than a piano clip', async () => {
     const ratio =
       getRms(await renderNotes('violin', 'A4!f')) / getRms(await renderNotes('violin', 'A4!p'));
 
     expect(20 * Math.log10(ratio)).toBeCloseTo(14);
   });
 
-  it('keeps a dynamic for the following notes', async () => {
+  test('keeps a dynamic for the following notes', async () => {
     const samples = await renderNotes('drum', 'x!pp x');
 
     expect(getPeak(sliceSeconds(samples, 1.05, 2))).toBe(getPeak(sliceSeconds(samples, 0, 1)));
   });
 
-  it.each(['piano', 'cello', 'tuba'])(
+  test.each(['piano', 'cello', 'tuba'])(
     'keeps C2 of the %s audible without the bass that a phone lacks',
     async (instrument) => {
       const samples = sliceSeconds(await renderNotes(instrument, 'C2'), 0.05, 0.5);
@@ -123,17 +126,17 @@ describe('renderPhrases', () => {
 });
 
 describe('renderBackgroundSound', () => {
-  it('lasts 25.6 s', async () => {
+  test('lasts 25.6 s', async () => {
     expect((await renderBackgroundSound()).length / SAMPLE_RATE).toBe(25.6);
   });
 
-  it('is silent where the loop restarts', async () => {
+  test('is silent where the loop restarts', async () => {
     expect(getPeak((await renderBackgroundSound()).subarray(-320))).toBeLessThan(0.001);
   });
 });
 
 describe('createToneMp3', () => {
-  it('starts with the frame header of a mono MP3 at 32 kHz and 48 kbit/s', async () => {
+  test('starts with the frame header of a mono MP3 at 32 kHz and 48 kbit/s', async () => {
     const mp3 = await createToneMp3([{ instrument: 'claves', notes: 'x' }]);
 
     expect(mp3.subarray(0, 4).toString('hex')).toBe('fffb38c4');

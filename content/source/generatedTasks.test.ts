@@ -24,30 +24,30 @@ function generateIds(...calls) {
 }
 
 describe('generateTasks', () => {
-  it('names an exercise and its alternative route after generator and id', () => {
+  test('names an exercise and its alternative route after generator and id', () => {
     expect(generateIds({ rows: [{ word: 'Bär' }] })).toEqual([
       'mathematics-1-zahlen.count-dots-baer',
       'mathematics-1-zahlen.count-dots-baer-alt',
     ]);
   });
 
-  it('draws the same exercises in each build', () => {
+  test('draws the same exercises in each build', () => {
     expect(generateIds({ count: 5 })).toEqual(generateIds({ count: 5 }));
   });
 
-  it('uses no id twice across difficulties', () => {
+  test('uses no id twice across difficulties', () => {
     const call = { count: 2, parameters: { max: 4 } };
 
     expect(new Set(generateIds(call, { ...call, difficulty: 2 })).size).toBe(8);
   });
 
-  it('merges a row over the parameters', () => {
+  test('merges a row over the parameters', () => {
     expect(generateIds({ parameters: { word: 'Hund' }, rows: [{ word: 'Maus' }] })).toContain(
       'mathematics-1-zahlen.count-dots-maus',
     );
   });
 
-  it.each([
+  test.each([
     ['too few distinct exercises', { count: 3, parameters: { max: 2 } }, 'yields only 2 of 3'],
     [
       'distinct ids with one slug',

@@ -1,7 +1,7 @@
 import { createSlug } from './slug';
 
 describe('createSlug', () => {
-  it.each([
+  test.each([
     ['Große Bären!', 'grosse-baeren'],
     ['38-7', '38-7'],
     ['3+4', '3-plus-4'],
@@ -10,11 +10,11 @@ describe('createSlug', () => {
     expect(createSlug(text)).toBe(expected);
   });
 
-  it('shortens a long text to 100 characters', () => {
+  test('shortens a long text to 100 characters', () => {
     expect(createSlug('a'.repeat(150))).toHaveLength(100);
   });
 
-  it('keeps long texts distinct that differ only at the end', () => {
+  test('keeps long texts distinct that differ only at the end', () => {
     expect(createSlug(`${'a'.repeat(150)}1`)).not.toBe(createSlug(`${'a'.repeat(150)}2`));
   });
 });

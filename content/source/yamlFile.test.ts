@@ -34,7 +34,7 @@ function compileText(text, fileName = 'kaefer.yaml') {
 }
 
 describe('reading a topic file', () => {
-  it.each([
+  test.each([
     ['Windows line ends', TOPIC_YAML.replaceAll('\n', '\r\n')],
     ['a byte-order mark', `\uFEFF${TOPIC_YAML}`],
     ['decomposed umlauts', TOPIC_YAML.normalize('NFD')],
@@ -46,13 +46,13 @@ describe('reading a topic file', () => {
     });
   });
 
-  it('keeps the sign of "+3" and the dot of "1."', () => {
+  test('keeps the sign of "+3" and the dot of "1."', () => {
     const { exercise } = compileText(TOPIC_YAML.replace('[4, 8]', '[+3, 1.]'));
 
     expect(exercise.options.map(({ value }) => value)).toEqual(['6', '+3', '1.']);
   });
 
-  it.each([
+  test.each([
     ['correct: 6', 'correct: Tipp: 6', ':12 [yaml-syntax]'],
     ['correct: 6', 'correct: **6**', ':12 [yaml-syntax] Quote text that starts with "*".'],
     ['[4, 8]', '[2,50 €, 3 €]', ':13 [yaml-syntax] A decimal comma'],
@@ -78,13 +78,13 @@ describe('reading a topic file', () => {
     );
   });
 
-  it('rejects a file that is not UTF-8', () => {
+  test('rejects a file that is not UTF-8', () => {
     expect(compileText(Buffer.from(TOPIC_YAML, 'latin1')).report).toContain(
       'kaefer.yaml:1 [encoding]',
     );
   });
 
-  it('rejects a file name that is not a slug', () => {
+  test('rejects a file name that is not a slug', () => {
     expect(compileText(TOPIC_YAML, 'Käfer.yaml').report).toContain('[file-name]');
   });
 });

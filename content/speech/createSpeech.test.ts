@@ -3,7 +3,7 @@ import { createSpeech } from './createSpeech';
 const createGerman = (text: string) => ({ language: 'de', text });
 
 describe('createSpeech', () => {
-  it.each([
+  test.each([
     ['3 · 4', 'drei mal vier'],
     ['1 · 4', 'ein mal vier'],
     ['12 : 3 = 4', 'zwölf geteilt durch drei gleich vier'],
@@ -61,7 +61,7 @@ describe('createSpeech', () => {
     expect(createSpeech(markup)).toEqual([createGerman(expected)]);
   });
 
-  it('pauses at a gap', () => {
+  test('pauses at a gap', () => {
     expect(createSpeech('3 + _ = 5')).toEqual([
       createGerman('drei plus'),
       { pauseMs: 500 },
@@ -69,11 +69,11 @@ describe('createSpeech', () => {
     ]);
   });
 
-  it('names the unit after a gap', () => {
+  test('names the unit after a gap', () => {
     expect(createSpeech('_ m')).toEqual([createGerman('Meter')]);
   });
 
-  it('pauses briefly between syllables', () => {
+  test('pauses briefly between syllables', () => {
     expect(createSpeech('Hun-de')).toEqual([
       createGerman('Hun'),
       { pauseMs: 200 },
@@ -81,14 +81,14 @@ describe('createSpeech', () => {
     ]);
   });
 
-  it('gives English text the English voice', () => {
+  test('gives English text the English voice', () => {
     expect(createSpeech('Was heißt <<twenty-one>>?')).toEqual([
       createGerman('Was heißt'),
       { language: 'en', text: 'twenty-one' },
     ]);
   });
 
-  it('says nothing for text that is only shown', () => {
+  test('says nothing for text that is only shown', () => {
     expect(createSpeech('((Hund|))')).toEqual([]);
   });
 });

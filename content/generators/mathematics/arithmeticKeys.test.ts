@@ -77,14 +77,14 @@ function listClaims({ pattern, figureType, isNegated, createStatement }) {
 describe.each(KEY_DERIVATIONS)('$name', (derivation) => {
   const claims = listClaims(derivation).filter(({ statement }) => countEquations(statement) > 0);
 
-  it('confirms each key and rules out each distractor', () => {
+  test('confirms each key and rules out each distractor', () => {
     const mismatches = claims.filter(
       ({ statement, isTrue }) => isTrue !== (findFalseEquations(statement).length === 0),
     );
     expect(mismatches).toEqual([]);
   });
 
-  it(`applies to at least ${derivation.minExerciseCount} exercises`, () => {
+  test(`applies to at least ${derivation.minExerciseCount} exercises`, () => {
     const exerciseCount = new Set(claims.map(({ id }) => id)).size;
     expect(exerciseCount).toBeGreaterThanOrEqual(derivation.minExerciseCount);
   });
@@ -95,11 +95,11 @@ describe('solution paths', () => {
     solutionPath.map((step) => ({ id, text: getPlainText(step) })),
   );
 
-  it('contain no false equation', () => {
+  test('contain no false equation', () => {
     expect(steps.filter(({ text }) => findFalseEquations(text).length > 0)).toEqual([]);
   });
 
-  it('contain at least 6000 equations that the evaluator recognises', () => {
+  test('contain at least 6000 equations that the evaluator recognises', () => {
     expect(sumBy(steps, ({ text }) => countEquations(text))).toBeGreaterThanOrEqual(6000);
   });
 });

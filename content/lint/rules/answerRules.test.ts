@@ -10,13 +10,13 @@ import { regionalDistractor } from './regionalDistractor';
 import { similarOptions } from './similarOptions';
 
 describe('answer-key', () => {
-  it('accepts keys with different distractors', () => {
+  test('accepts keys with different distractors', () => {
     expect(
       lintExercise(answerKey, { format: 'multipleChoice', correct: [1, 2], wrong: [3] }),
     ).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['a distractor that equals the key', { wrong: ['**Igel**'] }, 'accepts the distractor "Igel"'],
     [
       'a gap distractor that equals the key',
@@ -46,11 +46,11 @@ describe('answer-key', () => {
 });
 
 describe('distinct-options', () => {
-  it('accepts equal cards in an order', () => {
+  test('accepts equal cards in an order', () => {
     expect(lintExercise(distinctOptions, { format: 'dragOrder', order: [...'Sonne'] })).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [['Fuchs', 'Fuchs'], 'occurs twice'],
     [['(Tier) @fox', '(Tier) @dog'], 'have the value "Tier"'],
     [['(Fuchs) @fox', '(Wolf) @fox'], 'look and sound the same'],
@@ -60,19 +60,19 @@ describe('distinct-options', () => {
 });
 
 describe('gap-count', () => {
-  it('accepts one gap per list of options', () => {
+  test('accepts one gap per list of options', () => {
     expect(
       lintExercise(gapCount, { format: 'clozeSelect', text: 'Hun_', gaps: [['d', 't']] }),
     ).toEqual([]);
   });
 
-  it('reports a cloze text with an extra gap', () => {
+  test('reports a cloze text with an extra gap', () => {
     expect(
       lintExercise(gapCount, { format: 'clozeSelect', text: 'Hun__', gaps: [['d', 't']] }),
     ).toEqual(matchOneMessage('text has 2 gaps'));
   });
 
-  it('reports an equation without a gap', () => {
+  test('reports an equation without a gap', () => {
     expect(
       lintExercise(gapCount, { format: 'numberInput', equation: '3 + 4 = ?', answer: 7 }),
     ).toEqual(matchOneMessage('equation has 0 gaps'));
@@ -80,13 +80,13 @@ describe('gap-count', () => {
 });
 
 describe('item-count', () => {
-  it('accepts six options', () => {
+  test('accepts six options', () => {
     expect(
       lintExercise(itemCount, { format: 'multipleChoice', correct: [1, 2, 3], wrong: [4, 5, 6] }),
     ).toEqual([]);
   });
 
-  it('reports seven options', () => {
+  test('reports seven options', () => {
     expect(
       lintExercise(itemCount, {
         format: 'multipleChoice',
@@ -98,11 +98,11 @@ describe('item-count', () => {
 });
 
 describe('similar-options', () => {
-  it('accepts a key that is one longer word', () => {
+  test('accepts a key that is one longer word', () => {
     expect(lintExercise(similarOptions, { correct: 'Stachelschwein' })).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['Igel @hedgehog', 'Only some options have a picture'],
     ['der Igel, der im Garten wohnt', 'stands out by its length'],
   ])('reports the conspicuous key "%s"', (correct, expected) => {
@@ -111,11 +111,11 @@ describe('similar-options', () => {
 });
 
 describe('regional-distractor', () => {
-  it('accepts a time that means the same everywhere', () => {
+  test('accepts a time that means the same everywhere', () => {
     expect(lintExercise(regionalDistractor, { wrong: ['Viertel nach drei'] })).toEqual([]);
   });
 
-  it.each(['viertel drei', 'Sonnabend'])('reports "%s"', (distractor) => {
+  test.each(['viertel drei', 'Sonnabend'])('reports "%s"', (distractor) => {
     expect(lintExercise(regionalDistractor, { wrong: [distractor] })).toEqual(
       matchOneMessage('regional form'),
     );
@@ -123,11 +123,11 @@ describe('regional-distractor', () => {
 });
 
 describe('non-reader-answers', () => {
-  it('accepts unspoken words in a reading task', () => {
+  test('accepts unspoken words in a reading task', () => {
     expect(lintExercise(nonReaderAnswers, { isReadingTask: true }, 'german/1/lesen')).toEqual([]);
   });
 
-  it('reports an unspoken word in another task of grade 1', () => {
+  test('reports an unspoken word in another task of grade 1', () => {
     expect(lintExercise(nonReaderAnswers, { correct: '((Igel|))' }, 'german/1/reime')).toEqual(
       matchOneMessage('neither pictured nor spoken'),
     );
@@ -135,11 +135,11 @@ describe('non-reader-answers', () => {
 });
 
 describe('early-english', () => {
-  it('accepts a reading task in grade 3', () => {
+  test('accepts a reading task in grade 3', () => {
     expect(lintExercise(earlyEnglish, { isReadingTask: true }, 'english/3/pets')).toEqual([]);
   });
 
-  it('reports a reading task in grade 2', () => {
+  test('reports a reading task in grade 2', () => {
     expect(lintExercise(earlyEnglish, { isReadingTask: true }, 'english/2/pets')).toEqual(
       matchOneMessage('listening and pictures only'),
     );

@@ -24,11 +24,11 @@ function createTapTask(drawingFields = {}, answer = ['A']) {
 }
 
 describe('picture-exists', () => {
-  it('accepts a Fluent icon', () => {
+  test('accepts a Fluent icon', () => {
     expect(lintExercise(pictureExists, { figure: '(Fuchs) @fox' })).toEqual([]);
   });
 
-  it('reports an unknown picture in a help step', () => {
+  test('reports an unknown picture in a help step', () => {
     expect(
       lintExercise(pictureExists, { help: [{ text: 'Schau.', figure: '(Fuchs) @no-fox' }] }),
     ).toEqual(matchOneMessage('Unknown picture "no-fox"'));
@@ -36,11 +36,11 @@ describe('picture-exists', () => {
 });
 
 describe('valid-svg', () => {
-  it('accepts plain shapes', () => {
+  test('accepts plain shapes', () => {
     expect(lintExercise(validSvg, createTapTask())).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['<g>', 'not well-formed'],
     ['<use href="#a"/>', 'uses <use>'],
     ['<circle r="NaN"/>', 'contains NaN'],
@@ -50,17 +50,17 @@ describe('valid-svg', () => {
 });
 
 describe('tap-regions', () => {
-  it('accepts a key beside another region', () => {
+  test('accepts a key beside another region', () => {
     expect(lintExercise(tapRegions, createTapTask())).toEqual([]);
   });
 
-  it('reports a key that covers every region', () => {
+  test('reports a key that covers every region', () => {
     expect(lintExercise(tapRegions, createTapTask({}, ['A', 'B']))).toEqual(
       matchOneMessage('Every region'),
     );
   });
 
-  it('reports a marker without a region', () => {
+  test('reports a marker without a region', () => {
     expect(lintExercise(tapRegions, createTapTask({ markedRegions: ['C'] }))).toEqual(
       matchOneMessage('no region "C"'),
     );
@@ -68,17 +68,17 @@ describe('tap-regions', () => {
 });
 
 describe('tap-target-size', () => {
-  it('accepts regions of 56 in 300 units', () => {
+  test('accepts regions of 56 in 300 units', () => {
     expect(lintExercise(tapTargetSize, createTapTask())).toEqual([]);
   });
 
-  it('reports the same regions in a wider drawing', () => {
+  test('reports the same regions in a wider drawing', () => {
     expect(lintExercise(tapTargetSize, createTapTask({ width: 600 }))).toEqual(
       matchOneMessage('Too small for a finger: A, B'),
     );
   });
 
-  it('reports a grid with six columns', () => {
+  test('reports a grid with six columns', () => {
     const figure = { type: 'grid', label: 'Plan', rows: ['......'] };
 
     expect(lintExercise(tapTargetSize, { format: 'tapImage', figure, answer: ['A1'] })).toEqual(
@@ -88,13 +88,13 @@ describe('tap-target-size', () => {
 });
 
 describe('instrument-range', () => {
-  it('accepts the highest note of the tuba', () => {
+  test('accepts the highest note of the tuba', () => {
     expect(lintExercise(instrumentRange, { listen: { instrument: 'tuba', notes: 'C5' } })).toEqual(
       [],
     );
   });
 
-  it.each([
+  test.each([
     ['tuba', 'plays up to C5'],
     ['drum', 'has no pitch'],
   ])('reports D5 on the %s', (instrument, expected) => {

@@ -32,11 +32,11 @@ describe('topic-order', () => {
       packs: [createPack(orders.map((order) => compileTestTopic({ order })))],
     });
 
-  it('accepts five consecutive art topics', () => {
+  test('accepts five consecutive art topics', () => {
     expect(lintOrders([1, 2, 3, 4, 5])).toEqual([]);
   });
 
-  it.each([[[]], [[1, 2, 3, 4]], [[1, 2, 2, 4, 5]]])('reports the orders %j', (orders) => {
+  test.each([[[]], [[1, 2, 3, 4]], [[1, 2, 2, 4, 5]]])('reports the orders %j', (orders) => {
     expect(lintOrders(orders)).toEqual(matchOneMessage('ordered 1 to 5'));
   });
 });
@@ -45,13 +45,13 @@ describe('competence-coverage', () => {
   const createGradePack = (grade, competenceArea) =>
     createPack([compileTestTopic({ competenceArea })], { grade });
 
-  it('skips a band of which only one grade is linted', () => {
+  test('skips a band of which only one grade is linted', () => {
     expect(
       listRuleMessages(competenceCoverage, { packs: [createGradePack(1, 'Gestalten')] }),
     ).toEqual([]);
   });
 
-  it('reports only the area that neither grade of a band covers', () => {
+  test('reports only the area that neither grade of a band covers', () => {
     const packs = [
       createGradePack(1, 'Gestalten'),
       createGradePack(2, 'Wahrnehmen'),
@@ -65,7 +65,7 @@ describe('competence-coverage', () => {
 });
 
 describe('free-pack-formats', () => {
-  it('lists the formats that a free pack lacks', () => {
+  test('lists the formats that a free pack lacks', () => {
     expect(lintPack(freePackFormats, [{}, NUMBER_INPUT], { tier: 'free' })).toEqual(
       matchOneMessage(
         ': multipleChoice, listenAndChoose, trueFalse, clozeSelect, dragOrder, matchPairs, sorting, tapImage, sequenceRhythm.',
@@ -77,11 +77,11 @@ describe('free-pack-formats', () => {
 describe('format-share', () => {
   const exercises = [NUMBER_INPUT, NUMBER_INPUT, createStatement(true), {}];
 
-  it('accepts 50% number input in mathematics', () => {
+  test('accepts 50% number input in mathematics', () => {
     expect(lintPack(formatShare, exercises, { subject: 'mathematics' })).toEqual([]);
   });
 
-  it('reports the same share in another subject', () => {
+  test('reports the same share in another subject', () => {
     expect(lintPack(formatShare, exercises)).toEqual(
       matchOneMessage('2 of 4 exercises are numberInput'),
     );
@@ -89,13 +89,13 @@ describe('format-share', () => {
 });
 
 describe('true-false-balance', () => {
-  it('accepts 3 true and 2 false statements', () => {
+  test('accepts 3 true and 2 false statements', () => {
     expect(
       lintPack(trueFalseBalance, [true, true, true, false, false].map(createStatement)),
     ).toEqual([]);
   });
 
-  it('reports 4 true statements and 1 false one', () => {
+  test('reports 4 true statements and 1 false one', () => {
     expect(
       lintPack(trueFalseBalance, [true, true, true, true, false].map(createStatement)),
     ).toEqual(matchOneMessage('4 statements are true'));
@@ -105,11 +105,11 @@ describe('true-false-balance', () => {
 describe('picture-share', () => {
   const exercises = [{ figure: '(Igel) @hedgehog' }, { correct: 'Igel @hedgehog' }, {}, {}];
 
-  it('accepts 50% in grade 3', () => {
+  test('accepts 50% in grade 3', () => {
     expect(lintPack(pictureShare, exercises, { grade: 3 })).toEqual([]);
   });
 
-  it('reports 50% in grade 2', () => {
+  test('reports 50% in grade 2', () => {
     expect(lintPack(pictureShare, exercises)).toEqual(
       matchOneMessage('Illustrate 1 more to reach 70%'),
     );
@@ -117,13 +117,13 @@ describe('picture-share', () => {
 });
 
 describe('both-terms', () => {
-  it('accepts a term beside its synonym', () => {
+  test('accepts a term beside its synonym', () => {
     expect(
       lintPack(bothTerms, [{ prompt: 'Finde das Nomen (Substantiv).' }], { subject: 'german' }),
     ).toEqual([]);
   });
 
-  it('reports a term without its synonym', () => {
+  test('reports a term without its synonym', () => {
     expect(lintPack(bothTerms, [{ prompt: 'Finde das Nomen.' }], { subject: 'german' })).toEqual(
       matchOneMessage('"Substantiv" for "Nomen"'),
     );

@@ -19,26 +19,26 @@ import { stepCount } from './stepCount';
 import { trueEquations } from './trueEquations';
 
 describe('balanced-markup', () => {
-  it('accepts closed markup', () => {
+  test('accepts closed markup', () => {
     expect(lintExercise(balancedMarkup, { prompt: '**<<dog>>** und ((M|mmm)), 3 < 4' })).toEqual(
       [],
     );
   });
 
-  it.each(['**Igel', '<<dog', '((M|mmm)', 'Der @hedgehog schläft.'])('reports "%s"', (prompt) => {
+  test.each(['**Igel', '<<dog', '((M|mmm)', 'Der @hedgehog schläft.'])('reports "%s"', (prompt) => {
     expect(lintExercise(balancedMarkup, { prompt })).toEqual(matchOneMessage('broken markup'));
   });
 });
 
 describe('german-notation', () => {
-  it.each(['3 · 4 − 2', '2,50 €', '120 000', 'am 24.12.2025', 'Es sind 12. 3 fehlen.'])(
+  test.each(['3 · 4 − 2', '2,50 €', '120 000', 'am 24.12.2025', 'Es sind 12. 3 fehlen.'])(
     'accepts "%s"',
     (prompt) => {
       expect(lintExercise(germanNotation, { prompt }, 'mathematics/4/zahlen')).toEqual([]);
     },
   );
 
-  it.each(['3 x 4', '12 / 3', '9 - 2', '2.50 €', '2€', '120000', '120.000', '"Igel"'])(
+  test.each(['3 x 4', '12 / 3', '9 - 2', '2.50 €', '2€', '120000', '120.000', '"Igel"'])(
     'reports %s',
     (prompt) => {
       expect(lintExercise(germanNotation, { prompt }, 'mathematics/4/zahlen')).toEqual(
@@ -49,7 +49,7 @@ describe('german-notation', () => {
 });
 
 describe('prompt-length', () => {
-  it.each([
+  test.each([
     [1, 10],
     [2, 14],
     [3, 40],
@@ -59,7 +59,7 @@ describe('prompt-length', () => {
     ).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [1, 11],
     [2, 15],
   ])('reports in grade %d a prompt of %d words', (grade, wordCount) => {
@@ -70,11 +70,11 @@ describe('prompt-length', () => {
 });
 
 describe('step-count', () => {
-  it('accepts two steps in an exercise and one in its alternative route', () => {
+  test('accepts two steps in an exercise and one in its alternative route', () => {
     expect(lintExercise(stepCount, {})).toEqual([]);
   });
 
-  it.each(['help', 'solution'])('reports a single %s step', (field) => {
+  test.each(['help', 'solution'])('reports a single %s step', (field) => {
     expect(lintExercise(stepCount, { [field]: ['Ein Schritt.'] })).toEqual(
       matchOneMessage(`${field} has one step`),
     );
@@ -82,11 +82,11 @@ describe('step-count', () => {
 });
 
 describe('split-sentence', () => {
-  it('accepts equations without a full stop', () => {
+  test('accepts equations without a full stop', () => {
     expect(lintExercise(splitSentence, { solution: ['8 + 2 = 10', '10 + 3 = 13'] })).toEqual([]);
   });
 
-  it('reports a sentence that was split at its comma', () => {
+  test('reports a sentence that was split at its comma', () => {
     expect(lintExercise(splitSentence, { help: ['Erst zählen', 'dann rechnen.'] })).toEqual(
       matchOneMessage('ends in mid-sentence'),
     );
@@ -94,17 +94,17 @@ describe('split-sentence', () => {
 });
 
 describe('generic-help', () => {
-  it('accepts help that says where to look', () => {
+  test('accepts help that says where to look', () => {
     expect(lintExercise(genericHelp, { help: ['Schau genau auf den Rücken.'] })).toEqual([]);
   });
 
-  it.each(['Lies genau.', 'Hör noch einmal genau hin!'])('reports "%s"', (step) => {
+  test.each(['Lies genau.', 'Hör noch einmal genau hin!'])('reports "%s"', (step) => {
     expect(lintExercise(genericHelp, { help: [step] })).toEqual(matchOneMessage('fits any task'));
   });
 });
 
 describe('repeated-help', () => {
-  it('accepts a short sentence inside different steps', () => {
+  test('accepts a short sentence inside different steps', () => {
     expect(
       lintExercise(repeatedHelp, {
         help: ['Schau nach oben. Was siehst du?', 'Schau nach unten. Was siehst du?'],
@@ -112,7 +112,7 @@ describe('repeated-help', () => {
     ).toEqual([]);
   });
 
-  it('reports each step that another exercise has', () => {
+  test('reports each step that another exercise has', () => {
     expect(listRuleMessages(repeatedHelp, { topics: [compileTestExercises([{}, {}])] })).toContain(
       '"Denke an den Garten." is also help in e1. Write help about this task.',
     );
@@ -122,7 +122,7 @@ describe('repeated-help', () => {
 describe('help-reveals-answer', () => {
   const subtraction = { format: 'numberInput', equation: '12 − 7 = _', answer: 5 };
 
-  it.each([
+  test.each([
     ['contrasts the options', { help: ['Igel oder Fuchs?'] }],
     [
       'repeats a word of the prompt',
@@ -133,7 +133,7 @@ describe('help-reveals-answer', () => {
     expect(lintExercise(helpRevealsAnswer, fields)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [{ help: ['Es ist der **Igel**.'] }, 'Igel'],
     [{ ...subtraction, help: ['10 − 5 = 5.'] }, '5'],
     [
@@ -153,11 +153,11 @@ describe('help-reveals-answer', () => {
 });
 
 describe('true-equations', () => {
-  it('accepts a mistake that the sentence refutes', () => {
+  test('accepts a mistake that the sentence refutes', () => {
     expect(lintExercise(trueEquations, { solution: ['7 + 5 = 13 stimmt nicht.'] })).toEqual([]);
   });
 
-  it('reports a false equation in a solution step', () => {
+  test('reports a false equation in a solution step', () => {
     expect(lintExercise(trueEquations, { solution: ['Also ist 7 + 5 = **13**.'] })).toEqual(
       matchOneMessage('"7 + 5 = 13" does not hold'),
     );
@@ -174,19 +174,19 @@ describe('spelling', () => {
     });
   }
 
-  it('accepts a word that the topic lists', () => {
+  test('accepts a word that the topic lists', () => {
     expect(lintSpelling({ wrong: ['Hunt'] }, ['Hunt'])).toEqual([]);
   });
 
-  it('accepts English inside its markup', () => {
+  test('accepts English inside its markup', () => {
     expect(lintSpelling({ correct: '(<<horse>>) @horse' })).toEqual([]);
   });
 
-  it('accepts a syllable of a word in the same task', () => {
+  test('accepts a syllable of a word in the same task', () => {
     expect(lintSpelling({ prompt: 'Wie beginnt Schmetterling?', correct: 'Schmet' })).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [{ prompt: 'Hunt und Hunt' }, '"Hunt" is not German'],
     [{ prompt: 'Wo ist horse?' }, '"horse" is not German'],
     [{ prompt: '<<Pferd>>' }, '"Pferd" is not British English'],

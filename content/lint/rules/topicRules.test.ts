@@ -32,11 +32,11 @@ function repeatPerDifficulty(count, fields = {}) {
 }
 
 describe('unique-id', () => {
-  it('accepts different ids', () => {
+  test('accepts different ids', () => {
     expect(lintExercises(uniqueId, [{ id: 'igel' }, { id: 'fuchs' }])).toEqual([]);
   });
 
-  it('reports an id that an inline alternative route has', () => {
+  test('reports an id that an inline alternative route has', () => {
     expect(lintExercises(uniqueId, [{ id: 'igel' }, { id: 'igel-alt' }])).toEqual(
       matchOneMessage('"igel-alt" occurs twice'),
     );
@@ -44,17 +44,17 @@ describe('unique-id', () => {
 });
 
 describe('topic-size', () => {
-  it('accepts 8 exercises per difficulty', () => {
+  test('accepts 8 exercises per difficulty', () => {
     expect(lintExercises(topicSize, repeatPerDifficulty(8))).toEqual([]);
   });
 
-  it('does not count alternative routes', () => {
+  test('does not count alternative routes', () => {
     expect(lintExercises(topicSize, repeatPerDifficulty(8).slice(1))).toEqual([
       'Difficulty 1 has 7 of 8 exercises. Add 1.',
     ]);
   });
 
-  it('requires 20 in mathematics', () => {
+  test('requires 20 in mathematics', () => {
     expect(
       lintExercises(topicSize, repeatPerDifficulty(20).slice(1), 'mathematics/1/plus'),
     ).toEqual(matchOneMessage('19 of 20'));
@@ -69,11 +69,11 @@ describe('topic-formats', () => {
     { format: 'dragOrder', order: [1, 2, 3] },
   ];
 
-  it('accepts four formats', () => {
+  test('accepts four formats', () => {
     expect(lintExercises(topicFormats, exercises)).toEqual([]);
   });
 
-  it('reports three formats', () => {
+  test('reports three formats', () => {
     expect(lintExercises(topicFormats, exercises.slice(1))).toEqual(
       matchOneMessage('uses 3 formats'),
     );
@@ -81,7 +81,7 @@ describe('topic-formats', () => {
 });
 
 describe('duplicate-exercise', () => {
-  it('accepts the same question about another figure', () => {
+  test('accepts the same question about another figure', () => {
     expect(
       lintExercises(duplicateExercise, [
         { figure: '(Igel) @hedgehog' },
@@ -90,13 +90,13 @@ describe('duplicate-exercise', () => {
     ).toEqual([]);
   });
 
-  it('reports a copy with reordered options', () => {
+  test('reports a copy with reordered options', () => {
     expect(
       lintExercises(duplicateExercise, [{ wrong: ['Fuchs', 'Reh'] }, { wrong: ['Reh', 'Fuchs'] }]),
     ).toEqual(matchOneMessage('repeats generalStudies-2-tiere.e1'));
   });
 
-  it('reports the same cards under a reworded prompt', () => {
+  test('reports the same cards under a reworded prompt', () => {
     const exercises = ['Ordne.', 'Sortiere.'].map((prompt) => ({
       format: 'dragOrder',
       order: [1, 2, 3],
@@ -108,11 +108,11 @@ describe('duplicate-exercise', () => {
 });
 
 describe('alt-route-exists', () => {
-  it('accepts an inline alternative route', () => {
+  test('accepts an inline alternative route', () => {
     expect(lintExercise(altRouteExists, {})).toEqual([]);
   });
 
-  it('reports an unknown id', () => {
+  test('reports an unknown id', () => {
     expect(lintExercise(altRouteExists, { altRoute: 'fell' })).toEqual(
       matchOneMessage('no entry "fell"'),
     );
@@ -130,18 +130,18 @@ describe('alt-route-use', () => {
     return listRuleMessages(altRouteUse, { topics: [topic] });
   }
 
-  it('accepts four users', () => {
+  test('accepts four users', () => {
     expect(lintSharedRoute(4)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [0, 'No exercise uses'],
     [5, '5 exercises share'],
   ])('reports %d users', (userCount, expected) => {
     expect(lintSharedRoute(userCount)).toEqual(matchOneMessage(expected));
   });
 
-  it('reports a route that repeats its exercise', () => {
+  test('reports a route that repeats its exercise', () => {
     expect(lintExercise(altRouteUse, { altRoute: createTaskSource() })).toEqual(
       matchOneMessage('repeats e1'),
     );
@@ -149,11 +149,11 @@ describe('alt-route-use', () => {
 });
 
 describe('competence-area', () => {
-  it('accepts an area of the subject', () => {
+  test('accepts an area of the subject', () => {
     expect(listRuleMessages(competenceArea, { topics: [compileTestTopic()] })).toEqual([]);
   });
 
-  it('reports an area of another subject', () => {
+  test('reports an area of another subject', () => {
     expect(
       listRuleMessages(competenceArea, { topics: [compileTestTopic({ competenceArea: 'Lesen' })] }),
     ).toEqual(matchOneMessage('Unknown area "Lesen"'));
@@ -161,7 +161,7 @@ describe('competence-area', () => {
 });
 
 describe('playable-without-speech', () => {
-  it('accepts exercises with tones', () => {
+  test('accepts exercises with tones', () => {
     expect(
       lintExercises(
         playableWithoutSpeech,
@@ -170,7 +170,7 @@ describe('playable-without-speech', () => {
     ).toEqual([]);
   });
 
-  it('reports a free topic whose alternative routes need speech', () => {
+  test('reports a free topic whose alternative routes need speech', () => {
     const exercises = repeatPerDifficulty(5, { altRoute: createTaskSource({ listen: 'Igel' }) });
 
     expect(lintExercises(playableWithoutSpeech, exercises)).toEqual(
@@ -191,23 +191,23 @@ describe('prerequisites', () => {
     });
   }
 
-  it('accepts a topic of a lower grade that is not being linted', () => {
+  test('accepts a topic of a lower grade that is not being linted', () => {
     expect(lintPrerequisite('art-1-farben', 'art/1/farben')).toEqual([]);
   });
 
-  it('reports an unknown topic', () => {
+  test('reports an unknown topic', () => {
     expect(lintPrerequisite('art-1-muster', 'art/1/farben')).toEqual(
       matchOneMessage('no topic "art-1-muster"'),
     );
   });
 
-  it('reports a topic of a higher grade', () => {
+  test('reports a topic of a higher grade', () => {
     expect(lintPrerequisite('art-3-farben', 'art/3/farben')).toEqual(
       matchOneMessage('higher grade'),
     );
   });
 
-  it('reports a cycle', () => {
+  test('reports a cycle', () => {
     expect(lintPrerequisite('art-2-farben', 'art/2/farben', ['art-2-mischen'])).toEqual(
       matchOneMessage('cycle'),
     );

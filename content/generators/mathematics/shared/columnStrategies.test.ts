@@ -2,13 +2,13 @@ import { createCalculation } from './calculations';
 import { explainColumnCalculation } from './columnStrategies';
 
 describe('explainColumnCalculation', () => {
-  it('adds a carry to the next column', () => {
+  test('adds a carry to the next column', () => {
     const { solution } = explainColumnCalculation(createCalculation(488, '+', 414));
 
     expect(solution[1]).toBe('Bei den Zehnern: 8 + 1 + 1 = 10. Schreibe 0, übertrage 1.');
   });
 
-  it('unbundles across a zero in the decomposition method', () => {
+  test('unbundles across a zero in the decomposition method', () => {
     const { solution } = explainColumnCalculation(createCalculation(804, '−', 589));
 
     expect(solution[0]?.split('\n')).toEqual([
@@ -19,7 +19,7 @@ describe('explainColumnCalculation', () => {
     ]);
   });
 
-  it('adds a carry to the subtrahend in the complement method', () => {
+  test('adds a carry to the subtrahend in the complement method', () => {
     const { solution } = explainColumnCalculation(createCalculation(804, '−', 589));
 
     expect(solution[1]?.split('\n')).toEqual([
@@ -30,7 +30,7 @@ describe('explainColumnCalculation', () => {
     ]);
   });
 
-  it('writes both digits of the last partial product', () => {
+  test('writes both digits of the last partial product', () => {
     const { solution } = explainColumnCalculation(createCalculation(312, '·', 4));
 
     expect(solution[2]).toBe('Bei den Hundertern: 4 · 3 = 12. Schreibe 12.');

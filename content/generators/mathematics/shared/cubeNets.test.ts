@@ -19,21 +19,21 @@ function countCoveredFaces(net: string) {
 }
 
 describe('foldNet', () => {
-  it.each(CUBE_NETS)('covers all six faces with the cube net %s', (net) => {
+  test.each(CUBE_NETS)('covers all six faces with the cube net %s', (net) => {
     expect(countCoveredFaces(net)).toBe(6);
   });
 
-  it('leaves a face open when both extra squares are on one side of the row', () => {
+  test('leaves a face open when both extra squares are on one side of the row', () => {
     expect(countCoveredFaces('A..B/CDEF')).toBe(5);
   });
 
-  it('rejects squares that are not connected', () => {
+  test('rejects squares that are not connected', () => {
     expect(() => foldNet(['ABC.DEF'])).toThrow('not connected');
   });
 });
 
 describe('describeOppositeFaces', () => {
-  it('pairs the squares of the staircase net', () => {
+  test('pairs the squares of the staircase net', () => {
     expect(describeOppositeFaces(foldNet(['AB..', '.CD.', '..EF']))).toContain(
       'A und D, B und E, C und F',
     );

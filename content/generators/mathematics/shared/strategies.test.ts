@@ -2,7 +2,7 @@ import { createCalculation } from './calculations';
 import { explainCalculation, explainDistance } from './strategies';
 
 describe('explainCalculation', () => {
-  it('splits a one-digit summand at the next multiple of ten', () => {
+  test('splits a one-digit summand at the next multiple of ten', () => {
     const { solution } = explainCalculation(createCalculation(38, '+', 7));
 
     expect(solution).toEqual([
@@ -12,37 +12,37 @@ describe('explainCalculation', () => {
     ]);
   });
 
-  it('subtracts a two-digit operand by place value', () => {
+  test('subtracts a two-digit operand by place value', () => {
     const { solution } = explainCalculation(createCalculation(62, '−', 35));
 
     expect(solution).toEqual(['Zerlege die 35 in 30 und 5.', '62 − 30 = 32', '32 − 5 = **27**']);
   });
 
-  it('derives a subtraction from a multiple of ten from the one with 10', () => {
+  test('derives a subtraction from a multiple of ten from the one with 10', () => {
     const { altRoute } = explainCalculation(createCalculation(40, '−', 3));
 
     expect(altRoute).toMatchObject({ equation: '10 − 3 = _', answer: 7 });
   });
 
-  it('swaps the summands when the first is a smaller one-digit number', () => {
+  test('swaps the summands when the first is a smaller one-digit number', () => {
     const { help } = explainCalculation(createCalculation(2, '+', 7));
 
     expect(help[0]).toBe('Rechne die Tauschaufgabe 7 + 2.');
   });
 
-  it('derives a product with the factor 9 from the core fact with 10', () => {
+  test('derives a product with the factor 9 from the core fact with 10', () => {
     const { altRoute } = explainCalculation(createCalculation(9, '·', 7));
 
     expect(altRoute).toMatchObject({ equation: '10 · 7 = _', answer: 70 });
   });
 
-  it('explains a quotient by its inverse product', () => {
+  test('explains a quotient by its inverse product', () => {
     const { solution } = explainCalculation(createCalculation(15, ':', 5));
 
     expect(solution).toEqual(['Die Umkehraufgabe: 3 · 5 = 15', '15 : 5 = **3**']);
   });
 
-  it('compensates for a subtrahend just below a multiple of 100', () => {
+  test('compensates for a subtrahend just below a multiple of 100', () => {
     const { solution } = explainCalculation(createCalculation(776, '−', 198));
 
     expect(solution).toEqual([
@@ -52,19 +52,19 @@ describe('explainCalculation', () => {
     ]);
   });
 
-  it('derives a sum of whole thousands from the sum of their counts', () => {
+  test('derives a sum of whole thousands from the sum of their counts', () => {
     const { altRoute } = explainCalculation(createCalculation(45_000, '+', 8000));
 
     expect(altRoute).toMatchObject({ equation: '45 + 8 = _', answer: 53 });
   });
 
-  it('splits a large dividend into multiples of the divisor', () => {
+  test('splits a large dividend into multiples of the divisor', () => {
     const { help } = explainCalculation(createCalculation(1390, ':', 5));
 
     expect(help[0]).toBe('Zerlege die 1390 in 1000, 350 und 40.');
   });
 
-  it('keeps the zero of the dividend that the basic fact needs', () => {
+  test('keeps the zero of the dividend that the basic fact needs', () => {
     const { altRoute } = explainCalculation(createCalculation(3000, ':', 6));
 
     expect(altRoute).toMatchObject({ equation: '30 : 6 = _', answer: 5 });
@@ -72,17 +72,17 @@ describe('explainCalculation', () => {
 });
 
 describe('explainDistance', () => {
-  it('stops at the next ten and the next hundred on the way to 1000', () => {
+  test('stops at the next ten and the next hundred on the way to 1000', () => {
     expect(explainDistance(346, 1000).solution).toContain(
       'Die Sprünge zusammen: 4 + 50 + 600 = 654',
     );
   });
 
-  it('adds the two jumps around a multiple of ten', () => {
+  test('adds the two jumps around a multiple of ten', () => {
     expect(explainDistance(37, 81).solution).toContain('Beide Sprünge: 3 + 41 = 44');
   });
 
-  it('has no second jump when the end is the next multiple of ten', () => {
+  test('has no second jump when the end is the next multiple of ten', () => {
     expect(explainDistance(37, 40).solution).toEqual([
       'Gehe von 37 aus weiter: 38, 39, 40.',
       '37 + **3** = 40',
