@@ -42,6 +42,9 @@ class Deployment:
             name: find_free_port() for name in ["postgresql", "redis", "smtp", "api", "sockets"]
         }
         self.socket_url = f"http://{LOOPBACK}:{self.ports['sockets']}"
+        self.websocket_url = (
+            f"ws://{LOOPBACK}:{self.ports['sockets']}/socket.io/?EIO=4&transport=websocket"
+        )
         self.database_url = f"postgresql://postgres@{LOOPBACK}:{self.ports['postgresql']}/postgres"
         self.database = Database(
             create_engine(

@@ -1,8 +1,10 @@
 import queue
+from contextlib import closing
 
 import pytest
 import redis
 import socketio
+import websocket
 
 from production_tests.deployment import CELERY, FLASK, GUNICORN
 from production_tests.processes import LOOPBACK, find_free_port
@@ -55,6 +57,13 @@ def test_operator_command_grants_the_full_tier(client, deployment):
     deployment.run_command([*FLASK, "entitlement", "grant", f"--email={parent.email}"])
 
     assert parent.get_family()["entitlement"] == "full"
+
+
+def test_socket_declines_compression(deployment):
+    url, header = deployment.websocket_url, {"Sec-WebSocket-Extensions": "permessage-deflate"}
+
+    with closing(websocket.create_connection(url, header=header, timeout=60)) as socket:
+        assert "sec-websocket-extensions" not in socket.headers
 
 
 def test_events_reach_sockets_in_another_process(client, connect_socket):

@@ -1,3 +1,6 @@
+from collections.abc import Iterable
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio import exceptions
@@ -25,6 +28,16 @@ def authenticate_socket(auth: object = None) -> None:
     join_room(session_id)
 
 
+def disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """simple-websocket accepts any offer of permessage-deflate, which takes 100 KB a socket."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request
+
+
 def init_sockets(app: Flask, cors_origins: list[str], queue_url: str | None) -> None:
     def is_origin_allowed(origin: str | None, environ: dict[str, str]) -> bool:
         # React Native's WebSocket sends the server's own address as its Origin header.
@@ -40,3 +53,4 @@ def init_sockets(app: Flask, cors_origins: list[str], queue_url: str | None) -> 
         max_http_buffer_size=4096,
     )
     socketio.on_event("connect", authenticate_socket)
+    app.wsgi_app = disable_socket_compression(app.wsgi_app)  # type: ignore[method-assign]
