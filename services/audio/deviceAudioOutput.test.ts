@@ -3,6 +3,8 @@ import * as Speech from 'expo-speech';
 
 import { createDeviceAudioOutput } from './deviceAudioOutput';
 
+jest.useFakeTimers();
+
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 
@@ -76,6 +78,19 @@ test.each(['onDone', 'onError'])(
     expect(listPlayingSources()).toEqual([1]);
   },
 );
+
+test('skips an utterance that has not started after 4 seconds', async () => {
+  audio.playClips([GREETING, 1]);
+  await jest.advanceTimersByTimeAsync(4_000);
+  expect(listPlayingSources()).toEqual([1]);
+});
+
+test('waits for a started utterance that lasts longer than 4 seconds', async () => {
+  audio.playClips([GREETING, 1]);
+  await emitSpeechEvent('onStart');
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(listPlayingSources()).toEqual([]);
+});
 
 test('stops the device voice for a clip', () => {
   audio.speakText('Hallo', 'de');

@@ -4,6 +4,8 @@ import * as Speech from 'expo-speech';
 import type { AudioOutput, AudioSource, Clip, Utterance } from './audioOutput';
 
 const SPEECH_RATE = 0.95;
+/** Once Android has recreated the activity, expo-speech neither speaks nor reports an error. */
+const SPEECH_START_TIMEOUT_MS = 4_000;
 const BACKGROUND_VOLUME = 0.3;
 
 /** On iOS, a player that deactivates the audio session would cut off the device voice. */
@@ -47,7 +49,11 @@ function playSource(source: AudioSource, signal: AbortSignal): Promise<void> {
 
 function speakUtterance({ text, language }: Utterance, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
+    const startTimeout = setTimeout(stopUtterance, SPEECH_START_TIMEOUT_MS);
+    let isFinished = false;
     function finishUtterance(): void {
+      isFinished = true;
+      clearTimeout(startTimeout);
       signal.removeEventListener('abort', stopUtterance);
       resolve();
     }
@@ -63,7 +69,7 @@ function speakUtterance({ text, language }: Utterance, signal: AbortSignal): Pro
       language,
       rate: SPEECH_RATE,
       // Android queues utterances while its engine starts, and `stop` does not clear that queue.
-      onStart: () => (signal.aborted ? stopUtterance() : undefined),
+      onStart: () => (isFinished ? stopUtterance() : clearTimeout(startTimeout)),
       onDone: finishUtterance,
       onStopped: finishUtterance,
       onError: finishUtterance,
