@@ -1,4 +1,3 @@
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,8 @@ import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { isDeletionConfirmed } from '@/domain/credentials';
 import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface DeleteAccountProps {
   /** Tells the user what will be deleted. */

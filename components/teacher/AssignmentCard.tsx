@@ -1,4 +1,3 @@
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { ProgressRing } from '@/components/common/ProgressRing';
 import { WholeWordText } from '@/components/common/WholeWordText';
 import { useAssignmentLabels } from '@/hooks/useAssignmentLabels';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,11 +1,6 @@
-import { useClockValue } from '@/hooks/useClockValue';
-import { useStyles } from '@/hooks/useStyles';
-import { StyleSheet, View } from 'react-native';
-import type { Theme } from '@/theme';
-import { getSchoolDate } from '@/domain/classes/dueDates';
-import { getAssignmentStatus } from './classAssignments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { ClassAssignment } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
@@ -13,9 +8,14 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { RowContent } from '@/components/common/RowContent';
+import { getSchoolDate } from '@/domain/classes/dueDates';
 import { useAssignmentLabels } from '@/hooks/useAssignmentLabels';
+import { useClockValue } from '@/hooks/useClockValue';
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/theme';
 
 import { BadgeRow } from './BadgeRow';
+import { getAssignmentStatus } from './classAssignments';
 import { TopicTile } from './TopicTile';
 
 const STATUS_TONES = { current: 'primary', overdue: 'help', closed: 'success' } as const;

@@ -1,17 +1,17 @@
-import { CardGrid } from '@/components/common/CardGrid';
-import { useClockValue } from '@/hooks/useClockValue';
-import { OwlNote } from './OwlNote';
-import { TruncatedList } from './TruncatedList';
-import { getSchoolDate } from '@/domain/classes/dueDates';
-import { groupAssignmentsByStatus } from './classAssignments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClassAssignment, ClassOverview } from '@/api/types';
+import { CardGrid } from '@/components/common/CardGrid';
+import { getSchoolDate } from '@/domain/classes/dueDates';
+import { useClockValue } from '@/hooks/useClockValue';
 
 import { AssignmentCard } from './AssignmentCard';
+import { groupAssignmentsByStatus } from './classAssignments';
 import { EmptySection } from './EmptySection';
+import { OwlNote } from './OwlNote';
 import { Section } from './Section';
+import { TruncatedList } from './TruncatedList';
 
 interface AssignmentsTabProps {
   schoolClass: ClassOverview;

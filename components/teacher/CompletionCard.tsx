@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
@@ -10,6 +11,7 @@ import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
+
 import { TopicTile } from './TopicTile';
 import { TruncatedList } from './TruncatedList';
 

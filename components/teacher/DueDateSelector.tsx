@@ -1,6 +1,3 @@
-import { Grid } from '@/components/common/Grid';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { ChoiceTile } from './ChoiceTile';
 import dayjs from 'dayjs';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { type ReactElement, useState } from 'react';
@@ -9,12 +6,15 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Dialog } from '@/components/common/Dialog';
+import { Grid } from '@/components/common/Grid';
 import { ListRow } from '@/components/common/ListRow';
 import { countDaysUntil, DAYS_PER_WEEK, listSuggestedDueDates } from '@/domain/classes/dueDates';
 import type { LocalDate } from '@/domain/dates';
 import { useDayFormatter } from '@/hooks/useAssignmentLabels';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 
+import { ChoiceTile } from './ChoiceTile';
 import { DueDateCalendar, type DueDateProps } from './DueDateCalendar';
 
 export function DueDateSelector({ today, value, onChange }: DueDateProps): ReactElement {

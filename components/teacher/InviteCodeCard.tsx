@@ -1,4 +1,3 @@
-import { useIsWide } from '@/hooks/useIsWide';
 import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { showToast } from '@/components/common/Toast';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/hooks/useServices';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';

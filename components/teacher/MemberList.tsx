@@ -1,15 +1,15 @@
-import { CardGrid } from '@/components/common/CardGrid';
-import { useIsWide } from '@/hooks/useIsWide';
 import { chunk } from 'es-toolkit/array/chunk';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Card } from '@/components/common/Card';
+import { CardGrid } from '@/components/common/CardGrid';
 import { RowContent } from '@/components/common/RowContent';
 import { Avatar } from '@/components/pictures/Avatar';
 import type { NamedMember } from '@/domain/classes/schoolClass';
 import { splitPseudonym } from '@/domain/pseudonyms';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useNamedMembers } from '@/hooks/useNamedMembers';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';

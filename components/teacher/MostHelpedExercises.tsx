@@ -1,14 +1,14 @@
-import { StyleSheet } from 'react-native';
-import { Notice } from '@/components/common/Notice';
-import { CardGrid } from '@/components/common/CardGrid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { CardGrid } from '@/components/common/CardGrid';
+import { Notice } from '@/components/common/Notice';
 import { QueryView } from '@/components/common/QueryView';
 import { AnswerKey } from '@/components/exercises/AnswerKey';
 import { RichText } from '@/components/exercises/RichText';

@@ -1,13 +1,13 @@
-import { CompletionCard } from './CompletionCard';
-import { Column, Columns } from '@/components/common/Columns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClassOverview } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
+import { Column, Columns } from '@/components/common/Columns';
 import { groupAssignments } from '@/domain/classes/schoolClass';
 import { useDayFormatter } from '@/hooks/useAssignmentLabels';
 
+import { CompletionCard } from './CompletionCard';
 import { EmptySection } from './EmptySection';
 
 export function ProgressTab({ schoolClass }: { schoolClass: ClassOverview }): ReactElement {

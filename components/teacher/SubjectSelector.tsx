@@ -1,10 +1,10 @@
-import { useIsWide } from '@/hooks/useIsWide';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { InterfacePicture } from '@/components/pictures/InterfacePicture';
 import { type Subject, SUBJECTS } from '@/domain/subjects';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 

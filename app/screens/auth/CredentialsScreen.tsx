@@ -1,4 +1,3 @@
-import { SignInLayout } from '@/components/auth/SignInLayout';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -10,6 +9,7 @@ import { login, register } from '@/api/authApi';
 import { createRequestSender } from '@/api/client';
 import { EMAIL_INPUT_PROPS } from '@/components/auth/inputProps';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
+import { SignInLayout } from '@/components/auth/SignInLayout';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';

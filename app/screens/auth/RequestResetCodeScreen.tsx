@@ -1,4 +1,3 @@
-import { SignInLayout } from '@/components/auth/SignInLayout';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { EMAIL_INPUT_PROPS } from '@/components/auth/inputProps';
+import { SignInLayout } from '@/components/auth/SignInLayout';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { FormField } from '@/components/common/FormField';

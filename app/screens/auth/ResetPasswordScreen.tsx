@@ -1,4 +1,3 @@
-import { SignInLayout } from '@/components/auth/SignInLayout';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { z } from 'zod';
 import { resetPassword } from '@/api/authApi';
 import { createRequestSender } from '@/api/client';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
+import { SignInLayout } from '@/components/auth/SignInLayout';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { FormField } from '@/components/common/FormField';

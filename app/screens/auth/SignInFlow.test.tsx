@@ -1,5 +1,5 @@
-import { DeviceEventEmitter } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { pressControl } from '@/test/renderApp';
 import { fillField, renderTeacherMode } from '@/test/renderTeacherMode';

@@ -1,9 +1,9 @@
-import { createClassResponses } from '@/test/teacherDevice';
 import { act, screen } from '@testing-library/react-native';
 
 import { createClassAssignment, createClassMember } from '@/test/classFactories';
 import { pressControl } from '@/test/renderApp';
 import { renderClass } from '@/test/renderTeacherMode';
+import { createClassResponses } from '@/test/teacherDevice';
 
 const statistics = {
   resultCount: 8,

@@ -1,16 +1,16 @@
-import { CardGrid } from '@/components/common/CardGrid';
-import { CompletionList } from '@/components/teacher/CompletionList';
-import { MostHelpedExercises } from '@/components/teacher/MostHelpedExercises';
-import { NoStatisticsNote } from '@/components/teacher/NoStatisticsNote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardGrid } from '@/components/common/CardGrid';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { AssignmentSummary } from '@/components/teacher/AssignmentSummary';
 import { ClassQueryView } from '@/components/teacher/ClassQueryView';
 import { ClassStatistics } from '@/components/teacher/ClassStatistics';
 import { CloseAssignmentButton } from '@/components/teacher/CloseAssignmentButton';
+import { CompletionList } from '@/components/teacher/CompletionList';
+import { MostHelpedExercises } from '@/components/teacher/MostHelpedExercises';
+import { NoStatisticsNote } from '@/components/teacher/NoStatisticsNote';
 import { useClassQuery } from '@/hooks/useClassQueries';
 
 import type { TeacherScreenProps } from '../../navigation/routes';

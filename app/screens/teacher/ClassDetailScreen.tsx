@@ -1,8 +1,3 @@
-import { useIsWide } from '@/hooks/useIsWide';
-import { WholeWordText } from '@/components/common/WholeWordText';
-import { ClassHeader } from '@/components/teacher/ClassHeader';
-import { CreateAssignmentButton } from '@/components/teacher/CreateAssignmentButton';
-import type { Grade } from '@/domain/subjects';
 import { pick } from 'es-toolkit/object/pick';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { WholeWordText } from '@/components/common/WholeWordText';
 import { AssignmentsTab } from '@/components/teacher/AssignmentsTab';
+import { ClassHeader } from '@/components/teacher/ClassHeader';
 import { ClassQueryView } from '@/components/teacher/ClassQueryView';
+import { CreateAssignmentButton } from '@/components/teacher/CreateAssignmentButton';
 import { MembersTab } from '@/components/teacher/MembersTab';
 import { ProgressTab } from '@/components/teacher/ProgressTab';
+import type { Grade } from '@/domain/subjects';
 import { useClassQuery } from '@/hooks/useClassQueries';
+import { useIsWide } from '@/hooks/useIsWide';
 
 import type { TeacherScreenProps } from '../../navigation/routes';
 
@@ -29,10 +29,11 @@ export function ClassDetailScreen({
   const { classId } = route.params;
   const { t } = useTranslation('teacher');
   const [tab, setTab] = useState<(typeof TABS)[number]>('assignments');
+  const isWide = useIsWide();
   const query = useClassQuery(classId);
   const loadedClass = query.data;
   const name = loadedClass?.name ?? t('classes.detailTitle');
-  const isNameInHeader = useIsWide() || name.length <= MAX_HEADER_NAME_LENGTH;
+  const isNameInHeader = isWide || name.length <= MAX_HEADER_NAME_LENGTH;
 
   function openAssignment(assignmentId: string): void {
     navigation.navigate('AssignmentDetail', { classId, assignmentId });

@@ -1,8 +1,3 @@
-import { ClassBanner } from '@/components/teacher/ClassBanner';
-import { DeleteClassButton } from '@/components/teacher/DeleteClassButton';
-import { inferGrade } from '@/components/teacher/inferGrade';
-import { useIsWide } from '@/hooks/useIsWide';
-import { Column, Columns } from '@/components/common/Columns';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
@@ -12,16 +7,21 @@ import { z } from 'zod';
 import { createClass, updateClass } from '@/api/classesApi';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/common/Button';
+import { Column, Columns } from '@/components/common/Columns';
 import { DiscardChangesDialog } from '@/components/common/DiscardChangesDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { FormField } from '@/components/common/FormField';
 import { Screen } from '@/components/common/Screen';
 import { showToast } from '@/components/common/Toast';
 import { GradeSelector } from '@/components/profiles/GradeSelector';
+import { ClassBanner } from '@/components/teacher/ClassBanner';
+import { DeleteClassButton } from '@/components/teacher/DeleteClassButton';
+import { inferGrade } from '@/components/teacher/inferGrade';
 import { Section } from '@/components/teacher/Section';
 import { createClassNameSchema } from '@/domain/classes/schoolClass';
 import { type Grade, gradeSchema } from '@/domain/subjects';
 import { useClassMutation } from '@/hooks/useClassQueries';
+import { useIsWide } from '@/hooks/useIsWide';
 
 import type { TeacherScreenProps } from '../../navigation/routes';
 

@@ -1,18 +1,18 @@
-import { Grid } from '@/components/common/Grid';
-import { OwlNote } from '@/components/teacher/OwlNote';
-import { useIsWide } from '@/hooks/useIsWide';
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { Grid } from '@/components/common/Grid';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { OwlMessage } from '@/components/owl/OwlMessage';
 import { ClassCard } from '@/components/teacher/ClassCard';
+import { OwlNote } from '@/components/teacher/OwlNote';
 import { useClassListQuery } from '@/hooks/useClassQueries';
 import { useFamilyModeSwitch } from '@/hooks/useFamilyModeSwitch';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useProfiles } from '@/hooks/useProfiles';
 
 import type { TeacherScreenProps } from '../../navigation/routes';

@@ -1,6 +1,6 @@
-import { createClassAssignment } from '@/test/classFactories';
 import { screen } from '@testing-library/react-native';
 
+import { createClassAssignment } from '@/test/classFactories';
 import { pressControl } from '@/test/renderApp';
 import { renderClass } from '@/test/renderTeacherMode';
 

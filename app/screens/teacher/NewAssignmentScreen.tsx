@@ -1,21 +1,21 @@
-import { Notice } from '@/components/common/Notice';
-import { TopicSummary } from '@/components/teacher/TopicSummary';
-import { Column, Columns } from '@/components/common/Columns';
-import {
-  findLatestAssignment,
-  getTopicAssignmentState,
-} from '@/components/teacher/classAssignments';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createAssignment } from '@/api/assignmentsApi';
 import { Button } from '@/components/common/Button';
+import { Column, Columns } from '@/components/common/Columns';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { showToast } from '@/components/common/Toast';
 import { DifficultySelector } from '@/components/profiles/DifficultySelector';
+import {
+  findLatestAssignment,
+  getTopicAssignmentState,
+} from '@/components/teacher/classAssignments';
 import { DueDateSelector } from '@/components/teacher/DueDateSelector';
 import { Section } from '@/components/teacher/Section';
+import { TopicSummary } from '@/components/teacher/TopicSummary';
 import { DAYS_PER_WEEK, getSchoolDate } from '@/domain/classes/dueDates';
 import { addDays } from '@/domain/dates';
 import { SET_SIZE } from '@/domain/progress/attempt';

@@ -1,4 +1,3 @@
-import { Column, Columns } from '@/components/common/Columns';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { ChangePasswordRow } from '@/components/auth/ChangePasswordRow';
 import { DeleteAccountRow } from '@/components/auth/DeleteAccountRow';
 import { ExportDataRow } from '@/components/auth/ExportDataRow';
 import { LanguageSetting } from '@/components/auth/LanguageSetting';
+import { Column, Columns } from '@/components/common/Columns';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { showSaveError } from '@/components/common/showSaveError';

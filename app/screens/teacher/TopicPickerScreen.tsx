@@ -1,16 +1,16 @@
-import { SubjectSelector } from '@/components/teacher/SubjectSelector';
-import { TopicCard } from '@/components/teacher/TopicCard';
-import {
-  findLatestAssignment,
-  getTopicAssignmentState,
-} from '@/components/teacher/classAssignments';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardGrid } from '@/components/common/CardGrid';
 import { Screen } from '@/components/common/Screen';
 import { GradeSelector } from '@/components/profiles/GradeSelector';
+import {
+  findLatestAssignment,
+  getTopicAssignmentState,
+} from '@/components/teacher/classAssignments';
 import { Section } from '@/components/teacher/Section';
+import { SubjectSelector } from '@/components/teacher/SubjectSelector';
+import { TopicCard } from '@/components/teacher/TopicCard';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useClassQuery } from '@/hooks/useClassQueries';
 
