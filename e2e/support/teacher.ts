@@ -1,6 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { createEmail, fillField, registerAccount } from './auth';
+import { joinClass } from '@/api/membershipsApi';
+
+import { API_URL } from './addresses';
+import { createFamily, registerByApi } from './api';
+import { createEmail, fillField, registerAccount, signIn } from './auth';
 import { getControl, pressControl } from './family';
 
 /** Opens a fresh install and ends on the teacher's sign-in form. */
@@ -16,6 +20,21 @@ export async function registerTeacher(page) {
   await registerAccount(page, email);
   await expect(getControl(page, 'Klasse anlegen')).toBeVisible();
   return email;
+}
+
+/** Like `registerTeacher`, but returns a request sender for the new account. */
+export async function signInAsNewTeacher(page) {
+  const { credentials, sendRequest } = await registerByApi(API_URL, 'teacher');
+  await openTeacherMode(page);
+  await signIn(page, credentials.email);
+  return sendRequest;
+}
+
+/** Registers a family whose "Flinker Fuchs" joins the class. */
+export async function addClassMember(inviteCode) {
+  const family = await createFamily(API_URL);
+  await joinClass(family.parent, { profileId: family.profileId, inviteCode });
+  return family;
 }
 
 /** Starts on the class list, ends on the class's screen and returns its invitation code. */
