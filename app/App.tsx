@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
@@ -7,7 +7,7 @@ import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { getDeviceLanguage } from '@/locales/deviceLanguage';
 import { setLanguage } from '@/locales/i18n';
 import type { Services } from '@/services/services';
-import { createStores, loadStores } from '@/stores/stores';
+import { getStores, loadStores } from '@/stores/stores';
 
 import { AppProviders } from './AppProviders';
 import { BackgroundTasks } from './BackgroundTasks';
@@ -16,7 +16,7 @@ import { QueryProvider } from './QueryProvider';
 import { RecoveryScreen } from './screens/RecoveryScreen';
 
 export function App({ services }: { services: Services }): ReactElement {
-  const [stores] = useState(() => createStores(services));
+  const stores = getStores(services);
   const { status, retry } = useAsyncValue(() => loadStores(stores));
   const language = useStore(stores.settings, (settings) => settings.language);
 
