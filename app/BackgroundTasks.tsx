@@ -1,5 +1,6 @@
 import { useAssignedTopicDownloads } from '@/hooks/useAssignedTopicDownloads';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
+import { useDownloadWakeLock } from '@/hooks/useDownloadWakeLock';
 import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 
 /** Work that runs on every screen once the stores are loaded. */
@@ -7,5 +8,6 @@ export function BackgroundTasks(): null {
   useBackgroundSync();
   useEntitlementRefresh();
   useAssignedTopicDownloads();
+  useDownloadWakeLock();
   return null;
 }
