@@ -66,6 +66,11 @@ describe('Android', () => {
     expect(listAppPermissions('remove')).toContain('com.google.android.gms.permission.AD_ID');
   });
 
+  test('leaves the orientation unlocked for tablets', () => {
+    const [mainActivity] = android.manifest.manifest.application[0].activity;
+    expect(mainActivity.$).not.toHaveProperty('android:screenOrientation');
+  });
+
   test('does not mirror equations in a right-to-left device language', () => {
     expect(android.strings.resources.string).toContainEqual({
       $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
@@ -92,6 +97,15 @@ describe('iOS', () => {
     expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: true,
+    });
+  });
+
+  test('rotates on iPads only', () => {
+    expect(ios.infoPlist).toMatchObject({
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+      'UISupportedInterfaceOrientations~ipad': expect.arrayContaining([
+        'UIInterfaceOrientationLandscapeLeft',
+      ]),
     });
   });
 

@@ -11,7 +11,7 @@ export function useStackOptions(): NativeStackNavigationOptions {
   const { width, height } = useWindowDimensions();
   return {
     headerShown: false,
-    // app.json locks every Android device to portrait, so tablets are unlocked here.
+    // Android's manifest cannot lock phones alone, and a locked app is letterboxed on tablets.
     orientation: Math.min(width, height) >= MIN_TABLET_SIZE ? 'default' : 'portrait_up',
     animation: isMotionEnabled ? 'default' : 'none',
     contentStyle: { backgroundColor: colors.background },
