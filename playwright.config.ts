@@ -10,7 +10,6 @@ const apiServer = {
   command: 'poetry -C server run python ../dev/server/run.py',
   url: `${API_URL}/health`,
   timeout: 600_000,
-  stderr: 'ignore' as const,
   env: {
     DATABASE_URL,
     PORT: new URL(API_URL).port,

@@ -3,8 +3,10 @@
 Environment: DATABASE_URL, HOST, PORT, CORS_ORIGINS and those in docs/packs.md, all optional.
 """
 
+import logging
 import multiprocessing
 import os
+import sys
 from contextlib import suppress
 
 import flask_migrate
@@ -62,6 +64,8 @@ def main() -> None:
         context = multiprocessing.get_context("spawn")
         context.Process(target=run_speech_process, args=[settings], daemon=True).start()
     print(f"Demo logins: {TEACHER_EMAIL} and {PARENT_EMAIL}, password {PASSWORD}", flush=True)
+    # The request log goes to stdout, so that stderr shows failures only.
+    logging.getLogger("werkzeug").addHandler(logging.StreamHandler(sys.stdout))
     app.extensions["socketio"].run(app, settings.host, settings.port, allow_unsafe_werkzeug=True)
 
 
