@@ -12,7 +12,7 @@ export const onboarding = {
     storage: {
       title: 'Ulla kommt gerade nicht an ihre Notizen',
       description:
-        'Der Speicher des Geräts ließ sich nicht lesen. Es wurde nichts gelöscht. Oft hilft ein Neustart des Geräts.',
+        'Der Speicher des Geräts ließ sich nicht lesen. Es wurde nichts gelöscht. Oft hilft es, Speicherplatz freizugeben oder das Gerät neu zu starten.',
     },
     render: {
       title: 'Hoppla, Ulla hat sich verflogen',

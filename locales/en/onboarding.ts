@@ -14,7 +14,7 @@ export const onboarding: typeof german = {
     storage: {
       title: 'Ulla cannot reach her notes right now',
       description:
-        'The device storage could not be read. Nothing was deleted. Restarting the device often helps.',
+        'The device storage could not be read. Nothing was deleted. Freeing some space or restarting the device often helps.',
     },
     render: {
       title: 'Oops, Ulla lost her way',
