@@ -13,6 +13,7 @@ import { submitWrongAnswer } from './support/wrongAnswers';
 import { expect, test } from './support/test';
 
 const TOPIC_CARD = /Zahlen bis 100, Mathe/;
+const SMALL_PHONE = { width: 320, height: 568 };
 
 async function startFirstSet(page, profileSettings = {}) {
   await setUpFirstProfile(page, profileSettings);
@@ -109,13 +110,19 @@ test('a reload resumes at the same exercise and help step', async ({ page }) => 
 });
 
 test('each format can be solved by tapping on a small phone', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_PHONE);
   for (const format of EXERCISE_FORMATS) {
     await test.step(format, async () => {
       await page.goto(`/?exercise=${findExercise(format).id}`);
       await solveCurrentExercise(page);
     });
   }
+});
+
+test('eight letter cards stay wide enough to tap on a small phone', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await page.goto('/?exercise=german-1-sch-ch-sp-st.fehler-spinne');
+  await expect(page.getByRole('checkbox').first()).toHaveCSS('width', '56px');
 });
 
 test('dragging the first card onto the last moves it to the end', async ({ page }) => {

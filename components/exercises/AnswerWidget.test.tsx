@@ -147,6 +147,12 @@ describe('dragOrder', () => {
     expect(listValues('card')).toEqual(['A', 'A', 'M', 'M']);
   });
 
+  test('gives each card of a row the height of the tallest', async () => {
+    await renderPlayer(createOrderExercise('ABC'));
+    fireEvent(screen.getByTestId('card-A'), 'layout', { nativeEvent: { layout: { height: 130 } } });
+    expect(screen.getByTestId('card-B')).toHaveStyle({ minHeight: 130 });
+  });
+
   test('counts a double tap on submit once', async () => {
     await renderPlayer(createOrderExercise('ABC'));
     fireEvent.press(screen.getByRole('button', { name: 'Fertig' }));

@@ -38,6 +38,6 @@ export function AnswerWidget<Format extends ExerciseFormat>(
   const format: Format = props.exercise.format;
   const Widget: ComponentType<WidgetProps<Format>> = WIDGETS[format];
   const isDense = useIsDense();
-  // The key discards the heights that a widget has measured at the other density.
-  return <Widget key={String(isDense)} {...props} />;
+  // The key discards the heights that a widget has measured at another density or width.
+  return <Widget key={`${isDense}-${props.width}`} {...props} />;
 }

@@ -17,7 +17,7 @@ import { FONT_FAMILIES, type Theme } from '@/theme';
 interface OwlHintProps {
   title: string;
   intro?: string;
-  markup: string;
+  markup?: string;
   cue: AudioCue;
   /** Without a pose, the bubble stands alone. */
   pose?: OwlPose;
@@ -46,7 +46,7 @@ export function OwlHint({ title, intro, markup, cue, pose }: OwlHintProps): Reac
           />
         </View>
         {intro !== undefined && <AppText variant="exerciseBold">{intro}</AppText>}
-        <RichText markup={markup} />
+        {markup !== undefined && <RichText markup={markup} />}
       </SpeechBubble>
     </View>
   );

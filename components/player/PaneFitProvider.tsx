@@ -9,12 +9,12 @@ interface PaneFitProviderProps {
   children: (shrinkContent: (overflowHeight: number) => void) => ReactNode;
 }
 
-/** Shrinks content until it fits its pane. A change of the window height restores the full size. */
+/** Shrinks content until it fits its pane. A new window height or font scale starts over. */
 export function PaneFitProvider({ children }: PaneFitProviderProps): ReactElement {
-  const { height } = useWindowDimensions();
-  const fullSize = { windowHeight: height, isDense: false, heightReduction: 0 };
+  const { height, fontScale } = useWindowDimensions();
+  const fullSize = { windowHeight: height, fontScale, isDense: false, heightReduction: 0 };
   const [fit, setFit] = useState(fullSize);
-  if (fit.windowHeight !== height) setFit(fullSize);
+  if (fit.windowHeight !== height || fit.fontScale !== fontScale) setFit(fullSize);
 
   function shrinkContent(overflowHeight: number): void {
     setFit(

@@ -1,5 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { StyleSheet, View } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
 import { WorldScene } from '@/components/worlds/WorldScene';
 import { createExercise, createItems } from '@/test/factories';
@@ -10,6 +10,7 @@ jest.useFakeTimers();
 
 const PANE_HEIGHT = 600;
 const PANE_BORDER_WIDTH = 1;
+const SMALL_PHONE = { window: { width: 320, height: 568 } };
 const PORTRAIT_TABLET = { window: { width: 820, height: 1180 } };
 const LANDSCAPE_TABLET = { window: { width: 1180, height: 820 } };
 
@@ -52,6 +53,13 @@ test('shrinks the figure by the overflow that remains in the dense layout', asyn
   reportOverflow(100);
   reportOverflow(30);
   expect(getPictureSize()).toBeCloseTo(152);
+});
+
+test('restores the full size when the font scale changes', async () => {
+  await renderPlayer(pictureExercise, { window: { fontScale: 2 } });
+  reportOverflow(100);
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
+  expect(screen.getByText('Tippe eine Antwort an')).toBeOnTheScreen();
 });
 
 test('keeps the layout once the child has started to answer', async () => {
@@ -97,8 +105,38 @@ test('types and corrects a decimal number in the dense layout', async () => {
   expect(screen.getByRole('status', { name: 'Deine Zahl: 3,5' })).toBeOnTheScreen();
 });
 
+test('shows the owl below a task that leaves room for her', async () => {
+  await renderPlayer(createExercise());
+  reportOverflow(-104);
+  expect(screen.getByTestId('waiting-owl')).toBeOnTheScreen();
+});
+
+test('omits the owl where she would cover the task', async () => {
+  await renderPlayer(createExercise());
+  reportOverflow(-103);
+  expect(screen.queryByTestId('waiting-owl')).toBeNull();
+});
+
+test("omits the alternative route's introduction where a small phone overflows", async () => {
+  await renderPlayer(createExercise(), { ...SMALL_PHONE, altRoute: createExercise({ id: 'alt' }) });
+  await submitChoice('11');
+  await submitChoice('11');
+  reportOverflow(100);
+  expect(screen.getByText('Ein anderer Weg')).toBeOnTheScreen();
+  expect(screen.queryByText('Wir gehen erst einen kleinen Schritt.')).toBeNull();
+});
+
+test.each([
+  [390, 56],
+  [320, 48],
+])('keeps dense answers at width %i at least %i high', async (width, expected) => {
+  await renderPlayer(createExercise(), { window: { width } });
+  reportOverflow(100);
+  expect(screen.getByRole('radio', { name: '12' })).toHaveStyle({ minHeight: expected });
+});
+
 test('narrows the gutters on a small phone', async () => {
-  await renderPlayer(pictureExercise, { window: { width: 320, height: 568 } });
+  await renderPlayer(pictureExercise, SMALL_PHONE);
   const { contentContainerStyle } = screen.getByTestId('scroll-pane').props;
   expect(StyleSheet.flatten(contentContainerStyle).paddingHorizontal).toBe(12);
 });

@@ -23,6 +23,7 @@ interface PlayerPanesProps {
   canShrink?: boolean;
   /** Whether a tablet centres the content vertically. */
   isCentered?: boolean;
+  hasWaitingOwl?: boolean;
   /** Buttons that stay below the scrolling content. */
   footer: ReactNode;
   testID: string;
@@ -35,6 +36,7 @@ export function PlayerPanes({
   isSecondaryPinned = false,
   canShrink = true,
   isCentered = true,
+  hasWaitingOwl,
   footer,
   testID,
 }: PlayerPanesProps): ReactElement {
@@ -51,6 +53,7 @@ export function PlayerPanes({
             <ScrollPane
               isContentSized={hasPinnedContent}
               isCentered={isTablet && isCentered && !hasPinnedContent}
+              hasWaitingOwl={hasWaitingOwl}
               onOverflow={canShrink ? shrinkContent : undefined}
             >
               {content}

@@ -12,7 +12,7 @@ import { SIZES, type Theme } from '@/theme';
 /** Fades the lower edge of a pane, so that a tap on cut-off content scrolls and selects nothing. */
 export function ScrollDownButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('player');
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const styles = useStyles(createStyles);
   // A gradient from 'transparent' would pass through grey on iOS.
   const transparentBackground = `${colors.background}00`;
@@ -25,13 +25,13 @@ export function ScrollDownButton({ onPress }: { onPress: () => void }): ReactEle
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.arrow}>
-        <Icon name="arrow-down" size={20} color={colors.onPrimary} />
+        <Icon name="arrow-down" size={20 * scale} color={colors.onPrimary} />
       </View>
     </Touchable>
   );
 }
 
-const createStyles = ({ colors, radii }: Theme) =>
+const createStyles = ({ colors, radii, scale }: Theme) =>
   StyleSheet.create({
     button: {
       position: 'absolute',
@@ -40,11 +40,11 @@ const createStyles = ({ colors, radii }: Theme) =>
       bottom: 0,
       alignItems: 'center',
       justifyContent: 'flex-end',
-      height: SIZES.touchTarget,
+      height: SIZES.touchTarget * scale,
     },
     arrow: {
       alignItems: 'center',
-      width: 72,
+      width: 72 * scale,
       paddingVertical: 3,
       borderTopLeftRadius: radii.md,
       borderTopRightRadius: radii.md,

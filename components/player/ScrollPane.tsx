@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useIsDense } from '@/components/exercises/DensityContext';
+import { Owl } from '@/components/owl/Owl';
 import { ScrollPaneContext } from '@/context/ScrollPaneContext';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
@@ -17,6 +18,8 @@ interface ScrollPaneProps {
   /** Makes the pane only as tall as its content, so that the next view follows directly. */
   isContentSized?: boolean;
   isCentered?: boolean;
+  /** Shows the owl below content that leaves room for her. */
+  hasWaitingOwl?: boolean;
   children: ReactNode;
 }
 
@@ -24,12 +27,14 @@ interface ScrollPaneProps {
 const MIN_HIDDEN_HEIGHT = 18;
 const PAGE_SCROLL_SHARE = 0.7;
 const BORDER_WIDTH = 1;
+const OWL_SIZE = 104;
 
 /** Scrolls its content and shows an arrow while there is more below, which a child would miss. */
 export function ScrollPane({
   onOverflow,
   isContentSized = false,
   isCentered = false,
+  hasWaitingOwl = false,
   children,
 }: ScrollPaneProps): ReactElement {
   const { isMotionEnabled } = useTheme();
@@ -38,9 +43,12 @@ export function ScrollPane({
   const isDense = useIsDense();
   const paneRef = useRef<View>(null);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [paneHeight, setPaneHeight] = useState(Infinity);
+  const [paneHeight, setPaneHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
+  const isMeasured = paneHeight > 0 && contentHeight > 0;
+  const freeHeight = isMeasured ? paneHeight - contentHeight : 0;
+  const scrollableHeight = Math.max(0, -freeHeight);
 
   function handleContentSizeChange(_width: number, height: number): void {
     setContentHeight(height);
@@ -81,11 +89,16 @@ export function ScrollPane({
           isDense && styles.denseContent,
         ]}
       >
-        <ScrollPaneContext value={{ scrollRef, isScrollable: contentHeight > paneHeight + 1 }}>
+        <ScrollPaneContext value={{ scrollRef, isScrollable: scrollableHeight > 1 }}>
           {children}
         </ScrollPaneContext>
       </Animated.ScrollView>
-      {contentHeight - paneHeight - scrollOffset > MIN_HIDDEN_HEIGHT && (
+      {hasWaitingOwl && freeHeight >= OWL_SIZE && (
+        <View testID="waiting-owl" style={styles.owl}>
+          <Owl isStatic pose="idle" size={OWL_SIZE} />
+        </View>
+      )}
+      {scrollableHeight - scrollOffset > MIN_HIDDEN_HEIGHT && (
         <ScrollDownButton onPress={scrollDown} />
       )}
     </View>
@@ -98,6 +111,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
     contentSized: { flexGrow: 0 },
     pane: { flexShrink: 1, borderTopWidth: BORDER_WIDTH, borderColor: 'transparent' },
     scrolledPane: { borderColor: colors.border },
+    owl: { position: 'absolute', left: spacing.gutter, bottom: 0, pointerEvents: 'none' },
     content: {
       gap: spacing.md,
       paddingHorizontal: spacing.gutter,

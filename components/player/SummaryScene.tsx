@@ -17,7 +17,7 @@ const OWL_SHARE_OF_HEIGHT = 0.7;
 export function SummaryScene({ subject }: { subject: Subject }): ReactElement {
   const styles = useStyles(createStyles);
   const { isSideBySide } = usePlayerLayout();
-  const fullHeight = useWindowDimensions().height * (isSideBySide ? 0.6 : 0.3);
+  const fullHeight = useWindowDimensions().height * (isSideBySide ? 0.48 : 0.3);
   const height = Math.max(MIN_HEIGHT, fullHeight - useContext(HeightReductionContext));
   return (
     <WorldScene subject={subject} style={[styles.scene, { height }]}>

@@ -11,11 +11,11 @@ import { useAutoPlay } from '@/hooks/useAutoPlay';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useTheme } from '@/hooks/useTheme';
 
+import { AltRouteHint } from './AltRouteHint';
 import { FigureCard } from './FigureCard';
 import { HelpSteps } from './HelpSteps';
 import { HowToChip } from './HowToChip';
 import { ListenButton } from './ListenButton';
-import { OwlHint } from './OwlHint';
 import { PlayerPanes } from './PlayerPanes';
 import { TaskButtons } from './TaskButtons';
 import { TaskIntro } from './TaskIntro';
@@ -79,7 +79,7 @@ export function TaskView({
 
   // The figure of a `tapImage` task is its answer widget.
   const figure = exercise.format === 'tapImage' ? undefined : exercise.figure;
-  const hasRoomForOwl = isTablet && !figure && !isAltRoute && helpStepCount === 0;
+  const isOwlInHint = isAltRoute || helpStepCount > 0;
   const howToChip = <HowToChip format={exercise.format} accent={accent} />;
 
   return (
@@ -91,17 +91,11 @@ export function TaskView({
       canShrink={lastInputRevision !== revision}
       // Sorted cards add height, which would move centred baskets.
       isCentered={exercise.format !== 'sorting'}
+      hasWaitingOwl={!isTablet && !isOwlInHint}
       primary={
         <>
-          {altRouteCue && (
-            <OwlHint
-              title={t('altRoute.title')}
-              markup={altRouteCue.text}
-              cue={altRouteCue}
-              pose="waving"
-            />
-          )}
-          <TaskIntro exercise={exercise} hasOwl={hasRoomForOwl}>
+          {isAltRoute && <AltRouteHint />}
+          <TaskIntro exercise={exercise} hasOwl={isTablet && !figure && !isOwlInHint}>
             <ListenButton audioFile={exercise.listenAudioFile} accent={accent} />
           </TaskIntro>
           {!isSideBySide && howToChip}

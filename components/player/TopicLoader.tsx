@@ -12,10 +12,13 @@ import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useChildProfile } from '@/hooks/useChildProfile';
 import { useOwlSpeech } from '@/hooks/useOwlSpeech';
 import { useServices } from '@/hooks/useServices';
+import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStores } from '@/hooks/useStores';
 import { DownloadNeededError, type TopicContent } from '@/stores/contentStore';
 import { loadAssignedTopic } from '@/stores/packs/topicPacks';
 import { listResumableSets, openSet } from '@/stores/practice/openSet';
+
+import { PlayerThemeProvider } from './PlayerThemeProvider';
 
 export interface LoadedTopic {
   content: TopicContent;
@@ -43,6 +46,7 @@ export function TopicLoader({
   const services = useServices();
   const stores = useStores();
   const profile = useChildProfile();
+  const owlSize = useSizeByWidth({ narrow: 140, regular: 160, wide: 240 });
 
   async function loadTopic(): Promise<LoadedTopic> {
     const content = await (assignmentId === null
@@ -69,21 +73,23 @@ export function TopicLoader({
 
   if (topic.status === 'ready') return children(topic.value);
   return (
-    <Screen onBack={onBack} contentStyle={styles.content}>
-      {topic.status === 'failed' ? (
-        <OwlMessage
-          pose="thinking"
-          title={title}
-          description={message}
-          action={{ label: t('retry'), icon: 'refresh', onPress: topic.retry }}
-        />
-      ) : (
-        <>
-          <Owl pose="idle" size={140} />
-          <Spinner />
-        </>
-      )}
-    </Screen>
+    <PlayerThemeProvider>
+      <Screen isWide onBack={onBack} contentStyle={styles.content}>
+        {topic.status === 'failed' ? (
+          <OwlMessage
+            pose="thinking"
+            title={title}
+            description={message}
+            action={{ label: t('retry'), icon: 'refresh', onPress: topic.retry }}
+          />
+        ) : (
+          <>
+            <Owl pose="idle" size={owlSize} />
+            <Spinner />
+          </>
+        )}
+      </Screen>
+    </PlayerThemeProvider>
   );
 }
 

@@ -30,7 +30,7 @@ export function classifyWindow({ width, height }: { width: number; height: numbe
   return {
     isTablet,
     isSideBySide,
-    isShort: height < MIN_REGULAR_HEIGHT,
+    isShort: !isTablet && height < MIN_REGULAR_HEIGHT,
     scale: isTablet ? clamp(fittingScale, 1, MAX_SCALE) : 1,
   };
 }

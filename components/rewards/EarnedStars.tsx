@@ -9,7 +9,7 @@ import { StarIcon } from './StarIcon';
 
 interface EarnedStarsProps {
   count: number;
-  size?: number;
+  size: number;
 }
 
 /** The start times of all stars are spread over this interval. */
@@ -30,7 +30,7 @@ function createPopAnimation(delayMs: number): CSSAnimationProperties {
 }
 
 /** Shows `count` stars and no empty slots, so that no result looks like a loss. */
-export function EarnedStars({ count, size = 56 }: EarnedStarsProps): ReactElement {
+export function EarnedStars({ count, size }: EarnedStarsProps): ReactElement {
   const { t } = useTranslation('rewards');
   const { isMotionEnabled, spacing } = useTheme();
   return (

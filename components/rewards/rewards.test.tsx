@@ -17,13 +17,13 @@ test.each([
 });
 
 test('shows only the earned stars', async () => {
-  renderWithTheme(<EarnedStars count={2} />);
+  renderWithTheme(<EarnedStars count={2} size={40} />);
 
   expect(await screen.findAllByTestId('earned-star')).toHaveLength(2);
 });
 
 test('does not animate earned stars in calm mode', async () => {
-  renderWithTheme(<EarnedStars count={2} />, { isCalm: true });
+  renderWithTheme(<EarnedStars count={2} size={40} />, { isCalm: true });
 
   expect(await countAnimatedElements()).toBe(0);
 });

@@ -5,7 +5,7 @@ import { Touchable, type TouchableProps } from '@/components/common/Touchable';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
-import { useIsDense } from '../DensityContext';
+import { useIsExtraDense } from '../DensityContext';
 import { CARD_BORDER_WIDTH } from './cardLayout';
 
 export interface AnswerButtonProps extends TouchableProps {
@@ -23,12 +23,12 @@ export function AnswerButton({
   ...touchableProps
 }: AnswerButtonProps): ReactElement {
   const styles = useStyles(createStyles);
-  const isDense = useIsDense();
+  const isExtraDense = useIsExtraDense();
   return (
     <Touchable
       style={[
         styles.button,
-        isDense && styles.denseButton,
+        isExtraDense && styles.lowButton,
         outlineColor !== undefined && {
           borderColor: outlineColor,
           boxShadow: `0 3px 0 ${outlineColor}`,
@@ -55,7 +55,7 @@ const createStyles = ({ colors, scale }: Theme) =>
       boxShadow: `0 3px 0 ${colors.border}`,
       userSelect: 'none',
     },
-    denseButton: { minHeight: SIZES.touchTarget * scale },
+    lowButton: { minHeight: SIZES.touchTarget * scale },
     selected: {
       borderColor: colors.primary,
       backgroundColor: colors.primaryTint,

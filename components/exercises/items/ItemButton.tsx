@@ -5,7 +5,7 @@ import { useExerciseAudio } from '@/hooks/useExerciseAudio';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
 
-import { useIsDense } from '../DensityContext';
+import { useIsDense, useIsExtraDense } from '../DensityContext';
 import { AnswerButton, type AnswerButtonProps } from './AnswerButton';
 import { ROW_PADDING, SPEAKER_WIDTH, TILE_PADDING } from './cardLayout';
 import { ItemContent, type ItemContentProps } from './ItemContent';
@@ -34,9 +34,11 @@ export function ItemButton({
   const { playItem } = useItemAudio();
   const getItemLabel = useItemLabel();
   const isDense = useIsDense();
+  const isExtraDense = useIsExtraDense();
   const tileSpeakerStyle = !layout.hasFreeCorners && [
     styles.belowSpeaker,
-    isDense && (layout.isWide ? styles.denseWideBelowSpeaker : styles.denseBelowSpeaker),
+    isDense && styles.denseBelowSpeaker,
+    isExtraDense && layout.isWide && styles.extraDenseBelowSpeaker,
   ];
   const speakerStyle = layout.orientation === 'row' ? styles.besideSpeaker : tileSpeakerStyle;
 
@@ -51,9 +53,10 @@ export function ItemButton({
       onPress={handlePress}
       style={[
         styles[layout.orientation],
-        isDense && styles.dense,
-        style,
+        !isDense && styles.regular,
+        isExtraDense && styles.extraDense,
         canPlayCues([item.audioFile]) && speakerStyle,
+        style,
       ]}
       {...buttonProps}
     >
@@ -74,12 +77,13 @@ const createStyles = ({ scale }: Theme) =>
       paddingHorizontal: ROW_PADDING * scale,
       paddingVertical: 6 * scale,
     },
-    dense: { paddingVertical: 3 * scale },
+    regular: { minHeight: 64 * scale },
+    extraDense: { paddingVertical: 3 * scale },
     besideSpeaker: { paddingRight: (ROW_PADDING + SPEAKER_WIDTH) * scale },
     belowSpeaker: {
       paddingTop: (SIZES.touchTarget - 12) * scale,
       minHeight: (SIZES.touchTarget + SIZES.control) * scale,
     },
     denseBelowSpeaker: { minHeight: 92 * scale },
-    denseWideBelowSpeaker: { minHeight: 68 * scale, paddingTop: 32 * scale },
+    extraDenseBelowSpeaker: { minHeight: 68 * scale, paddingTop: 32 * scale },
   });

@@ -59,7 +59,7 @@ export function OptionGrid({
               )
             }
             style={[
-              !isDense && styles[layout.orientation],
+              !isDense && isTile && styles.tile,
               isTile && hasIndicator && !layout.hasFreeCorners && styles.belowIndicator,
             ]}
           />
@@ -71,7 +71,6 @@ export function OptionGrid({
 
 const createStyles = ({ scale }: Theme) =>
   StyleSheet.create({
-    tile: { minHeight: 80 * scale, paddingVertical: 12 * scale },
-    row: { minHeight: 62 * scale },
+    tile: { minHeight: 104 * scale, paddingVertical: 12 * scale },
     belowIndicator: { paddingTop: (INDICATOR_SIZE + 8) * scale, paddingBottom: 12 * scale },
   });

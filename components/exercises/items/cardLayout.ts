@@ -35,7 +35,6 @@ export interface LayoutOptions {
 export const CARD_BORDER_WIDTH = 2;
 export const TILE_PADDING = 4;
 export const ROW_PADDING = 10;
-export const DENSE_TEXT_SCALE = 0.9;
 
 /** The width that a speaker takes from a row, whose padding it also covers. */
 export const SPEAKER_WIDTH = 36;

@@ -1,6 +1,6 @@
 import type { Item } from '@/domain/content/exercise';
 
-import { DENSE_TEXT_SCALE, ROW_PADDING } from './cardLayout';
+import { ROW_PADDING } from './cardLayout';
 import {
   createGridLayout,
   createLowGridLayout,
@@ -19,7 +19,7 @@ export const INDICATOR_SIZE = 26;
 
 const PICTURE_SHARES_OF_WINDOW = {
   withText: { regular: 0.11, dense: 0.085 },
-  alone: { regular: 0.17, dense: 0.11 },
+  alone: { regular: 0.14, dense: 0.11 },
 };
 
 /** Pictures without text grow into the free room. A dense layout uses as few rows as it can. */
@@ -35,7 +35,7 @@ export function createOptionsLayout(
   if (isDense) {
     return createLowGridLayout(
       options,
-      { ...layoutOptions, textScale: DENSE_TEXT_SCALE },
+      layoutOptions,
       hasCheckboxes ? widthWithIndicator : controlWidth,
     );
   }

@@ -1,6 +1,6 @@
 import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
@@ -27,6 +27,7 @@ import { useDragActivationDelay } from './useDragActivationDelay';
 
 const COLUMN_GAP = 6;
 const ROW_GAP = 10;
+const MIN_TILE_HEIGHT = 104;
 const LIFT_DURATION_MS = 150;
 
 /** The release that ends a drag can also be reported as a press. */
@@ -50,6 +51,8 @@ export function DragOrder({
   const activationDelay = useDragActivationDelay();
   const { isCoolingDown, startCooldown } = useCooldown(PRESS_AFTER_DRAG_MS);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  // The grid does not stretch the cards of a row, so each takes the height of the tallest.
+  const [tileHeight, setTileHeight] = useState(MIN_TILE_HEIGHT * scale);
   const { fontScale, controlWidth } = useLayoutOptions(items);
   const layout = createGridLayout(items, [items.length], {
     width,
@@ -80,6 +83,11 @@ export function DragOrder({
     onChange(data);
   }
 
+  function storeTileHeight({ nativeEvent }: LayoutChangeEvent): void {
+    const height = Math.floor(nativeEvent.layout.height);
+    setTileHeight((maxHeight) => Math.max(maxHeight, height));
+  }
+
   function renderCard({ item: itemIndex }: { item: number }): ReactElement {
     const item = items[itemIndex] as Item;
     const hasUnmarkedSound = item.listenAudioFile !== undefined && !isSoundCard(item);
@@ -108,7 +116,8 @@ export function DragOrder({
                 <DragGrip />
               </View>
             }
-            style={isHorizontal && styles.tile}
+            onLayout={isHorizontal ? storeTileHeight : undefined}
+            style={isHorizontal && [styles.tile, { minHeight: tileHeight }]}
           />
         </Sortable.Handle>
       </ItemFrame>
@@ -154,5 +163,5 @@ const createStyles = ({ scale }: Theme) =>
     marks: { alignItems: 'center', gap: 4 },
     horizontalMarks: { flexDirection: 'row' },
     column: { flex: 1 },
-    tile: { flexDirection: 'column-reverse', gap: 8 * scale, minHeight: 96 * scale },
+    tile: { flexDirection: 'column-reverse', gap: 8 * scale },
   });

@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import { DENSE_TEXT_SCALE, ROW_PADDING, TILE_PADDING } from '../items/cardLayout';
+import { ROW_PADDING, TILE_PADDING } from '../items/cardLayout';
 import { ItemCard } from '../items/ItemCard';
 import { getLetterOffset, useItemLabel } from '../items/useItemLabel';
 import { useLayoutOptions } from '../items/useLayoutOptions';
@@ -27,7 +27,6 @@ type Column = typeof LEFT | typeof RIGHT;
 /** Subjects whose colours are easy to tell apart and are neither red nor a "correct" green. */
 const LINE_TONES = ['mathematics', 'religionEthics', 'music', 'english'] as const;
 
-const CARD_PADDINGS = { tile: TILE_PADDING, row: ROW_PADDING };
 const PICTURES_SHARE_OF_WINDOW = 0.27;
 
 /** Tapping one card of each column connects them and replaces their earlier connections. */
@@ -45,14 +44,13 @@ export function MatchPairs({
   const [rowCenters, setRowCenters] = useState<Record<number, number>>({});
   const columns = [leftItems, rightItems] as const;
   const isDense = useIsDense();
-  const lineWidth = useIsNarrow() ? 36 : 52;
+  const lineWidth = useIsNarrow() ? 32 : 52;
   const layoutOptions = useLayoutOptions(columns.flat());
   const pictureHeight = layoutOptions.windowLength * PICTURES_SHARE_OF_WINDOW;
   const layouts = createPairsLayout(leftItems, rightItems, {
     ...layoutOptions,
     width: width - lineWidth,
-    maxPictureSize: isDense ? 42 : clamp(Math.round(pictureHeight / leftItems.length), 48, 84),
-    textScale: isDense ? DENSE_TEXT_SCALE : 1,
+    maxPictureSize: isDense ? 44 : clamp(Math.round(pictureHeight / leftItems.length), 48, 84),
   });
 
   function getPairColor([leftIndex]: IndexPair): string {
@@ -87,7 +85,6 @@ export function MatchPairs({
     const label = getCardLabel(column, rowIndex);
     const isSelected = selection?.column === column && selection.rowIndex === rowIndex;
     const layout = layouts[column];
-    const paddingHorizontal = (CARD_PADDINGS[layout.orientation] + CONNECTOR_CLEARANCE) * scale;
     return (
       <View style={{ width: layout.cardWidth * scale }}>
         <ItemCard
@@ -108,7 +105,7 @@ export function MatchPairs({
           isSelected={isSelected}
           outlineColor={pair && getPairColor(pair)}
           onPress={() => selectOrConnect(column, rowIndex)}
-          style={[!isDense && styles.card, { paddingHorizontal }]}
+          style={layout.orientation === 'row' ? styles.rowCard : styles.tileCard}
         />
       </View>
     );
@@ -146,5 +143,6 @@ const createStyles = ({ scale, spacing }: Theme) =>
     rows: { gap: spacing.gap },
     denseRows: { gap: spacing.sm },
     row: { flexDirection: 'row', justifyContent: 'space-between' },
-    card: { minHeight: 68 * scale },
+    rowCard: { justifyContent: 'center', paddingLeft: (ROW_PADDING + CONNECTOR_CLEARANCE) * scale },
+    tileCard: { paddingHorizontal: (TILE_PADDING + CONNECTOR_CLEARANCE) * scale },
   });

@@ -12,7 +12,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import { DENSE_TEXT_SCALE } from '../items/cardLayout';
 import { createLowGridLayout } from '../items/gridLayout';
 import { ItemCard } from '../items/ItemCard';
 import { useLayoutOptions } from '../items/useLayoutOptions';
@@ -37,7 +36,6 @@ export function SequenceRhythm({
     ...useLayoutOptions(pads),
     width,
     maxPictureSize: isDense ? 44 : 56,
-    textScale: isDense ? DENSE_TEXT_SCALE : 1,
   });
   const isEmpty = response.length === 0;
 
@@ -65,7 +63,7 @@ export function SequenceRhythm({
             layout={layout}
             outlineColor={accent.color}
             onPress={() => appendPad(padIndex)}
-            style={!isDense && styles.pad}
+            style={styles.pad}
           />
         ))}
       </Grid>
@@ -103,5 +101,5 @@ const createStyles = ({ scale, spacing }: Theme) =>
       gap: spacing.sm,
     },
     undo: { flexShrink: 1, minHeight: SIZES.touchTarget * scale },
-    pad: { minHeight: 68 * scale },
+    pad: { justifyContent: 'center' },
   });

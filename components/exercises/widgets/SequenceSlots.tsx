@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
@@ -9,10 +9,11 @@ import { useTheme } from '@/hooks/useTheme';
 import { SIZES, type Theme } from '@/theme';
 
 import { useIsDense } from '../DensityContext';
-import { CARD_BORDER_WIDTH, DENSE_TEXT_SCALE, hasVisual, TILE_PADDING } from '../items/cardLayout';
+import { CARD_BORDER_WIDTH, hasVisual, TILE_PADDING } from '../items/cardLayout';
 import { createGridLayout } from '../items/gridLayout';
 import { ItemContent } from '../items/ItemContent';
 import { useItemLabel } from '../items/useItemLabel';
+import { useLayoutOptions } from '../items/useLayoutOptions';
 
 interface SequenceSlotsProps {
   pads: Item[];
@@ -32,7 +33,7 @@ export function SequenceSlots({
   const { t } = useTranslation('player');
   const { scale } = useTheme();
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, textScale } = useLayoutOptions(pads);
   const isDense = useIsDense();
   const getItemLabel = useItemLabel();
   // A picture or figure identifies its pad, so the slot omits the caption and scales the figure.
@@ -45,7 +46,7 @@ export function SequenceSlots({
     {
       width,
       fontScale,
-      textScale: isDense ? DENSE_TEXT_SCALE : 1,
+      textScale,
       gap: SLOT_GAP,
       maxPictureSize: SIZES.touchTarget - 2 * (TILE_PADDING + CARD_BORDER_WIDTH),
     },

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IndexPair } from '@/domain/answers/response';
 import type { ExerciseOf, Item } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
-import type { Theme } from '@/theme';
+import { SIZES, type Theme } from '@/theme';
 
 import { createCardLayout } from '../items/cardLayout';
 import { ItemButton } from '../items/ItemButton';
@@ -88,5 +88,10 @@ const createStyles = ({ scale }: Theme) =>
     columns: { flexDirection: 'row' },
     group: { gap: 8 * scale },
     column: { flex: 1 },
-    card: { flexGrow: 0, justifyContent: 'center', paddingVertical: 4 },
+    card: {
+      flexGrow: 0,
+      justifyContent: 'center',
+      minHeight: SIZES.touchTarget * scale,
+      paddingVertical: 4,
+    },
   });

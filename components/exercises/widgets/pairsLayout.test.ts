@@ -26,3 +26,12 @@ test('puts all speakers above the text when one column has no room beside it', (
   });
   expect(layouts).toMatchObject([{ orientation: 'tile' }, { orientation: 'tile' }]);
 });
+
+test('gives a long word more width than a sentence that can wrap', () => {
+  const layouts = createPairsLayout(
+    createItems('Brustschwimmen'),
+    createItems('Die Arme und die Beine malen einen Kreis.'),
+    OPTIONS,
+  );
+  expect(layouts).toMatchObject([{ cardWidth: 178 }, { cardWidth: 120 }]);
+});

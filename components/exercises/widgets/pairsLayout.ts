@@ -1,7 +1,9 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Item } from '@/domain/content/exercise';
 import { stripMarkup } from '@/domain/content/markup';
+import { TYPOGRAPHY } from '@/theme/typography';
 
 import {
   type CardLayout,
@@ -21,6 +23,7 @@ interface PairColumn {
 }
 
 const MIN_COLUMN_SHARE = 0.34;
+const ALTERNATIVE_LEFT_SHARES = [0.5, 0.45, 0.55, 0.4, 0.6];
 const LETTER_PATTERN = /^[a-zäöüß]$/i;
 
 /** One size for both columns, because O and o differ in nothing else. */
@@ -62,7 +65,15 @@ function matchFontSize({ items, layout }: PairColumn, otherColumn: PairColumn): 
   return hasOtherText && fontSize < layout.fontSize ? { ...layout, fontSize, textVariant } : layout;
 }
 
-/** Splits `options.width` equally, unless one column needs more than half of it. */
+/** Returns the smallest font size of `columns`, up to that of regular text. */
+function getMinFontSize(columns: PairColumn[]): number {
+  return Math.min(
+    TYPOGRAPHY.exerciseBold.fontSize,
+    ...columns.map(({ layout }) => layout.fontSize),
+  );
+}
+
+/** Splits `options.width` equally, unless one column needs more for its text or a long word. */
 export function createPairsLayout(
   leftItems: Item[],
   rightItems: Item[],
@@ -71,7 +82,7 @@ export function createPairsLayout(
   const { width, fontScale } = options;
   const minLeftWidth = getMinTileWidth(leftItems, fontScale) + 2 * CONNECTOR_CLEARANCE;
   const minRightWidth = getMinTileWidth(rightItems, fontScale) + 2 * CONNECTOR_CLEARANCE;
-  const leftShare =
+  const preferredShare =
     Math.max(minLeftWidth, minRightWidth) <= width / 2
       ? 0.5
       : clamp(
@@ -79,7 +90,11 @@ export function createPairsLayout(
           MIN_COLUMN_SHARE,
           1 - MIN_COLUMN_SHARE,
         );
-  const leftWidth = Math.floor(width * leftShare);
-  const [left, right] = createColumns(leftItems, rightItems, leftWidth, options);
+  const splitWidth = (leftShare: number): [PairColumn, PairColumn] =>
+    createColumns(leftItems, rightItems, Math.floor(width * leftShare), options);
+  const [left, right] = maxBy(
+    [splitWidth(preferredShare), ...ALTERNATIVE_LEFT_SHARES.map(splitWidth)],
+    getMinFontSize,
+  );
   return [matchFontSize(left, right), matchFontSize(right, left)];
 }

@@ -58,19 +58,20 @@ export function FigureCanvas({
   overlay,
 }: FigureCanvasProps): ReactElement {
   const { isCompact, selection } = useFigureOptions();
-  const theme = useTheme();
+  const themeScale = useTheme().scale;
   const heightReduction = useContext(HeightReductionContext);
   const [parentWidth, setParentWidth] = useState(Infinity);
   const canvasSize = { width, height };
   const fullSizeLimits = selection ? SIZE_LIMITS.tappable : SIZE_LIMITS.regular;
   const limits = isCompact ? SIZE_LIMITS.compact : fullSizeLimits;
   const maxHeight = isTall ? limits.tallHeight : limits.height;
-  const maxScale = Math.min(limits.scale * magnification, maxHeight / height) * theme.scale;
+  const maxScale = Math.min(limits.scale * magnification, maxHeight / height) * themeScale;
   const fullScale = Math.min(maxScale, parentWidth / width);
   const scale = reduceScale(fullScale, {
     canvasHeight: height,
     heightReduction: isCompact ? 0 : heightReduction,
     targetSizes: selection ? regions.map(({ box }) => box) : [],
+    themeScale,
   });
 
   return (

@@ -10,6 +10,10 @@ test('stops at the smallest legible scale', () => {
   expect(reduceScale(1.25, OPTIONS)).toBe(0.7);
 });
 
+test('stops earlier in an enlarged theme', () => {
+  expect(reduceScale(2, { ...OPTIONS, themeScale: 2 })).toBe(1.4);
+});
+
 test('keeps the smallest region at 44 points', () => {
   expect(reduceScale(1.25, { ...OPTIONS, targetSizes: [{ width: 100, height: 50 }] })).toBe(0.88);
 });

@@ -9,6 +9,7 @@ interface ReductionOptions {
   heightReduction: number;
   /** The tappable regions, in canvas units. */
   targetSizes: Size[];
+  themeScale?: number;
 }
 
 const MIN_LEGIBLE_SCALE = 0.7;
@@ -17,10 +18,10 @@ export const MIN_TARGET_SIZE = 44;
 /** Lowers `scale` to save `heightReduction`, within the limits for text and touch targets. */
 export function reduceScale(
   scale: number,
-  { canvasHeight, heightReduction, targetSizes }: ReductionOptions,
+  { canvasHeight, heightReduction, targetSizes, themeScale = 1 }: ReductionOptions,
 ): number {
   const minScale = Math.max(
-    MIN_LEGIBLE_SCALE,
+    MIN_LEGIBLE_SCALE * themeScale,
     ...targetSizes.map(({ width, height }) => MIN_TARGET_SIZE / Math.min(width, height)),
   );
   return clamp(scale - heightReduction / canvasHeight, Math.min(scale, minScale), scale);

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
-import { useIsDense } from '@/components/exercises/DensityContext';
+import { useIsExtraDense } from '@/components/exercises/DensityContext';
 import { RichText } from '@/components/exercises/RichText';
 import { describeMarkup, getDisplayedText } from '@/components/exercises/richTextSpans';
 import { useTheme } from '@/hooks/useTheme';
@@ -23,7 +23,7 @@ export function Table({ figure }: FigureProps<'table'>): ReactElement {
   const { isCompact } = useFigureOptions();
   const { fontScale } = useWindowDimensions();
   const { scale } = useTheme();
-  const isDense = useIsDense();
+  const isExtraDense = useIsExtraDense();
   const [availableWidth, setAvailableWidth] = useState(STANDARD_WIDTH);
   const rows = figure.rows.map((row) => row.map(formatCell));
   const displayedRows = rows.map((row) => row.map((markup) => getDisplayedText(markup, fontScale)));
@@ -63,7 +63,7 @@ export function Table({ figure }: FigureProps<'table'>): ReactElement {
                     key={columnIndex}
                     style={[
                       styles.cell,
-                      isDense && styles.denseCell,
+                      isExtraDense && styles.lowCell,
                       { width },
                       columnIndex > 0 && styles.innerCell,
                       isAsked && styles.askedCell,
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CELL_PADDING,
     paddingVertical: 5,
   },
-  denseCell: { minHeight: 0, paddingVertical: 1 },
+  lowCell: { minHeight: 0, paddingVertical: 1 },
   innerCell: { borderLeftWidth: 1, borderColor: FIGURE_COLORS.gridLine },
   askedCell: { backgroundColor: FIGURE_COLORS.accentTint },
   askedText: { color: FIGURE_COLORS.accent },
