@@ -53,4 +53,4 @@ def init_sockets(app: Flask, cors_origins: list[str], queue_url: str | None) -> 
         max_http_buffer_size=4096,
     )
     socketio.on_event("connect", authenticate_socket)
-    app.wsgi_app = disable_socket_compression(app.wsgi_app)  # type: ignore[method-assign]
+    app.wsgi_app = disable_socket_compression(app.wsgi_app)  # type: ignore[assignment]
