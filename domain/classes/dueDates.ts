@@ -34,15 +34,22 @@ function getNextWeekday(today: LocalDate, weekday: number): LocalDate {
   return addDays(today, dayCount === 0 ? DAYS_PER_WEEK : dayCount);
 }
 
-/** Lists the next school day, the next Friday, and the days in one and in two weeks. */
+/** Returns the day in one week, or the Monday after it if that day is on a weekend. */
+export function getDefaultDueDate(today: LocalDate): LocalDate {
+  const date = addDays(today, DAYS_PER_WEEK);
+  const weekday = dayjs(date).day();
+  return weekday >= MONDAY && weekday <= FRIDAY ? date : getNextWeekday(date, MONDAY);
+}
+
+/** Lists the next school day, the next Friday, and the school days in one and in two weeks. */
 export function listSuggestedDueDates(today: LocalDate): LocalDate[] {
   const nextSchoolDay =
     dayjs(today).day() >= FRIDAY ? getNextWeekday(today, MONDAY) : addDays(today, 1);
   return uniq([
     nextSchoolDay,
     getNextWeekday(today, FRIDAY),
-    addDays(today, DAYS_PER_WEEK),
-    addDays(today, 2 * DAYS_PER_WEEK),
+    getDefaultDueDate(today),
+    addDays(getDefaultDueDate(today), DAYS_PER_WEEK),
   ]);
 }
 
