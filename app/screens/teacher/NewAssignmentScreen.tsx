@@ -16,8 +16,7 @@ import {
 import { DueDateSelector } from '@/components/teacher/DueDateSelector';
 import { Section } from '@/components/teacher/Section';
 import { TopicSummary } from '@/components/teacher/TopicSummary';
-import { DAYS_PER_WEEK, getSchoolDate } from '@/domain/classes/dueDates';
-import { addDays } from '@/domain/dates';
+import { getDefaultDueDate, getSchoolDate } from '@/domain/classes/dueDates';
 import { SET_SIZE } from '@/domain/progress/attempt';
 import { useClassMutation, useClassQuery } from '@/hooks/useClassQueries';
 import { useClockValue } from '@/hooks/useClockValue';
@@ -34,7 +33,7 @@ export function NewAssignmentScreen({
   const latestAssignment = findLatestAssignment(assignments);
   const today = useClockValue(getSchoolDate);
   const [difficulty, setDifficulty] = useState(latestAssignment?.difficulty ?? 2);
-  const [dueDate, setDueDate] = useState(addDays(today, DAYS_PER_WEEK));
+  const [dueDate, setDueDate] = useState(getDefaultDueDate(today));
   const { mutate, isPending, isSuccess, error } = useClassMutation(createAssignment, () =>
     showToast(t('newAssignment.created')),
   );
