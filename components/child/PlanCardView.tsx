@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
@@ -40,6 +40,7 @@ interface PlanCardViewProps {
   onPress: () => void;
 }
 
+const SCENE_HEIGHT_RATIO = 0.135;
 const SOURCE_BADGES: Record<CardSource, { icon: IconName; tone: Tone }> = {
   assignment: { icon: 'school', tone: 'mathematics' },
   review: { icon: 'refresh', tone: 'german' },
@@ -62,9 +63,10 @@ export function PlanCardView({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { readAloud } = useChildProfile();
-  const isNarrow = useIsNarrow();
   const isTextLarge = useIsTextLarge();
+  const hasSmallIcons = useIsNarrow() || isTextLarge;
   const isWide = useIsWide();
+  const sceneHeight = useWindowDimensions().height * SCENE_HEIGHT_RATIO;
   const finishedCount = useSetProgress({ topicId: topic.id, assignmentId });
   const isStarted = finishedCount > 0 && status !== 'finished';
   const sourceName = t(`sources.${source}`);
@@ -83,7 +85,7 @@ export function PlanCardView({
       {status === 'finished' && <IconCircle icon="checkmark" tone="success" size={40} />}
       {status === 'open' && <Icon name="chevron-forward" size={22} color={colors.textSecondary} />}
       {status === 'next' && (
-        <Icon name="play-circle" size={isNarrow ? 36 : 58} color={colors.primary} />
+        <Icon name="play-circle" size={hasSmallIcons ? 36 : 58} color={colors.primary} />
       )}
     </View>
   );
@@ -97,10 +99,12 @@ export function PlanCardView({
         onPress={onPress}
         style={[styles.card, status === 'next' && styles.nextCard]}
       >
-        {isWide && <WorldScene subject={topic.subject} style={styles.scene} />}
+        {isWide && (
+          <WorldScene subject={topic.subject} style={[styles.scene, { height: sceneHeight }]} />
+        )}
         <View style={styles.body}>
           <TopicCardContent
-            picture={<SubjectIcon subject={topic.subject} size={isNarrow ? 40 : 68} />}
+            picture={<SubjectIcon subject={topic.subject} size={hasSmallIcons ? 40 : 68} />}
             icon={statusIcon}
           >
             <Badge label={sourceName} {...SOURCE_BADGES[source]} />
@@ -129,12 +133,11 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     container: { flexGrow: 1 },
     speaker: { position: 'absolute', top: 0, right: 2 },
     wideSpeaker: { top: spacing.sm, right: spacing.sm },
-    stackedSpeaker: { top: 15, right: 60 },
+    stackedSpeaker: { top: 9, right: 60 },
     belowSpeaker: { paddingTop: 22 },
     card: { flexGrow: 1, padding: 0 },
     nextCard: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
     scene: {
-      height: 110,
       overflow: 'hidden',
       borderTopLeftRadius: radii.lg - 1,
       borderTopRightRadius: radii.lg - 1,

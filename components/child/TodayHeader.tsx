@@ -89,6 +89,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     wideGreeting: { justifyContent: 'center', marginTop: -spacing.xxl, pointerEvents: 'none' },
     stackedGreeting: { flexDirection: 'column-reverse', alignItems: 'flex-start', marginLeft: 0 },
     bubble: { marginTop: spacing.sm, marginBottom: 28 },
-    wideBubble: { marginBottom: 80 },
+    wideBubble: { maxWidth: 360, marginBottom: 80 },
     stackedBubble: { alignSelf: 'stretch', marginBottom: 0 },
   });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Column, Columns } from '@/components/common/Columns';
+import { Notice } from '@/components/common/Notice';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import type { ProfileSettings } from '@/domain/profile';
 import { splitPseudonym } from '@/domain/pseudonyms';
@@ -13,10 +14,15 @@ import { PseudonymPicker } from './PseudonymPicker';
 
 interface ProfileFormProps {
   settings: ProfileSettings;
+  isPseudonymTaken: boolean;
   onChange: (changes: Partial<ProfileSettings>) => void;
 }
 
-export function ProfileForm({ settings, onChange }: ProfileFormProps): ReactElement {
+export function ProfileForm({
+  settings,
+  isPseudonymTaken,
+  onChange,
+}: ProfileFormProps): ReactElement {
   const { t } = useTranslation('profiles');
   return (
     <Columns>
@@ -27,6 +33,7 @@ export function ProfileForm({ settings, onChange }: ProfileFormProps): ReactElem
             onChange({ pseudonym, avatarId: splitPseudonym(pseudonym).animalId })
           }
         />
+        {isPseudonymTaken && <Notice variant="error" message={t('pseudonym.taken')} />}
       </Column>
       <Column>
         <AppText variant="subtitle">{t('grade')}</AppText>

@@ -41,7 +41,7 @@ export function CurrentPlanCard(): ReactElement {
               {t(`included.${tier}`, { ...countTopics(topics), profiles: MAX_PROFILE_COUNT })}
             </AppText>
           </View>
-          {!isNarrow && <Owl pose="waving" size={isWide ? 160 : 104} isStatic />}
+          {!isNarrow && <Owl pose="waving" size={isWide ? 136 : 104} isStatic />}
         </View>
         {tier === 'full' && date !== null && (
           <Badge icon="calendar-outline" label={t('validUntil', { date })} />

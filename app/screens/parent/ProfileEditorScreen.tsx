@@ -42,9 +42,10 @@ export function ProfileEditorScreen({
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const settings = { ...initialSettings, ...changes };
   const isEditable = status === 'editing' || status === 'failed';
-  const isPseudonymTaken = profiles.some(
-    ({ id, pseudonym }) => id !== profileId && pseudonym === changes.pseudonym,
-  );
+  // Once a new profile is saved, it holds the pseudonym itself.
+  const isPseudonymTaken =
+    isEditable &&
+    profiles.some(({ id, pseudonym }) => id !== profileId && pseudonym === changes.pseudonym);
 
   // Leaving waits for the render in which DiscardChangesDialog no longer blocks it.
   useEffect(() => {
@@ -77,10 +78,9 @@ export function ProfileEditorScreen({
   const footer = (
     <>
       {status === 'failed' && <Notice variant="error" message={t('common:states.saveFailed')} />}
-      {isEditable && isPseudonymTaken && <Notice variant="error" message={t('pseudonym.taken')} />}
       <Button
         label={t('common:actions.save')}
-        isDisabled={isEditable && isPseudonymTaken}
+        isDisabled={isPseudonymTaken}
         isLoading={!isEditable}
         onPress={saveProfile}
       />
@@ -100,6 +100,7 @@ export function ProfileEditorScreen({
       )}
       <ProfileForm
         settings={settings}
+        isPseudonymTaken={isPseudonymTaken}
         onChange={(change) => setChanges({ ...changes, ...change })}
       />
       {profileId && (
