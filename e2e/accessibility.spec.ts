@@ -9,8 +9,18 @@ const FAILING_IMPACTS = ['serious', 'critical'];
 const OMITTED_JOURNEYS = [
   'worlds',
   'player in calm mode',
+  'child with an empty plan',
+  'child with a started day',
   'child with a finished day',
+  'parent with a long history',
+  'parent with a changing pack list',
+  'parent with an expired subscription',
+  'parent with too many profiles',
+  'parent without a connection',
   'parent with an ended session',
+  'teacher with a growing class',
+  'teacher with account errors',
+  'teacher with a lost connection',
 ];
 
 // One test checks up to 15 screens.

@@ -12,8 +12,9 @@ import { createSetAttempts } from '@/test/factories';
 import { API_URL } from '../../support/addresses';
 import { createFamily, uploadSet } from '../../support/api';
 import { openToday, openWorld, pressControl, setUpFirstProfile } from '../../support/family';
-import { readPack, solveUntilSummary } from '../../support/player';
+import { solveUntilSummary } from '../../support/player';
 import {
+  FREE_TOPICS,
   holdRequests,
   openFamilyDevice,
   openPracticedFamily,
@@ -82,7 +83,7 @@ export async function visitUnavailableTopic(page, onScreen) {
 /** The child owns every outfit and has one review left in today's plan. */
 export async function visitFinishedDay(page, onScreen) {
   const { parent, email, profileId } = await createFamily(API_URL);
-  const [dueTopic, ...topics] = SUBJECTS.flatMap((subject) => readPack(`${subject}-2-free`).topics);
+  const [dueTopic, ...topics] = FREE_TOPICS;
   const roundCount = Math.ceil(OUTFIT_THRESHOLDS.crown / (topics.length * STARS_PER_SET));
   const attempts = Array(roundCount)
     .fill(topics)

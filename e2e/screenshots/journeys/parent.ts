@@ -1,12 +1,23 @@
+import { addDays } from '@/domain/dates';
+
 import { API_URL } from '../../support/addresses';
-import { fillField, signIn } from '../../support/auth';
-import { openParentArea, pressControl, setUpFirstProfile } from '../../support/family';
-import { holdRequests, openPracticedFamily, visitDialog, visitScreen, waitForText } from './steps';
+import { createFamily, uploadSet } from '../../support/api';
+import { fillField } from '../../support/auth';
+import { openParentArea, pressControl } from '../../support/family';
+import {
+  FREE_TOPICS,
+  freezeClock,
+  openFamilyDevice,
+  openPracticedFamily,
+  TODAY,
+  visitDialog,
+  visitScreen,
+  waitForText,
+} from './steps';
 
 export async function visitParentScreens(page, onScreen) {
   await openPracticedFamily(page);
-  // The adult check would otherwise expire while the variants are captured.
-  await page.clock.setFixedTime(new Date());
+  await freezeClock(page);
   await openParentArea(page);
   await onScreen(page, 'parent-home');
   await visitScreen(page, onScreen, /^Was wir speichern/, 'parent-privacy');
@@ -44,55 +55,19 @@ export async function visitParentScreens(page, onScreen) {
   await visitScreen(page, onScreen, 'Über die App', 'parent-credits');
 }
 
-export async function visitStoreScreens(page, onScreen) {
-  await page.route(`${API_URL}/packs/german-*/file*`, (route) => route.abort());
-  await holdRequests(page, `${API_URL}/packs/generalStudies-*/file*`);
-  await setUpFirstProfile(page);
-  await page.reload();
+/** The child has practised every free topic in the last 11 days, some with little success. */
+export async function visitLongHistory(page, onScreen) {
+  const { parent, email, profileId } = await createFamily(API_URL);
+  for (const [index, { id: topicId }] of FREE_TOPICS.entries()) {
+    const localDate = addDays(TODAY, -(index % 11));
+    await uploadSet(parent, { profileId, topicId, localDate, correctCount: 2 + (index % 4) });
+  }
+  await openFamilyDevice(page, email);
+  await freezeClock(page);
   await openParentArea(page);
-  await pressControl(page, /^Downloads/);
-  await waitForText(page, /Alle laden.*MB/);
-  await onScreen(page, 'downloads-empty');
-  await pressControl(page, 'Mathematik, Klasse 2 herunterladen');
-  await pressControl(page, 'Deutsch, Klasse 2 herunterladen');
-  await waitForText(page, 'bitte erneut versuchen');
-  await pressControl(page, 'Sachunterricht, Klasse 2 herunterladen');
-  await onScreen(page, 'downloads-mixed');
-  await visitDialog(page, onScreen, 'Mathematik, Klasse 2 entfernen', 'downloads-remove-dialog');
-
-  await page.context().setOffline(true);
-  await waitForText(page, 'Keine Verbindung');
-  await onScreen(page, 'downloads-offline');
-  await pressControl(page, 'Zurück');
-  await pressControl(page, /^Abo/);
-  await onScreen(page, 'subscription-offline');
-  await page.context().setOffline(false);
-  await page.getByText('Ihr Tarif gilt auch ohne Internet.').waitFor({ state: 'hidden' });
-  await onScreen(page, 'subscription-free');
-  await pressControl(page, 'Vollversion abonnieren');
-  await waitForText(page, 'Die Vollversion ist aktiv');
-  await onScreen(page, 'subscription-full');
-}
-
-/** Rejects the next sync with the error `code` and ends on the parent area's home screen. */
-async function endSession(page, code) {
-  const rejectRequest = (route) => route.fulfill({ status: 401, json: { code, message: code } });
-  await page.route(`${API_URL}/family`, rejectRequest);
-  await page.reload();
-  await openParentArea(page);
-  await waitForText(page, /Erneut anmelden|Kopie entfernen/);
-  await page.unroute(`${API_URL}/family`);
-}
-
-export async function visitEndedSessions(page, onScreen) {
-  const { email } = await openPracticedFamily(page);
-  await endSession(page, 'unauthorized');
-  await onScreen(page, 'session-expired-home');
-  await pressControl(page, 'Erneut anmelden');
-  await onScreen(page, 'session-expired-sign-in');
-  await signIn(page, email);
-  await waitForText(page, 'Alles gesichert');
-
-  await endSession(page, 'account_deleted');
-  await visitScreen(page, onScreen, 'Kopie entfernen', 'session-deleted-account');
+  await pressControl(page, /^Fortschritt/);
+  await onScreen(page, 'parent-progress-many-reviews');
+  await visitScreen(page, onScreen, /^Mathe,/, 'parent-progress-subject-advice');
+  await pressControl(page, /^Alle \d+ anzeigen/);
+  await onScreen(page, 'parent-progress-all-reviews');
 }

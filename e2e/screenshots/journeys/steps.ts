@@ -4,17 +4,21 @@ import { nanoid } from 'nanoid';
 import { createAssignment } from '@/api/assignmentsApi';
 import { saveProfile } from '@/api/familyApi';
 import { addDays, formatLocalDate } from '@/domain/dates';
+import { SUBJECTS } from '@/domain/subjects';
 import { createProfileSettings } from '@/test/factories';
 
 import { API_URL } from '../../support/addresses';
 import { createClassWithMember, uploadSet } from '../../support/api';
+import { createStorageState } from '../../support/devSwitches';
 import { pressControl, startAsFamily } from '../../support/family';
 import { signInAsFamily } from '../../support/familyAccount';
 import { readPack } from '../../support/player';
 
 export const TODAY = formatLocalDate(new Date());
 
-const SIBLINGS = [
+/** The free topics of grade 2. */
+export const FREE_TOPICS = SUBJECTS.flatMap((subject) => readPack(`${subject}-2-free`).topics);
+export const SIBLINGS = [
   { pseudonym: 'brave-panda', avatarId: 'panda', grade: 4 },
   { pseudonym: 'curious-turtle', avatarId: 'turtle', grade: 3, calmMode: true },
 ];
@@ -28,6 +32,27 @@ const PRACTICED_SETS = [
 
 export async function waitForText(page, text) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+export async function waitForToastEnd(page, text) {
+  const toast = page.getByRole('status').filter({ hasText: text });
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
+}
+
+/** Keeps the adult check from expiring while the variants are captured. */
+export async function freezeClock(page) {
+  await page.clock.setFixedTime(new Date());
+}
+
+/** Replaces the switches of the fake services and restarts the app. */
+export async function setDevSwitches(page, switches) {
+  const [origin] = createStorageState({ isPanelHidden: true, ...switches }).origins;
+  await page.evaluate(
+    ([{ name, value }]) => localStorage.setItem(name, value),
+    origin.localStorage,
+  );
+  await page.reload();
 }
 
 /** Leaves requests to `url` unanswered. Resolves to a function that makes them fail from then on. */
@@ -62,17 +87,19 @@ export async function openFamilyDevice(page, email) {
   await page.reload();
 }
 
+export async function addSibling(parent, settings) {
+  await saveProfile(parent, nanoid(), {
+    ...createProfileSettings(settings),
+    outfitId: 'scarf',
+    createdAt: new Date().toISOString(),
+  });
+}
+
 /** Signs in a family of three, whose "Flinker Fuchs" has a class, homework and some practice. */
 export async function openPracticedFamily(page) {
   const family = await createClassWithMember(API_URL);
   const { parent, teacher, profileId, schoolClass } = family;
-  for (const sibling of SIBLINGS) {
-    await saveProfile(parent, nanoid(), {
-      ...createProfileSettings(sibling),
-      outfitId: 'scarf',
-      createdAt: new Date().toISOString(),
-    });
-  }
+  for (const sibling of SIBLINGS) await addSibling(parent, sibling);
   for (const { packId, daysAgo, ...result } of PRACTICED_SETS) {
     const topicId = readPack(packId).topics[0].id;
     await uploadSet(parent, { profileId, topicId, localDate: addDays(TODAY, -daysAgo), ...result });
