@@ -18,6 +18,8 @@ export function listOwnProfiles(context: RequestContext): ProfileRecord[] {
 }
 
 export function getOwnProfile(context: RequestContext, profileId: string): ProfileRecord {
+  if (context.database.familyIdsByDeletedProfileId.get(profileId) === getFamilyId(context))
+    throwApiError(410, 'profile_deleted');
   return (
     listOwnProfiles(context).find(({ profile }) => profile.id === profileId) ??
     throwApiError(404, 'not_found')

@@ -1,4 +1,4 @@
-import { ApiError } from '@/api/client';
+import { ApiError, ignoreErrorCodes } from '@/api/client';
 import type { ServerEvent } from '@/api/liveUpdates';
 
 import type { SessionStore } from '../account/sessionStore';
@@ -45,7 +45,9 @@ export async function syncFamily(
     .map(({ id }) => ({ profileId: id, store: profiles.getPracticeStore(id) }));
   for (const { store } of practiceStores) await uploadQueuedAttempts(sendRequest, store);
   for (const { store, profileId } of practiceStores) {
-    if (isStale(`attempts/${profileId}`)) await downloadAttempts(sendRequest, store, profileId);
+    if (!isStale(`attempts/${profileId}`)) continue;
+    // The next download of the profiles removes a profile that another device has deleted.
+    await ignoreErrorCodes(downloadAttempts(sendRequest, store, profileId), 'profile_deleted');
   }
   if (isStale('classLinks')) await downloadClassLinks(sendRequest, classLinks);
 }

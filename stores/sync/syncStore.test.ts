@@ -203,6 +203,15 @@ describe('with two devices whose sockets are connected', () => {
     expect(requests).toEqual(['GET /memberships', 'GET /assignments']);
   });
 
+  test('an event for a profile that was deleted meanwhile is no failure', async () => {
+    phone.network.isEventLost = () => true;
+    await tablet.stores.profiles.deleteProfile(profileId);
+    await waitForSync(tablet);
+    phone.stores.sync.handleChange({ name: 'attempts:changed', profileId });
+    await waitForSync(phone);
+    expect(phone.stores.sync.getState().failureCount).toBe(0);
+  });
+
   test('a finished set also downloads once the socket is disconnected', async () => {
     phone.socket.disconnect();
     await finishSet(tablet);
