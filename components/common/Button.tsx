@@ -47,7 +47,7 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const styles = useStyles(createStyles);
   const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
 
@@ -67,7 +67,7 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner size="small" color={colors[labelColor]} />}
-      {!isLoading && icon && <Icon name={icon} size={22} color={colors[labelColor]} />}
+      {!isLoading && icon && <Icon name={icon} size={22 * scale} color={colors[labelColor]} />}
       <AppText variant="button" color={labelColor} align="center" style={styles.label}>
         {label}
       </AppText>

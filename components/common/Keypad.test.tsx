@@ -6,11 +6,13 @@ import { Keypad } from './Keypad';
 
 function renderKeypad(props = {}) {
   const onChange = jest.fn();
-  renderWithTheme(<Keypad value="12" onChange={onChange} {...props} />);
+  renderWithTheme(
+    <Keypad value="12" onChange={onChange} maxLength={7} columnCount={3} {...props} />,
+  );
   return onChange;
 }
 
-describe.each([3, 4])('with %d columns', (columnCount) => {
+describe.each([3, 4, 6])('with %d columns', (columnCount) => {
   test.each([
     ['0', '120'],
     ['Komma', '12,'],

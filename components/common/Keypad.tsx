@@ -11,19 +11,36 @@ import { Icon } from './Icon';
 import { applyKey, type KeypadKey } from './keypadInput';
 import { Touchable } from './Touchable';
 
-const NONZERO_DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
-
-/** Slightly below the exact fraction, so that rounding never wraps a row early. */
-const CELL_WIDTHS = { 3: '33.33%', 4: '24.99%' } as const;
-
-type ColumnCount = keyof typeof CELL_WIDTHS;
+/**
+ * The keys in reading order, by column count. Each `width` is slightly below the exact fraction,
+ * so that rounding never wraps a row early.
+ */
+const LAYOUTS = {
+  3: {
+    keys: ['1', '2', '3', '4', '5', '6', '7', '8', '9', ',', '0', 'backspace'],
+    width: '33.3%',
+    padding: 5,
+  },
+  4: {
+    keys: ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0', ',', 'backspace'],
+    width: '24.9%',
+    padding: 5,
+  },
+  // The digits stand in fives, as in a ten frame.
+  6: {
+    keys: ['1', '2', '3', '4', '5', 'backspace', '6', '7', '8', '9', '0', ','],
+    width: '16.6%',
+    padding: 2,
+  },
+} as const;
 
 interface KeypadProps {
   /** The typed text, such as "12" or "3,5". */
   value: string;
   onChange: (value: string) => void;
-  maxLength?: number;
-  columnCount?: ColumnCount;
+  maxLength: number;
+  columnCount: keyof typeof LAYOUTS;
+  keyHeight?: number;
   hasDecimalComma?: boolean;
   isDisabled?: boolean;
 }
@@ -31,73 +48,61 @@ interface KeypadProps {
 export function Keypad({
   value,
   onChange,
-  maxLength = 7,
-  columnCount = 3,
+  maxLength,
+  columnCount,
+  keyHeight = SIZES.control,
   hasDecimalComma = false,
   isDisabled = false,
 }: KeypadProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const styles = useStyles(createStyles);
+  const { keys, width, padding } = LAYOUTS[columnCount];
+  const cellStyle = { width, padding: padding * scale };
   const labels: Partial<Record<KeypadKey, string>> = {
     ',': t('keypad.comma'),
     backspace: t('keypad.backspace'),
   };
 
-  return (
-    <View style={[styles.grid, isDisabled && styles.disabled]}>
-      {listCells(columnCount, hasDecimalComma).map((key) => (
-        <View
-          key={key ?? 'empty'}
-          style={[
-            styles.cell,
-            { width: CELL_WIDTHS[columnCount] },
-            key === 'backspace' && styles.lastCell,
-          ]}
+  function renderKey(key: KeypadKey): ReactElement | null {
+    if (key === ',' && !hasDecimalComma) {
+      // In three columns an empty cell keeps the zero centred.
+      return columnCount === 3 ? <View key={key} style={cellStyle} /> : null;
+    }
+    return (
+      <View key={key} style={[cellStyle, key === 'backspace' && styles.wideCell]}>
+        <Touchable
+          aria-label={labels[key] ?? key}
+          disabled={isDisabled}
+          onPress={() => onChange(applyKey(value, key, maxLength))}
+          style={[styles.key, { minHeight: keyHeight * scale }]}
+          pressedStyle={styles.pressedKey}
         >
-          {key !== null && (
-            <Touchable
-              aria-label={labels[key] ?? key}
-              disabled={isDisabled}
-              onPress={() => onChange(applyKey(value, key, maxLength))}
-              style={styles.key}
-              pressedStyle={styles.pressedKey}
-            >
-              {key === 'backspace' ? (
-                <Icon name="backspace-outline" size={28} color={colors.textSecondary} />
-              ) : (
-                <AppText variant="numeral">{key}</AppText>
-              )}
-            </Touchable>
+          {key === 'backspace' ? (
+            <Icon name="backspace-outline" size={28 * scale} color={colors.textSecondary} />
+          ) : (
+            <AppText variant="numeral">{key}</AppText>
           )}
-        </View>
-      ))}
+        </Touchable>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.grid, { margin: -cellStyle.padding }, isDisabled && styles.disabled]}>
+      {keys.map(renderKey)}
     </View>
   );
 }
 
-/** Lists the keys in reading order. `null` is an empty cell. */
-function listCells(columnCount: ColumnCount, hasDecimalComma: boolean): (KeypadKey | null)[] {
-  if (columnCount === 3) {
-    return [...NONZERO_DIGITS, hasDecimalComma ? ',' : null, '0', 'backspace'];
-  }
-  return hasDecimalComma
-    ? [...NONZERO_DIGITS, '0', ',', 'backspace']
-    : [...NONZERO_DIGITS, '0', 'backspace'];
-}
-
-const KEY_GAP = 10;
-
 const createStyles = ({ colors, radii }: Theme) =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', margin: -KEY_GAP / 2 },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', rowGap: 2 },
     disabled: { opacity: 0.45 },
-    cell: { padding: KEY_GAP / 2 },
-    lastCell: { flexGrow: 1 },
+    wideCell: { flexGrow: 1 },
     key: {
       alignItems: 'center',
       justifyContent: 'center',
-      minHeight: SIZES.control,
       borderRadius: radii.md,
       borderWidth: 1,
       borderColor: colors.border,

@@ -4,18 +4,19 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { Keypad } from '@/components/common/Keypad';
 import { groupDigits } from '@/domain/groupDigits';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { SIZES, type Theme } from '@/theme';
 
-import { useIsDense } from '../DensityContext';
+import { useIsDense, useIsExtraDense } from '../DensityContext';
 import { GAP_INSET, getGapFontSize } from '../gaps/gapFontSize';
 import { GapText } from '../gaps/GapText';
 import type { WidgetProps } from '../types';
-import { AnswerKeypad } from './AnswerKeypad';
 
 const CARD_PADDING = 10;
+const MAX_INPUT_LENGTH = 8;
 
 export function NumberInput({
   exercise,
@@ -28,6 +29,7 @@ export function NumberInput({
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const isDense = useIsDense();
+  const isExtraDense = useIsExtraDense();
   const typedText = groupDigits(response);
   // The field starts two digits wide, whatever the length of the answer.
   const fontSize = getGapFontSize(exercise.equation, {
@@ -62,7 +64,14 @@ export function NumberInput({
           )}
         />
       </Card>
-      <AnswerKeypad value={response} onChange={onChange} hasDecimalComma={exercise.hasDecimalKey} />
+      <Keypad
+        value={response}
+        onChange={onChange}
+        maxLength={MAX_INPUT_LENGTH}
+        columnCount={isDense ? 6 : 4}
+        keyHeight={isExtraDense ? SIZES.touchTarget : SIZES.control}
+        hasDecimalComma={exercise.hasDecimalKey}
+      />
     </View>
   );
 }
