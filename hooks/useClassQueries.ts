@@ -6,8 +6,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { getClass, getClassProgress, listClasses } from '@/api/classesApi';
+import { getClass, listClasses } from '@/api/classesApi';
 import { hasErrorCode, type SendRequest } from '@/api/client';
+import type { ServerEvent } from '@/api/liveUpdates';
 import type { ClassOverview, Schemas } from '@/api/types';
 
 import { useStores } from './useStores';
@@ -24,11 +25,7 @@ async function fetchClassOverview(
   classId: string,
 ): Promise<ClassOverview | null> {
   try {
-    const [schoolClass, progress] = await Promise.all([
-      getClass(sendRequest, classId),
-      getClassProgress(sendRequest, classId),
-    ]);
-    return { ...schoolClass, ...progress };
+    return await getClass(sendRequest, classId);
   } catch (error) {
     if (hasErrorCode(error, 'not_found')) return null;
     throw error;
@@ -44,13 +41,15 @@ export function useClassQuery(classId: string): UseQueryResult<ClassOverview | n
   });
 }
 
-/** Returns a function that refetches every class query on screen. */
-export function useClassRefresh(): () => Promise<void> {
+/** Returns a function that refetches the class queries on screen, or those that `event` affects. */
+export function useClassRefresh(): (event?: ServerEvent) => Promise<void> {
   const queryClient = useQueryClient();
-  return async () => {
+  return async (event) => {
+    const isResult = event?.name === 'class:changed' && event.cause === 'result';
+    const queryKey = isResult ? [...CLASSES_KEY, event.classId] : CLASSES_KEY;
     // Invalidation alone would reuse a first fetch that started before the change.
-    await queryClient.cancelQueries({ queryKey: CLASSES_KEY });
-    await queryClient.invalidateQueries({ queryKey: CLASSES_KEY });
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
   };
 }
 
