@@ -14,7 +14,7 @@ const DECORATIONS = [
   { ...CLOUD, size: 48, position: { right: '25%', top: '4%' } },
   { ...CLOUD, size: 64, position: { right: '-2%', top: '39%' } },
   { ...CLOUD, size: 46, position: { left: '-2%', top: '46%' } },
-  { ...BIRDS, size: 44, position: { left: '40%', top: '19%' } },
+  { ...BIRDS, size: 44, position: { left: '40%', top: '24%' } },
 ] as const;
 
 /** Spreads over its parent, whatever that one's proportions. */

@@ -69,16 +69,25 @@ test("leads to the grade's downloads when read-aloud has no audio", async () => 
   expect(screen.getByRole('heading', { name: 'Fächer für Klasse 1' })).toBeOnTheScreen();
 });
 
-test('opens a mastered topic one difficulty higher when nothing is new or due', async () => {
-  const topicId = 'mathematics-1-zahlen';
-  const attempts = [
-    ...createSetAttempts({ topicId, localDate: '2027-01-09' }),
-    ...createSetAttempts({ topicId, localDate: '2027-01-10', isReview: true }),
-  ];
-  await renderToday({ grade: 1, attempts });
-  await pressControl(/^Etwas kniffliger, Zahlen bis 10/);
-  // Exercises 7 to 12 of a test topic have difficulty 2.
-  expect(screen.getByTestId(/\.exercise-(7|8|9|10|11|12)$/)).toBeOnTheScreen();
+describe('when nothing is new or due', () => {
+  beforeEach(async () => {
+    const topicId = 'mathematics-1-zahlen';
+    const attempts = [
+      ...createSetAttempts({ topicId, localDate: '2027-01-09' }),
+      ...createSetAttempts({ topicId, localDate: '2027-01-10', isReview: true }),
+    ];
+    await renderToday({ grade: 1, attempts });
+  });
+
+  test('opens a mastered topic one difficulty higher', async () => {
+    await pressControl(/^Etwas kniffliger, Zahlen bis 10/);
+    // Exercises 7 to 12 of a test topic have difficulty 2.
+    expect(screen.getByTestId(/\.exercise-(7|8|9|10|11|12)$/)).toBeOnTheScreen();
+  });
+
+  test('offers the worlds beside the suggestion', () => {
+    expect(screen.getByRole('button', { name: 'Zu deinen Welten' })).toBeOnTheScreen();
+  });
 });
 
 test("does not show a sibling's review", async () => {
