@@ -12,13 +12,6 @@ export function createClass(
   return sendRequest({ method: 'POST', url: '/classes', data });
 }
 
-export function getClass(
-  sendRequest: SendRequest,
-  classId: string,
-): Promise<ResponseBody<'getClass'>> {
-  return sendRequest({ method: 'GET', url: `/classes/${classId}` });
-}
-
 export function updateClass(
   sendRequest: SendRequest,
   classId: string,

@@ -7,7 +7,7 @@ import { changePassword, deleteAccount, exportAccount } from '@/api/accountApi';
 import { closeAssignment, createAssignment, listFamilyAssignments } from '@/api/assignmentsApi';
 import { listAttempts, uploadAttempts } from '@/api/attemptsApi';
 import { login, logout, requestResetCode, resetPassword } from '@/api/authApi';
-import { getClass, getClassProgress, renewInviteCode } from '@/api/classesApi';
+import { getClassProgress, renewInviteCode } from '@/api/classesApi';
 import { deleteProfile, getFamily } from '@/api/familyApi';
 import { joinClass, listMemberships, removeMembership } from '@/api/membershipsApi';
 import { addDays, formatLocalDate } from '@/domain/dates';
@@ -163,7 +163,7 @@ for (const [serverName, apiUrl] of [
     test('drops an unlinked child from the member count', async () => {
       const { teacher, parent, schoolClass, membership } = await createClassWithMember(apiUrl);
       await removeMembership(parent, membership.id);
-      expect(await getClass(teacher, schoolClass.id)).toMatchObject({ memberCount: 0 });
+      expect(await getClassProgress(teacher, schoolClass.id)).toMatchObject({ memberCount: 0 });
     });
 
     test.describe('with an assignment', () => {

@@ -20,7 +20,7 @@ async function listRefetchedPaths(event) {
 
 test('a new result refetches only its class', async () => {
   expect(await listRefetchedPaths({ classId: 'class-1', cause: 'result' })).toEqual([
-    '/classes/class-1',
+    '/classes/class-1/progress',
   ]);
 });
 
@@ -31,6 +31,6 @@ test('a new result in a class that is not open refetches nothing', async () => {
 test('an edit also refetches the class list', async () => {
   expect(await listRefetchedPaths({ classId: 'class-1', cause: 'edit' })).toEqual([
     '/classes',
-    '/classes/class-1',
+    '/classes/class-1/progress',
   ]);
 });

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { getClass, listClasses } from '@/api/classesApi';
+import { getClassProgress, listClasses } from '@/api/classesApi';
 import { hasErrorCode, type SendRequest } from '@/api/client';
 import type { ServerEvent } from '@/api/liveUpdates';
 import type { ClassOverview, Schemas } from '@/api/types';
@@ -25,7 +25,7 @@ async function fetchClassOverview(
   classId: string,
 ): Promise<ClassOverview | null> {
   try {
-    return await getClass(sendRequest, classId);
+    return await getClassProgress(sendRequest, classId);
   } catch (error) {
     if (hasErrorCode(error, 'not_found')) return null;
     throw error;

@@ -7,7 +7,6 @@ export function createClassResponses(classOptions = {}) {
   const schoolClass = createClassOverview(classOptions);
   return {
     'GET /classes': { classes: [schoolClass] },
-    'GET /classes/class-1': schoolClass,
     'GET /classes/class-1/progress': schoolClass,
   };
 }

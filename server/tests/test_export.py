@@ -38,15 +38,13 @@ def test_export_joins_the_attempts_of_all_pages_and_profiles(parent, child):
 
 def test_teacher_export_holds_classes_and_no_family_data(teacher, school_class, member, assignment):
     member.finish_assignment(assignment)
-    [summary] = read_body(teacher.get("/classes"))["classes"]
-    assignments = teacher.get_progress(school_class)["assignments"]
 
     export = read_body(teacher.get("/account/export"))
 
     assert export == {
         "exportedAt": export["exportedAt"],
         "account": teacher.account,
-        "classes": [summary | {"assignments": assignments}],
+        "classes": [read_body(teacher.get(f"/classes/{school_class['id']}"))],
         "family": None,
         "memberships": [],
         "assignmentResults": [],

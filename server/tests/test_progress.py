@@ -54,14 +54,17 @@ def test_members_and_completions_are_in_alphabetical_order(
     assert progress["assignments"][0]["completedMembershipIds"] == list(pseudonyms)
 
 
-def test_progress_holds_only_pseudonyms_and_completion(teacher, school_class, member, assignment):
+def test_progress_holds_only_the_class_pseudonyms_and_completion(
+    teacher, school_class, member, assignment
+):
     member.finish_assignment(assignment)
     membership_id = member.membership["id"]
     completion = {"completedCount": 1, "completionPercent": 100}
 
-    assert teacher.get_progress(school_class) == {
+    assert teacher.get_progress(school_class) == school_class | {
         "classId": school_class["id"],
         "memberCount": 1,
+        "openAssignmentCount": 1,
         "members": [
             {"membershipId": membership_id, "pseudonym": "swift-fox", "pseudonymNumber": 1}
         ],

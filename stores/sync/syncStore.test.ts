@@ -1,5 +1,5 @@
 import { createAssignment } from '@/api/assignmentsApi';
-import { createClass, getClass } from '@/api/classesApi';
+import { createClass, getClassProgress } from '@/api/classesApi';
 import { createAttempt, createProfileSettings, TOPIC_ID } from '@/test/factories';
 import { playEvents } from '@/test/playSet';
 import {
@@ -244,6 +244,8 @@ describe('an offline unlink', () => {
   test('reaches the server on reconnect', async () => {
     phone.network.getFault = () => null;
     await phone.stores.sync.runSync();
-    expect(await getClass(fixture.teacher, fixture.classId)).toMatchObject({ memberCount: 0 });
+    expect(await getClassProgress(fixture.teacher, fixture.classId)).toMatchObject({
+      memberCount: 0,
+    });
   });
 });

@@ -50,7 +50,6 @@ test('shows a long class name in full below a short title', async () => {
   const { server } = await renderClass();
   const name = 'Förderunterricht Deutsch Jahrgang 2 (Mi)';
   const renamedClass = { ...createClassOverview(), name };
-  server.responses['GET /classes/class-1'] = renamedClass;
   server.responses['GET /classes/class-1/progress'] = renamedClass;
 
   await act(async () => server.emitChange());
@@ -70,7 +69,7 @@ test('keeps the loaded class on screen while offline', async () => {
 
 test('reports a class that another device deleted', async () => {
   const { server } = await renderClass();
-  server.responses['GET /classes/class-1'] = { errorCode: 'not_found' };
+  server.responses['GET /classes/class-1/progress'] = { errorCode: 'not_found' };
 
   await act(async () => server.emitChange());
 

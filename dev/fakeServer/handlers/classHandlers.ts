@@ -1,9 +1,8 @@
 import { groupBy, sampleSize, sumBy } from 'es-toolkit';
 
-import type { Schemas } from '@/api/types';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, normalizeInviteCode } from '@/domain/inviteCode';
 
-import { type ClassRecord, createId, type Database, getTimestamp } from '../database';
+import { createId, getTimestamp } from '../database';
 import { type Handlers, throwApiError } from '../handler';
 import {
   describeAssignments,
@@ -21,34 +20,6 @@ import {
 
 function createInviteCode(): string {
   return sampleSize(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH).join('');
-}
-
-function describeProgress(database: Database, schoolClass: ClassRecord): Schemas['ClassProgress'] {
-  const members = listMembers(database, schoolClass);
-  const assignments = describeAssignments(database, schoolClass);
-  const topics = Object.entries(groupBy(assignments, ({ topicId }) => topicId)).map(
-    ([topicId, topicAssignments]) => {
-      const assignmentCount = topicAssignments.length;
-      const completedCount = sumBy(topicAssignments, (assignment) => assignment.completedCount);
-      return {
-        topicId,
-        assignmentCount,
-        completedCount,
-        completionPercent: getPercent(completedCount, assignmentCount * members.length),
-      };
-    },
-  );
-  return {
-    classId: schoolClass.fields.id,
-    memberCount: members.length,
-    members: members.map(({ id, pseudonym, pseudonymNumber }) => ({
-      membershipId: id,
-      pseudonym,
-      pseudonymNumber,
-    })),
-    assignments,
-    topics,
-  };
 }
 
 export const classHandlers = {
@@ -73,13 +44,8 @@ export const classHandlers = {
     database.classes.push(schoolClass);
     return describeClassDetail(database, schoolClass);
   },
-  getClass(context, { path }) {
-    const schoolClass = getOwnClass(context, path.class_id);
-    return {
-      ...describeClass(context.database, schoolClass),
-      ...describeProgress(context.database, schoolClass),
-    };
-  },
+  getClass: (context, { path }) =>
+    describeClassDetail(context.database, getOwnClass(context, path.class_id)),
   updateClass(context, { path, body }) {
     const schoolClass = getOwnClass(context, path.class_id);
     schoolClass.fields.name = body.name ?? schoolClass.fields.name;
@@ -95,8 +61,34 @@ export const classHandlers = {
     schoolClass.fields.inviteCode = createInviteCode();
     return describeClassDetail(context.database, schoolClass);
   },
-  getClassProgress: (context, { path }) =>
-    describeProgress(context.database, getOwnClass(context, path.class_id)),
+  getClassProgress(context, { path }) {
+    const schoolClass = getOwnClass(context, path.class_id);
+    const members = listMembers(context.database, schoolClass);
+    const assignments = describeAssignments(context.database, schoolClass);
+    const topics = Object.entries(groupBy(assignments, ({ topicId }) => topicId)).map(
+      ([topicId, topicAssignments]) => {
+        const assignmentCount = topicAssignments.length;
+        const completedCount = sumBy(topicAssignments, (assignment) => assignment.completedCount);
+        return {
+          topicId,
+          assignmentCount,
+          completedCount,
+          completionPercent: getPercent(completedCount, assignmentCount * members.length),
+        };
+      },
+    );
+    return {
+      ...describeClass(context.database, schoolClass),
+      classId: path.class_id,
+      members: members.map(({ id, pseudonym, pseudonymNumber }) => ({
+        membershipId: id,
+        pseudonym,
+        pseudonymNumber,
+      })),
+      assignments,
+      topics,
+    };
+  },
   listMemberships: (context) => ({ memberships: listOwnMemberships(context) }),
   joinClass(context, { body: { inviteCode, profileId } }) {
     const { pseudonym } = getOwnProfile(context, profileId).profile;

@@ -10,8 +10,7 @@ from eulenpfad.schemas.classes import (
     CreateClassRequest,
     UpdateClassRequest,
 )
-from eulenpfad.schemas.progress import ClassProgress
-from eulenpfad.services import classes, progress
+from eulenpfad.services import classes
 
 blueprint = APIBlueprint("classes", __name__)
 
@@ -40,11 +39,11 @@ def create_class(body: CreateClassRequest) -> ClassDetail:
 
 @blueprint.get("/classes/<id:class_id>")
 @blueprint.auth_required(token_auth, roles=[Role.TEACHER])
-@blueprint.output(ClassOverview)
+@blueprint.output(ClassDetail)
 @blueprint.doc(operation_id="getClass")
-def get_class(class_id: str) -> ClassOverview:
-    """Get a class with its members, assignments and progress."""
-    return classes.get_class_overview(get_current_account(), class_id)
+def get_class(class_id: str) -> ClassDetail:
+    """Get a class with its assignments, newest first."""
+    return classes.describe_class(get_current_account(), class_id)
 
 
 @blueprint.patch("/classes/<id:class_id>")
@@ -85,9 +84,8 @@ def renew_invite_code(class_id: str) -> ClassDetail:
 
 @blueprint.get("/classes/<id:class_id>/progress")
 @blueprint.auth_required(token_auth, roles=[Role.TEACHER])
-@blueprint.output(ClassProgress)
+@blueprint.output(ClassOverview)
 @blueprint.doc(operation_id="getClassProgress")
-def get_class_progress(class_id: str) -> ClassProgress:
-    """Get completion per assignment, topic and pseudonym."""
-    school_class = classes.get_class(get_current_account(), class_id)
-    return progress.get_class_progress(school_class.id)
+def get_class_progress(class_id: str) -> ClassOverview:
+    """Get a class with its completion per assignment, topic and pseudonym."""
+    return classes.get_class_overview(get_current_account(), class_id)

@@ -34,19 +34,15 @@ SELECT_SUMMARIES = (
 SELECT_SUMMARY = SELECT_SUMMARIES.where(SchoolClass.id == bindparam("class_id"))
 
 
-def get_class(teacher: Account, class_id: str, *, for_update: bool = False) -> SchoolClass:
+def lock_class(teacher: Account, class_id: str) -> SchoolClass:
+    """Load the teacher's class for a write to it or to its assignments."""
     query = select(SchoolClass).where(
         SchoolClass.id == class_id, SchoolClass.teacher_id == teacher.id
     )
-    school_class = db.session.scalar(query.with_for_update() if for_update else query)
+    school_class = db.session.scalar(query.with_for_update())
     if school_class is None:
         raise ApiError(ErrorCode.NOT_FOUND)
     return school_class
-
-
-def lock_class(teacher: Account, class_id: str) -> SchoolClass:
-    """Load the teacher's class for a write to it or to its assignments."""
-    return get_class(teacher, class_id, for_update=True)
 
 
 def generate_invite_code() -> str:
