@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import type { OutfitId } from '@/domain/outfits';
@@ -8,20 +8,29 @@ import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
 import { Owl } from './Owl';
+import type { OwlPose } from './types';
 
 interface OwlBannerProps {
-  outfitId: OutfitId;
   title: string;
   message: string;
+  pose?: OwlPose;
+  outfitId?: OutfitId;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A tinted note for adults, with the owl beside it. */
-export function OwlBanner({ outfitId, title, message }: OwlBannerProps): ReactElement {
+export function OwlBanner({
+  title,
+  message,
+  pose = 'idle',
+  outfitId,
+  style,
+}: OwlBannerProps): ReactElement {
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.banner}>
-      {!isTextLarge && <Owl pose="idle" outfitId={outfitId} size={72} isStatic />}
+    <View style={[styles.banner, style]}>
+      {!isTextLarge && <Owl pose={pose} outfitId={outfitId} size={72} isStatic />}
       <View style={styles.texts}>
         <AppText variant="bodyBold">{title}</AppText>
         <AppText variant="detail">{message}</AppText>

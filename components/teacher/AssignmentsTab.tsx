@@ -9,9 +9,9 @@ import { useClockValue } from '@/hooks/useClockValue';
 import { AssignmentCard } from './AssignmentCard';
 import { groupAssignmentsByStatus } from './classAssignments';
 import { EmptySection } from './EmptySection';
-import { OwlNote } from './OwlNote';
+import { OwlBanner } from '@/components/owl/OwlBanner';
 import { Section } from './Section';
-import { TruncatedList } from './TruncatedList';
+import { TruncatedList } from '@/components/common/TruncatedList';
 
 interface AssignmentsTabProps {
   schoolClass: ClassOverview;
@@ -66,7 +66,7 @@ export function AssignmentsTab({
         </Section>
       )}
       {memberCount === 0 && (
-        <OwlNote title={t('members.emptyTitle')} message={t('members.emptyMessage')} />
+        <OwlBanner title={t('members.emptyTitle')} message={t('members.emptyMessage')} />
       )}
     </>
   );

@@ -13,7 +13,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
 import { TopicTile } from './TopicTile';
-import { TruncatedList } from './TruncatedList';
+import { TruncatedList } from '@/components/common/TruncatedList';
 
 interface CompletionRowProps {
   topicId: string;

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ClassAssignment } from '@/api/types';
 import { MIN_STATISTICS_RESULT_COUNT } from '@/domain/classes/schoolClass';
 
-import { OwlNote } from './OwlNote';
+import { OwlBanner } from '@/components/owl/OwlBanner';
 
 type Reason = 'unavailable' | 'noMembers' | 'needsResults' | 'needsClosing' | 'allCompleted';
 
@@ -26,7 +26,7 @@ export function NoStatisticsNote({ assignment, memberCount }: NoStatisticsNotePr
   const { t } = useTranslation('teacher');
   const reason = getReason(assignment, memberCount);
   return (
-    <OwlNote
+    <OwlBanner
       pose={reason === 'allCompleted' ? 'happy' : 'thinking'}
       title={t(`statistics.notes.${reason}.title`, { min: MIN_STATISTICS_RESULT_COUNT })}
       message={t(`statistics.notes.${reason}.message`, { min: MIN_STATISTICS_RESULT_COUNT })}

@@ -35,6 +35,7 @@ export const common = {
   difficulty: 'Schwierigkeit',
   difficulties: { '1': 'Leicht', '2': 'Mittel', '3': 'Knifflig' },
   actions: {
+    showAll: 'Alle {{total}} anzeigen',
     back: 'Zurück',
     cancel: 'Abbrechen',
     close: 'Schließen',

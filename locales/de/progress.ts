@@ -23,7 +23,6 @@ export const progress = {
   reviews: {
     title: 'Zum Wiederholen',
     none: 'Heute ist keine Wiederholung fällig.',
-    showAll: 'Alle {{total}} anzeigen',
     due: 'Wiederholung fällig',
     scheduled_one: 'Wiederholung morgen',
     scheduled_other: 'Wiederholung in {{count}} Tagen',

@@ -5,7 +5,6 @@ export const teacher = {
   assignmentCount_one: '{{count}} Aufgabe',
   assignmentCount_other: '{{count}} Aufgaben',
   completion: '{{completed}} von {{total}} fertig',
-  showAll: 'Alle {{total}} anzeigen',
   noMembers: 'noch keine Kinder',
   unknownTopic: 'Thema aus einer anderen App-Version',
   dates: {

@@ -37,6 +37,7 @@ export const common: typeof german = {
   difficulty: 'Difficulty',
   difficulties: { '1': 'Easy', '2': 'Medium', '3': 'Tricky' },
   actions: {
+    showAll: 'Show all {{total}}',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',

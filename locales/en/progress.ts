@@ -24,7 +24,6 @@ export const progress: typeof german = {
   reviews: {
     title: 'Due for review',
     none: 'No review is due today.',
-    showAll: 'Show all {{total}}',
     due: 'Review due',
     scheduled_one: 'Review tomorrow',
     scheduled_other: 'Review in {{count}} days',

@@ -7,7 +7,6 @@ export const teacher: typeof german = {
   assignmentCount_one: '{{count}} assignment',
   assignmentCount_other: '{{count}} assignments',
   completion: '{{completed}} of {{total}} done',
-  showAll: 'Show all {{total}}',
   noMembers: 'no children yet',
   unknownTopic: 'Topic from another app version',
   dates: {

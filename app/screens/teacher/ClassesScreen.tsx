@@ -9,7 +9,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { OwlMessage } from '@/components/owl/OwlMessage';
 import { ClassCard } from '@/components/teacher/ClassCard';
-import { OwlNote } from '@/components/teacher/OwlNote';
+import { OwlBanner } from '@/components/owl/OwlBanner';
 import { useClassListQuery } from '@/hooks/useClassQueries';
 import { useFamilyModeSwitch } from '@/hooks/useFamilyModeSwitch';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -66,7 +66,7 @@ export function ClassesScreen({ navigation }: TeacherScreenProps<'Classes'>): Re
                   />
                 ))}
               </Grid>
-              <OwlNote title={t('classes.privacyTitle')} message={t('classes.privacyMessage')} />
+              <OwlBanner title={t('classes.privacyTitle')} message={t('classes.privacyMessage')} />
             </>
           )
         }

@@ -1,23 +1,23 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
-
-const INITIAL_ITEM_COUNT = 10;
+import { Button } from './Button';
 
 interface TruncatedListProps<Item> {
   items: Item[];
+  initialCount?: number;
   renderItems: (visibleItems: Item[]) => ReactNode;
 }
 
 /** Renders the first items of a list that grows all school year, and the rest on request. */
 export function TruncatedList<Item>({
   items,
+  initialCount = 10,
   renderItems,
 }: TruncatedListProps<Item>): ReactElement {
-  const { t } = useTranslation('teacher');
+  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleItems = isExpanded ? items : items.slice(0, INITIAL_ITEM_COUNT);
+  const visibleItems = isExpanded ? items : items.slice(0, initialCount);
 
   return (
     <>
@@ -27,7 +27,7 @@ export function TruncatedList<Item>({
           variant="ghost"
           size="compact"
           icon="chevron-down"
-          label={t('showAll', { total: items.length })}
+          label={t('actions.showAll', { total: items.length })}
           onPress={() => setIsExpanded(true)}
         />
       )}
