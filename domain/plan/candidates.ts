@@ -32,12 +32,10 @@ export function listDueTopicIds({
   progress,
   today,
 }: Pick<PlanInput, 'progress' | 'today'>): string[] {
-  const dueEntries = Object.entries(progress.topics).filter(([, topic]) =>
-    isReviewDue(topic, today),
-  );
-  return sortBy(dueEntries, [([, topic]) => getNextReviewDate(topic), ([topicId]) => topicId]).map(
-    ([topicId]) => topicId,
-  );
+  const reviews = Object.entries(progress.topics)
+    .filter(([, topic]) => isReviewDue(topic, today))
+    .map(([topicId, topic]) => ({ topicId, date: getNextReviewDate(topic) }));
+  return sortBy(reviews, ['date', 'topicId']).map(({ topicId }) => topicId);
 }
 
 export function listMissingFoundationIds(
