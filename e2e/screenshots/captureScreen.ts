@@ -18,9 +18,13 @@ async function waitForLayout(page) {
   }, LAYOUT_FRAME_COUNT);
 }
 
-async function applyVariant(page, { viewport, insets, colorScheme, language, fontScale }) {
+export async function setSafeAreaInsets(page, insets) {
   const session = await getDevToolsSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+async function applyVariant(page, { viewport, insets, colorScheme, language, fontScale }) {
+  await setSafeAreaInsets(page, insets);
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await page.evaluate(
@@ -32,6 +36,13 @@ async function applyVariant(page, { viewport, insets, colorScheme, language, fon
     { language, fontScale },
   );
   await waitForLayout(page);
+}
+
+/** Returns a function that restores the text sizes. */
+async function scaleText(page, fontScale) {
+  const restoreHandle = await page.evaluateHandle(scaleRenderedText, fontScale);
+  await waitForLayout(page);
+  return () => restoreHandle.evaluate((restore) => restore());
 }
 
 async function scrollViews(page, isScrolledToEnd) {
@@ -46,12 +57,11 @@ async function scrollViews(page, isScrolledToEnd) {
 export async function captureScreen(page, name) {
   for (const [variantName, variant] of SELECTED_VARIANTS) {
     await applyVariant(page, variant);
-    const restoreText = await page.evaluateHandle(scaleRenderedText, variant.fontScale);
-    await waitForLayout(page);
+    const restoreText = await scaleText(page, variant.fontScale);
     if (variant.isScrolledToEnd) await scrollViews(page, true);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
     if (variant.isScrolledToEnd) await scrollViews(page, false);
-    await restoreText.evaluate((restore) => restore());
+    await restoreText();
   }
   await applyVariant(page, PHONE);
 }

@@ -3,7 +3,10 @@
  * and returns a function that restores the sizes.
  */
 export function scaleRenderedText(fontScale) {
+  const root = document.getElementById('root');
+  const containerKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
   const scaleByElement = new Map();
+  let animations = [];
 
   // react-native-web does not pass the scaling props to the DOM, so only React's tree has them.
   function collectScales(firstFiber, inheritedScale) {
@@ -18,20 +21,33 @@ export function scaleRenderedText(fontScale) {
     }
   }
 
-  const root = document.getElementById('root');
-  const containerKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
-  collectScales(root[containerKey].stateNode.current, fontScale);
+  function cancelScaling() {
+    animations.forEach((animation) => animation.cancel());
+    scaleByElement.clear();
+  }
 
-  const keyframes = [...scaleByElement].map(([element, scale]) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return [
-      element,
-      { fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})` },
-    ];
-  });
-  // A finished animation overrides the inline style without changing it.
-  const animations = keyframes.map(([element, keyframe]) =>
-    element.animate(keyframe, { fill: 'forwards' }),
-  );
-  return () => animations.forEach((animation) => animation.cancel());
+  function applyScaling() {
+    cancelScaling();
+    collectScales(root[containerKey].stateNode.current, fontScale);
+    const keyframes = [...scaleByElement].map(([element, scale]) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return [
+        element,
+        { fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})` },
+      ];
+    });
+    // A finished animation overrides the inline style without changing it.
+    animations = keyframes.map(([element, keyframe]) =>
+      element.animate(keyframe, { fill: 'forwards' }),
+    );
+  }
+
+  applyScaling();
+  // Larger text makes some widgets mount again in another layout.
+  const observer = new MutationObserver(applyScaling);
+  observer.observe(document.body, { childList: true, subtree: true });
+  return () => {
+    observer.disconnect();
+    cancelScaling();
+  };
 }

@@ -72,7 +72,7 @@ export async function visitUnavailableTopic(page, onScreen) {
   await setUpFirstProfile(page);
   await page.reload();
   await openToday(page);
-  const abortRequests = await holdRequests(page, '**/generated/packs/**');
+  const abortRequests = await holdRequests(page, /generated.*packs/);
   await pressControl(page, /^Neu, Zahlen bis 100/);
   await onScreen(page, 'player-loading');
   await abortRequests();
