@@ -5,8 +5,6 @@ import { passAdultCheck, pressControl, renderApp, seedProfile } from '@/test/ren
 import { renderTeacherMode } from '@/test/renderTeacherMode';
 import { createTestServices } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 afterEach(() => getLocales.mockReturnValue([{ languageCode: 'de' }]));
 
 test('shows the first profile on the picker after the set-up', async () => {

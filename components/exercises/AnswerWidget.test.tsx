@@ -6,7 +6,6 @@ import { createExercise, createItems } from '@/test/factories';
 import { pressControl } from '@/test/renderApp';
 import { renderPlayer } from '@/test/renderPlayer';
 
-jest.useFakeTimers();
 // Views have no native tag in Jest, so Reanimated warns about each scroll ref.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 

@@ -6,8 +6,6 @@ import { createExercise, createItems } from '@/test/factories';
 import { pressControl } from '@/test/renderApp';
 import { pressPlayerButton, renderPlayer, submitChoice } from '@/test/renderPlayer';
 
-jest.useFakeTimers();
-
 const PANE_HEIGHT = 600;
 const PANE_BORDER_WIDTH = 1;
 const SMALL_PHONE = { window: { width: 320, height: 568 } };

@@ -8,8 +8,6 @@ import { pressControl } from '@/test/renderApp';
 import { pressPlayerButton, renderPlayer, submitChoice } from '@/test/renderPlayer';
 import { createTestServices } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 function createSpokenItems(...values) {
   return createItems(...values).map((item) => ({ ...item, audioFile: `${item.value}.mp3` }));
 }

@@ -7,8 +7,6 @@ import { pressControl, renderApp, renderToday, seedProfile, setAppState } from '
 import { pressPlayerButton, submitChoice } from '@/test/renderPlayer';
 import { createTestServices, startStores } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 const openTopic = () => pressControl(/Plus bis 100/);
 
 async function renderPlayerScreen(profileOptions = {}) {

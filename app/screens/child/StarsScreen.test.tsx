@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createSetAttempts } from '@/test/factories';
 import { pressControl, renderToday } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 beforeEach(async () => {
   await renderToday({ attempts: createSetAttempts() });
   await pressControl('Sterne', 'tab');

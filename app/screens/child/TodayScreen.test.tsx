@@ -12,8 +12,6 @@ import {
 import { submitChoice } from '@/test/renderPlayer';
 import { createTestServices } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 test('shows new topics to a new profile', async () => {
   await renderToday();
   expect(

@@ -5,8 +5,6 @@ import { pressControl, renderToday, seedProfile } from '@/test/renderApp';
 import { submitChoice } from '@/test/renderPlayer';
 import { createTestServices } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 async function renderWorld(worldName, profileOptions = {}) {
   const services = await renderToday(profileOptions);
   await pressControl('Fächer', 'tab');

@@ -4,8 +4,6 @@ import { AxiosError } from 'axios';
 import { pressControl, renderApp, renderParentArea, seedProfile } from '@/test/renderApp';
 import { createTestServices, startStores } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 /** A signed-in device whose server answers every request with the error `code`. */
 async function createSignedInDevice(code) {
   const services = createTestServices();

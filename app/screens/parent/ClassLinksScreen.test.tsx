@@ -5,8 +5,6 @@ import { assignTopics } from '@/test/packDevice';
 import { pressControl, renderParentArea, seedProfile } from '@/test/renderApp';
 import { createTestServices, startStores } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 const SIBLING = { pseudonym: 'swift-bear', avatarId: 'bear' };
 
 test('preselects the child without a class for the next invitation code', async () => {

@@ -10,8 +10,6 @@ import {
 } from '@/test/packDevice';
 import { pressControl, renderApp, renderParentArea } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 async function createFamilyDevice(profileSettings = {}) {
   const device = await createPackDevice([]);
   device.server.publishPack(FREE_PACK_ID, { sizeBytes: 4_200_000 });

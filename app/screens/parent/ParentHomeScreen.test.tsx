@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { pressControl, renderParentArea, seedProfile } from '@/test/renderApp';
 import { createTestServices } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 const SIBLING = { pseudonym: 'swift-bear', avatarId: 'bear' };
 
 test('leads to the downloads of the child whose read-aloud has no audio', async () => {

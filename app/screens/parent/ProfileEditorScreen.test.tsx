@@ -9,8 +9,6 @@ import {
 } from '@/test/renderApp';
 import { createTestServices } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 test('leads to the sign-in on a new device', async () => {
   await renderApp();
   await pressControl(/^Familie/);

@@ -4,8 +4,6 @@ import { createSetAttempts } from '@/test/factories';
 import { pressControl, renderParentArea, seedProfile } from '@/test/renderApp';
 import { createTestServices } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 async function renderProgress(attempts) {
   const services = createTestServices();
   await seedProfile(services, { attempts });

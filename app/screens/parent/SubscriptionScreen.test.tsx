@@ -12,8 +12,6 @@ import {
 import { submitChoice } from '@/test/renderPlayer';
 import { createTestBilling, createTestServices, FULL_ENTITLEMENT } from '@/test/testServices';
 
-jest.useFakeTimers();
-
 async function renderSubscription(billing = createTestBilling()) {
   const services = createTestServices({ billing });
   await seedProfile(services);
