@@ -101,6 +101,7 @@ const createStyles = ({ colors, radii }: Theme) =>
     disabled: { opacity: 0.45 },
     wideCell: { flexGrow: 1 },
     key: {
+      flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.md,
