@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
@@ -29,13 +30,14 @@ interface NoticeProps {
 
 export function Notice({ message, title, variant = 'info', action }: NoticeProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   const { icon, tone } = VARIANTS[variant];
   const { color, tint } = getAccent(useTheme(), tone);
   useVoiceOverAnnouncement(variant === 'error' || variant === 'offline' ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: tint }]}>
-      <Icon name={icon} color={color} />
+      {!isTextLarge && <Icon name={icon} color={color} />}
       <View style={styles.body}>
         <View accessible role={variant === 'error' ? 'alert' : 'status'} aria-live="polite">
           {title !== undefined && <AppText variant="bodyBold">{title}</AppText>}

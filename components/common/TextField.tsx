@@ -97,6 +97,7 @@ const createStyles = ({ colors, radii, spacing, typography }: Theme) =>
       minWidth: 0,
       minHeight: SIZES.control - 2,
       paddingVertical: spacing.sm,
+      marginRight: spacing.sm,
       // No lineHeight: iOS moves the text of a single-line input off centre with it.
       fontFamily: typography.body.fontFamily,
       fontSize: typography.body.fontSize,
