@@ -42,7 +42,7 @@ def create_api() -> APIFlask:
     app = APIFlask(
         "eulenpfad",
         title="Eulenpfad API",
-        version="1.0.0",
+        version="1.1.0",
         enable_openapi=False,
         static_folder=None,  # type: ignore[arg-type]
     )
