@@ -7,6 +7,7 @@ import { Spinner } from '@/components/common/Spinner';
 import { Owl } from '@/components/owl/Owl';
 import { OwlMessage } from '@/components/owl/OwlMessage';
 import type { ExerciseSet } from '@/domain/sets/exerciseSet';
+import { findResumableSet } from '@/domain/sets/storedSets';
 import type { Difficulty } from '@/domain/subjects';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useChildProfile } from '@/hooks/useChildProfile';
@@ -16,7 +17,7 @@ import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStores } from '@/hooks/useStores';
 import { DownloadNeededError, type TopicContent } from '@/stores/contentStore';
 import { loadAssignedTopic } from '@/stores/packs/topicPacks';
-import { listResumableSets, openSet } from '@/stores/practice/openSet';
+import { openSet } from '@/stores/practice/openSet';
 
 import { PlayerThemeProvider } from './PlayerThemeProvider';
 
@@ -53,7 +54,7 @@ export function TopicLoader({
       ? stores.content.loadTopic(topicId)
       : loadAssignedTopic(stores, topicId));
     const practice = stores.profiles.getPracticeStore(profile.id).getState();
-    const [resumableSet] = listResumableSets(practice.sets, topicId, assignmentId);
+    const resumableSet = findResumableSet(practice.sets, { topicId, assignmentId });
     const request = {
       profileId: profile.id,
       topicId,

@@ -3,14 +3,9 @@ import { SET_SIZE } from '@/domain/progress/attempt';
 import { getTopicProgress } from '@/domain/progress/progress';
 import { isReviewDue } from '@/domain/progress/review';
 import { createRandom } from '@/domain/random';
-import {
-  createSet,
-  type ExerciseSet,
-  isSetFinished,
-  isSetStarted,
-  replaceMissingExercises,
-} from '@/domain/sets/exerciseSet';
+import { createSet, type ExerciseSet, replaceMissingExercises } from '@/domain/sets/exerciseSet';
 import { listPlayableExercises, selectExercises } from '@/domain/sets/selectExercises';
+import { findResumableSet } from '@/domain/sets/storedSets';
 import type { Services } from '@/services/services';
 
 import { DownloadNeededError, type TopicContent } from '../contentStore';
@@ -18,22 +13,10 @@ import type { PracticeState } from './practiceStore';
 
 type SetRequest = Pick<ExerciseSet, 'profileId' | 'topicId' | 'difficulty' | 'assignmentId'>;
 
-/** Lists the started, unfinished sets of a topic or assignment, most recent first. */
-export function listResumableSets(
-  sets: ExerciseSet[],
-  topicId: string,
-  assignmentId: string | null,
-): ExerciseSet[] {
-  return sets.filter(
-    (set) =>
-      set.topicId === topicId &&
-      set.assignmentId === assignmentId &&
-      isSetStarted(set) &&
-      !isSetFinished(set),
-  );
-}
-
-/** Returns the set to resume, or a new one. With too few playable exercises: `DownloadNeededError`. */
+/**
+ * Returns the set to resume for `request`, or a new one.
+ * Throws `DownloadNeededError` when `content` has too few playable exercises.
+ */
 export function openSet(
   request: SetRequest,
   content: TopicContent,
@@ -47,9 +30,7 @@ export function openSet(
   );
   if (candidates.length < SET_SIZE) throw new DownloadNeededError(request.topicId);
 
-  const resumableSet = listResumableSets(sets, request.topicId, request.assignmentId).find(
-    (set) => set.difficulty === request.difficulty,
-  );
+  const resumableSet = findResumableSet(sets, request);
   if (resumableSet) {
     // Removing or updating a pack can take away exercises that a stored set still needs.
     const candidateIds = candidates.map(({ id }) => id);

@@ -8,6 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { DifficultySelector } from '@/components/profiles/DifficultySelector';
 import { getTopicAccess } from '@/domain/content/topicAccess';
 import { getTopicProgress } from '@/domain/progress/progress';
+import { findRecentDifficulty, findResumableSet } from '@/domain/sets/storedSets';
 import type { Difficulty, Subject } from '@/domain/subjects';
 import { useActivePacks } from '@/hooks/useActivePacks';
 import { useBackgroundSound } from '@/hooks/useBackgroundSound';
@@ -18,7 +19,6 @@ import { useProgress } from '@/hooks/useProgress';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { useTier } from '@/hooks/useTier';
-import { listResumableSets } from '@/stores/practice/openSet';
 
 import type { ChildScreenProps } from '../../navigation/routes';
 
@@ -58,13 +58,10 @@ export function WorldScreen({ navigation, route }: ChildScreenProps<'World'>): R
   const { id: profileId, grade, defaultDifficulty } = useChildProfile();
   const rows = useTopicRows(subject);
   const practiceStore = useStores().profiles.getPracticeStore(profileId);
+  const topicIds = rows.map(({ topic }) => topic.id);
   // A set ends on Today, so without this the child would choose again before every set.
-  const recentDifficulty = useStore(
-    practiceStore,
-    ({ sets }) =>
-      sets.find(
-        (set) => set.assignmentId === null && rows.some(({ topic }) => topic.id === set.topicId),
-      )?.difficulty,
+  const recentDifficulty = useStore(practiceStore, ({ sets }) =>
+    findRecentDifficulty(sets, topicIds),
   );
   const [chosenDifficulty, setChosenDifficulty] = useState<Difficulty>();
   const initialDifficulty = recentDifficulty ?? defaultDifficulty;
@@ -75,7 +72,7 @@ export function WorldScreen({ navigation, route }: ChildScreenProps<'World'>): R
 
   function openTopic({ topic, access }: TopicRowData): void {
     if (access === 'playable') {
-      const [resumableSet] = listResumableSets(practiceStore.getState().sets, topic.id, null);
+      const resumableSet = findResumableSet(practiceStore.getState().sets, { topicId: topic.id });
       const difficulty = chosenDifficulty ?? resumableSet?.difficulty ?? initialDifficulty;
       navigation.navigate('Player', { topicId: topic.id, difficulty });
     } else if (access === 'locked') {
