@@ -1,6 +1,8 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { round } from 'es-toolkit/math/round';
 
+import { isTabletWindow } from '@/theme/isTabletWindow';
+
 export interface PlayerWindow {
   isTablet: boolean;
   /** True on tablets in landscape, where task and answer each get a pane. */
@@ -11,7 +13,6 @@ export interface PlayerWindow {
   scale: number;
 }
 
-const MIN_TABLET_SIZE = 600;
 const MIN_SIDE_BY_SIDE_WIDTH = 800;
 const MIN_REGULAR_HEIGHT = 700;
 const MAX_SCALE = 1.7;
@@ -23,7 +24,7 @@ const REFERENCE_SIZES = {
 };
 
 export function classifyWindow({ width, height }: { width: number; height: number }): PlayerWindow {
-  const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
+  const isTablet = isTabletWindow({ width, height });
   const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && width > height;
   const reference = isSideBySide ? REFERENCE_SIZES.sideBySide : REFERENCE_SIZES.stacked;
   const fittingScale = round(Math.min(width / reference.width, height / reference.height), 1);

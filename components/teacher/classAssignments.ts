@@ -5,7 +5,7 @@ import type { ClassAssignment } from '@/api/types';
 import { groupAssignments } from '@/domain/classes/schoolClass';
 import type { LocalDate } from '@/domain/dates';
 
-export type AssignmentStatus = 'current' | 'overdue' | 'closed';
+type AssignmentStatus = 'current' | 'overdue' | 'closed';
 
 export function getAssignmentStatus(
   { state, dueDate }: ClassAssignment,
