@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
@@ -21,6 +21,8 @@ export function App({ services }: { services: Services }): ReactElement {
   const language = useStore(stores.settings, (settings) => settings.language);
 
   useLayoutEffect(() => setLanguage(language ?? getDeviceLanguage()), [language]);
+  // Closing the app on Android can leave its process running, and the stores with it.
+  useEffect(() => () => stores.adultGate.closeGate(), [stores]);
 
   return (
     <ServicesContext value={services}>

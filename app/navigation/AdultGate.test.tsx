@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import {
@@ -12,6 +12,8 @@ import {
   setDeviceTime,
 } from '@/test/renderApp';
 import { createTestServices } from '@/test/testServices';
+
+import { App } from '../App';
 
 let services;
 beforeEach(async () => {
@@ -98,6 +100,16 @@ test('asks again after a relaunch', async () => {
   await renderParentArea(services);
   screen.unmount();
   await renderApp(services);
+  await pressControl('Elternbereich');
+  expect(screen.getByTestId('adult-question')).toBeOnTheScreen();
+});
+
+test('asks again when the app is closed and reopened in the same process', async () => {
+  render(<App services={services} />);
+  await pressControl('Elternbereich');
+  await passAdultCheck();
+  screen.unmount();
+  render(<App services={services} />);
   await pressControl('Elternbereich');
   expect(screen.getByTestId('adult-question')).toBeOnTheScreen();
 });
