@@ -49,6 +49,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors, scale } = useTheme();
   const styles = useStyles(createStyles);
+  const isGhost = variant === 'ghost' || variant === 'destructiveGhost';
   const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
 
   return (
@@ -62,7 +63,7 @@ export function Button({
         styles[size],
         styles[variant],
         iconPosition === 'end' && styles.reversed,
-        isDisabled && styles.disabled,
+        isDisabled && !isGhost && styles.disabled,
         style,
       ]}
     >
