@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
 
+import { renderWithTabletTheme } from '@/components/child/TabletThemeProvider';
 import { ToastHost } from '@/components/common/Toast';
 import { ChildProfileContext } from '@/context/ChildProfileContext';
 import { OutfitContext } from '@/context/OutfitContext';
@@ -21,8 +22,10 @@ function ChildStack(): ReactElement {
   const screenOptions = useStackOptions();
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-      <Stack.Screen name="Tabs" component={ChildTabs} />
-      <Stack.Screen name="World" component={WorldScreen} />
+      <Stack.Group screenLayout={renderWithTabletTheme}>
+        <Stack.Screen name="Tabs" component={ChildTabs} />
+        <Stack.Screen name="World" component={WorldScreen} />
+      </Stack.Group>
       {/* Dragging a card from the left edge must not close the player. */}
       <Stack.Screen name="Player" component={PlayerScreen} options={{ gestureEnabled: false }} />
     </Stack.Navigator>

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { renderWithTabletTheme } from '@/components/child/TabletThemeProvider';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import type { Stores } from '@/stores/stores';
@@ -32,8 +33,10 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator initialRouteName={getInitialRouteName(stores)} screenOptions={screenOptions}>
-        <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
-        <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+        <Stack.Group screenLayout={renderWithTabletTheme}>
+          <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
+          <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+        </Stack.Group>
         <Stack.Screen
           name="Child"
           component={ChildNavigator}

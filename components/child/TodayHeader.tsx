@@ -85,8 +85,14 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     },
     avatar: { padding: 3, borderRadius: radii.round, backgroundColor: colors.card },
     greeting: { flexDirection: 'row', alignItems: 'flex-end', marginLeft: -8, marginBottom: 14 },
-    // The middle of a tablet's top bar is free, so the owl reaches into it.
-    wideGreeting: { justifyContent: 'center', marginTop: -spacing.xxl, pointerEvents: 'none' },
+    // The middle of a tablet's top bar is free, so the greeting reaches in between its controls.
+    wideGreeting: {
+      justifyContent: 'center',
+      marginTop: -spacing.xxl,
+      marginLeft: 56,
+      marginRight: 144,
+      pointerEvents: 'none',
+    },
     stackedGreeting: { flexDirection: 'column-reverse', alignItems: 'flex-start', marginLeft: 0 },
     bubble: { marginTop: spacing.sm, marginBottom: 28 },
     wideBubble: { maxWidth: 360, marginBottom: 80 },

@@ -1,7 +1,8 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { type ReactElement, useState } from 'react';
 
-import { getMaxFontScale, type TextVariant, TYPOGRAPHY } from '@/theme/typography';
+import { useTheme } from '@/hooks/useTheme';
+import { getMaxFontScale, type TextVariant } from '@/theme/typography';
 
 import { AppText, type AppTextProps } from './AppText';
 
@@ -20,7 +21,7 @@ export function WholeWordText({
   ...textProps
 }: WholeWordTextProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const { fontSize } = TYPOGRAPHY[variant];
+  const { fontSize } = useTheme().typography[variant];
   const maxLetterCount = Math.max(...children.split(/[\s-]/).map((word) => word.length));
   const fittingScale =
     width > 0 ? width / (maxLetterCount * fontSize * LETTER_WIDTH_RATIO) : Infinity;

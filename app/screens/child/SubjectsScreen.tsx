@@ -21,15 +21,15 @@ import type { Theme } from '@/theme';
 
 import type { ChildTabScreenProps } from '../../navigation/routes';
 
-/** On a tablet, the eight worlds fill the screen in either orientation. */
+/** The eight worlds fill the screen of a tall phone, and of a tablet in either orientation. */
 function useGridLayout(): { columnCount: number; sceneAspectRatio: number } {
   const { width, height } = useWindowDimensions();
   const isWide = useIsWide();
   const columnCount = useColumnCount(160, [2]);
-  if (!isWide) return { columnCount, sceneAspectRatio: 1.65 };
+  if (!isWide) return { columnCount, sceneAspectRatio: 1.95 };
   return width > height
-    ? { columnCount: 4, sceneAspectRatio: 1.1 }
-    : { columnCount: 2, sceneAspectRatio: 2.2 };
+    ? { columnCount: 4, sceneAspectRatio: 1.2 }
+    : { columnCount: 2, sceneAspectRatio: 2.45 };
 }
 
 export function SubjectsScreen({ navigation }: ChildTabScreenProps<'Subjects'>): ReactElement {
@@ -42,7 +42,7 @@ export function SubjectsScreen({ navigation }: ChildTabScreenProps<'Subjects'>):
 
   const header = (
     <WideColumn style={styles.header}>
-      <AppText role="heading" variant="heading" style={styles.title}>
+      <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.25} style={styles.title}>
         {t('subjects.title')}
       </AppText>
       <StarCount count={getTotalStars(progress)} />
