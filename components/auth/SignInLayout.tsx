@@ -1,20 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Message } from '@/components/common/Message';
 import { Screen } from '@/components/common/Screen';
-import { Owl } from '@/components/owl/Owl';
 import type { OwlPose } from '@/components/owl/types';
-import { MeadowScene } from '@/components/worlds/MeadowScene';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
+import { AccountScene } from './AccountScene';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
-
-const OWL_OUTFITS = { parent: 'scarf', teacher: 'graduate' } as const;
 
 interface SignInLayoutProps {
   accountRole: Schemas['Role'];
@@ -27,7 +24,7 @@ interface SignInLayoutProps {
 }
 
 /**
- * Places an introduction beside the form on tablets, and above it on phones. Phones hide the
+ * Places an introduction above the form, or beside it on a tablet in landscape. Phones hide the
  * introduction while the keyboard is open, so that the form fits above the keyboard.
  */
 export function SignInLayout({
@@ -42,36 +39,39 @@ export function SignInLayout({
   const isNarrow = useIsNarrow();
   const isWide = useIsWide();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = isWide && width > height;
+  const tabletStyle = isSideBySide ? styles.row : styles.centeredStack;
 
   return (
-    <Screen isWide={isWide} onBack={onBack} contentStyle={isWide && styles.row}>
+    <Screen isWide={isSideBySide} onBack={onBack} contentStyle={isWide && tabletStyle}>
       {(isWide || !isKeyboardVisible) && (
-        <View style={isWide && styles.column}>
+        <View style={[styles.introduction, isSideBySide && styles.column]}>
           {!isNarrow && (
-            <MeadowScene hasOpenSky={isWide} style={[styles.scene, isWide && styles.tallScene]}>
-              <Owl pose={owlPose} size={isWide ? 240 : 128} outfitId={OWL_OUTFITS[accountRole]} />
-            </MeadowScene>
+            <AccountScene
+              accountRole={accountRole}
+              owlPose={owlPose}
+              hasOpenSky={isWide}
+              style={isWide && styles.tallScene}
+            />
           )}
           <Message title={title} message={message} />
         </View>
       )}
-      <View style={[styles.form, isWide && styles.column]}>{children}</View>
+      <View style={[styles.form, !isWide && styles.fullHeight, isSideBySide && styles.column]}>
+        {children}
+      </View>
     </Screen>
   );
 }
 
-const createStyles = ({ radii, spacing }: Theme) =>
+const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+    centeredStack: { justifyContent: 'center', gap: spacing.lg },
     column: { flex: 1 },
-    scene: {
-      alignItems: 'center',
-      overflow: 'hidden',
-      paddingTop: spacing.xs,
-      paddingBottom: spacing.lg,
-      borderTopLeftRadius: radii.xl,
-      borderTopRightRadius: radii.xl,
-    },
-    tallScene: { paddingTop: 110 },
-    form: { flexGrow: 1, gap: spacing.gap },
+    introduction: { gap: spacing.sm },
+    tallScene: { height: 400 },
+    form: { gap: spacing.gap },
+    fullHeight: { flexGrow: 1 },
   });

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AccountScene } from '@/components/auth/AccountScene';
 import { ChangePasswordRow } from '@/components/auth/ChangePasswordRow';
 import { DeleteAccountRow } from '@/components/auth/DeleteAccountRow';
 import { ExportDataRow } from '@/components/auth/ExportDataRow';
@@ -13,6 +15,7 @@ import { showSaveError } from '@/components/common/showSaveError';
 import { Spinner } from '@/components/common/Spinner';
 import { showToast } from '@/components/common/Toast';
 import { useFamilyModeSwitch } from '@/hooks/useFamilyModeSwitch';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useStores } from '@/hooks/useStores';
 import { deleteTeacherAccount, signOutTeacher } from '@/stores/account/teacherSignOut';
 
@@ -22,6 +25,7 @@ export function TeacherAccountScreen({
   navigation,
 }: TeacherScreenProps<'TeacherAccount'>): ReactElement {
   const { t } = useTranslation('teacher');
+  const isWide = useIsWide();
   const stores = useStores();
   const switchToFamilyMode = useFamilyModeSwitch();
   const signOut = useMutation({ mutationFn: () => signOutTeacher(stores), onError: showSaveError });
@@ -33,6 +37,7 @@ export function TeacherAccountScreen({
 
   return (
     <Screen isWide title={t('account.title')} onBack={navigation.goBack}>
+      {isWide && <AccountScene accountRole="teacher" owlPose="idle" style={styles.scene} />}
       <Columns>
         <Column>
           <ChangePasswordRow sessionStore={stores.teacherSession} />
@@ -64,3 +69,7 @@ export function TeacherAccountScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scene: { flexGrow: 1, maxHeight: 420 },
+});
