@@ -1,5 +1,5 @@
 export const teacher = {
-  signInDescription: 'Stellen Sie Aufgaben und sehen Sie, wie weit Ihre Klasse ist.',
+  signInDescription: 'Aufgaben stellen und sehen, wer fertig ist.',
   childCount_one: '{{count}} Kind',
   childCount_other: '{{count}} Kinder',
   assignmentCount_one: '{{count}} Aufgabe',
@@ -29,7 +29,7 @@ export const teacher = {
     openCount_other: '{{count}} offene Aufgaben',
     emptyTitle: 'Legen Sie Ihre erste Klasse an',
     emptyMessage:
-      'Sie erhalten einen Code für die Eltern. Danach ist eine Aufgabe in wenigen Schritten gestellt.',
+      'Sie erhalten einen Code für die Eltern. Dann können Sie gleich Aufgaben stellen.',
     privacyTitle: 'Ohne Namen, ohne Noten',
     privacyMessage: 'Sie sehen, wer fertig ist, aber keine einzelnen Ergebnisse.',
     deletedTitle: 'Diese Klasse wurde gelöscht',
@@ -43,7 +43,7 @@ export const teacher = {
     nameRequired: 'Bitte geben Sie einen Namen ein.',
     nameTooLong: 'Der Name darf höchstens {{max}} Zeichen haben.',
     grade: 'Klassenstufe',
-    gradeHint: 'Themen anderer Stufen können Sie trotzdem aufgeben.',
+    gradeHint: 'Sie können auch Themen anderer Stufen wählen.',
     saved: 'Klasse gespeichert',
     delete: 'Klasse löschen',
     deleteTitle: '„{{name}}“ löschen?',
@@ -78,9 +78,9 @@ export const teacher = {
   assignments: {
     create: 'Neue Aufgabe',
     statuses: { current: 'Offen', overdue: 'Offen, Termin vorbei', closed: 'Abgeschlossen' },
-    overdueHint: 'Die Kinder können diese Aufgaben nachholen, bis Sie sie abschließen.',
+    overdueHint: 'Solange eine Aufgabe offen ist, können die Kinder sie nachholen.',
     emptyTitle: 'Noch keine Aufgaben',
-    emptyMessage: 'Was Sie hier aufgeben, sehen die Kinder unter „Heute“ ganz oben.',
+    emptyMessage: 'Stellen Sie die erste Aufgabe. Die Kinder finden sie ganz oben unter „Heute“.',
     firstStepsMessage:
       'Teilen Sie den Code mit den Eltern. Die erste Aufgabe können Sie schon jetzt stellen.',
     limitTitle: 'Höchstens {{max}} offene Aufgaben',
@@ -98,7 +98,7 @@ export const teacher = {
   },
   members: {
     emptyTitle: 'Noch keine Kinder',
-    emptyMessage: 'Teilen Sie den Code mit den Eltern. Eine kurze Anleitung ist schon dabei.',
+    emptyMessage: 'Teilen Sie den Code mit den Eltern. Die Nachricht enthält eine kurze Anleitung.',
     completion_one: '{{completed}} von {{count}} Aufgabe',
     completion_other: '{{completed}} von {{count}} Aufgaben',
     privacy: 'Die Kinder erscheinen nur mit ihrem Tiernamen.',
@@ -112,13 +112,13 @@ export const teacher = {
     topicTitle: 'Thema wählen',
     subject: 'Fach',
     topic: 'Thema',
-    topicStates: { open: 'Aufgabe läuft', closed: 'Schon aufgegeben' },
+    topicStates: { open: 'Aufgabe läuft', closed: 'Schon gestellt' },
     stillOpen: 'Zu diesem Thema ist noch eine Aufgabe offen.',
     competenceArea: 'Kompetenzbereich: {{area}}',
     dueDate: 'Fällig am',
     otherDate: 'Anderes Datum wählen',
     explanation:
-      'Jedes Kind löst {{count}} Übungen. Die Aufgabe bleibt auch nach dem Datum offen, bis Sie sie abschließen.',
+      'Jedes Kind löst {{count}} Übungen. Nachholen ist möglich, bis Sie die Aufgabe abschließen.',
     submit: 'Aufgabe stellen',
     created: 'Aufgabe gestellt',
   },
@@ -145,8 +145,7 @@ export const teacher = {
       },
       needsResults: {
         title: 'Auswertung ab {{min}} Kindern',
-        message:
-          'Sind beim Abschließen so viele fertig, sehen Sie, wobei die Klasse Hilfe brauchte.',
+        message: 'Schließen Sie die Aufgabe dafür erst ab, wenn {{min}} Kinder fertig sind.',
       },
       needsClosing: {
         title: 'Die Auswertung folgt',
@@ -159,7 +158,7 @@ export const teacher = {
       unavailable: {
         title: 'Keine Auswertung',
         message:
-          'Beim Abschließen waren weniger als {{min}} Kinder fertig. Die Zahlen würden sonst einzelne Ergebnisse verraten.',
+          'Beim Abschließen waren weniger als {{min}} Kinder fertig. Die Zahlen würden einzelne Ergebnisse verraten.',
       },
     },
     resultCount: 'Aus den Ergebnissen von {{count}} Kindern',
@@ -175,7 +174,7 @@ export const teacher = {
     title: 'Vorschau',
     banner: 'Vorschau · nichts wird gespeichert',
     unavailableTitle: 'Das Thema ließ sich nicht laden',
-    unavailableMessage: 'Für die Vorschau fehlen noch Übungen oder Hörtexte.',
+    unavailableMessage: 'Die Vorschau braucht Übungen und Hörtexte aus dem Internet.',
   },
   account: {
     title: 'Konto',

@@ -24,7 +24,7 @@ export const auth: typeof german = {
   reset: {
     link: 'Forgot your password?',
     requestTitle: 'Forgotten password',
-    requestMessage: 'We will send you a code for setting a new password.',
+    requestMessage: 'We will send you a code to set a new password.',
     sendCode: 'Send code',
     hasCode: 'I already have a code',
     confirmTitle: 'Check your inbox',
@@ -39,7 +39,7 @@ export const auth: typeof german = {
     description: 'Signs out other devices',
     done: 'Password changed',
   },
-  export: { title: 'Export data', description: 'All of the account’s data as a file' },
+  export: { title: 'Export data', description: 'All your account data in one file' },
   deletion: {
     title: 'Delete account and all data',
     keyword: 'DELETE',
@@ -48,7 +48,7 @@ export const auth: typeof german = {
   },
   language: { title: 'Language', device: 'Device', de: 'Deutsch', en: 'English' },
   query: {
-    offline: 'This page loads by itself once you are back online.',
+    offline: 'This screen will load as soon as you are back online.',
     stale: 'You are seeing what was last loaded.',
   },
 };

@@ -30,7 +30,7 @@ export const teacher: typeof german = {
     openCount_one: '{{count}} open assignment',
     openCount_other: '{{count}} open assignments',
     emptyTitle: 'Create your first class',
-    emptyMessage: 'You get a code for the parents. After that, an assignment takes a few taps.',
+    emptyMessage: 'You get a code for the parents. Then you can set assignments right away.',
     privacyTitle: 'No names, no marks',
     privacyMessage: 'You see who is done, but no individual results.',
     deletedTitle: 'This class has been deleted',
@@ -49,7 +49,7 @@ export const teacher: typeof german = {
     delete: 'Delete class',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage:
-      'The code, all assignments and their summaries are deleted permanently. The children keep their stars.',
+      'The code, all assignments and their summaries will be deleted permanently. The children keep their stars.',
     deleted: 'Class deleted',
   },
   code: {
@@ -57,7 +57,7 @@ export const teacher: typeof german = {
     copied: 'Code copied',
     renew: 'Renew code',
     renewTitle: 'Create a new code?',
-    renewMessage: 'The current code stops working. Children who have joined stay in the class.',
+    renewMessage: 'The current code will stop working. Children who have joined stay in the class.',
     renewAction: 'Renew',
     renewed: 'New code created',
     parentNote: [
@@ -80,7 +80,7 @@ export const teacher: typeof german = {
     statuses: { current: 'Open', overdue: 'Open, past due', closed: 'Closed' },
     overdueHint: 'Children can catch up on these until you close them.',
     emptyTitle: 'No assignments yet',
-    emptyMessage: 'What you assign here appears at the top of each child’s Today.',
+    emptyMessage: 'Set the first one. The children will find it at the top of “Today”.',
     firstStepsMessage:
       'Share the code with the parents. You can set the first assignment right away.',
     limitTitle: 'Maximum of {{max}} open assignments',
@@ -92,19 +92,19 @@ export const teacher: typeof german = {
     byTopic: 'By topic',
     explanation: 'The bars show the share of the class that is done.',
     emptyTitle: 'No progress yet',
-    needsMembers: 'Once children have joined, you see here how many are done.',
-    needsAssignments: 'Set an assignment to see here how many children are done.',
+    needsMembers: 'Once children have joined, you will see how many are done.',
+    needsAssignments: 'Set an assignment to see how many children are done.',
   },
   members: {
     emptyTitle: 'No children yet',
-    emptyMessage: 'Share the code with the parents. Short instructions are included.',
+    emptyMessage: 'Share the code with the parents. The message includes short instructions.',
     completion_one: '{{completed}} of {{count}} assignment',
     completion_other: '{{completed}} of {{count}} assignments',
     privacy: 'Children appear under their animal names only.',
     remove: 'Remove {{name}}',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      'The child no longer sees the assignments of this class, and can rejoin with the current code.',
+      'The child will no longer see this class’s assignments, but can rejoin with the current code.',
     removed: '{{name}} was removed',
   },
   newAssignment: {
@@ -117,7 +117,7 @@ export const teacher: typeof german = {
     dueDate: 'Due date',
     otherDate: 'Choose another date',
     explanation:
-      'Each child solves {{count}} exercises. The assignment stays open after the date, until you close it.',
+      'Each child solves {{count}} exercises. Children can catch up until you close the assignment.',
     submit: 'Set assignment',
     created: 'Assignment set',
   },
@@ -129,7 +129,7 @@ export const teacher: typeof german = {
     all: 'All',
     close: 'Close assignment',
     closeTitle: 'Close this assignment?',
-    closeMessage: 'It disappears for the children and cannot be reopened.',
+    closeMessage: 'It will disappear for the children and cannot be reopened.',
     closeWithoutStatistics: 'Fewer than {{min}} children are done, so there will be no summary.',
     closeAction: 'Close assignment',
     closed: 'Assignment closed',
@@ -139,15 +139,16 @@ export const teacher: typeof german = {
     notes: {
       noMembers: {
         title: 'No children yet',
-        message: 'Share the class’s code. Children who join also get this assignment.',
+        message: 'Share the class code. Children who join also get this assignment.',
       },
       needsResults: {
         title: 'A summary needs {{min}} children',
-        message: 'If that many are done at closing, you see where the class needed help.',
+        message:
+          'To get one, wait until {{min}} children are done before you close the assignment.',
       },
       needsClosing: {
         title: 'Summary to follow',
-        message: 'After closing, you see where the class needed help.',
+        message: 'After closing, you will see where the class needed help.',
       },
       allCompleted: {
         title: 'Everyone is done',
@@ -161,7 +162,7 @@ export const teacher: typeof german = {
     },
     resultCount: 'From the results of {{count}} children',
     correct: 'of exercises solved',
-    helped: 'worked with help',
+    helped: 'done with help',
     mostHelped: 'Worth going over',
     helpCount: '{{helpCount}} of {{attemptCount}} needed help',
     noneHelped: 'No exercise had more than one child needing help.',
@@ -172,7 +173,7 @@ export const teacher: typeof german = {
     title: 'Preview',
     banner: 'Preview · nothing is saved',
     unavailableTitle: 'The topic could not be loaded',
-    unavailableMessage: 'Exercises or recordings for the preview are still missing.',
+    unavailableMessage: 'The preview needs exercises and recordings from the internet.',
   },
   account: {
     title: 'Account',
@@ -181,7 +182,7 @@ export const teacher: typeof german = {
     signOut: 'Sign out',
     signOutDescription: 'Your classes are kept',
     deleteMessage:
-      'Your teacher account is deleted with all classes, assignments and summaries. Child profiles are kept.',
+      'Your teacher account will be deleted with all classes, assignments and summaries. Child profiles are kept.',
     deleted: 'Account deleted',
   },
 };
