@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Owl } from '@/components/owl/Owl';
@@ -11,24 +11,33 @@ import { SIZES, type Theme } from '@/theme';
 
 import { WideColumn } from './WideColumn';
 
-const OWL_HEIGHT_RATIOS = { narrow: 0.2, regular: 0.27, wide: 0.36 };
+const MAX_OWL_SIZES = { narrow: 180, regular: 230, wide: 420 };
+/** The top of the owl's square is reserved for hats, so it may overlap the header. */
+const OWL_SIZE_RATIO = 1.1;
+/** In a lower area, the sun and the clouds would overlap the trees. */
+const MIN_OPEN_SKY_HEIGHT = 190;
 
 /** The app's name above the waving owl. It takes the height that the content below leaves. */
 export function WelcomeScene({ action }: { action?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
-  const owlHeightRatio = useSizeByWidth(OWL_HEIGHT_RATIOS);
+  const [owlAreaHeight, setOwlAreaHeight] = useState(0);
+  const owlSize = Math.min(owlAreaHeight * OWL_SIZE_RATIO, useSizeByWidth(MAX_OWL_SIZES));
   return (
-    <MeadowScene hasOpenSky style={styles.scene}>
+    <MeadowScene hasOpenSky={owlAreaHeight >= MIN_OPEN_SKY_HEIGHT} style={styles.scene}>
       <WideColumn style={styles.header}>
         <AppText role="heading" variant="display" color="primaryDark" maxFontSizeMultiplier={1.2}>
           {t('appName')}
         </AppText>
         {action}
       </WideColumn>
-      <View style={styles.owl}>
-        <Owl pose="waving" size={Math.round(height * owlHeightRatio)} />
+      <View
+        onLayout={({ nativeEvent }) => setOwlAreaHeight(nativeEvent.layout.height)}
+        style={styles.owlArea}
+      >
+        <View style={styles.owl}>
+          <Owl pose="waving" size={owlSize} />
+        </View>
       </View>
     </MeadowScene>
   );
@@ -36,13 +45,15 @@ export function WelcomeScene({ action }: { action?: ReactNode }): ReactElement {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    scene: { flexGrow: 1, justifyContent: 'space-between' },
+    scene: { flexGrow: 1 },
     header: {
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',
-      minHeight: SIZES.control,
+      minHeight: SIZES.touchTarget,
       marginTop: spacing.gap,
     },
-    owl: { alignItems: 'center', marginBottom: 22 },
+    owlArea: { flexGrow: 1, alignItems: 'center', minHeight: 84, marginBottom: 22 },
+    // An absolute position keeps the owl's size out of the measured height.
+    owl: { position: 'absolute', bottom: 0 },
   });

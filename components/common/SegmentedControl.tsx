@@ -77,7 +77,7 @@ const createStyles = ({ colors, isDark, radii, shadows }: Theme) =>
       minWidth: SIZES.touchTarget,
       maxWidth: '100%',
       minHeight: SIZES.touchTarget,
-      paddingHorizontal: 6,
+      paddingHorizontal: 4,
       borderRadius: radii.xl,
       borderWidth: 1,
       borderColor: 'transparent',

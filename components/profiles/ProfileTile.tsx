@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Avatar } from '@/components/pictures/Avatar';
 import type { ChildProfile } from '@/domain/profile';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStyles } from '@/hooks/useStyles';
@@ -20,13 +21,18 @@ export function ProfileTile({ profile, onPress }: ProfileTileProps): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const formatPseudonym = usePseudonymFormatter();
-  const avatarSize = useSizeByWidth({ narrow: 64, regular: 84, wide: 128 });
+  const isNarrow = useIsNarrow();
+  const avatarSize = useSizeByWidth({ narrow: 56, regular: 84, wide: 128 });
   const name = formatPseudonym(profile.pseudonym);
   const grade = t('grade', { grade: profile.grade });
   return (
-    <Card aria-label={`${name}, ${grade}`} onPress={onPress} style={styles.tile}>
+    <Card
+      aria-label={`${name}, ${grade}`}
+      onPress={onPress}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
+    >
       <Avatar avatarId={profile.avatarId} size={avatarSize} />
-      <AppText variant="subtitle" align="center" style={styles.name}>
+      <AppText variant={isNarrow ? 'bodyBold' : 'subtitle'} align="center" style={styles.name}>
         {name}
       </AppText>
       <AppText variant="childDetail" color="textSecondary">
@@ -39,5 +45,6 @@ export function ProfileTile({ profile, onPress }: ProfileTileProps): ReactElemen
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
-    name: { marginTop: spacing.sm },
+    narrowTile: { paddingVertical: spacing.sm },
+    name: { marginTop: spacing.xs },
   });

@@ -4,7 +4,7 @@ export const onboarding = {
     description: 'In Ruhe üben mit Eule Ulla, von\u00A0Klasse\u00A01 bis 4.',
   },
   roles: {
-    family: { title: 'Familie', description: 'Zu Hause üben, ohne Konto und auch offline' },
+    family: { title: 'Familie', description: 'Zu Hause üben, auch ohne Konto' },
     teacher: { title: 'Lehrkraft', description: 'Klassen anlegen und Aufgaben stellen' },
   },
   picker: { title: 'Wer übt heute?', setUp: 'Im Elternbereich einrichten' },
@@ -16,7 +16,7 @@ export const onboarding = {
     },
     render: {
       title: 'Hoppla, Ulla hat sich verflogen',
-      description: 'Alle Sterne sind gespeichert. Es geht gleich weiter.',
+      description: 'Alle Sterne sind gespeichert.\nEs geht gleich weiter.',
     },
   },
 };

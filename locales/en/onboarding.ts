@@ -6,7 +6,7 @@ export const onboarding: typeof german = {
     description: 'Calm practice with Ulla the owl, from grade 1 to 4.',
   },
   roles: {
-    family: { title: 'Family', description: 'Practise at home, offline and with no account' },
+    family: { title: 'Family', description: 'Practise at home, no account needed' },
     teacher: { title: 'Teacher', description: 'Create classes and set assignments' },
   },
   picker: { title: 'Who is practising today?', setUp: 'Set up in parent area' },
@@ -18,7 +18,7 @@ export const onboarding: typeof german = {
     },
     render: {
       title: 'Oops, Ulla lost her way',
-      description: 'All stars are saved. You can carry on in a moment.',
+      description: 'All stars are saved.\nYou can carry on in a moment.',
     },
   },
 };

@@ -12,6 +12,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { ProfileTile } from '@/components/profiles/ProfileTile';
 import { useMeadowSkyColor } from '@/components/worlds/MeadowScene';
 import { useColumnCount } from '@/hooks/useColumnCount';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useProfiles } from '@/hooks/useProfiles';
 
 import type { RootScreenProps } from '../../navigation/routes';
@@ -24,6 +25,7 @@ export function ProfilePickerScreen({
   const { bottom } = useSafeAreaInsets();
   const skyColor = useMeadowSkyColor();
   const columnCount = useColumnCount(150, [2, 4]);
+  const isNarrow = useIsNarrow();
 
   const lockButton = (
     <IconButton
@@ -41,7 +43,7 @@ export function ProfilePickerScreen({
     >
       {profiles.length === 0 ? (
         <Button
-          icon="person-add"
+          icon={isNarrow ? undefined : 'person-add'}
           label={t('picker.setUp')}
           onPress={() => navigation.navigate('Parent', { screen: 'ProfileEditor' })}
           style={styles.setUpButton}

@@ -17,6 +17,8 @@ import { WholeWordText } from '@/components/common/WholeWordText';
 import { createAdultQuestion, getRemainingLockSeconds } from '@/domain/adultCheck';
 import { createRandom } from '@/domain/random';
 import { useClockValue } from '@/hooks/useClockValue';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { useStyles } from '@/hooks/useStyles';
@@ -37,6 +39,9 @@ export function AdultCheckScreen({ onBack, childHint }: AdultCheckScreenProps): 
   const styles = useStyles(createStyles);
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_INTRODUCTION_HEIGHT;
+  const isTextLarge = useIsTextLarge();
+  const isResultInline = isCompact && !isTextLarge;
+  const isWide = useIsWide();
   const { createId } = useServices();
   const { adultGate } = useStores();
   const gate = useStore(adultGate);
@@ -45,6 +50,7 @@ export function AdultCheckScreen({ onBack, childHint }: AdultCheckScreenProps): 
   const [answer, setAnswer] = useState('');
   const toWords = i18n.language === 'de' ? toGermanWords : toEnglishWords;
   const isLocked = lockSeconds > 0;
+  const hasInstruction = gate.failCount === 0 && !isLocked && !childHint;
   useVoiceOverAnnouncement(gate.failCount > 0 ? t('wrongAnswer') : undefined);
   useVoiceOverAnnouncement(isLocked ? t('locked') : undefined);
 
@@ -54,14 +60,16 @@ export function AdultCheckScreen({ onBack, childHint }: AdultCheckScreenProps): 
     setAnswer('');
   }
 
+  const submitButton = (
+    <Button label={t('submit')} isDisabled={isLocked || answer === ''} onPress={submitAnswer} />
+  );
+
   return (
     <Screen
       title={isCompact || childHint ? t('title') : undefined}
       onBack={onBack}
       contentStyle={styles.content}
-      footer={
-        <Button label={t('submit')} isDisabled={isLocked || answer === ''} onPress={submitAnswer} />
-      }
+      footer={!isWide && submitButton}
     >
       <View style={[styles.task, isCompact && styles.compactTask]}>
         {childHint}
@@ -69,8 +77,13 @@ export function AdultCheckScreen({ onBack, childHint }: AdultCheckScreenProps): 
           <Message
             icon="lock-closed"
             title={t('title')}
-            message={gate.failCount > 0 || isLocked ? undefined : t('instruction')}
+            message={hasInstruction ? t('instruction') : undefined}
           />
+        )}
+        {isResultInline && hasInstruction && (
+          <AppText color="textSecondary" align="center">
+            {t('instruction')}
+          </AppText>
         )}
         {isLocked ? (
           <Card style={styles.question}>
@@ -94,14 +107,18 @@ export function AdultCheckScreen({ onBack, childHint }: AdultCheckScreenProps): 
                 {t('wrongAnswer')}
               </AppText>
             )}
-            <WholeWordText
-              variant={isCompact ? 'subtitle' : 'title'}
-              align="center"
-              testID="adult-question"
-            >
-              {`${toWords(question.left)} ${question.operator} ${toWords(question.right)}`}
-            </WholeWordText>
-            <NumberDisplay value={answer} label={t('result')} />
+            <View style={[styles.equation, isResultInline && styles.inlineEquation]}>
+              <View style={isResultInline && styles.fill}>
+                <WholeWordText
+                  variant={isCompact ? 'subtitle' : 'title'}
+                  align="center"
+                  testID="adult-question"
+                >
+                  {`${toWords(question.left)} ${question.operator} ${toWords(question.right)}`}
+                </WholeWordText>
+              </View>
+              <NumberDisplay value={answer} label={t('result')} />
+            </View>
           </Card>
         )}
       </View>
@@ -112,6 +129,7 @@ export function AdultCheckScreen({ onBack, childHint }: AdultCheckScreenProps): 
         columnCount={isCompact ? 4 : 3}
         isDisabled={isLocked}
       />
+      {isWide && <View style={styles.inlineSubmit}>{submitButton}</View>}
     </Screen>
   );
 }
@@ -120,7 +138,11 @@ const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     content: { justifyContent: 'center' },
     task: { gap: spacing.md },
-    compactTask: { gap: spacing.xs },
+    compactTask: { gap: spacing.sm },
     question: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, minHeight: 150 },
     compactQuestion: { gap: spacing.xs, minHeight: 0, paddingVertical: spacing.sm },
+    equation: { alignSelf: 'stretch', gap: spacing.sm },
+    inlineEquation: { flexDirection: 'row', alignItems: 'center' },
+    fill: { flex: 1 },
+    inlineSubmit: { marginTop: spacing.gap },
   });
