@@ -17,7 +17,7 @@ import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
-import type { Theme } from '@/theme';
+import { SIZES, type Theme } from '@/theme';
 
 import { InlineStars } from './InlineStars';
 import { SetProgressBar } from './SetProgressBar';
@@ -60,7 +60,8 @@ export function TopicRow({
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const { readAloud } = useChildProfile();
-  const isIconBelowTitle = (useIsNarrow() || readAloud) && !isTextLarge;
+  const isNarrow = useIsNarrow();
+  const isIconBelowTitle = (isNarrow || readAloud) && !isTextLarge;
   const pictureSize = useSizeByWidth({ narrow: 32, regular: 42, wide: 60 });
   const picture = useCatalog().pictures[topic.picture];
   const { color } = subjectColors[topic.subject];
@@ -86,6 +87,7 @@ export function TopicRow({
         onPress={onPress}
         style={[
           styles.card,
+          readAloud && !isNarrow && styles.cardWithSpeaker,
           status === 'next' && { borderColor: color, boxShadow: `0 0 0 1px ${color}` },
         ]}
       >
@@ -95,7 +97,8 @@ export function TopicRow({
         >
           <WholeWordText variant="exerciseBold">{topic.title}</WholeWordText>
           {isStarted && <SetProgressBar subject={topic.subject} finishedCount={finishedCount} />}
-          <View style={[styles.details, readAloud && styles.detailsBesideSpeaker]}>
+          <View style={[styles.details, readAloud && isNarrow && styles.detailsBesideSpeaker]}>
+            {isIconBelowTitle && access !== 'playable' && accessIcon}
             {access === 'playable' ? (
               <InlineStars count={stars} />
             ) : (
@@ -103,14 +106,17 @@ export function TopicRow({
                 {detail}
               </AppText>
             )}
-            {isIconBelowTitle && access !== 'playable' && accessIcon}
             {isTextLarge && status === 'finished' && (
               <Icon name="checkmark-circle" size={32} color={color} />
             )}
           </View>
         </TopicCardContent>
       </Card>
-      <TopicSpeaker topic={topic} variant="ghost" style={styles.speaker} />
+      <TopicSpeaker
+        topic={topic}
+        variant="ghost"
+        style={[styles.speaker, isNarrow && styles.narrowSpeaker]}
+      />
     </View>
   );
 }
@@ -124,8 +130,10 @@ const createStyles = ({ spacing }: Theme) =>
       paddingHorizontal: 12,
       paddingVertical: spacing.gap,
     },
-    details: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-    detailsBesideSpeaker: { justifyContent: 'flex-start', gap: spacing.xs, paddingRight: 28 },
-    speaker: { position: 'absolute', right: spacing.gutter, bottom: spacing.gap / 2 },
+    cardWithSpeaker: { paddingRight: SIZES.touchTarget },
+    details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    detailsBesideSpeaker: { paddingRight: 28 },
+    speaker: { position: 'absolute', right: spacing.gutter, alignSelf: 'center' },
+    narrowSpeaker: { bottom: spacing.gap / 2 },
     detail: { flexShrink: 1 },
   });

@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
-import { IconButton } from '@/components/common/IconButton';
 import { Owl } from '@/components/owl/Owl';
 import { SpeechBubble } from '@/components/owl/SpeechBubble';
 import { useWorldSkyColor, WorldScene } from '@/components/worlds/WorldScene';
@@ -16,6 +15,7 @@ import type { Theme } from '@/theme';
 
 import { StatusBarBackdrop } from './StatusBarBackdrop';
 import type { TopicRowData } from './TopicRow';
+import { TOP_BAR_HEIGHT, WorldTopBar } from './WorldTopBar';
 
 interface WorldLayoutProps {
   subject: Subject;
@@ -37,13 +37,14 @@ export function WorldLayout({
   renderRow,
   onBack,
 }: WorldLayoutProps): ReactElement {
-  const { t } = useTranslation(['common', 'child']);
+  const { t } = useTranslation('child');
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const skyColor = useWorldSkyColor(subject);
   const { width, height } = useWindowDimensions();
   const isSplit = useIsWide() && width > height;
   const sceneHeight = height * SCENE_HEIGHT_RATIOS[isSplit ? 'split' : 'stacked'];
+  const [isScrolledPastScene, setIsScrolledPastScene] = useState(false);
 
   const header = (
     <>
@@ -54,9 +55,7 @@ export function WorldLayout({
 
   return (
     <View style={styles.panes}>
-      <View style={[styles.backButton, { marginTop: insets.top }]}>
-        <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />
-      </View>
+      <WorldTopBar subject={subject} isOpaque={isScrolledPastScene && !isSplit} onBack={onBack} />
       {isSplit && (
         <View style={[styles.pane, styles.scenePane]}>
           <StatusBarBackdrop color={skyColor} />
@@ -64,7 +63,7 @@ export function WorldLayout({
           <View style={styles.owl}>
             <Owl pose="waving" size={Math.round(height * OWL_HEIGHT_RATIO)} />
             <SpeechBubble>
-              <AppText variant="exerciseBold">{t('child:world.prompt')}</AppText>
+              <AppText variant="exerciseBold">{t('world.prompt')}</AppText>
             </SpeechBubble>
           </View>
         </View>
@@ -82,6 +81,10 @@ export function WorldLayout({
           }}
           ListHeaderComponent={isSplit ? null : header}
           renderItem={({ item }) => renderRow(item)}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolledPastScene(nativeEvent.contentOffset.y > sceneHeight - TOP_BAR_HEIGHT / 2)
+          }
         />
       </View>
     </View>
@@ -93,7 +96,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     panes: { flex: 1, flexDirection: 'row' },
     pane: { flex: 1 },
     scenePane: { borderRightWidth: 1, borderColor: colors.border },
-    backButton: { position: 'absolute', zIndex: 1, top: spacing.gap, left: spacing.gutter },
     sheet: {
       marginTop: -radii.md,
       paddingHorizontal: spacing.gutter,

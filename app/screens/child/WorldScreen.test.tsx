@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSetAttempts } from '@/test/factories';
 import { pressControl, renderToday, seedProfile } from '@/test/renderApp';
@@ -67,6 +67,14 @@ describe('after leaving a set of a chosen difficulty half way', () => {
     await pressControl(/Wörterwald/);
     expect(screen.getByRole('radio', { name: 'Leicht' })).toBeChecked();
   });
+});
+
+test("repeats the world's name in the top bar after scrolling past the scene", async () => {
+  await renderWorld(/Zahlenberge/);
+  fireEvent.scroll(screen.getByText('Zahlenberge'), {
+    nativeEvent: { contentOffset: { x: 0, y: 400 } },
+  });
+  expect(screen.getAllByText('Zahlenberge')).toHaveLength(2);
 });
 
 test('plays the background sound', async () => {
