@@ -38,15 +38,23 @@ export function StarShape({ color, ...placement }: ColoredPlacement): ReactEleme
   );
 }
 
+interface BlossomProps extends ColoredPlacement {
+  centerColor?: string;
+}
+
 /** A five-petal blossom, 32 units wide and centred on its origin. */
-export function Blossom({ color, ...placement }: ColoredPlacement): ReactElement {
+export function Blossom({
+  color,
+  centerColor = illustrationColors.white,
+  ...placement
+}: BlossomProps): ReactElement {
   return (
     <PlacedGroup {...placement}>
       <Path
         d="M-5.9-8.1a6.2 6.2 0 1 1 11.8 0A6.2 6.2 0 1 1 9.5 3.1 6.2 6.2 0 1 1 0 10a6.2 6.2 0 1 1-9.5-6.9 6.2 6.2 0 1 1 3.6-11.2z"
         fill={color}
       />
-      <Circle r={5.5} fill={illustrationColors.white} opacity={0.85} />
+      <Circle r={5.5} fill={centerColor} opacity={0.85} />
     </PlacedGroup>
   );
 }

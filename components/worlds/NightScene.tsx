@@ -20,33 +20,49 @@ interface NightSceneProps {
   children?: ReactNode;
 }
 
-const SKY_STARS: Placement[] = [
+const TILE_STARS: Placement[] = [
   { x: 20, y: 12, scale: 0.22 },
+  { x: 80, y: 56, scale: 0.45 },
+  { x: 98, y: 128, scale: 0.28 },
   { x: 170, y: 20, scale: 0.3 },
   { x: 214, y: 72, scale: 0.4 },
   { x: 300, y: 52, scale: 0.3 },
-  { x: 360, y: 80, scale: 0.55 },
+  { x: 350, y: 36, scale: 0.55 },
   { x: 374, y: 180, scale: 0.3 },
   { x: 34, y: 196, scale: 0.4 },
   { x: 100, y: 218, scale: 0.25 },
   { x: 152, y: 200, scale: 0.5 },
+  { x: 246, y: 210, scale: 0.32 },
 ];
-const TILE_OFFSETS = [-390, 0, 390];
+const TILE_OFFSETS = [0, 390, 780, 1170];
+/** The top left corner, which holds the screen's title and total, has no stars. */
+const TEXT_AREA = { width: 290, height: 190 };
+const SKY_STARS = TILE_OFFSETS.flatMap((offset) =>
+  TILE_STARS.map((star) => ({ ...star, x: star.x + offset })),
+).filter(({ x, y }) => x > TEXT_AREA.width || y > TEXT_AREA.height);
 const BRANCH_WIDTH = 280;
 const BRANCH_HEIGHT = 70;
+
+function SkyStars(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 390 320" preserveAspectRatio="xMinYMax meet">
+        <G opacity={0.85}>
+          {SKY_STARS.map((star) => (
+            <StarShape key={star.x} {...star} color={colors.star} />
+          ))}
+        </G>
+      </Svg>
+    </View>
+  );
+}
 
 function NightLandscape(): ReactElement {
   const isWide = useIsWide();
   const { colors } = useTheme();
   return (
     <>
-      {TILE_OFFSETS.map((offset) => (
-        <G key={offset} transform={`translate(${offset} 0)`} opacity={0.85}>
-          {SKY_STARS.map((star) => (
-            <StarShape key={star.x} {...star} color={colors.star} />
-          ))}
-        </G>
-      ))}
       {isWide && <Moon x={170} y={116} scale={2.4} />}
       <G transform="translate(0 120)" opacity={0.45}>
         {[-300, -130, 28, 560].map((x) => (
@@ -85,6 +101,7 @@ export function NightScene({ owl, style, children }: NightSceneProps): ReactElem
   return (
     <View style={style}>
       <SceneBackground colors={[colors.nightSky, colors.nightHorizon]}>
+        <SkyStars />
         <Svg width="100%" height="100%" viewBox="0 0 390 320" preserveAspectRatio="xMidYMax meet">
           <NightLandscape />
         </Svg>

@@ -69,6 +69,17 @@ export function GlassesOutfit({ palette }: OwlPartProps): ReactElement {
   );
 }
 
+const BLOSSOMS = [
+  { x: 53, y: 46, scale: 0.75, colorName: 'violet300' },
+  { x: 147, y: 46, scale: 0.75, colorName: 'violet300' },
+  { x: 75, y: 37, scale: 0.85, colorName: 'orange200' },
+  { x: 125, y: 37, scale: 0.85, colorName: 'orange200' },
+  { x: 100, y: 32, scale: 1.1, colorName: 'pink400' },
+  { x: 73, y: 133, scale: 0.6, colorName: 'violet300' },
+  { x: 127, y: 133, scale: 0.6, colorName: 'violet300' },
+  { x: 100, y: 139, scale: 0.75, colorName: 'pink400' },
+] as const;
+
 export function FlowersOutfit({ palette }: OwlPartProps): ReactElement {
   return (
     <>
@@ -83,14 +94,14 @@ export function FlowersOutfit({ palette }: OwlPartProps): ReactElement {
         d="M48 50q-16-6-22 8 14 6 22-8zM152 50q16-6 22 8-14 6-22-8zM88 32q0-16-13-18-2 14 13 18zM112 32q0-16 13-18 2 14-13 18z"
         fill={palette.green500}
       />
-      <Blossom x={53} y={46} scale={0.75} color={palette.violet300} />
-      <Blossom x={147} y={46} scale={0.75} color={palette.violet300} />
-      <Blossom x={75} y={37} scale={0.85} color={palette.orange200} />
-      <Blossom x={125} y={37} scale={0.85} color={palette.orange200} />
-      <Blossom x={100} y={32} scale={1.1} color={palette.pink400} />
-      <Blossom x={73} y={133} scale={0.6} color={palette.violet300} />
-      <Blossom x={127} y={133} scale={0.6} color={palette.violet300} />
-      <Blossom x={100} y={139} scale={0.75} color={palette.pink400} />
+      {BLOSSOMS.map(({ colorName, ...placement }, index) => (
+        <Blossom
+          key={index}
+          {...placement}
+          color={palette[colorName]}
+          centerColor={palette.white}
+        />
+      ))}
     </>
   );
 }
