@@ -13,10 +13,12 @@ import { WorldScene } from '@/components/worlds/WorldScene';
 import type { Topic } from '@/domain/content/pack';
 import type { PlanCard } from '@/domain/plan/planCard';
 import type { Suggestion } from '@/domain/plan/suggestion';
+import type { Difficulty } from '@/domain/subjects';
 import { useChildProfile } from '@/hooks/useChildProfile';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme, Tone } from '@/theme';
@@ -34,13 +36,17 @@ interface PlanCardViewProps {
   topic: Topic;
   source: CardSource;
   assignmentId?: string;
+  /** Set when the card opens only this difficulty. */
+  difficulty?: Difficulty;
   stars: number;
   status: PlanCardStatus;
+  /** Shows a taller scene, on a phone too, for a card that has its row to itself. */
+  isFeatured?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
 }
 
-const SCENE_HEIGHT_RATIO = 0.135;
+const SCENE_HEIGHT_RATIOS = { regular: 0.135, featured: 0.22 };
 const SOURCE_BADGES: Record<CardSource, { icon: IconName; tone: Tone }> = {
   assignment: { icon: 'school', tone: 'mathematics' },
   review: { icon: 'refresh', tone: 'german' },
@@ -54,8 +60,10 @@ export function PlanCardView({
   topic,
   source,
   assignmentId,
+  difficulty,
   stars,
   status,
+  isFeatured = false,
   isDisabled,
   onPress,
 }: PlanCardViewProps): ReactElement {
@@ -64,10 +72,12 @@ export function PlanCardView({
   const styles = useStyles(createStyles);
   const { readAloud } = useChildProfile();
   const isTextLarge = useIsTextLarge();
-  const hasSmallIcons = useIsNarrow() || isTextLarge;
-  const isWide = useIsWide();
-  const sceneHeight = useWindowDimensions().height * SCENE_HEIGHT_RATIO;
-  const finishedCount = useSetProgress({ topicId: topic.id, assignmentId });
+  const isNarrow = useIsNarrow();
+  const pictureSize = useSizeByWidth({ narrow: 40, regular: 68, wide: 56 });
+  const hasScene = useIsWide() || (isFeatured && !isNarrow);
+  const { height } = useWindowDimensions();
+  const sceneHeight = height * SCENE_HEIGHT_RATIOS[isFeatured ? 'featured' : 'regular'];
+  const finishedCount = useSetProgress({ topicId: topic.id, assignmentId, difficulty });
   const isStarted = finishedCount > 0 && status !== 'finished';
   const sourceName = t(`sources.${source}`);
   const subjectName = t(`common:subjectsShort.${topic.subject}`);
@@ -81,11 +91,13 @@ export function PlanCardView({
   ];
 
   const statusIcon = (
-    <View style={readAloud && !isWide && !isTextLarge && styles.belowSpeaker}>
-      {status === 'finished' && <IconCircle icon="checkmark" tone="success" size={40} />}
+    <View style={readAloud && !hasScene && !isTextLarge && styles.belowSpeaker}>
+      {status === 'finished' && (
+        <IconCircle icon="checkmark" tone="success" size={isNarrow ? 32 : 40} />
+      )}
       {status === 'open' && <Icon name="chevron-forward" size={22} color={colors.textSecondary} />}
       {status === 'next' && (
-        <Icon name="play-circle" size={hasSmallIcons ? 36 : 58} color={colors.primary} />
+        <Icon name="play-circle" size={isNarrow ? 36 : 58} color={colors.primary} />
       )}
     </View>
   );
@@ -99,12 +111,12 @@ export function PlanCardView({
         onPress={onPress}
         style={[styles.card, status === 'next' && styles.nextCard]}
       >
-        {isWide && (
+        {hasScene && (
           <WorldScene subject={topic.subject} style={[styles.scene, { height: sceneHeight }]} />
         )}
         <View style={styles.body}>
           <TopicCardContent
-            picture={<SubjectIcon subject={topic.subject} size={hasSmallIcons ? 40 : 68} />}
+            picture={<SubjectIcon subject={topic.subject} size={pictureSize} />}
             icon={statusIcon}
           >
             <Badge label={sourceName} {...SOURCE_BADGES[source]} />
@@ -121,8 +133,12 @@ export function PlanCardView({
       </Card>
       <TopicSpeaker
         topic={topic}
-        variant={isWide ? 'surface' : 'ghost'}
-        style={[styles.speaker, isWide && styles.wideSpeaker, isTextLarge && styles.stackedSpeaker]}
+        variant={hasScene ? 'surface' : 'ghost'}
+        style={[
+          styles.speaker,
+          hasScene && styles.sceneSpeaker,
+          isTextLarge && styles.stackedSpeaker,
+        ]}
       />
     </View>
   );
@@ -132,7 +148,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     container: { flexGrow: 1 },
     speaker: { position: 'absolute', top: 0, right: 2 },
-    wideSpeaker: { top: spacing.sm, right: spacing.sm },
+    sceneSpeaker: { top: spacing.sm, right: spacing.sm },
     stackedSpeaker: { top: 9, right: 60 },
     belowSpeaker: { paddingTop: 22 },
     card: { flexGrow: 1, padding: 0 },

@@ -83,6 +83,19 @@ describe('when nothing is new or due', () => {
     expect(screen.getByTestId(/\.exercise-(7|8|9|10|11|12)$/)).toBeOnTheScreen();
   });
 
+  test('does not mark the suggestion as started for an easier set', async () => {
+    await pressControl('Fächer', 'tab');
+    await pressControl(/Zahlenberge/);
+    await pressControl(/^Zahlen bis 10/);
+    await submitChoice('12');
+    await pressControl('Übung schließen');
+    await pressControl('Zurück');
+    await pressControl('Heute', 'tab');
+    expect(screen.getByRole('button', { name: /^Etwas kniffliger/ })).toHaveAccessibleName(
+      'Etwas kniffliger, Zahlen bis 10, Mathe, 33 Sterne',
+    );
+  });
+
   test('offers the worlds beside the suggestion', () => {
     expect(screen.getByRole('button', { name: 'Zu deinen Welten' })).toBeOnTheScreen();
   });

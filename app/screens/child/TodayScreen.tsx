@@ -35,12 +35,13 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
   const { t } = useTranslation('child');
   const styles = useStyles(createStyles);
   const formatPseudonym = usePseudonymFormatter();
-  const columnCount = useColumnCount(350, [1, 2, 3]);
   const skyColor = useMeadowSkyColor();
   const listPadding = useWideGutter() - useTheme().spacing.gap / 2;
   const profile = useChildProfile();
   const progress = useProgress(profile.id);
   const { entries, suggestion } = useDailyPlan(profile);
+  // Three columns would leave the fourth of four cards alone in its row.
+  const columnCount = useColumnCount(350, entries.length === 4 ? [1, 2] : [1, 2, 3]);
   const nextEntry = entries.find(({ isFinished }) => !isFinished);
   const dayStatus = getDayStatus(entries);
   const listRef = useRef<FlashListRef<PlanEntry>>(null);
@@ -98,8 +99,10 @@ export function TodayScreen({ navigation }: ChildTabScreenProps<'Today'>): React
             <PlanCardView
               topic={suggestion.topic}
               source={suggestion.source}
+              difficulty={suggestion.difficulty}
               stars={getTopicProgress(progress, suggestion.topic.id).stars}
               status="next"
+              isFeatured
               onPress={() =>
                 navigation.navigate('Player', {
                   topicId: suggestion.topic.id,
