@@ -9,19 +9,20 @@ interface PaneFitProviderProps {
   children: (shrinkContent: (overflowHeight: number) => void) => ReactNode;
 }
 
-/** Shrinks content until it fits its pane. A new window height or font scale starts over. */
+/** Shrinks content until it fits its pane. A new window size or font scale starts over. */
 export function PaneFitProvider({ children }: PaneFitProviderProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const fullSize = { windowHeight: height, fontScale, isDense: false, heightReduction: 0 };
+  const { width, height, fontScale } = useWindowDimensions();
+  const windowKey = `${width}-${height}-${fontScale}`;
+  const fullSize = { windowKey, isDense: false, heightReduction: 0 };
   const [fit, setFit] = useState(fullSize);
-  if (fit.windowHeight !== height || fit.fontScale !== fontScale) setFit(fullSize);
+  if (fit.windowKey !== windowKey) setFit(fullSize);
 
   function shrinkContent(overflowHeight: number): void {
-    setFit(
-      fit.isDense
-        ? { ...fit, heightReduction: fit.heightReduction + overflowHeight }
-        : { ...fit, isDense: true },
-    );
+    const nextFit = fit.isDense
+      ? { ...fit, heightReduction: fit.heightReduction + overflowHeight }
+      : { ...fit, isDense: true };
+    // `overflowHeight` was measured for `fit`, so it does not apply to a newer state.
+    setFit((currentFit) => (currentFit === fit ? nextFit : currentFit));
   }
 
   return (

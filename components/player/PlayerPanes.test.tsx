@@ -22,12 +22,20 @@ const numberExercise = createExercise({
   answer: 3.5,
 });
 
+function mockMeasuredOverflow(overflowHeight) {
+  View.prototype.measure
+    .mockImplementationOnce((callback) => callback(0, 0, 390, PANE_HEIGHT + PANE_BORDER_WIDTH))
+    .mockImplementationOnce((callback) => callback(0, 0, 390, PANE_HEIGHT + overflowHeight));
+}
+
+function fireLayout(element, height) {
+  fireEvent(element, 'layout', { nativeEvent: { layout: { height } } });
+}
+
 function reportOverflow(overflowHeight, pane = screen.getByTestId('scroll-pane')) {
-  View.prototype.measure.mockImplementationOnce((callback) =>
-    callback(0, 0, 390, PANE_HEIGHT + PANE_BORDER_WIDTH),
-  );
-  fireEvent(pane, 'layout', { nativeEvent: { layout: { height: PANE_HEIGHT } } });
-  fireEvent(pane, 'contentSizeChange', 390, PANE_HEIGHT + overflowHeight);
+  mockMeasuredOverflow(overflowHeight);
+  fireLayout(pane, PANE_HEIGHT);
+  fireLayout(within(pane).getByTestId('scroll-content'), PANE_HEIGHT + overflowHeight);
 }
 
 function getPictureSize(element = screen.getByRole('img', { name: 'Sonne' })) {
@@ -38,6 +46,19 @@ test('omits an obvious instruction on the first overflow', async () => {
   await renderPlayer(pictureExercise);
   reportOverflow(100);
   expect(screen.queryByText('Tippe eine Antwort an')).toBeNull();
+});
+
+test('makes an overflowing task dense before its first layout event', async () => {
+  mockMeasuredOverflow(100);
+  await renderPlayer(pictureExercise);
+  expect(screen.queryByText('Tippe eine Antwort an')).toBeNull();
+});
+
+test('ignores a stale layout event when the measured content fits', async () => {
+  await renderPlayer(pictureExercise);
+  mockMeasuredOverflow(0);
+  fireLayout(screen.getByTestId('scroll-content'), PANE_HEIGHT + 100);
+  expect(screen.getByText('Tippe eine Antwort an')).toBeOnTheScreen();
 });
 
 test('keeps the size of the figure on the first overflow', async () => {
@@ -58,6 +79,20 @@ test('restores the full size when the font scale changes', async () => {
   reportOverflow(100);
   act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
   expect(screen.getByText('Tippe eine Antwort an')).toBeOnTheScreen();
+});
+
+test('restores the full size when the window becomes wider', async () => {
+  await renderPlayer(pictureExercise, { window: { width: 320 } });
+  reportOverflow(100);
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 500 } }));
+  expect(screen.getByText('Tippe eine Antwort an')).toBeOnTheScreen();
+});
+
+test('measures again without a layout event when the font scale changes', async () => {
+  await renderPlayer(pictureExercise, { window: { fontScale: 2 } });
+  mockMeasuredOverflow(100);
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
+  expect(screen.queryByText('Tippe eine Antwort an')).toBeNull();
 });
 
 test('keeps the layout once the child has started to answer', async () => {
@@ -135,8 +170,12 @@ test.each([
 
 test('narrows the gutters on a small phone', async () => {
   await renderPlayer(pictureExercise, SMALL_PHONE);
-  const { contentContainerStyle } = screen.getByTestId('scroll-pane').props;
-  expect(StyleSheet.flatten(contentContainerStyle).paddingHorizontal).toBe(12);
+  expect(screen.getByTestId('scroll-content')).toHaveStyle({ paddingHorizontal: 12 });
+});
+
+test("limits the prompt's font scale so that its longest word fits a line", async () => {
+  await renderPlayer(createExercise({ prompt: 'Finde die Nachbarhunderter.' }), SMALL_PHONE);
+  expect(screen.getByRole('heading').props.maxFontSizeMultiplier).toBeCloseTo(1.39);
 });
 
 test("shrinks the summary's scene by the overflow of the results", async () => {
@@ -175,6 +214,18 @@ describe('on a tablet', () => {
     await renderPlayer(createExercise(), LANDSCAPE_TABLET);
     await pressControl('Hilfe');
     expect(screen.queryByTestId('prompt-bubble')).toBeNull();
+  });
+
+  test('shows the owl below a centred figure that leaves room for her', async () => {
+    await renderPlayer(pictureExercise, LANDSCAPE_TABLET);
+    reportOverflow(-300, screen.getAllByTestId('scroll-pane')[0]);
+    expect(screen.getByTestId('waiting-owl')).toBeOnTheScreen();
+  });
+
+  test('shows no owl in the answer pane', async () => {
+    await renderPlayer(pictureExercise, LANDSCAPE_TABLET);
+    reportOverflow(-300, screen.getAllByTestId('scroll-pane')[1]);
+    expect(screen.queryByTestId('waiting-owl')).toBeNull();
   });
 
   test('keeps the answer pane at full size when the task pane overflows', async () => {

@@ -23,6 +23,7 @@ interface PlayerPanesProps {
   canShrink?: boolean;
   /** Whether a tablet centres the content vertically. */
   isCentered?: boolean;
+  /** Shows the owl in the pane of `primary`, if its content leaves room. */
   hasWaitingOwl?: boolean;
   /** Buttons that stay below the scrolling content. */
   footer: ReactNode;
@@ -36,7 +37,7 @@ export function PlayerPanes({
   isSecondaryPinned = false,
   canShrink = true,
   isCentered = true,
-  hasWaitingOwl,
+  hasWaitingOwl = false,
   footer,
   testID,
 }: PlayerPanesProps): ReactElement {
@@ -44,7 +45,10 @@ export function PlayerPanes({
   const styles = useStyles(createStyles);
   const { isSideBySide, isTablet, totalWidth, secondaryWidth } = usePlayerLayout();
 
-  function renderPane(content: ReactNode, pinnedContent?: ReactNode): ReactElement {
+  function renderPane(
+    content: ReactNode,
+    { hasOwl = hasWaitingOwl, pinnedContent }: { hasOwl?: boolean; pinnedContent?: ReactNode } = {},
+  ): ReactElement {
     const hasPinnedContent = pinnedContent !== undefined;
     return (
       <PaneFitProvider>
@@ -53,7 +57,7 @@ export function PlayerPanes({
             <ScrollPane
               isContentSized={hasPinnedContent}
               isCentered={isTablet && isCentered && !hasPinnedContent}
-              hasWaitingOwl={hasWaitingOwl}
+              hasWaitingOwl={hasOwl}
               onOverflow={canShrink ? shrinkContent : undefined}
             >
               {content}
@@ -71,12 +75,12 @@ export function PlayerPanes({
         <View style={styles.row}>
           {renderPane(primary)}
           <View style={{ width: secondaryWidth + 2 * spacing.gutter }}>
-            {renderPane(secondary)}
+            {renderPane(secondary, { hasOwl: false })}
           </View>
         </View>
       );
     }
-    if (isSecondaryPinned) return renderPane(primary, secondary);
+    if (isSecondaryPinned) return renderPane(primary, { pinnedContent: secondary });
     return renderPane(
       <>
         {primary}

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,7 +11,7 @@ import { SpeakerButton } from '@/components/exercises/SpeakerButton';
 import { splitWords } from '@/components/figures/canvas/textMetrics';
 import type { Exercise } from '@/domain/content/exercise';
 import { useStyles } from '@/hooks/useStyles';
-import { SIZES, type Theme } from '@/theme';
+import { getMaxFontScale, SIZES, type Theme } from '@/theme';
 
 import { getPromptVariant } from './getPromptVariant';
 import { usePlayerLayout } from './usePlayerLayout';
@@ -30,12 +31,21 @@ export function Prompt({ exercise, width }: { exercise: Exercise; width: number 
   const textWidth = width / scale - speakerSize - SPEAKER_GAP;
   const text = getDisplayedText(exercise.prompt, fontScale);
   const variant = getPromptVariant(text, { width: textWidth, maxLineCount, fontScale });
-  const isBesideSpeaker = getMaxTextWidth(splitWords(text), variant, fontScale) <= textWidth;
+  const words = splitWords(text);
+  const isBesideSpeaker = getMaxTextWidth(words, variant, fontScale) <= textWidth;
+  // Above this font scale, the longest word would break.
+  const fittingFontScale = width / scale / getMaxTextWidth(words, variant, 1);
 
   return (
     <View style={isBesideSpeaker && styles.row}>
       <SpeakerButton cues={cues} label={t('audio.prompt')} variant="primary" size={speakerSize} />
-      <RichText role="heading" markup={exercise.prompt} variant={variant} style={styles.text} />
+      <RichText
+        role="heading"
+        markup={exercise.prompt}
+        variant={variant}
+        maxFontSizeMultiplier={clamp(fittingFontScale, 1, getMaxFontScale(variant))}
+        style={styles.text}
+      />
     </View>
   );
 }

@@ -1,8 +1,17 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useIsDense } from '@/components/exercises/DensityContext';
+import { HeightReductionContext } from '@/components/figures/HeightReductionContext';
 import { Owl } from '@/components/owl/Owl';
 import { ScrollPaneContext } from '@/context/ScrollPaneContext';
 import { useStyles } from '@/hooks/useStyles';
@@ -13,7 +22,7 @@ import { ScrollDownButton } from './ScrollDownButton';
 import { usePlayerLayout } from './usePlayerLayout';
 
 interface ScrollPaneProps {
-  /** Called when the content changes its size and is `overflowHeight` taller than the pane. */
+  /** Called when a new layout leaves the content `overflowHeight` taller than the pane. */
   onOverflow?: (overflowHeight: number) => void;
   /** Makes the pane only as tall as its content, so that the next view follows directly. */
   isContentSized?: boolean;
@@ -29,6 +38,10 @@ const PAGE_SCROLL_SHARE = 0.7;
 const BORDER_WIDTH = 1;
 const OWL_SIZE = 104;
 
+function measureHeight(view: View | null, onMeasure: (height: number) => void): void {
+  view?.measure((_x, _y, _width, height) => onMeasure(height));
+}
+
 /** Scrolls its content and shows an arrow while there is more below, which a child would miss. */
 export function ScrollPane({
   onOverflow,
@@ -37,11 +50,14 @@ export function ScrollPane({
   hasWaitingOwl = false,
   children,
 }: ScrollPaneProps): ReactElement {
-  const { isMotionEnabled } = useTheme();
+  const { isMotionEnabled, scale } = useTheme();
   const styles = useStyles(createStyles);
+  const { width, height, fontScale } = useWindowDimensions();
   const { isShort } = usePlayerLayout();
   const isDense = useIsDense();
+  const areFiguresReduced = useContext(HeightReductionContext) > 0;
   const paneRef = useRef<View>(null);
+  const contentRef = useRef<View>(null);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [paneHeight, setPaneHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -49,14 +65,26 @@ export function ScrollPane({
   const isMeasured = paneHeight > 0 && contentHeight > 0;
   const freeHeight = isMeasured ? paneHeight - contentHeight : 0;
   const scrollableHeight = Math.max(0, -freeHeight);
+  const heightBelowContent = isCentered ? freeHeight / 2 : freeHeight;
+  const owlSize = OWL_SIZE * scale;
 
-  function handleContentSizeChange(_width: number, height: number): void {
-    setContentHeight(height);
-    // `paneHeight` is stale here when the pane has grown with its content.
-    paneRef.current?.measure((_x, _y, _paneWidth, measuredHeight) => {
-      const overflowHeight = Math.round(height + BORDER_WIDTH - measuredHeight);
-      if (overflowHeight > 0) onOverflow?.(overflowHeight);
-    });
+  // Layout events arrive late and one by one, so their heights can belong to different layouts.
+  function reportOverflow(): void {
+    measureHeight(paneRef.current, (outerHeight) =>
+      measureHeight(contentRef.current, (innerHeight) => {
+        const overflowHeight = Math.round(innerHeight + BORDER_WIDTH - outerHeight);
+        if (overflowHeight > 0) onOverflow?.(overflowHeight);
+      }),
+    );
+  }
+
+  // Content starts at full size in each window. A layout effect can shrink it before the paint.
+  const reportInitialOverflow = useEffectEvent(reportOverflow);
+  useLayoutEffect(() => reportInitialOverflow(), [width, height, fontScale]);
+
+  function handleContentLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setContentHeight(nativeEvent.layout.height);
+    reportOverflow();
   }
 
   function scrollDown(): void {
@@ -80,22 +108,29 @@ export function ScrollPane({
         onScroll={(event) => setScrollOffset(event.nativeEvent.contentOffset.y)}
         onMomentumScrollEnd={(event) => setScrollOffset(event.nativeEvent.contentOffset.y)}
         onLayout={(event) => setPaneHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={handleContentSizeChange}
         style={isContentSized && styles.contentSized}
-        contentContainerStyle={[
-          styles.content,
-          isShort && styles.shortContent,
-          isCentered && styles.centeredContent,
-          isDense && styles.denseContent,
-        ]}
+        contentContainerStyle={isCentered && styles.centered}
       >
-        <ScrollPaneContext value={{ scrollRef, isScrollable: scrollableHeight > 1 }}>
-          {children}
-        </ScrollPaneContext>
+        <View
+          ref={contentRef}
+          testID="scroll-content"
+          collapsable={false}
+          onLayout={handleContentLayout}
+          style={[
+            styles.content,
+            isShort && styles.shortContent,
+            isDense && styles.denseContent,
+            areFiguresReduced && styles.minimumGap,
+          ]}
+        >
+          <ScrollPaneContext value={{ scrollRef, isScrollable: scrollableHeight > 1 }}>
+            {children}
+          </ScrollPaneContext>
+        </View>
       </Animated.ScrollView>
-      {hasWaitingOwl && freeHeight >= OWL_SIZE && (
+      {hasWaitingOwl && heightBelowContent >= owlSize && (
         <View testID="waiting-owl" style={styles.owl}>
-          <Owl isStatic pose="idle" size={OWL_SIZE} />
+          <Owl isStatic pose="idle" size={owlSize} />
         </View>
       )}
       {scrollableHeight - scrollOffset > MIN_HIDDEN_HEIGHT && (
@@ -112,6 +147,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
     pane: { flexShrink: 1, borderTopWidth: BORDER_WIDTH, borderColor: 'transparent' },
     scrolledPane: { borderColor: colors.border },
     owl: { position: 'absolute', left: spacing.gutter, bottom: 0, pointerEvents: 'none' },
+    centered: { flexGrow: 1, justifyContent: 'center' },
     content: {
       gap: spacing.md,
       paddingHorizontal: spacing.gutter,
@@ -119,6 +155,6 @@ const createStyles = ({ colors, spacing }: Theme) =>
       paddingBottom: spacing.gap,
     },
     shortContent: { gap: spacing.gutter },
-    centeredContent: { flexGrow: 1, justifyContent: 'center' },
-    denseContent: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+    denseContent: { gap: spacing.gap, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+    minimumGap: { gap: spacing.sm },
   });

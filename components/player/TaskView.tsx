@@ -80,6 +80,7 @@ export function TaskView({
   // The figure of a `tapImage` task is its answer widget.
   const figure = exercise.format === 'tapImage' ? undefined : exercise.figure;
   const isOwlInHint = isAltRoute || helpStepCount > 0;
+  const isOwlInIntro = isTablet && !figure && !isOwlInHint;
   const howToChip = <HowToChip format={exercise.format} accent={accent} />;
 
   return (
@@ -91,11 +92,11 @@ export function TaskView({
       canShrink={lastInputRevision !== revision}
       // Sorted cards add height, which would move centred baskets.
       isCentered={exercise.format !== 'sorting'}
-      hasWaitingOwl={!isTablet && !isOwlInHint}
+      hasWaitingOwl={!isOwlInIntro && !isOwlInHint}
       primary={
         <>
           {isAltRoute && <AltRouteHint />}
-          <TaskIntro exercise={exercise} hasOwl={isTablet && !figure && !isOwlInHint}>
+          <TaskIntro exercise={exercise} hasOwl={isOwlInIntro}>
             <ListenButton audioFile={exercise.listenAudioFile} accent={accent} />
           </TaskIntro>
           {!isSideBySide && howToChip}
