@@ -36,6 +36,8 @@ interface FigureCanvasProps extends Size {
   isTall?: boolean;
   /** Multiplies the largest scale, for figures that are drawn in small units. */
   magnification?: number;
+  /** The scale down to which the drawing may shrink. The default keeps text legible. */
+  minLegibleScale?: number;
   /** A view below the SVG content. */
   background?: ReactNode;
   /** SVG content below the pictures. */
@@ -53,6 +55,7 @@ export function FigureCanvas({
   pictures = [],
   isTall = false,
   magnification = 1,
+  minLegibleScale,
   background,
   children,
   overlay,
@@ -72,6 +75,7 @@ export function FigureCanvas({
     heightReduction: isCompact ? 0 : heightReduction,
     targetSizes: selection ? regions.map(({ box }) => box) : [],
     themeScale,
+    minLegibleScale,
   });
 
   return (

@@ -10,6 +10,10 @@ test('stops at the smallest legible scale', () => {
   expect(reduceScale(1.25, OPTIONS)).toBe(0.7);
 });
 
+test("stops at the figure's own smallest legible scale", () => {
+  expect(reduceScale(1.25, { ...OPTIONS, minLegibleScale: 0.5 })).toBe(0.5);
+});
+
 test('stops earlier in an enlarged theme', () => {
   expect(reduceScale(2, { ...OPTIONS, themeScale: 2 })).toBe(1.4);
 });

@@ -16,6 +16,7 @@ const PITCH = 46;
 const PADDING = 7;
 const TEN_GAP = 10;
 const GROUP_GAP = 12;
+const MIN_LEGIBLE_SCALE = 0.55;
 
 type Group = FigureOf<'pictureGroups'>['groups'][number];
 
@@ -68,6 +69,7 @@ export function PictureGroups({ figure }: FigureProps<'pictureGroups'>): ReactEl
       {...size}
       label={joinSentences(figure.label, ...figure.groups.map(describeGroup))}
       pictures={pictures}
+      minLegibleScale={MIN_LEGIBLE_SCALE}
       overlay={pictures.map(
         ({ box, isCrossedOut }, index) =>
           isCrossedOut && <StrikeThrough key={index} box={insetBox(box, 3)} />,
