@@ -12,6 +12,7 @@ test.each([
   ['Es kostet **2,50** €.', ['Es', 'kostet', '2,50 €.']],
   ['um 14:30 Uhr', ['um', '14:30 Uhr']],
   ['etwa 120 000 km', ['etwa', '120 000 km']],
+  ['2 Z 8 E', ['2 Z', '8 E']],
 ])('keeps the equation or quantity in "%s" on one line', (markup, expected) => {
   expect(listUnbreakableParts(markup)).toEqual(expected);
 });

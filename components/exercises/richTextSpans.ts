@@ -2,7 +2,8 @@ import { GAP_MARKER, parseMarkup, stripMarkup, type TextSpan } from '@/domain/co
 
 const NO_BREAK_SPACE = '\u00A0';
 const UNITS = '€|ct|Euro|Cent|mm|cm|dm|km|m|kg|g|t|ml|l|min|h|s|Uhr|°C|%';
-const UNIT = `(?:${UNITS})(?![A-Za-zÄÖÜäöüß])`;
+const PLACE_VALUES = 'HT|ZT|T|H|Z|E';
+const UNIT = `(?:${UNITS}|${PLACE_VALUES})(?![A-Za-zÄÖÜäöüß])`;
 const QUANTITY = `(?:\\d+(?: \\d{3}(?!\\d))*(?:,\\d+)?|[_?])(?: ${UNIT})?`;
 const QUANTITY_PATTERN = new RegExp(QUANTITY, 'g');
 const EQUATION_PATTERN = new RegExp(`${QUANTITY}(?: [-+−–·:=<>≈] ${QUANTITY})+`, 'g');

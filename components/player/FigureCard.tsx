@@ -24,9 +24,10 @@ export function FigureCard({
   );
 }
 
-const createStyles = ({ colors, scale }: Theme) =>
+const createStyles = ({ colors, isDark, scale }: Theme) =>
   StyleSheet.create({
-    card: { padding: 12 * scale },
+    // In dark mode, the figure's paper has its own padding.
+    card: { padding: (isDark ? 6 : 12) * scale },
     denseCard: { paddingVertical: 6 * scale },
     help: { padding: 8 * scale, borderWidth: 5, borderColor: colors.helpSurface },
   });

@@ -62,7 +62,7 @@ const createStyles = ({ colors, scale, spacing }: Theme) =>
       borderWidth: 1,
       borderColor: colors.border,
     },
-    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     title: { flex: 1, fontFamily: FONT_FAMILIES.andika.bold },
     speaker: { marginVertical: -10 * scale, marginRight: -12 * scale },
   });

@@ -31,12 +31,12 @@ export function ScrollDownButton({ onPress }: { onPress: () => void }): ReactEle
   );
 }
 
-const createStyles = ({ colors, radii, scale }: Theme) =>
+const createStyles = ({ colors, radii, scale, spacing }: Theme) =>
   StyleSheet.create({
     button: {
       position: 'absolute',
-      left: 0,
-      right: 0,
+      left: spacing.gutter,
+      right: spacing.gutter,
       bottom: 0,
       alignItems: 'center',
       justifyContent: 'flex-end',

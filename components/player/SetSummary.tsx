@@ -38,6 +38,7 @@ export function SetSummary({
   const { scale } = useTheme();
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
+  const outfitAlign = isTextLarge ? 'center' : 'left';
   const starsText = t('summary.stars', { count: starCount });
   const outfitText =
     unlockedOutfitId && t('summary.outfit', { name: t(`child:outfits.${unlockedOutfitId}`) });
@@ -65,8 +66,10 @@ export function SetSummary({
               <Card style={[styles.outfit, !isTextLarge && styles.row]}>
                 <Owl isStatic pose="idle" size={72 * scale} outfitId={unlockedOutfitId} />
                 <View style={styles.outfitText}>
-                  <AppText variant="exerciseBold">{outfitText}</AppText>
-                  <AppText variant="childDetail" color="helpLabel">
+                  <AppText variant="exerciseBold" align={outfitAlign}>
+                    {outfitText}
+                  </AppText>
+                  <AppText variant="childDetail" color="helpLabel" align={outfitAlign}>
                     {t('summary.outfitHint')}
                   </AppText>
                 </View>

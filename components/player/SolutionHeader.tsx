@@ -57,6 +57,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     header: { alignItems: 'center', gap: spacing.sm },
     row: { flexDirection: 'row' },
     owl: { borderRadius: radii.round, backgroundColor: colors.helpSurface },
-    result: { gap: 2 },
+    result: { gap: spacing.xs },
     fill: { flex: 1 },
   });

@@ -29,7 +29,11 @@ export function TaskButtons({ isLocked, onHelp, onSubmit }: TaskButtonsProps): R
   return (
     <>
       {isTextLarge ? (
-        <IconButton {...helpProps} size={SIZES.control} />
+        <IconButton
+          {...helpProps}
+          size={SIZES.control}
+          style={[helpProps.style, styles.helpIcon]}
+        />
       ) : (
         <Button {...helpProps} variant="outline" size="compact" />
       )}
@@ -47,5 +51,6 @@ export function TaskButtons({ isLocked, onHelp, onSubmit }: TaskButtonsProps): R
 
 const styles = StyleSheet.create({
   locked: { pointerEvents: 'none' },
+  helpIcon: { alignSelf: 'center' },
   submit: { flex: 1 },
 });

@@ -24,7 +24,7 @@ export const player: typeof german = {
     matchPairs: 'Tap left, then right',
     sorting: 'Tap the basket that fits',
     tapImage: 'Tap what fits in the picture',
-    sequenceRhythm: 'Tap one after the other',
+    sequenceRhythm: 'Tap them in order',
   },
   spoken: {
     buttons: 'The light bulb gives you hints. When you are done, tap the tick. Here we go!',
@@ -34,7 +34,7 @@ export const player: typeof german = {
     dragOrder: 'Tap two cards to swap them. Start at the flag.',
     matchPairs: 'Tap two cards that belong together.',
     sorting: 'Tap the basket that the card belongs in.',
-    sequenceRhythm: 'Tap one after the other until all boxes are full.',
+    sequenceRhythm: 'Tap them in order until all boxes are full.',
   },
   trueFalse: { cue: 'Is that true?', true: 'True', false: 'Not true' },
   numberInput: { field: 'Your number: {{value}}' },
@@ -52,7 +52,7 @@ export const player: typeof german = {
   sequence: {
     emptySlot: 'Position {{number}}: empty',
     filledSlot: 'Position {{number}}: {{label}}',
-    undo: 'One back',
+    undo: 'Undo',
     play: 'Listen to your sequence',
   },
   helpStep: 'Hint {{number}}',
@@ -66,7 +66,7 @@ export const player: typeof german = {
     stars_one: '1 star for you',
     stars_other: '{{count}} stars for you',
     key: 'Answer',
-    path: 'This is the way',
+    path: 'How to solve it',
   },
   summary: {
     title: 'All done!',

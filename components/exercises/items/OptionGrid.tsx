@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Grid } from '@/components/common/Grid';
 import type { Item } from '@/domain/content/exercise';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/theme';
 
@@ -29,6 +30,7 @@ export function OptionGrid({
 }: OptionGridProps): ReactElement {
   const styles = useStyles(createStyles);
   const isDense = useIsDense();
+  const isNarrow = useIsNarrow();
   const layout = createOptionsLayout(options, {
     ...useLayoutOptions(options),
     width,
@@ -59,7 +61,8 @@ export function OptionGrid({
               )
             }
             style={[
-              !isDense && isTile && styles.tile,
+              !isDense && isTile && [styles.tile, isNarrow && styles.narrowTile],
+              !hasIndicator && styles.centered,
               isTile && hasIndicator && !layout.hasFreeCorners && styles.belowIndicator,
             ]}
           />
@@ -72,5 +75,7 @@ export function OptionGrid({
 const createStyles = ({ scale }: Theme) =>
   StyleSheet.create({
     tile: { minHeight: 104 * scale, paddingVertical: 12 * scale },
+    narrowTile: { minHeight: 92 * scale },
+    centered: { justifyContent: 'center' },
     belowIndicator: { paddingTop: (INDICATOR_SIZE + 8) * scale, paddingBottom: 12 * scale },
   });
