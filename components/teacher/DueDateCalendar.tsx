@@ -7,7 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { listCalendarWeeks, MAX_DAYS_UNTIL_DUE } from '@/domain/classes/dueDates';
-import { addDays, type LocalDate } from '@/domain/dates';
+import { addDays, formatLocalDate, type LocalDate } from '@/domain/dates';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
 import { SIZES, type Theme } from '@/theme';
@@ -25,9 +25,14 @@ export function DueDateCalendar({ today, value, onChange }: DueDateProps): React
   const { t } = useTranslation('teacher');
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
-  const [monthStart, setMonthStart] = useState(() => dayjs(value).startOf('month'));
+  const [visibleDate, setVisibleDate] = useState(value);
+  const monthStart = dayjs(visibleDate).startOf('month');
   const maxDate = addDays(today, MAX_DAYS_UNTIL_DUE);
   const weeks = listCalendarWeeks(monthStart);
+
+  function changeMonth(offset: number): void {
+    setVisibleDate(formatLocalDate(monthStart.add(offset, 'month').toDate()));
+  }
 
   function renderDay(date: LocalDate): ReactElement {
     if (!monthStart.isSame(date, 'month')) return <View key={date} style={styles.cell} />;
@@ -68,7 +73,7 @@ export function DueDateCalendar({ today, value, onChange }: DueDateProps): React
           icon="chevron-back"
           label={t('dates.previousMonth')}
           isDisabled={monthStart.isSame(today, 'month')}
-          onPress={() => setMonthStart(monthStart.subtract(1, 'month'))}
+          onPress={() => changeMonth(-1)}
         />
         <AppText variant="bodyBold" aria-live="polite">
           {monthStart.format(isTextLarge ? 'MMM YYYY' : 'MMMM YYYY')}
@@ -78,7 +83,7 @@ export function DueDateCalendar({ today, value, onChange }: DueDateProps): React
           icon="chevron-forward"
           label={t('dates.nextMonth')}
           isDisabled={monthStart.isSame(maxDate, 'month')}
-          onPress={() => setMonthStart(monthStart.add(1, 'month'))}
+          onPress={() => changeMonth(1)}
         />
       </View>
       <View role="radiogroup" aria-label={monthStart.format('MMMM YYYY')}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
 import { Dialog } from '@/components/common/Dialog';
 import { Grid } from '@/components/common/Grid';
 import { ListRow } from '@/components/common/ListRow';
@@ -12,17 +13,20 @@ import { countDaysUntil, DAYS_PER_WEEK, listSuggestedDueDates } from '@/domain/c
 import type { LocalDate } from '@/domain/dates';
 import { useDayFormatter } from '@/hooks/useAssignmentLabels';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ChoiceTile } from './ChoiceTile';
 import { DueDateCalendar, type DueDateProps } from './DueDateCalendar';
 
+/** Suggested dates and a calendar, which is inline on tablets and in a dialog on phones. */
 export function DueDateSelector({ today, value, onChange }: DueDateProps): ReactElement {
   const { t } = useTranslation('teacher');
   const { spacing } = useTheme();
   const formatDay = useDayFormatter();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
   const suggestedDates = listSuggestedDueDates(today);
 
   function formatSuggestion(date: LocalDate): string {
@@ -53,12 +57,24 @@ export function DueDateSelector({ today, value, onChange }: DueDateProps): React
           </ChoiceTile>
         ))}
       </Grid>
-      <ListRow
-        icon="calendar-outline"
-        title={dayjs(value).format(t('dates.fullFormat'))}
-        description={t('newAssignment.otherDate')}
-        onPress={() => setIsCalendarVisible(true)}
-      />
+      {isWide ? (
+        <Card style={{ padding: spacing.sm }}>
+          <DueDateCalendar
+            // A suggested date in another month opens that month.
+            key={dayjs(value).format('YYYY-MM')}
+            today={today}
+            value={value}
+            onChange={onChange}
+          />
+        </Card>
+      ) : (
+        <ListRow
+          icon="calendar-outline"
+          title={dayjs(value).format(t('dates.fullFormat'))}
+          description={t('newAssignment.otherDate')}
+          onPress={() => setIsCalendarVisible(true)}
+        />
+      )}
       <Dialog
         isVisible={isCalendarVisible}
         title={t('newAssignment.dueDate')}

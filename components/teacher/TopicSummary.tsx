@@ -23,7 +23,7 @@ export function TopicSummary({ topic, onPreview }: TopicSummaryProps): ReactElem
   const isWide = useIsWide();
   return (
     <Card style={{ gap: spacing.gap }}>
-      {isWide && <WorldBanner subject={topic.subject} height={220} />}
+      {isWide && <WorldBanner subject={topic.subject} height={300} />}
       <RowContent
         leading={<TopicTile topicId={topic.id} size={60} />}
         title={topic.title}
