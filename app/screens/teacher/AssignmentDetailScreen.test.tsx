@@ -69,6 +69,12 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+test('shows the invitation code while the class has no members', async () => {
+  await renderAssignment({}, { members: [] });
+
+  expect(screen.getByText('K7M4XP')).toBeOnTheScreen();
+});
+
 test('shows the accuracy once closed', async () => {
   await renderAssignment({
     state: 'closed',

@@ -5,6 +5,7 @@ import { CardGrid } from '@/components/common/CardGrid';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { AssignmentSummary } from '@/components/teacher/AssignmentSummary';
+import { ClassHeader } from '@/components/teacher/ClassHeader';
 import { ClassQueryView } from '@/components/teacher/ClassQueryView';
 import { ClassStatistics } from '@/components/teacher/ClassStatistics';
 import { CloseAssignmentButton } from '@/components/teacher/CloseAssignmentButton';
@@ -44,15 +45,15 @@ export function AssignmentDetailScreen({
       footer={assignment?.state === 'open' && <CloseAssignmentButton assignment={assignment} />}
     >
       <ClassQueryView query={query}>
-        {({ members, memberCount }) =>
+        {(schoolClass) =>
           assignment && (
             <>
               <CardGrid>
-                <AssignmentSummary assignment={assignment} memberCount={memberCount} />
+                <AssignmentSummary assignment={assignment} memberCount={schoolClass.memberCount} />
                 {statistics ? (
                   <ClassStatistics statistics={statistics} />
                 ) : (
-                  <NoStatisticsNote assignment={assignment} memberCount={memberCount} />
+                  <NoStatisticsNote assignment={assignment} memberCount={schoolClass.memberCount} />
                 )}
               </CardGrid>
               {statistics && (
@@ -62,7 +63,11 @@ export function AssignmentDetailScreen({
                   onOpenExercise={openPreview}
                 />
               )}
-              {memberCount > 0 && <CompletionList assignment={assignment} members={members} />}
+              {schoolClass.memberCount > 0 ? (
+                <CompletionList assignment={assignment} members={schoolClass.members} />
+              ) : (
+                <ClassHeader schoolClass={schoolClass} />
+              )}
             </>
           )
         }
