@@ -36,7 +36,7 @@ export function ClassCard({ schoolClass, onPress }: ClassCardProps): ReactElemen
       onPress={onPress}
       style={styles.card}
     >
-      <ClassBanner grade={grade} height={isWide ? 220 : 110} />
+      <ClassBanner grade={grade} height={isWide ? 270 : 110} />
       <View style={styles.body}>
         <RowContent
           title={name}
@@ -59,5 +59,5 @@ export function ClassCard({ schoolClass, onPress }: ClassCardProps): ReactElemen
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: { flexGrow: 1, padding: 6 },
-    body: { gap: spacing.sm, padding: 10 },
+    body: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: 10 },
   });

@@ -10,6 +10,7 @@ import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { showToast } from '@/components/common/Toast';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/hooks/useServices';
 import { useStyles } from '@/hooks/useStyles';
@@ -22,10 +23,12 @@ export function InviteCodeCard({ schoolClass }: { schoolClass: ClassOverview }):
   const { t } = useTranslation(['teacher', 'common']);
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrow();
   const isWide = useIsWide();
   const { sharing } = useServices();
   const [isRenewDialogVisible, setIsRenewDialogVisible] = useState(false);
   const { id, name, inviteCode, memberCount } = schoolClass;
+  const buttonStyle = [styles.button, !isNarrow && styles.equalWidth];
 
   function showFailure(): void {
     showToast(t('common:states.error'), 'error');
@@ -72,7 +75,7 @@ export function InviteCodeCard({ schoolClass }: { schoolClass: ClassOverview }):
           icon="copy-outline"
           label={t('common:actions.copy')}
           onPress={copyCode}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           variant="outline"
@@ -80,7 +83,7 @@ export function InviteCodeCard({ schoolClass }: { schoolClass: ClassOverview }):
           icon="share-outline"
           label={t('common:actions.share')}
           onPress={shareParentNote}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
       {isRenewDialogVisible && (
@@ -118,4 +121,5 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     code: { letterSpacing: 7 },
     largeCode: { fontSize: 44, lineHeight: 56 },
     button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+    equalWidth: { flexBasis: 0 },
   });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
@@ -57,7 +57,7 @@ function ExerciseCards({
             {statistics.map(({ exerciseId, helpCount, attemptCount }) => {
               const exercise = exercises.find(({ id }) => id === exerciseId);
               return (
-                <Card key={exerciseId} style={{ flexGrow: 1, gap: spacing.sm }}>
+                <Card key={exerciseId} style={{ flexGrow: 1, gap: spacing.gap }}>
                   <Badge
                     icon="bulb"
                     tone="help"
@@ -92,12 +92,14 @@ function SolvedExercise({
     <>
       <RichText markup={exercise.prompt} variant="exerciseBold" />
       {figure && <FigureView figure={figure} />}
-      <AppText variant="captionBold" color="textSecondary">
-        {t('player:solution.key')}
-      </AppText>
-      <AnswerKey exercise={exercise} />
+      <View style={styles.answerKey}>
+        <AppText variant="captionBold" color="textSecondary">
+          {t('player:solution.key')}
+        </AppText>
+        <AnswerKey exercise={exercise} />
+      </View>
       <Button
-        variant="ghost"
+        variant="outline"
         size="compact"
         icon="play-circle-outline"
         label={t('statistics.tryExercise')}
@@ -110,5 +112,6 @@ function SolvedExercise({
 }
 
 const styles = StyleSheet.create({
+  answerKey: { gap: 4 },
   tryButton: { marginTop: 'auto' },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClassOverview } from '@/api/types';
 import { AppText } from '@/components/common/AppText';
-import { Column, Columns } from '@/components/common/Columns';
+import { CardGrid } from '@/components/common/CardGrid';
 import { groupAssignments } from '@/domain/classes/schoolClass';
 import { useDayFormatter } from '@/hooks/useAssignmentLabels';
 
@@ -42,14 +42,10 @@ export function ProgressTab({ schoolClass }: { schoolClass: ClassOverview }): Re
   }));
   return (
     <>
-      <Columns>
-        <Column>
-          <CompletionCard title={t('progress.byAssignment')} rows={assignmentRows} />
-        </Column>
-        <Column>
-          <CompletionCard title={t('progress.byTopic')} rows={topicRows} />
-        </Column>
-      </Columns>
+      <CardGrid>
+        <CompletionCard title={t('progress.byAssignment')} rows={assignmentRows} />
+        <CompletionCard title={t('progress.byTopic')} rows={topicRows} />
+      </CardGrid>
       <AppText variant="detail" color="textSecondary" align="center">
         {t('progress.explanation')}
       </AppText>

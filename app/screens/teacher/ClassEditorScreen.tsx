@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { createClass, updateClass } from '@/api/classesApi';
@@ -13,17 +14,18 @@ import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { FormField } from '@/components/common/FormField';
 import { Screen } from '@/components/common/Screen';
 import { showToast } from '@/components/common/Toast';
-import { GradeSelector } from '@/components/profiles/GradeSelector';
 import { ClassBanner } from '@/components/teacher/ClassBanner';
 import { DeleteClassButton } from '@/components/teacher/DeleteClassButton';
+import { GradeField } from '@/components/teacher/GradeField';
 import { inferGrade } from '@/components/teacher/inferGrade';
-import { Section } from '@/components/teacher/Section';
 import { createClassNameSchema } from '@/domain/classes/schoolClass';
 import { type Grade, gradeSchema } from '@/domain/subjects';
 import { useClassMutation } from '@/hooks/useClassQueries';
 import { useIsWide } from '@/hooks/useIsWide';
 
 import type { TeacherScreenProps } from '../../navigation/routes';
+
+const TABLET_BANNER_HEIGHT_RATIO = 0.45;
 
 export function ClassEditorScreen({
   navigation,
@@ -32,6 +34,7 @@ export function ClassEditorScreen({
   const existingClass = route.params;
   const { t } = useTranslation(['teacher', 'common']);
   const isWide = useIsWide();
+  const windowHeight = useWindowDimensions().height;
   const [isDeleted, setIsDeleted] = useState(false);
   const [isGradeChosen, setIsGradeChosen] = useState(existingClass !== undefined);
 
@@ -97,14 +100,15 @@ export function ClassEditorScreen({
             autoFocus={!existingClass}
             enterKeyHint="done"
           />
-          <Section title={t('editor.grade')} hint={t('editor.gradeHint')}>
-            <GradeSelector value={grade} onChange={chooseGrade} />
-          </Section>
         </Column>
         <Column>
-          <ClassBanner grade={grade} height={isWide ? 260 : 130} />
+          <GradeField value={grade} onChange={chooseGrade} />
         </Column>
       </Columns>
+      <ClassBanner
+        grade={grade}
+        height={isWide ? windowHeight * TABLET_BANNER_HEIGHT_RATIO : 160}
+      />
       {existingClass && (
         <DeleteClassButton schoolClass={existingClass} onDeleted={() => setIsDeleted(true)} />
       )}

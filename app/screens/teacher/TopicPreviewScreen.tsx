@@ -19,7 +19,7 @@ export function TopicPreviewScreen({
   const query = usePreviewTopicQuery(route.params.topicId);
 
   const unavailableScreen = (
-    <Screen title={t('preview.title')} onBack={navigation.goBack}>
+    <Screen isWide title={t('preview.title')} onBack={navigation.goBack}>
       <OwlMessage
         pose="thinking"
         title={t('preview.unavailableTitle')}
@@ -47,7 +47,7 @@ export function TopicPreviewScreen({
   }
   if (query.isError && isOnline) return unavailableScreen;
   return (
-    <Screen title={t('preview.title')} onBack={navigation.goBack}>
+    <Screen isWide title={t('preview.title')} onBack={navigation.goBack}>
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
