@@ -11,7 +11,13 @@ import { createSetAttempts } from '@/test/factories';
 
 import { API_URL } from '../../support/addresses';
 import { createFamily, uploadSet } from '../../support/api';
-import { openToday, openWorld, pressControl, setUpFirstProfile } from '../../support/family';
+import {
+  getControl,
+  openToday,
+  openWorld,
+  pressControl,
+  setUpFirstProfile,
+} from '../../support/family';
 import { solveUntilSummary } from '../../support/player';
 import {
   FREE_TOPICS,
@@ -65,6 +71,7 @@ export async function visitCalmScreens(page, onScreen) {
   await expect(page.getByTestId(/^exercise-/)).toBeVisible();
   await onScreen(page, 'calm-task');
   await solveUntilSummary(page);
+  await expect(getControl(page, 'Weiter')).toBeEnabled();
   await onScreen(page, 'calm-summary');
 }
 
@@ -101,6 +108,7 @@ export async function visitFinishedDay(page, onScreen) {
   await openToday(page);
   await pressControl(page, /^Wiederholen/);
   await solveUntilSummary(page);
+  await expect(getControl(page, 'Weiter')).toBeEnabled();
   await onScreen(page, 'player-summary');
   await pressControl(page, 'Weiter');
   await waitForText(page, 'Alles geschafft!');
