@@ -81,7 +81,7 @@ export function AdultCheckScreen({ onBack, childHint }: AdultCheckScreenProps): 
           />
         )}
         {isResultInline && hasInstruction && (
-          <AppText color="textSecondary" align="center">
+          <AppText variant="detail" color="textSecondary" align="center">
             {t('instruction')}
           </AppText>
         )}
