@@ -50,7 +50,7 @@ test.describe('with a teacher and a family on separate devices', () => {
     await signInAsFamily(page, (await createFamily(API_URL)).email);
     await pressControl(page, 'Zurück');
     await enterInviteCode(page, inviteCode.toLowerCase());
-    await expect(page.getByText('In der Klasse: Flinker Fuchs')).toBeVisible();
+    await expect(page.getByText('Dabei als Flinker Fuchs')).toBeVisible();
     await page.reload();
     await openToday(page);
   });

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { useIsPortraitTablet } from '@/components/parent/useIsPortraitTablet';
 import { SubjectIcon } from '@/components/pictures/SubjectIcon';
+import { WorldBanner } from '@/components/worlds/WorldBanner';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStyles } from '@/hooks/useStyles';
@@ -21,6 +23,7 @@ export function PackRow(props: PackActionsProps): ReactElement {
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const isNarrow = useIsNarrow();
+  const isPortraitTablet = useIsPortraitTablet();
   const { pack } = props;
   const hasTwoActions =
     pack.activePack && (pack.state === 'failed' || pack.state === 'updateAvailable');
@@ -34,6 +37,11 @@ export function PackRow(props: PackActionsProps): ReactElement {
 
   return (
     <Card testID={`pack-${pack.subject}`} style={styles.card}>
+      {isPortraitTablet && (
+        <View style={styles.banner}>
+          <WorldBanner subject={pack.subject} height={92} />
+        </View>
+      )}
       <View style={styles.row}>
         <SubjectIcon subject={pack.subject} size={44} />
         <View style={styles.texts}>{!isStacked && texts}</View>
@@ -52,6 +60,7 @@ const createStyles = ({ spacing }: Theme) =>
       paddingHorizontal: spacing.gap,
       paddingVertical: spacing.sm,
     },
+    banner: { marginVertical: spacing.xs },
     row: {
       flexDirection: 'row',
       alignItems: 'center',

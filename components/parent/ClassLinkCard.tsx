@@ -16,6 +16,7 @@ import { getTopicProgress } from '@/domain/progress/progress';
 import type { ProfileClassLink } from '@/hooks/useClassLinks';
 import { useProgress } from '@/hooks/useProgress';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
+import { useSizeByWidth } from '@/hooks/useSizeByWidth';
 import { useStores } from '@/hooks/useStores';
 import { unlinkClass } from '@/stores/account/classMembership';
 
@@ -25,6 +26,7 @@ export function ClassLinkCard({ link }: { link: ProfileClassLink }): ReactElemen
   const { t } = useTranslation('classLinks');
   const stores = useStores();
   const formatPseudonym = usePseudonymFormatter();
+  const bannerHeight = useSizeByWidth({ narrow: 90, regular: 110, wide: 280 });
   const progress = useProgress(link.profileId);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const unlink = useMutation({
@@ -38,7 +40,7 @@ export function ClassLinkCard({ link }: { link: ProfileClassLink }): ReactElemen
 
   return (
     <Card style={styles.card}>
-      <ClassBanner grade={link.profile.grade} height={110} />
+      <ClassBanner grade={link.profile.grade} height={bannerHeight} />
       <RowContent
         leading={<Avatar avatarId={link.profile.avatarId} size={56} />}
         title={link.className}

@@ -8,8 +8,8 @@ import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 export function ClassLinksRow({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('classLinks');
   const formatPseudonym = usePseudonymFormatter();
-  const summaries = useClassLinks().map(
-    ({ profile, className }) => `${formatPseudonym(profile.pseudonym)}: ${className}`,
+  const summaries = useClassLinks().map(({ profile, className }) =>
+    t('linked', { name: formatPseudonym(profile.pseudonym), className }),
   );
   return (
     <ListRow

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { TruncatedList } from '@/components/common/TruncatedList';
+import { TopicTile } from '@/components/teacher/TopicTile';
 import type { Progress } from '@/domain/progress/progress';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { SectionCard } from './SectionCard';
 import { useDueTopicSelector } from './useDueTopicSelector';
@@ -14,6 +16,7 @@ const INITIAL_ROW_COUNT = 3;
 
 export function DueReviews({ progress }: { progress: Progress }): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
+  const isNarrow = useIsNarrow();
   const selectDueTopics = useDueTopicSelector();
   const dueTopics = selectDueTopics(progress);
 
@@ -25,9 +28,14 @@ export function DueReviews({ progress }: { progress: Progress }): ReactElement {
         initialCount={INITIAL_ROW_COUNT}
         renderItems={(topics) =>
           topics.map(({ id, title, subject }) => (
-            <View key={id} testID="due-review" style={styles.row}>
+            <View key={id} testID="due-review" style={[styles.row, isNarrow && styles.wrappingRow]}>
+              {!isNarrow && <TopicTile topicId={id} size={36} />}
               <AppText style={styles.title}>{title}</AppText>
-              <Badge label={t(`common:subjectsShort.${subject}`)} tone={subject} />
+              <Badge
+                label={t(`common:subjectsShort.${subject}`)}
+                tone={subject}
+                style={styles.badge}
+              />
             </View>
           ))
         }
@@ -37,6 +45,8 @@ export function DueReviews({ progress }: { progress: Progress }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
-  title: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: 10 },
+  wrappingRow: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
+  badge: { alignSelf: 'center' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { OwlBanner } from '@/components/owl/OwlBanner';
 import type { Topic } from '@/domain/content/pack';
 
 import { SectionCard } from './SectionCard';
@@ -14,7 +15,9 @@ export function HelpAdvice({ topic }: { topic: Topic | undefined }): ReactElemen
       <AppText color="textSecondary">
         {topic ? t('advice.introduction', { title: topic.title }) : t('advice.none')}
       </AppText>
-      {topic && <AppText variant="bodyBold">{t(`advice.${topic.subject}`)}</AppText>}
+      {topic && (
+        <OwlBanner pose="thinking" title={t('advice.tip')} message={t(`advice.${topic.subject}`)} />
+      )}
     </SectionCard>
   );
 }

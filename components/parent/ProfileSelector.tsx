@@ -14,15 +14,21 @@ import { SIZES } from '@/theme';
 
 interface ProfileSelectorProps {
   value: string;
+  /** The selector uses the largest of these that fits the window. */
+  columnCounts: number[];
   onChange: (profileId: string) => void;
 }
 
-export function ProfileSelector({ value, onChange }: ProfileSelectorProps): ReactElement {
+export function ProfileSelector({
+  value,
+  columnCounts,
+  onChange,
+}: ProfileSelectorProps): ReactElement {
   const { t } = useTranslation('profiles');
   const formatPseudonym = usePseudonymFormatter();
   const profiles = useProfiles();
   const isNarrow = useIsNarrow();
-  const columnCount = Math.min(useColumnCount(160, [2, 4]), profiles.length);
+  const columnCount = Math.min(useColumnCount(160, columnCounts), profiles.length);
 
   return (
     <Grid role="radiogroup" aria-label={t('title')} columnCount={columnCount} style={styles.grid}>

@@ -41,7 +41,7 @@ export function SignOutRow(): ReactElement {
       {prompt && (
         <Dialog
           isVisible
-          icon="log-out-outline"
+          icon={prompt === 'removeCopy' ? 'trash-outline' : 'log-out-outline'}
           title={t(`${prompt}.title`)}
           message={t(`${prompt}.message`)}
           onClose={() => setPrompt(null)}

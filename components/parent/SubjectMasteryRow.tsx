@@ -12,6 +12,9 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { SIZES, type Theme } from '@/theme';
 
+/** Keeps the subject and its value on one line with large text. */
+const MAX_FONT_SCALE = 1.4;
+
 interface SubjectMasteryRowProps {
   subject: Subject;
   mastery: number | null;
@@ -34,10 +37,14 @@ export function SubjectMasteryRow({
       <SubjectIcon subject={subject} size={42} />
       <View aria-hidden style={styles.body}>
         <View style={styles.labels}>
-          <AppText variant="bodyBold" maxFontSizeMultiplier={1.4}>
+          <AppText variant="bodyBold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {name}
           </AppText>
-          <AppText variant={mastery === null ? 'caption' : 'body'} color="textSecondary">
+          <AppText
+            variant={mastery === null ? 'caption' : 'body'}
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {value}
           </AppText>
         </View>

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { RowContent } from '@/components/common/RowContent';
-import { Owl } from '@/components/owl/Owl';
+import { OwlScene } from '@/components/parent/OwlScene';
+import { useIsPortraitTablet } from '@/components/parent/useIsPortraitTablet';
 import { Avatar } from '@/components/pictures/Avatar';
 import { StarCount } from '@/components/rewards/StarCount';
-import { MeadowScene } from '@/components/worlds/MeadowScene';
 import type { ChildProfile } from '@/domain/profile';
 import { getTotalStars } from '@/domain/progress/progress';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useProgress } from '@/hooks/useProgress';
 import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 import { useStyles } from '@/hooks/useStyles';
@@ -20,15 +20,18 @@ import type { Theme } from '@/theme';
 
 interface ProfileCardProps {
   profile: ChildProfile;
+  /** Adds a picture of the child's owl, animal and stars. */
+  hasScene: boolean;
   onPress: () => void;
 }
 
-/** A profile's settings for the parent. A tablet adds the child's owl and stars. */
-export function ProfileCard({ profile, onPress }: ProfileCardProps): ReactElement {
+/** A profile's settings for the parent. */
+export function ProfileCard({ profile, hasScene, onPress }: ProfileCardProps): ReactElement {
   const { t } = useTranslation(['profiles', 'common']);
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const isWide = useIsWide();
+  const isPortraitTablet = useIsPortraitTablet();
+  const regularOwlSize = useIsNarrow() ? 124 : 150;
   const formatPseudonym = usePseudonymFormatter();
   const stars = getTotalStars(useProgress(profile.id));
   const name = formatPseudonym(profile.pseudonym);
@@ -43,17 +46,21 @@ export function ProfileCard({ profile, onPress }: ProfileCardProps): ReactElemen
 
   return (
     <Card aria-label={`${name}, ${description}`} onPress={onPress} style={styles.card}>
-      {isWide && (
-        <MeadowScene hasCurvedEdge={false} style={styles.scene}>
-          <Owl pose="waving" outfitId={profile.outfitId} size={150} isStatic />
-          <Avatar avatarId={profile.avatarId} size={112} />
+      {hasScene && (
+        <View style={styles.scene}>
+          <OwlScene
+            height={isPortraitTablet ? 270 : 182}
+            owlSize={isPortraitTablet ? 180 : regularOwlSize}
+            outfitId={profile.outfitId}
+            avatarId={profile.avatarId}
+          />
           <View style={styles.stars}>
             <StarCount count={stars} />
           </View>
-        </MeadowScene>
+        </View>
       )}
       <RowContent
-        leading={!isWide && <Avatar avatarId={profile.avatarId} size={56} />}
+        leading={!hasScene && <Avatar avatarId={profile.avatarId} size={56} />}
         title={name}
         description={description}
         trailing={<Icon name="chevron-forward" size={22} color={colors.textSecondary} />}
@@ -62,17 +69,9 @@ export function ProfileCard({ profile, onPress }: ProfileCardProps): ReactElemen
   );
 }
 
-const createStyles = ({ radii, spacing }: Theme) =>
+const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: { flexGrow: 1 },
-    scene: {
-      flexDirection: 'row',
-      alignItems: 'flex-end',
-      justifyContent: 'center',
-      marginBottom: spacing.gap,
-      paddingVertical: spacing.md,
-      overflow: 'hidden',
-      borderRadius: radii.md,
-    },
+    scene: { marginBottom: spacing.gap },
     stars: { position: 'absolute', top: spacing.gap, right: spacing.gap },
   });

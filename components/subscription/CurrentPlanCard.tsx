@@ -37,11 +37,15 @@ export function CurrentPlanCard(): ReactElement {
             <AppText role="heading" variant="heading" color="onPrimary">
               {t(`plans.${tier}`)}
             </AppText>
-            <AppText variant="detail" color="onPrimary">
+            <AppText variant={isWide ? 'body' : 'detail'} color="onPrimary">
               {t(`included.${tier}`, { ...countTopics(topics), profiles: MAX_PROFILE_COUNT })}
             </AppText>
           </View>
-          {!isNarrow && <Owl pose="waving" size={isWide ? 136 : 104} isStatic />}
+          {!isNarrow && (
+            <View style={styles.owlCircle}>
+              <Owl pose="waving" size={isWide ? 128 : 92} isStatic />
+            </View>
+          )}
         </View>
         {tier === 'full' && date !== null && (
           <Badge icon="calendar-outline" label={t('validUntil', { date })} />
@@ -62,4 +66,11 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     texts: { flex: 1 },
+    // The owl's scarf has the card's colour and needs another background.
+    owlCircle: {
+      paddingHorizontal: spacing.sm,
+      paddingBottom: spacing.md,
+      borderRadius: radii.round,
+      backgroundColor: colors.primaryTint,
+    },
   });

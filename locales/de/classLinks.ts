@@ -1,18 +1,25 @@
 export const classLinks = {
   title: 'Klasse',
   notLinked: 'Mit einer Schulklasse verbinden',
+  linked: '{{name}} ist in „{{className}}“',
   enterCode: 'Code eingeben',
   signInFirst: 'Anmelden und Code eingeben',
   empty: {
     title: 'Noch keine Klasse verbunden',
     description:
-      'Mit dem Code der Lehrkraft erscheinen ihre Aufgaben im Tagesplan Ihres Kindes. Das ist immer kostenlos.',
+      'Mit dem Einladungscode erscheinen die Aufgaben der Lehrkraft im Tagesplan Ihres Kindes. Das ist immer kostenlos.',
   },
   privacy: {
     title: 'Freies Üben bleibt privat',
-    message: 'Die Lehrkraft sieht nur den Tiernamen und ob eine ihrer Aufgaben erledigt ist.',
+    message: 'Die Lehrkraft sieht nur den Tiernamen und ob ihre Aufgaben erledigt sind.',
   },
-  shownAs: 'In der Klasse: {{name}}',
+  guide: {
+    title: 'Aufgaben der Lehrkraft',
+    plan: { title: 'Zuerst im Tagesplan', text: 'Sie erscheinen dort von selbst.' },
+    dueDate: { title: 'Ohne Zeitdruck', text: 'Ihr Kind sieht keinen Abgabetermin.' },
+    price: { title: 'Immer kostenlos', text: 'Auch bei Themen der Vollversion.' },
+  },
+  shownAs: 'Dabei als {{name}}',
   assignmentCount_zero: 'Keine offene Aufgabe',
   assignmentCount_one: '{{count}} offene Aufgabe',
   assignmentCount_other: '{{count}} offene Aufgaben',
@@ -22,6 +29,7 @@ export const classLinks = {
     child: 'Welches Kind?',
     code: 'Einladungscode',
     hint: 'Die 6 Zeichen bekommen Sie von der Lehrkraft.',
+    offline: 'Zum Verbinden brauchen Sie Internet.',
     submit: 'Verbinden',
     length: 'Der Code hat genau 6 Zeichen.',
     alphabet: 'Der Code enthält nur Buchstaben und Ziffern, aber nie O, I, 0 oder 1.',
@@ -31,7 +39,7 @@ export const classLinks = {
     action: 'Verbindung lösen',
     title: 'Verbindung lösen?',
     message:
-      '{{name}} verlässt „{{className}}“ und bekommt von dort keine Aufgaben mehr. Alle Sterne bleiben.',
+      '{{name}} verlässt „{{className}}“ und bekommt von dort keine Aufgaben mehr. Alle Sterne bleiben erhalten.',
     confirm: 'Klasse verlassen',
     done: 'Verbindung gelöst',
   },

@@ -15,7 +15,7 @@ export const downloads = {
   offline: 'Geladene Fächer funktionieren weiter.',
   listFailed: 'Eulenpfad ist gerade nicht erreichbar. Geladene Fächer funktionieren weiter.',
   gradeHeading: 'Fächer für Klasse {{grade}}',
-  packName: '{{subject}}, Klasse {{grade}}',
+  packName: '{{subject}}, Klasse\u00A0{{grade}}',
   queued: 'Wartet',
   states: {
     notDownloaded: 'Nicht geladen',

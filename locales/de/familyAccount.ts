@@ -1,7 +1,7 @@
 export const familyAccount = {
   title: 'Konto',
   session: {
-    signedOut: 'Ohne Anmeldung · Sprache und Daten',
+    signedOut: 'Anmeldung, Sprache und Daten',
     active: 'Angemeldet · {{syncStatus}}',
     expired: 'Bitte erneut anmelden',
     deleted: 'Das Konto wurde gelöscht',
@@ -16,14 +16,14 @@ export const familyAccount = {
     start: 'Jetzt abgleichen',
     profileLimitDetail:
       'Das Konto hat schon 4 Profile. Löschen Sie eines, damit das neue gesichert wird.',
-    queuedCount_zero: 'Auf diesem Gerät wartet keine Änderung.',
-    queuedCount_one: '{{count}} Änderung wartet auf diesem Gerät.',
-    queuedCount_other: '{{count}} Änderungen warten auf diesem Gerät.',
+    queuedCount_zero: 'Keine offene Änderung',
+    queuedCount_one: '{{count}} Änderung nicht gesichert',
+    queuedCount_other: '{{count}} Änderungen nicht gesichert',
   },
   notice: {
     expired: {
       message:
-        'Ihre Anmeldung ist abgelaufen. Der Lernstand bleibt auf diesem Gerät und wird danach gesichert.',
+        'Ihre Anmeldung ist abgelaufen. Der Lernstand bleibt auf diesem Gerät und wird nach dem Anmelden gesichert.',
       action: 'Erneut anmelden',
     },
     deleted: {

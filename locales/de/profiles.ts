@@ -8,6 +8,10 @@ export const profiles = {
     title: 'Noch kein Profil',
     description: 'Jedes Kind bekommt ein Tier, einen Tagesplan und eigene Sterne.',
   },
+  siblings: {
+    title: 'Platz für Geschwister',
+    text: 'Bis zu {{max}} Kinder üben mit eigenem Tagesplan und eigenen Sternen, auch ohne Abo.',
+  },
   new: 'Neues Profil',
   signIn: 'Ich habe schon ein Konto',
   edit: 'Profil bearbeiten',

@@ -32,6 +32,7 @@ export const progress = {
     none: 'Im Moment kommt Ihr Kind gut allein zurecht. Lassen Sie sich doch einmal eine Aufgabe erklären.',
     introduction:
       'Bei „{{title}}“ brauchte Ihr Kind zuletzt öfter Ullas Hilfe. Die Stufe „Leicht“ oder eine gemeinsame Runde tut oft gut.',
+    tip: 'Ullas Tipp',
     mathematics: 'Legen Sie eine Aufgabe mit Nudeln, Münzen oder Bausteinen nach.',
     german: 'Lesen Sie abwechselnd laut und sprechen Sie schwierige Wörter in Silben.',
     generalStudies: 'Suchen Sie das Thema im Alltag und lassen Sie Ihr Kind erst vermuten.',

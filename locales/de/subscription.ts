@@ -2,13 +2,13 @@ export const subscription = {
   title: 'Abo',
   currentPlan: 'Ihr Tarif',
   plans: { free: 'Kostenlos', full: 'Vollversion' },
-  dateFormat: 'D. MMMM YYYY',
+  dateFormat: 'D.\u00A0MMMM YYYY',
   validUntil: 'Gültig bis {{date}}',
   expired: 'Die Vollversion ist am {{date}} abgelaufen. Sterne und Lernstand bleiben erhalten.',
   expiredSummary: 'Kostenlos · Vollversion abgelaufen',
   included: {
     free: '{{free}} Themen aus allen Fächern, Vorlesen und Hausaufgaben für bis zu {{profiles}} Kinder',
-    full: 'Alle {{total}} Themen für bis zu {{profiles}} Kinder',
+    full: 'Alle {{total}} Themen für bis zu {{profiles}}\u00A0Kinder',
   },
   benefits: {
     title: { free: 'Das ergänzt die Vollversion', full: 'In der Vollversion enthalten' },

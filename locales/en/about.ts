@@ -18,7 +18,7 @@ export const about: typeof german = {
     },
     teacher: {
       title: 'In a class',
-      text: 'The teacher sees the animal name and whether assignments are finished. How well it went is shown for the whole class only. Free practice stays private.',
+      text: 'The teacher sees the animal name and whether assignments are finished. How well it went is shown for the whole class only. Other practice stays private.',
     },
     ads: {
       title: 'No tracking',
@@ -34,7 +34,7 @@ export const about: typeof german = {
     version: 'Version {{version}}',
     exercises: {
       title: 'Exercises',
-      text: 'Written by AI models along the German education standards and checked by AI models. Not officially approved teaching material.',
+      text: 'Written by AI models to follow the German education standards and checked by AI models. Not officially approved teaching material.',
     },
     fonts: {
       title: 'Fonts',

@@ -3,6 +3,7 @@ import type { classLinks as german } from '../de/classLinks';
 export const classLinks: typeof german = {
   title: 'Class link',
   notLinked: 'Link a child to a school class',
+  linked: '{{name}} is in “{{className}}”',
   enterCode: 'Enter code',
   signInFirst: 'Sign in and enter code',
   empty: {
@@ -11,10 +12,16 @@ export const classLinks: typeof german = {
       'With the teacher’s code, assignments appear in your child’s daily plan. This is always free.',
   },
   privacy: {
-    title: 'Free practice stays private',
+    title: 'Other practice stays private',
     message: 'The teacher sees only the animal name and whether an assignment is finished.',
   },
-  shownAs: 'In the class: {{name}}',
+  guide: {
+    title: 'The teacher’s assignments',
+    plan: { title: 'First in the daily plan', text: 'They appear there automatically.' },
+    dueDate: { title: 'No time pressure', text: 'Your child sees no due date.' },
+    price: { title: 'Always free', text: 'Even for topics of the full version.' },
+  },
+  shownAs: 'Joined as {{name}}',
   assignmentCount_zero: 'No open assignment',
   assignmentCount_one: '{{count}} open assignment',
   assignmentCount_other: '{{count}} open assignments',
@@ -24,6 +31,7 @@ export const classLinks: typeof german = {
     child: 'Which child?',
     code: 'Invitation code',
     hint: 'The teacher gives you these 6 characters.',
+    offline: 'You need internet to link a class.',
     submit: 'Link class',
     length: 'The code has exactly 6 characters.',
     alphabet: 'The code has only letters and digits, and never O, I, 0 or 1.',
@@ -33,7 +41,7 @@ export const classLinks: typeof german = {
     action: 'Unlink',
     title: 'Unlink this class?',
     message:
-      '{{name}} leaves “{{className}}” and gets no more assignments from it. All stars stay.',
+      '{{name}} leaves “{{className}}” and gets no more assignments from it. All stars are kept.',
     confirm: 'Leave class',
     done: 'Class unlinked',
   },

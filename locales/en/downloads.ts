@@ -17,7 +17,7 @@ export const downloads: typeof german = {
   offline: 'Downloaded subjects keep working.',
   listFailed: 'Eulenpfad cannot be reached right now. Downloaded subjects keep working.',
   gradeHeading: 'Subjects for grade {{grade}}',
-  packName: '{{subject}}, grade {{grade}}',
+  packName: '{{subject}}, grade\u00A0{{grade}}',
   queued: 'Waiting',
   states: {
     notDownloaded: 'Not downloaded',
@@ -51,7 +51,7 @@ export const downloads: typeof german = {
   offer: {
     title: 'Download read-aloud for grade\u00A0{{grade}}?',
     message:
-      'Ulla reads the tasks aloud once the subjects are downloaded, and then needs no internet. Wi-Fi is best for this.',
+      'Once the subjects are downloaded, Ulla reads the tasks aloud, even offline. It is best to download on Wi-Fi.',
     accept: 'Download',
     decline: 'Later',
     started: 'The subjects are downloading. Your child can start already.',

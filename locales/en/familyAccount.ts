@@ -3,7 +3,7 @@ import type { familyAccount as german } from '../de/familyAccount';
 export const familyAccount: typeof german = {
   title: 'Account',
   session: {
-    signedOut: 'Not signed in · language and data',
+    signedOut: 'Sign-in, language and data',
     active: 'Signed in · {{syncStatus}}',
     expired: 'Please sign in again',
     deleted: 'The account was deleted',
@@ -18,13 +18,14 @@ export const familyAccount: typeof german = {
     start: 'Sync now',
     profileLimitDetail:
       'The account already has 4 profiles. Delete one so that the new one can sync.',
-    queuedCount_zero: 'No change is waiting on this device.',
-    queuedCount_one: '{{count}} change is waiting on this device.',
-    queuedCount_other: '{{count}} changes are waiting on this device.',
+    queuedCount_zero: 'No pending changes',
+    queuedCount_one: '{{count}} change not synced yet',
+    queuedCount_other: '{{count}} changes not synced yet',
   },
   notice: {
     expired: {
-      message: 'Your sign-in has expired. Progress stays on this device and syncs afterwards.',
+      message:
+        'Your session has expired. Progress stays on this device and syncs once you sign in.',
       action: 'Sign in again',
     },
     deleted: {
@@ -65,7 +66,7 @@ export const familyAccount: typeof german = {
   },
   discardQueue: {
     title: 'Not everything is synced',
-    message: 'The latest changes could not be uploaded. If you sign out now, they are lost.',
+    message: 'The latest changes could not be uploaded. If you sign out now, they will be lost.',
     confirm: 'Discard and sign out',
   },
   removeCopy: {

@@ -10,6 +10,10 @@ export const profiles: typeof german = {
     title: 'No profile yet',
     description: 'Each child gets an animal, a daily plan and their own stars.',
   },
+  siblings: {
+    title: 'Room for siblings',
+    text: 'Up to {{max}} children get their own daily plan and stars, even without a subscription.',
+  },
   new: 'New profile',
   signIn: 'I already have an account',
   edit: 'Edit profile',

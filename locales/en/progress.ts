@@ -2,13 +2,14 @@ import type { progress as german } from '../de/progress';
 
 export const progress: typeof german = {
   title: 'Progress',
-  summary_zero: 'Mastery and the week’s practice',
+  summary_zero: 'Mastery and weekly practice',
   summary_one: '{{count}} topic to review',
   summary_other: '{{count}} topics to review',
   empty: {
     action: 'Practise now',
     title: 'No practice yet',
-    description: 'After the first exercises you will see what is secure and what is up for review.',
+    description:
+      'After the first exercises you will see what your child has mastered and what is up for review.',
   },
   week: 'This week',
   previousWeek_one: 'Last week: {{count}} exercise',
@@ -32,7 +33,8 @@ export const progress: typeof german = {
     title: 'Where you can help',
     none: 'Your child is managing well alone at the moment. Try asking them to explain a task to you.',
     introduction:
-      'Your child has often needed Ulla’s help with “{{title}}” lately. The easy level or a round together often helps.',
+      'Your child has often needed Ulla’s help with “{{title}}” lately. The easy level or a round together can make it click.',
+    tip: 'Ulla’s tip',
     mathematics: 'Lay out a task with pasta, coins or building blocks.',
     german: 'Take turns reading aloud and say hard words syllable by syllable.',
     generalStudies: 'Look for the topic in everyday life and let your child guess first.',

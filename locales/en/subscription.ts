@@ -4,13 +4,13 @@ export const subscription: typeof german = {
   title: 'Subscription',
   currentPlan: 'Your plan',
   plans: { free: 'Free', full: 'Full version' },
-  dateFormat: 'D MMMM YYYY',
+  dateFormat: 'D\u00A0MMMM YYYY',
   validUntil: 'Valid until {{date}}',
   expired: 'The full version expired on {{date}}. Stars and progress are kept.',
   expiredSummary: 'Free · full version expired',
   included: {
     free: '{{free}} topics across all subjects, read-aloud and homework for up to {{profiles}} children',
-    full: 'All {{total}} topics for up to {{profiles}} children',
+    full: 'All {{total}} topics for up to {{profiles}}\u00A0children',
   },
   benefits: {
     title: { free: 'What the full version adds', full: 'Included in the full version' },

@@ -11,6 +11,7 @@ import { Column, Columns } from '@/components/common/Columns';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { OwlMessage } from '@/components/owl/OwlMessage';
+import { HeaderScene } from '@/components/parent/HeaderScene';
 import { SectionCard } from '@/components/parent/SectionCard';
 import { SignOutRow } from '@/components/parent/SignOutRow';
 import { SyncStatusRow } from '@/components/parent/SyncStatusRow';
@@ -45,7 +46,7 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
   }
   if (sessionStatus === 'deleted') {
     return (
-      <Screen title={t('title')} onBack={navigation.goBack} footer={<SignOutRow />}>
+      <Screen isWide title={t('title')} onBack={navigation.goBack} footer={<SignOutRow />}>
         <OwlMessage
           pose="thinking"
           title={t('session.deleted')}
@@ -56,6 +57,7 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
   }
   return (
     <Screen isWide title={t('title')} onBack={navigation.goBack}>
+      <HeaderScene />
       <Columns>
         <Column>
           {isSignedIn ? (

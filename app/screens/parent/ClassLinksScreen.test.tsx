@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSetAttempts } from '@/test/factories';
 import { assignTopics } from '@/test/packDevice';
@@ -7,7 +7,8 @@ import { createTestServices, startStores } from '@/test/testServices';
 
 const SIBLING = { pseudonym: 'swift-bear', avatarId: 'bear' };
 
-test('preselects the child without a class for the next invitation code', async () => {
+/** Signs in a family of two children, of whom "Flinker Fuchs" has a class. */
+async function renderJoinForm() {
   const services = createTestServices();
   const linkedProfile = await seedProfile(services);
   await seedProfile(services, SIBLING);
@@ -17,7 +18,28 @@ test('preselects the child without a class for the next invitation code', async 
   await renderParentArea(services);
   await pressControl(/^Klasse,/);
   await pressControl('Code eingeben');
+}
+
+test('preselects the child without a class for the next invitation code', async () => {
+  await renderJoinForm();
   expect(screen.getByRole('radio', { name: /Flinker Bär/ })).toBeChecked();
+});
+
+describe('after submitting a code of 3 characters', () => {
+  beforeEach(async () => {
+    await renderJoinForm();
+    fireEvent.changeText(screen.getByLabelText('Einladungscode'), 'ABC');
+    await pressControl('Verbinden');
+  });
+
+  test('shows the length error', () => {
+    expect(screen.getByText('Der Code hat genau 6 Zeichen.')).toBeOnTheScreen();
+  });
+
+  test('hides the error when the code is edited', () => {
+    fireEvent.changeText(screen.getByLabelText('Einladungscode'), 'ABCD');
+    expect(screen.queryByText('Der Code hat genau 6 Zeichen.')).toBeNull();
+  });
 });
 
 test('shows the due day of an open assignment', async () => {

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsKeyboardVisible } from '@/components/auth/useIsKeyboardVisible';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Column, Columns } from '@/components/common/Columns';
@@ -10,7 +11,8 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
 import { showToast } from '@/components/common/Toast';
-import { ClassPrivacyBanner } from '@/components/parent/ClassPrivacyBanner';
+import { ClassGuide } from '@/components/parent/ClassGuide';
+import { HeaderScene } from '@/components/parent/HeaderScene';
 import { NoProfileMessage } from '@/components/parent/NoProfileMessage';
 import { ProfileSelector } from '@/components/parent/ProfileSelector';
 import { findInviteCodeProblem, normalizeInviteCode } from '@/domain/inviteCode';
@@ -34,12 +36,13 @@ export function JoinClassScreen({ navigation }: ParentScreenProps<'JoinClass'>):
   const formatError = useErrorFormatter();
   const formatPseudonym = usePseudonymFormatter();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const sessionStatus = useFamilySessionStatus();
   const profiles = useProfiles();
   const linkedProfileIds = useClassLinks().map(({ profileId }) => profileId);
   const [selectedId, setSelectedId] = useState<string>();
   const [typedCode, setTypedCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
   const profile =
     profiles.find(({ id }) => id === selectedId) ??
     profiles.find(({ id }) => !linkedProfileIds.includes(id)) ??
@@ -49,21 +52,24 @@ export function JoinClassScreen({ navigation }: ParentScreenProps<'JoinClass'>):
       linkClass(stores, { profileId: id, inviteCode: normalizeInviteCode(typedCode) }),
     onSuccess: ({ className }, { pseudonym }) =>
       showToast(t('join.done', { className, name: formatPseudonym(pseudonym) })),
-    onError: (error) => setErrorMessage(formatError(error)),
+    // The code may have been edited while the request was pending.
+    onError: () => setIsErrorVisible(true),
   });
 
   if (sessionStatus !== 'active') return <FamilySignIn onBack={navigation.goBack} />;
   if (profile === undefined) {
     return (
-      <Screen title={t('join.title')} onBack={navigation.goBack}>
+      <Screen isWide title={t('join.title')} onBack={navigation.goBack}>
         <NoProfileMessage onAdd={() => navigation.navigate('ProfileEditor')} />
       </Screen>
     );
   }
 
+  const problem = findInviteCodeProblem(typedCode);
+  const requestErrorMessage = join.error ? formatError(join.error) : undefined;
+  const errorMessage = problem ? t(`join.${problem}`) : requestErrorMessage;
   const submitCode = (): void => {
-    const problem = findInviteCodeProblem(typedCode);
-    setErrorMessage(problem ? t(`join.${problem}`) : undefined);
+    setIsErrorVisible(true);
     // The preselection would move to a sibling once this child is linked.
     setSelectedId(profile.id);
     if (!problem) join.mutate(profile, { onSuccess: navigation.goBack });
@@ -79,19 +85,26 @@ export function JoinClassScreen({ navigation }: ParentScreenProps<'JoinClass'>):
 
   return (
     <Screen isWide title={t('join.title')} onBack={navigation.goBack} footer={footer}>
-      {!isOnline && <Notice variant="offline" message={t('common:states.noConnection')} />}
-      <AppText variant="bodyBold">{t('join.child')}</AppText>
-      <ProfileSelector value={profile.id} onChange={setSelectedId} />
+      {!isOnline && (
+        <Notice
+          variant="offline"
+          title={t('common:states.noConnection')}
+          message={t('join.offline')}
+        />
+      )}
+      {!isKeyboardVisible && <HeaderScene outfitId="graduate" avatarId={profile.avatarId} />}
       <Columns>
         <Column>
+          <AppText variant="bodyBold">{t('join.child')}</AppText>
+          <ProfileSelector value={profile.id} columnCounts={[2]} onChange={setSelectedId} />
           <TextField
             label={t('join.code')}
             hint={t('join.hint')}
-            error={errorMessage}
+            error={isErrorVisible ? errorMessage : undefined}
             value={typedCode}
             onChangeText={(text) => {
               setTypedCode(text);
-              setErrorMessage(undefined);
+              setIsErrorVisible(false);
             }}
             onSubmitEditing={submitCode}
             autoCapitalize="characters"
@@ -103,7 +116,7 @@ export function JoinClassScreen({ navigation }: ParentScreenProps<'JoinClass'>):
           />
         </Column>
         <Column>
-          <ClassPrivacyBanner />
+          <ClassGuide />
         </Column>
       </Columns>
     </Screen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardGrid } from '@/components/common/CardGrid';
 import { Screen } from '@/components/common/Screen';
+import { HeaderScene } from '@/components/parent/HeaderScene';
 import { InfoCard } from '@/components/parent/InfoCard';
 
 import type { ParentScreenProps } from '../../navigation/routes';
@@ -20,6 +21,7 @@ export function PrivacyScreen({ navigation }: ParentScreenProps<'Privacy'>): Rea
   const { t } = useTranslation('about');
   return (
     <Screen isWide title={t('privacy.title')} onBack={navigation.goBack}>
+      <HeaderScene outfitId="glasses" />
       <CardGrid>
         {SECTIONS.map(({ name, icon }) => (
           <InfoCard

@@ -8,6 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { showToast } from '@/components/common/Toast';
 import { DownloadOfferDialog } from '@/components/packs/DownloadOfferDialog';
+import { HeaderScene } from '@/components/parent/HeaderScene';
 import { ProfileForm } from '@/components/profiles/ProfileForm';
 import { createDefaultSettings, type ProfileSettings } from '@/domain/profile';
 import { createRandom } from '@/domain/random';
@@ -98,6 +99,7 @@ export function ProfileEditorScreen({
           onPress={() => navigation.replace('FamilySignIn')}
         />
       )}
+      <HeaderScene avatarId={settings.avatarId} />
       <ProfileForm
         settings={settings}
         isPseudonymTaken={isPseudonymTaken}

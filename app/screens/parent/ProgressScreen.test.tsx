@@ -16,6 +16,11 @@ test('explains an empty progress', async () => {
   expect(screen.getByText('Noch nichts geübt')).toBeOnTheScreen();
 });
 
+test('offers no profile selection with one child', async () => {
+  await renderProgress([]);
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
 test("charts today's exercises", async () => {
   await renderProgress(createSetAttempts({ localDate: '2027-01-11' }));
   expect(screen.getByRole('img', { name: 'Montag: 5 Aufgaben' })).toBeOnTheScreen();

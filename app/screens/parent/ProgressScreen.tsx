@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Columns } from '@/components/common/Columns';
+import { RowContent } from '@/components/common/RowContent';
 import { Screen } from '@/components/common/Screen';
 import { OwlMessage } from '@/components/owl/OwlMessage';
 import { DueReviews } from '@/components/parent/DueReviews';
@@ -11,6 +12,7 @@ import { ProfileSelector } from '@/components/parent/ProfileSelector';
 import { SectionCard } from '@/components/parent/SectionCard';
 import { SubjectMasteryRow } from '@/components/parent/SubjectMasteryRow';
 import { WeekChart } from '@/components/parent/WeekChart';
+import { Avatar } from '@/components/pictures/Avatar';
 import { formatLocalDate } from '@/domain/dates';
 import { getAverageMastery, listTopicsNeedingHelp } from '@/domain/progress/summary';
 import { type Subject, SUBJECTS } from '@/domain/subjects';
@@ -18,6 +20,7 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useProgress } from '@/hooks/useProgress';
+import { usePseudonymFormatter } from '@/hooks/usePseudonymFormatter';
 
 import type { ParentScreenProps } from '../../navigation/routes';
 
@@ -74,23 +77,32 @@ function ProfileProgress({
 }
 
 export function ProgressScreen({ navigation }: ParentScreenProps<'Progress'>): ReactElement {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'common']);
+  const formatPseudonym = usePseudonymFormatter();
   const profiles = useProfiles();
   const [selectedId, setSelectedId] = useState<string>();
-  const profileId = (profiles.find(({ id }) => id === selectedId) ?? profiles[0])?.id;
+  const profile = profiles.find(({ id }) => id === selectedId) ?? profiles[0];
 
   return (
     <Screen isWide title={t('title')} onBack={navigation.goBack}>
-      {profileId === undefined ? (
+      {profile === undefined ? (
         <NoProfileMessage onAdd={() => navigation.navigate('ProfileEditor')} />
       ) : (
         <>
-          <ProfileSelector value={profileId} onChange={setSelectedId} />
+          {profiles.length > 1 ? (
+            <ProfileSelector value={profile.id} columnCounts={[2, 4]} onChange={setSelectedId} />
+          ) : (
+            <RowContent
+              leading={<Avatar avatarId={profile.avatarId} size={52} />}
+              title={formatPseudonym(profile.pseudonym)}
+              description={t('common:grade', { grade: profile.grade })}
+            />
+          )}
           <ProfileProgress
-            profileId={profileId}
+            profileId={profile.id}
             onStartPractice={() => navigation.popTo('ProfilePicker')}
             onOpenSubject={(subject) =>
-              navigation.navigate('SubjectProgress', { profileId, subject })
+              navigation.navigate('SubjectProgress', { profileId: profile.id, subject })
             }
           />
         </>

@@ -20,12 +20,12 @@ export function SubscriptionScreen({
   useEntitlementRefresh();
   return (
     <Screen isWide title={t('title')} onBack={navigation.goBack}>
+      <CurrentPlanCard />
       <Columns>
         <Column>
-          <CurrentPlanCard />
+          <FullTierBenefits />
         </Column>
         <Column>
-          <FullTierBenefits />
           <PlanActions onOpenDownloads={() => navigation.navigate('Downloads')} />
         </Column>
       </Columns>

@@ -62,6 +62,7 @@ export async function visitOfflineAccount(page, onScreen) {
   await pressControl(page, 'Zurück');
 
   await pressControl(page, /^Profile/);
+  await onScreen(page, 'parent-profiles-one-child');
   await pressControl(page, /^Flinker Fuchs/);
   await saveProfile(page, { grade: 3 });
   await waitForToastEnd(page, 'Profil gespeichert');
