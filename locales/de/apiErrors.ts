@@ -14,7 +14,7 @@ export const apiErrors = {
   invalid_credentials: 'E-Mail-Adresse und Passwort passen nicht zusammen.',
   invalid_reset_code: 'Der Code stimmt nicht oder ist abgelaufen.',
   method_not_allowed: UNEXPECTED,
-  network_error: 'Keine Verbindung. Bitte prüfen Sie Ihr Internet.',
+  network_error: 'Keine Verbindung. Bitte prüfen Sie Ihren Internetzugang.',
   not_found: 'Diesen Eintrag gibt es nicht mehr.',
   payload_too_large: 'Das sind zu viele Daten auf einmal.',
   profile_deleted: 'Dieses Profil wurde gelöscht.',

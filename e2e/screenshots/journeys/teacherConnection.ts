@@ -33,7 +33,7 @@ async function visitFailingQuery(page, onScreen, { controlName, url, namePrefix 
 
 async function visitOfflineRequest(page, onScreen, controlName, name) {
   await pressControl(page, controlName);
-  await waitForText(page, 'Bitte prüfen Sie Ihr Internet.');
+  await waitForText(page, 'Bitte prüfen Sie Ihren Internetzugang.');
   await onScreen(page, name);
 }
 
