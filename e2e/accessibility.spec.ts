@@ -1,29 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { omit } from 'es-toolkit';
 
 import { JOURNEYS } from './screenshots/journeys';
 import { expect, test } from './support/test';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
-/** These take long and show no kind of screen that the other journeys lack. */
-const OMITTED_JOURNEYS = [
-  'worlds',
-  'player in calm mode',
-  'child with an empty plan',
-  'child with a started day',
-  'child with a finished day',
-  'parent with a long history',
-  'parent with a changing pack list',
-  'parent with an expired subscription',
-  'parent with too many profiles',
-  'parent without a connection',
-  'parent with an ended session',
-  'teacher with a growing class',
-  'teacher with account errors',
-  'teacher with a lost connection',
-];
+/** `npm test` checks these journeys, and `npm run test:release` the others. */
+const CORE_JOURNEYS = ['first launch', 'child', 'player', 'teacher with a new account'];
 
-// One test checks up to 15 screens.
+// One test checks many screens.
 test.slow();
 // Text in the middle of a fade would fail the contrast rule.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -61,6 +45,9 @@ async function checkScreen(page, name) {
   await page.emulateMedia({ colorScheme: 'light' });
 }
 
-for (const [name, runJourney] of Object.entries(omit(JOURNEYS, OMITTED_JOURNEYS))) {
-  test(`axe finds no serious violation: ${name}`, ({ page }) => runJourney(page, checkScreen));
+for (const [name, runJourney] of Object.entries(JOURNEYS)) {
+  const tag = CORE_JOURNEYS.includes(name) ? [] : ['@release'];
+  test(`axe finds no serious violation: ${name}`, { tag }, ({ page }) =>
+    runJourney(page, checkScreen),
+  );
 }
