@@ -49,8 +49,7 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test on a cold cache transpiles React Native.
   testTimeout: 120_000,
-  // `npm run test:unit` runs the projects side by side. A second worker in one project would
-  // transpile the same files again.
+  // The npm scripts run the projects side by side.
   maxWorkers: 1,
   workerIdleMemoryLimit: '1500MB',
   projects: [
