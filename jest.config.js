@@ -49,7 +49,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test on a cold cache transpiles React Native.
   testTimeout: 120_000,
-  // The npm scripts run the projects side by side.
+  // The npm scripts run the projects side by side. A second worker in one project would
+  // transpile the same files again.
   maxWorkers: 1,
   workerIdleMemoryLimit: '1500MB',
   projects: [
